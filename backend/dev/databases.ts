@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+
+import { Client, escapeIdentifier } from 'pg';
+
+import { reasonOf } from '../src/exit';
+import { devSettings } from './settings';
+
+export interface ScratchDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+export async function createDatabaseUnlessExists(url: string): Promise<void> {
+  const name = decodeURIComponent(new URL(url).pathname.slice(1));
+
+  await onServerOf(url, async client => {
+    const found = await client.query('select from pg_database where datname = $1', [name]);
+    if (!found.rowCount) await client.query(`create database ${escapeIdentifier(name)}`);
+  });
+}
+
+/** An empty database beside the development one, for a test or a benchmark to own. */
+export async function createScratchDatabase(): Promise<ScratchDatabase> {
+  const name = `tapri_scratch_${randomBytes(6).toString('hex')}`;
+  const url = withDatabase(devSettings.DATABASE_URL, name);
+
+  await createDatabaseUnlessExists(url);
+
+  return {
+    url,
+    drop: () => onServerOf(url, client => client.query(`drop database ${name} with (force)`)),
+  };
+}
+
+async function onServerOf(url: string, work: (client: Client) => Promise<unknown>): Promise<void> {
+  const client = new Client(withDatabase(url, 'postgres'));
+
+  await client.connect().catch((error: unknown) => {
+    throw new Error(
+      `Can't use PostgreSQL at ${client.host}:${client.port} (${reasonOf(error)}). ` +
+        'Start it, or set DATABASE_URL in .env.',
+    );
+  });
+
+  await work(client).finally(() => client.end());
+}
+
+function withDatabase(url: string, name: string): string {
+  const address = new URL(url);
+  address.pathname = `/${name}`;
+
+  return address.href;
+}

@@ -1,0 +1,71 @@
+import cors from 'cors';
+import { mapValues } from 'es-toolkit';
+import { Router } from 'express';
+
+import { createLogger } from '../src/config/logger';
+import { RATE_LIMITS } from '../src/config/rateLimits';
+import type { ServerOptions } from '../src/context';
+import { openDatabase } from '../src/db/database';
+import { createServer } from '../src/server';
+import { createScratchDatabase } from './databases';
+import { createInbox, inboxRouter, type Inbox } from './inbox';
+
+const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+export const LOOSE_RATE_LIMITS = mapValues(RATE_LIMITS, limit => ({ ...limit, count: 10_000_000 }));
+
+export interface DevOverrides extends Partial<ServerOptions> {
+  host?: string;
+  port?: number;
+  inbox?: Inbox;
+  /** Runs after the migrations and before the server answers anyone. */
+  prepare?: (options: ServerOptions) => Promise<void>;
+}
+
+export interface DevServer extends ServerOptions {
+  url: string;
+  inbox: Inbox;
+  stop(): Promise<void>;
+}
+
+/** The real server with stand-ins handed in. The dev entry, tests and benchmark all start here. */
+export async function startDevServer(
+  databaseUrl: string,
+  { host = '127.0.0.1', port = 0, inbox = createInbox(), prepare, ...overrides }: DevOverrides = {},
+): Promise<DevServer> {
+  const logger = overrides.logger ?? createLogger('warn', process.stderr);
+  const database = await openDatabase(databaseUrl, logger);
+
+  const options: ServerOptions = {
+    database,
+    logger,
+    mail: inbox,
+    sms: inbox,
+    rateLimits: LOOSE_RATE_LIMITS,
+    codeSecret: 'a secret for development only',
+    trustedProxies: 0,
+    ...overrides,
+  };
+  await prepare?.(options);
+
+  const allowPreview = Router().use(cors({ origin: PREVIEW_ORIGIN, maxAge: 600 }));
+  const server = createServer(options, [allowPreview, inboxRouter(inbox)]);
+
+  return {
+    ...options,
+    url: `http://127.0.0.1:${await server.listen(port, host)}`,
+    inbox,
+    async stop() {
+      await server.close();
+      await database.close();
+    },
+  };
+}
+
+/** A dev server on a database of its own, which goes when the server stops. */
+export async function startScratchServer(overrides?: DevOverrides): Promise<DevServer> {
+  const scratch = await createScratchDatabase();
+  const server = await startDevServer(scratch.url, overrides);
+
+  return { ...server, stop: () => server.stop().finally(() => scratch.drop()) };
+}

@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import path from 'node:path';
+
+import * as z from 'zod';
+
+const ENV_FILE = path.join(__dirname, '../../.env');
+
+if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+
+/** The settings of everything that runs on a developer's machine. `.env.example` lists them. */
+export const devSettings = z
+  .object({
+    DATABASE_URL: z.string().default(`postgres://${userInfo().username}@localhost:5432/tapri`),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().default(4000),
+    METRO_PORT: z.coerce.number().default(8081),
+    PREVIEW_PORT: z.coerce.number().default(5173),
+  })
+  .parse(process.env);

@@ -1,0 +1,53 @@
+import express, { type Express, type Router } from 'express';
+import helmet from 'helmet';
+
+import type { Context } from './context';
+import { requireProfile, requireSession } from './middlewares/auth.middleware';
+import { answerErrors, refuseUnknownRoute } from './middlewares/error.middleware';
+import { logRequests } from './middlewares/log.middleware';
+import { limitPerMember } from './middlewares/rateLimit.middleware';
+import { authRouter } from './modules/auth/auth.router';
+import { blocksRouter } from './modules/blocks/blocks.router';
+import { catchUpRouter } from './modules/catch-up/catch-up.router';
+import { conversationsRouter } from './modules/conversations/conversations.router';
+import { friendsRouter } from './modules/friends/friends.router';
+import { investingRouter } from './modules/investing/investing.router';
+import { messagesRouter } from './modules/messages/messages.router';
+import { presenceRouter } from './modules/presence/presence.router';
+import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
+import { tilesRouter } from './modules/tiles/tiles.router';
+
+const MAX_BODY_SIZE = '256kb';
+
+export function createApp(context: Context, entryRouters: Router[]): Express {
+  const app = express();
+
+  app.set('trust proxy', context.trustedProxies);
+  app.set('etag', false);
+  app.use(helmet(), logRequests(context.logger), ...entryRouters);
+  app.use(express.json({ limit: MAX_BODY_SIZE }));
+
+  // Open to anyone.
+  app.get('/healthz', (_request, response) => response.sendStatus(204));
+  app.use(authRouter(context));
+
+  // Open to anyone who has signed in.
+  app.use(requireSession(context), limitPerMember(context.rateLimits.requestsPerMember));
+  app.use(profileSetupRouter());
+
+  // Open to members.
+  app.use(requireProfile);
+  app.use(profilesRouter(context));
+  app.use(friendsRouter(context));
+  app.use(blocksRouter());
+  app.use(presenceRouter());
+  app.use(conversationsRouter());
+  app.use(messagesRouter());
+  app.use(catchUpRouter());
+  app.use(tilesRouter());
+  app.use(investingRouter());
+
+  app.use(refuseUnknownRoute, answerErrors(context.logger));
+
+  return app;
+}

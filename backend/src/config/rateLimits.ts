@@ -1,0 +1,20 @@
+export interface RateLimit {
+  count: number;
+  seconds: number;
+}
+
+const MINUTE = 60;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+
+export const RATE_LIMITS = {
+  // Loose, because a campus or a mobile carrier puts thousands of people behind one address.
+  signInsPerAddress: { count: 600, seconds: MINUTE },
+  codesPerIdentifier: { count: 5, seconds: 15 * MINUTE },
+  requestsPerMember: { count: 1200, seconds: MINUTE },
+  friendRequestsPerMember: { count: 100, seconds: HOUR },
+  contactMatchesPerMember: { count: 20, seconds: DAY },
+  eventsPerMember: { count: 600, seconds: 10 },
+} satisfies Record<string, RateLimit>;
+
+export type RateLimits = Record<keyof typeof RATE_LIMITS, RateLimit>;

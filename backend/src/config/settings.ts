@@ -1,0 +1,39 @@
+import * as z from 'zod';
+
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+export function isLoopback(url: string): boolean {
+  return LOOPBACK_HOSTS.includes(new URL(url).hostname);
+}
+
+const secureUrlSchema = z
+  .url({ protocol: /^https?$/, abort: true })
+  .refine(url => url.startsWith('https:') || isLoopback(url), 'must use https, except on loopback');
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(1).max(65_535).default(4000),
+  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
+  CODE_SECRET: z.string().min(32, 'must have at least 32 characters'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(1),
+  SMS_GATEWAY_URL: secureUrlSchema,
+  SMS_GATEWAY_TOKEN: z.string().min(1),
+});
+
+type Settings = z.infer<typeof settingsSchema>;
+
+/** Throws one error that names every setting that is missing or wrong. */
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const settings = settingsSchema.safeParse(environment, {
+    error: issue => (issue.input === undefined ? 'is missing' : undefined),
+  });
+  if (settings.success) return settings.data;
+
+  const problems = settings.error.issues.map(
+    issue => `  ${issue.path.join('.')}: ${issue.message}`,
+  );
+  throw new Error(['Check these settings:', ...problems].join('\n'));
+}

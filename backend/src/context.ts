@@ -1,0 +1,24 @@
+import type { Mail } from './adapters/mail';
+import type { Sms } from './adapters/sms';
+import type { Logger } from './config/logger';
+import type { RateLimits } from './config/rateLimits';
+import type { Database } from './db/database';
+import type { Realtime } from './socket/realtime';
+
+/** What an entry hands to the server. */
+export interface ServerOptions {
+  database: Database;
+  logger: Logger;
+  mail: Mail;
+  sms: Sms;
+  rateLimits: RateLimits;
+  /** The key under which sign-in codes are hashed. */
+  codeSecret: string;
+  /** How many proxies stand in front of the server, and so may say where a request came from. */
+  trustedProxies: number;
+}
+
+/** What the server hands to its modules. */
+export interface Context extends ServerOptions {
+  realtime: Realtime;
+}

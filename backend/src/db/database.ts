@@ -1,0 +1,82 @@
+import path from 'node:path';
+
+import { sql } from 'drizzle-orm';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import { Pool } from 'pg';
+
+import { describeError, type Logger } from '../config/logger';
+import { memberRole } from './policies';
+
+const MIGRATIONS_FOLDER = path.join(__dirname, '../../drizzle');
+const CONNECT_TIMEOUT_MS = 10_000;
+
+export type Queries = PgDatabase<NodePgQueryResultHKT>;
+
+/** For several reads that must all see the same moment. */
+export const ONE_SNAPSHOT: PgTransactionConfig = {
+  isolationLevel: 'repeatable read',
+  accessMode: 'read only',
+};
+
+export interface Database {
+  /** Bypasses every access rule. For sign-in, jobs and operator commands. */
+  asOwner: Queries;
+  /** Runs `work` in one transaction in which the access rules bind the given member. */
+  asMember<Result>(
+    memberId: string,
+    work: (db: Queries) => Promise<Result>,
+    config?: PgTransactionConfig,
+  ): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/** Connects, brings the schema up to date, and checks that the access rules are in force. */
+export async function openDatabase(url: string, logger: Logger): Promise<Database> {
+  const pool = createPool(url, logger);
+  const owner = drizzle(pool);
+
+  const database: Database = {
+    asOwner: owner,
+    asMember: (memberId, work, config) =>
+      owner.transaction(async db => {
+        await db.execute(sql`
+          select set_config('role', ${memberRole.name}, true),
+                 set_config('tapri.member_id', ${memberId}, true)`);
+        return work(db);
+      }, config),
+    close: () => pool.end(),
+  };
+
+  await migrate(owner, { migrationsFolder: MIGRATIONS_FOLDER });
+  await database.asMember('', assertRowSecurity);
+
+  return database;
+}
+
+function createPool(url: string, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Policies inflate a plan's estimated cost until compiling it takes longer than running it.
+    options: '-c jit=off',
+  });
+
+  // Without a listener, a connection that breaks ends the process. The client reports every
+  // break, and the pool repeats those of its idle clients.
+  pool.on('connect', client => {
+    client.on('error', error => logger.warn('database connection lost', describeError(error)));
+  });
+  pool.on('error', () => undefined);
+
+  return pool;
+}
+
+async function assertRowSecurity(db: Queries): Promise<void> {
+  const { rows } = await db.execute(sql`select row_security_active('messages') as active`);
+
+  if (!rows[0]?.active) {
+    throw new Error(`The role ${memberRole.name} must not be a superuser or have BYPASSRLS.`);
+  }
+}

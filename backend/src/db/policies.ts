@@ -1,0 +1,11 @@
+import { sql } from 'drizzle-orm';
+import { pgRole } from 'drizzle-orm/pg-core';
+
+/** The role that does all of a member's work. It owns nothing, so every policy binds it. */
+export const memberRole = pgRole('tapri_member').existing();
+
+/** The acting member's id. The sub-select makes PostgreSQL read it once, not once a row. */
+export const ME = sql`(select current_member_id())`;
+
+/** The acting member's friends, without anyone on either side of a block. */
+export const MY_FRIENDS = sql`(select friend_ids())`;

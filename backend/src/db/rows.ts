@@ -1,0 +1,37 @@
+import type { List } from '@tapri/contract';
+import { DrizzleQueryError, sql, type Column, type SQL } from 'drizzle-orm';
+import { DatabaseError } from 'pg';
+
+import { Refusal } from '../errors';
+
+/** A row that the access rules hide is refused exactly like one that does not exist. */
+export function firstOrNotFound<Row>([row]: Row[]): Row {
+  if (!row) throw new Refusal('not_found');
+
+  return row;
+}
+
+export function wholeList<Row>(items: Row[]): List<Row> {
+  return { items, next_cursor: null };
+}
+
+/** Makes a page of rows that were selected with a limit of `size + 1`. */
+export function pageOf<Row>(rows: Row[], size: number, cursorOf: (row: Row) => string): List<Row> {
+  const items = rows.slice(0, size);
+  const last = items.at(-1);
+
+  return { items, next_cursor: last && rows.length > size ? cursorOf(last) : null };
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+  return (
+    error instanceof DrizzleQueryError &&
+    error.cause instanceof DatabaseError &&
+    error.cause.constraint === constraint
+  );
+}
+
+/** Like `inArray`, but with one parameter however long the list is. */
+export function isAnyOf(column: Column, values: string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}

@@ -1,0 +1,34 @@
+import type { RequestHandler } from 'express';
+
+import { actAs, type AsMember } from '../actor';
+import type { Context } from '../context';
+import { Refusal } from '../errors';
+import { findSession, type Session } from '../modules/auth/sessions.service';
+
+declare module 'express-serve-static-core' {
+  interface Request {
+    session: Session;
+    asMember: AsMember;
+  }
+}
+
+export function requireSession({ database, realtime }: Context): RequestHandler {
+  return async (request, response, next) => {
+    const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+    const session = token && (await findSession(database, token));
+    if (!session) throw new Refusal('unauthorized');
+
+    request.session = session;
+    request.asMember = actAs(session.account_id, database, realtime);
+
+    // The phone's HTTP cache would otherwise keep a member's data after they sign out.
+    response.set('Cache-Control', 'no-store');
+    next();
+  };
+}
+
+export const requireProfile: RequestHandler = (request, _response, next) => {
+  if (!request.session.has_profile) throw new Refusal('profile_required');
+
+  next();
+};

@@ -1,0 +1,37 @@
+import { codeAttemptSchema, codeRequestSchema } from '@tapri/contract';
+import { Router, type Request } from 'express';
+
+import type { Context } from '../../context';
+import { requireSession } from '../../middlewares/auth.middleware';
+import { limitRate } from '../../middlewares/rateLimit.middleware';
+import { issueCode, redeemCode } from './codes.service';
+import { endSession, startSession } from './sessions.service';
+
+export function authRouter(context: Context): Router {
+  const router = Router();
+  const perAddress = limitRate(context.rateLimits.signInsPerAddress);
+  const perIdentifier = limitRate(context.rateLimits.codesPerIdentifier, identifierOf);
+
+  router.post('/auth/request', perAddress, perIdentifier, async (request, response) => {
+    await issueCode(context, identifierOf(request));
+    response.sendStatus(204);
+  });
+
+  router.post('/auth/verify', perAddress, async (request, response) => {
+    const attempt = codeAttemptSchema.parse(request.body);
+
+    await redeemCode(context, attempt);
+    response.json(await startSession(context.database, attempt.identifier));
+  });
+
+  router.post('/auth/sign-out', requireSession(context), async (request, response) => {
+    await endSession(context, request.session.id);
+    response.sendStatus(204);
+  });
+
+  return router;
+}
+
+function identifierOf(request: Request): string {
+  return codeRequestSchema.parse(request.body).identifier;
+}

@@ -1,0 +1,35 @@
+import type { PublicProfile } from '@tapri/contract';
+import { desc, eq } from 'drizzle-orm';
+
+import type { Actor } from '../../actor';
+import { dropRequestWith } from '../friends/friends.service';
+import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
+import { profiles } from '../profiles/profiles.tables';
+import { blocks } from './blocks.tables';
+
+export function listBlockedMembers(me: Actor): Promise<PublicProfile[]> {
+  return me.db
+    .select(publicProfile)
+    .from(blocks)
+    .innerJoin(profiles, eq(profiles.id, blocks.blocked_id))
+    .orderBy(desc(blocks.created_at));
+}
+
+/** A block suspends a friendship without ending it, so the blocked person sees nothing change. */
+export async function blockMember(me: Actor, otherId: string): Promise<void> {
+  await assertAnotherMember(me, otherId);
+
+  await me.db
+    .insert(blocks)
+    .values({ blocker_id: me.id, blocked_id: otherId })
+    .onConflictDoNothing();
+  await dropRequestWith(me, otherId);
+
+  me.emit([me.id], 'friendship.changed', { profile_id: otherId });
+}
+
+export async function unblockMember(me: Actor, otherId: string): Promise<void> {
+  await me.db.delete(blocks).where(eq(blocks.blocked_id, otherId));
+
+  me.emit([me.id], 'friendship.changed', { profile_id: otherId });
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Conversation, List, Member } from '@tapri/contract';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { groupBy, mapValues, omit } from 'es-toolkit';
+
+import type { Actor } from '../../actor';
+import { olderThan, toCursor, type Cursor } from '../../db/cursor';
+import { firstOrNotFound, isAnyOf, pageOf } from '../../db/rows';
+import { assertFriends } from '../friends/friends.service';
+import { findMessages, unreadCount } from '../messages/messages.service';
+import { messages } from '../messages/messages.tables';
+import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
+import { profiles } from '../profiles/profiles.tables';
+import { conversations, members } from './conversations.tables';
+
+const PAGE_SIZE = 250;
+
+/** Returns the pair's chat, and starts it if they have none. */
+export async function openDirectChat(me: Actor, otherId: string): Promise<Conversation> {
+  await assertAnotherMember(me, otherId);
+  await assertFriends(me, [otherId]);
+
+  // The id is made here because the new row cannot be read back until it has members.
+  const id = randomUUID();
+  const pair = [me.id, otherId].sort();
+
+  const inserted = await me.db
+    .insert(conversations)
+    .values({ id, kind: 'direct', pair, created_by: me.id })
+    .onConflictDoNothing();
+  if (inserted.rowCount) {
+    await me.db
+      .insert(members)
+      .values(pair.map(profile_id => ({ conversation_id: id, profile_id })));
+  }
+
+  return firstOrNotFound(await findConversations(me, eq(conversations.pair, pair)));
+}
+
+export async function listConversations(me: Actor, cursor?: Cursor): Promise<List<Conversation>> {
+  const rows = await findConversations(
+    me,
+    olderThan(cursor, conversations.active_at, conversations.id),
+  );
+
+  return pageOf(rows, PAGE_SIZE, last => toCursor(last.active_at, last.id));
+}
+
+/** The member's conversations, most recently active first, in three queries however many. */
+export async function findConversations(me: Actor, filter?: SQL): Promise<Conversation[]> {
+  const lastMessageId = me.db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(eq(messages.conversation_id, conversations.id))
+    .orderBy(desc(messages.sent_at))
+    .limit(1);
+
+  const rows = await me.db
+    .select({
+      conversation: conversations,
+      unread_count: unreadCount(me),
+      lastMessageId: sql<string | null>`${lastMessageId}`,
+    })
+    .from(members)
+    .innerJoin(conversations, eq(conversations.id, members.conversation_id))
+    .where(and(eq(members.profile_id, me.id), filter))
+    .orderBy(desc(conversations.active_at), desc(conversations.id))
+    .limit(PAGE_SIZE + 1);
+
+  const ids = rows.map(row => row.conversation.id);
+  const membersOf = await findMembers(me, ids);
+
+  const lastMessageIds = rows.flatMap(row => row.lastMessageId ?? []);
+  const lastMessages = await findMessages(me, isAnyOf(messages.id, lastMessageIds), ids.length);
+  const lastMessageOf = new Map(lastMessages.map(message => [message.conversation_id, message]));
+
+  return rows.map(({ conversation, unread_count }) => ({
+    ...omit(conversation, ['pair']),
+    members: membersOf[conversation.id] ?? [],
+    last_message: lastMessageOf.get(conversation.id) ?? null,
+    unread_count,
+  }));
+}
+
+async function findMembers(
+  me: Actor,
+  conversationIds: string[],
+): Promise<Record<string, Member[]>> {
+  const rows = await me.db
+    .select({ member: members, profile: publicProfile })
+    .from(members)
+    .innerJoin(profiles, eq(profiles.id, members.profile_id))
+    .where(isAnyOf(members.conversation_id, conversationIds))
+    .orderBy(members.joined_at, members.profile_id);
+
+  return mapValues(
+    groupBy(rows, row => row.member.conversation_id),
+    group => group.map(({ member, profile }) => ({ ...member, profile })),
+  );
+}

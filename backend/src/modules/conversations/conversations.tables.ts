@@ -1,0 +1,88 @@
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgPolicy,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant, NOW } from '../../db/columns';
+import { ME, memberRole, MY_FRIENDS } from '../../db/policies';
+import { profiles } from '../profiles/profiles.tables';
+
+export const conversationKind = pgEnum('conversation_kind', ['direct', 'group']);
+export const conversationRole = pgEnum('conversation_role', ['admin', 'member']);
+
+export const conversations = pgTable(
+  'conversations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    kind: conversationKind().notNull(),
+    title: text(),
+    /** A direct chat's two member ids, sorted, so that a pair cannot have a second one. */
+    pair: uuid().array().unique(),
+    created_by: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    created_at: instant().notNull().default(NOW),
+    /** When the newest message was sent. */
+    active_at: instant().notNull().default(NOW),
+    revision: integer().notNull().default(0),
+  },
+  table => [
+    pgPolicy('its members see it', {
+      for: 'select',
+      to: memberRole,
+      using: sql`is_member(${table.id})`,
+    }),
+    pgPolicy('a member starts one in their own name', {
+      for: 'insert',
+      to: memberRole,
+      withCheck: sql`${table.created_by} = ${ME}`,
+    }),
+    pgPolicy('its members change it', {
+      for: 'update',
+      to: memberRole,
+      using: sql`is_member(${table.id})`,
+    }),
+  ],
+);
+
+export const members = pgTable(
+  'members',
+  {
+    conversation_id: uuid()
+      .notNull()
+      .references(() => conversations.id, { onDelete: 'cascade' }),
+    profile_id: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    role: conversationRole().notNull().default('member'),
+    joined_at: instant().notNull().default(NOW),
+    last_delivered_at: instant(),
+    last_read_at: instant(),
+  },
+  ({ conversation_id, profile_id }) => [
+    primaryKey({ columns: [conversation_id, profile_id] }),
+    index().on(profile_id),
+    pgPolicy('members see each other', {
+      for: 'select',
+      to: memberRole,
+      using: sql`${profile_id} = ${ME} or is_member(${conversation_id})`,
+    }),
+    pgPolicy('the founder adds friends', {
+      for: 'insert',
+      to: memberRole,
+      withCheck: sql`is_founding(${conversation_id}) and (${profile_id} = ${ME} or ${profile_id} in ${MY_FRIENDS})`,
+    }),
+    pgPolicy('a member moves their own marks', {
+      for: 'update',
+      to: memberRole,
+      using: sql`${profile_id} = ${ME}`,
+    }),
+  ],
+);

@@ -1,0 +1,89 @@
+import type { Friendship } from '@tapri/contract';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+
+import type { Actor } from '../../actor';
+import { ME, MY_FRIENDS } from '../../db/policies';
+import { firstOrNotFound } from '../../db/rows';
+import { Refusal } from '../../errors';
+import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
+import { profiles } from '../profiles/profiles.tables';
+import { friendships } from './friends.tables';
+
+const { id, requester_id, addressee_id, status, created_at } = friendships;
+
+const otherPerson = sql<string>`case when ${requester_id} = ${ME} then ${addressee_id} else ${requester_id} end`;
+
+export function listFriendships(me: Actor, filter?: SQL): Promise<Friendship[]> {
+  return me.db
+    .select({ id, requester_id, addressee_id, status, created_at, profile: publicProfile })
+    .from(friendships)
+    .innerJoin(profiles, eq(profiles.id, otherPerson))
+    .where(filter)
+    .orderBy(sql`lower(${profiles.display_name})`);
+}
+
+/** Asking twice changes nothing, and asking someone who has asked already accepts. */
+export async function requestFriendship(me: Actor, otherId: string): Promise<Friendship> {
+  await assertAnotherMember(me, otherId);
+  await assertNotBlocked(me, otherId);
+
+  await me.db
+    .insert(friendships)
+    .values({ requester_id: me.id, addressee_id: otherId })
+    .onConflictDoNothing();
+  await me.db.update(friendships).set({ status: 'accepted' }).where(eq(requester_id, otherId));
+
+  announceChange(me, otherId);
+  return firstOrNotFound(await listFriendships(me, eq(profiles.id, otherId)));
+}
+
+export async function acceptFriendship(me: Actor, friendshipId: string): Promise<Friendship> {
+  const accepted = await me.db
+    .update(friendships)
+    .set({ status: 'accepted' })
+    .where(eq(id, friendshipId))
+    .returning()
+    .then(firstOrNotFound);
+
+  announceChange(me, accepted.requester_id);
+  return firstOrNotFound(await listFriendships(me, eq(id, friendshipId)));
+}
+
+/** Declines a request, takes one back, or unfriends. */
+export async function endFriendship(me: Actor, friendshipId: string): Promise<void> {
+  const { otherId } = await me.db
+    .delete(friendships)
+    .where(eq(id, friendshipId))
+    .returning({ otherId: otherPerson })
+    .then(firstOrNotFound);
+
+  announceChange(me, otherId);
+}
+
+export async function dropRequestWith(me: Actor, otherId: string): Promise<void> {
+  const dropped = await me.db
+    .delete(friendships)
+    .where(and(eq(status, 'pending'), eq(otherPerson, otherId)));
+
+  if (dropped.rowCount) announceChange(me, otherId);
+}
+
+export async function assertFriends(me: Actor, otherIds: string[]): Promise<void> {
+  const friendsAmongThem = await me.db.$count(
+    profiles,
+    and(inArray(profiles.id, otherIds), inArray(profiles.id, MY_FRIENDS)),
+  );
+
+  if (friendsAmongThem < new Set(otherIds).size) throw new Refusal('not_friends');
+}
+
+async function assertNotBlocked(me: Actor, otherId: string): Promise<void> {
+  const { rows } = await me.db.execute(sql`select is_blocked_with(${otherId}) as blocked`);
+
+  if (rows[0]?.blocked) throw new Refusal('member_unavailable');
+}
+
+function announceChange(me: Actor, otherId: string): void {
+  me.emit([me.id], 'friendship.changed', { profile_id: otherId });
+  me.emit([otherId], 'friendship.changed', { profile_id: me.id });
+}

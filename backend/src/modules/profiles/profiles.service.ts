@@ -1,0 +1,108 @@
+import {
+  toPhoneNumber,
+  type NewProfile,
+  type Profile,
+  type ProfileChanges,
+  type PublicProfile,
+} from '@tapri/contract';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+
+import type { Actor } from '../../actor';
+import { toIsoTime } from '../../db/columns';
+import { MY_FRIENDS } from '../../db/policies';
+import { firstOrNotFound, violates } from '../../db/rows';
+import { Refusal } from '../../errors';
+import { profiles, UNIQUE_HANDLE } from './profiles.tables';
+
+const MAX_SEARCH_RESULTS = 20;
+
+/** Policies choose rows, not columns, so other people are always read through this selection. */
+export const publicProfile = {
+  id: profiles.id,
+  handle: profiles.handle,
+  display_name: profiles.display_name,
+  avatar_url: profiles.avatar_url,
+  last_seen: sql`
+    case when ${profiles.show_last_seen} and ${profiles.id} in ${MY_FRIENDS}
+    then ${profiles.last_seen} end`.mapWith((time: string): string | null => toIsoTime(time)),
+};
+
+export async function createProfile(me: Actor, fields: NewProfile): Promise<Profile> {
+  const [profile] = await me.db
+    .insert(profiles)
+    .values({ ...fields, id: me.id })
+    .onConflictDoNothing({ target: profiles.id })
+    .returning()
+    .catch(explainTakenHandle);
+  if (!profile) throw new Refusal('profile_exists');
+
+  return profile;
+}
+
+export function getOwnProfile(me: Actor): Promise<Profile> {
+  return me.db.select().from(profiles).where(eq(profiles.id, me.id)).then(firstOrNotFound);
+}
+
+export function changeProfile(me: Actor, changes: ProfileChanges): Promise<Profile> {
+  if (Object.keys(changes).length === 0) return getOwnProfile(me);
+
+  return me.db
+    .update(profiles)
+    .set(changes)
+    .where(eq(profiles.id, me.id))
+    .returning()
+    .then(firstOrNotFound, explainTakenHandle);
+}
+
+export async function isHandleAvailable(me: Actor, handle: string): Promise<boolean> {
+  const takenByAnother = and(eq(profiles.handle, handle), ne(profiles.id, me.id));
+
+  return (await me.db.$count(profiles, takenByAnother)) === 0;
+}
+
+export function getPublicProfile(me: Actor, id: string): Promise<PublicProfile> {
+  return me.db
+    .select(publicProfile)
+    .from(profiles)
+    .where(eq(profiles.id, id))
+    .then(firstOrNotFound);
+}
+
+export async function assertAnotherMember(me: Actor, id: string): Promise<void> {
+  if (id === me.id) throw new Refusal('not_yourself');
+
+  await getPublicProfile(me, id);
+}
+
+export async function searchByHandle(me: Actor, start: string): Promise<PublicProfile[]> {
+  if (start === '') return [];
+
+  return me.db
+    .select(publicProfile)
+    .from(profiles)
+    .where(and(sql`starts_with(${profiles.handle}, ${start})`, findableBy(me)))
+    .orderBy(profiles.handle)
+    .limit(MAX_SEARCH_RESULTS);
+}
+
+/** The numbers are compared and forgotten, and the answer does not say which matched whom. */
+export function matchContacts(me: Actor, typedNumbers: string[]): Promise<PublicProfile[]> {
+  const numbers = typedNumbers.map(toPhoneNumber).filter(number => number !== null);
+  const hasOneOfThem = sql`${profiles.id} in (select findable_profile_ids(${sql.param(numbers)}))`;
+
+  return me.db
+    .select(publicProfile)
+    .from(profiles)
+    .where(and(hasOneOfThem, findableBy(me)))
+    .orderBy(profiles.display_name);
+}
+
+function findableBy(me: Actor): SQL {
+  return sql`${profiles.id} <> ${me.id} and not is_blocked_with(${profiles.id})`;
+}
+
+function explainTakenHandle(error: unknown): never {
+  if (violates(error, UNIQUE_HANDLE)) throw new Refusal('handle_taken', { handle: 'handle_taken' });
+
+  throw error;
+}

@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  pgEnum,
+  pgPolicy,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant, NOW } from '../../db/columns';
+import { ME, memberRole } from '../../db/policies';
+
+export const UNIQUE_HANDLE = 'profiles_handle_unique';
+
+export const profileRole = pgEnum('profile_role', ['member', 'moderator']);
+
+export const profiles = pgTable(
+  'profiles',
+  {
+    id: uuid().primaryKey(),
+    handle: text().notNull(),
+    display_name: text().notNull(),
+    avatar_url: text(),
+    birth_date: date().notNull(),
+    role: profileRole().notNull().default('member'),
+    last_seen: instant(),
+    show_last_seen: boolean().notNull().default(true),
+    findable_by_number: boolean().notNull().default(true),
+    created_at: instant().notNull().default(NOW),
+  },
+  table => [
+    // The operator class lets the same index serve a search by the start of a handle.
+    uniqueIndex(UNIQUE_HANDLE).on(table.handle.op('text_pattern_ops')),
+    check('profiles_handle_lower_case', sql`${table.handle} = lower(${table.handle})`),
+    pgPolicy('members find each other', {
+      for: 'select',
+      to: memberRole,
+      using: sql`${ME} is not null`,
+    }),
+    pgPolicy('a member creates their own', {
+      for: 'insert',
+      to: memberRole,
+      withCheck: sql`${table.id} = ${ME} and ${table.role} = 'member'`,
+    }),
+    pgPolicy('a member edits their own', {
+      for: 'update',
+      to: memberRole,
+      using: sql`${table.id} = ${ME}`,
+    }),
+  ],
+);

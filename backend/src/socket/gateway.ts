@@ -1,0 +1,56 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { DefaultEventsMap, Server, Socket } from 'socket.io';
+
+import type { Context } from '../context';
+import { Refusal, toFailure } from '../errors';
+import { findSession, type Session } from '../modules/auth/sessions.service';
+import { messagesEvents } from '../modules/messages/messages.socket';
+import { presenceEvents } from '../modules/presence/presence.socket';
+import { receiptsEvents } from '../modules/receipts/receipts.socket';
+import { serveEvents, type EventHandlers } from './events';
+
+type MemberSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>;
+
+/** Lets signed-in members connect, and serves their events. */
+export function acceptMembers(io: Server, context: Context): void {
+  const { count, seconds } = context.rateLimits.eventsPerMember;
+  const limiter = new RateLimiterMemory({ points: count, duration: seconds });
+
+  const handlers: EventHandlers = {
+    ...messagesEvents(context),
+    ...receiptsEvents,
+    ...presenceEvents,
+  };
+
+  async function authenticate(socket: MemberSocket): Promise<void> {
+    const token: unknown = socket.handshake.auth.token;
+    const session = typeof token === 'string' && (await findSession(context.database, token));
+
+    if (!session) throw new Refusal('unauthorized');
+    if (!session.has_profile) throw new Refusal('profile_required');
+    socket.data = session;
+  }
+
+  io.use((socket: MemberSocket, next) => {
+    authenticate(socket).then(
+      () => next(),
+      (error: unknown) => {
+        const failure = toFailure(error, context.logger);
+
+        // A client gives up after a refusal, but keeps trying after a closed connection.
+        if (error instanceof Refusal) next(Object.assign(error, { data: failure }));
+        else socket.conn.close();
+      },
+    );
+  });
+
+  io.on('connection', (socket: MemberSocket) => {
+    const { id, account_id } = socket.data;
+
+    void socket.join([account_id, id]);
+    serveEvents(socket, account_id, { context, handlers, limiter });
+
+    // A sign-out during the handshake finds no socket in the session's room to close.
+    authenticate(socket).catch(() => socket.conn.close());
+  });
+}

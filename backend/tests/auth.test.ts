@@ -1,0 +1,183 @@
+import { sql } from 'drizzle-orm';
+
+import { aMember, aPhoneNumber, queryAsOwner, requestCode, verifyCode } from './support/builders';
+import { anonymous, connectWith, httpWith } from './support/clients';
+import { withServer } from './support/server';
+
+withServer();
+
+function otherThan(code) {
+  return code === '000000' ? '111111' : '000000';
+}
+
+function guessWrong(identifier, code, times) {
+  return Promise.all(Array.from({ length: times }, () => verifyCode(identifier, otherThan(code))));
+}
+
+async function signIn(identifier) {
+  const { body } = await verifyCode(identifier, await requestCode(identifier));
+  return body;
+}
+
+describe('signing in', () => {
+  test('a new number gets a token and no profile', async () => {
+    expect(await signIn(aPhoneNumber())).toEqual({ token: expect.any(String), profile: null });
+  });
+
+  test('a number is one account however it is typed', async () => {
+    const asha = await aMember({ identifier: '+919876543210' });
+
+    for (const typed of ['98765 43210', '098765-43210', '+91 098765 43210', '919876543210']) {
+      expect((await signIn(typed)).profile.id).toBe(asha.id);
+    }
+  });
+
+  test('an email is one account in any letter case and spacing', async () => {
+    const asha = await aMember({ identifier: 'asha@example.com' });
+
+    expect((await signIn(' Asha@Example.COM ')).profile.id).toBe(asha.id);
+  });
+
+  test.each([
+    ['12345', 'invalid_phone'],
+    ['asha@', 'invalid_email'],
+    ['asha@example.com\r\nBcc: bilal@example.com', 'invalid_email'],
+  ])('the identifier %j is refused as %s', async (identifier, code) => {
+    const { body } = await anonymous().post('/auth/request').send({ identifier });
+
+    expect(body.error.fields).toEqual({ identifier: code });
+  });
+
+  test('a known and an unknown number get the same answer', async () => {
+    const ask = identifier => anonymous().post('/auth/request').send({ identifier });
+
+    const known = await ask((await aMember()).identifier);
+    const unknown = await ask(aPhoneNumber());
+
+    expect([known.status, known.text]).toEqual([unknown.status, unknown.text]);
+  });
+
+  test('a token is stored only as a hash', async () => {
+    const { token } = await signIn(aPhoneNumber());
+
+    expect(JSON.stringify(await queryAsOwner(sql`select * from sessions`))).not.toContain(token);
+  });
+});
+
+describe('a code', () => {
+  test('is stored only as a hash', async () => {
+    const number = aPhoneNumber();
+    await requestCode(number);
+
+    const [stored] = await queryAsOwner(
+      sql`select * from sign_in_codes where identifier = ${number}`,
+    );
+
+    expect(stored.code_hash).toMatch(/^[0-9a-f]{64}$/);
+  });
+
+  test('works once', async () => {
+    const number = aPhoneNumber();
+    const code = await requestCode(number);
+    await verifyCode(number, code).expect(200);
+
+    expect((await verifyCode(number, code)).body.error.code).toBe('wrong_code');
+  });
+
+  test('works when pasted with a space in it', async () => {
+    const number = aPhoneNumber();
+    const code = await requestCode(number);
+
+    expect((await verifyCode(number, `${code.slice(0, 3)} ${code.slice(3)}`)).status).toBe(200);
+  });
+
+  test('is replaced by a newer one', async () => {
+    const number = aPhoneNumber();
+    const first = await requestCode(number);
+    await requestCode(number);
+
+    expect((await verifyCode(number, first)).body.error.code).toBe('wrong_code');
+  });
+
+  test('expires after 10 minutes', async () => {
+    const number = aPhoneNumber();
+    const code = await requestCode(number);
+    await queryAsOwner(sql`update sign_in_codes set expires_at = expires_at - interval '601 s'`);
+
+    expect((await verifyCode(number, code)).body.error.code).toBe('code_expired');
+  });
+});
+
+describe('wrong codes', () => {
+  test('four of them still let the right one in', async () => {
+    const number = aPhoneNumber();
+    const code = await requestCode(number);
+    await guessWrong(number, code, 4);
+
+    expect((await verifyCode(number, code)).status).toBe(200);
+  });
+
+  test('of twenty at the same moment, the fifth locks out the rest', async () => {
+    const number = aPhoneNumber();
+
+    const answers = await guessWrong(number, await requestCode(number), 20);
+
+    expect(answers.filter(({ body }) => body.error.code === 'wrong_code')).toHaveLength(4);
+  });
+
+  test('five of them lock out the right one too', async () => {
+    const number = aPhoneNumber();
+    const code = await requestCode(number);
+    await guessWrong(number, code, 5);
+
+    expect((await verifyCode(number, code)).body.error.code).toBe('identifier_locked');
+  });
+
+  test('a new code resets neither the count nor the lock', async () => {
+    const number = aPhoneNumber();
+    await guessWrong(number, await requestCode(number), 3);
+    await guessWrong(number, await requestCode(number), 2);
+
+    expect((await signIn(number)).error.code).toBe('identifier_locked');
+  });
+
+  test('the lock lifts after 10 minutes', async () => {
+    const number = aPhoneNumber();
+    await guessWrong(number, await requestCode(number), 5);
+    await queryAsOwner(
+      sql`update sign_in_codes set locked_until = locked_until - interval '601 s'`,
+    );
+
+    expect(await signIn(number)).toHaveProperty('token');
+  });
+});
+
+describe('signing out', () => {
+  test('ends the token', async () => {
+    const asha = await aMember();
+    await asha.http.post('/auth/sign-out').expect(204);
+
+    expect((await asha.http.get('/me')).status).toBe(401);
+  });
+
+  test("closes that device's socket", async () => {
+    const asha = await aMember();
+    const { socket } = await asha.connect();
+    const closed = new Promise(resolve => socket.on('disconnect', resolve));
+
+    await asha.http.post('/auth/sign-out');
+
+    expect(await closed).toBe('io server disconnect');
+  });
+
+  test("leaves the member's other devices signed in", async () => {
+    const asha = await aMember();
+    const { token } = await signIn(asha.identifier);
+    const tablet = await connectWith(token);
+
+    await asha.http.post('/auth/sign-out');
+
+    expect(await tablet.ask('presence.ping')).toEqual({});
+    expect((await httpWith(token).get('/me')).status).toBe(200);
+  });
+});

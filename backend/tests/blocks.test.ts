@@ -1,0 +1,92 @@
+import { aChat, aMember, itemsOf, startChat } from './support/builders';
+import { withServer } from './support/server';
+
+withServer();
+
+async function ashaBlocksBilal() {
+  const scene = await aChat();
+  await scene.asha.http.put(`/blocks/${scene.bilal.id}`).expect(204);
+  return scene;
+}
+
+describe.each([
+  ['from the blocker', 'asha', 'bilal'],
+  ['from the blocked person', 'bilal', 'asha'],
+])('a block stops, %s,', (_direction, from, to) => {
+  test('messages', async () => {
+    const scene = await ashaBlocksBilal();
+
+    const answer = await scene[`${from}Phone`].send(scene.chat, 'hi');
+
+    expect(answer.error.code).toBe('member_unavailable');
+  });
+
+  test('friend requests', async () => {
+    const scene = await ashaBlocksBilal();
+
+    const { body } = await scene[from].http.post('/friendships').send({ profile_id: scene[to].id });
+
+    expect(body.error.code).toBe('member_unavailable');
+  });
+
+  test('starting a chat', async () => {
+    const scene = await ashaBlocksBilal();
+
+    expect((await startChat(scene[from], scene[to])).status).toBe(403);
+  });
+
+  test('typing', async () => {
+    const scene = await ashaBlocksBilal();
+
+    await scene[`${from}Phone`].ask('typing', { conversation_id: scene.chat.id });
+
+    expect(await scene[`${to}Phone`].received('typing')).toEqual([]);
+  });
+
+  test('presence', async () => {
+    const scene = await ashaBlocksBilal();
+
+    await scene[`${from}Phone`].ask('presence.ping');
+
+    expect(await scene[`${to}Phone`].received('presence')).toEqual([]);
+  });
+
+  test('search', async () => {
+    const scene = await ashaBlocksBilal();
+
+    expect(await itemsOf(scene[from], `/profiles?q=${scene[to].handle}`)).toEqual([]);
+  });
+});
+
+test('only the blocker sees the block', async () => {
+  const { asha, bilal } = await ashaBlocksBilal();
+
+  expect(await itemsOf(asha, '/blocks')).toMatchObject([{ id: bilal.id }]);
+  expect(await itemsOf(bilal, '/blocks')).toEqual([]);
+});
+
+test('the blocked person cannot lift the block', async () => {
+  const { asha, bilal } = await ashaBlocksBilal();
+
+  await bilal.http.delete(`/blocks/${asha.id}`);
+  await bilal.http.delete(`/blocks/${bilal.id}`);
+
+  expect(await itemsOf(asha, '/blocks')).toHaveLength(1);
+});
+
+test('messages flow again after an unblock', async () => {
+  const { asha, bilal, bilalPhone, chat } = await ashaBlocksBilal();
+
+  await asha.http.delete(`/blocks/${bilal.id}`).expect(204);
+
+  expect(await bilalPhone.send(chat, 'hi')).toHaveProperty('id');
+});
+
+test('a block drops a waiting request', async () => {
+  const [asha, bilal] = [await aMember(), await aMember()];
+  await bilal.http.post('/friendships').send({ profile_id: asha.id });
+
+  await asha.http.put(`/blocks/${bilal.id}`);
+
+  expect(await itemsOf(asha, '/friendships')).toEqual([]);
+});

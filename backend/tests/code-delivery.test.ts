@@ -1,0 +1,79 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { json, text } from 'node:stream/consumers';
+
+import { SMTPServer } from 'smtp-server';
+
+import { createSmtpMail } from '../src/adapters/mail';
+import { createGatewaySms } from '../src/adapters/sms';
+import { verifyCode } from './support/builders';
+import { anonymous } from './support/clients';
+import { captureLogs } from './support/logs';
+import { withServer } from './support/server';
+
+const UNREACHABLE_NUMBER = '+919800000000';
+const mails = [];
+const texts = [];
+
+const smtp = new SMTPServer({
+  disabledCommands: ['STARTTLS', 'AUTH'],
+  disableReverseLookup: true,
+  async onData(stream, { envelope }, done) {
+    mails.push({ to: envelope.rcptTo[0].address, source: await text(stream) });
+    done();
+  },
+});
+
+const gateway = http.createServer(async (request, response) => {
+  const sms = await json(request);
+
+  texts.push({ ...sms, authorization: request.headers.authorization });
+  response.writeHead(sms.to === UNREACHABLE_NUMBER ? 503 : 202).end();
+});
+
+const adapters = { logger: captureLogs().logger };
+
+beforeAll(async () => {
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  await once(gateway.listen(0, '127.0.0.1'), 'listening');
+
+  Object.assign(adapters, {
+    mail: createSmtpMail({
+      url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+      from: 'hello@tapri.example',
+    }),
+    sms: createGatewaySms({ url: `http://127.0.0.1:${gateway.address().port}`, token: 'key' }),
+  });
+});
+
+afterAll(() => {
+  smtp.close();
+  gateway.close();
+});
+
+withServer(adapters);
+
+const askForCode = identifier => anonymous().post('/auth/request').send({ identifier });
+
+test('a code that arrives by SMTP signs its reader in', async () => {
+  await askForCode('Asha@example.com');
+  const [{ to, source }] = mails;
+
+  const answer = await verifyCode(to, /(\d{6}) is your Tapri code/.exec(source)[1]);
+
+  expect(answer.body).toHaveProperty('token');
+});
+
+test("a text goes to the operator's gateway with its token", async () => {
+  await askForCode('98765 43210');
+
+  expect(texts).toContainEqual({
+    to: '+919876543210',
+    text: expect.stringMatching(/^\d{6} is your Tapri code/),
+    authorization: 'Bearer key',
+  });
+});
+
+test('a gateway that fails gives a clear error', async () => {
+  expect((await askForCode(UNREACHABLE_NUMBER)).body.error.code).toBe('code_not_sent');
+});

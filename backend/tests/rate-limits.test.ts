@@ -1,0 +1,56 @@
+import { range } from 'es-toolkit';
+
+import { LOOSE_RATE_LIMITS } from '../dev/devServer';
+import { aMember, aPhoneNumber } from './support/builders';
+import { anonymous } from './support/clients';
+import { withServer } from './support/server';
+
+const TWO_AN_HOUR = { count: 2, seconds: 3600 };
+
+withServer({
+  rateLimits: {
+    ...LOOSE_RATE_LIMITS,
+    codesPerIdentifier: TWO_AN_HOUR,
+    contactMatchesPerMember: TWO_AN_HOUR,
+    eventsPerMember: TWO_AN_HOUR,
+    requestsPerMember: { count: 5, seconds: 3600 },
+  },
+});
+
+const askForCode = identifier => anonymous().post('/auth/request').send({ identifier });
+
+test('codes are limited per identifier, however it is typed', async () => {
+  await askForCode('98765 43210');
+  await askForCode('+919876543210');
+
+  expect((await askForCode('098765-43210')).body.error.code).toBe('rate_limited');
+});
+
+test('many people behind one address can all ask for a code', async () => {
+  const answers = await Promise.all(range(5).map(() => askForCode(aPhoneNumber())));
+
+  expect(answers.map(answer => answer.status)).toEqual([204, 204, 204, 204, 204]);
+});
+
+test('requests are limited per member', async () => {
+  const asha = await aMember();
+  await Promise.all(range(5).map(() => asha.http.get('/me').expect(200)));
+
+  expect((await asha.http.get('/me')).status).toBe(429);
+});
+
+test('contact matching has a tighter limit', async () => {
+  const asha = await aMember();
+  const match = () => asha.http.post('/contacts/match').send({ numbers: [] });
+  await Promise.all([match().expect(200), match().expect(200)]);
+
+  expect((await match()).status).toBe(429);
+});
+
+test("socket events are limited across a member's devices", async () => {
+  const asha = await aMember();
+  const [phone, tablet] = [await asha.connect(), await asha.connect()];
+  await Promise.all([phone.ask('presence.ping'), phone.ask('presence.ping')]);
+
+  expect((await tablet.ask('presence.ping')).error.code).toBe('rate_limited');
+});

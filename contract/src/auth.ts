@@ -1,0 +1,51 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import * as z from 'zod';
+
+import { refuseAs } from './errors';
+import { profileSchema } from './profiles';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
+
+const MAX_IDENTIFIER_LENGTH = 254;
+
+/** A phone number in E.164, however it was typed. A number without a country is Indian. */
+export function toPhoneNumber(typed: string): string | null {
+  const phone = parsePhoneNumberFromString(typed, 'IN');
+
+  return phone?.isValid() ? phone.number : null;
+}
+
+export function isEmail(identifier: string): boolean {
+  return identifier.includes('@');
+}
+
+function toEmail(typed: string): string | null {
+  const email = typed.trim().toLowerCase();
+
+  return z.email().safeParse(email).success ? email : null;
+}
+
+export const identifierSchema = z
+  .string()
+  .max(MAX_IDENTIFIER_LENGTH)
+  .transform((typed, context) => {
+    const identifier = isEmail(typed) ? toEmail(typed) : toPhoneNumber(typed);
+    if (identifier) return identifier;
+
+    context.addIssue(isEmail(typed) ? 'invalid_email' : 'invalid_phone');
+    return z.NEVER;
+  });
+
+const codeSchema = z
+  .string()
+  .overwrite(typed => typed.replace(/[\s-]/g, ''))
+  .length(CODE_LENGTH, refuseAs('invalid_code'))
+  .regex(/^\d*$/, refuseAs('invalid_code'));
+
+export const codeRequestSchema = z.object({ identifier: identifierSchema });
+export const codeAttemptSchema = z.object({ identifier: identifierSchema, code: codeSchema });
+export const signInSchema = z.object({ token: z.string(), profile: profileSchema.nullable() });
+
+export type CodeAttempt = z.infer<typeof codeAttemptSchema>;
+export type SignIn = z.infer<typeof signInSchema>;

@@ -1,0 +1,38 @@
+import * as z from 'zod';
+
+import { refuseAs } from './errors';
+
+export const idSchema = z.uuid().toLowerCase();
+
+/** UTC with milliseconds. One fixed width means that times also sort as strings. */
+export const timeSchema = z.iso.datetime({ precision: 3 }).refine(hasRealYear);
+export const daySchema = z.iso.date().refine(hasRealYear);
+
+// ISO 8601 has a year zero, and PostgreSQL does not.
+function hasRealYear(date: string): boolean {
+  return !date.startsWith('0000');
+}
+
+const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
+
+/** Text that a member typed. PostgreSQL can store neither a NUL nor half a surrogate pair. */
+export const textSchema = z
+  .string()
+  .trim()
+  .refine(
+    text => !text.includes('\0') && !LONE_SURROGATE.test(text),
+    refuseAs('invalid_characters'),
+  );
+
+export const emptySchema = z.object({});
+export const idParamsSchema = z.object({ id: idSchema });
+export const timeCursorSchema = z.object({ cursor: timeSchema.optional() });
+
+export interface List<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+export function listOf<Item>(item: z.ZodType<Item>): z.ZodType<List<Item>> {
+  return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+}

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+
+/** Every refusal, with its HTTP status and its English wording. */
+export const ERRORS = {
+  invalid_input: { status: 400, message: "That doesn't look right. Check it and try again." },
+  invalid_characters: { status: 400, message: "That text has a character we can't save." },
+  malformed_request: { status: 400, message: "The request couldn't be read." },
+  unauthorized: { status: 401, message: 'Sign in to continue.' },
+  not_found: { status: 404, message: "We couldn't find that." },
+  request_too_large: { status: 413, message: 'The request is too large.' },
+  rate_limited: { status: 429, message: "That's a lot at once. Try again in a while." },
+  internal_error: { status: 500, message: 'Something went wrong. Try again.' },
+
+  invalid_phone: { status: 400, message: 'Enter a valid phone number.' },
+  invalid_email: { status: 400, message: 'Enter a valid email address.' },
+  invalid_code: { status: 400, message: 'Enter the 6-digit code.' },
+  wrong_code: { status: 400, message: "That code isn't right. Try again." },
+  code_expired: { status: 400, message: 'That code has expired. Ask for a new one.' },
+  identifier_locked: { status: 429, message: 'Too many wrong codes. Try again in 10 minutes.' },
+  code_not_sent: { status: 502, message: "We couldn't send your code. Try again." },
+
+  invalid_name: { status: 400, message: 'Use 1 to 40 characters.' },
+  invalid_handle: { status: 400, message: 'Use 3 to 20 letters, digits, dots or underscores.' },
+  invalid_birth_date: { status: 400, message: 'Pick your birth date.' },
+  too_young: { status: 400, message: 'You must be 13 or older to join.' },
+  profile_required: { status: 403, message: 'Set up your profile first.' },
+  handle_taken: { status: 409, message: 'That handle is taken.' },
+  profile_exists: { status: 409, message: 'You already have a profile.' },
+
+  not_yourself: { status: 400, message: 'Pick someone other than yourself.' },
+  not_friends: { status: 403, message: 'You can only do that with a friend.' },
+  member_unavailable: { status: 403, message: "This person isn't available." },
+
+  empty_message: { status: 400, message: 'Write something first.' },
+  message_too_long: { status: 400, message: 'A message holds up to 4,096 characters.' },
+} as const;
+
+export type ErrorCode = keyof typeof ERRORS;
+
+export function isErrorCode(word: unknown): word is ErrorCode {
+  return typeof word === 'string' && Object.hasOwn(ERRORS, word);
+}
+
+// A newer server may use a code that this build of the app has not heard of.
+const errorCodeSchema = z.custom<ErrorCode>(isErrorCode).catch('invalid_input');
+
+export const failureSchema = z.object({
+  error: z.object({
+    code: errorCodeSchema,
+    message: z.string(),
+    fields: z.record(z.string(), errorCodeSchema).optional(),
+  }),
+});
+
+export type Failure = z.infer<typeof failureSchema>;
+export type FieldErrors = Record<string, ErrorCode>;
+
+/** Names the code that a failed zod check reports, so that each side can word it. */
+export function refuseAs(code: ErrorCode): { error: ErrorCode } {
+  return { error: code };
+}

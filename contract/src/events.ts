@@ -1,0 +1,52 @@
+import * as z from 'zod';
+
+import {
+  conversationRevisionSchema,
+  messageMarkSchema,
+  messageSchema,
+  newMessageSchema,
+  receiptSchema,
+} from './chats';
+import { emptySchema, idSchema, timeSchema } from './common';
+import { otherMemberSchema } from './friends';
+import { presenceSchema } from './presence';
+
+const clientEvents = {
+  'message.send': {
+    input: newMessageSchema,
+    result: z.object({ id: idSchema, sent_at: timeSchema }),
+  },
+  delivered: { input: messageMarkSchema, result: emptySchema },
+  read: { input: messageMarkSchema, result: emptySchema },
+  typing: { input: z.object({ conversation_id: idSchema }), result: emptySchema },
+  'presence.ping': { input: emptySchema.nullish(), result: emptySchema },
+};
+
+const serverEvents = {
+  'message.new': messageSchema,
+  receipt: receiptSchema,
+  'conversation.changed': conversationRevisionSchema,
+  typing: z.object({ conversation_id: idSchema, profile_id: idSchema }),
+  presence: presenceSchema,
+  'friendship.changed': otherMemberSchema,
+};
+
+export type ClientEvent = keyof typeof clientEvents;
+export type EventInput<Event extends ClientEvent> = z.infer<(typeof clientEvents)[Event]['input']>;
+export type EventResult<Event extends ClientEvent> = z.infer<
+  (typeof clientEvents)[Event]['result']
+>;
+
+export type ServerEvent = keyof typeof serverEvents;
+export type EventPayload<Event extends ServerEvent> = z.infer<(typeof serverEvents)[Event]>;
+
+// The mapped types let code that is generic over an event look up its schema without a cast.
+export const CLIENT_EVENTS: {
+  [Event in ClientEvent]: {
+    input: z.ZodType<EventInput<Event>>;
+    result: z.ZodType<EventResult<Event>>;
+  };
+} = clientEvents;
+
+export const SERVER_EVENTS: { [Event in ServerEvent]: z.ZodType<EventPayload<Event>> } =
+  serverEvents;

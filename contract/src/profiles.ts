@@ -1,0 +1,78 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import * as z from 'zod';
+
+import { daySchema, idSchema, textSchema, timeSchema } from './common';
+import { refuseAs } from './errors';
+
+const MIN_AGE = 13;
+const MAX_NAME_LENGTH = 40;
+const EARLIEST_BIRTH_DATE = '1900-01-01';
+const INDIA_OFFSET_MS = 330 * 60_000;
+
+// One grapheme can stack marks without end, so a name has a limit in code units too.
+const MAX_NAME_CODE_UNITS = 640;
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
+
+/** Birthdays follow India's calendar, so the phone and the server agree on who is 13. */
+export function isOldEnough(birthDate: string, now: Date): boolean {
+  const today = new Date(now.getTime() + INDIA_OFFSET_MS).toISOString().slice(0, 10);
+  const latestBirthYear = Number(today.slice(0, 4)) - MIN_AGE;
+
+  return birthDate <= `${latestBirthYear}${today.slice(4)}`;
+}
+
+export const nameSchema = textSchema
+  .overwrite(name => name.replace(/\s+/g, ' '))
+  .max(MAX_NAME_CODE_UNITS, { ...refuseAs('invalid_name'), abort: true })
+  .refine(
+    name => VISIBLE_CHARACTER.test(name) && countGraphemes(name) <= MAX_NAME_LENGTH,
+    refuseAs('invalid_name'),
+  );
+
+const typedHandleSchema = textSchema.toLowerCase().overwrite(handle => handle.replace(/^@/, ''));
+
+export const handleSchema = typedHandleSchema.regex(
+  /^[a-z0-9_.]{3,20}$/,
+  refuseAs('invalid_handle'),
+);
+
+const birthDateSchema = z.iso
+  .date({ ...refuseAs('invalid_birth_date'), abort: true })
+  .refine(day => day >= EARLIEST_BIRTH_DATE, refuseAs('invalid_birth_date'))
+  .refine(day => isOldEnough(day, new Date()), refuseAs('too_young'));
+
+export const newProfileSchema = z.object({
+  display_name: nameSchema,
+  handle: handleSchema,
+  birth_date: birthDateSchema,
+});
+
+export const profileChangesSchema = newProfileSchema
+  .extend({ show_last_seen: z.boolean(), findable_by_number: z.boolean() })
+  .partial();
+
+export const handleQuerySchema = z.object({ handle: handleSchema });
+export const handleStatusSchema = z.object({ available: z.boolean() });
+export const profileSearchSchema = z.object({ q: typedHandleSchema.max(100) });
+
+/** All that one member may learn about another. */
+export const publicProfileSchema = z.object({
+  id: idSchema,
+  handle: z.string(),
+  display_name: z.string(),
+  avatar_url: z.string().nullable(),
+  last_seen: timeSchema.nullable(),
+});
+
+export const profileSchema = publicProfileSchema.extend({
+  birth_date: daySchema,
+  role: z.enum(['member', 'moderator']),
+  show_last_seen: z.boolean(),
+  findable_by_number: z.boolean(),
+  created_at: timeSchema,
+});
+
+export type NewProfile = z.infer<typeof newProfileSchema>;
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+export type PublicProfile = z.infer<typeof publicProfileSchema>;
+export type Profile = z.infer<typeof profileSchema>;

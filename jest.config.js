@@ -1,0 +1,29 @@
+// These packages ship JSX, Flow or only ES modules, so Babel has to compile them.
+const UNCOMPILED_APP_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'nativewind',
+  'react-error-boundary',
+  'uuid',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      roots: ['<rootDir>/src', '<rootDir>/contract'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+      fakeTimers: { enableGlobally: true },
+      transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_APP_PACKAGES.join('|')})`],
+    },
+    {
+      displayName: 'backend',
+      roots: ['<rootDir>/backend/tests'],
+      transform: { '\\.[jt]s$': ['babel-jest', { configFile: './backend/babel.config.js' }] },
+    },
+  ],
+};
