@@ -1,0 +1,26 @@
+const path = require('node:path');
+
+const ALIASES = {
+  '@config': 'src/config',
+  '@core': 'src/core',
+  '@features': 'src/features',
+  '@native': 'src/native',
+  '@shared': 'src/shared',
+  '@test': 'test',
+};
+
+const alias = Object.fromEntries(
+  Object.entries(ALIASES).map(([name, folder]) => [name, path.join(__dirname, folder)]),
+);
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    ['module-resolver', { alias, extensions: ['.ts', '.tsx'] }],
+    ['transform-inline-environment-variables', { include: ['TAPRI_SERVER_URL'] }],
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must come last.
+    'react-native-worklets/plugin',
+  ],
+};

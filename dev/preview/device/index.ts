@@ -1,0 +1,29 @@
+import type { Device } from '@shared/device/types';
+
+import { TEST_LOGINS } from '../../../backend/dev/testLogins';
+import { DatePicker } from './DatePicker';
+import { watchLifecycle, watchNetwork } from './status';
+import { secureStore, storage } from './storage';
+
+async function open(url: string): Promise<void> {
+  window.open(url, '_blank', 'noopener');
+}
+
+/** A browser tab standing in for a phone. */
+export function createBrowserDevice(): Device {
+  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+
+  return {
+    network: watchNetwork(),
+    lifecycle: watchLifecycle(),
+    locale: { uses24HourClock: () => !hour12 },
+    secureStore,
+    storage,
+    permissions: { request: async () => true, openSettings: async () => undefined },
+    contacts: {
+      readPhoneNumbers: async () => Object.values(TEST_LOGINS).map(login => login.identifier),
+    },
+    links: { open, openApp: app => open(app.url) },
+    DatePicker,
+  };
+}

@@ -1,0 +1,51 @@
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Manrope-Bold';
+  src: url('../../assets/fonts/Manrope-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Manrope-ExtraBold';
+  src: url('../../assets/fonts/Manrope-ExtraBold.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialIcons-Regular';
+  src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+}
+
+html,
+body,
+#root {
+  display: flex;
+  flex: 1;
+  height: 100%;
+  min-width: 0;
+  margin: 0;
+  overflow: hidden;
+  background: theme('colors.ground');
+  color-scheme: dark;
+}
+
+/* A phone draws no scroll bar and no focus ring, and its multiline inputs grow with their text. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+textarea {
+  field-sizing: content;
+}

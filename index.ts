@@ -1,0 +1,10 @@
+import './src/native/polyfills';
+
+import { releaseServerUrl } from '@config/env';
+import { registerApp } from '@core/registerApp';
+import { createNativeDevice } from '@native/device';
+import { serverAt } from '@shared/services/server';
+
+const url = releaseServerUrl();
+
+registerApp({ device: createNativeDevice(url), server: serverAt(url) });

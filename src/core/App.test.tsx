@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import { aPerson, BILAL, ME } from '@test/builders';
+import { aDevice } from '@test/device';
+import { fillIn, renderApp, renderSignedIn, tap, wait } from '@test/render';
+import { aRefusal, aServer } from '@test/server';
+
+async function withAChat() {
+  const server = aServer();
+  server.addChat(BILAL).write(BILAL, 'chai at 5?');
+
+  return renderSignedIn({ server });
+}
+
+async function signOut() {
+  await tap('Home', 'tab');
+  await tap('Settings');
+  await tap('Sign out');
+  await tap('Sign out');
+}
+
+test('the app opens offline with its chats', async () => {
+  const { device, server } = await withAChat();
+  screen.unmount();
+  server.goDown();
+
+  await renderApp({ device, server });
+  await tap(/Chats/, 'tab');
+
+  expect(screen.getByText('chai at 5?')).toBeVisible();
+});
+
+test('a token left in the keychain by an earlier install is cleared', async () => {
+  const device = aDevice();
+  await device.secureStore.saveToken('left behind');
+
+  await renderApp({ device });
+
+  expect(await device.secureStore.readToken()).toBeNull();
+});
+
+test('a session that the server has ended returns to sign-in', async () => {
+  await renderSignedIn({ server: aServer({ 'GET /me': aRefusal('unauthorized') }) });
+
+  expect(screen.getByRole('button', { name: 'Send code' })).toBeVisible();
+});
+
+describe('signing out while offline', () => {
+  test('leaves no chat, draft, waiting message or token on the phone', async () => {
+    const { device, server } = await withAChat();
+    server.goDown();
+    await tap(/Chats/, 'tab');
+    await tap(/Bilal Khan/);
+    await fillIn('Message', 'waiting');
+    await tap('Send');
+    await fillIn('Message', 'a draft');
+    await tap('Back');
+
+    await signOut();
+    await wait(5000);
+
+    expect(await device.storage.getAllKeys()).toEqual([]);
+    expect(await device.secureStore.readToken()).toBeNull();
+  });
+
+  test("shows the next member nothing of the last one's", async () => {
+    const { server } = await withAChat();
+    await signOut();
+    server.routes['POST /auth/request'] = {};
+    server.routes['POST /auth/verify'] = () => {
+      server.goDown();
+      return { token: 'another', profile: { ...ME, ...aPerson('Chitra Nair') } };
+    };
+
+    await fillIn('Phone number', '98765 43210');
+    await tap('Send code');
+    await fillIn('6-digit code', '123456');
+    await tap(/Chats/, 'tab');
+
+    expect(screen.queryByText('chai at 5?')).toBeNull();
+  });
+});

@@ -1,0 +1,43 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { useStore } from 'zustand';
+
+import { createAccount } from '@shared/session/account';
+import type { Surroundings } from '@shared/session/session';
+import { useAccount } from '@shared/session/useSession';
+
+import { MemberNavigator } from './navigation/MemberNavigator';
+import { WelcomeNavigator } from './navigation/WelcomeNavigator';
+import { AppProviders } from './providers/AppProviders';
+import { SessionProviders } from './providers/SessionProviders';
+
+export function App(surroundings: Surroundings): ReactNode {
+  const [account] = useState(() => createAccount(surroundings));
+
+  return (
+    <AppProviders device={surroundings.device} account={account}>
+      <AccountGate />
+    </AppProviders>
+  );
+}
+
+/** Shows the part of the app that fits who is signed in. No screen outlives its account. */
+function AccountGate(): ReactNode {
+  const account = useAccount();
+  const state = useStore(account.store);
+  const { showBoundary } = useErrorBoundary();
+
+  useEffect(() => {
+    if (account.store.getState().status === 'changing') account.restore().catch(showBoundary);
+  }, [account, showBoundary]);
+
+  if (state.status === 'changing') return null;
+  if (state.status === 'signedOut') return <WelcomeNavigator />;
+  if (state.status === 'needsProfile') return <WelcomeNavigator token={state.token} />;
+
+  return (
+    <SessionProviders session={state.session}>
+      <MemberNavigator />
+    </SessionProviders>
+  );
+}

@@ -1,0 +1,30 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ConversationScreen, NewChatScreen } from '@features/chats';
+import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
+import { InvestingScreen } from '@features/investing';
+import { MemberProfileScreen } from '@features/profile';
+import { SettingsScreen } from '@features/settings';
+
+import { NAVIGATION_THEME, Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+export function MemberNavigator(): ReactNode {
+  useLiveFriends();
+
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="NewChat" component={NewChatScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="Friends" component={FriendsScreen} />
+        <Stack.Screen name="Contacts" component={ContactsScreen} />
+        <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Investing" component={InvestingScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

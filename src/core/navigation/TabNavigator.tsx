@@ -1,0 +1,44 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChatsScreen, useUnreadChatCount } from '@features/chats';
+import { HomeScreen } from '@features/home';
+import { Icon, type IconName } from '@shared/components/Icon';
+import type { TabRoutes } from '@shared/navigation/routes';
+
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const unreadChats = useUnreadChatCount();
+
+  return (
+    <Tabs.Navigator
+      initialRouteName="Home"
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={tab(t('chats.title'), 'chat-bubble', unreadChats)}
+      />
+      <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('home.title'), 'grid-view')} />
+    </Tabs.Navigator>
+  );
+}
+
+function tab(title: string, icon: IconName, badge = 0): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarBadge: badge,
+    tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'accent' : 'secondary'} />,
+  };
+}

@@ -1,0 +1,36 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+
+import { CodeScreen, SignInScreen } from '@features/auth';
+import { ProfileSetupScreen } from '@features/profile';
+import { DialogsProvider } from '@shared/components/Dialogs';
+import { createQueryClient } from '@shared/session/queryClient';
+
+import { NAVIGATION_THEME, Stack } from './stack';
+
+/** The way in: sign in and then, with a token but no profile yet, set one up. */
+export function WelcomeNavigator({ token }: { token?: string }): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <DialogsProvider>
+        <NavigationContainer theme={NAVIGATION_THEME}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {token ? (
+              <Stack.Screen name="ProfileSetup">
+                {() => <ProfileSetupScreen token={token} />}
+              </Stack.Screen>
+            ) : (
+              <>
+                <Stack.Screen name="SignIn" component={SignInScreen} />
+                <Stack.Screen name="Code" component={CodeScreen} />
+              </>
+            )}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </DialogsProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@shared/components/Button';
+import { Footer } from '@shared/components/Footer';
+import { Header } from '@shared/components/Header';
+import { Screen } from '@shared/components/Screen';
+import { ScrollBody } from '@shared/components/ScrollBody';
+import { Text } from '@shared/components/Text';
+import { useErrorText } from '@shared/i18n/useErrorText';
+import type { ScreenProps } from '@shared/navigation/routes';
+
+import { CodeBoxes } from '../components/CodeBoxes';
+import { useCodeEntry } from '../hooks/useCodeEntry';
+import { useResendCode } from '../hooks/useResendCode';
+
+export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
+  const { identifier } = route.params;
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const entry = useCodeEntry(identifier);
+  const { secondsLeft, isSending, resend } = useResendCode(identifier);
+
+  return (
+    <Screen>
+      <Header />
+
+      <ScrollBody>
+        <Text role="heading" variant="display">
+          {t('auth.codeTitle')}
+        </Text>
+        <Text color="secondary">{t('auth.codeSentTo', { identifier })}</Text>
+        <CodeBoxes code={entry.code} onChange={entry.enter} />
+        {entry.error && (
+          <Text role="alert" variant="detail" color="danger">
+            {errorText(entry.error)}
+          </Text>
+        )}
+        <Button
+          variant="quiet"
+          label={secondsLeft > 0 ? t('auth.resendIn', { seconds: secondsLeft }) : t('auth.resend')}
+          disabled={secondsLeft > 0}
+          isBusy={isSending}
+          onPress={resend}
+        />
+      </ScrollBody>
+
+      <Footer>
+        <Button
+          size="large"
+          label={t('auth.verify')}
+          disabled={!entry.isComplete}
+          isBusy={entry.isChecking}
+          onPress={entry.submit}
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { PublicProfile } from '@tapri/contract';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCircle } from '@features/friends';
+import { EmptyState } from '@shared/components/EmptyState';
+import { List } from '@shared/components/List';
+import { QueryView } from '@shared/components/QueryView';
+import { SearchField } from '@shared/components/SearchField';
+import { useAppNavigation } from '@shared/navigation/routes';
+
+interface Props {
+  renderFriend: (friend: PublicProfile) => ReactElement;
+}
+
+/** The member's friends, to search by name or handle and pick from. */
+export function FriendList({ renderFriend }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useCircle('friend');
+  const [typed, setTyped] = useState('');
+
+  function matches({ display_name, handle }: PublicProfile): boolean {
+    return `${display_name} @${handle}`.toLowerCase().includes(typed.trim().toLowerCase());
+  }
+
+  return (
+    <>
+      <View className="px-4 pb-2">
+        <SearchField label={t('chats.searchFriends')} value={typed} onChangeText={setTyped} />
+      </View>
+      <QueryView query={query} skeleton="rows">
+        {friends => (
+          <List
+            data={friends.filter(matches)}
+            keyExtractor={friend => friend.id}
+            renderItem={({ item }) => renderFriend(item)}
+            ListEmptyComponent={
+              <EmptyState
+                icon="group"
+                title={t('chats.noFriends')}
+                hint={t('chats.noFriendsHint')}
+                action={{
+                  label: t('chats.findFriends'),
+                  onPress: () => navigation.navigate('Friends'),
+                }}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Device } from '@shared/device/types';
+import type { Session } from '@shared/session/session';
+import { createScope } from '@shared/utils/scope';
+
+import { createChatStore, updateChat, type ChatStore } from '../store/chatStore';
+import { keepCacheCurrent, restoreCache } from './cache';
+import { createCatchUp, type CatchUpNow } from './catchUp';
+import type { EngineContext } from './context';
+import { loadOlder } from './history';
+import { followLiveEvents } from './liveEvents';
+import { createOutbox, type Outbox } from './outbox';
+import { followPresence } from './presence';
+import { reportReceipts } from './receipts';
+import { followTyping } from './typing';
+
+/** Keeps the phone's chats equal to the server's. Screens read its store and call its methods. */
+export interface ChatEngine {
+  store: ChatStore;
+  outbox: Pick<Outbox, 'add' | 'retry' | 'discard'>;
+  catchUp: CatchUpNow;
+  loadOlder(chatId: string): Promise<void>;
+  saveDraft(chatId: string, draft: string): void;
+  announceTyping(chatId: string): void;
+  start(): Promise<void>;
+  stop(): void;
+}
+
+export function createChatEngine(session: Session, { lifecycle }: Device): ChatEngine {
+  const context: EngineContext = {
+    ...session,
+    lifecycle,
+    store: createChatStore(),
+    scope: createScope(),
+  };
+  const { store, scope, socket } = context;
+  const catchUp = createCatchUp(context);
+  const outbox = createOutbox(context, catchUp);
+
+  /** The one path for launch, reconnect and return to the foreground. */
+  function resume(): void {
+    void catchUp();
+    outbox.flush();
+  }
+
+  return {
+    store,
+    outbox,
+    catchUp,
+    loadOlder: chatId => loadOlder(context, chatId),
+    saveDraft: (chatId, draft) => updateChat(store, chatId, chat => ({ ...chat, draft })),
+    announceTyping: conversation_id => socket.notify('typing', { conversation_id }),
+
+    async start() {
+      await restoreCache(context);
+
+      keepCacheCurrent(context);
+      followLiveEvents(context, catchUp);
+      followPresence(context);
+      followTyping(context);
+      reportReceipts(context);
+
+      scope.onClose(socket.onConnect(resume));
+      scope.onClose(lifecycle.subscribe(({ isInFront }) => isInFront && resume()));
+      resume();
+    },
+
+    stop: () => scope.close(),
+  };
+}

@@ -1,0 +1,14 @@
+import type { Device } from '@shared/device/types';
+import type { Session } from '@shared/session/session';
+import type { Scope } from '@shared/utils/scope';
+
+import type { ChatStore } from '../store/chatStore';
+
+export const RETRY_DELAY_MS = 3000;
+
+/** What each part of the chat engine works with. */
+export interface EngineContext extends Pick<Session, 'memberId' | 'api' | 'socket' | 'storage'> {
+  store: ChatStore;
+  lifecycle: Device['lifecycle'];
+  scope: Scope;
+}

@@ -1,0 +1,36 @@
+import type { ConversationRevision } from '@tapri/contract';
+
+import { applyNewMessage, applyReceipt } from '../store/changes';
+import type { Chat } from '../store/chat';
+import { updateChat } from '../store/chatStore';
+import type { CatchUpNow } from './catchUp';
+import type { EngineContext } from './context';
+
+export function followLiveEvents(
+  { store, socket, scope, memberId }: EngineContext,
+  catchUp: CatchUpNow,
+): void {
+  function catchUpIfBehind({ conversation_id, revision }: ConversationRevision): void {
+    const chat = store.getState().chats[conversation_id];
+
+    if (!chat || chat.revision < revision) void catchUp();
+  }
+
+  /** Applies an event only if it is the very next one. After a gap, catch-up fetches the lot. */
+  function applyInOrder(event: ConversationRevision, apply: (chat: Chat) => Chat): void {
+    const { conversation_id, revision } = event;
+    const isNext = store.getState().chats[conversation_id]?.revision === revision - 1;
+
+    if (isNext) updateChat(store, conversation_id, chat => ({ ...apply(chat), revision }));
+    else catchUpIfBehind(event);
+  }
+
+  const subscriptions = [
+    socket.on('message.new', message =>
+      applyInOrder(message, chat => applyNewMessage(chat, message, memberId)),
+    ),
+    socket.on('receipt', receipt => applyInOrder(receipt, chat => applyReceipt(chat, receipt))),
+    socket.on('conversation.changed', catchUpIfBehind),
+  ];
+  for (const unsubscribe of subscriptions) scope.onClose(unsubscribe);
+}

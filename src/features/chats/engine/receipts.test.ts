@@ -1,0 +1,62 @@
+import { BILAL } from '@test/builders';
+import { anEngine, settle } from '@test/chatEngine';
+
+async function withTheChatOpen() {
+  const phone = await anEngine();
+  phone.engine.store.setState({ openChatId: phone.chat.id });
+  return phone;
+}
+
+const reported = ({ socket }) => ({
+  delivered: socket.sent('delivered').map(mark => mark.message_id),
+  read: socket.sent('read').map(mark => mark.message_id),
+});
+
+test('a message in a closed chat is delivered, not read', async () => {
+  const { server, chat } = await anEngine();
+
+  const { id } = chat.write(BILAL, 'hi');
+
+  expect(reported(server)).toEqual({ delivered: [id], read: [] });
+});
+
+test('a message in the open chat is read', async () => {
+  const { server, chat } = await withTheChatOpen();
+
+  const { id } = chat.write(BILAL, 'hi');
+
+  expect(reported(server)).toEqual({ delivered: [], read: [id] });
+});
+
+test('a message in the open chat of a locked phone is delivered, not read', async () => {
+  const { device, server, chat } = await withTheChatOpen();
+  device.lifecycle.setState({ isInFront: false });
+
+  const { id } = chat.write(BILAL, 'hi');
+
+  expect(reported(server)).toEqual({ delivered: [id], read: [] });
+});
+
+test('unlocking the phone reads the open chat', async () => {
+  const { device, server, chat } = await withTheChatOpen();
+  device.lifecycle.setState({ isInFront: false });
+  const { id } = chat.write(BILAL, 'hi');
+
+  device.lifecycle.setState({ isInFront: true });
+
+  expect(reported(server).read).toEqual([id]);
+});
+
+test('what was read offline is reported later, and nothing after it', async () => {
+  const { engine, server, chat } = await anEngine();
+  const seen = chat.write(BILAL, 'seen');
+  server.goDown();
+  engine.store.setState({ openChatId: chat.id });
+  engine.store.setState({ openChatId: null });
+  chat.write(BILAL, 'not seen');
+
+  server.comeBack();
+  await settle();
+
+  expect(reported(server).read).toEqual([seen.id]);
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PersonRow } from '@features/friends';
+import { Header } from '@shared/components/Header';
+import { IconButton } from '@shared/components/IconButton';
+import { Screen } from '@shared/components/Screen';
+import type { ScreenProps } from '@shared/navigation/routes';
+
+import { FriendList } from '../components/FriendList';
+import { useOpenDirectChat } from '../hooks/useOpenDirectChat';
+
+export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode {
+  const { t } = useTranslation();
+  const chat = useOpenDirectChat();
+
+  return (
+    <Screen>
+      <Header title={t('chats.newChat')}>
+        <IconButton
+          icon="person-add"
+          label={t('friends.add')}
+          onPress={() => navigation.navigate('Friends')}
+        />
+      </Header>
+
+      <FriendList
+        renderFriend={friend => (
+          <PersonRow
+            profile={friend}
+            disabled={chat.isOpening}
+            onPress={() => chat.open(friend.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

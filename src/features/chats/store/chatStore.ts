@@ -1,0 +1,51 @@
+import type { Presence } from '@tapri/contract';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Chat } from './chat';
+import type { Outgoing } from './outgoing';
+
+export interface ChatState {
+  chats: Record<string, Chat>;
+  /** Messages that the server does not have yet, in the order in which they were written. */
+  outbox: Outgoing[];
+  /** The chat whose screen is on top. */
+  openChatId: string | null;
+  /** How far the server's clock is ahead of the phone's. Null until the first catch-up. */
+  clockOffset: number | null;
+  catchUpError: unknown;
+  presence: Record<string, Presence & { isOnline: boolean }>;
+  /** The ids of the members who are typing, by chat. */
+  typing: Record<string, string[]>;
+}
+
+export type ChatStore = StoreApi<ChatState>;
+
+export function createChatStore(): ChatStore {
+  return createStore<ChatState>(() => ({
+    chats: {},
+    outbox: [],
+    openChatId: null,
+    clockOffset: null,
+    catchUpError: null,
+    presence: {},
+    typing: {},
+  }));
+}
+
+export function updateChat(store: ChatStore, id: string, update: (chat: Chat) => Chat): void {
+  const { chats } = store.getState();
+  const chat = chats[id];
+
+  if (chat) store.setState({ chats: { ...chats, [id]: update(chat) } });
+}
+
+/** The chats that differ between two states. */
+export function changedChats(state: ChatState, before: ChatState): Chat[] {
+  if (state.chats === before.chats) return [];
+
+  return Object.values(state.chats).filter(chat => chat !== before.chats[chat.id]);
+}
+
+export function serverNow({ clockOffset }: ChatState): number {
+  return Date.now() + (clockOffset ?? 0);
+}

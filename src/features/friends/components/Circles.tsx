@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChipRow } from '@shared/components/Chip';
+import { EmptyState } from '@shared/components/EmptyState';
+import { QueryView } from '@shared/components/QueryView';
+
+import { useCircle } from '../hooks/useCircle';
+import { CIRCLES, type Circle } from '../store/relations';
+import { PeopleList } from './PeopleList';
+
+/** The people that the member knows, a list at a time. It opens on requests if any are waiting. */
+export function Circles(): ReactNode {
+  const { t } = useTranslation();
+  const waiting = useCircle('received').data?.length ?? 0;
+  const [circle, setCircle] = useState<Circle>(waiting > 0 ? 'received' : 'friend');
+  const query = useCircle(circle);
+
+  function labelOf(option: Circle): string {
+    if (option === 'received' && waiting > 0)
+      return t('friends.requestsWaiting', { count: waiting });
+
+    return t(`friends.lists.${option}.label`);
+  }
+
+  return (
+    <>
+      <View className="px-4 pb-1">
+        <ChipRow options={CIRCLES} selected={circle} labelOf={labelOf} onSelect={setCircle} />
+      </View>
+      <QueryView query={query} skeleton="rows">
+        {people => (
+          <PeopleList
+            people={people}
+            empty={
+              <EmptyState
+                icon="group"
+                title={t(`friends.lists.${circle}.empty`)}
+                hint={t(`friends.lists.${circle}.hint`)}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}

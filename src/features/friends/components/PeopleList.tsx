@@ -1,0 +1,32 @@
+import type { PublicProfile } from '@tapri/contract';
+import type { ReactElement, ReactNode } from 'react';
+
+import { List } from '@shared/components/List';
+import { useAppNavigation } from '@shared/navigation/routes';
+
+import { FriendshipButtons } from './FriendshipButtons';
+import { PersonRow } from './PersonRow';
+
+interface Props {
+  people: PublicProfile[];
+  empty: ReactElement;
+}
+
+export function PeopleList({ people, empty }: Props): ReactNode {
+  const navigation = useAppNavigation();
+
+  return (
+    <List
+      data={people}
+      keyExtractor={profile => profile.id}
+      ListEmptyComponent={empty}
+      renderItem={({ item: profile }) => (
+        <PersonRow
+          profile={profile}
+          actions={<FriendshipButtons profile={profile} size="small" />}
+          onPress={() => navigation.navigate('MemberProfile', { profileId: profile.id })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { PublicProfile } from '@tapri/contract';
+import type { ComponentProps, ReactNode } from 'react';
+
+import { Avatar } from '@shared/components/Avatar';
+import { ListRow } from '@shared/components/ListRow';
+
+interface Props extends Partial<ComponentProps<typeof ListRow>> {
+  profile: PublicProfile;
+}
+
+export function PersonRow({ profile, ...row }: Props): ReactNode {
+  return (
+    <ListRow
+      title={profile.display_name}
+      subtitle={`@${profile.handle}`}
+      leading={<Avatar of={profile} />}
+      {...row}
+    />
+  );
+}

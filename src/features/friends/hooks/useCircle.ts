@@ -1,0 +1,53 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { PublicProfile } from '@tapri/contract';
+
+import { KEPT_OFFLINE } from '@shared/session/queryClient';
+import { useRefetchOn } from '@shared/session/useRefetchOn';
+import { useSession } from '@shared/session/useSession';
+
+import { friendService } from '../services/friendService';
+import { toRelations, type Circle, type Relation } from '../store/relations';
+
+export const RELATIONS_KEY = ['relations'];
+
+type AnyRelation = Relation | { kind: 'self' | 'stranger'; friendshipId?: undefined };
+
+function useRelations<Selected>(
+  select: (relations: Relation[]) => Selected,
+): UseQueryResult<Selected> {
+  const { api } = useSession();
+
+  return useQuery({
+    ...KEPT_OFFLINE,
+    queryKey: RELATIONS_KEY,
+    async queryFn() {
+      const [friendships, blocked] = await Promise.all([
+        friendService.list(api),
+        friendService.listBlocked(api),
+      ]);
+      return toRelations(friendships, blocked);
+    },
+    select,
+  });
+}
+
+export function useCircle(circle: Circle): UseQueryResult<PublicProfile[]> {
+  return useRelations(relations =>
+    relations.filter(({ kind }) => kind === circle).map(({ profile }) => profile),
+  );
+}
+
+/** Undefined until the member's friends have loaded. */
+export function useRelation(profileId: string | undefined): AnyRelation | undefined {
+  const { memberId } = useSession();
+
+  return useRelations((relations): AnyRelation => {
+    if (profileId === memberId) return { kind: 'self' };
+
+    return relations.find(({ profile }) => profile.id === profileId) ?? { kind: 'stranger' };
+  }).data;
+}
+
+export function useLiveFriends(): void {
+  useRefetchOn('friendship.changed', RELATIONS_KEY);
+}

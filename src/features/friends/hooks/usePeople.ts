@@ -1,0 +1,48 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { PublicProfile } from '@tapri/contract';
+
+import { useDevice } from '@shared/device/useDevice';
+import { useDebounced } from '@shared/hooks/useDebounced';
+import { useSession } from '@shared/session/useSession';
+
+import { peopleService } from '../services/peopleService';
+
+export function usePublicProfile(profileId: string): UseQueryResult<PublicProfile> {
+  const { api } = useSession();
+
+  return useQuery({
+    queryKey: ['people', profileId],
+    queryFn: () => peopleService.get(api, profileId),
+  });
+}
+
+export function useHandleSearch(typed: string): UseQueryResult<PublicProfile[]> {
+  const { api } = useSession();
+  const start = useDebounced(typed);
+
+  return useQuery({
+    queryKey: ['people', 'search', start],
+    queryFn: () => peopleService.search(api, start),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A mutation, not a query, because the address book is read only when the member says so. */
+export function useContactMatch(): UseMutationResult<PublicProfile[] | 'denied', Error, void> {
+  const { api } = useSession();
+  const { permissions, contacts } = useDevice();
+
+  return useMutation({
+    async mutationFn() {
+      if (!(await permissions.request('contacts'))) return 'denied';
+
+      return peopleService.matchNumbers(api, await contacts.readPhoneNumbers());
+    },
+  });
+}

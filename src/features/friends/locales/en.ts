@@ -1,0 +1,52 @@
+export const friendsEn = {
+  title: 'Friends',
+  search: 'Search by handle',
+  noMatch: 'Nobody has that handle',
+  noMatchHint: 'Check the spelling, or ask your friend for theirs.',
+  lists: {
+    friend: {
+      label: 'Friends',
+      empty: 'No friends yet',
+      hint: 'Search for a handle, or find people from your contacts.',
+    },
+    received: {
+      label: 'Requests',
+      empty: 'No requests',
+      hint: 'When someone asks to be your friend, it shows here.',
+    },
+    sent: {
+      label: 'Sent',
+      empty: 'Nothing waiting',
+      hint: 'Requests that you send stay here until they are answered.',
+    },
+    blocked: {
+      label: 'Blocked',
+      empty: 'Nobody is blocked',
+      hint: 'You can block someone from their profile.',
+    },
+  },
+  requestsWaiting: 'Requests · {{count}}',
+  add: 'Add friend',
+  accept: 'Accept',
+  decline: 'Decline',
+  withdraw: 'Cancel request',
+  unfriend: 'Unfriend',
+  unfriendTitle: 'Unfriend {{name}}?',
+  unfriendMessage: "Your chat stays, and you won't see each other online.",
+  block: 'Block',
+  blockTitle: 'Block {{name}}?',
+  blockMessage: "They won't be able to reach you or see you online. We won't tell them.",
+  unblock: 'Unblock',
+  contacts: {
+    title: 'Find from contacts',
+    askTitle: 'See who is already here',
+    askHint:
+      "Tapri sends your contacts' phone numbers to look for matches, then forgets them. Names stay on your phone, and nobody is messaged.",
+    agree: 'Check my contacts',
+    deniedTitle: "Tapri can't see your contacts",
+    deniedHint: 'Allow contacts in settings, or search by handle instead.',
+    checkAgain: 'Check again',
+    empty: 'None of your contacts are here yet',
+    emptyHint: 'Try searching by handle instead.',
+  },
+};

@@ -1,0 +1,41 @@
+import {
+  friendshipSchema,
+  listOf,
+  publicProfileSchema,
+  type Friendship,
+  type PublicProfile,
+} from '@tapri/contract';
+
+import type { Api } from '@shared/services/api';
+
+export const friendService = {
+  async list(api: Api): Promise<Friendship[]> {
+    const response = await api.get('/friendships');
+    return listOf(friendshipSchema).parse(response.data).items;
+  },
+
+  async listBlocked(api: Api): Promise<PublicProfile[]> {
+    const response = await api.get('/blocks');
+    return listOf(publicProfileSchema).parse(response.data).items;
+  },
+
+  async request(api: Api, profile_id: string): Promise<void> {
+    await api.post('/friendships', { profile_id });
+  },
+
+  async accept(api: Api, friendshipId: string): Promise<void> {
+    await api.post(`/friendships/${friendshipId}/accept`);
+  },
+
+  async end(api: Api, friendshipId: string): Promise<void> {
+    await api.delete(`/friendships/${friendshipId}`);
+  },
+
+  async block(api: Api, profileId: string): Promise<void> {
+    await api.put(`/blocks/${profileId}`);
+  },
+
+  async unblock(api: Api, profileId: string): Promise<void> {
+    await api.delete(`/blocks/${profileId}`);
+  },
+};

@@ -1,0 +1,33 @@
+import {
+  listOf,
+  MAX_NUMBERS_PER_MATCH,
+  publicProfileSchema,
+  toPhoneNumber,
+  type PublicProfile,
+} from '@tapri/contract';
+import { chunk, compact, uniq } from 'es-toolkit';
+
+import type { Api } from '@shared/services/api';
+
+const peopleSchema = listOf(publicProfileSchema);
+
+export const peopleService = {
+  async get(api: Api, profileId: string): Promise<PublicProfile> {
+    const response = await api.get(`/profiles/${profileId}`);
+    return publicProfileSchema.parse(response.data);
+  },
+
+  async search(api: Api, q: string): Promise<PublicProfile[]> {
+    const response = await api.get('/profiles', { params: { q } });
+    return peopleSchema.parse(response.data).items;
+  },
+
+  async matchNumbers(api: Api, typedNumbers: string[]): Promise<PublicProfile[]> {
+    const batches = chunk(uniq(compact(typedNumbers.map(toPhoneNumber))), MAX_NUMBERS_PER_MATCH);
+    const responses = await Promise.all(
+      batches.map(numbers => api.post('/contacts/match', { numbers })),
+    );
+
+    return responses.flatMap(response => peopleSchema.parse(response.data).items);
+  },
+};

@@ -1,0 +1,2 @@
+export { homeEn } from './locales/en';
+export { HomeScreen } from './screens/HomeScreen';

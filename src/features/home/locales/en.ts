@@ -1,0 +1,9 @@
+export const homeEn = {
+  title: 'Home',
+  greeting: 'Hey, {{name}}',
+  empty: 'Nothing here today',
+  emptyHint: 'Your chats are one tab away.',
+  tileHints: {
+    Investing: 'Stocks, funds and crypto',
+  },
+};

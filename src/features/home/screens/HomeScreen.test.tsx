@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderScreen, tap, wait } from '@test/render';
+import { aList, aServer } from '@test/server';
+
+import { HomeScreen } from './HomeScreen';
+
+const INVESTING = {
+  id: 'investing',
+  title: 'Investing',
+  icon: 'trending-up',
+  route: 'Investing',
+  order: 1,
+  enabled: true,
+};
+
+function showHome(tiles) {
+  return renderScreen(HomeScreen, { server: aServer({ 'GET /tiles': aList(tiles) }) });
+}
+
+test('a tile opens its screen', async () => {
+  const { navigations } = await showHome([INVESTING]);
+
+  await tap(/Investing/);
+
+  expect(navigations).toMatchObject([{ name: 'Investing' }]);
+});
+
+test('a tile for a screen that this build lacks is skipped', async () => {
+  await showHome([INVESTING, { ...INVESTING, id: 'games', title: 'Games', route: 'Games' }]);
+
+  expect(screen.queryByText('Games')).toBeNull();
+});
+
+test('the tiles show offline after a restart', async () => {
+  const { device, server } = await showHome([INVESTING]);
+  await wait(2000);
+  screen.unmount();
+  server.goDown();
+
+  await renderScreen(HomeScreen, { device, server });
+
+  expect(screen.getByText('Investing')).toBeVisible();
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@shared/components/Avatar';
+import { TabHeader } from '@shared/components/Header';
+import { QueryView } from '@shared/components/QueryView';
+import { Screen } from '@shared/components/Screen';
+import { ScrollBody } from '@shared/components/ScrollBody';
+import { Touchable } from '@shared/components/Touchable';
+import { useDates } from '@shared/i18n/useDates';
+import { useAppNavigation } from '@shared/navigation/routes';
+import { useOwnProfile } from '@shared/session/useSession';
+import { firstNameOf } from '@shared/utils/names';
+
+import { TileGrid } from '../components/TileGrid';
+import { useTiles } from '../hooks/useTiles';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  const profile = useOwnProfile();
+  const query = useTiles();
+
+  return (
+    <Screen>
+      <TabHeader
+        kicker={dates.weekdayAndDate(new Date())}
+        title={t('home.greeting', { name: firstNameOf(profile.display_name) })}
+      >
+        <Touchable
+          aria-label={t('settings.title')}
+          className="p-0.5"
+          onPress={() => navigation.navigate('Settings')}
+        >
+          <Avatar of={profile} size="small" />
+        </Touchable>
+      </TabHeader>
+
+      <ScrollBody>
+        <QueryView query={query} skeleton="cards">
+          {tiles => <TileGrid tiles={tiles} />}
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}

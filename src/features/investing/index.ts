@@ -1,0 +1,2 @@
+export { investingEn } from './locales/en';
+export { InvestingScreen } from './screens/InvestingScreen';

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderScreen, tap, wait } from '@test/render';
+import { aList, aRefusal, aServer } from '@test/server';
+
+import { InvestingScreen } from './InvestingScreen';
+
+const ROUTE = 'GET /investing/launchers';
+const GROWW = {
+  name: 'Groww',
+  category: 'stocks',
+  url: 'https://groww.in',
+  android_package: 'com.nextbillion.groww',
+};
+
+test('a card opens its app', async () => {
+  const { device } = await renderScreen(InvestingScreen, {
+    server: aServer({ [ROUTE]: aList([GROWW]) }),
+  });
+
+  await tap(/Groww/, 'link');
+
+  expect(device.links.openApp).toHaveBeenCalledWith(GROWW);
+});
+
+test('a list that failed loads on Retry', async () => {
+  const server = aServer({ [ROUTE]: aRefusal('internal_error') });
+  await renderScreen(InvestingScreen, { server });
+  await wait(2000);
+  server.routes[ROUTE] = aList([GROWW]);
+
+  await tap('Retry');
+
+  expect(screen.getByText('Groww')).toBeVisible();
+});

@@ -1,0 +1,3 @@
+export { profileEn } from './locales/en';
+export { MemberProfileScreen } from './screens/MemberProfileScreen';
+export { ProfileSetupScreen } from './screens/ProfileSetupScreen';

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@shared/components/Button';
+import { Footer } from '@shared/components/Footer';
+import { FormField } from '@shared/components/FormField';
+import { TabHeader } from '@shared/components/Header';
+import { Screen } from '@shared/components/Screen';
+import { ScrollBody } from '@shared/components/ScrollBody';
+import { Text } from '@shared/components/Text';
+import { useAccount } from '@shared/session/useSession';
+
+import { BirthDateField } from '../components/BirthDateField';
+import { HandleField } from '../components/HandleField';
+import { useProfileSetup } from '../hooks/useProfileSetup';
+
+export function ProfileSetupScreen({ token }: { token: string }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { form, submit } = useProfileSetup(token);
+
+  return (
+    <Screen>
+      <TabHeader title={t('profile.setupTitle')} />
+
+      <ScrollBody>
+        <Text color="secondary">{t('profile.setupHint')}</Text>
+        <FormField
+          control={form.control}
+          name="display_name"
+          label={t('profile.name')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <HandleField control={form.control} />
+        <BirthDateField control={form.control} />
+        <Button
+          variant="quiet"
+          label={t('profile.startOver')}
+          onPress={() => void account.signOut()}
+        />
+      </ScrollBody>
+
+      <Footer>
+        <Button
+          size="large"
+          label={t('profile.save')}
+          isBusy={form.formState.isSubmitting}
+          onPress={submit}
+        />
+      </Footer>
+    </Screen>
+  );
+}

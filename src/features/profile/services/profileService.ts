@@ -1,0 +1,21 @@
+import { handleStatusSchema, profileSchema, type NewProfile, type Profile } from '@tapri/contract';
+
+import type { Api } from '@shared/services/api';
+import { codeOf } from '@shared/services/apiError';
+
+export const profileService = {
+  async create(api: Api, fields: NewProfile): Promise<Profile> {
+    const response = await api.post('/me', fields).catch((error: unknown) => {
+      // An earlier try was saved, but its answer never arrived.
+      if (codeOf(error) === 'profile_exists') return api.patch('/me', fields);
+      throw error;
+    });
+
+    return profileSchema.parse(response.data);
+  },
+
+  async isHandleAvailable(api: Api, handle: string): Promise<boolean> {
+    const response = await api.get('/handle-status', { params: { handle } });
+    return handleStatusSchema.parse(response.data).available;
+  },
+};

@@ -1,0 +1,2 @@
+export { settingsEn } from './locales/en';
+export { SettingsScreen } from './screens/SettingsScreen';

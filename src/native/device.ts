@@ -1,0 +1,26 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { uses24HourClock } from 'react-native-localize';
+
+import type { Device } from '@shared/device/types';
+
+import { contacts } from './contacts';
+import { DatePicker } from './DatePicker';
+import { watchLifecycle } from './lifecycle';
+import { links } from './links';
+import { watchNetwork } from './network';
+import { permissions } from './permissions';
+import { secureStore } from './secureStore';
+
+export function createNativeDevice(serverUrl: string): Device {
+  return {
+    network: watchNetwork(serverUrl),
+    lifecycle: watchLifecycle(),
+    locale: { uses24HourClock },
+    secureStore,
+    storage: createAsyncStorage('tapri'),
+    permissions,
+    contacts,
+    links,
+    DatePicker,
+  };
+}

@@ -1,0 +1,19 @@
+import { Linking, Platform } from 'react-native';
+
+import type { Links } from '@shared/device/types';
+
+async function open(url: string): Promise<void> {
+  await Linking.openURL(url);
+}
+
+export const links: Links = {
+  open,
+
+  openApp({ url, android_package }) {
+    // iOS hands a site's address to its app when that is installed. On Android the Play Store
+    // launches an installed package, and shows its listing otherwise.
+    if (Platform.OS === 'ios' || !android_package) return open(url);
+
+    return open(`market://launch?id=${encodeURIComponent(android_package)}`).catch(() => open(url));
+  },
+};

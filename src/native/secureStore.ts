@@ -1,0 +1,29 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+
+import type { SecureStore } from '@shared/device/types';
+
+const service = 'app.tapri.session';
+
+export const secureStore: SecureStore = {
+  async readToken() {
+    const entry = await getGenericPassword({ service });
+
+    return entry ? entry.password : null;
+  },
+
+  async saveToken(token) {
+    // Readable while the phone is locked, and never copied to another phone by a backup.
+    const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+
+    await setGenericPassword('session', token, { service, accessible });
+  },
+
+  async clear() {
+    await resetGenericPassword({ service });
+  },
+};

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { tintFor } from '../theme/tints';
+import { colors } from '../theme/tokens';
+import { initialsOf } from '../utils/names';
+import { Text } from './Text';
+
+const SIZES = { small: 40, medium: 52, large: 104 };
+
+interface Props {
+  /** A profile, or anything else with an id and a name. */
+  of: { id: string; display_name: string };
+  size?: keyof typeof SIZES;
+  isOnline?: boolean;
+}
+
+export function Avatar({ of, size = 'medium', isOnline = false }: Props): ReactNode {
+  const { t } = useTranslation();
+  const side = SIZES[size];
+
+  return (
+    <View
+      className="items-center justify-center rounded-full"
+      style={{ width: side, height: side, backgroundColor: colors[tintFor(of.id)] }}
+    >
+      <Text
+        aria-hidden
+        variant="display"
+        color="ground"
+        allowFontScaling={false}
+        style={{ fontSize: side * 0.35, lineHeight: side * 0.6 }}
+      >
+        {initialsOf(of.display_name)}
+      </Text>
+      {isOnline && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('common.online')}
+          className="absolute -bottom-0.5 -right-0.5 h-4 w-4 rounded-full border-[3px] border-ground bg-success"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+
+import type { Color } from '../theme/tokens';
+import { Text } from './Text';
+
+interface Props extends Omit<PressableProps, 'children' | 'style'> {
+  title: string;
+  titleColor?: Color;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Part of the row, such as a time or a chevron. */
+  trailing?: ReactNode;
+  /** Buttons beside the row. They stay outside it, so that screen readers can reach them. */
+  actions?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  actions,
+  ...press
+}: Props): ReactNode {
+  const content = (
+    <View className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" color={titleColor} numberOfLines={1}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? (
+          <Text variant="detail" color="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+
+  return (
+    <View className="flex-row items-center">
+      {press.onPress ? (
+        <Pressable role="button" {...press} className="flex-1 active:bg-raised">
+          {content}
+        </Pressable>
+      ) : (
+        <View className="flex-1">{content}</View>
+      )}
+      {actions !== undefined && <View className="flex-row items-center gap-2 pr-4">{actions}</View>}
+    </View>
+  );
+}

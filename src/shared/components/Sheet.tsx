@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  /** Called once the sheet has gone. On iOS another sheet or a picker can open only then. */
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      isVisible={isOpen}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationInTiming={200}
+      animationOutTiming={150}
+      backdropTransitionOutTiming={1}
+      statusBarTranslucent
+      style={{ margin: 0, marginTop: insets.top + 48, justifyContent: 'flex-end' }}
+    >
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flexShrink: 1 }}>
+        <View
+          className="shrink rounded-t-3xl bg-surface"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          <View className="flex-row items-center py-2 pl-4 pr-2">
+            <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ComponentType } from 'react';
+import type { StoreApi } from 'zustand';
+
+/** A value that changes by itself, to read with `useStore` or to subscribe to. */
+type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+
+export interface NetworkState {
+  isOnline: boolean;
+  /** Such as `wifi` or `cellular`. Open connections do not survive a change of it. */
+  kind: string;
+}
+
+export interface SecureStore {
+  readToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface CacheStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  clear(): Promise<void>;
+}
+
+export type Permission = 'contacts';
+
+export interface Permissions {
+  /** Asks if it has to, and says whether the app now has the permission. */
+  request(permission: Permission): Promise<boolean>;
+  openSettings(): Promise<void>;
+}
+
+export interface Contacts {
+  readPhoneNumbers(): Promise<string[]>;
+}
+
+export interface Links {
+  open(url: string): Promise<void>;
+  /** Opens another company's app, or failing that its site. */
+  openApp(app: { url: string; android_package: string | null }): Promise<void>;
+}
+
+export interface DatePickerProps {
+  /** Days are local dates, as `YYYY-MM-DD`. */
+  day: string;
+  latestDay: string;
+  title: string;
+  onPick: (day: string) => void;
+  onDismiss: () => void;
+}
+
+/** All that the app asks of the phone. An entry hands in the real one or a stand-in. */
+export interface Device {
+  network: Live<NetworkState>;
+  lifecycle: Live<{ isInFront: boolean }>;
+  locale: { uses24HourClock(): boolean };
+  secureStore: SecureStore;
+  storage: CacheStorage;
+  permissions: Permissions;
+  contacts: Contacts;
+  links: Links;
+  /** Open for as long as it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,23 @@
+import { ERRORS } from '@tapri/contract';
+import { mapValues } from 'es-toolkit';
+
+export const commonEn = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  done: 'Done',
+  retry: 'Retry',
+  loading: 'Loading',
+  online: 'online',
+  openSettings: 'Open settings',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  failed: "That didn't load",
+  offlineHint: 'Check your connection and try again.',
+};
+
+export const errorsEn = {
+  ...mapValues(ERRORS, (error): string => error.message),
+  offline: "You're offline",
+};

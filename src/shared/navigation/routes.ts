@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Chats: undefined;
+  Home: undefined;
+};
+
+export type Routes = {
+  SignIn: undefined;
+  Code: { identifier: string };
+  ProfileSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewChat: undefined;
+  Conversation: { conversationId: string };
+  Friends: undefined;
+  Contacts: undefined;
+  MemberProfile: { profileId: string };
+  Settings: undefined;
+  Investing: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation();
+}

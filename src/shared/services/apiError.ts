@@ -1,0 +1,29 @@
+import { failureSchema, type ErrorCode, type FieldErrors } from '@tapri/contract';
+
+type ApiErrorCode = ErrorCode | 'offline';
+
+/** A request that the server refused, or that never reached it. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    readonly fields: FieldErrors = {},
+  ) {
+    super(code);
+  }
+}
+
+/** The error that an answer from the server holds, if it holds one. */
+export function refusalIn(answer: unknown): ApiError | null {
+  const failure = failureSchema.safeParse(answer).data;
+
+  return failure ? new ApiError(failure.error.code, failure.error.fields) : null;
+}
+
+export function codeOf(error: unknown): ApiErrorCode {
+  return error instanceof ApiError ? error.code : 'internal_error';
+}
+
+/** Whether the same request could succeed later. */
+export function isTemporary(error: unknown): boolean {
+  return ['offline', 'rate_limited', 'internal_error'].includes(codeOf(error));
+}

@@ -1,0 +1,90 @@
+import {
+  CLIENT_EVENTS,
+  SERVER_EVENTS,
+  type ClientEvent,
+  type EventInput,
+  type EventPayload,
+  type EventResult,
+  type ServerEvent,
+} from '@tapri/contract';
+import { io } from 'socket.io-client';
+
+import { ApiError, refusalIn } from './apiError';
+import type { Credentials } from './credentials';
+
+const ACK_TIMEOUT_MS = 10_000;
+
+export type Unsubscribe = () => void;
+
+export interface Socket {
+  isConnected(): boolean;
+  /** Drops any connection and makes a new one now, without waiting for the backoff. */
+  reconnect(): void;
+  close(): void;
+  /** Rejects with an `ApiError`: the server's refusal, or `offline` when no answer came. */
+  request<Event extends ClientEvent>(
+    event: Event,
+    input: EventInput<Event>,
+  ): Promise<EventResult<Event>>;
+  /** For what matters only now, such as typing: it is dropped when there is no connection. */
+  notify<Event extends ClientEvent>(event: Event, input: EventInput<Event>): void;
+  on<Event extends ServerEvent>(
+    event: Event,
+    listener: (payload: EventPayload<Event>) => void,
+  ): Unsubscribe;
+  onConnect(listener: () => void): Unsubscribe;
+}
+
+export function createSocket(url: string, { token, onRejected }: Credentials): Socket {
+  const socket = io(url, {
+    transports: ['websocket'],
+    auth: { token },
+    autoConnect: false,
+    forceNew: true,
+  });
+
+  // The server hangs up on a session that has ended. The next handshake says whether it did.
+  socket.on('disconnect', reason => {
+    if (reason === 'io server disconnect') socket.connect();
+  });
+  socket.on('connect_error', error => {
+    if ('data' in error && refusalIn(error.data)?.code === 'unauthorized') onRejected();
+  });
+
+  function listen(event: string, listener: (payload: unknown) => void): Unsubscribe {
+    socket.on(event, listener);
+    return () => socket.off(event, listener);
+  }
+
+  return {
+    isConnected: () => socket.connected,
+    reconnect: () => socket.disconnect().connect(),
+    close: () => socket.disconnect(),
+
+    async request(event, input) {
+      // Socket.IO would buffer the event and send it later, behind the outbox's back.
+      if (!socket.connected) throw new ApiError('offline');
+
+      const answer: unknown = await socket
+        .timeout(ACK_TIMEOUT_MS)
+        .emitWithAck<string>(event, input)
+        .catch(() => Promise.reject(new ApiError('offline')));
+
+      const refusal = refusalIn(answer);
+      if (refusal) throw refusal;
+      return CLIENT_EVENTS[event].result.parse(answer);
+    },
+
+    notify(event, input) {
+      if (socket.connected) socket.emit<string>(event, input);
+    },
+
+    on: (event, listener) =>
+      listen(event, payload => {
+        // An event that this build cannot read is skipped; catch-up then brings what it held.
+        const parsed = SERVER_EVENTS[event].safeParse(payload);
+        if (parsed.success) listener(parsed.data);
+      }),
+    onConnect: listener => listen('connect', listener),
+  };
+}

@@ -1,0 +1,44 @@
+/** Tailwind reads this file, so `bg-surface` in a class and `colors.surface` in code agree. */
+export const colors = {
+  ground: '#1a0f1f',
+  surface: '#26172d',
+  raised: '#33213b',
+  highest: '#432d4d',
+  text: '#f8ecf2',
+  secondary: '#c9b6c6',
+  accent: '#ffb74a',
+  'on-accent': '#2e1800',
+  success: '#4fdcc0',
+  danger: '#ff8f87',
+  bubble: '#5c3350',
+  'hero-start': '#4a2d73',
+  'hero-end': '#7a3553',
+  pink: '#ff7aa8',
+  blue: '#8ec5ff',
+  violet: '#c9a7ff',
+} as const;
+
+export type Color = keyof typeof colors;
+
+/** Each weight is a family of its own, named after its file in `assets/fonts`. */
+export const fonts = {
+  body: 'Inter-Regular',
+  strong: 'Inter-SemiBold',
+  title: 'Manrope-Bold',
+  display: 'Manrope-ExtraBold',
+} as const;
+
+/** @public Size and line height. */
+export const fontSizes = {
+  xs: ['12px', '16px'],
+  sm: ['14px', '20px'],
+  base: ['16px', '22px'],
+  xl: ['20px', '28px'],
+  '2xl': ['28px', '36px'],
+  '3xl': ['40px', '46px'],
+};
+
+export const shadows = {
+  glow: { boxShadow: `0 4px 20px ${colors.accent}40` },
+  floating: { boxShadow: '0 8px 24px #00000066' },
+} as const;

@@ -1,0 +1,29 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { startScratchServer } from '../../../backend/dev/devServer';
+
+/** Starts a backend and a built preview, each on a free port, and hands on their addresses. */
+export default async function globalSetup() {
+  const { build, preview } = await import('vite');
+  const backend = await startScratchServer();
+  process.env.VITE_SERVER_URL = backend.url;
+
+  const outDir = await mkdtemp(path.join(tmpdir(), 'tapri-preview-'));
+  const config = {
+    configFile: path.join(__dirname, '../../../dev/preview/vite.config.mts'),
+    logLevel: 'error',
+    build: { outDir, minify: false },
+    preview: { port: 0 },
+  };
+  await build(config);
+  const site = await preview(config);
+  process.env.PREVIEW_URL = site.resolvedUrls.local[0];
+
+  return async () => {
+    await site.close();
+    await backend.stop();
+    await rm(outDir, { recursive: true });
+  };
+}

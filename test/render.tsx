@@ -1,0 +1,76 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@core/App';
+import { Stack } from '@core/navigation/stack';
+import { AppProviders } from '@core/providers/AppProviders';
+import { SessionProviders } from '@core/providers/SessionProviders';
+import { createAccount } from '@shared/session/account';
+
+import { ME } from './builders';
+import { aDevice } from './device';
+import { aServer } from './server';
+
+/** Lets fake time pass, and with it whatever requests, pauses and animations were waiting. */
+export async function wait(ms = 300) {
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+export async function tap(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await wait();
+}
+
+export async function fillIn(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait();
+}
+
+/** Launches the whole app on a device, in whatever state that device was left. */
+export async function renderApp({ device = aDevice(), server = aServer() } = {}) {
+  render(<App device={device} server={server} />);
+  await wait();
+
+  return { device, server };
+}
+
+async function signIn(device, server) {
+  const account = createAccount({ device, server });
+  await account.signIn({ token: 'token', profile: ME });
+
+  return { account, session: account.store.getState().session };
+}
+
+/** Launches the whole app with `ME` signed in. */
+export async function renderSignedIn({ device = aDevice(), server = aServer() } = {}) {
+  const { session } = await signIn(device, server);
+  await session.close();
+
+  return renderApp({ device, server });
+}
+
+/** Shows one screen to `ME`. `navigations` lists where it then tries to go. */
+export async function renderScreen(
+  Component,
+  { params, device = aDevice(), server = aServer() } = {},
+) {
+  const { account, session } = await signIn(device, server);
+  const navigations = [];
+
+  render(
+    <AppProviders device={device} account={account}>
+      <SessionProviders session={session}>
+        <NavigationContainer onUnhandledAction={action => navigations.push(action.payload)}>
+          <Stack.Navigator>
+            <Stack.Screen name="Subject" component={Component} initialParams={params} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </SessionProviders>
+    </AppProviders>,
+  );
+  await wait();
+
+  return { device, server, navigations };
+}

@@ -1,0 +1,68 @@
+import { ERRORS } from '@tapri/contract';
+import { AxiosError } from 'axios';
+
+import { ME } from '../builders';
+import { serveChats } from './chats';
+import { inMemorySocket } from './socket';
+
+export function aList(items = []) {
+  return { items, next_cursor: null };
+}
+
+export function aRefusal(code, fields?) {
+  return { error: { code, message: ERRORS[code].message, fields } };
+}
+
+/**
+ * A backend that lives in memory. Each of `answers` is keyed like `GET /tiles`, and is a body or
+ * a function from the request's body or query to one.
+ */
+export function aServer(answers = {}) {
+  const link = { isUp: true };
+  const socket = inMemorySocket(link);
+  const requests = [];
+  const routes = {
+    'GET /me': ME,
+    'GET /tiles': aList(),
+    'GET /friendships': aList(),
+    'GET /blocks': aList(),
+    'GET /presence': aList(),
+  };
+  const addChat = serveChats(routes, socket);
+  Object.assign(routes, answers);
+
+  async function httpAdapter(config) {
+    if (!link.isUp) throw new AxiosError('Network Error');
+
+    const route = `${config.method.toUpperCase()} ${config.url}`;
+    const input =
+      typeof config.data === 'string' ? JSON.parse(config.data) : (config.data ?? config.params);
+    requests.push({ route, input });
+
+    const answer = routes[route] ?? aRefusal('not_found');
+    const data = typeof answer === 'function' ? await answer(input) : answer;
+    if (data?.error) throw new AxiosError('Refused', undefined, config, undefined, { data });
+
+    return { data, status: 200, headers: {}, config };
+  }
+
+  return {
+    url: 'https://tapri.test',
+    httpAdapter,
+    createSocket: () => socket,
+
+    routes,
+    socket,
+    addChat,
+    /** What the app has sent to one route. */
+    received: name => requests.filter(({ route }) => route === name).map(({ input }) => input),
+    goDown() {
+      link.isUp = false;
+      socket.close();
+    },
+    comeBack() {
+      link.isUp = true;
+      socket.reconnect();
+    },
+  };
+}
