@@ -1,27 +1,37 @@
 import { launcherSchema } from '@tapri/contract';
-import { sql } from 'drizzle-orm';
 
-import { aMember, itemsOf, queryAsOwner } from './support/builders';
+import { tilesCommand } from '../src/cli/tiles.command';
+import { aMember, itemsOf } from './support/builders';
+import { runCommand } from './support/cli';
 import { withServer } from './support/server';
 
 withServer();
 
-test('a tile added on the server shows in its place', async () => {
-  await queryAsOwner(
-    sql`insert into tiles values ('news', 'News', 'feed', 'https://a.example', 0)`,
-  );
+async function tileIds() {
+  const tiles = await itemsOf(await aMember(), '/tiles');
+  return tiles.map(tile => tile.id);
+}
 
-  const [first] = await itemsOf(await aMember(), '/tiles');
+test('a tile that the operator adds shows', async () => {
+  await runCommand(tilesCommand, 'add', 'news', '--title=News', '--route=https://news.example');
 
-  expect(first.title).toBe('News');
+  expect(await tileIds()).toContain('news');
 });
 
-test('a disabled tile does not show', async () => {
-  await queryAsOwner(sql`update tiles set enabled = false where id = 'investing'`);
+test('a tile that the operator moves shows in its new place', async () => {
+  await runCommand(tilesCommand, 'move', 'faith', '1');
 
-  const tiles = await itemsOf(await aMember(), '/tiles');
+  expect((await tileIds())[0]).toBe('faith');
+});
 
-  expect(tiles.map(tile => tile.id)).not.toContain('investing');
+test('a tile that the operator disables does not show', async () => {
+  await runCommand(tilesCommand, 'disable', 'investing');
+
+  expect(await tileIds()).not.toContain('investing');
+});
+
+test('a change to an unknown tile is refused by name', async () => {
+  await expect(runCommand(tilesCommand, 'disable', 'games')).rejects.toThrow('no tile "games"');
 });
 
 test('the launchers cover stocks and crypto', async () => {

@@ -10,8 +10,11 @@ const secureUrlSchema = z
   .url({ protocol: /^https?$/, abort: true })
   .refine(url => url.startsWith('https:') || isLoopback(url), 'must use https, except on loopback');
 
-const settingsSchema = z.object({
+const storageSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+});
+
+const settingsSchema = storageSettingsSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(1).max(65_535).default(4000),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
@@ -23,11 +26,20 @@ const settingsSchema = z.object({
   SMS_GATEWAY_TOKEN: z.string().min(1),
 });
 
-type Settings = z.infer<typeof settingsSchema>;
+export function readSettings(environment: NodeJS.ProcessEnv): z.infer<typeof settingsSchema> {
+  return read(settingsSchema, environment);
+}
+
+/** The few settings that operator commands need. */
+export function readStorageSettings(
+  environment: NodeJS.ProcessEnv,
+): z.infer<typeof storageSettingsSchema> {
+  return read(storageSettingsSchema, environment);
+}
 
 /** Throws one error that names every setting that is missing or wrong. */
-export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const settings = settingsSchema.safeParse(environment, {
+function read<Settings>(schema: z.ZodType<Settings>, environment: NodeJS.ProcessEnv): Settings {
+  const settings = schema.safeParse(environment, {
     error: issue => (issue.input === undefined ? 'is missing' : undefined),
   });
   if (settings.success) return settings.data;

@@ -1,0 +1,11 @@
+import { Command } from 'commander';
+
+import { exitWithReason } from '../exit';
+import { tilesCommand } from './tiles.command';
+import { withOwner } from './withOwner';
+
+new Command('tapri')
+  .description('Operator commands. They work on the database at DATABASE_URL.')
+  .addCommand(tilesCommand(withOwner))
+  .parseAsync()
+  .catch(exitWithReason);
