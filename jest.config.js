@@ -8,6 +8,15 @@ const UNCOMPILED_APP_PACKAGES = [
   'uuid',
 ];
 
+const UNCOMPILED_BACKEND_PACKAGES = [
+  '@borewit',
+  '@tokenizer',
+  'file-type',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+];
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -23,7 +32,9 @@ module.exports = {
     {
       displayName: 'backend',
       roots: ['<rootDir>/backend/tests'],
+      resolver: '<rootDir>/backend/tests/support/resolver.js',
       transform: { '\\.[jt]s$': ['babel-jest', { configFile: './backend/babel.config.js' }] },
+      transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_BACKEND_PACKAGES.join('|')})`],
     },
   ],
 };

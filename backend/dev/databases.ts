@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 import { Client, escapeIdentifier } from 'pg';
 
@@ -7,6 +10,7 @@ import { devSettings } from './settings';
 
 export interface ScratchDatabase {
   url: string;
+  mediaFolder: string;
   drop(): Promise<void>;
 }
 
@@ -19,16 +23,21 @@ export async function createDatabaseUnlessExists(url: string): Promise<void> {
   });
 }
 
-/** An empty database beside the development one, for a test or a benchmark to own. */
+/** An empty database and media folder, for a test or a benchmark to own. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const name = `tapri_scratch_${randomBytes(6).toString('hex')}`;
   const url = withDatabase(devSettings.DATABASE_URL, name);
+  const mediaFolder = path.join(tmpdir(), name);
 
   await createDatabaseUnlessExists(url);
 
   return {
     url,
-    drop: () => onServerOf(url, client => client.query(`drop database ${name} with (force)`)),
+    mediaFolder,
+    async drop() {
+      await onServerOf(url, client => client.query(`drop database ${name} with (force)`));
+      await rm(mediaFolder, { recursive: true, force: true });
+    },
   };
 }
 

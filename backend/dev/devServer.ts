@@ -2,6 +2,7 @@ import cors from 'cors';
 import { mapValues } from 'es-toolkit';
 import { Router } from 'express';
 
+import { createFolderStore } from '../src/adapters/mediaStore';
 import { createLogger } from '../src/config/logger';
 import { RATE_LIMITS } from '../src/config/rateLimits';
 import type { ServerOptions } from '../src/context';
@@ -9,6 +10,7 @@ import { openDatabase } from '../src/db/database';
 import { createServer } from '../src/server';
 import { createScratchDatabase } from './databases';
 import { createInbox, inboxRouter, type Inbox } from './inbox';
+import { devSettings } from './settings';
 
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -24,6 +26,7 @@ export interface DevOverrides extends Partial<ServerOptions> {
 
 export interface DevServer extends ServerOptions {
   url: string;
+  databaseUrl: string;
   inbox: Inbox;
   stop(): Promise<void>;
 }
@@ -41,6 +44,7 @@ export async function startDevServer(
     logger,
     mail: inbox,
     sms: inbox,
+    mediaStore: createFolderStore(devSettings.MEDIA_DIR),
     rateLimits: LOOSE_RATE_LIMITS,
     codeSecret: 'a secret for development only',
     trustedProxies: 0,
@@ -54,6 +58,7 @@ export async function startDevServer(
   return {
     ...options,
     url: `http://127.0.0.1:${await server.listen(port, host)}`,
+    databaseUrl,
     inbox,
     async stop() {
       await server.close();
@@ -65,7 +70,10 @@ export async function startDevServer(
 /** A dev server on a database of its own, which goes when the server stops. */
 export async function startScratchServer(overrides?: DevOverrides): Promise<DevServer> {
   const scratch = await createScratchDatabase();
-  const server = await startDevServer(scratch.url, overrides);
+  const server = await startDevServer(scratch.url, {
+    mediaStore: createFolderStore(scratch.mediaFolder),
+    ...overrides,
+  });
 
   return { ...server, stop: () => server.stop().finally(() => scratch.drop()) };
 }

@@ -1,4 +1,5 @@
 import { exitWithReason } from '../src/exit';
+import { startJobs } from '../src/jobs';
 import { createDatabaseUnlessExists } from './databases';
 import { startDevServer } from './devServer';
 import { createInbox } from './inbox';
@@ -19,6 +20,7 @@ async function main(): Promise<void> {
     inbox,
     prepare: loadSampleDataOnce,
   });
+  await startJobs(DATABASE_URL, server);
   console.log(`Ready at ${server.url}`);
 }
 

@@ -12,6 +12,7 @@ if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
 export const devSettings = z
   .object({
     DATABASE_URL: z.string().default(`postgres://${userInfo().username}@localhost:5432/tapri`),
+    MEDIA_DIR: z.string().default(path.join(__dirname, '../.media')),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().default(4000),
     METRO_PORT: z.coerce.number().default(8081),

@@ -12,6 +12,7 @@ import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
 import { friendsRouter } from './modules/friends/friends.router';
 import { investingRouter } from './modules/investing/investing.router';
+import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
 import { presenceRouter } from './modules/presence/presence.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
@@ -34,6 +35,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   // Open to anyone who has signed in.
   app.use(requireSession(context), limitPerMember(context.rateLimits.requestsPerMember));
   app.use(profileSetupRouter());
+  app.use(mediaRouter(context));
 
   // Open to members.
   app.use(requireProfile);

@@ -1,4 +1,5 @@
 import type { Mail } from './adapters/mail';
+import type { MediaStore } from './adapters/mediaStore';
 import type { Sms } from './adapters/sms';
 import type { Logger } from './config/logger';
 import type { RateLimits } from './config/rateLimits';
@@ -11,6 +12,7 @@ export interface ServerOptions {
   logger: Logger;
   mail: Mail;
   sms: Sms;
+  mediaStore: MediaStore;
   rateLimits: RateLimits;
   /** The key under which sign-in codes are hashed. */
   codeSecret: string;

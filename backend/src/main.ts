@@ -1,27 +1,32 @@
 import { createSmtpMail } from './adapters/mail';
+import { createFolderStore } from './adapters/mediaStore';
 import { createGatewaySms } from './adapters/sms';
 import { createLogger } from './config/logger';
 import { RATE_LIMITS } from './config/rateLimits';
 import { readSettings } from './config/settings';
+import type { ServerOptions } from './context';
 import { openDatabase } from './db/database';
 import { exitWithReason } from './exit';
+import { startJobs } from './jobs';
 import { createServer } from './server';
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const logger = createLogger(settings.LOG_LEVEL, process.stdout);
 
-  const server = createServer({
+  const options: ServerOptions = {
     database: await openDatabase(settings.DATABASE_URL, logger),
     logger,
     mail: createSmtpMail({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     sms: createGatewaySms({ url: settings.SMS_GATEWAY_URL, token: settings.SMS_GATEWAY_TOKEN }),
+    mediaStore: createFolderStore(settings.MEDIA_DIR),
     rateLimits: RATE_LIMITS,
     codeSecret: settings.CODE_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
-  });
+  };
 
-  const port = await server.listen(settings.PORT, settings.HOST);
+  await startJobs(settings.DATABASE_URL, options);
+  const port = await createServer(options).listen(settings.PORT, settings.HOST);
   logger.info('listening', { host: settings.HOST, port });
 }
 

@@ -2,6 +2,7 @@ import { readSettings } from '../src/config/settings';
 
 const COMPLETE = {
   DATABASE_URL: 'postgres://tapri@localhost/tapri',
+  MEDIA_DIR: '/var/lib/tapri',
   CODE_SECRET: 's'.repeat(32),
   SMTP_URL: 'smtps://mail.example.com',
   MAIL_FROM: 'Tapri <hello@example.com>',

@@ -31,6 +31,11 @@ export const ERRORS = {
   not_friends: { status: 403, message: 'You can only do that with a friend.' },
   member_unavailable: { status: 403, message: "This person isn't available." },
 
+  file_missing: { status: 400, message: 'Choose a file to send.' },
+  not_a_photo: { status: 400, message: "That file isn't a photo we can use." },
+  file_too_large: { status: 413, message: 'File too large' },
+  invalid_range: { status: 416, message: 'The file has no such part.' },
+
   empty_message: { status: 400, message: 'Write something first.' },
   message_too_long: { status: 400, message: 'A message holds up to 4,096 characters.' },
 } as const;

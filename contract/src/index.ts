@@ -5,6 +5,7 @@ export * from './errors';
 export * from './events';
 export * from './friends';
 export * from './investing';
+export * from './media';
 export * from './presence';
 export * from './profiles';
 export * from './tiles';

@@ -45,6 +45,7 @@ export const newProfileSchema = z.object({
   display_name: nameSchema,
   handle: handleSchema,
   birth_date: birthDateSchema,
+  avatar_id: idSchema.nullish(),
 });
 
 export const profileChangesSchema = newProfileSchema

@@ -5,6 +5,7 @@ import { chatsEn } from '@features/chats';
 import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
+import { mediaEn } from '@features/media';
 import { profileEn } from '@features/profile';
 import { settingsEn } from '@features/settings';
 import { commonEn, errorsEn } from '@shared/i18n/en';
@@ -17,6 +18,7 @@ const en = {
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
+  media: mediaEn,
   profile: profileEn,
   settings: settingsEn,
 };

@@ -5,17 +5,23 @@ import type { Device } from '@shared/device/types';
 
 import { contacts } from './contacts';
 import { DatePicker } from './DatePicker';
+import { files } from './files';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
 import { watchNetwork } from './network';
 import { permissions } from './permissions';
+import { pickers } from './pickers';
 import { secureStore } from './secureStore';
+import { Video } from './Video';
 
 export function createNativeDevice(serverUrl: string): Device {
   return {
     network: watchNetwork(serverUrl),
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
+    pickers,
+    files,
+    Video,
     secureStore,
     storage: createAsyncStorage('tapri'),
     permissions,

@@ -13,6 +13,8 @@ const { ANDROID, IOS } = PERMISSIONS;
 
 const NATIVE_PERMISSIONS: Record<Permission, { android: NativePermission; ios: NativePermission }> =
   {
+    camera: { android: ANDROID.CAMERA, ios: IOS.CAMERA },
+    microphone: { android: ANDROID.RECORD_AUDIO, ios: IOS.MICROPHONE },
     contacts: { android: ANDROID.READ_CONTACTS, ios: IOS.CONTACTS },
   };
 

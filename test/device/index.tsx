@@ -1,6 +1,8 @@
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
+import { mediaStandIns } from './media';
+
 /** A phone that lives in memory. Reuse one across renders to restart the app on it. */
 export function aDevice() {
   const saved = new Map();
@@ -10,6 +12,7 @@ export function aDevice() {
     network: createStore(() => ({ isOnline: true, kind: 'wifi' })),
     lifecycle: createStore(() => ({ isInFront: true })),
     locale: { uses24HourClock: () => false },
+    ...mediaStandIns(),
     secureStore: {
       readToken: async () => token,
       saveToken: async value => void (token = value),

@@ -5,7 +5,7 @@ import { tilesCommand } from './tiles.command';
 import { withOwner } from './withOwner';
 
 new Command('tapri')
-  .description('Operator commands. They work on the database at DATABASE_URL.')
+  .description('Operator commands. They need the settings DATABASE_URL and MEDIA_DIR.')
   .addCommand(tilesCommand(withOwner))
   .parseAsync()
   .catch(exitWithReason);

@@ -1,9 +1,11 @@
+import { createFolderStore, type MediaStore } from '../adapters/mediaStore';
 import { createLogger } from '../config/logger';
 import { readStorageSettings } from '../config/settings';
 import { openDatabase, type Queries } from '../db/database';
 
 export interface Operator {
   db: Queries;
+  mediaStore: MediaStore;
   print: (line: string) => void;
 }
 
@@ -15,7 +17,11 @@ export const withOwner: WithOwner = async work => {
   const database = await openDatabase(settings.DATABASE_URL, createLogger('warn', process.stderr));
 
   try {
-    await work({ db: database.asOwner, print: line => process.stdout.write(`${line}\n`) });
+    await work({
+      db: database.asOwner,
+      mediaStore: createFolderStore(settings.MEDIA_DIR),
+      print: line => process.stdout.write(`${line}\n`),
+    });
   } finally {
     await database.close();
   }

@@ -14,6 +14,7 @@ export const RATE_LIMITS = {
   requestsPerMember: { count: 1200, seconds: MINUTE },
   friendRequestsPerMember: { count: 100, seconds: HOUR },
   contactMatchesPerMember: { count: 20, seconds: DAY },
+  uploadsPerMember: { count: 300, seconds: HOUR },
   eventsPerMember: { count: 600, seconds: 10 },
 } satisfies Record<string, RateLimit>;
 

@@ -12,6 +12,7 @@ const secureUrlSchema = z
 
 const storageSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  MEDIA_DIR: z.string().min(1),
 });
 
 const settingsSchema = storageSettingsSchema.extend({

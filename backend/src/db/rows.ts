@@ -4,6 +4,8 @@ import { DatabaseError } from 'pg';
 
 import { Refusal } from '../errors';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 /** A row that the access rules hide is refused exactly like one that does not exist. */
 export function firstOrNotFound<Row>([row]: Row[]): Row {
   if (!row) throw new Refusal('not_found');
@@ -24,11 +26,17 @@ export function pageOf<Row>(rows: Row[], size: number, cursorOf: (row: Row) => s
 }
 
 export function violates(error: unknown, constraint: string): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof DatabaseError &&
-    error.cause.constraint === constraint
-  );
+  return databaseErrorIn(error)?.constraint === constraint;
+}
+
+export function isStillReferenced(error: unknown): boolean {
+  return databaseErrorIn(error)?.code === FOREIGN_KEY_VIOLATION;
+}
+
+function databaseErrorIn(error: unknown): DatabaseError | null {
+  return error instanceof DrizzleQueryError && error.cause instanceof DatabaseError
+    ? error.cause
+    : null;
 }
 
 /** Like `inArray`, but with one parameter however long the list is. */

@@ -2,8 +2,11 @@ import type { Device } from '@shared/device/types';
 
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { DatePicker } from './DatePicker';
+import { files } from './files';
+import { pickers } from './pickers';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
+import { Video } from './Video';
 
 async function open(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
@@ -17,6 +20,9 @@ export function createBrowserDevice(): Device {
     network: watchNetwork(),
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock: () => !hour12 },
+    pickers,
+    files,
+    Video,
     secureStore,
     storage,
     permissions: { request: async () => true, openSettings: async () => undefined },

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ConversationScreen, NewChatScreen } from '@features/chats';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
+import { ViewerScreen } from '@features/media';
 import { MemberProfileScreen } from '@features/profile';
 import { SettingsScreen } from '@features/settings';
 
@@ -19,6 +20,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NewChat" component={NewChatScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Friends" component={FriendsScreen} />
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />

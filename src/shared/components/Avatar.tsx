@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { tintFor } from '../theme/tints';
 import { colors } from '../theme/tokens';
 import { initialsOf } from '../utils/names';
+import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
 const SIZES = { small: 40, medium: 52, large: 104 };
 
 interface Props {
   /** A profile, or anything else with an id and a name. */
-  of: { id: string; display_name: string };
+  of: { id: string; display_name: string; avatar_url?: string | null };
   size?: keyof typeof SIZES;
   isOnline?: boolean;
 }
@@ -34,6 +35,11 @@ export function Avatar({ of, size = 'medium', isOnline = false }: Props): ReactN
       >
         {initialsOf(of.display_name)}
       </Text>
+      {of.avatar_url && (
+        <View className="absolute inset-0 overflow-hidden rounded-full">
+          <RemoteImage url={of.avatar_url} />
+        </View>
+      )}
       {isOnline && (
         <View
           accessible

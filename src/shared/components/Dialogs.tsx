@@ -25,6 +25,7 @@ interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  variant?: 'danger' | 'primary';
   onConfirm: () => void;
 }
 
@@ -98,6 +99,7 @@ function MenuRows({ actions, close }: Menu & { close: Close }): ReactNode {
 function Question({
   message,
   confirmLabel,
+  variant = 'danger',
   onConfirm,
   close,
 }: Confirmation & { close: Close }): ReactNode {
@@ -108,7 +110,12 @@ function Question({
       <Text color="secondary" className="pb-2">
         {message}
       </Text>
-      <Button variant="danger" size="large" label={confirmLabel} onPress={() => close(onConfirm)} />
+      <Button
+        variant={variant}
+        size="large"
+        label={confirmLabel}
+        onPress={() => close(onConfirm)}
+      />
       <Button variant="secondary" size="large" label={t('common.cancel')} onPress={() => close()} />
     </View>
   );

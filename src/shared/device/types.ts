@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { Files, Pickers, VideoProps } from './media';
+
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
 type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
@@ -24,7 +26,7 @@ export interface CacheStorage {
   clear(): Promise<void>;
 }
 
-export type Permission = 'contacts';
+export type Permission = 'camera' | 'contacts' | 'microphone';
 
 export interface Permissions {
   /** Asks if it has to, and says whether the app now has the permission. */
@@ -56,6 +58,9 @@ export interface Device {
   network: Live<NetworkState>;
   lifecycle: Live<{ isInFront: boolean }>;
   locale: { uses24HourClock(): boolean };
+  pickers: Pickers;
+  files: Files;
+  Video: ComponentType<VideoProps>;
   secureStore: SecureStore;
   storage: CacheStorage;
   permissions: Permissions;

@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Attachment } from '@tapri/contract';
 
 export type TabRoutes = {
   Chats: undefined;
@@ -18,6 +19,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewChat: undefined;
   Conversation: { conversationId: string };
+  Viewer: { files: Attachment[]; index: number };
   Friends: undefined;
   Contacts: undefined;
   MemberProfile: { profileId: string };

@@ -1,7 +1,7 @@
 import axios, { type AxiosError, type AxiosInstance } from 'axios';
 
 import { ApiError, refusalIn } from './apiError';
-import type { Credentials } from './credentials';
+import { headersFor, type Credentials } from './credentials';
 import type { Server } from './server';
 
 const TIMEOUT_MS = 20_000;
@@ -14,13 +14,16 @@ export function createApi(server: Server, credentials?: Credentials): Api {
     baseURL: server.url,
     adapter: server.httpAdapter,
     timeout: TIMEOUT_MS,
-    headers: credentials && { Authorization: `Bearer ${credentials.token}` },
+    headers: credentials && headersFor(credentials),
   });
 
   api.interceptors.response.use(undefined, ({ response }: AxiosError) => {
     if (!response) throw new ApiError('offline');
 
-    const error = refusalIn(response.data) ?? new ApiError('internal_error');
+    // An answer without our error body comes from a proxy in front of the server.
+    const error =
+      refusalIn(response.data) ??
+      new ApiError(response.status === 413 ? 'file_too_large' : 'internal_error');
     if (error.code === 'unauthorized') credentials?.onRejected();
     throw error;
   });

@@ -58,7 +58,11 @@ export function createAccount(surroundings: Surroundings): Account {
     store.setState({ status: 'changing' }, true);
 
     if (state.status === 'signedIn') await state.session.close();
-    await Promise.allSettled([device.secureStore.clear(), device.storage.clear()]);
+    await Promise.allSettled([
+      device.secureStore.clear(),
+      device.storage.clear(),
+      device.files.eraseAll(),
+    ]);
 
     store.setState({ status: 'signedOut' }, true);
   }

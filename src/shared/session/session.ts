@@ -1,9 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Profile } from '@tapri/contract';
 
+import type { FileSource } from '../device/media';
 import type { Device } from '../device/types';
 import { createApi, type Api } from '../services/api';
-import type { Credentials } from '../services/credentials';
+import { headersFor, type Credentials } from '../services/credentials';
 import type { Server } from '../services/server';
 import type { Socket } from '../services/socket';
 import { createAccountStorage, type AccountStorage } from './accountStorage';
@@ -23,6 +24,8 @@ export interface Session {
   socket: Socket;
   storage: AccountStorage;
   queryClient: QueryClient;
+  /** Authorises a path on the server, for what fetches by itself, such as a player. */
+  sourceOf(path: string): FileSource;
   close(): Promise<void>;
 }
 
@@ -34,6 +37,7 @@ export function openSession(
   const socket = server.createSocket(credentials);
   const storage = createAccountStorage(device.storage);
   const queryClient = createQueryClient();
+  const headers = headersFor(credentials);
 
   // Android stops timers in the background, so the socket's own backoff is not enough.
   const stopWatching = [
@@ -53,6 +57,7 @@ export function openSession(
     socket,
     storage,
     queryClient,
+    sourceOf: path => ({ uri: server.url + path, headers }),
     async close() {
       for (const stop of stopWatching) stop();
       socket.close();

@@ -12,6 +12,7 @@ import { toIsoTime } from '../../db/columns';
 import { MY_FRIENDS } from '../../db/policies';
 import { firstOrNotFound, violates } from '../../db/rows';
 import { Refusal } from '../../errors';
+import { getOwnAttachment } from '../media/media.service';
 import { profiles, UNIQUE_HANDLE } from './profiles.tables';
 
 const MAX_SEARCH_RESULTS = 20;
@@ -30,7 +31,7 @@ export const publicProfile = {
 export async function createProfile(me: Actor, fields: NewProfile): Promise<Profile> {
   const [profile] = await me.db
     .insert(profiles)
-    .values({ ...fields, id: me.id })
+    .values({ ...fields, id: me.id, avatar_url: await avatarUrlFor(me, fields) })
     .onConflictDoNothing({ target: profiles.id })
     .returning()
     .catch(explainTakenHandle);
@@ -43,12 +44,12 @@ export function getOwnProfile(me: Actor): Promise<Profile> {
   return me.db.select().from(profiles).where(eq(profiles.id, me.id)).then(firstOrNotFound);
 }
 
-export function changeProfile(me: Actor, changes: ProfileChanges): Promise<Profile> {
+export async function changeProfile(me: Actor, changes: ProfileChanges): Promise<Profile> {
   if (Object.keys(changes).length === 0) return getOwnProfile(me);
 
   return me.db
     .update(profiles)
-    .set(changes)
+    .set({ ...changes, avatar_url: await avatarUrlFor(me, changes) })
     .where(eq(profiles.id, me.id))
     .returning()
     .then(firstOrNotFound, explainTakenHandle);
@@ -95,6 +96,18 @@ export function matchContacts(me: Actor, typedNumbers: string[]): Promise<Public
     .from(profiles)
     .where(and(hasOneOfThem, findableBy(me)))
     .orderBy(profiles.display_name);
+}
+
+/** Undefined leaves the avatar as it is, and null removes it. */
+async function avatarUrlFor(
+  me: Actor,
+  { avatar_id }: ProfileChanges,
+): Promise<string | null | undefined> {
+  if (!avatar_id) return avatar_id;
+
+  const file = await getOwnAttachment(me, avatar_id);
+  if (file.kind !== 'image') throw new Refusal('not_a_photo');
+  return file.url;
 }
 
 function findableBy(me: Actor): SQL {

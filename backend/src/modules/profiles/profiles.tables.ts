@@ -3,6 +3,7 @@ import {
   boolean,
   check,
   date,
+  index,
   pgEnum,
   pgPolicy,
   pgTable,
@@ -13,6 +14,7 @@ import {
 
 import { instant, NOW } from '../../db/columns';
 import { ME, memberRole } from '../../db/policies';
+import { attachments } from '../media/media.tables';
 
 export const UNIQUE_HANDLE = 'profiles_handle_unique';
 
@@ -24,6 +26,7 @@ export const profiles = pgTable(
     id: uuid().primaryKey(),
     handle: text().notNull(),
     display_name: text().notNull(),
+    avatar_id: uuid().references(() => attachments.id),
     avatar_url: text(),
     birth_date: date().notNull(),
     role: profileRole().notNull().default('member'),
@@ -35,6 +38,7 @@ export const profiles = pgTable(
   table => [
     // The operator class lets the same index serve a search by the start of a handle.
     uniqueIndex(UNIQUE_HANDLE).on(table.handle.op('text_pattern_ops')),
+    index().on(table.avatar_id),
     check('profiles_handle_lower_case', sql`${table.handle} = lower(${table.handle})`),
     pgPolicy('members find each other', {
       for: 'select',
@@ -53,3 +57,9 @@ export const profiles = pgTable(
     }),
   ],
 );
+
+export const avatarAccess = pgPolicy('whoever sees a profile sees its avatar', {
+  for: 'select',
+  to: memberRole,
+  using: sql`exists (select from ${profiles} where ${profiles.avatar_id} = ${attachments.id})`,
+}).link(attachments);

@@ -1,6 +1,10 @@
 export const profileEn = {
   setupTitle: 'Profile setup',
   setupHint: 'This is how friends will find you.',
+  photo: 'Profile photo',
+  addPhoto: 'Add a photo',
+  changePhoto: 'Change photo',
+  removePhoto: 'Remove photo',
   name: 'Display name',
   handle: 'Handle',
   handleHint: '3 to 20 letters, digits, dots or underscores.',

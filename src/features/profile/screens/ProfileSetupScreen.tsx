@@ -10,6 +10,7 @@ import { ScrollBody } from '@shared/components/ScrollBody';
 import { Text } from '@shared/components/Text';
 import { useAccount } from '@shared/session/useSession';
 
+import { AvatarPicker } from '../components/AvatarPicker';
 import { BirthDateField } from '../components/BirthDateField';
 import { HandleField } from '../components/HandleField';
 import { useProfileSetup } from '../hooks/useProfileSetup';
@@ -17,7 +18,7 @@ import { useProfileSetup } from '../hooks/useProfileSetup';
 export function ProfileSetupScreen({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { form, submit } = useProfileSetup(token);
+  const { form, photo, setPhoto, submit } = useProfileSetup(token);
 
   return (
     <Screen>
@@ -25,6 +26,7 @@ export function ProfileSetupScreen({ token }: { token: string }): ReactNode {
 
       <ScrollBody>
         <Text color="secondary">{t('profile.setupHint')}</Text>
+        <AvatarPicker photo={photo} onChange={setPhoto} />
         <FormField
           control={form.control}
           name="display_name"

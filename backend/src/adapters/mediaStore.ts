@@ -1,0 +1,38 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rm } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+/** Both ends are included, as in an HTTP range. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Holds files' bytes. The server makes every key; none comes from a member. */
+export interface MediaStore {
+  write(key: string, bytes: Readable): Promise<void>;
+  read(key: string, range?: ByteRange): Promise<Readable>;
+  /** Does nothing when there is no such key. */
+  remove(key: string): Promise<void>;
+}
+
+export function createFolderStore(folder: string): MediaStore {
+  // Keys are random, so their first two characters spread files evenly over subfolders.
+  const pathOf = (key: string): string => path.join(folder, key.slice(0, 2), key);
+
+  return {
+    async write(key, bytes) {
+      await mkdir(path.dirname(pathOf(key)), { recursive: true, mode: 0o700 });
+      await pipeline(bytes, createWriteStream(pathOf(key), { flush: true }));
+    },
+
+    async read(key, range) {
+      const file = await open(pathOf(key));
+      return file.createReadStream(range);
+    },
+
+    remove: key => rm(pathOf(key), { force: true }),
+  };
+}

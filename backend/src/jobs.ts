@@ -1,0 +1,37 @@
+import PgBoss from 'pg-boss';
+
+import { describeError } from './config/logger';
+import type { ServerOptions } from './context';
+import { purgeUnusedFiles } from './modules/media/media.jobs';
+
+interface Job {
+  cron: string;
+  /** Works from what is due in the database, so it can be cut short or run twice. */
+  run: (options: ServerOptions) => Promise<void>;
+}
+
+const JOBS: Record<string, Job> = {
+  'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
+};
+
+/** Starts the job queue. However many servers run, each scheduled run happens on one. */
+export async function startJobs(databaseUrl: string, options: ServerOptions): Promise<PgBoss> {
+  const { logger } = options;
+  const queue = new PgBoss({ connectionString: databaseUrl, max: 2 });
+
+  queue.on('error', error => logger.error('job queue failed', describeError(error)));
+  await queue.start();
+
+  for (const [name, { cron, run }] of Object.entries(JOBS)) {
+    await queue.createQueue(name, { name, policy: 'stately' });
+    await queue.schedule(name, cron);
+    await queue.work(name, async () => {
+      // The next scheduled run is the retry. A thrown error would be stored, values and all.
+      await run(options).catch((error: unknown) =>
+        logger.error('job failed', { job: name, ...describeError(error) }),
+      );
+    });
+  }
+
+  return queue;
+}

@@ -1,0 +1,35 @@
+import { eq, lte } from 'drizzle-orm';
+
+import type { ServerOptions } from '../../context';
+import { NOW } from '../../db/columns';
+import type { Queries } from '../../db/database';
+import { isStillReferenced } from '../../db/rows';
+import { removeBytes } from './media.service';
+import { attachments } from './media.tables';
+
+const isDue = lte(attachments.purge_at, NOW);
+
+export async function purgeUnusedFiles({ database, mediaStore }: ServerOptions): Promise<void> {
+  const due = await database.asOwner.select({ id: attachments.id }).from(attachments).where(isDue);
+
+  for (const { id } of due) {
+    // The row goes for good only after the bytes have, so an interrupted purge is run again.
+    await database.asOwner.transaction(async db => {
+      if (await deleteUnlessUsed(db, id)) await removeBytes(mediaStore, id);
+    });
+  }
+}
+
+/** Foreign keys decide what is in use, so no table that uses files can be overlooked. */
+async function deleteUnlessUsed(db: Queries, id: string): Promise<boolean> {
+  const thisFile = eq(attachments.id, id);
+  await db.update(attachments).set({ purge_at: null }).where(thisFile);
+
+  try {
+    await db.transaction(savepoint => savepoint.delete(attachments).where(thisFile));
+    return true;
+  } catch (error) {
+    if (isStillReferenced(error)) return false;
+    throw error;
+  }
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Footer } from '@shared/components/Footer';
+import { IconButton } from '@shared/components/IconButton';
+import { Screen } from '@shared/components/Screen';
+import { Text } from '@shared/components/Text';
+import type { ScreenProps } from '@shared/navigation/routes';
+
+import { ViewerPage } from '../components/ViewerPage';
+
+export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): ReactNode {
+  const { t } = useTranslation();
+  const { files, index } = route.params;
+  const file = files[index];
+
+  return (
+    <Screen>
+      {file && <ViewerPage key={file.id} file={file} />}
+
+      <Footer>
+        {files.length > 1 && (
+          <View className="flex-row items-center justify-between">
+            <IconButton
+              icon="chevron-left"
+              variant="tonal"
+              label={t('media.previous')}
+              disabled={index === 0}
+              onPress={() => navigation.setParams({ index: index - 1 })}
+            />
+            <Text variant="label">
+              {t('media.position', { number: index + 1, count: files.length })}
+            </Text>
+            <IconButton
+              icon="chevron-right"
+              variant="tonal"
+              label={t('media.next')}
+              disabled={index === files.length - 1}
+              onPress={() => navigation.setParams({ index: index + 1 })}
+            />
+          </View>
+        )}
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LocalPreview, usePickFiles } from '@features/media';
+import { useDialogs, type MenuAction } from '@shared/components/Dialogs';
+import { Icon } from '@shared/components/Icon';
+import { Text } from '@shared/components/Text';
+import { Touchable } from '@shared/components/Touchable';
+import type { LocalFile } from '@shared/device/media';
+
+interface Props {
+  photo: LocalFile | null;
+  onChange: (photo: LocalFile | null) => void;
+}
+
+export function AvatarPicker({ photo, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const dialogs = useDialogs();
+  const pick = usePickFiles();
+
+  function take([picked]: LocalFile[]): void {
+    if (picked) onChange(picked);
+  }
+
+  function showChoices(): void {
+    const actions: MenuAction[] = [
+      {
+        label: t('media.takePhoto'),
+        icon: 'photo-camera',
+        onPress: () => void pick.camera('photo').then(take),
+      },
+      {
+        label: t('media.gallery'),
+        icon: 'image',
+        onPress: () => void pick.gallery('photo', 1).then(take),
+      },
+    ];
+    if (photo)
+      actions.push({
+        label: t('profile.removePhoto'),
+        icon: 'delete',
+        isDestructive: true,
+        onPress: () => onChange(null),
+      });
+
+    dialogs.showMenu({ title: t('profile.photo'), actions });
+  }
+
+  return (
+    <Touchable className="items-center gap-2 self-center" onPress={showChoices}>
+      <View className="h-24 w-24 items-center justify-center overflow-hidden rounded-full bg-raised">
+        {photo ? (
+          <LocalPreview file={photo} />
+        ) : (
+          <Icon name="add-a-photo" size={32} color="secondary" />
+        )}
+      </View>
+      <Text variant="label" color="accent">
+        {t(photo ? 'profile.changePhoto' : 'profile.addPhoto')}
+      </Text>
+    </Touchable>
+  );
+}
