@@ -15,6 +15,7 @@ const UNCOMPILED_BACKEND_PACKAGES = [
   'strtok3',
   'token-types',
   'uint8array-extras',
+  'uuid',
 ];
 
 module.exports = {
@@ -31,9 +32,16 @@ module.exports = {
     },
     {
       displayName: 'backend',
-      roots: ['<rootDir>/backend/tests'],
+      roots: ['<rootDir>/backend/tests', '<rootDir>/test/sync'],
       resolver: '<rootDir>/backend/tests/support/resolver.js',
-      transform: { '\\.[jt]s$': ['babel-jest', { configFile: './backend/babel.config.js' }] },
+      transform: {
+        '/(backend|contract|node_modules)/.+\\.[jt]s$': [
+          'babel-jest',
+          { configFile: './backend/babel.config.js' },
+        ],
+        // The sync test also runs the app's chat engine.
+        '\\.ts$': 'babel-jest',
+      },
       transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_BACKEND_PACKAGES.join('|')})`],
     },
   ],

@@ -55,6 +55,23 @@ export function aConversation(people, fields = {}) {
   };
 }
 
+export function anAttachment(fields = {}) {
+  const id = randomUUID();
+
+  return {
+    id,
+    url: `/media/${id}.jpg`,
+    mime: 'image/jpeg',
+    size_bytes: 2048,
+    name: 'sunset.jpg',
+    kind: 'image',
+    width: 1200,
+    height: 800,
+    duration_s: null,
+    ...fields,
+  };
+}
+
 export function aMessage(fields = {}) {
   return {
     id: randomUUID(),
@@ -62,6 +79,13 @@ export function aMessage(fields = {}) {
     sender_id: BILAL.id,
     client_id: randomUUID(),
     body: 'hi',
+    reply_to_id: null,
+    attachment_id: null,
+    attachment: null,
+    notice: null,
+    edited_at: null,
+    deleted_for_all: false,
+    withheld: false,
     sent_at: new Date().toISOString(),
     revision: 1,
     ...fields,

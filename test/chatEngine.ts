@@ -29,7 +29,7 @@ export async function anEngine({
     chat,
     engine,
     state,
-    send: (body, fields = {}) => engine.outbox.add({ conversation_id: chat.id, body, ...fields }),
+    send: (body, file?) => engine.outbox.add(chat.id, { kind: 'send', content: { body }, file }),
     /** The chat's messages on the phone and on the server, oldest first. */
     shown: () => timelineOf(state().chats[chat.id]).map(message => message.body),
     stored: () => chat.messages.map(message => message.body).reverse(),

@@ -1,5 +1,11 @@
+-- Times rise strictly within a conversation, so that a read mark divides it exactly.
+CREATE FUNCTION next_sent_at(previous timestamptz) RETURNS timestamptz
+LANGUAGE sql
+AS $$ SELECT greatest(clock_timestamp(), previous + interval '1 millisecond') $$;
+--> statement-breakpoint
+
 -- Sends one message as the draft's sender, under the same policies as any other work of theirs.
--- Returns { message, recipients, is_repeat }, or { refusal } with an error code.
+-- Returns { message, attachment, recipients, blockers, is_repeat }, or { refusal } with an error code.
 CREATE FUNCTION send_message(draft messages) RETURNS json
 LANGUAGE plpgsql SET role = tapri_member
 AS $$
@@ -7,7 +13,9 @@ DECLARE
   sender uuid := draft.sender_id;
   chat conversations;
   message messages;
+  attachment jsonb;
   recipients uuid[];
+  blockers uuid[] := '{}';
 BEGIN
   PERFORM set_config('tapri.member_id', sender::text, true);
 
@@ -27,20 +35,47 @@ BEGIN
       'is_repeat', true);
   END IF;
 
-  IF chat.kind = 'direct' AND is_blocked_with((array_remove(chat.pair, sender))[1]) THEN
+  IF chat.kind = 'group' THEN
+    blockers := blockers_in(chat.id);
+  ELSIF is_blocked_with((array_remove(chat.pair, sender))[1]) THEN
     RETURN json_build_object('refusal', 'member_unavailable');
   END IF;
 
-  -- Times rise strictly within a conversation, so that a read mark divides it exactly.
-  UPDATE conversations
-  SET revision = revision + 1,
-      active_at = greatest(clock_timestamp(), active_at + interval '1 millisecond')
+  -- A foreign key ignores the policies, so what a message points at is checked here.
+  IF draft.reply_to_id IS NOT NULL THEN
+    PERFORM FROM messages WHERE id = draft.reply_to_id AND conversation_id = chat.id;
+    IF NOT FOUND THEN
+      RETURN json_build_object('refusal', 'not_found');
+    END IF;
+  END IF;
+
+  IF draft.attachment_id IS NOT NULL THEN
+    SELECT to_jsonb(attachments) - '{owner_id, created_at, purge_at}'::text[] INTO attachment
+    FROM attachments WHERE id = draft.attachment_id AND owner_id = sender;
+    IF NOT FOUND THEN
+      RETURN json_build_object('refusal', 'not_found');
+    END IF;
+  END IF;
+
+  UPDATE conversations SET revision = revision + 1, active_at = next_sent_at(active_at)
   WHERE id = chat.id
   RETURNING * INTO chat;
 
-  INSERT INTO messages (conversation_id, sender_id, client_id, body, sent_at, revision)
-  VALUES (chat.id, sender, draft.client_id, draft.body, chat.active_at, chat.revision)
+  INSERT INTO messages (
+    conversation_id, sender_id, client_id, sent_at, revision,
+    body, reply_to_id, attachment_id)
+  VALUES (
+    chat.id, sender, draft.client_id, chat.active_at, chat.revision,
+    nullif(draft.body, ''), draft.reply_to_id, draft.attachment_id)
+  ON CONFLICT (sender_id, client_id) DO NOTHING
   RETURNING * INTO message;
 
-  RETURN json_build_object('message', message, 'recipients', recipients, 'is_repeat', false);
+  -- A repeat that the sender cannot see, because they have since left and joined again.
+  IF NOT FOUND THEN
+    RETURN json_build_object('refusal', 'already_sent');
+  END IF;
+
+  RETURN json_build_object(
+    'message', message, 'attachment', attachment,
+    'recipients', recipients, 'blockers', blockers, 'is_repeat', false);
 END $$;

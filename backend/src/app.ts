@@ -11,11 +11,13 @@ import { blocksRouter } from './modules/blocks/blocks.router';
 import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
 import { friendsRouter } from './modules/friends/friends.router';
+import { groupsRouter } from './modules/groups/groups.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
 import { presenceRouter } from './modules/presence/presence.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
+import { starsRouter } from './modules/stars/stars.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
 
 const MAX_BODY_SIZE = '256kb';
@@ -44,7 +46,9 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(blocksRouter());
   app.use(presenceRouter());
   app.use(conversationsRouter());
+  app.use(groupsRouter());
   app.use(messagesRouter());
+  app.use(starsRouter());
   app.use(catchUpRouter());
   app.use(tilesRouter());
   app.use(investingRouter());

@@ -1,45 +1,27 @@
 import * as z from 'zod';
 
-import { idSchema, textSchema, timeSchema } from './common';
+import { idSchema, timeSchema } from './common';
 import { refuseAs } from './errors';
-import { publicProfileSchema } from './profiles';
+import { messageSchema, revisionSchema } from './messages';
+import { nameSchema, publicProfileSchema } from './profiles';
 
-export const MESSAGE_PAGE_SIZE = 50;
+export const MAX_GROUP_MEMBERS = 32;
 
-const MAX_BODY_LENGTH = 4096;
+export const groupTitleSchema = z.object({ title: nameSchema });
+export const groupMemberSchema = z.object({ id: idSchema, profile_id: idSchema });
 
-/** A conversation's change counter. Every change to the conversation raises it by exactly one. */
-const revisionSchema = z.int().nonnegative();
-
-export function fitsInMessage(body: string): boolean {
-  return body.length <= MAX_BODY_LENGTH || Array.from(body).length <= MAX_BODY_LENGTH;
-}
-
-export const bodySchema = textSchema
-  .min(1, refuseAs('empty_message'))
-  .refine(fitsInMessage, refuseAs('message_too_long'));
-
-export const newMessageSchema = z.object({
-  conversation_id: idSchema,
-  client_id: idSchema,
-  body: bodySchema,
+const newGroupSchema = groupTitleSchema.extend({
+  kind: z.literal('group'),
+  member_ids: z
+    .array(idSchema)
+    .min(1)
+    .max(MAX_GROUP_MEMBERS - 1, refuseAs('group_full')),
 });
 
-export const messageSchema = z.object({
-  id: idSchema,
-  conversation_id: idSchema,
-  sender_id: idSchema,
-  client_id: idSchema,
-  body: z.string().nullable(),
-  /** Unique and rising within a conversation, so it is also the order and the paging cursor. */
-  sent_at: timeSchema,
-  revision: revisionSchema,
-});
-
-export const newConversationSchema = z.object({
-  kind: z.literal('direct'),
-  member_ids: z.tuple([idSchema]),
-});
+export const newConversationSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('direct'), member_ids: z.tuple([idSchema]) }),
+  newGroupSchema,
+]);
 
 const marksSchema = z.object({
   profile_id: idSchema,
@@ -71,8 +53,6 @@ export const conversationRevisionSchema = z.object({
   revision: revisionSchema,
 });
 
-export const messageMarkSchema = z.object({ conversation_id: idSchema, message_id: idSchema });
-
 export const receiptSchema = z.object({
   ...conversationRevisionSchema.shape,
   ...marksSchema.shape,
@@ -88,6 +68,8 @@ export const catchUpRequestSchema = z.object({
 const chatChangeSchema = z.object({
   conversation: conversationSchema,
   messages: z.array(messageSchema),
+  /** Messages that the member has deleted for themselves. */
+  hidden_ids: z.array(idSchema),
   /** Too much changed: `messages` is the newest page, and replaces what the phone holds. */
   restart: z.boolean(),
 });
@@ -99,12 +81,11 @@ export const catchUpSchema = z.object({
   server_time: timeSchema,
 });
 
-export type NewMessage = z.infer<typeof newMessageSchema>;
-export type Message = z.infer<typeof messageSchema>;
+export type NewConversation = z.infer<typeof newConversationSchema>;
+export type NewGroup = z.infer<typeof newGroupSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type Conversation = z.infer<typeof conversationSchema>;
 export type ConversationRevision = z.infer<typeof conversationRevisionSchema>;
-export type MessageMark = z.infer<typeof messageMarkSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type Revisions = z.infer<typeof catchUpRequestSchema>['revisions'];
 export type ChatChange = z.infer<typeof chatChangeSchema>;

@@ -26,7 +26,6 @@ export const textSchema = z
 
 export const emptySchema = z.object({});
 export const idParamsSchema = z.object({ id: idSchema });
-export const timeCursorSchema = z.object({ cursor: timeSchema.optional() });
 
 export interface List<Item> {
   items: Item[];

@@ -34,10 +34,23 @@ export const ERRORS = {
   file_missing: { status: 400, message: 'Choose a file to send.' },
   not_a_photo: { status: 400, message: "That file isn't a photo we can use." },
   file_too_large: { status: 413, message: 'File too large' },
+  upload_failed: { status: 500, message: "The upload didn't finish." },
   invalid_range: { status: 416, message: 'The file has no such part.' },
 
   empty_message: { status: 400, message: 'Write something first.' },
   message_too_long: { status: 400, message: 'A message holds up to 4,096 characters.' },
+  not_your_message: { status: 403, message: 'You can only do that to your own messages.' },
+  edit_window_closed: { status: 403, message: 'A message can be edited for 15 minutes.' },
+  delete_window_closed: {
+    status: 403,
+    message: 'A message can be deleted for everyone for 24 hours.',
+  },
+  message_deleted: { status: 409, message: 'That message has been deleted.' },
+  already_sent: { status: 409, message: 'That message was already sent.' },
+
+  not_a_group: { status: 400, message: 'That only works in a group.' },
+  admins_only: { status: 403, message: 'Only a group admin can do that.' },
+  group_full: { status: 409, message: 'A group holds up to 32 people.' },
 } as const;
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -1,14 +1,16 @@
 import * as z from 'zod';
 
+import { conversationRevisionSchema, receiptSchema } from './chats';
+import { emptySchema, idSchema, timeSchema } from './common';
+import { otherMemberSchema } from './friends';
 import {
-  conversationRevisionSchema,
+  messageDeletionSchema,
+  messageEditSchema,
+  messageIdSchema,
   messageMarkSchema,
   messageSchema,
   newMessageSchema,
-  receiptSchema,
-} from './chats';
-import { emptySchema, idSchema, timeSchema } from './common';
-import { otherMemberSchema } from './friends';
+} from './messages';
 import { presenceSchema } from './presence';
 
 const clientEvents = {
@@ -16,6 +18,8 @@ const clientEvents = {
     input: newMessageSchema,
     result: z.object({ id: idSchema, sent_at: timeSchema }),
   },
+  'message.edit': { input: messageEditSchema, result: messageSchema },
+  'message.delete': { input: messageDeletionSchema, result: emptySchema },
   delivered: { input: messageMarkSchema, result: emptySchema },
   read: { input: messageMarkSchema, result: emptySchema },
   typing: { input: z.object({ conversation_id: idSchema }), result: emptySchema },
@@ -24,6 +28,8 @@ const clientEvents = {
 
 const serverEvents = {
   'message.new': messageSchema,
+  'message.updated': messageSchema,
+  'star.changed': messageIdSchema,
   receipt: receiptSchema,
   'conversation.changed': conversationRevisionSchema,
   typing: z.object({ conversation_id: idSchema, profile_id: idSchema }),

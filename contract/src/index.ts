@@ -6,6 +6,7 @@ export * from './events';
 export * from './friends';
 export * from './investing';
 export * from './media';
+export * from './messages';
 export * from './presence';
 export * from './profiles';
 export * from './tiles';

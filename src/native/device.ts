@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
 import { uses24HourClock } from 'react-native-localize';
 
 import type { Device } from '@shared/device/types';
@@ -6,6 +7,7 @@ import type { Device } from '@shared/device/types';
 import { contacts } from './contacts';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { haptics } from './haptics';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
 import { watchNetwork } from './network';
@@ -19,6 +21,8 @@ export function createNativeDevice(serverUrl: string): Device {
     network: watchNetwork(serverUrl),
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
+    clipboard: { copy: text => Clipboard.setString(text) },
+    haptics,
     pickers,
     files,
     Video,

@@ -1,47 +1,65 @@
-import { randomUUID } from 'node:crypto';
-
 import { MESSAGE_PAGE_SIZE } from '@tapri/contract';
+
+import { ApiError } from '@shared/services/apiError';
 
 import { aConversation, aMessage, ME } from '../builders';
 
-/** Just enough of the chat backend for the app to talk to. */
-export function serveChats(routes, socket) {
-  const chats = [];
+function pageOf(messages) {
+  const items = messages.slice(0, MESSAGE_PAGE_SIZE);
 
-  function addChat(other, fields = {}) {
-    const conversation = aConversation([ME, other].flat(), fields);
-    const messages = [];
+  return { items, next_cursor: messages.length > items.length ? items.at(-1).sent_at : null };
+}
+
+/** One chat on the server. Its `messages` run newest first. */
+function createChat(conversation, routes, socket) {
+  const messages = [];
+
+  routes[`GET /conversations/${conversation.id}/messages`] = ({ cursor, after }) =>
+    after
+      ? pageOf(messages.filter(message => message.sent_at > after).reverse())
+      : pageOf(messages.filter(message => message.sent_at < cursor));
+
+  return {
+    id: conversation.id,
+    conversation,
+    messages,
 
     /** Stores a message from `sender`, and announces it. */
-    function write(sender, body, extra = {}) {
+    write(sender, body, fields = {}) {
       const sentAt = Math.max(Date.now(), Date.parse(conversation.active_at) + 1);
       const message = aMessage({
         conversation_id: conversation.id,
         sender_id: sender.id,
-        client_id: randomUUID(),
         body,
         sent_at: new Date(sentAt).toISOString(),
         revision: ++conversation.revision,
-        ...extra,
+        ...fields,
       });
 
       conversation.active_at = message.sent_at;
       if (sender !== ME) conversation.unread_count++;
       messages.unshift(message);
-      socket.push('message.new', message);
+      routes[`GET /messages/${message.id}`] = message;
+      socket.push('message.new', { ...message });
       return message;
-    }
+    },
 
-    routes[`GET /conversations/${conversation.id}/messages`] = ({ cursor }) => {
-      const older = messages.filter(message => message.sent_at < cursor);
-      const items = older.slice(0, MESSAGE_PAGE_SIZE);
+    change(message, fields) {
+      Object.assign(message, fields, { revision: ++conversation.revision });
+      socket.push('message.updated', { ...message });
+    },
+  };
+}
 
-      return { items, next_cursor: older.length > items.length ? items.at(-1).sent_at : null };
-    };
+/** Just enough of the chat backend for the app to talk to. Returns the way to add a chat. */
+export function serveChats(routes, socket) {
+  const chats = [];
 
-    const chat = { id: conversation.id, conversation, messages, write };
-    chats.push(chat);
-    return chat;
+  function change(messageId, fields) {
+    const message = chats.flatMap(chat => chat.messages).find(({ id }) => id === messageId);
+    if (message.deleted_for_all) throw new ApiError('message_deleted');
+
+    chats.find(({ id }) => id === message.conversation_id).change(message, fields);
   }
 
   routes['POST /catch-up'] = ({ revisions }) => ({
@@ -49,23 +67,28 @@ export function serveChats(routes, socket) {
       .filter(({ id, conversation }) => conversation.revision !== revisions[id])
       .map(({ id, conversation, messages }) => {
         const changed = messages.filter(message => message.revision > (revisions[id] ?? 0));
-        const restart = changed.length > MESSAGE_PAGE_SIZE;
+        const { items, next_cursor } = pageOf(changed);
 
-        return { conversation, messages: changed.slice(0, MESSAGE_PAGE_SIZE), restart };
+        return { conversation, messages: items, hidden_ids: [], restart: next_cursor !== null };
       }),
     removed_ids: [],
     has_more: false,
     server_time: new Date().toISOString(),
   });
 
-  socket.handlers['message.send'] = ({ conversation_id, client_id, body }) => {
+  socket.handlers['message.send'] = ({ conversation_id, body, ...fields }) => {
     const chat = chats.find(({ id }) => id === conversation_id);
+    const earlier = chat.messages.find(message => message.client_id === fields.client_id);
 
-    return (
-      chat.messages.find(message => message.client_id === client_id) ??
-      chat.write(ME, body, { client_id })
-    );
+    return earlier ?? chat.write(ME, body || null, JSON.parse(JSON.stringify(fields)));
   };
+  socket.handlers['message.edit'] = ({ message_id, body }) =>
+    change(message_id, { body, edited_at: new Date().toISOString() });
+  socket.handlers['message.delete'] = ({ message_id }) =>
+    change(message_id, { body: null, attachment: null, deleted_for_all: true });
 
-  return addChat;
+  return (others, fields = {}) => {
+    chats.push(createChat(aConversation([ME, others].flat(), fields), routes, socket));
+    return chats.at(-1);
+  };
 }

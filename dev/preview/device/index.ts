@@ -20,6 +20,8 @@ export function createBrowserDevice(): Device {
     network: watchNetwork(),
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock: () => !hour12 },
+    clipboard: { copy: text => void navigator.clipboard.writeText(text) },
+    haptics: { tick: () => undefined },
     pickers,
     files,
     Video,

@@ -1,7 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ConversationScreen, NewChatScreen } from '@features/chats';
+import {
+  AddMembersScreen,
+  ConversationScreen,
+  GroupInfoScreen,
+  NewChatScreen,
+  NewGroupScreen,
+  ReadByScreen,
+  SendFilesScreen,
+  StarredScreen,
+} from '@features/chats';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
@@ -19,7 +28,18 @@ export function MemberNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NewChat" component={NewChatScreen} />
-        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+        {/* A swipe across this screen replies, so only one from its edge goes back. */}
+        <Stack.Screen
+          name="Conversation"
+          component={ConversationScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="GroupInfo" component={GroupInfoScreen} />
+        <Stack.Screen name="AddMembers" component={AddMembersScreen} />
+        <Stack.Screen name="ReadBy" component={ReadByScreen} />
+        <Stack.Screen name="SendFiles" component={SendFilesScreen} />
+        <Stack.Screen name="Starred" component={StarredScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Friends" component={FriendsScreen} />
         <Stack.Screen name="Contacts" component={ContactsScreen} />

@@ -1,7 +1,13 @@
 export { ChatsProvider } from './components/ChatsProvider';
 export { useUnreadChatCount } from './hooks/useChatList';
-export { useOpenDirectChat } from './hooks/useOpenDirectChat';
+export { useOpenDirectChat } from './hooks/useStartChat';
 export { chatsEn } from './locales/en';
+export { AddMembersScreen } from './screens/AddMembersScreen';
 export { ChatsScreen } from './screens/ChatsScreen';
 export { ConversationScreen } from './screens/ConversationScreen';
+export { GroupInfoScreen } from './screens/GroupInfoScreen';
 export { NewChatScreen } from './screens/NewChatScreen';
+export { NewGroupScreen } from './screens/NewGroupScreen';
+export { ReadByScreen } from './screens/ReadByScreen';
+export { SendFilesScreen } from './screens/SendFilesScreen';
+export { StarredScreen } from './screens/StarredScreen';

@@ -58,6 +58,8 @@ export interface Device {
   network: Live<NetworkState>;
   lifecycle: Live<{ isInFront: boolean }>;
   locale: { uses24HourClock(): boolean };
+  clipboard: { copy(text: string): void };
+  haptics: { tick(): void };
   pickers: Pickers;
   files: Files;
   Video: ComponentType<VideoProps>;

@@ -6,6 +6,8 @@ import type {
 } from '@react-navigation/native-stack';
 import type { Attachment } from '@tapri/contract';
 
+import type { LocalFile } from '../device/media';
+
 export type TabRoutes = {
   Chats: undefined;
   Home: undefined;
@@ -18,7 +20,13 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewChat: undefined;
-  Conversation: { conversationId: string };
+  NewGroup: undefined;
+  Conversation: { conversationId: string; messageId?: string };
+  GroupInfo: { conversationId: string };
+  AddMembers: { conversationId: string };
+  ReadBy: { conversationId: string; messageId: string };
+  SendFiles: { conversationId: string; files: LocalFile[]; replyToId?: string };
+  Starred: undefined;
   Viewer: { files: Attachment[]; index: number };
   Friends: undefined;
   Contacts: undefined;

@@ -2,6 +2,7 @@ import type { PublicProfile } from '@tapri/contract';
 import { desc, eq } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
+import { restartGroupsWith } from '../conversations/revisions.service';
 import { dropRequestWith } from '../friends/friends.service';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
@@ -24,12 +25,14 @@ export async function blockMember(me: Actor, otherId: string): Promise<void> {
     .values({ blocker_id: me.id, blocked_id: otherId })
     .onConflictDoNothing();
   await dropRequestWith(me, otherId);
+  await restartGroupsWith(me, otherId);
 
   me.emit([me.id], 'friendship.changed', { profile_id: otherId });
 }
 
 export async function unblockMember(me: Actor, otherId: string): Promise<void> {
   await me.db.delete(blocks).where(eq(blocks.blocked_id, otherId));
+  await restartGroupsWith(me, otherId);
 
   me.emit([me.id], 'friendship.changed', { profile_id: otherId });
 }

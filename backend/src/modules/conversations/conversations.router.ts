@@ -3,6 +3,7 @@ import { Router } from 'express';
 
 import { cursorQuerySchema } from '../../db/cursor';
 import { ONE_SNAPSHOT } from '../../db/database';
+import { createGroup } from '../groups/groups.service';
 import { listConversations, openDirectChat } from './conversations.service';
 
 export function conversationsRouter(): Router {
@@ -15,9 +16,12 @@ export function conversationsRouter(): Router {
   });
 
   router.post('/conversations', async (request, response) => {
-    const { member_ids } = newConversationSchema.parse(request.body);
+    const fields = newConversationSchema.parse(request.body);
 
-    response.json(await request.asMember(me => openDirectChat(me, member_ids[0])));
+    const conversation = await request.asMember(me =>
+      fields.kind === 'group' ? createGroup(me, fields) : openDirectChat(me, fields.member_ids[0]),
+    );
+    response.json(conversation);
   });
 
   return router;

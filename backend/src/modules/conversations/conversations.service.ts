@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Conversation, List, Member } from '@tapri/contract';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { groupBy, mapValues, omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
 import { firstOrNotFound, isAnyOf, pageOf } from '../../db/rows';
 import { assertFriends } from '../friends/friends.service';
-import { findMessages, unreadCount } from '../messages/messages.service';
+import { findMessages, lastMessageId, unreadCount } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
@@ -38,6 +38,10 @@ export async function openDirectChat(me: Actor, otherId: string): Promise<Conver
   return firstOrNotFound(await findConversations(me, eq(conversations.pair, pair)));
 }
 
+export function getConversation(me: Actor, id: string): Promise<Conversation> {
+  return findConversations(me, eq(conversations.id, id)).then(firstOrNotFound);
+}
+
 export async function listConversations(me: Actor, cursor?: Cursor): Promise<List<Conversation>> {
   const rows = await findConversations(
     me,
@@ -49,18 +53,11 @@ export async function listConversations(me: Actor, cursor?: Cursor): Promise<Lis
 
 /** The member's conversations, most recently active first, in three queries however many. */
 export async function findConversations(me: Actor, filter?: SQL): Promise<Conversation[]> {
-  const lastMessageId = me.db
-    .select({ id: messages.id })
-    .from(messages)
-    .where(eq(messages.conversation_id, conversations.id))
-    .orderBy(desc(messages.sent_at))
-    .limit(1);
-
   const rows = await me.db
     .select({
       conversation: conversations,
       unread_count: unreadCount(me),
-      lastMessageId: sql<string | null>`${lastMessageId}`,
+      lastMessageId: lastMessageId(me),
     })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, members.conversation_id))
@@ -96,6 +93,7 @@ async function findMembers(
 
   return mapValues(
     groupBy(rows, row => row.member.conversation_id),
-    group => group.map(({ member, profile }) => ({ ...member, profile })),
+    group =>
+      group.map(({ member, profile }) => ({ ...omit(member, ['restart_revision']), profile })),
   );
 }

@@ -65,6 +65,8 @@ export const members = pgTable(
     joined_at: instant().notNull().default(NOW),
     last_delivered_at: instant(),
     last_read_at: instant(),
+    /** A copy of the chat from before this revision is no longer what this member may see. */
+    restart_revision: integer().notNull().default(0),
   },
   ({ conversation_id, profile_id }) => [
     primaryKey({ columns: [conversation_id, profile_id] }),
@@ -78,6 +80,16 @@ export const members = pgTable(
       for: 'insert',
       to: memberRole,
       withCheck: sql`is_founding(${conversation_id}) and (${profile_id} = ${ME} or ${profile_id} in ${MY_FRIENDS})`,
+    }),
+    pgPolicy('an admin adds friends', {
+      for: 'insert',
+      to: memberRole,
+      withCheck: sql`is_admin(${conversation_id}) and ${profile_id} in ${MY_FRIENDS}`,
+    }),
+    pgPolicy('a member leaves, or an admin removes them', {
+      for: 'delete',
+      to: memberRole,
+      using: sql`${profile_id} = ${ME} or is_admin(${conversation_id})`,
     }),
     pgPolicy('a member moves their own marks', {
       for: 'update',

@@ -1,4 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound } from '../../db/rows';
@@ -6,7 +7,12 @@ import { conversations, members } from './conversations.tables';
 
 interface RaisedRevision {
   revision: number;
+  active_at: string;
   memberIds: string[];
+}
+
+export function isMembership(conversationId: string, profileId: string): SQL | undefined {
+  return and(eq(members.conversation_id, conversationId), eq(members.profile_id, profileId));
 }
 
 /** Every change to a conversation takes this lock first, so changes commit in revision order. */
@@ -20,7 +26,11 @@ export async function lockConversation(me: Actor, id: string): Promise<void> {
 }
 
 /** Counts one change, and says who should hear of it. */
-export function raiseRevision(me: Actor, id: string): Promise<RaisedRevision> {
+export function raiseRevision(
+  me: Actor,
+  id: string,
+  fields?: PgUpdateSetSource<typeof conversations>,
+): Promise<RaisedRevision> {
   const memberIds = me.db
     .select({ id: members.profile_id })
     .from(members)
@@ -28,8 +38,47 @@ export function raiseRevision(me: Actor, id: string): Promise<RaisedRevision> {
 
   return me.db
     .update(conversations)
-    .set({ revision: sql`${conversations.revision} + 1` })
+    .set({ ...fields, revision: sql`${conversations.revision} + 1` })
     .where(eq(conversations.id, id))
-    .returning({ revision: conversations.revision, memberIds: sql<string[]>`array${memberIds}` })
+    .returning({
+      revision: conversations.revision,
+      active_at: conversations.active_at,
+      memberIds: sql<string[]>`array${memberIds}`,
+    })
     .then(firstOrNotFound);
+}
+
+/** Phones keep each member's name and avatar with the chat, so a new one is a change to it. */
+export async function announceProfileChange(me: Actor): Promise<void> {
+  for (const conversation_id of await lockChatsWith(me, me.id)) {
+    const { revision, memberIds } = await raiseRevision(me, conversation_id);
+
+    me.emit(memberIds, 'conversation.changed', { conversation_id, revision });
+  }
+}
+
+/** A block changes how old messages in a group look, so the blocker's phones fetch them afresh. */
+export async function restartGroupsWith(me: Actor, otherId: string): Promise<void> {
+  for (const conversation_id of await lockChatsWith(me, otherId, eq(conversations.kind, 'group'))) {
+    const { revision } = await raiseRevision(me, conversation_id);
+
+    await me.db
+      .update(members)
+      .set({ restart_revision: revision })
+      .where(isMembership(conversation_id, me.id));
+    me.emit([me.id], 'conversation.changed', { conversation_id, revision });
+  }
+}
+
+/** Locks in the order of ids, as sends do, so that the two cannot deadlock. */
+async function lockChatsWith(me: Actor, profileId: string, filter?: SQL): Promise<string[]> {
+  const rows = await me.db
+    .select({ id: conversations.id })
+    .from(members)
+    .innerJoin(conversations, eq(conversations.id, members.conversation_id))
+    .where(and(eq(members.profile_id, profileId), filter))
+    .orderBy(conversations.id)
+    .for('no key update', { of: conversations });
+
+  return rows.map(row => row.id);
 }

@@ -8,7 +8,7 @@ import { omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import type { MediaStore } from '../../adapters/mediaStore';
-import { firstOrNotFound } from '../../db/rows';
+import { firstOrNotFound, isAnyOf } from '../../db/rows';
 import { attachments } from './media.tables';
 import { prepareFile } from './prepare';
 import { inScratchFolder } from './scratchFolder';
@@ -79,6 +79,20 @@ export function getAttachment(me: Actor, id: string): Promise<Attachment> {
     .from(attachments)
     .where(eq(attachments.id, id))
     .then(firstOrNotFound);
+}
+
+/** The files that the member may see among `ids`, by id. */
+export async function findAttachments(
+  me: Actor,
+  ids: string[],
+): Promise<Map<string | null, Attachment>> {
+  if (ids.length === 0) return new Map();
+
+  const files = await me.db
+    .select(attachmentFields)
+    .from(attachments)
+    .where(isAnyOf(attachments.id, ids));
+  return new Map(files.map(file => [file.id, file]));
 }
 
 /** A foreign key ignores the access rules, so check with this before pointing one at a file. */

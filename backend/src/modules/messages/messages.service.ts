@@ -1,34 +1,76 @@
-import { MESSAGE_PAGE_SIZE, type List, type Message } from '@tapri/contract';
-import { and, desc, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { MESSAGE_PAGE_SIZE, type HistoryQuery, type List, type Message } from '@tapri/contract';
+import { and, asc, desc, eq, gt, isNull, lt, ne, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { pageOf } from '../../db/rows';
+import { firstOrNotFound, pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
+import { blocks } from '../blocks/blocks.tables';
 import { conversations, members } from '../conversations/conversations.tables';
-import { messages } from './messages.tables';
+import { findAttachments } from '../media/media.service';
+import { hiddenMessages, messages } from './messages.tables';
 
-/** Messages as this member sees them, newest first. */
-export function findMessages(
+// The access rules limit both sub-selects to the acting member's own rows.
+const isNotHidden = sql`not exists (select from ${hiddenMessages} where ${eq(hiddenMessages.message_id, messages.id)})`;
+const isWithheld = sql<boolean>`(
+  ${messages.sender_id} in (select ${blocks.blocked_id} from ${blocks})
+  and (select kind = 'group' from ${conversations} where ${eq(conversations.id, messages.conversation_id)}))`;
+
+export function withhold(message: Message): Message {
+  return {
+    ...message,
+    withheld: true,
+    body: null,
+    reply_to_id: null,
+    attachment_id: null,
+    attachment: null,
+  };
+}
+
+/** Messages as this member sees them, newest first unless told otherwise. */
+export async function findMessages(
   me: Actor,
   filter: SQL | undefined,
   limit: number,
+  order = desc(messages.sent_at),
 ): Promise<Message[]> {
-  return me.db.select().from(messages).where(filter).orderBy(desc(messages.sent_at)).limit(limit);
+  const rows = await me.db
+    .select({ message: messages, withheld: isWithheld })
+    .from(messages)
+    .where(and(filter, isNotHidden))
+    .orderBy(order)
+    .limit(limit);
+  const files = await findAttachments(
+    me,
+    rows.flatMap(row => row.message.attachment_id ?? []),
+  );
+
+  return rows.map(({ message, withheld }) => {
+    const whole = { ...message, withheld, attachment: files.get(message.attachment_id) ?? null };
+
+    return withheld ? withhold(whole) : whole;
+  });
 }
 
+export function getMessage(me: Actor, id: string): Promise<Message> {
+  return findMessages(me, eq(messages.id, id), 1).then(firstOrNotFound);
+}
+
+/** A page runs away from its starting point: newest first going back, oldest first going on. */
 export async function pageOfHistory(
   me: Actor,
   conversationId: string,
-  before?: string,
+  { cursor, after }: HistoryQuery,
 ): Promise<List<Message>> {
   const filter = and(
     eq(messages.conversation_id, conversationId),
-    before ? lt(messages.sent_at, before) : undefined,
+    cursor ? lt(messages.sent_at, cursor) : undefined,
+    after ? gt(messages.sent_at, after) : undefined,
   );
-  const rows = await findMessages(me, filter, MESSAGE_PAGE_SIZE + 1);
+  const order = after ? asc(messages.sent_at) : desc(messages.sent_at);
+  const rows = await findMessages(me, filter, MESSAGE_PAGE_SIZE + 1, order);
 
   if (rows.length === 0) await assertVisible(me, conversationId);
-  return pageOf(rows, MESSAGE_PAGE_SIZE, oldest => oldest.sent_at);
+  return pageOf(rows, MESSAGE_PAGE_SIZE, last => last.sent_at);
 }
 
 /** A column for a query over the member's own rows of `members`. */
@@ -39,8 +81,24 @@ export function unreadCount(me: Actor): SQL<number> {
       eq(messages.conversation_id, members.conversation_id),
       gt(messages.sent_at, sql`coalesce(${members.last_read_at}, '-infinity')`),
       ne(messages.sender_id, me.id),
+      isNull(messages.notice),
+      not(messages.deleted_for_all),
+      not(isWithheld),
+      isNotHidden,
     ),
   );
+}
+
+/** Another such column. */
+export function lastMessageId(me: Actor): SQL<string | null> {
+  const newest = me.db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(eq(messages.conversation_id, members.conversation_id), isNotHidden))
+    .orderBy(desc(messages.sent_at))
+    .limit(1);
+
+  return sql`${newest}`;
 }
 
 async function assertVisible(me: Actor, conversationId: string): Promise<void> {

@@ -1,9 +1,23 @@
+import type { Notice } from '@tapri/contract';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgPolicy, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgPolicy,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columns';
 import { ME, memberRole } from '../../db/policies';
 import { conversations, members } from '../conversations/conversations.tables';
+import { attachments } from '../media/media.tables';
 import { profiles } from '../profiles/profiles.tables';
 
 export const messages = pgTable(
@@ -18,6 +32,11 @@ export const messages = pgTable(
       .references(() => profiles.id),
     client_id: uuid().notNull(),
     body: text(),
+    reply_to_id: uuid().references((): AnyPgColumn => messages.id),
+    attachment_id: uuid().references(() => attachments.id),
+    notice: jsonb().$type<Notice>(),
+    edited_at: instant(),
+    deleted_for_all: boolean().notNull().default(false),
     sent_at: instant().notNull(),
     /** The conversation's revision when this message last changed. */
     revision: integer().notNull(),
@@ -26,6 +45,12 @@ export const messages = pgTable(
     uniqueIndex().on(table.sender_id, table.client_id),
     index().on(table.conversation_id, table.sent_at),
     index().on(table.conversation_id, table.revision),
+    index()
+      .on(table.reply_to_id)
+      .where(sql`${table.reply_to_id} is not null`),
+    index()
+      .on(table.attachment_id)
+      .where(sql`${table.attachment_id} is not null`),
     pgPolicy('members read from their joining on', {
       for: 'select',
       to: memberRole,
@@ -40,5 +65,37 @@ export const messages = pgTable(
       to: memberRole,
       withCheck: sql`${table.sender_id} = ${ME} and is_member(${table.conversation_id})`,
     }),
+    pgPolicy('the sender changes it', {
+      for: 'update',
+      to: memberRole,
+      using: sql`${table.sender_id} = ${ME}`,
+    }),
+  ],
+);
+
+export const messageFileAccess = pgPolicy('whoever sees a message sees its file', {
+  for: 'select',
+  to: memberRole,
+  using: sql`exists (select from ${messages} where ${messages.attachment_id} = ${attachments.id})`,
+}).link(attachments);
+
+/** "Delete for me". */
+export const hiddenMessages = pgTable(
+  'hidden_messages',
+  {
+    profile_id: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    message_id: uuid()
+      .notNull()
+      .references(() => messages.id, { onDelete: 'cascade' }),
+    /** With `revision`, lets the member's other devices catch up. */
+    conversation_id: uuid().notNull(),
+    revision: integer().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.message_id, table.profile_id] }),
+    index().on(table.profile_id, table.conversation_id, table.revision),
+    pgPolicy('only its owner', { to: memberRole, using: sql`${table.profile_id} = ${ME}` }),
   ],
 );

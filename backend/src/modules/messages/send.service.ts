@@ -1,4 +1,4 @@
-import type { ErrorCode, Message, NewMessage } from '@tapri/contract';
+import type { Attachment, ErrorCode, Message, NewMessage } from '@tapri/contract';
 import { cargoQueue } from 'async';
 import { sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
@@ -7,13 +7,15 @@ import type { Context } from '../../context';
 import { toIsoTime } from '../../db/columns';
 import type { Database } from '../../db/database';
 import { Refusal } from '../../errors';
+import { emitMessage, type Audience } from './audience';
 
 const GROUPS_IN_FLIGHT = 4;
 const MAX_GROUP_SIZE = 25;
 
 type Draft = NewMessage & { sender_id: string };
 type Outcome =
-  { refusal: ErrorCode } | { message: Message; recipients: string[]; is_repeat: boolean };
+  | { refusal: ErrorCode }
+  | (Audience & { message: Message; attachment: Attachment | null; is_repeat: boolean });
 
 interface WaitingSend {
   draft: Draft;
@@ -28,14 +30,19 @@ export function prepareSend({ database, realtime }: Context): (draft: Draft) => 
     const outcome = await store(draft);
     if ('refusal' in outcome) throw new Refusal(outcome.refusal);
 
-    const message = { ...outcome.message, sent_at: toIsoTime(outcome.message.sent_at) };
+    const message = {
+      ...outcome.message,
+      attachment: outcome.attachment,
+      withheld: false,
+      sent_at: toIsoTime(outcome.message.sent_at),
+    };
     const { conversation_id, revision } = message;
 
     if (outcome.is_repeat) {
       // The first try may have been stored without anyone hearing of it.
       realtime.emit(outcome.recipients, 'conversation.changed', { conversation_id, revision });
     } else {
-      realtime.emit(outcome.recipients, 'message.new', message);
+      emitMessage(realtime.emit, 'message.new', message, outcome);
     }
 
     return message;

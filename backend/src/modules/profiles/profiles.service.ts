@@ -12,10 +12,12 @@ import { toIsoTime } from '../../db/columns';
 import { MY_FRIENDS } from '../../db/policies';
 import { firstOrNotFound, violates } from '../../db/rows';
 import { Refusal } from '../../errors';
+import { announceProfileChange } from '../conversations/revisions.service';
 import { getOwnAttachment } from '../media/media.service';
 import { profiles, UNIQUE_HANDLE } from './profiles.tables';
 
 const MAX_SEARCH_RESULTS = 20;
+const SHOWN_IN_CHATS = ['display_name', 'handle', 'avatar_id'];
 
 /** Policies choose rows, not columns, so other people are always read through this selection. */
 export const publicProfile = {
@@ -46,6 +48,7 @@ export function getOwnProfile(me: Actor): Promise<Profile> {
 
 export async function changeProfile(me: Actor, changes: ProfileChanges): Promise<Profile> {
   if (Object.keys(changes).length === 0) return getOwnProfile(me);
+  if (SHOWN_IN_CHATS.some(field => field in changes)) await announceProfileChange(me);
 
   return me.db
     .update(profiles)

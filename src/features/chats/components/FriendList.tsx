@@ -11,11 +11,14 @@ import { SearchField } from '@shared/components/SearchField';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 interface Props {
+  exceptIds?: string[];
+  /** A row above the friends. */
+  header?: ReactElement;
   renderFriend: (friend: PublicProfile) => ReactElement;
 }
 
 /** The member's friends, to search by name or handle and pick from. */
-export function FriendList({ renderFriend }: Props): ReactNode {
+export function FriendList({ exceptIds = [], header, renderFriend }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useCircle('friend');
@@ -26,14 +29,15 @@ export function FriendList({ renderFriend }: Props): ReactNode {
   }
 
   return (
-    <>
+    <View className="flex-1">
       <View className="px-4 pb-2">
         <SearchField label={t('chats.searchFriends')} value={typed} onChangeText={setTyped} />
       </View>
       <QueryView query={query} skeleton="rows">
         {friends => (
           <List
-            data={friends.filter(matches)}
+            data={friends.filter(friend => matches(friend) && !exceptIds.includes(friend.id))}
+            ListHeaderComponent={friends.length > 0 ? header : null}
             keyExtractor={friend => friend.id}
             renderItem={({ item }) => renderFriend(item)}
             ListEmptyComponent={
@@ -50,6 +54,6 @@ export function FriendList({ renderFriend }: Props): ReactNode {
           />
         )}
       </QueryView>
-    </>
+    </View>
   );
 }

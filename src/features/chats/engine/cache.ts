@@ -10,8 +10,9 @@ export const OUTBOX_PREFIX = 'outbox:';
 const CHAT_PREFIX = 'chat:';
 const CLOCK_KEY = 'clockOffset';
 
-// Android cannot read back a value over about 2 MB. This many of the longest messages fit.
-const SAVED_MESSAGES_PER_CHAT = 80;
+// Android cannot read back a value over about 2 MB. This many of the longest messages fit, with
+// those that they quote.
+const SAVED_MESSAGES_PER_CHAT = 60;
 
 export async function restoreCache({ store, storage }: EngineContext): Promise<void> {
   const [chats, outbox, clockOffset] = await Promise.all([

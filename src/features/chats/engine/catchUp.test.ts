@@ -73,6 +73,19 @@ test('a catch-up that fails is tried again', async () => {
   expect(phone.shown()).toEqual(['missed']);
 });
 
+test('an edit and a deletion made meanwhile both show', async () => {
+  const { server, chat, shown } = await anEngine();
+  const [edited, deleted] = [chat.write(BILAL, 'typo'), chat.write(BILAL, 'regret')];
+  server.goDown();
+  chat.change(edited, { body: 'fixed' });
+  chat.change(deleted, { body: null, deleted_for_all: true });
+
+  server.comeBack();
+  await settle();
+
+  expect(shown()).toEqual(['fixed', null]);
+});
+
 describe('after 5,000 missed messages', () => {
   const bodies = range(5001).map(String);
 
@@ -96,7 +109,9 @@ describe('after 5,000 missed messages', () => {
   test('scrolling back finds no gap', async () => {
     const { engine, chat, shown, state } = await returnToThem();
 
-    while (state().chats[chat.id].completeFrom) await engine.loadOlder(chat.id);
+    const held = () => state().chats[chat.id];
+
+    while (held().completeFrom) await engine.history.loadOlder(held());
 
     expect(shown()).toEqual(bodies);
   });

@@ -1,12 +1,17 @@
+import type { NewConversation } from '@tapri/contract';
+
 import type { Device } from '@shared/device/types';
 import type { Session } from '@shared/session/session';
 import { createScope } from '@shared/utils/scope';
 
+import { chatService } from '../services/chatService';
+import { memberOf } from '../store/chat';
 import { createChatStore, updateChat, type ChatStore } from '../store/chatStore';
 import { keepCacheCurrent, restoreCache } from './cache';
 import { createCatchUp, type CatchUpNow } from './catchUp';
 import type { EngineContext } from './context';
-import { loadOlder } from './history';
+import { forgetLostFiles } from './downloads';
+import { createHistory, type History } from './history';
 import { followLiveEvents } from './liveEvents';
 import { createOutbox, type Outbox } from './outbox';
 import { followPresence } from './presence';
@@ -18,17 +23,20 @@ export interface ChatEngine {
   store: ChatStore;
   outbox: Pick<Outbox, 'add' | 'retry' | 'discard'>;
   catchUp: CatchUpNow;
-  loadOlder(chatId: string): Promise<void>;
+  history: History;
+  /** Resolves with the chat's id. A direct chat that the phone holds needs no network. */
+  findOrStart(fields: NewConversation): Promise<string>;
   saveDraft(chatId: string, draft: string): void;
   announceTyping(chatId: string): void;
   start(): Promise<void>;
   stop(): void;
 }
 
-export function createChatEngine(session: Session, { lifecycle }: Device): ChatEngine {
+export function createChatEngine(session: Session, { lifecycle, files }: Device): ChatEngine {
   const context: EngineContext = {
     ...session,
     lifecycle,
+    files,
     store: createChatStore(),
     scope: createScope(),
   };
@@ -42,11 +50,25 @@ export function createChatEngine(session: Session, { lifecycle }: Device): ChatE
     outbox.flush();
   }
 
+  async function findOrStart(fields: NewConversation): Promise<string> {
+    const directChats = Object.values(store.getState().chats).filter(
+      chat => chat.kind === 'direct',
+    );
+    const held =
+      fields.kind === 'direct' && directChats.find(chat => memberOf(chat, fields.member_ids[0]));
+    if (held) return held.id;
+
+    const started = await chatService.start(session.api, fields);
+    await catchUp();
+    return started.id;
+  }
+
   return {
     store,
     outbox,
     catchUp,
-    loadOlder: chatId => loadOlder(context, chatId),
+    history: createHistory(context),
+    findOrStart,
     saveDraft: (chatId, draft) => updateChat(store, chatId, chat => ({ ...chat, draft })),
     announceTyping: conversation_id => socket.notify('typing', { conversation_id }),
 
@@ -55,6 +77,7 @@ export function createChatEngine(session: Session, { lifecycle }: Device): ChatE
 
       keepCacheCurrent(context);
       followLiveEvents(context, catchUp);
+      forgetLostFiles(context);
       followPresence(context);
       followTyping(context);
       reportReceipts(context);

@@ -10,5 +10,6 @@ export const RETRY_DELAY_MS = 3000;
 export interface EngineContext extends Pick<Session, 'memberId' | 'api' | 'socket' | 'storage'> {
   store: ChatStore;
   lifecycle: Device['lifecycle'];
+  files: Device['files'];
   scope: Scope;
 }

@@ -1,18 +1,85 @@
+import type { Message } from '@tapri/contract';
+
 import { chatService } from '../services/chatService';
-import { withMessages } from '../store/chat';
+import {
+  shownSpanOf,
+  timelineOf,
+  withMessages,
+  withShownSpan,
+  type Chat,
+  type Span,
+} from '../store/chat';
 import { updateChat } from '../store/chatStore';
 import type { EngineContext } from './context';
 
-export async function loadOlder({ store, api }: EngineContext, chatId: string): Promise<void> {
-  const asked = store.getState().chats[chatId];
-  if (!asked?.completeFrom) return;
+/** Fetches the parts of a chat's past that the phone does not hold. */
+export interface History {
+  loadOlder(chat: Chat): Promise<void>;
+  loadNewer(chat: Chat): Promise<void>;
+  /** Fetches one message, such as a quoted one, without putting it in the timeline. */
+  loadMessage(chat: Chat, messageId: string): Promise<Message>;
+  /** Brings a message into the timeline with a page on each side, however far back it is. */
+  showAround(chat: Chat, messageId: string): Promise<void>;
+  showNewest(chat: Chat): void;
+}
 
-  const page = await chatService.history(api, chatId, asked.completeFrom);
+export function createHistory({ store, api }: EngineContext): History {
+  /** What was fetched before a restart may have missed a change, so it is dropped. */
+  function apply(asked: Chat, update: (chat: Chat) => Chat): void {
+    updateChat(store, asked.id, chat => (chat.startedAt === asked.startedAt ? update(chat) : chat));
+  }
 
-  updateChat(store, chatId, chat => {
-    // After a restart the page would no longer join on, and might have missed a change.
-    const joinsOn = chat.startedAt === asked.startedAt && chat.completeFrom === asked.completeFrom;
+  async function extend(asked: Chat, end: keyof Span): Promise<void> {
+    const edge = shownSpanOf(asked)[end];
+    if (!edge) return;
 
-    return joinsOn ? withMessages({ ...chat, completeFrom: page.next_cursor }, page.items) : chat;
-  });
+    const page = await chatService.history(
+      api,
+      asked.id,
+      end === 'from' ? { cursor: edge } : { after: edge },
+    );
+
+    apply(asked, chat => {
+      const span = shownSpanOf(chat);
+      const joinsOn = span[end] === edge;
+
+      return joinsOn
+        ? withShownSpan(withMessages(chat, page.items), { ...span, [end]: page.next_cursor })
+        : chat;
+    });
+  }
+
+  async function loadMessage(asked: Chat, messageId: string): Promise<Message> {
+    const message = asked.messages[messageId] ?? (await chatService.message(api, messageId));
+
+    apply(asked, chat => withMessages(chat, [message]));
+    return message;
+  }
+
+  function showNewest(asked: Chat): void {
+    apply(asked, chat => (chat.excerpt ? { ...chat, excerpt: null } : chat));
+  }
+
+  async function showAround(asked: Chat, messageId: string): Promise<void> {
+    if (timelineOf(asked).some(message => message.id === messageId)) return;
+
+    const { sent_at } = await loadMessage(asked, messageId);
+    if (sent_at >= (asked.completeFrom ?? sent_at)) return showNewest(asked);
+
+    const [older, newer] = await Promise.all([
+      chatService.history(api, asked.id, { cursor: sent_at }),
+      chatService.history(api, asked.id, { after: sent_at }),
+    ]);
+    const span = { from: older.next_cursor, to: newer.next_cursor };
+
+    apply(asked, chat => withShownSpan(withMessages(chat, [...older.items, ...newer.items]), span));
+  }
+
+  return {
+    loadOlder: chat => extend(chat, 'from'),
+    loadNewer: chat => extend(chat, 'to'),
+    loadMessage,
+    showAround,
+    showNewest,
+  };
 }

@@ -1,6 +1,6 @@
 import type { ConversationRevision } from '@tapri/contract';
 
-import { applyNewMessage, applyReceipt } from '../store/changes';
+import { applyNewMessage, applyReceipt, applyUpdatedMessage } from '../store/changes';
 import type { Chat } from '../store/chat';
 import { updateChat } from '../store/chatStore';
 import type { CatchUpNow } from './catchUp';
@@ -28,6 +28,9 @@ export function followLiveEvents(
   const subscriptions = [
     socket.on('message.new', message =>
       applyInOrder(message, chat => applyNewMessage(chat, message, memberId)),
+    ),
+    socket.on('message.updated', message =>
+      applyInOrder(message, chat => applyUpdatedMessage(chat, message, memberId)),
     ),
     socket.on('receipt', receipt => applyInOrder(receipt, chat => applyReceipt(chat, receipt))),
     socket.on('conversation.changed', catchUpIfBehind),

@@ -1,110 +1,124 @@
-import { isErrorCode, type NewMessage } from '@tapri/contract';
-import { sortBy } from 'es-toolkit';
 import { v4 as randomUuid } from 'uuid';
 
 import { ApiError, codeOf, isTemporary } from '@shared/services/apiError';
 
 import { serverNow } from '../store/chatStore';
-import type { Outgoing } from '../store/outgoing';
-import { OUTBOX_PREFIX } from './cache';
+import type { Action, Outgoing, OutgoingMessage } from '../store/outgoing';
 import type { CatchUpNow } from './catchUp';
 import { RETRY_DELAY_MS, type EngineContext } from './context';
+import { createOutboxEntries } from './outboxEntries';
+import { createUploads } from './uploads';
 
+/** Messages, edits and deletions on their way to the server. Each is safe to send twice. */
 export interface Outbox {
-  add(message: Omit<NewMessage, 'client_id'>): void;
-  retry(outgoing: Outgoing): void;
+  add(chatId: string, action: Action): void;
+  retry(outgoing: OutgoingMessage): void;
   discard(outgoing: Outgoing): void;
-  /** Sends what is waiting: one message at a time within a chat, and chats side by side. */
+  /** Sends what is waiting: one entry at a time within a chat, and chats side by side. */
   flush(): void;
 }
 
-export function createOutbox(
-  { store, socket, storage, scope }: EngineContext,
-  catchUp: CatchUpNow,
-): Outbox {
-  const sendingChatIds = new Set<string>();
-  let lastSave = Promise.resolve();
+export function createOutbox(context: EngineContext, catchUp: CatchUpNow): Outbox {
+  const { store, socket, scope } = context;
+  const entries = createOutboxEntries(context);
+  const uploads = createUploads(context);
+  const busyChatIds = new Set<string>();
 
-  function othersThan({ message }: Outgoing): Outgoing[] {
-    return store.getState().outbox.filter(other => other.message.client_id !== message.client_id);
+  /** Says whether the result has already come back into the phone's copy of the chat. */
+  async function request(outgoing: Outgoing): Promise<boolean> {
+    const { id: client_id, chatId: conversation_id } = outgoing;
+
+    if (outgoing.kind === 'send') {
+      const { id } = await socket.request('message.send', {
+        ...outgoing.content,
+        conversation_id,
+        client_id,
+      });
+      return store.getState().chats[conversation_id]?.messages[id] !== undefined;
+    }
+
+    const { message_id } = outgoing;
+    if (outgoing.kind === 'edit')
+      await socket.request('message.edit', { message_id, body: outgoing.body });
+    else await socket.request('message.delete', { message_id, scope: outgoing.scope });
+    return false;
   }
 
-  function show(outgoing: Outgoing): void {
-    store.setState({ outbox: sortBy([...othersThan(outgoing), outgoing], ['position']) });
+  async function advance(outgoing: Outgoing): Promise<void> {
+    if (outgoing.kind === 'send' && outgoing.file && !outgoing.content.attachment_id) {
+      const attachment_id = await uploads.run(outgoing.id, outgoing.file);
+      return entries.update({ ...outgoing, content: { ...outgoing.content, attachment_id } });
+    }
+
+    // An entry stays on screen until its stored result is here to take its place.
+    const hasArrived = (await request(outgoing)) || (await catchUp());
+    if (!hasArrived) throw new ApiError('offline');
+    entries.remove(outgoing);
   }
 
-  function keep(outgoing: Outgoing): void {
-    show(outgoing);
-    lastSave = storage
-      .write(OUTBOX_PREFIX + outgoing.message.client_id, outgoing)
-      .catch(() => show({ ...outgoing, failure: 'internal_error' }));
-  }
+  function settleRefusal(outgoing: Outgoing, error: unknown): void {
+    const failure = codeOf(error);
+    if (failure === 'offline' || isTemporary(error)) throw error;
 
-  function discard(outgoing: Outgoing): void {
-    store.setState({ outbox: othersThan(outgoing) });
-    void storage.remove(OUTBOX_PREFIX + outgoing.message.client_id);
-  }
-
-  async function send(outgoing: Outgoing): Promise<void> {
-    try {
-      const { id } = await socket.request('message.send', outgoing.message);
-
-      // It stays on screen as pending until its stored twin is here to take its place.
-      const hasArrived = store.getState().chats[outgoing.message.conversation_id]?.messages[id];
-      if (!hasArrived && !(await catchUp())) throw new ApiError('offline');
-      discard(outgoing);
-    } catch (error) {
-      const failure = codeOf(error);
-      if (isTemporary(error) || !isErrorCode(failure)) throw error;
-
-      keep({ ...outgoing, failure });
+    if (failure === 'already_sent') {
+      entries.remove(outgoing);
+    } else if (outgoing.kind === 'send') {
+      entries.update({ ...outgoing, failure });
+    } else {
+      entries.remove(outgoing);
+      store.setState({ refusedChange: error });
     }
   }
 
   function nextIn(chatId: string): Outgoing | undefined {
     return store
       .getState()
-      .outbox.find(({ message, failure }) => message.conversation_id === chatId && !failure);
+      .outbox.find(outgoing => outgoing.chatId === chatId && !outgoing.failure);
   }
 
   async function drain(chatId: string): Promise<void> {
-    sendingChatIds.add(chatId);
+    busyChatIds.add(chatId);
 
     try {
       for (let next = nextIn(chatId); next; next = nextIn(chatId)) {
-        // Saves finish in order, so after the latest one this message is on disk.
-        await lastSave;
-        if (next === nextIn(chatId)) await send(next);
+        const outgoing = next;
+
+        await entries.saved();
+        if (outgoing === nextIn(chatId))
+          await advance(outgoing).catch(error => settleRefusal(outgoing, error));
       }
     } catch {
       if (socket.isConnected()) scope.schedule('outbox', RETRY_DELAY_MS, flush);
     } finally {
-      sendingChatIds.delete(chatId);
+      busyChatIds.delete(chatId);
     }
   }
 
   function flush(): void {
-    for (const { message } of store.getState().outbox) {
-      if (!sendingChatIds.has(message.conversation_id)) void drain(message.conversation_id);
+    for (const { chatId } of store.getState().outbox) {
+      if (!busyChatIds.has(chatId)) void drain(chatId);
     }
   }
 
-  function enqueue(message: NewMessage): void {
+  function enqueue(id: string, chatId: string, action: Action): void {
     const state = store.getState();
+    const position = (state.outbox.at(-1)?.position ?? 0) + 1;
+    const writtenAt = new Date(serverNow(state)).toISOString();
 
-    keep({
-      message,
-      position: (state.outbox.at(-1)?.position ?? 0) + 1,
-      writtenAt: new Date(serverNow(state)).toISOString(),
-      failure: null,
-    });
+    entries.put({ ...action, id, chatId, position, writtenAt, failure: null });
     flush();
   }
 
   return {
-    add: message => enqueue({ ...message, client_id: randomUuid() }),
-    retry: outgoing => enqueue(outgoing.message),
-    discard,
+    add: (chatId, action) => enqueue(randomUuid(), chatId, action),
+    retry({ id, chatId, content, file }) {
+      // An upload that waited too long has been purged, so a retry starts from the file.
+      enqueue(id, chatId, { kind: 'send', content: { ...content, attachment_id: null }, file });
+    },
+    discard(outgoing) {
+      entries.remove(outgoing);
+      uploads.cancel(outgoing.id);
+    },
     flush,
   };
 }

@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 
 import { isTemporary } from '@shared/services/apiError';
 
-import type { Chat } from '../store/chat';
+import { memberOf, type Chat } from '../store/chat';
 import { changedChats, updateChat } from '../store/chatStore';
 import { newestIncoming, reaches } from '../store/marks';
 import { RETRY_DELAY_MS, type EngineContext } from './context';
@@ -26,7 +26,7 @@ export function reportReceipts({ store, socket, lifecycle, scope, memberId }: En
   }
 
   function report(chat: Chat): void {
-    const marks = chat.members.find(member => member.profile_id === memberId);
+    const marks = memberOf(chat, memberId);
     const newest = newestIncoming(chat, memberId);
     if (!marks || !newest) return;
 

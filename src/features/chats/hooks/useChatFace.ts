@@ -1,8 +1,10 @@
 import type { PublicProfile } from '@tapri/contract';
+import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@shared/session/useSession';
+import { firstNameOf } from '@shared/utils/names';
 
-import type { Chat } from '../store/chat';
+import { memberOf, type Chat } from '../store/chat';
 import { useChatState } from './useChatEngine';
 
 interface ChatFace {
@@ -10,19 +12,32 @@ interface ChatFace {
   peer: PublicProfile | undefined;
   avatar: Pick<PublicProfile, 'id' | 'display_name'>;
   isOnline: boolean;
-  isTyping: boolean;
+  /** Says who is typing, while anyone is. */
+  typingText: string | null;
 }
 
 /** How a chat presents itself in the list and in its header. */
 export function useChatFace(chat: Chat): ChatFace {
+  const { t } = useTranslation();
   const { memberId } = useSession();
   const other = chat.members.find(member => member.profile_id !== memberId);
   const peer = chat.kind === 'direct' ? other?.profile : undefined;
 
-  const live = useChatState(({ presence, typing }) => ({
-    isOnline: presence[peer?.id ?? '']?.isOnline ?? false,
-    isTyping: Boolean(typing[chat.id]?.length),
-  }));
+  const isOnline = useChatState(({ presence }) => presence[peer?.id ?? '']?.isOnline ?? false);
+  const typistIds = useChatState(({ typing }) => typing[chat.id] ?? []);
 
-  return { peer, avatar: peer ?? { id: chat.id, display_name: chat.title ?? '' }, ...live };
+  function typingText(): string | null {
+    if (typistIds.length === 0) return null;
+    if (peer) return t('chats.typing');
+
+    const names = typistIds.map(id => firstNameOf(memberOf(chat, id)?.profile.display_name ?? ''));
+    return t('chats.typingInGroup', { count: names.length, names: names.join(', ') });
+  }
+
+  return {
+    peer,
+    avatar: peer ?? { id: chat.id, display_name: chat.title ?? '' },
+    isOnline,
+    typingText: typingText(),
+  };
 }

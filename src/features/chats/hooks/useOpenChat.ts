@@ -1,11 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { Chat } from '../store/chat';
-import { useChatEngine, useChatState } from './useChatEngine';
+import { useChatEngine } from './useChatEngine';
 
-/** Reads a chat, and marks it as the one on screen for as long as this screen is on top. */
-export function useOpenChat(chatId: string): Chat | undefined {
+/** Marks a chat as the one on screen for as long as this screen is on top. */
+export function useOpenChat(chatId: string): void {
   const { store } = useChatEngine();
 
   useFocusEffect(
@@ -17,6 +16,4 @@ export function useOpenChat(chatId: string): Chat | undefined {
       };
     }, [store, chatId]),
   );
-
-  return useChatState(state => state.chats[chatId]);
 }

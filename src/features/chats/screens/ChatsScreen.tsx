@@ -10,7 +10,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { useAppNavigation } from '@shared/navigation/routes';
 
-import { ChatRow } from '../components/ChatRow';
+import { ChatRow } from '../components/list/ChatRow';
 import { useChatList } from '../hooks/useChatList';
 
 export function ChatsScreen(): ReactNode {
@@ -23,6 +23,12 @@ export function ChatsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('chats.title')}>
+        <IconButton
+          icon="star"
+          variant="tonal"
+          label={t('chats.starredTitle')}
+          onPress={() => navigation.navigate('Starred')}
+        />
         <IconButton
           icon="group"
           variant="tonal"

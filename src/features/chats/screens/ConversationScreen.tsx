@@ -1,34 +1,29 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@shared/components/EmptyState';
-import { Header } from '@shared/components/Header';
-import { Screen } from '@shared/components/Screen';
 import type { ScreenProps } from '@shared/navigation/routes';
 
-import { ConversationFooter } from '../components/ConversationFooter';
-import { ConversationHeader } from '../components/ConversationHeader';
-import { MessageList } from '../components/MessageList';
+import { ChatScreenFrame } from '../components/ChatScreenFrame';
+import { ConversationBody } from '../components/conversation/ConversationBody';
+import { ConversationFooter } from '../components/conversation/ConversationFooter';
+import { ConversationHeader } from '../components/conversation/ConversationHeader';
+import { ConversationContext, useConversation } from '../hooks/useConversation';
 import { useOpenChat } from '../hooks/useOpenChat';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
-  const { t } = useTranslation();
-  const chat = useOpenChat(route.params.conversationId);
+  const { conversationId, messageId } = route.params;
+  const { target, anchor, controls } = useConversation(conversationId, messageId);
 
-  if (!chat) {
-    return (
-      <Screen>
-        <Header />
-        <EmptyState icon="speaker-notes-off" title={t('chats.gone')} hint={t('chats.goneHint')} />
-      </Screen>
-    );
-  }
+  useOpenChat(conversationId);
 
   return (
-    <Screen key={chat.id}>
-      <ConversationHeader chat={chat} />
-      <MessageList chat={chat} />
-      <ConversationFooter chat={chat} />
-    </Screen>
+    <ChatScreenFrame chatId={conversationId}>
+      {chat => (
+        <ConversationContext value={controls}>
+          <ConversationHeader chat={chat} />
+          <ConversationBody chat={chat} anchor={anchor} />
+          <ConversationFooter chat={chat} target={target} />
+        </ConversationContext>
+      )}
+    </ChatScreenFrame>
   );
 }

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@features/friends';
 import { Header } from '@shared/components/Header';
+import { IconBadge } from '@shared/components/IconBadge';
 import { IconButton } from '@shared/components/IconButton';
+import { ListRow } from '@shared/components/ListRow';
 import { Screen } from '@shared/components/Screen';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { FriendList } from '../components/FriendList';
-import { useOpenDirectChat } from '../hooks/useOpenDirectChat';
+import { useOpenDirectChat } from '../hooks/useStartChat';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +27,13 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode
       </Header>
 
       <FriendList
+        header={
+          <ListRow
+            title={t('chats.group.new')}
+            leading={<IconBadge icon="group-add" size={52} />}
+            onPress={() => navigation.navigate('NewGroup')}
+          />
+        }
         renderFriend={friend => (
           <PersonRow
             profile={friend}

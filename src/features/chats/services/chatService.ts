@@ -6,8 +6,10 @@ import {
   presenceSchema,
   type CatchUp,
   type Conversation,
+  type HistoryQuery,
   type List,
   type Message,
+  type NewConversation,
   type Presence,
   type Revisions,
 } from '@tapri/contract';
@@ -20,13 +22,18 @@ export const chatService = {
     return catchUpSchema.parse(response.data);
   },
 
-  async history(api: Api, chatId: string, cursor: string): Promise<List<Message>> {
-    const response = await api.get(`/conversations/${chatId}/messages`, { params: { cursor } });
+  async history(api: Api, chatId: string, params: HistoryQuery): Promise<List<Message>> {
+    const response = await api.get(`/conversations/${chatId}/messages`, { params });
     return listOf(messageSchema).parse(response.data);
   },
 
-  async startDirect(api: Api, profileId: string): Promise<Conversation> {
-    const response = await api.post('/conversations', { kind: 'direct', member_ids: [profileId] });
+  async message(api: Api, id: string): Promise<Message> {
+    const response = await api.get(`/messages/${id}`);
+    return messageSchema.parse(response.data);
+  },
+
+  async start(api: Api, fields: NewConversation): Promise<Conversation> {
+    const response = await api.post('/conversations', fields);
     return conversationSchema.parse(response.data);
   },
 

@@ -8,7 +8,8 @@ import {
 } from '@tapri/contract';
 import { omit } from 'es-toolkit';
 
-import { withMessages, type Chat } from './chat';
+import { memberOf, withHidden, withMessages, type Chat } from './chat';
+import { reaches } from './marks';
 
 type Chats = Record<string, Chat>;
 
@@ -22,9 +23,23 @@ export function applyReceipt(chat: Chat, receipt: Receipt): Chat {
 }
 
 export function applyNewMessage(chat: Chat, message: Message, memberId: string): Chat {
-  const unread_count = chat.unread_count + (message.sender_id === memberId ? 0 : 1);
+  const unread_count = chat.unread_count + (isUnread(chat, message, memberId) ? 1 : 0);
 
   return withMessages({ ...chat, unread_count, active_at: message.sent_at }, [message]);
+}
+
+export function applyUpdatedMessage(chat: Chat, message: Message, memberId: string): Chat {
+  const stopsCounting = message.deleted_for_all && isUnread(chat, message, memberId);
+
+  return withMessages({ ...chat, unread_count: chat.unread_count - (stopsCounting ? 1 : 0) }, [
+    message,
+  ]);
+}
+
+function isUnread(chat: Chat, message: Message, memberId: string): boolean {
+  const isRead = reaches(memberOf(chat, memberId)?.last_read_at, message);
+
+  return message.sender_id !== memberId && !message.withheld && !isRead;
 }
 
 /** `asked` holds the revisions that the request carried. */
@@ -42,22 +57,29 @@ export function applyCatchUp(chats: Chats, answer: CatchUp, asked: Revisions): C
   return result;
 }
 
-function applyChange(
+function applyChange(held: Chat | undefined, change: ChatChange): Chat {
+  const { last_message, ...conversation } = change.conversation;
+  const chat = held && !change.restart ? { ...held, ...conversation } : startAfresh(held, change);
+  const messages = last_message ? [...change.messages, last_message] : change.messages;
+
+  return withMessages(withHidden(chat, change.hidden_ids), messages);
+}
+
+function startAfresh(
   held: Chat | undefined,
   { conversation, messages, restart }: ChatChange,
 ): Chat {
-  const current = omit(conversation, ['last_message']);
-  if (held && !restart) return withMessages({ ...held, ...current }, messages);
+  const endOfFullPage = restart ? messages[MESSAGE_PAGE_SIZE - 1] : undefined;
 
-  const oldest = restart ? messages[MESSAGE_PAGE_SIZE - 1] : undefined;
-  const empty: Chat = {
-    ...current,
+  return {
+    ...omit(conversation, ['last_message']),
     messages: {},
     order: [],
-    completeFrom: oldest?.sent_at ?? null,
-    startedAt: current.revision,
+    hiddenIds: [],
+    completeFrom: endOfFullPage?.sent_at ?? null,
+    excerpt: null,
+    startedAt: conversation.revision,
     seen: held?.seen ?? null,
     draft: held?.draft ?? '',
   };
-  return withMessages(empty, messages);
 }

@@ -6,8 +6,12 @@ import type { Outgoing } from './outgoing';
 
 export interface ChatState {
   chats: Record<string, Chat>;
-  /** Messages that the server does not have yet, in the order in which they were written. */
+  /** What the server does not have yet, in the order in which it was written. */
   outbox: Outgoing[];
+  /** How far each running upload has got, from 0 to 1, by the id of its outbox entry. */
+  uploads: Record<string, number>;
+  /** Why the server last refused an edit or a deletion, which has now been rolled back. */
+  refusedChange: unknown;
   /** The chat whose screen is on top. */
   openChatId: string | null;
   /** How far the server's clock is ahead of the phone's. Null until the first catch-up. */
@@ -24,6 +28,8 @@ export function createChatStore(): ChatStore {
   return createStore<ChatState>(() => ({
     chats: {},
     outbox: [],
+    uploads: {},
+    refusedChange: null,
     openChatId: null,
     clockOffset: null,
     catchUpError: null,

@@ -1,6 +1,6 @@
 import type { Member, Message } from '@tapri/contract';
 
-import type { Chat } from './chat';
+import { memberOf, timelineOf, type Chat } from './chat';
 
 export type Tick = 'pending' | 'failed' | 'sent' | 'delivered' | 'read';
 
@@ -37,4 +37,34 @@ export function unreadCountOf(chat: Chat, memberId: string): number {
   const newest = newestIncoming(chat, memberId);
 
   return newest && reaches(chat.seen?.sent_at, newest) ? 0 : chat.unread_count;
+}
+
+/** Undefined too when it lies further back than the phone holds. */
+export function firstUnreadOf(chat: Chat, memberId: string): Message | undefined {
+  const lastReadAt = memberOf(chat, memberId)?.last_read_at;
+  const timeline = timelineOf(chat);
+  if (unreadCountOf(chat, memberId) === 0 || chat.unread_count > timeline.length) return undefined;
+
+  return timeline.find(
+    message =>
+      message.sender_id !== memberId &&
+      !reaches(lastReadAt, message) &&
+      !reaches(chat.seen?.sent_at, message),
+  );
+}
+
+export function recipientsByTick(
+  chat: Chat,
+  messageId: string,
+): { tick: Tick; members: Member[] }[] {
+  const message = chat.messages[messageId];
+  if (!message) return [];
+
+  const recipients = recipientsOf(message, chat.members);
+  return (['read', 'delivered', 'sent'] as const)
+    .map(tick => ({
+      tick,
+      members: recipients.filter(member => tickOf(message, [member]) === tick),
+    }))
+    .filter(({ members }) => members.length > 0);
 }

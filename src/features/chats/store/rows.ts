@@ -2,23 +2,48 @@ import type { Message } from '@tapri/contract';
 import { endOfDay } from 'date-fns/endOfDay';
 import { uniqBy } from 'es-toolkit';
 
-import type { Outgoing } from './outgoing';
+import { timelineOf, type Chat } from './chat';
+import type { OutgoingMessage } from './outgoing';
 
 /** One line of a conversation. A message keeps its key from the outbox into history. */
 export type Row = { key: string; time: string } & (
-  { kind: 'day' } | { kind: 'message'; message: Message } | { kind: 'outgoing'; outgoing: Outgoing }
+  | { kind: 'day' }
+  | { kind: 'unread' }
+  | { kind: 'message'; message: Message; showsSender: boolean }
+  | { kind: 'outgoing'; outgoing: OutgoingMessage }
 );
 
-export function toRows(timeline: Message[], outbox: Outgoing[], memberId: string): Row[] {
-  const stored = timeline.map((message): Row => ({
-    kind: 'message',
-    key: `${message.sender_id}:${message.client_id}`,
-    time: message.sent_at,
-    message,
-  }));
-  const waiting = outbox.map((outgoing): Row => ({
+interface Viewer {
+  memberId: string;
+  /** The divider goes above this message. */
+  firstUnreadId: string | undefined;
+}
+
+export function toRows(
+  chat: Chat,
+  unsent: OutgoingMessage[],
+  { memberId, firstUnreadId }: Viewer,
+): Row[] {
+  const stored = timelineOf(chat).flatMap((message, index, timeline): Row[] => {
+    const { sender_id, client_id, sent_at: time } = message;
+    const previous = timeline[index - 1];
+    const startsRun = previous?.sender_id !== sender_id || previous.notice !== null;
+    const showsSender = chat.kind === 'group' && sender_id !== memberId && startsRun;
+    const row: Row = {
+      kind: 'message',
+      key: `${sender_id}:${client_id}`,
+      time,
+      message,
+      showsSender,
+    };
+
+    return message.id === firstUnreadId ? [{ kind: 'unread', key: 'unread', time }, row] : [row];
+  });
+  if (chat.excerpt) return withDays(stored);
+
+  const waiting = unsent.map((outgoing): Row => ({
     kind: 'outgoing',
-    key: `${memberId}:${outgoing.message.client_id}`,
+    key: `${memberId}:${outgoing.id}`,
     time: outgoing.writtenAt,
     outgoing,
   }));
@@ -34,7 +59,7 @@ function withDays(rows: Row[]): Row[] {
   for (const row of rows) {
     if (row.time > dayEndsAt) {
       dayEndsAt = endOfDay(row.time).toISOString();
-      result.push({ kind: 'day', key: dayEndsAt, time: row.time });
+      result.push({ kind: 'day', key: `day:${row.key}`, time: row.time });
     }
     result.push(row);
   }

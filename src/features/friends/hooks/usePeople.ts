@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  skipToken,
   useMutation,
   useQuery,
   type UseMutationResult,
@@ -13,12 +14,12 @@ import { useSession } from '@shared/session/useSession';
 
 import { peopleService } from '../services/peopleService';
 
-export function usePublicProfile(profileId: string): UseQueryResult<PublicProfile> {
+export function usePublicProfile(profileId: string | undefined): UseQueryResult<PublicProfile> {
   const { api } = useSession();
 
   return useQuery({
     queryKey: ['people', profileId],
-    queryFn: () => peopleService.get(api, profileId),
+    queryFn: profileId ? () => peopleService.get(api, profileId) : skipToken,
   });
 }
 

@@ -1,0 +1,76 @@
+import * as z from 'zod';
+
+import { idSchema, textSchema, timeSchema } from './common';
+import { refuseAs } from './errors';
+import { attachmentSchema } from './media';
+
+export const MESSAGE_PAGE_SIZE = 50;
+export const EDIT_WINDOW_MINUTES = 15;
+export const DELETE_WINDOW_MINUTES = 24 * 60;
+
+const MAX_BODY_LENGTH = 4096;
+
+/** A conversation's change counter. Every change to the conversation raises it by exactly one. */
+export const revisionSchema = z.int32().nonnegative();
+
+export function fitsInMessage(body: string): boolean {
+  return body.length <= MAX_BODY_LENGTH || Array.from(body).length <= MAX_BODY_LENGTH;
+}
+
+export const captionSchema = textSchema.refine(fitsInMessage, refuseAs('message_too_long'));
+export const bodySchema = captionSchema.min(1, refuseAs('empty_message'));
+
+export const newMessageSchema = z
+  .object({
+    conversation_id: idSchema,
+    client_id: idSchema,
+    body: captionSchema.nullish(),
+    reply_to_id: idSchema.nullish(),
+    attachment_id: idSchema.nullish(),
+  })
+  .refine(({ body, attachment_id }) => body || attachment_id, {
+    ...refuseAs('empty_message'),
+    path: ['body'],
+  });
+
+export const messageIdSchema = z.object({ message_id: idSchema });
+export const messageEditSchema = messageIdSchema.extend({ body: bodySchema });
+export const messageDeletionSchema = messageIdSchema.extend({ scope: z.enum(['me', 'everyone']) });
+export const messageMarkSchema = messageIdSchema.extend({ conversation_id: idSchema });
+
+/** `cursor` pages back in time. `after` pages forward, from a message that was jumped to. */
+export const historyQuerySchema = z.object({ cursor: timeSchema, after: timeSchema }).partial();
+
+/** What the sender did to a group. It shows as a line in the chat. */
+const noticeSchema = z.object({
+  kind: z.enum(['created', 'renamed', 'added', 'removed', 'promoted', 'left']),
+  profile_id: idSchema.optional(),
+  title: z.string().optional(),
+});
+
+export const messageSchema = z.object({
+  id: idSchema,
+  conversation_id: idSchema,
+  sender_id: idSchema,
+  client_id: idSchema,
+  body: z.string().nullable(),
+  /** Only a reference. Each viewer looks the quoted message up under their own access. */
+  reply_to_id: idSchema.nullable(),
+  attachment_id: idSchema.nullable(),
+  attachment: attachmentSchema.nullable(),
+  notice: noticeSchema.nullable(),
+  edited_at: timeSchema.nullable(),
+  deleted_for_all: z.boolean(),
+  /** In a group, from someone whom the viewer has blocked. Its content is left out. */
+  withheld: z.boolean(),
+  /** Unique and rising within a conversation, so it is also the order and the paging cursor. */
+  sent_at: timeSchema,
+  revision: revisionSchema,
+});
+
+export type NewMessage = z.infer<typeof newMessageSchema>;
+export type MessageEdit = z.infer<typeof messageEditSchema>;
+export type MessageMark = z.infer<typeof messageMarkSchema>;
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+export type Notice = z.infer<typeof noticeSchema>;
+export type Message = z.infer<typeof messageSchema>;

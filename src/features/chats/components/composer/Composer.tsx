@@ -1,0 +1,45 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { IconButton } from '@shared/components/IconButton';
+
+import { useAttachMenu } from '../../hooks/useAttachMenu';
+import { useChatEngine } from '../../hooks/useChatEngine';
+import { useConversationControls } from '../../hooks/useConversation';
+import { useDraft } from '../../hooks/useDraft';
+import { ComposerBar } from './ComposerBar';
+
+export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { outbox } = useChatEngine();
+  const { clearTarget } = useConversationControls();
+  const attach = useAttachMenu(chatId, replyToId);
+  const [text, type] = useDraft(chatId);
+  const input = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (replyToId) input.current?.focus();
+  }, [replyToId]);
+
+  function send(body: string): void {
+    outbox.add(chatId, { kind: 'send', content: { body, reply_to_id: replyToId } });
+    type('');
+    clearTarget();
+  }
+
+  return (
+    <ComposerBar
+      ref={input}
+      label={t('chats.composer')}
+      value={text}
+      onChangeText={type}
+      leading={<IconButton icon="add" label={t('chats.attach')} onPress={attach.open} />}
+      trailing={
+        <IconButton icon="photo-camera" label={t('chats.camera')} onPress={attach.takePhoto} />
+      }
+      button={{ icon: 'send', label: t('chats.send') }}
+      onSubmit={send}
+    />
+  );
+}

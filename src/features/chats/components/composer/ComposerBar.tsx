@@ -1,0 +1,72 @@
+import { captionSchema } from '@tapri/contract';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '@shared/components/Icon';
+import { IconButton } from '@shared/components/IconButton';
+import { Input, type InputProps } from '@shared/components/Input';
+import { Text } from '@shared/components/Text';
+import { useErrorText } from '@shared/i18n/useErrorText';
+
+interface Props extends InputProps {
+  label: string;
+  value: string;
+  /** A file's caption may be. */
+  mayBeEmpty?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  button: { icon: IconName; label: string; isBusy?: boolean };
+  onSubmit: (text: string) => void;
+}
+
+/** The pill and round button that writing, editing and captioning share. */
+export function ComposerBar({
+  label,
+  mayBeEmpty,
+  leading,
+  trailing,
+  button,
+  onSubmit,
+  ...input
+}: Props): ReactNode {
+  const errorText = useErrorText();
+  const { data: text, error } = captionSchema.safeParse(input.value);
+  const canSubmit = !error && (text !== '' || mayBeEmpty) && !button.isBusy;
+
+  return (
+    <>
+      {error && (
+        <Text role="alert" variant="caption" color="danger">
+          {errorText(error.issues[0]?.message)}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2">
+        <View
+          className={clsx(
+            'min-h-[52px] flex-1 flex-row items-end rounded-[26px] bg-raised px-1 py-[2px]',
+            !leading && 'px-5',
+          )}
+        >
+          <View className="pb-0.5">{leading}</View>
+          <Input
+            multiline
+            aria-label={label}
+            placeholder={label}
+            {...input}
+            className="max-h-32 self-center"
+          />
+          <View className="pb-0.5">{trailing}</View>
+        </View>
+        <IconButton
+          icon={button.icon}
+          label={button.label}
+          variant="primary"
+          size="large"
+          disabled={!canSubmit}
+          onPress={() => onSubmit(text ?? '')}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type NativeScrollEvent } from 'react-native';
+
+import { IconButton } from '@shared/components/IconButton';
+import { shadows } from '@shared/theme/tokens';
+
+import { useChatEngine } from '../../hooks/useChatEngine';
+import { useConversationControls, type Anchor } from '../../hooks/useConversation';
+import { useHistoryPaging } from '../../hooks/useHistoryPaging';
+import type { Chat } from '../../store/chat';
+import { unsentMessagesIn } from '../../store/outgoing';
+import type { Row } from '../../store/rows';
+import { ConversationRow } from './ConversationRow';
+import { PagingStatus } from './PagingStatus';
+
+/** Within this share of a screen from the end, the list follows new messages. */
+const NEAR_THE_END = 0.2;
+const ROOM_ABOVE_ANCHOR = { viewOffset: -120 };
+
+interface Props {
+  chat: Chat;
+  rows: Row[];
+  anchor: Anchor | null;
+}
+
+/** Opens at the anchor, else at the unread divider, else at the end. Mount it anew to jump. */
+export function MessageList({ chat, rows, anchor }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { jumpToNewest } = useConversationControls();
+  const { older, newer } = useHistoryPaging(chat, rows.length);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const isAway = isScrolledBack || newer.hasMore;
+
+  const isAnchored = (row: Row): boolean =>
+    row.kind === 'message' && row.message.id === anchor?.messageId;
+  const [firstIndex] = useState(() =>
+    rows.findIndex(anchor ? isAnchored : row => row.kind === 'unread'),
+  );
+
+  useOnSend(chat.id, () => isAway && jumpToNewest());
+
+  function trackScroll({
+    contentSize,
+    contentOffset,
+    layoutMeasurement: { height },
+  }: NativeScrollEvent): void {
+    setIsScrolledBack(contentSize.height - contentOffset.y - height > height * NEAR_THE_END);
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        data={rows}
+        renderItem={({ item: row }) => (
+          <ConversationRow row={row} isHighlighted={isAnchored(row)} />
+        )}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        initialScrollIndex={firstIndex < 0 ? undefined : firstIndex}
+        initialScrollIndexParams={firstIndex < 0 ? undefined : ROOM_ABOVE_ANCHOR}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: newer.hasMore ? undefined : NEAR_THE_END,
+          animateAutoScrollToBottom: false,
+        }}
+        onScroll={event => trackScroll(event.nativeEvent)}
+        onStartReached={older.load}
+        onStartReachedThreshold={1}
+        onEndReached={newer.hasFailed ? undefined : newer.load}
+        ListHeaderComponent={<PagingStatus {...older} />}
+        ListFooterComponent={newer.hasMore ? <PagingStatus {...newer} /> : null}
+        keyboardShouldPersistTaps="handled"
+      />
+      {isAway && (
+        <View className="absolute bottom-2 right-4 rounded-full" style={shadows.floating}>
+          <IconButton
+            icon="keyboard-double-arrow-down"
+            variant="tonal"
+            label={t('chats.jumpToLatest')}
+            onPress={jumpToNewest}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function useOnSend(chatId: string, listener: () => void): void {
+  const { store } = useChatEngine();
+  const onSend = useEffectEvent(listener);
+
+  useEffect(() => {
+    return store.subscribe((state, before) => {
+      if (
+        unsentMessagesIn(state.outbox, chatId).length >
+        unsentMessagesIn(before.outbox, chatId).length
+      )
+        onSend();
+    });
+  }, [store, chatId]);
+}

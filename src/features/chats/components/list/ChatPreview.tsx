@@ -1,0 +1,52 @@
+import type { Message } from '@tapri/contract';
+import type { ReactNode } from 'react';
+
+import { Text } from '@shared/components/Text';
+import { useSession } from '@shared/session/useSession';
+import { firstNameOf } from '@shared/utils/names';
+
+import { useChat } from '../../hooks/useChat';
+import { useChatState } from '../../hooks/useChatEngine';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useSummary } from '../../hooks/useSummary';
+import { lastMessageOf, type Chat } from '../../store/chat';
+import { tickOf } from '../../store/marks';
+import { hasContent } from '../../store/messageActions';
+import { unsentMessagesIn } from '../../store/outgoing';
+import { SummaryLine } from '../message/SummaryLine';
+import { TickIcon } from '../message/TickIcon';
+
+/** A chat's newest message in one line. */
+export function ChatPreview({ chatId }: { chatId: string }): ReactNode {
+  const chat = useChat(chatId);
+  const unsent = useChatState(state => unsentMessagesIn(state.outbox, chatId).at(-1));
+  const message = chat && lastMessageOf(chat);
+
+  if (unsent) {
+    return (
+      <SummaryLine text={unsent.content.body || (unsent.file?.name ?? '')}>
+        <TickIcon tick={unsent.failure ? 'failed' : 'pending'} />
+      </SummaryLine>
+    );
+  }
+
+  return message && <LastMessage chat={chat} message={message} />;
+}
+
+function LastMessage({ chat, message }: { chat: Chat; message: Message }): ReactNode {
+  const summary = useSummary(message);
+  const sender = useMemberName(chat.id, message.sender_id);
+  const isOwn = message.sender_id === useSession().memberId;
+  const isWritten = hasContent(message) && !message.notice;
+
+  return (
+    <SummaryLine {...summary}>
+      {isWritten && isOwn && <TickIcon tick={tickOf(message, chat.members)} />}
+      {isWritten && !isOwn && chat.kind === 'group' && (
+        <Text variant="detail" color="secondary" numberOfLines={1} className="max-w-[40%] shrink-0">
+          {firstNameOf(sender)}:
+        </Text>
+      )}
+    </SummaryLine>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Message } from '@tapri/contract';
+import type { ReactNode } from 'react';
+
+import { Avatar } from '@shared/components/Avatar';
+import { ListRow } from '@shared/components/ListRow';
+import { Text } from '@shared/components/Text';
+import { useDates } from '@shared/i18n/useDates';
+import { useAppNavigation } from '@shared/navigation/routes';
+import { firstNameOf } from '@shared/utils/names';
+
+import { useChatFace } from '../../hooks/useChatFace';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useSummary } from '../../hooks/useSummary';
+import type { Chat } from '../../store/chat';
+import { SummaryLine } from '../message/SummaryLine';
+
+export function StarredRow({ chat, message }: { chat: Chat; message: Message }): ReactNode {
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  const { avatar } = useChatFace(chat);
+  const { text, icon } = useSummary(message);
+  const sender = firstNameOf(useMemberName(chat.id, message.sender_id));
+
+  return (
+    <ListRow
+      title={avatar.display_name}
+      leading={<Avatar of={avatar} />}
+      subtitle={<SummaryLine text={`${sender}: ${text}`} icon={icon} lines={3} />}
+      trailing={
+        <Text variant="caption" color="secondary">
+          {dates.timeOrDay(message.sent_at)}
+        </Text>
+      }
+      onPress={() =>
+        navigation.navigate('Conversation', { conversationId: chat.id, messageId: message.id })
+      }
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { Attachment } from '@tapri/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FileCard, useOpenFile, VideoStill } from '@features/media';
+import { ProgressBar } from '@shared/components/ProgressBar';
+import { RemoteImage } from '@shared/components/RemoteImage';
+import { Touchable } from '@shared/components/Touchable';
+import { useAppNavigation } from '@shared/navigation/routes';
+import { useSession } from '@shared/session/useSession';
+
+import { PictureFrame } from './PictureFrame';
+
+interface Props {
+  file: Attachment;
+  onLongPress: () => void;
+}
+
+export function isPicture(file: Attachment | null): boolean {
+  return file?.kind === 'image' || file?.kind === 'video';
+}
+
+export function MessageFile(props: Props): ReactNode {
+  return isPicture(props.file) ? <Picture {...props} /> : <Download {...props} />;
+}
+
+function Picture({ file, onLongPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { sourceOf } = useSession();
+  const navigation = useAppNavigation();
+
+  return (
+    <Touchable
+      aria-label={t(`media.kinds.${file.kind}`)}
+      onPress={() => navigation.navigate('Viewer', { files: [file], index: 0 })}
+      onLongPress={onLongPress}
+    >
+      <PictureFrame of={file}>
+        {file.kind === 'image' ? (
+          <RemoteImage url={file.url} />
+        ) : (
+          <VideoStill source={sourceOf(file.url)} seconds={file.duration_s} />
+        )}
+      </PictureFrame>
+    </Touchable>
+  );
+}
+
+function Download({ file, onLongPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { open, progress } = useOpenFile(file);
+
+  return (
+    <Touchable accessibilityHint={t('media.share')} onPress={open} onLongPress={onLongPress}>
+      <FileCard file={file} />
+      <View className="h-1 px-2">
+        {progress !== null && <ProgressBar share={progress} label={t('media.downloading')} />}
+      </View>
+    </Touchable>
+  );
+}

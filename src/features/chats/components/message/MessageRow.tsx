@@ -1,0 +1,70 @@
+import type { Message } from '@tapri/contract';
+import { memo, type ReactNode } from 'react';
+
+import { LinkedText } from '@shared/components/LinkedText';
+import { useSession } from '@shared/session/useSession';
+
+import { useChatState } from '../../hooks/useChatEngine';
+import { useConversationControls } from '../../hooks/useConversation';
+import { useMessageMenu } from '../../hooks/useMessageMenu';
+import { useIsStarred } from '../../hooks/useStars';
+import { useSummary } from '../../hooks/useSummary';
+import { tickOf } from '../../store/marks';
+import { hasContent } from '../../store/messageActions';
+import { Bubble } from './Bubble';
+import { isPicture, MessageFile } from './MessageFile';
+import { Quote } from './Quote';
+import { SenderName } from './SenderName';
+import { Stamp } from './Stamp';
+import { SummaryLine } from './SummaryLine';
+import { SwipeToReply } from './SwipeToReply';
+
+interface Props {
+  message: Message;
+  showsSender: boolean;
+}
+
+export const MessageRow = memo(function MessageRow({ message, showsSender }: Props): ReactNode {
+  const { conversation_id: chatId, reply_to_id, attachment, body } = message;
+  const { aim } = useConversationControls();
+  const isOwn = message.sender_id === useSession().memberId;
+  const isWhole = hasContent(message);
+  const isStarred = useIsStarred(message.id) && isWhole;
+  const openMenu = useMessageMenu(message, isStarred);
+  const tick = useChatState(({ chats }) =>
+    isOwn && isWhole ? tickOf(message, chats[chatId]?.members ?? []) : null,
+  );
+
+  return (
+    <SwipeToReply isEnabled={isWhole} onReply={() => aim('reply', message)}>
+      <Bubble
+        isOwn={isOwn}
+        holdsPicture={isPicture(attachment)}
+        words={
+          isWhole ? (
+            body !== null && <LinkedText>{body}</LinkedText>
+          ) : (
+            <Placeholder message={message} />
+          )
+        }
+        stamp={
+          <Stamp
+            time={message.sent_at}
+            tick={tick}
+            isEdited={message.edited_at !== null}
+            isStarred={isStarred}
+          />
+        }
+        onMenu={openMenu}
+      >
+        {showsSender && <SenderName message={message} className="px-2 pb-0.5 pt-1" />}
+        {reply_to_id && <Quote chatId={chatId} messageId={reply_to_id} onLongPress={openMenu} />}
+        {attachment && <MessageFile key={attachment.id} file={attachment} onLongPress={openMenu} />}
+      </Bubble>
+    </SwipeToReply>
+  );
+});
+
+function Placeholder({ message }: { message: Message }): ReactNode {
+  return <SummaryLine {...useSummary(message)} lines={2} />;
+}

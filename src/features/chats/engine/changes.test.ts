@@ -1,0 +1,56 @@
+import { anAttachment, BILAL, ME } from '@test/builders';
+import { anEngine, settle } from '@test/chatEngine';
+
+const DELETED = { body: null, attachment: null, deleted_for_all: true };
+
+test('an edit made offline is sent after a restart', async () => {
+  const phone = await anEngine();
+  const { id } = phone.chat.write(ME, 'typo');
+  phone.server.goDown();
+  phone.engine.outbox.add(phone.chat.id, { kind: 'edit', message_id: id, body: 'fixed' });
+  await phone.kill();
+
+  phone.server.comeBack();
+  const { stored } = await anEngine(phone);
+
+  expect(stored()).toEqual(['fixed']);
+});
+
+test('an edit queued offline leaves deleted what another device deleted', async () => {
+  const { engine, server, chat, shown, state } = await anEngine();
+  const message = chat.write(ME, 'regret');
+  server.goDown();
+  engine.outbox.add(chat.id, { kind: 'edit', message_id: message.id, body: 'back' });
+  chat.change(message, DELETED);
+
+  server.comeBack();
+  await settle();
+
+  expect([shown(), state().outbox]).toEqual([[null], []]);
+});
+
+test('an unread message that is deleted stops counting', async () => {
+  const { chat, state } = await anEngine();
+
+  chat.change(chat.write(BILAL, 'oops'), DELETED);
+
+  expect(state().chats[chat.id].unread_count).toBe(0);
+});
+
+test('a deleted message leaves no text in the saved copy', async () => {
+  const { device, chat } = await anEngine();
+
+  chat.change(chat.write(BILAL, 'secret'), DELETED);
+  await settle();
+
+  expect(await device.storage.getItem(`chat:${chat.id}`)).not.toContain('secret');
+});
+
+test("a deleted message's file is erased from the phone", async () => {
+  const { device, chat } = await anEngine();
+  const attachment = anAttachment();
+
+  chat.change(chat.write(BILAL, null, { attachment }), DELETED);
+
+  expect(device.files.forgetDownloads).toHaveBeenCalledWith(attachment.id);
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePublicProfile } from '@features/friends';
+import { useSession } from '@shared/session/useSession';
+
+import { memberOf } from '../store/chat';
+import { useChatState } from './useChatEngine';
+
+/** What to call someone in a chat, also after they have left it. */
+export function useMemberName(chatId: string, profileId: string | undefined): string {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const current = useChatState(
+    ({ chats }) => memberOf(chats[chatId], profileId ?? '')?.profile.display_name,
+  );
+  const former = usePublicProfile(current ? undefined : profileId).data?.display_name;
+
+  if (profileId === memberId) return t('chats.you');
+  return current ?? former ?? t('chats.someone');
+}

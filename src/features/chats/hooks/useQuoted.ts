@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Message } from '@tapri/contract';
+
+import { withWaitingChanges } from '../store/outgoing';
+import { useChatEngine, useChatState } from './useChatEngine';
+
+/** Looks a quoted message up in the chat, and fetches it into the chat if it is not there. */
+export function useQuoted(chatId: string, messageId: string): Message | 'loading' | 'unavailable' {
+  const { store, history } = useChatEngine();
+  const startedAt = useChatState(({ chats }) => chats[chatId]?.startedAt);
+  const quoted = useChatState(({ chats, outbox }) => {
+    const chat = chats[chatId];
+    const changes = outbox.filter(
+      change => change.kind !== 'send' && change.message_id === messageId,
+    );
+
+    return chat && withWaitingChanges(chat, changes).messages[messageId];
+  });
+
+  const { isPending } = useQuery({
+    queryKey: ['quote', messageId, startedAt],
+    async queryFn() {
+      const chat = store.getState().chats[chatId];
+      if (chat) await history.loadMessage(chat, messageId);
+      return null;
+    },
+    enabled: !quoted,
+  });
+
+  return quoted ?? (isPending ? 'loading' : 'unavailable');
+}

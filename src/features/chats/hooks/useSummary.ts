@@ -1,0 +1,40 @@
+import type { Message } from '@tapri/contract';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@shared/components/Icon';
+import { useSession } from '@shared/session/useSession';
+
+import { useMemberName } from './useMemberName';
+
+const FILE_ICONS = {
+  image: 'image',
+  video: 'videocam',
+  audio: 'headphones',
+  file: 'description',
+} as const;
+
+export interface Summary {
+  text: string;
+  icon?: IconName;
+}
+
+/** A message in a few words, for the chat list, a quote, or a message with nothing to show. */
+export function useSummary(message: Message): Summary {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const { conversation_id, sender_id, notice, attachment, body } = message;
+  const actor = useMemberName(conversation_id, notice ? sender_id : undefined);
+  const subject = useMemberName(conversation_id, notice?.profile_id);
+
+  if (notice) {
+    const name = notice.profile_id === memberId ? t('chats.youAsObject') : subject;
+    return { text: t(`chats.notices.${notice.kind}`, { actor, name, title: notice.title }) };
+  }
+  if (message.deleted_for_all) return { text: t('chats.deleted'), icon: 'block' };
+  if (message.withheld) return { text: t('chats.withheld'), icon: 'visibility-off' };
+  if (!attachment) return { text: body ?? '' };
+
+  const { kind, name } = attachment;
+  const label = kind === 'image' || kind === 'video' ? t(`media.kinds.${kind}`) : name;
+  return { text: body ?? label, icon: FILE_ICONS[kind] };
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@shared/components/Button';
+import { Footer } from '@shared/components/Footer';
+import { Header } from '@shared/components/Header';
+import type { ScreenProps } from '@shared/navigation/routes';
+
+import { ChatScreenFrame } from '../components/ChatScreenFrame';
+import { FriendPicker } from '../components/group/FriendPicker';
+import { useGroupChange } from '../hooks/useGroupChange';
+import { groupService } from '../services/groupService';
+
+export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'>): ReactNode {
+  const { conversationId } = route.params;
+  const { t } = useTranslation();
+  const change = useGroupChange();
+  const [pickedIds, setPickedIds] = useState<string[]>([]);
+
+  function add(): void {
+    change.mutate(api => groupService.add(api, conversationId, pickedIds), {
+      onSuccess: () => navigation.goBack(),
+    });
+  }
+
+  return (
+    <ChatScreenFrame chatId={conversationId}>
+      {group => (
+        <>
+          <Header title={t('chats.group.add')} />
+          <FriendPicker
+            pickedIds={pickedIds}
+            memberIds={group.members.map(member => member.profile_id)}
+            onChange={setPickedIds}
+          />
+          <Footer>
+            <Button
+              size="large"
+              label={t('chats.group.addPicked', { count: pickedIds.length })}
+              disabled={pickedIds.length === 0}
+              isBusy={change.isPending}
+              onPress={add}
+            />
+          </Footer>
+        </>
+      )}
+    </ChatScreenFrame>
+  );
+}
