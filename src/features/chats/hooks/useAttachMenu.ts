@@ -16,7 +16,7 @@ interface AttachMenu {
 
 export function useAttachMenu(conversationId: string, replyToId: string | undefined): AttachMenu {
   const { t } = useTranslation();
-  const { clearTarget } = useConversationControls();
+  const { clearTarget, jumpToNewest } = useConversationControls();
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
   const pick = usePickFiles();
@@ -26,6 +26,11 @@ export function useAttachMenu(conversationId: string, replyToId: string | undefi
 
     navigation.navigate('SendFiles', { conversationId, files, replyToId });
     clearTarget();
+
+    const stopListening = navigation.addListener('focus', () => {
+      stopListening();
+      jumpToNewest();
+    });
   }
 
   function takePhoto(): void {

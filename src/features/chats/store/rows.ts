@@ -2,7 +2,7 @@ import type { Message } from '@tapri/contract';
 import { endOfDay } from 'date-fns/endOfDay';
 import { uniqBy } from 'es-toolkit';
 
-import { timelineOf, type Chat } from './chat';
+import { shownSpanOf, timelineOf, type Chat } from './chat';
 import type { OutgoingMessage } from './outgoing';
 
 /** One line of a conversation. A message keeps its key from the outbox into history. */
@@ -39,9 +39,8 @@ export function toRows(
 
     return message.id === firstUnreadId ? [{ kind: 'unread', key: 'unread', time }, row] : [row];
   });
-  if (chat.excerpt) return withDays(stored);
 
-  const waiting = unsent.map((outgoing): Row => ({
+  const waiting = (chat.excerpt ? [] : unsent).map((outgoing): Row => ({
     kind: 'outgoing',
     key: `${memberId}:${outgoing.id}`,
     time: outgoing.writtenAt,
@@ -49,17 +48,24 @@ export function toRows(
   }));
 
   // A message is in both for a moment, between its arrival and its acknowledgement.
-  return withDays(uniqBy([...stored, ...waiting], row => row.key));
+  return withDays(
+    uniqBy([...stored, ...waiting], row => row.key),
+    shownSpanOf(chat).from,
+  );
 }
 
-function withDays(rows: Row[]): Row[] {
+/**
+ * A day that may have begun before `from` gets no separator yet. The list holds still by its top
+ * row, so that row must not move when an older page arrives.
+ */
+function withDays(rows: Row[], from: string | null): Row[] {
   const result: Row[] = [];
-  let dayEndsAt = '';
+  let dayEndsAt = from ? endOfDay(from).toISOString() : '';
 
   for (const row of rows) {
     if (row.time > dayEndsAt) {
       dayEndsAt = endOfDay(row.time).toISOString();
-      result.push({ kind: 'day', key: `day:${row.key}`, time: row.time });
+      result.push({ kind: 'day', key: dayEndsAt, time: row.time });
     }
     result.push(row);
   }

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@shared/components/IconButton';
 import { shadows } from '@shared/theme/tokens';
@@ -30,6 +30,7 @@ export function MessageList({ chat, rows, anchor }: Props): ReactNode {
   const { t } = useTranslation();
   const { jumpToNewest } = useConversationControls();
   const { older, newer } = useHistoryPaging(chat, rows.length);
+  const list = useRef<FlashListRef<Row>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const isAway = isScrolledBack || newer.hasMore;
 
@@ -41,17 +42,16 @@ export function MessageList({ chat, rows, anchor }: Props): ReactNode {
 
   useOnSend(chat.id, () => isAway && jumpToNewest());
 
-  function trackScroll({
-    contentSize,
-    contentOffset,
-    layoutMeasurement: { height },
-  }: NativeScrollEvent): void {
-    setIsScrolledBack(contentSize.height - contentOffset.y - height > height * NEAR_THE_END);
+  function trackPosition(): void {
+    const lastVisible = list.current?.computeVisibleIndices().endIndex ?? rows.length;
+
+    setIsScrolledBack(lastVisible < rows.length - 1);
   }
 
   return (
     <View className="flex-1">
       <FlashList
+        ref={list}
         data={rows}
         renderItem={({ item: row }) => (
           <ConversationRow row={row} isHighlighted={isAnchored(row)} />
@@ -65,7 +65,8 @@ export function MessageList({ chat, rows, anchor }: Props): ReactNode {
           autoscrollToBottomThreshold: newer.hasMore ? undefined : NEAR_THE_END,
           animateAutoScrollToBottom: false,
         }}
-        onScroll={event => trackScroll(event.nativeEvent)}
+        onLoad={trackPosition}
+        onScroll={trackPosition}
         onStartReached={older.load}
         onStartReachedThreshold={1}
         onEndReached={newer.hasFailed ? undefined : newer.load}
