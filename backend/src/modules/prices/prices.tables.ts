@@ -1,0 +1,67 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  customType,
+  index,
+  integer,
+  pgPolicy,
+  pgTable,
+  text,
+  type PgPolicy,
+} from 'drizzle-orm/pg-core';
+
+import { instant, NOW } from '../../db/columns';
+import { memberRole } from '../../db/policies';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+// A policy that is a plain `true` is the only kind under which PostgreSQL uses a GIN index.
+function readableByMembers(): PgPolicy {
+  return pgPolicy('members see them all', { for: 'select', to: memberRole, using: sql`true` });
+}
+
+export const offers = pgTable(
+  'offers',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    store: text().notNull(),
+    title: text().notNull(),
+    /** The title as `wordsOf` reads it, joined by spaces. */
+    words: text().notNull(),
+    gtin: text(),
+    price_inr: integer().notNull(),
+    url: text().notNull(),
+    checked_at: instant().notNull().default(NOW),
+  },
+  () => [readableByMembers()],
+);
+
+/** Offers for the same thing. Every import makes this table again from `offers`. */
+export const products = pgTable(
+  'products',
+  {
+    id: text().primaryKey(),
+    title: text().notNull(),
+    words: tsvector().notNull(),
+    store_count: integer().notNull(),
+    offer_ids: bigint({ mode: 'number' }).array().notNull(),
+  },
+  table => [index().using('gin', table.words), readableByMembers()],
+);
+
+/** The dictionary that corrects typos. Every import makes it again from `products`. */
+export const productWords = pgTable(
+  'product_words',
+  {
+    word: text().primaryKey(),
+    product_count: integer().notNull(),
+    slips: text()
+      .array()
+      .generatedAlwaysAs(sql`slips_of(word)`),
+  },
+  table => [
+    index().using('gin', table.word.op('gin_trgm_ops')),
+    index().using('gin', table.slips),
+    readableByMembers(),
+  ],
+);

@@ -1,0 +1,25 @@
+import * as z from 'zod';
+
+import { textSchema, timeSchema } from './common';
+
+export const priceSearchSchema = z.object({ q: textSchema.max(100) });
+
+export const storeLinkSchema = z.url({ protocol: /^https?$/, normalize: true });
+
+/** One store's offer. Offers for the same product share a `product_id` and come cheapest first. */
+export const priceResultSchema = z.object({
+  product_id: z.string(),
+  product_title: z.string(),
+  store: z.string(),
+  title: z.string(),
+  price_inr: z.int(),
+  url: storeLinkSchema,
+  checked_at: timeSchema,
+});
+
+export type PriceResult = z.infer<typeof priceResultSchema>;
+
+/** A store's own search page. `{q}` in the address stands for the words. */
+export const storeSearchSchema = z.object({ store: z.string(), url_template: z.string() });
+
+export type StoreSearch = z.infer<typeof storeSearchSchema>;

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconBadge } from '@shared/components/IconBadge';
+import { RowGroup } from '@shared/components/RowGroup';
+import { Text } from '@shared/components/Text';
+import { tintFor } from '@shared/theme/tints';
+
+import { iconFor } from '../productIcons';
+import type { Product } from '../products';
+import { OfferRow } from './OfferRow';
+
+export function ProductCard({ product }: { product: Product }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <RowGroup>
+      <View className="flex-row items-center gap-3 px-4 pb-2 pt-3">
+        <IconBadge icon={iconFor(product.title)} color={tintFor(product.id)} size={56} />
+        <View className="flex-1 gap-0.5">
+          <Text role="heading" variant="strong" numberOfLines={3}>
+            {product.title}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {t('prices.stores', { count: product.offers.length })}
+          </Text>
+        </View>
+      </View>
+
+      {product.offers.map(offer => (
+        <OfferRow
+          key={offer.store}
+          offer={offer}
+          saving={offer.price_inr === product.lowestPrice ? product.saving : 0}
+        />
+      ))}
+    </RowGroup>
+  );
+}

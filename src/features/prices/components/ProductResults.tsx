@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@shared/components/EmptyState';
+import { Note } from '@shared/components/Note';
+import { QueryView } from '@shared/components/QueryView';
+
+import { useProductSearch } from '../hooks/usePrices';
+import { ProductCard } from './ProductCard';
+
+export function ProductResults({ search }: { search: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useProductSearch(search);
+
+  if (query.data?.length === 0) {
+    return <EmptyState icon="search-off" title={t('prices.empty')} hint={t('prices.emptyHint')} />;
+  }
+
+  return (
+    <QueryView query={query} skeleton="cards">
+      {products => (
+        <>
+          {products.map(product => (
+            <ProductCard key={product.id} product={product} />
+          ))}
+          <Note>{t('prices.note')}</Note>
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,2 @@
+export { pricesEn } from './locales/en';
+export { PricesScreen } from './screens/PricesScreen';

@@ -1,0 +1,18 @@
+export const pricesEn = {
+  title: 'Price Scout',
+  search: 'Search for a product',
+  start: 'What are you buying?',
+  startHint: 'Type a product to see which store has it for less.',
+  empty: 'No prices for that yet',
+  emptyHint: 'Try fewer words, or search a store below.',
+  stores_one: '1 store',
+  stores_other: '{{count}} stores',
+  less: '{{amount}} less',
+  checkedJustNow: 'Checked just now',
+  checkedMinutesAgo: 'Checked {{count}} min ago',
+  checkedHoursAgo: 'Checked {{count}} h ago',
+  checkedDaysAgo_one: 'Checked yesterday',
+  checkedDaysAgo_other: 'Checked {{count}} days ago',
+  note: "Prices leave out delivery and may have changed. The store's page has the final one.",
+  otherStores: 'Search other stores',
+};

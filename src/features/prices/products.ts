@@ -1,0 +1,28 @@
+import type { PriceResult } from '@tapri/contract';
+import { uniqBy } from 'es-toolkit';
+
+export interface Product {
+  id: string;
+  title: string;
+  offers: PriceResult[];
+  lowestPrice: number;
+  /** How far the lowest price is under the highest. */
+  saving: number;
+}
+
+/** Keeps the server's order: the best match first, and its cheapest offer first. */
+export function toProducts(results: PriceResult[]): Product[] {
+  return uniqBy(results, result => result.product_id).map(({ product_id, product_title }) => {
+    const offers = results.filter(result => result.product_id === product_id);
+    const prices = offers.map(offer => offer.price_inr);
+    const lowestPrice = Math.min(...prices);
+
+    return {
+      id: product_id,
+      title: product_title,
+      offers,
+      lowestPrice,
+      saving: Math.max(...prices) - lowestPrice,
+    };
+  });
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '@shared/components/EmptyState';
+import { Header } from '@shared/components/Header';
+import { Screen } from '@shared/components/Screen';
+import { ScrollBody } from '@shared/components/ScrollBody';
+import { SearchField } from '@shared/components/SearchField';
+
+import { ProductResults } from '../components/ProductResults';
+import { StoreLinks } from '../components/StoreLinks';
+
+export function PricesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const search = typed.trim();
+
+  return (
+    <Screen>
+      <Header title={t('prices.title')} />
+
+      <View className="px-4 pb-3">
+        <SearchField autoFocus label={t('prices.search')} value={typed} onChangeText={setTyped} />
+      </View>
+
+      <ScrollBody>
+        {search === '' ? (
+          <EmptyState icon="sell" title={t('prices.start')} hint={t('prices.startHint')} />
+        ) : (
+          <>
+            <ProductResults search={search} />
+            <StoreLinks search={search} />
+          </>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
