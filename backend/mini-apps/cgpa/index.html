@@ -1,0 +1,98 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>CGPA</title>
+    <link rel="stylesheet" href="../shared/style.css" />
+    <link rel="stylesheet" href="style.css" />
+    <script type="module" src="main.js"></script>
+  </head>
+  <body>
+    <main>
+      <section class="hero" role="status">
+        <div class="row">
+          <div>
+            <h1>CGPA</h1>
+            <p id="cgpa" class="figure"></p>
+          </div>
+          <div>
+            <h2>SGPA</h2>
+            <p id="sgpa" class="figure"></p>
+          </div>
+        </div>
+        <p id="detail"></p>
+      </section>
+
+      <section class="card">
+        <h2>This semester's subjects</h2>
+        <div id="subjects" class="stack"></div>
+        <button id="add">Add a subject</button>
+      </section>
+
+      <section class="card">
+        <h2>Earlier semesters, if any</h2>
+        <div id="earlier" class="row">
+          <label>
+            Credits so far
+            <input
+              name="credits"
+              type="number"
+              inputmode="decimal"
+              min="0"
+              max="999"
+              step="any"
+              title="Credits so far are from 0 to 999."
+            />
+          </label>
+          <label>
+            CGPA so far
+            <input
+              name="points"
+              type="number"
+              inputmode="decimal"
+              min="0"
+              max="10"
+              step="any"
+              title="A CGPA is from 0 to 10."
+            />
+          </label>
+        </div>
+      </section>
+
+      <p class="hint">If your college uses other letters, pick the grade by its points.</p>
+    </main>
+
+    <template id="subject">
+      <div class="row" role="group" aria-label="Subject">
+        <label>
+          Credits
+          <input
+            name="credits"
+            type="number"
+            inputmode="decimal"
+            min="0"
+            max="40"
+            step="any"
+            title="A subject has from 0 to 40 credits."
+          />
+        </label>
+        <label>
+          Grade
+          <select name="points">
+            <option value="">Pick</option>
+            <option value="10">O · 10</option>
+            <option value="9">A+ · 9</option>
+            <option value="8">A · 8</option>
+            <option value="7">B+ · 7</option>
+            <option value="6">B · 6</option>
+            <option value="5">C · 5</option>
+            <option value="4">P · 4</option>
+            <option value="0">F · 0</option>
+          </select>
+        </label>
+        <button class="remove" aria-label="Remove this subject">×</button>
+      </div>
+    </template>
+  </body>
+</html>

@@ -1,0 +1,48 @@
+import { brokenRule, find, show } from '../shared/page.js';
+import { averageOf, creditsIn, isHalfFilled } from './grades.js';
+
+const SUBJECTS_AT_START = 4;
+
+const subjects = find('#subjects', HTMLElement);
+
+function addSubject() {
+  const copy = document.importNode(find('#subject', HTMLTemplateElement).content, true);
+  const row = find('.row', HTMLElement, copy);
+
+  find('.remove', HTMLButtonElement, row).addEventListener('click', () => {
+    row.remove();
+    show(answer());
+  });
+  subjects.append(row);
+}
+
+function answer() {
+  const rule = brokenRule();
+  if (rule) return { cgpa: '–', sgpa: '–', detail: rule };
+
+  const semester = [...subjects.children].map(row => ({
+    credits: find('input', HTMLInputElement, row).valueAsNumber,
+    points: Number.parseInt(find('select', HTMLSelectElement, row).value),
+  }));
+  const earlier = {
+    credits: find('#earlier [name=credits]', HTMLInputElement).valueAsNumber,
+    points: find('#earlier [name=points]', HTMLInputElement).valueAsNumber,
+  };
+  const all = [earlier, ...semester];
+
+  return { cgpa: averageOf(all), sgpa: averageOf(semester), detail: describe(all) };
+}
+
+/** @param {import('./grades.js').Result[]} results */
+function describe(results) {
+  if (results.some(isHalfFilled)) return "A half-filled row isn't counted.";
+
+  const credits = creditsIn(results);
+  return credits > 0 ? `Credits counted: ${credits}` : 'Fill in your credits and grades.';
+}
+
+for (let count = 0; count < SUBJECTS_AT_START; count++) addSubject();
+
+find('#add', HTMLButtonElement).addEventListener('click', addSubject);
+document.addEventListener('input', () => show(answer()));
+show(answer());

@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Focus timer</title>
+    <link rel="stylesheet" href="../shared/style.css" />
+    <link rel="stylesheet" href="style.css" />
+    <script type="module" src="main.js"></script>
+  </head>
+  <body>
+    <main>
+      <div id="lengths" class="row" role="group" aria-label="Length of a round">
+        <button value="15">15 min</button>
+        <button value="25">25 min</button>
+        <button value="50">50 min</button>
+      </div>
+
+      <section class="hero">
+        <h1 id="phase" aria-live="polite"></h1>
+        <div class="dial">
+          <svg viewBox="0 0 100 100" aria-hidden="true">
+            <circle cx="50" cy="50" r="46" />
+            <circle id="ring" cx="50" cy="50" r="46" pathLength="1" />
+          </svg>
+          <p id="clock" class="figure" role="timer"></p>
+        </div>
+      </section>
+
+      <div class="row">
+        <button id="reset">Reset</button>
+        <button id="toggle" class="primary"></button>
+        <button id="skip">Skip</button>
+      </div>
+
+      <p class="hint">
+        The timer keeps counting while your phone is locked, but it chimes only while you can see
+        it.
+      </p>
+    </main>
+  </body>
+</html>

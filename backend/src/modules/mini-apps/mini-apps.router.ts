@@ -1,0 +1,37 @@
+import path from 'node:path';
+
+import express, { Router } from 'express';
+import { contentSecurityPolicy } from 'helmet';
+
+import { wholeList } from '../../db/rows';
+import { refuseUnknownRoute } from '../../middlewares/error.middleware';
+import { MINI_APPS } from './mini-apps.data';
+
+const PAGES_FOLDER = path.join(__dirname, '../../../mini-apps');
+
+/** The pages load only their own files, and can send nothing anywhere. */
+const pagePolicy = contentSecurityPolicy({
+  useDefaults: false,
+  directives: {
+    defaultSrc: "'none'",
+    scriptSrc: "'self'",
+    styleSrc: "'self'",
+    baseUri: "'none'",
+    formAction: "'none'",
+  },
+});
+
+/** Open to anyone, because the in-app browser carries no token. */
+export function miniAppPagesRouter(): Router {
+  return Router().use('/apps', pagePolicy, express.static(PAGES_FOLDER), refuseUnknownRoute);
+}
+
+export function miniAppsRouter(): Router {
+  const router = Router();
+
+  router.get('/mini-apps', (_request, response) => {
+    response.json(wholeList(MINI_APPS));
+  });
+
+  return router;
+}

@@ -1,0 +1,17 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { MiniApp } from '@tapri/contract';
+
+import { KEPT_OFFLINE } from '@shared/session/queryClient';
+import { useSession } from '@shared/session/useSession';
+
+import { miniAppService } from '../services/miniAppService';
+
+export function useMiniApps(): UseQueryResult<MiniApp[]> {
+  const { api } = useSession();
+
+  return useQuery({
+    ...KEPT_OFFLINE,
+    queryKey: ['mini-apps'],
+    queryFn: () => miniAppService.list(api),
+  });
+}

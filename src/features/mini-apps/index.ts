@@ -1,0 +1,3 @@
+export { miniAppsEn } from './locales/en';
+export { MiniAppScreen } from './screens/MiniAppScreen';
+export { MiniAppsScreen } from './screens/MiniAppsScreen';

@@ -1,0 +1,115 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { renderScreen, tap, wait } from '@test/render';
+import { aList, aServer } from '@test/server';
+
+import { MiniAppScreen } from './MiniAppScreen';
+import { MiniAppsScreen } from './MiniAppsScreen';
+
+const QUIZ = { title: 'Quiz', url: 'https://quiz.example/start' };
+
+function openQuiz() {
+  return renderScreen(MiniAppScreen, { params: QUIZ });
+}
+
+/** Does what the web view would, and returns the app's answer. */
+async function fromPage(callback: string, input?: unknown) {
+  const answer = await act(async () => screen.getByLabelText('Web page').props[callback](input));
+  await wait();
+
+  return answer;
+}
+
+test.each([
+  ['/apps/quiz/', 'https://tapri.test/apps/quiz/'],
+  [QUIZ.url, QUIZ.url],
+])('the directory opens %s at its whole address', async (url, address) => {
+  const app = { id: 'quiz', title: 'Quiz', description: 'Ten questions', icon: 'unheard-of', url };
+  const server = aServer({ 'GET /mini-apps': aList([app]) });
+  const { navigations } = await renderScreen(MiniAppsScreen, { server });
+
+  await tap(/Quiz/);
+
+  expect(navigations).toMatchObject([{ name: 'MiniApp', params: { title: 'Quiz', url: address } }]);
+});
+
+test('the bar shows whose page it is', async () => {
+  await openQuiz();
+
+  expect(screen.getByText('quiz.example')).toBeVisible();
+});
+
+test('progress shows until the page has loaded', async () => {
+  await openQuiz();
+
+  await fromPage('onProgress', 0.4);
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+
+  await fromPage('onProgress', 1);
+  expect(screen.queryByRole('progressbar')).toBeNull();
+});
+
+test('a link within the origin opens in place', async () => {
+  await openQuiz();
+
+  expect(await fromPage('mayOpen', 'https://quiz.example/2')).toBe(true);
+});
+
+test.each([
+  ['https://quiz.example.other.example/', 'quiz.example.other.example'],
+  ['https://quiz.example@other.example/', 'other.example'],
+  ['https://other.example/@quiz.example', 'other.example'],
+  ['http://quiz.example/', 'quiz.example'],
+])('a link to %s asks first', async (link, host) => {
+  const { device } = await openQuiz();
+
+  expect(await fromPage('mayOpen', link)).toBe(false);
+
+  expect(screen.getByText(`This link opens ${host} in your browser.`)).toBeOnTheScreen();
+  expect(device.links.open).not.toHaveBeenCalled();
+});
+
+test("a link that the member agrees to opens in the phone's browser", async () => {
+  const { device } = await openQuiz();
+  await fromPage('mayOpen', 'https://other.example/');
+
+  await tap('Open link');
+
+  expect(device.links.open).toHaveBeenCalledWith('https://other.example/');
+});
+
+test.each(['intent://scan/#Intent;end', 'file:///notes.txt', 'no address'])(
+  'a link to %s goes nowhere',
+  async link => {
+    await openQuiz();
+
+    expect(await fromPage('mayOpen', link)).toBe(false);
+    expect(screen.queryByText('Open link')).toBeNull();
+  },
+);
+
+test('a page that reached another origin unasked is taken down', async () => {
+  await openQuiz();
+
+  await fromPage('onNavigate', { url: 'https://other.example/', canGoBack: true });
+
+  expect(screen.queryByLabelText('Web page')).toBeNull();
+});
+
+test('the back button goes to the previous page', async () => {
+  const { device } = await openQuiz();
+  await fromPage('onNavigate', { url: 'https://quiz.example/2', canGoBack: true });
+
+  await tap('Previous page');
+
+  expect(device.WebView.goBack).toHaveBeenCalled();
+});
+
+test('a page that failed loads again on Retry', async () => {
+  await openQuiz();
+  await fromPage('onFail');
+
+  await tap('Retry');
+
+  expect(screen.getByLabelText('Web page')).toHaveProp('url', QUIZ.url);
+});
