@@ -1,0 +1,71 @@
+import type { Tradition } from '@tapri/contract';
+
+export const LAST_GAZETTED_DAY = '2027-12-31';
+
+/** Each festival's dates in India. `docs/faith.md` gives the source. */
+export const FESTIVAL_DATES: Record<Tradition, Record<string, string[]>> = {
+  hindu: {
+    Lohri: ['2027-01-14', '2028-01-14'],
+    'Makar Sankranti': ['2027-01-15', '2028-01-15'],
+    Pongal: ['2027-01-15', '2028-01-15'],
+    'Basant Panchami': ['2027-02-11', '2028-01-31'],
+    'Maha Shivaratri': ['2027-03-06', '2028-02-23'],
+    Holi: ['2027-03-23', '2028-03-11'],
+    'Ugadi and Gudi Padwa': ['2027-04-07', '2028-03-27'],
+    'Ram Navami': ['2027-04-15', '2028-04-03'],
+    'Hanuman Jayanti': ['2027-04-20', '2028-04-09'],
+    'Rath Yatra': ['2027-07-05', '2028-06-24'],
+    'Guru Purnima': ['2027-07-18', '2028-07-06'],
+    'Raksha Bandhan': ['2027-08-17', '2028-08-05'],
+    Janmashtami: ['2027-08-25', '2028-08-13'],
+    'Ganesh Chaturthi': ['2027-09-04', '2028-08-23'],
+    Onam: ['2027-09-12', '2028-09-01'],
+    'Navratri begins': ['2027-09-30', '2028-09-19'],
+    'Durga Ashtami': ['2027-10-07', '2028-09-26'],
+    Dussehra: ['2027-10-09', '2028-09-27'],
+    'Karwa Chauth': ['2027-10-18', '2028-10-07'],
+    Diwali: ['2027-10-29', '2028-10-17'],
+    'Govardhan Puja': ['2027-10-30', '2028-10-18'],
+    'Bhai Dooj': ['2027-10-31', '2028-10-19'],
+    'Chhath Puja': ['2027-11-04', '2028-10-23'],
+  },
+  muslim: {
+    'Shab-e-Miraj': ['2027-01-06', '2027-12-26', '2028-12-15'],
+    'Ramadan begins': ['2027-02-09', '2028-01-29'],
+    'Jumat-ul-Vida': ['2027-03-05', '2028-02-25'],
+    'Eid al-Fitr': ['2027-03-10', '2028-02-27'],
+    'Eid al-Adha (Bakrid)': ['2027-05-17', '2028-05-06'],
+    'Muharram (Ashura)': ['2027-06-16', '2028-06-04'],
+    'Milad-un-Nabi': ['2027-08-15', '2028-08-04'],
+    "Hazrat Ali's birthday": ['2027-12-12', '2028-12-01'],
+  },
+  sikh: {
+    'Guru Gobind Singh Jayanti': ['2027-01-15', '2028-01-04'],
+    'Hola Mohalla': ['2027-03-23', '2028-03-11'],
+    Vaisakhi: ['2027-04-14', '2028-04-13'],
+    'Martyrdom of Guru Arjan Dev': ['2027-06-08', '2028-05-28'],
+    'Bandi Chhor Divas': ['2027-10-29', '2028-10-17'],
+    'Guru Nanak Jayanti': ['2027-11-14', '2028-11-02'],
+    'Martyrdom of Guru Tegh Bahadur': ['2027-11-24', '2028-11-24'],
+  },
+  christian: {
+    'Ash Wednesday': ['2027-02-10', '2028-03-01'],
+    'Maundy Thursday': ['2027-03-25', '2028-04-13'],
+    'Good Friday': ['2027-03-26', '2028-04-14'],
+    Easter: ['2027-03-28', '2028-04-16'],
+    "All Souls' Day": ['2027-11-02', '2028-11-02'],
+    Christmas: ['2027-12-25', '2028-12-25'],
+  },
+  buddhist: {
+    Losar: ['2027-02-07', '2028-02-26'],
+    'Buddha Purnima': ['2027-05-20', '2028-05-08'],
+    'Ashadha Purnima': ['2027-07-18', '2028-07-06'],
+  },
+  jain: {
+    'Mahavir Jayanti': ['2027-04-19', '2028-04-07'],
+    'Akshaya Tritiya': ['2027-05-08', '2028-04-27'],
+    'Paryushan begins': ['2027-08-28', '2028-08-17'],
+    Samvatsari: ['2027-09-04', '2028-08-24'],
+    'Nirvana Kalyanak (Diwali)': ['2027-10-29', '2028-10-17'],
+  },
+};

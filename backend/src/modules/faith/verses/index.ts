@@ -1,0 +1,15 @@
+import { TRADITIONS, type Verse } from '@tapri/contract';
+
+import { buddhist } from './buddhist';
+import { christian } from './christian';
+import { hindu } from './hindu';
+import { jain } from './jain';
+import { muslim } from './muslim';
+import { sikh } from './sikh';
+
+const PASSAGES = { buddhist, christian, hindu, jain, muslim, sikh };
+
+/** Free renderings of well-known passages, written by a language model. */
+export const VERSES: Verse[] = TRADITIONS.flatMap(tradition =>
+  PASSAGES[tradition].map(passage => ({ tradition, ...passage })),
+);

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+import { daySchema } from './common';
+
+export const TRADITIONS = ['hindu', 'muslim', 'sikh', 'christian', 'buddhist', 'jain'] as const;
+
+export const traditionSchema = z.enum(TRADITIONS);
+
+export type Tradition = z.infer<typeof traditionSchema>;
+
+export const verseSchema = z.object({
+  tradition: traditionSchema,
+  /** A free rendering of the passage, not a translation. */
+  text: z.string(),
+  reference: z.string(),
+});
+
+export type Verse = z.infer<typeof verseSchema>;
+
+export const festivalQuerySchema = z.object({
+  year: z
+    .string()
+    .regex(/^\d{4}$/)
+    .optional(),
+});
+
+export const festivalSchema = z.object({
+  name: z.string(),
+  date: daySchema,
+  tradition: traditionSchema,
+  /** The date waits on a sighting of the moon, or is not gazetted yet. */
+  is_expected: z.boolean(),
+});
+
+export type Festival = z.infer<typeof festivalSchema>;

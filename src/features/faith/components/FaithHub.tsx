@@ -1,0 +1,31 @@
+import type { Tradition } from '@tapri/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Note } from '@shared/components/Note';
+import { QueryView } from '@shared/components/QueryView';
+
+import { upcoming, verseFor } from '../calendar';
+import { useFaith } from '../hooks/useFaith';
+import { useToday } from '../hooks/useToday';
+import { FestivalList } from './FestivalList';
+import { VerseCard } from './VerseCard';
+
+export function FaithHub({ traditions }: { traditions: Tradition[] }): ReactNode {
+  const { t } = useTranslation();
+  const query = useFaith();
+  const today = useToday();
+  const verse = verseFor(today, query.data?.verses ?? [], traditions);
+
+  return (
+    <QueryView query={query} skeleton="cards">
+      {({ festivals }) => (
+        <>
+          {verse && <VerseCard verse={verse} />}
+          <FestivalList festivals={upcoming(today, festivals, traditions)} today={today} />
+          <Note>{t('faith.credit')}</Note>
+        </>
+      )}
+    </QueryView>
+  );
+}

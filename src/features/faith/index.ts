@@ -1,0 +1,2 @@
+export { faithEn } from './locales/en';
+export { FaithScreen } from './screens/FaithScreen';
