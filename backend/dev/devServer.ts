@@ -8,6 +8,7 @@ import type { ServerOptions } from '../src/context';
 import { openDatabase } from '../src/db/database';
 import { createServer } from '../src/server';
 import { createScratchDatabase } from './databases';
+import { allowFramedMiniApps } from './framing';
 import { createInbox, inboxRouter, type Inbox } from './inbox';
 
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -49,7 +50,7 @@ export async function startDevServer(
   await prepare?.(options);
 
   const allowPreview = Router().use(cors({ origin: PREVIEW_ORIGIN, maxAge: 600 }));
-  const server = createServer(options, [allowPreview, inboxRouter(inbox)]);
+  const server = createServer(options, [allowPreview, allowFramedMiniApps(), inboxRouter(inbox)]);
 
   return {
     ...options,

@@ -10,10 +10,13 @@ import { authRouter } from './modules/auth/auth.router';
 import { blocksRouter } from './modules/blocks/blocks.router';
 import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
+import { faithRouter } from './modules/faith/faith.router';
 import { friendsRouter } from './modules/friends/friends.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { messagesRouter } from './modules/messages/messages.router';
+import { miniAppPagesRouter, miniAppsRouter } from './modules/mini-apps/mini-apps.router';
 import { presenceRouter } from './modules/presence/presence.router';
+import { pricesRouter } from './modules/prices/prices.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
 
@@ -30,6 +33,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   // Open to anyone.
   app.get('/healthz', (_request, response) => response.sendStatus(204));
   app.use(authRouter(context));
+  app.use(miniAppPagesRouter());
 
   // Open to anyone who has signed in.
   app.use(requireSession(context), limitPerMember(context.rateLimits.requestsPerMember));
@@ -46,6 +50,9 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(catchUpRouter());
   app.use(tilesRouter());
   app.use(investingRouter());
+  app.use(pricesRouter());
+  app.use(faithRouter());
+  app.use(miniAppsRouter());
 
   app.use(refuseUnknownRoute, answerErrors(context.logger));
 

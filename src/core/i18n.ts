@@ -2,9 +2,12 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import { authEn } from '@features/auth';
 import { chatsEn } from '@features/chats';
+import { faithEn } from '@features/faith';
 import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
+import { miniAppsEn } from '@features/mini-apps';
+import { pricesEn } from '@features/prices';
 import { profileEn } from '@features/profile';
 import { settingsEn } from '@features/settings';
 import { commonEn, errorsEn } from '@shared/i18n/en';
@@ -14,9 +17,12 @@ const en = {
   errors: errorsEn,
   auth: authEn,
   chats: chatsEn,
+  faith: faithEn,
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
+  miniApps: miniAppsEn,
+  prices: pricesEn,
   profile: profileEn,
   settings: settingsEn,
 };

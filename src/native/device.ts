@@ -10,6 +10,7 @@ import { links } from './links';
 import { watchNetwork } from './network';
 import { permissions } from './permissions';
 import { secureStore } from './secureStore';
+import { WebView } from './WebView';
 
 export function createNativeDevice(serverUrl: string): Device {
   return {
@@ -22,5 +23,6 @@ export function createNativeDevice(serverUrl: string): Device {
     contacts,
     links,
     DatePicker,
+    WebView,
   };
 }

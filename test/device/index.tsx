@@ -1,6 +1,8 @@
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
+import { aWebView } from './webView';
+
 /** A phone that lives in memory. Reuse one across renders to restart the app on it. */
 export function aDevice() {
   const saved = new Map();
@@ -26,5 +28,6 @@ export function aDevice() {
     contacts: { readPhoneNumbers: jest.fn(async () => []) },
     links: { open: jest.fn(async () => {}), openApp: jest.fn(async () => {}) },
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
+    WebView: aWebView(),
   };
 }

@@ -1,11 +1,13 @@
 import { Command } from 'commander';
 
 import { exitWithReason } from '../exit';
+import { pricesCommand } from './prices.command';
 import { tilesCommand } from './tiles.command';
 import { withOwner } from './withOwner';
 
 new Command('tapri')
   .description('Operator commands. They work on the database at DATABASE_URL.')
   .addCommand(tilesCommand(withOwner))
+  .addCommand(pricesCommand(withOwner))
   .parseAsync()
   .catch(exitWithReason);

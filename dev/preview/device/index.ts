@@ -4,6 +4,7 @@ import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { DatePicker } from './DatePicker';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
+import { WebView } from './WebView';
 
 async function open(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
@@ -25,5 +26,6 @@ export function createBrowserDevice(): Device {
     },
     links: { open, openApp: app => open(app.url) },
     DatePicker,
+    WebView,
   };
 }

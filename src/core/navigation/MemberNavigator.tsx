@@ -2,8 +2,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ConversationScreen, NewChatScreen } from '@features/chats';
+import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
+import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
+import { PricesScreen } from '@features/prices';
 import { MemberProfileScreen } from '@features/profile';
 import { SettingsScreen } from '@features/settings';
 
@@ -24,6 +27,10 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
+        <Stack.Screen name="Prices" component={PricesScreen} />
+        <Stack.Screen name="Faith" component={FaithScreen} />
+        <Stack.Screen name="MiniApps" component={MiniAppsScreen} />
+        <Stack.Screen name="MiniApp" component={MiniAppScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { WebViewProps } from './webView';
+
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
 type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
@@ -63,4 +65,5 @@ export interface Device {
   links: Links;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  WebView: ComponentType<WebViewProps>;
 }

@@ -23,6 +23,10 @@ export type Routes = {
   MemberProfile: { profileId: string };
   Settings: undefined;
   Investing: undefined;
+  Prices: undefined;
+  Faith: undefined;
+  MiniApps: undefined;
+  MiniApp: { title: string; url: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -5,5 +5,8 @@ export const homeEn = {
   emptyHint: 'Your chats are one tab away.',
   tileHints: {
     Investing: 'Stocks, funds and crypto',
+    Prices: 'Find it for less',
+    Faith: 'Verses and festivals',
+    MiniApps: 'Small, handy tools',
   },
 };
