@@ -13,6 +13,7 @@ import { conversationsRouter } from './modules/conversations/conversations.route
 import { faithRouter } from './modules/faith/faith.router';
 import { friendsRouter } from './modules/friends/friends.router';
 import { investingRouter } from './modules/investing/investing.router';
+import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
 import { miniAppPagesRouter, miniAppsRouter } from './modules/mini-apps/mini-apps.router';
 import { presenceRouter } from './modules/presence/presence.router';
@@ -38,6 +39,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   // Open to anyone who has signed in.
   app.use(requireSession(context), limitPerMember(context.rateLimits.requestsPerMember));
   app.use(profileSetupRouter());
+  app.use(mediaRouter(context));
 
   // Open to members.
   app.use(requireProfile);

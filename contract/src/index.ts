@@ -6,6 +6,7 @@ export * from './events';
 export * from './faith';
 export * from './friends';
 export * from './investing';
+export * from './media';
 export * from './miniApps';
 export * from './presence';
 export * from './prices';

@@ -6,6 +6,7 @@ import { faithEn } from '@features/faith';
 import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
+import { mediaEn } from '@features/media';
 import { miniAppsEn } from '@features/mini-apps';
 import { pricesEn } from '@features/prices';
 import { profileEn } from '@features/profile';
@@ -21,6 +22,7 @@ const en = {
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
+  media: mediaEn,
   miniApps: miniAppsEn,
   prices: pricesEn,
   profile: profileEn,

@@ -5,11 +5,14 @@ import type { Device } from '@shared/device/types';
 
 import { contacts } from './contacts';
 import { DatePicker } from './DatePicker';
+import { files } from './files';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
 import { watchNetwork } from './network';
 import { permissions } from './permissions';
+import { pickers } from './pickers';
 import { secureStore } from './secureStore';
+import { Video } from './Video';
 import { WebView } from './WebView';
 
 export function createNativeDevice(serverUrl: string): Device {
@@ -17,6 +20,9 @@ export function createNativeDevice(serverUrl: string): Device {
     network: watchNetwork(serverUrl),
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
+    pickers,
+    files,
+    Video,
     secureStore,
     storage: createAsyncStorage('tapri'),
     permissions,

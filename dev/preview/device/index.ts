@@ -2,8 +2,11 @@ import type { Device } from '@shared/device/types';
 
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { DatePicker } from './DatePicker';
+import { files } from './files';
+import { pickers } from './pickers';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
+import { Video } from './Video';
 import { WebView } from './WebView';
 
 async function open(url: string): Promise<void> {
@@ -18,6 +21,9 @@ export function createBrowserDevice(): Device {
     network: watchNetwork(),
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock: () => !hour12 },
+    pickers,
+    files,
+    Video,
     secureStore,
     storage,
     permissions: { request: async () => true, openSettings: async () => undefined },

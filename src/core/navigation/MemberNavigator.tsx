@@ -5,6 +5,7 @@ import { ConversationScreen, NewChatScreen } from '@features/chats';
 import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
+import { ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { PricesScreen } from '@features/prices';
 import { MemberProfileScreen } from '@features/profile';
@@ -22,6 +23,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NewChat" component={NewChatScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Friends" component={FriendsScreen} />
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />

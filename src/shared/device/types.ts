@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { Files, Pickers, VideoProps } from './media';
 import type { WebViewProps } from './webView';
 
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
@@ -26,7 +27,7 @@ export interface CacheStorage {
   clear(): Promise<void>;
 }
 
-export type Permission = 'contacts';
+export type Permission = 'camera' | 'contacts' | 'microphone';
 
 export interface Permissions {
   /** Asks if it has to, and says whether the app now has the permission. */
@@ -58,6 +59,9 @@ export interface Device {
   network: Live<NetworkState>;
   lifecycle: Live<{ isInFront: boolean }>;
   locale: { uses24HourClock(): boolean };
+  pickers: Pickers;
+  files: Files;
+  Video: ComponentType<VideoProps>;
   secureStore: SecureStore;
   storage: CacheStorage;
   permissions: Permissions;
