@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { daySchema } from './common';
+import { daySchema, idSchema } from './common';
 
 export const TRADITIONS = ['hindu', 'muslim', 'sikh', 'christian', 'buddhist', 'jain'] as const;
 
@@ -33,3 +33,14 @@ export const festivalSchema = z.object({
 });
 
 export type Festival = z.infer<typeof festivalSchema>;
+
+export const devotionalSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  /** Null for a recording that suits every tradition. */
+  tradition: traditionSchema.nullable(),
+  url: z.string().startsWith('/media/'),
+  duration_s: z.number(),
+});
+
+export type Devotional = z.infer<typeof devotionalSchema>;

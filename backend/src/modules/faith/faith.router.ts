@@ -2,6 +2,7 @@ import { festivalQuerySchema } from '@tapri/contract';
 import { Router } from 'express';
 
 import { wholeList } from '../../db/rows';
+import { listDevotionals } from './devotionals.service';
 import { listFestivals } from './festivals.service';
 import { VERSES } from './verses';
 
@@ -17,6 +18,10 @@ export function faithRouter(): Router {
     const { year } = festivalQuerySchema.parse(request.query);
 
     response.json(wholeList(listFestivals(year)));
+  });
+
+  router.get('/devotionals', async (request, response) => {
+    response.json(wholeList(await request.asMember(listDevotionals)));
   });
 
   return router;

@@ -8,6 +8,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { upcoming, verseFor } from '../calendar';
 import { useFaith } from '../hooks/useFaith';
 import { useToday } from '../hooks/useToday';
+import { DevotionalList } from './DevotionalList';
 import { FestivalList } from './FestivalList';
 import { VerseCard } from './VerseCard';
 
@@ -19,10 +20,16 @@ export function FaithHub({ traditions }: { traditions: Tradition[] }): ReactNode
 
   return (
     <QueryView query={query} skeleton="cards">
-      {({ festivals }) => (
+      {({ festivals, devotionals }) => (
         <>
           {verse && <VerseCard verse={verse} />}
           <FestivalList festivals={upcoming(today, festivals, traditions)} today={today} />
+          <DevotionalList
+            key={traditions.join()}
+            devotionals={devotionals.filter(
+              ({ tradition }) => !tradition || traditions.includes(tradition),
+            )}
+          />
           <Note>{t('faith.credit')}</Note>
         </>
       )}

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Festival, Verse } from '@tapri/contract';
+import type { Devotional, Festival, Verse } from '@tapri/contract';
 
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useSession } from '@shared/session/useSession';
@@ -9,6 +9,7 @@ import { faithService } from '../services/faithService';
 interface Faith {
   verses: Verse[];
   festivals: Festival[];
+  devotionals: Devotional[];
 }
 
 /** All that the hub can show, for every tradition. */
@@ -19,12 +20,13 @@ export function useFaith(): UseQueryResult<Faith> {
     ...KEPT_OFFLINE,
     queryKey: ['faith'],
     async queryFn() {
-      const [verses, festivals] = await Promise.all([
+      const [verses, festivals, devotionals] = await Promise.all([
         faithService.listVerses(api),
         faithService.listFestivals(api),
+        faithService.listDevotionals(api),
       ]);
 
-      return { verses, festivals };
+      return { verses, festivals, devotionals };
     },
   });
 }

@@ -15,7 +15,8 @@ export const faithEn = {
   verse: "Today's verse",
   reference: 'A free rendering of {{reference}}',
   shareVerse: 'Share this verse',
-  credit: 'A language model wrote these renderings. For the exact words, turn to the scripture.',
+  credit:
+    "A language model wrote the verse's rendering. For the exact words, turn to the scripture.",
 
   comingUp: 'Coming up',
   inDays_zero: 'today',
@@ -25,4 +26,13 @@ export const faithEn = {
   showMore: 'Show more',
   showFewer: 'Show fewer',
   noFestivals: "We don't have the next dates yet.",
+
+  listen: 'Listen',
+  play: 'Play {{title}}',
+  pause: 'Pause {{title}}',
+  skipBack: 'Back 10 seconds',
+  skipForward: 'Forward 10 seconds',
+  played: 'Played',
+  playFailed: "That didn't play. Check your connection and try again.",
+  noDevotionals: 'No recordings yet. Look in again later.',
 };

@@ -1,4 +1,12 @@
-import { festivalSchema, listOf, verseSchema, type Festival, type Verse } from '@tapri/contract';
+import {
+  devotionalSchema,
+  festivalSchema,
+  listOf,
+  verseSchema,
+  type Devotional,
+  type Festival,
+  type Verse,
+} from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
 
@@ -11,5 +19,10 @@ export const faithService = {
   async listFestivals(api: Api): Promise<Festival[]> {
     const response = await api.get('/festivals');
     return listOf(festivalSchema).parse(response.data).items;
+  },
+
+  async listDevotionals(api: Api): Promise<Devotional[]> {
+    const response = await api.get('/devotionals');
+    return listOf(devotionalSchema).parse(response.data).items;
   },
 };

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@shared/components/EmptyState';
+import { ProgressBar } from '@shared/components/ProgressBar';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { useDevice } from '@shared/device/useDevice';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { BrowserBar } from '../components/BrowserBar';
-import { LoadingBar } from '../components/LoadingBar';
 import { useBrowser } from '../hooks/useBrowser';
 
 export function MiniAppScreen({ route }: ScreenProps<'MiniApp'>): ReactNode {
@@ -35,7 +35,11 @@ export function MiniAppScreen({ route }: ScreenProps<'MiniApp'>): ReactNode {
       ) : (
         <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
           <WebView {...webViewProps} />
-          <LoadingBar progress={progress} />
+          {progress < 1 && (
+            <View className="absolute inset-x-0 top-0">
+              <ProgressBar share={progress} label={t('common.loading')} />
+            </View>
+          )}
         </View>
       )}
     </Screen>

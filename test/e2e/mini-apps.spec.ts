@@ -1,0 +1,40 @@
+import { aMember } from './support/api';
+import { expect, test } from './support/fixtures';
+import { tap } from './support/steps';
+
+async function openMiniApp(phone, title: RegExp) {
+  await tap(phone, /Mini-apps/);
+  await tap(phone, title);
+
+  return phone.getByTitle('Mini-app').contentFrame();
+}
+
+test('Attendance says how many classes can be missed', async ({ phoneOf }) => {
+  const page = await openMiniApp(await phoneOf(await aMember('Asha Rao')), /Attendance/);
+
+  await page.getByLabel('Classes held').fill('40');
+  await page.getByLabel('You attended').fill('36');
+
+  await expect(page.getByRole('status')).toContainText('You can miss 8 classes');
+});
+
+test('CGPA adds this semester to the earlier ones', async ({ phoneOf }) => {
+  const page = await openMiniApp(await phoneOf(await aMember('Asha Rao')), /CGPA/);
+
+  await page.getByRole('group').first().getByLabel('Credits').fill('20');
+  await page.getByRole('group').first().getByLabel('Grade').selectOption('O · 10');
+  await page.getByLabel('Credits so far').fill('60');
+  await page.getByLabel('CGPA so far').fill('8');
+
+  await expect(page.getByRole('status')).toContainText(/CGPA\s*8\.50/);
+});
+
+test('the focus timer goes to a break when its round is over', async ({ phoneOf }) => {
+  const phone = await phoneOf(await aMember('Asha Rao'));
+  const page = await openMiniApp(phone, /Focus timer/);
+  await page.getByRole('button', { name: 'Start' }).click();
+
+  await phone.clock.setSystemTime(Date.now() + 25 * 60_000);
+
+  await expect(page.getByRole('heading')).toHaveText('Take a break');
+});
