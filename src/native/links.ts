@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+import Share from 'react-native-share';
 
 import type { Links } from '@shared/device/types';
 
@@ -15,5 +16,9 @@ export const links: Links = {
     if (Platform.OS === 'ios' || !android_package) return open(url);
 
     return open(`market://launch?id=${encodeURIComponent(android_package)}`).catch(() => open(url));
+  },
+
+  async shareText(message) {
+    await Share.open({ message, failOnCancel: false });
   },
 };

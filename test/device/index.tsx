@@ -28,7 +28,11 @@ export function aDevice() {
     },
     permissions: { request: jest.fn(async () => true), openSettings: jest.fn(async () => {}) },
     contacts: { readPhoneNumbers: jest.fn(async () => []) },
-    links: { open: jest.fn(async () => {}), openApp: jest.fn(async () => {}) },
+    links: {
+      open: jest.fn(async () => {}),
+      openApp: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
     WebView: aWebView(),
   };

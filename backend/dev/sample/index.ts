@@ -1,6 +1,7 @@
 import type { ServerOptions } from '../../src/context';
 import { profiles } from '../../src/modules/profiles/profiles.tables';
 import { loadSampleChats } from './chats';
+import { loadSampleDevotionals } from './devotionals';
 import { loadSamplePeople } from './people';
 import { loadSamplePrices } from './prices';
 
@@ -11,4 +12,5 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
   const people = await loadSamplePeople(server);
   await loadSampleChats(server, people);
   await loadSamplePrices(server);
+  await loadSampleDevotionals(server);
 }

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { exitWithReason } from '../exit';
+import { devotionalsCommand } from './devotionals.command';
 import { pricesCommand } from './prices.command';
 import { tilesCommand } from './tiles.command';
 import { withOwner } from './withOwner';
@@ -9,5 +10,6 @@ new Command('tapri')
   .description('Operator commands. They need the settings DATABASE_URL and MEDIA_DIR.')
   .addCommand(tilesCommand(withOwner))
   .addCommand(pricesCommand(withOwner))
+  .addCommand(devotionalsCommand(withOwner))
   .parseAsync()
   .catch(exitWithReason);

@@ -30,7 +30,11 @@ export function createBrowserDevice(): Device {
     contacts: {
       readPhoneNumbers: async () => Object.values(TEST_LOGINS).map(login => login.identifier),
     },
-    links: { open, openApp: app => open(app.url) },
+    links: {
+      open,
+      openApp: app => open(app.url),
+      shareText: text => navigator.clipboard.writeText(text),
+    },
     DatePicker,
     WebView,
   };

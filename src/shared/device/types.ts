@@ -43,6 +43,8 @@ export interface Links {
   open(url: string): Promise<void>;
   /** Opens another company's app, or failing that its site. */
   openApp(app: { url: string; android_package: string | null }): Promise<void>;
+  /** Offers some text to other apps. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface DatePickerProps {
