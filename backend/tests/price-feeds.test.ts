@@ -34,6 +34,7 @@ test.each([
   ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
   ['UTF-16', Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
   ['a title above the header', `Prices for January\n${CLEAN}`],
+  ['a two-line title above the header', `"Prices\nJanuary",,\n${CLEAN}`],
   ['a retyped header', `"Sale Price", TITLE ,Link,Price\n124900,Phone,${LINK},130000\n`],
   ['empty last cells left off', `title,link,price,gtin\nPhone,${LINK},124900\n`],
 ])('a file with %s imports like a clean one', async (_, content) => {
@@ -64,12 +65,31 @@ test.each([
   ['has only a header', 'title,link,price\n', 'no rows'],
   ['has only bad rows', aFeed(['Phone', 'free']), 'No row can be used'],
   ['leaves a quote open', `${CLEAN}"Case,${LINK},299\n`, 'Quote Not Closed'],
+  ['closes a quote a row late', `${CLEAN}"Case,${LINK},1\n"Fan",${LINK},2\n`, 'Line 3 opens'],
   ['is cut off', `title,link,price,gtin\nPhone,${LINK},12`, 'cut off'],
   ['is not UTF-8', Buffer.from(`${CLEAN}Café,${LINK},299\n`, 'latin1'), 'Line 3 is not UTF-8'],
 ])('a file that %s changes nothing', async (_, content, reason) => {
   await expect(importFeed('Bazaar', content)).rejects.toThrow(reason);
 
   expect(await phonePrices()).toEqual([5]);
+});
+
+test('a line break within a cell counts as one line', async () => {
+  const printed = await importFeed(
+    'Bazaar',
+    `${CLEAN}"Phone\r\ncase",${LINK},1\r\nFan,${LINK},\r\n`,
+  );
+
+  expect(printed[0]).toBe('Line 5: price is empty');
+});
+
+test('a Hindi title survives UTF-16', async () => {
+  await importFeed(
+    'Bazaar',
+    Buffer.from(`\uFEFFtitle\tlink\tprice\nठंडाई\t${LINK}\t₹99\n`, 'utf16le'),
+  );
+
+  expect(await searchFor('ठंडाई')).toMatchObject([{ title: 'ठंडाई' }]);
 });
 
 test('a sale that has ended does not set the price', async () => {

@@ -15,7 +15,7 @@ import { memberRole } from '../../db/policies';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
-// A policy that is a plain `true` is the only kind under which PostgreSQL uses a GIN index.
+// Keep this a plain `true`: under a real condition PostgreSQL would not use the GIN indexes.
 function readableByMembers(): PgPolicy {
   return pgPolicy('members see them all', { for: 'select', to: memberRole, using: sql`true` });
 }

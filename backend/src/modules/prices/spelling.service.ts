@@ -24,9 +24,13 @@ export async function guessesFor(me: Actor, typed: string): Promise<string[]> {
 
   const countAsTyped = candidates.find(candidate => candidate.word === typed)?.product_count ?? 0;
 
-  return candidates
+  const guesses = candidates
     .filter(candidate => candidate.product_count > countAsTyped * FAR_MORE_COMMON)
     .map(candidate => candidate.word);
+
+  // People seldom get the first letter wrong: "ipone" is an iPhone, not just any phone.
+  const likelier = guesses.filter(guess => guess[0] === typed[0]);
+  return likelier.length > 0 ? likelier : guesses;
 }
 
 /** Starts with what was typed, or differs by one letter missing, extra, wrong or out of place. */
