@@ -12,6 +12,7 @@ import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
 import { faithRouter } from './modules/faith/faith.router';
 import { friendsRouter } from './modules/friends/friends.router';
+import { groupsRouter } from './modules/groups/groups.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
@@ -19,6 +20,7 @@ import { miniAppPagesRouter, miniAppsRouter } from './modules/mini-apps/mini-app
 import { presenceRouter } from './modules/presence/presence.router';
 import { pricesRouter } from './modules/prices/prices.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
+import { starsRouter } from './modules/stars/stars.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
 
 const MAX_BODY_SIZE = '256kb';
@@ -48,7 +50,9 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(blocksRouter());
   app.use(presenceRouter());
   app.use(conversationsRouter());
+  app.use(groupsRouter());
   app.use(messagesRouter());
+  app.use(starsRouter());
   app.use(catchUpRouter());
   app.use(tilesRouter());
   app.use(investingRouter());

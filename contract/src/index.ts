@@ -7,6 +7,7 @@ export * from './faith';
 export * from './friends';
 export * from './investing';
 export * from './media';
+export * from './messages';
 export * from './miniApps';
 export * from './presence';
 export * from './prices';
