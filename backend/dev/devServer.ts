@@ -9,6 +9,7 @@ import type { ServerOptions } from '../src/context';
 import { openDatabase } from '../src/db/database';
 import { createServer } from '../src/server';
 import { createScratchDatabase } from './databases';
+import { allowFramedMiniApps } from './framing';
 import { createInbox, inboxRouter, type Inbox } from './inbox';
 import { devSettings } from './settings';
 
@@ -53,7 +54,7 @@ export async function startDevServer(
   await prepare?.(options);
 
   const allowPreview = Router().use(cors({ origin: PREVIEW_ORIGIN, maxAge: 600 }));
-  const server = createServer(options, [allowPreview, inboxRouter(inbox)]);
+  const server = createServer(options, [allowPreview, allowFramedMiniApps(), inboxRouter(inbox)]);
 
   return {
     ...options,

@@ -2,10 +2,13 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import { authEn } from '@features/auth';
 import { chatsEn } from '@features/chats';
+import { faithEn } from '@features/faith';
 import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
 import { mediaEn } from '@features/media';
+import { miniAppsEn } from '@features/mini-apps';
+import { pricesEn } from '@features/prices';
 import { profileEn } from '@features/profile';
 import { settingsEn } from '@features/settings';
 import { commonEn, errorsEn } from '@shared/i18n/en';
@@ -15,10 +18,13 @@ const en = {
   errors: errorsEn,
   auth: authEn,
   chats: chatsEn,
+  faith: faithEn,
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
   media: mediaEn,
+  miniApps: miniAppsEn,
+  prices: pricesEn,
   profile: profileEn,
   settings: settingsEn,
 };

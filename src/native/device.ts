@@ -15,6 +15,7 @@ import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { secureStore } from './secureStore';
 import { Video } from './Video';
+import { WebView } from './WebView';
 
 export function createNativeDevice(serverUrl: string): Device {
   return {
@@ -32,5 +33,6 @@ export function createNativeDevice(serverUrl: string): Device {
     contacts,
     links,
     DatePicker,
+    WebView,
   };
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 
 import { mediaStandIns } from './media';
 import { inMemoryStorage } from './storage';
+import { aWebView } from './webView';
 
 /** A phone that lives in memory. Reuse one across renders to restart the app on it. */
 export function aDevice() {
@@ -23,7 +24,12 @@ export function aDevice() {
     storage: inMemoryStorage(),
     permissions: { request: jest.fn(async () => true), openSettings: jest.fn(async () => {}) },
     contacts: { readPhoneNumbers: jest.fn(async () => []) },
-    links: { open: jest.fn(async () => {}), openApp: jest.fn(async () => {}) },
+    links: {
+      open: jest.fn(async () => {}),
+      openApp: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
+    WebView: aWebView(),
   };
 }

@@ -7,6 +7,7 @@ import { pickers } from './pickers';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
 import { Video } from './Video';
+import { WebView } from './WebView';
 
 async function open(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
@@ -31,7 +32,12 @@ export function createBrowserDevice(): Device {
     contacts: {
       readPhoneNumbers: async () => Object.values(TEST_LOGINS).map(login => login.identifier),
     },
-    links: { open, openApp: app => open(app.url) },
+    links: {
+      open,
+      openApp: app => open(app.url),
+      shareText: text => navigator.clipboard.writeText(text),
+    },
     DatePicker,
+    WebView,
   };
 }

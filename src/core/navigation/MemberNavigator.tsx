@@ -11,9 +11,12 @@ import {
   SendFilesScreen,
   StarredScreen,
 } from '@features/chats';
+import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
+import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
+import { PricesScreen } from '@features/prices';
 import { MemberProfileScreen } from '@features/profile';
 import { SettingsScreen } from '@features/settings';
 
@@ -46,6 +49,10 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
+        <Stack.Screen name="Prices" component={PricesScreen} />
+        <Stack.Screen name="Faith" component={FaithScreen} />
+        <Stack.Screen name="MiniApps" component={MiniAppsScreen} />
+        <Stack.Screen name="MiniApp" component={MiniAppScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

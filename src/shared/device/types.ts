@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
 import type { Files, Pickers, VideoProps } from './media';
+import type { WebViewProps } from './webView';
 
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
 type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -42,6 +43,8 @@ export interface Links {
   open(url: string): Promise<void>;
   /** Opens another company's app, or failing that its site. */
   openApp(app: { url: string; android_package: string | null }): Promise<void>;
+  /** Offers some text to other apps. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface DatePickerProps {
@@ -70,4 +73,5 @@ export interface Device {
   links: Links;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  WebView: ComponentType<WebViewProps>;
 }
