@@ -1,0 +1,80 @@
+import type { Point } from '@tapri/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+
+import { Header } from '@shared/components/Header';
+import { Screen } from '@shared/components/Screen';
+import { ScrollBody } from '@shared/components/ScrollBody';
+import { SearchField } from '@shared/components/SearchField';
+
+import { useRecentPlaces } from '../hooks/useRecentPlaces';
+import type { PickedPlace } from '../pickedPlace';
+import { PinView } from './PinView';
+import { PlaceResults } from './PlaceResults';
+import { PlaceShortcuts } from './PlaceShortcuts';
+
+interface Props {
+  title: string;
+  /** Where the map opens, and what a search prefers to be near. */
+  near?: Point;
+  onPick: (place: PickedPlace) => void;
+  onClose: () => void;
+}
+
+/** Covers the screen for as long as it is mounted. A pick also closes it. */
+export function PlacePicker({ title, near, onPick, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const recent = useRecentPlaces();
+  const [typed, setTyped] = useState('');
+  const [isOnMap, setIsOnMap] = useState(false);
+
+  const text = typed.trim();
+  const around = near ?? recent.places[0];
+  const goBack = isOnMap ? () => setIsOnMap(false) : onClose;
+
+  function pick(place: PickedPlace): void {
+    recent.add(place);
+    onPick(place);
+    onClose();
+  }
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={goBack}
+    >
+      <Screen>
+        <Header title={title} onBack={goBack} />
+
+        {isOnMap ? (
+          <PinView start={around} onPick={pick} />
+        ) : (
+          <>
+            <View className="px-4 pb-3">
+              <SearchField
+                autoFocus
+                label={t('places.search')}
+                value={typed}
+                onChangeText={setTyped}
+              />
+            </View>
+            <ScrollBody>
+              {text ? (
+                <PlaceResults text={text} near={around} onPick={pick} />
+              ) : (
+                <PlaceShortcuts
+                  recent={recent.places}
+                  onPick={pick}
+                  onOpenMap={() => setIsOnMap(true)}
+                />
+              )}
+            </ScrollBody>
+          </>
+        )}
+      </Screen>
+    </Modal>
+  );
+}

@@ -1,0 +1,18 @@
+export const placesEn = {
+  search: 'Search for a place',
+  searchHint: 'Type an area, a station, a campus, a mall or a town in India.',
+  noMatch: 'No such place',
+  noMatchHint: 'Try the area or the town around it.',
+  recent: 'Recent',
+  useMyLocation: 'Use my location',
+  locating: 'Finding you…',
+  myLocation: 'My location',
+  denied: "Tapri can't see your location. Type a place instead, or allow it in settings.",
+  notLocated: "We couldn't find you. Check that location is on, or type a place.",
+  pickOnMap: 'Pick on the map',
+  mapHint: 'Move the map until the pin is on your spot.',
+  usePin: 'Use this spot',
+  pinnedSpot: 'Pinned spot',
+  near: 'Near {{name}}',
+  credit: 'Towns from GeoNames (CC BY 4.0). Positions within a city are approximate.',
+};

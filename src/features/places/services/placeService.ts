@@ -1,0 +1,15 @@
+import { listOf, placeSchema, type Place, type Point } from '@tapri/contract';
+
+import type { Api } from '@shared/services/api';
+
+export const placeService = {
+  async search(api: Api, q: string, near?: Point): Promise<Place[]> {
+    const response = await api.get('/places', { params: { q, lat: near?.lat, lng: near?.lng } });
+    return listOf(placeSchema).parse(response.data).items;
+  },
+
+  async nearest(api: Api, { lat, lng }: Point): Promise<Place> {
+    const response = await api.get('/places/nearest', { params: { lat, lng } });
+    return placeSchema.parse(response.data);
+  },
+};

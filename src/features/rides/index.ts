@@ -1,0 +1,2 @@
+export { ridesEn } from './locales/en';
+export { RidesScreen } from './screens/RidesScreen';

@@ -1,0 +1,21 @@
+export const ridesEn = {
+  title: 'Ride Compare',
+  ends: { pickup: 'Pickup', drop: 'Drop' },
+  unset: { pickup: 'Where from?', drop: 'Where to?' },
+  swap: 'Swap pickup and drop',
+  empty: 'Find the cheapest ride',
+  emptyHint: 'Set a pickup and a drop to compare bikes, autos and cabs.',
+  vehicles: { all: 'All', bike: 'Bike', auto: 'Auto', cab: 'Cab', pool: 'Pool' },
+  distance: 'About {{km}} km · Estimates',
+  times: 'Arrives in ~{{eta}}\u00a0min · {{trip}}\u00a0min\u00a0trip',
+  lowest: 'Lowest',
+  nightRate: 'Night rate',
+  bases: {
+    official: '{{vehicles}}: from the official local tariff.',
+    drivers: '{{vehicles}}: from the rate that local drivers charge.',
+    adjusted: '{{vehicles}}: from an old official tariff, raised for inflation.',
+    assumed: '{{vehicles}}: from a typical rate that we assume.',
+  },
+  finalFare: "Times assume usual traffic and waits. The provider's app shows the final fare.",
+  changeTrip: 'Try another trip',
+};

@@ -1,0 +1,15 @@
+import {
+  rideComparisonSchema,
+  rideRequestSchema,
+  type RideComparison,
+  type RideRequest,
+} from '@tapri/contract';
+
+import type { Api } from '@shared/services/api';
+
+export const rideService = {
+  async compare(api: Api, trip: RideRequest): Promise<RideComparison> {
+    const response = await api.post('/rides/quotes', rideRequestSchema.parse(trip));
+    return rideComparisonSchema.parse(response.data);
+  },
+};

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@shared/components/Text';
+
+import type { Report } from '../hooks/useWeather';
+import { useWeatherWords } from '../hooks/useWeatherWords';
+import { SkyIcon } from './SkyIcon';
+
+export function CurrentWeather({ report }: { report: Report }): ReactNode {
+  const words = useWeatherWords(report);
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View className="grow basis-28">
+        <Text variant="strong" numberOfLines={2}>
+          {report.place.name}
+        </Text>
+        <Text variant="detail" color="secondary">
+          {words.summary()}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {words.age()}
+        </Text>
+      </View>
+
+      <View className="flex-row items-center gap-2">
+        <SkyIcon hour={report.current} size={36} />
+        <Text variant="hero">{words.reading(report.current.temperature_c, 'degrees')}</Text>
+      </View>
+    </View>
+  );
+}

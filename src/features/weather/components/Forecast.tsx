@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PickedPlace } from '@features/places';
+import { HeroCard } from '@shared/components/HeroCard';
+import { Note } from '@shared/components/Note';
+import { QueryView } from '@shared/components/QueryView';
+import { Section } from '@shared/components/Section';
+
+import { useReport } from '../hooks/useWeather';
+import { CurrentWeather } from './CurrentWeather';
+import { HourChart } from './HourChart';
+import { Readings } from './Readings';
+
+export function Forecast({ place }: { place: PickedPlace }): ReactNode {
+  const { t } = useTranslation();
+  const query = useReport(place);
+  const [selectedTime, setSelectedTime] = useState<string>();
+
+  return (
+    <QueryView query={query} skeleton="cards">
+      {report => {
+        const selected = report.hours.find(hour => hour.time === selectedTime) ?? report.current;
+
+        return (
+          <>
+            <HeroCard>
+              <CurrentWeather report={report} />
+            </HeroCard>
+            <Section title={t('weather.nextHours')}>
+              <HourChart
+                report={report}
+                selected={selected}
+                onSelect={hour => setSelectedTime(hour.time)}
+              />
+            </Section>
+            <Readings report={report} hour={selected} />
+            <Note>{t('weather.credit')}</Note>
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}

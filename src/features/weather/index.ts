@@ -1,0 +1,3 @@
+export { WeatherCard } from './components/WeatherCard';
+export { weatherEn } from './locales/en';
+export { WeatherScreen } from './screens/WeatherScreen';
