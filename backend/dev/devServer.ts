@@ -7,10 +7,12 @@ import { createLogger } from '../src/config/logger';
 import { RATE_LIMITS } from '../src/config/rateLimits';
 import type { ServerOptions } from '../src/context';
 import { openDatabase } from '../src/db/database';
+import { RIDE_PROVIDERS } from '../src/modules/rides/providers';
 import { createServer } from '../src/server';
 import { createScratchDatabase } from './databases';
 import { createInbox, inboxRouter, type Inbox } from './inbox';
 import { devSettings } from './settings';
+import { fakeWeather } from './weather';
 
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -44,6 +46,8 @@ export async function startDevServer(
     logger,
     mail: inbox,
     sms: inbox,
+    rideProviders: RIDE_PROVIDERS,
+    weatherSource: fakeWeather,
     mediaStore: createFolderStore(devSettings.MEDIA_DIR),
     rateLimits: LOOSE_RATE_LIMITS,
     codeSecret: 'a secret for development only',

@@ -14,9 +14,12 @@ import { friendsRouter } from './modules/friends/friends.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
+import { placesRouter } from './modules/places/places.router';
 import { presenceRouter } from './modules/presence/presence.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
+import { ridesRouter } from './modules/rides/rides.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
+import { weatherRouter } from './modules/weather/weather.router';
 
 const MAX_BODY_SIZE = '256kb';
 
@@ -48,6 +51,9 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(catchUpRouter());
   app.use(tilesRouter());
   app.use(investingRouter());
+  app.use(placesRouter());
+  app.use(ridesRouter(context));
+  app.use(weatherRouter(context));
 
   app.use(refuseUnknownRoute, answerErrors(context.logger));
 

@@ -1,9 +1,11 @@
 import type { Mail } from './adapters/mail';
 import type { MediaStore } from './adapters/mediaStore';
 import type { Sms } from './adapters/sms';
+import type { WeatherSource } from './adapters/weather';
 import type { Logger } from './config/logger';
 import type { RateLimits } from './config/rateLimits';
 import type { Database } from './db/database';
+import type { RideProvider } from './modules/rides/provider';
 import type { Realtime } from './socket/realtime';
 
 /** What an entry hands to the server. */
@@ -12,6 +14,9 @@ export interface ServerOptions {
   logger: Logger;
   mail: Mail;
   sms: Sms;
+  rideProviders: RideProvider[];
+  /** Null when the operator has set none. */
+  weatherSource: WeatherSource | null;
   mediaStore: MediaStore;
   rateLimits: RateLimits;
   /** The key under which sign-in codes are hashed. */

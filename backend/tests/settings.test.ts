@@ -23,3 +23,7 @@ test('an SMS gateway without TLS is refused', () => {
 
   expect(() => readSettings(settings)).toThrow('SMS_GATEWAY_URL: must use https');
 });
+
+test.each([undefined, ''])('a weather source set to %p is no source', OPEN_METEO_URL => {
+  expect(readSettings({ ...COMPLETE, OPEN_METEO_URL }).OPEN_METEO_URL).toBeUndefined();
+});

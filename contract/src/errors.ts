@@ -38,6 +38,14 @@ export const ERRORS = {
 
   empty_message: { status: 400, message: 'Write something first.' },
   message_too_long: { status: 400, message: 'A message holds up to 4,096 characters.' },
+
+  same_place: { status: 400, message: 'Pickup and drop are the same place.' },
+  outside_india: { status: 400, message: 'We compare rides only within India.' },
+  trip_too_long: { status: 400, message: "That's too far. We compare rides of up to 100 km." },
+  no_quotes: { status: 503, message: 'No quotes right now, try again' },
+
+  weather_unavailable: { status: 503, message: "There's no forecast right now. Try again soon." },
+  weather_not_set_up: { status: 503, message: "Weather isn't set up on this server." },
 } as const;
 
 export type ErrorCode = keyof typeof ERRORS;

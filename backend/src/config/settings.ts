@@ -25,6 +25,7 @@ const settingsSchema = storageSettingsSchema.extend({
   MAIL_FROM: z.string().min(1),
   SMS_GATEWAY_URL: secureUrlSchema,
   SMS_GATEWAY_TOKEN: z.string().min(1),
+  OPEN_METEO_URL: z.preprocess(url => url || undefined, secureUrlSchema.optional()),
 });
 
 export function readSettings(environment: NodeJS.ProcessEnv): z.infer<typeof settingsSchema> {
