@@ -17,7 +17,10 @@ module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
   plugins: [
     ['module-resolver', { alias, extensions: ['.ts', '.tsx'] }],
-    ['transform-inline-environment-variables', { include: ['TAPRI_SERVER_URL'] }],
+    [
+      'transform-inline-environment-variables',
+      { include: ['TAPRI_SERVER_URL', 'TAPRI_GOOGLE_MAPS_KEY'] },
+    ],
     // zod uses `export * as`.
     '@babel/plugin-transform-export-namespace-from',
     // Must come last.

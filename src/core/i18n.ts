@@ -6,8 +6,11 @@ import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
 import { mediaEn } from '@features/media';
+import { placesEn } from '@features/places';
 import { profileEn } from '@features/profile';
+import { ridesEn } from '@features/rides';
 import { settingsEn } from '@features/settings';
+import { weatherEn } from '@features/weather';
 import { commonEn, errorsEn } from '@shared/i18n/en';
 
 const en = {
@@ -19,8 +22,11 @@ const en = {
   home: homeEn,
   investing: investingEn,
   media: mediaEn,
+  places: placesEn,
   profile: profileEn,
+  rides: ridesEn,
   settings: settingsEn,
+  weather: weatherEn,
 };
 
 declare module 'i18next' {

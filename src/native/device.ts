@@ -8,9 +8,11 @@ import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
+import { createLocator } from './locator';
 import { watchNetwork } from './network';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
+import { PinMap } from './PinMap';
 import { secureStore } from './secureStore';
 import { Video } from './Video';
 
@@ -27,6 +29,8 @@ export function createNativeDevice(serverUrl: string): Device {
     permissions,
     contacts,
     links,
+    locator: createLocator(),
+    PinMap,
     DatePicker,
   };
 }

@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
+import { aLocator, PinMap } from './location';
 import { mediaStandIns } from './media';
 
 /** A phone that lives in memory. Reuse one across renders to restart the app on it. */
@@ -28,6 +29,8 @@ export function aDevice() {
     permissions: { request: jest.fn(async () => true), openSettings: jest.fn(async () => {}) },
     contacts: { readPhoneNumbers: jest.fn(async () => []) },
     links: { open: jest.fn(async () => {}), openApp: jest.fn(async () => {}) },
+    locator: aLocator(),
+    PinMap,
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
   };
 }

@@ -3,7 +3,9 @@ import type { Device } from '@shared/device/types';
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { locator } from './locator';
 import { pickers } from './pickers';
+import { PinMap } from './PinMap';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
 import { Video } from './Video';
@@ -30,6 +32,8 @@ export function createBrowserDevice(): Device {
       readPhoneNumbers: async () => Object.values(TEST_LOGINS).map(login => login.identifier),
     },
     links: { open, openApp: app => open(app.url) },
+    locator,
+    PinMap,
     DatePicker,
   };
 }

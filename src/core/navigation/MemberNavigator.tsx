@@ -6,7 +6,9 @@ import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends
 import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
 import { MemberProfileScreen } from '@features/profile';
+import { RidesScreen } from '@features/rides';
 import { SettingsScreen } from '@features/settings';
+import { WeatherScreen } from '@features/weather';
 
 import { NAVIGATION_THEME, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -26,6 +28,8 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
+        <Stack.Screen name="Rides" component={RidesScreen} />
+        <Stack.Screen name="Weather" component={WeatherScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

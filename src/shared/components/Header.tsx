@@ -8,18 +8,24 @@ import { Text } from './Text';
 
 interface HeaderProps {
   title?: ReactNode;
+  /** For a view that is not a route of its own. */
+  onBack?: () => void;
   /** Buttons at the right. */
   children?: ReactNode;
 }
 
 /** The top of a screen that was opened from another. */
-export function Header({ title, children }: HeaderProps): ReactNode {
+export function Header({ title, onBack, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
   return (
     <View className="min-h-[68px] flex-row items-center gap-1 pl-1 pr-2">
-      <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon="arrow-back"
+        label={t('common.back')}
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
       <View className="flex-1">
         {typeof title === 'string' ? (
           <Text role="heading" variant="title" numberOfLines={1}>

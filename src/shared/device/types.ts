@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
 
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
@@ -66,6 +67,9 @@ export interface Device {
   permissions: Permissions;
   contacts: Contacts;
   links: Links;
+  locator: Locator;
+  /** Null on a build that cannot show a map. */
+  PinMap: ComponentType<PinMapProps> | null;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

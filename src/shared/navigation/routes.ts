@@ -25,6 +25,8 @@ export type Routes = {
   MemberProfile: { profileId: string };
   Settings: undefined;
   Investing: undefined;
+  Rides: undefined;
+  Weather: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

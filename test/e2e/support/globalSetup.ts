@@ -3,11 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { startScratchServer } from '../../../backend/dev/devServer';
+import { providersWithFailing } from '../../../backend/tests/support/rides';
 
 /** Starts a backend and a built preview, each on a free port, and hands on their addresses. */
 export default async function globalSetup() {
   const { build, preview } = await import('vite');
-  const backend = await startScratchServer();
+  const backend = await startScratchServer({ rideProviders: providersWithFailing('Ola') });
   process.env.VITE_SERVER_URL = backend.url;
 
   const outDir = await mkdtemp(path.join(tmpdir(), 'tapri-preview-'));

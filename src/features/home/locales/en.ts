@@ -5,5 +5,7 @@ export const homeEn = {
   emptyHint: 'Your chats are one tab away.',
   tileHints: {
     Investing: 'Stocks, funds and crypto',
+    Rides: 'Compare fares',
+    Weather: 'The next 48 hours',
   },
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WeatherCard } from '@features/weather';
 import { Avatar } from '@shared/components/Avatar';
 import { TabHeader } from '@shared/components/Header';
 import { QueryView } from '@shared/components/QueryView';
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactNode {
       </TabHeader>
 
       <ScrollBody>
+        <WeatherCard />
         <QueryView query={query} skeleton="cards">
           {tiles => <TileGrid tiles={tiles} />}
         </QueryView>
