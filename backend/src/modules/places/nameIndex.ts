@@ -5,7 +5,8 @@ import { spellingOf, wordsOf, type ListedPlace } from './names';
 
 const FIELDS = ['names', 'address'];
 const MAX_TYPOS = 2;
-const MAX_WORDS = 8;
+const MAX_WORDS = 6;
+const MAX_WORDS_WHEN_SHORTENED = 3;
 const ENOUGH_MATCHES = 5;
 
 // The end of a pasted address.
@@ -56,7 +57,7 @@ export function indexByName(places: ListedPlace[]): (text: string) => Match[] {
     for (const typos of range(MAX_TYPOS + 1)) {
       if (!areEnough([...matches.values()])) collect(withTypos(words, typos), typos);
     }
-    for (const count of range(words.length - 1, 0, -1)) {
+    for (const count of range(Math.min(words.length - 1, MAX_WORDS_WHEN_SHORTENED), 0, -1)) {
       if (matches.size === 0) collect(withFewerWords(words, count), 0);
     }
 
