@@ -11,6 +11,7 @@ import { blocksRouter } from './modules/blocks/blocks.router';
 import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
 import { friendsRouter } from './modules/friends/friends.router';
+import { groupsRouter } from './modules/groups/groups.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
@@ -18,6 +19,7 @@ import { placesRouter } from './modules/places/places.router';
 import { presenceRouter } from './modules/presence/presence.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
 import { ridesRouter } from './modules/rides/rides.router';
+import { starsRouter } from './modules/stars/stars.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
 import { weatherRouter } from './modules/weather/weather.router';
 
@@ -47,7 +49,9 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(blocksRouter());
   app.use(presenceRouter());
   app.use(conversationsRouter());
+  app.use(groupsRouter());
   app.use(messagesRouter());
+  app.use(starsRouter());
   app.use(catchUpRouter());
   app.use(tilesRouter());
   app.use(investingRouter());
