@@ -17,11 +17,14 @@ import { investingRouter } from './modules/investing/investing.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
 import { miniAppPagesRouter, miniAppsRouter } from './modules/mini-apps/mini-apps.router';
+import { placesRouter } from './modules/places/places.router';
 import { presenceRouter } from './modules/presence/presence.router';
 import { pricesRouter } from './modules/prices/prices.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
+import { ridesRouter } from './modules/rides/rides.router';
 import { starsRouter } from './modules/stars/stars.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
+import { weatherRouter } from './modules/weather/weather.router';
 
 const MAX_BODY_SIZE = '256kb';
 
@@ -59,6 +62,9 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(pricesRouter());
   app.use(faithRouter());
   app.use(miniAppsRouter());
+  app.use(placesRouter());
+  app.use(ridesRouter(context));
+  app.use(weatherRouter(context));
 
   app.use(refuseUnknownRoute, answerErrors(context.logger));
 

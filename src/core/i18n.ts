@@ -9,8 +9,11 @@ import { investingEn } from '@features/investing';
 import { mediaEn } from '@features/media';
 import { miniAppsEn } from '@features/mini-apps';
 import { pricesEn } from '@features/prices';
+import { placesEn } from '@features/places';
 import { profileEn } from '@features/profile';
+import { ridesEn } from '@features/rides';
 import { settingsEn } from '@features/settings';
+import { weatherEn } from '@features/weather';
 import { commonEn, errorsEn } from '@shared/i18n/en';
 
 const en = {
@@ -25,8 +28,11 @@ const en = {
   media: mediaEn,
   miniApps: miniAppsEn,
   prices: pricesEn,
+  places: placesEn,
   profile: profileEn,
+  rides: ridesEn,
   settings: settingsEn,
+  weather: weatherEn,
 };
 
 declare module 'i18next' {

@@ -10,9 +10,11 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
+import { createLocator } from './locator';
 import { watchNetwork } from './network';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
+import { PinMap } from './PinMap';
 import { secureStore } from './secureStore';
 import { Video } from './Video';
 import { WebView } from './WebView';
@@ -32,6 +34,8 @@ export function createNativeDevice(serverUrl: string): Device {
     permissions,
     contacts,
     links,
+    locator: createLocator(),
+    PinMap,
     DatePicker,
     WebView,
   };

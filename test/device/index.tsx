@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
+import { aLocator, PinMap } from './location';
 import { mediaStandIns } from './media';
 import { inMemoryStorage } from './storage';
 import { aWebView } from './webView';
@@ -29,6 +30,8 @@ export function aDevice() {
       openApp: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
     },
+    locator: aLocator(),
+    PinMap,
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
     WebView: aWebView(),
   };

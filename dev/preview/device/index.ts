@@ -3,7 +3,9 @@ import type { Device } from '@shared/device/types';
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { locator } from './locator';
 import { pickers } from './pickers';
+import { PinMap } from './PinMap';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
 import { Video } from './Video';
@@ -37,6 +39,8 @@ export function createBrowserDevice(): Device {
       openApp: app => open(app.url),
       shareText: text => navigator.clipboard.writeText(text),
     },
+    locator,
+    PinMap,
     DatePicker,
     WebView,
   };

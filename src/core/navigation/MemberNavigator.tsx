@@ -18,7 +18,9 @@ import { ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { PricesScreen } from '@features/prices';
 import { MemberProfileScreen } from '@features/profile';
+import { RidesScreen } from '@features/rides';
 import { SettingsScreen } from '@features/settings';
+import { WeatherScreen } from '@features/weather';
 
 import { NAVIGATION_THEME, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -53,6 +55,8 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Faith" component={FaithScreen} />
         <Stack.Screen name="MiniApps" component={MiniAppsScreen} />
         <Stack.Screen name="MiniApp" component={MiniAppScreen} />
+        <Stack.Screen name="Rides" component={RidesScreen} />
+        <Stack.Screen name="Weather" component={WeatherScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

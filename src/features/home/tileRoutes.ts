@@ -9,6 +9,8 @@ export const TILE_COLORS = {
   Prices: 'success',
   Faith: 'violet',
   MiniApps: 'blue',
+  Rides: 'accent',
+  Weather: 'blue',
 } satisfies Partial<Record<keyof Routes, Color>>;
 
 export type KnownTile = Tile & { route: keyof typeof TILE_COLORS };

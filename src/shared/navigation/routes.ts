@@ -37,6 +37,8 @@ export type Routes = {
   Faith: undefined;
   MiniApps: undefined;
   MiniApp: { title: string; url: string };
+  Rides: undefined;
+  Weather: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

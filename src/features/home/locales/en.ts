@@ -8,5 +8,7 @@ export const homeEn = {
     Prices: 'Find it for less',
     Faith: 'Verses and festivals',
     MiniApps: 'Small, handy tools',
+    Rides: 'Compare fares',
+    Weather: 'The next 48 hours',
   },
 };
