@@ -1,0 +1,55 @@
+import type { CycleLog, Period } from '@tapri/contract';
+import { and, desc, eq, gte, lte, ne, sql } from 'drizzle-orm';
+
+import type { Actor } from '../../actor';
+import { firstOrNotFound } from '../../db/rows';
+import { Refusal } from '../../errors';
+import { lockHealthSettings } from './health.service';
+import { cycleLogs } from './health.tables';
+
+export function listCycleLogs(me: Actor): Promise<CycleLog[]> {
+  return me.db
+    .select()
+    .from(cycleLogs)
+    .where(eq(cycleLogs.profile_id, me.id))
+    .orderBy(desc(cycleLogs.start_date));
+}
+
+export async function addCycleLog(me: Actor, period: Period): Promise<CycleLog> {
+  await assertMayLog(me, period);
+
+  return me.db
+    .insert(cycleLogs)
+    .values({ ...period, profile_id: me.id })
+    .returning()
+    .then(firstOrNotFound);
+}
+
+export async function changeCycleLog(me: Actor, id: string, period: Period): Promise<CycleLog> {
+  const isThisLog = eq(cycleLogs.id, id);
+
+  await me.db.select().from(cycleLogs).where(isThisLog).then(firstOrNotFound);
+  await assertMayLog(me, period, id);
+
+  return me.db.update(cycleLogs).set(period).where(isThisLog).returning().then(firstOrNotFound);
+}
+
+export async function deleteCycleLog(me: Actor, id: string): Promise<void> {
+  await me.db.delete(cycleLogs).where(eq(cycleLogs.id, id)).returning().then(firstOrNotFound);
+}
+
+async function assertMayLog(me: Actor, period: Period, replacedId?: string): Promise<void> {
+  const { cycle_tracking } = await lockHealthSettings(me);
+  if (!cycle_tracking) throw new Refusal('cycle_tracking_off');
+
+  // A period without an end takes up only its first day, so a forgotten end blocks nothing.
+  const overlaps = and(
+    eq(cycleLogs.profile_id, me.id),
+    lte(cycleLogs.start_date, period.end_date ?? period.start_date),
+    gte(sql`coalesce(${cycleLogs.end_date}, ${cycleLogs.start_date})`, period.start_date),
+    replacedId ? ne(cycleLogs.id, replacedId) : undefined,
+  );
+  if ((await me.db.$count(cycleLogs, overlaps)) > 0) {
+    throw new Refusal('period_overlaps', { start_date: 'period_overlaps' });
+  }
+}

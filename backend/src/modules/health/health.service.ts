@@ -1,0 +1,36 @@
+import type { Profile } from '@tapri/contract';
+import { eq } from 'drizzle-orm';
+
+import type { Actor } from '../../actor';
+import { NOW } from '../../db/columns';
+import { firstOrNotFound } from '../../db/rows';
+import { profiles } from '../profiles/profiles.tables';
+import { cycleLogs, vitalEntries } from './health.tables';
+
+type HealthSettings = Pick<Profile, 'cycle_tracking' | 'health_cleared_at'>;
+
+/** The lock makes a member's health writes take turns with each other and with a deletion. */
+export function lockHealthSettings(me: Actor): Promise<HealthSettings> {
+  const { cycle_tracking, health_cleared_at } = profiles;
+
+  return me.db
+    .select({ cycle_tracking, health_cleared_at })
+    .from(profiles)
+    .where(eq(profiles.id, me.id))
+    .for('no key update')
+    .then(firstOrNotFound);
+}
+
+export async function deleteHealthData(me: Actor): Promise<void> {
+  // First, because it waits for any write under way, whose row the deletes then see.
+  await me.db.update(profiles).set({ health_cleared_at: NOW }).where(eq(profiles.id, me.id));
+
+  await me.db.delete(vitalEntries).where(eq(vitalEntries.profile_id, me.id));
+  await deleteAllCycleLogs(me);
+
+  me.emit([me.id], 'health.cleared', {});
+}
+
+export async function deleteAllCycleLogs(me: Actor): Promise<void> {
+  await me.db.delete(cycleLogs).where(eq(cycleLogs.profile_id, me.id));
+}

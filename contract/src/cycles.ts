@@ -1,0 +1,55 @@
+import * as z from 'zod';
+
+import { daySchema, idSchema, textSchema } from './common';
+import { refuseAs } from './errors';
+import { livedDaySchema } from './vitals';
+
+const MAX_SYMPTOMS = 20;
+export const MAX_SYMPTOM_LENGTH = 80;
+const CYCLES_AVERAGED = 6;
+const DAY_MS = 24 * 60 * 60_000;
+
+const symptomSchema = textSchema
+  .min(1, refuseAs('invalid_symptom'))
+  .max(MAX_SYMPTOM_LENGTH, refuseAs('invalid_symptom'));
+
+export const periodSchema = z
+  .object({
+    start_date: livedDaySchema,
+    end_date: livedDaySchema.nullable().default(null),
+    symptoms: z
+      .array(symptomSchema)
+      .overwrite(symptoms => [...new Set(symptoms)])
+      .max(MAX_SYMPTOMS, refuseAs('too_many_symptoms'))
+      .default([]),
+  })
+  .refine(({ start_date, end_date }) => end_date === null || end_date >= start_date, {
+    ...refuseAs('end_before_start'),
+    path: ['end_date'],
+  });
+
+export const cycleLogSchema = z.object({
+  id: idSchema,
+  profile_id: idSchema,
+  start_date: daySchema,
+  end_date: daySchema.nullable(),
+  symptoms: z.array(z.string()),
+});
+
+export type Period = z.infer<typeof periodSchema>;
+export type CycleLog = z.infer<typeof cycleLogSchema>;
+
+/** The last start plus the rounded mean of the last six gaps at most. Null under two periods. */
+export function predictNextStart(periods: Pick<Period, 'start_date'>[]): string | null {
+  // Read as UTC, every day is equally long, so the answer is the same in any time zone.
+  const starts = periods
+    .map(period => Date.parse(period.start_date) / DAY_MS)
+    .sort((one, other) => other - one)
+    .slice(0, CYCLES_AVERAGED + 1);
+  if (starts.length < 2) return null;
+
+  const lastStart = Math.max(...starts);
+  const meanGap = (lastStart - Math.min(...starts)) / (starts.length - 1);
+
+  return new Date((lastStart + Math.round(meanGap)) * DAY_MS).toISOString().slice(0, 10);
+}
