@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { checkInSchema, MEASURES, type CheckIn, type Measure } from '@tapri/contract';
+import { mapValues } from 'es-toolkit';
+import { useForm, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import * as z from 'zod';
+
+import { useToast } from '@shared/components/Toast';
+
+import { readAmount } from '../store/amounts';
+import type { Unsent } from '../store/healthState';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useHealth, useHealthEngine } from './useHealth';
+
+type TypedCheckIn = Record<Measure, string>;
+export type CheckInControl = Control<TypedCheckIn, unknown, CheckIn>;
+
+const STARTING_VALUES: TypedCheckIn = { sleep_h: '7', mood: '', energy: '', water_glasses: '4' };
+
+const typedCheckInSchema = z
+  .record(z.enum(MEASURES), z.string().transform(readAmount))
+  .pipe(checkInSchema);
+
+interface CheckInForm {
+  control: CheckInControl;
+  /** Whether the form shows just what is saved for the day, on the phone at least. */
+  isSaved: boolean;
+  unsent: Unsent | undefined;
+  submit: () => void;
+}
+
+export function useCheckInForm(day: string): CheckInForm {
+  const engine = useHealthEngine();
+  const toast = useToast();
+  const health = useHealth();
+  const unsent = health.unsent[day];
+  const latest = unsent?.checkIn ?? health.stored[day];
+
+  const form = useForm({
+    resolver: zodResolver(typedCheckInSchema),
+    mode: 'onChange',
+    values: latest ? mapValues(latest, String) : STARTING_VALUES,
+    // A download that lands while the member is typing leaves their changes alone.
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { isDirty } = form.formState;
+  useDiscardGuard(isDirty);
+
+  async function save(checkIn: CheckIn): Promise<void> {
+    Keyboard.dismiss();
+    await engine.saveCheckIn(day, checkIn);
+    form.reset(mapValues(checkIn, String), { keepDirtyValues: false });
+  }
+
+  return {
+    control: form.control,
+    isSaved: latest !== undefined && !isDirty && !unsent?.refusal,
+    unsent,
+    submit: () => void form.handleSubmit(save)().catch(toast.showError),
+  };
+}

@@ -1,0 +1,7 @@
+export { HealthProvider } from './components/HealthProvider';
+export { vitalsEn } from './locales/en';
+export { CheckInScreen } from './screens/CheckInScreen';
+export { CycleScreen } from './screens/CycleScreen';
+export { PeriodScreen } from './screens/PeriodScreen';
+export { VitalsScreen } from './screens/VitalsScreen';
+export { VitalsSettingsScreen } from './screens/VitalsSettingsScreen';

@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@shared/components/Button';
+import { useDialogs } from '@shared/components/Dialogs';
+import { Footer } from '@shared/components/Footer';
+import { Header } from '@shared/components/Header';
+import { IconButton } from '@shared/components/IconButton';
+import { Screen } from '@shared/components/Screen';
+import { ScrollBody } from '@shared/components/ScrollBody';
+import type { ScreenProps } from '@shared/navigation/routes';
+
+import { PeriodDates } from '../components/cycle/PeriodDates';
+import { SymptomsField } from '../components/cycle/SymptomsField';
+import { useHealth } from '../hooks/useHealth';
+import { usePeriodForm } from '../hooks/usePeriodForm';
+import { useToday } from '../hooks/useToday';
+import { logCovering } from '../store/cycleDays';
+
+/** Edits the period that covers the given day, and otherwise logs a new one. */
+export function PeriodScreen({ route }: ScreenProps<'Period'>): ReactNode {
+  const { t } = useTranslation();
+  const dialogs = useDialogs();
+  const { cycleLogs } = useHealth();
+  const today = useToday();
+  const day = route.params?.day;
+  const [log] = useState(() => (day ? logCovering(cycleLogs, day, today) : undefined));
+  const { control, isSaving, submit, remove } = usePeriodForm(day ?? today, log);
+
+  function askToDelete(id: string): void {
+    dialogs.confirm({
+      title: t('vitals.period.deleteTitle'),
+      message: t('vitals.period.deleteMessage'),
+      confirmLabel: t('vitals.period.delete'),
+      onConfirm: () => remove(id),
+    });
+  }
+
+  return (
+    <Screen>
+      <Header title={log ? t('vitals.period.edit') : t('vitals.period.log')}>
+        {log && (
+          <IconButton
+            icon="delete"
+            label={t('vitals.period.delete')}
+            onPress={() => askToDelete(log.id)}
+          />
+        )}
+      </Header>
+
+      <ScrollBody>
+        <PeriodDates control={control} />
+        <SymptomsField control={control} />
+      </ScrollBody>
+
+      <Footer>
+        <Button size="large" label={t('vitals.save')} isBusy={isSaving} onPress={submit} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  cycleLogSchema,
+  listOf,
+  profileSchema,
+  vitalEntrySchema,
+  type CycleLog,
+  type Period,
+  type SentCheckIn,
+  type VitalEntry,
+} from '@tapri/contract';
+
+import type { Api } from '@shared/services/api';
+
+export const healthService = {
+  async clearedAt(api: Api): Promise<string | null> {
+    const response = await api.get('/me');
+    return profileSchema.parse(response.data).health_cleared_at;
+  },
+
+  async setCycleTracking(api: Api, cycle_tracking: boolean): Promise<void> {
+    await api.patch('/me', { cycle_tracking });
+  },
+
+  async entriesFrom(api: Api, from: string): Promise<VitalEntry[]> {
+    const response = await api.get('/vitals', { params: { from } });
+    return listOf(vitalEntrySchema).parse(response.data).items;
+  },
+
+  async saveCheckIn(api: Api, day: string, checkIn: SentCheckIn): Promise<void> {
+    await api.put(`/vitals/${day}`, checkIn);
+  },
+
+  async cycleLogs(api: Api): Promise<CycleLog[]> {
+    const response = await api.get('/cycles');
+    return listOf(cycleLogSchema).parse(response.data).items;
+  },
+
+  async savePeriod(api: Api, period: Period, id?: string): Promise<CycleLog> {
+    const response = await (id ? api.put(`/cycles/${id}`, period) : api.post('/cycles', period));
+    return cycleLogSchema.parse(response.data);
+  },
+
+  async deletePeriod(api: Api, id: string): Promise<void> {
+    await api.delete(`/cycles/${id}`);
+  },
+
+  async deleteAllPeriods(api: Api): Promise<void> {
+    await api.delete('/health-data/cycles');
+  },
+
+  async deleteEverything(api: Api): Promise<void> {
+    await api.delete('/health-data');
+  },
+};
