@@ -3,6 +3,8 @@ const UNCOMPILED_APP_PACKAGES = [
   '@?react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  'd3-',
+  'internmap',
   'nativewind',
   'react-error-boundary',
   'uuid',
@@ -18,6 +20,7 @@ module.exports = {
       roots: ['<rootDir>/src', '<rootDir>/contract'],
       setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
       fakeTimers: { enableGlobally: true },
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_APP_PACKAGES.join('|')})`],
     },
     {

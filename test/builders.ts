@@ -15,6 +15,8 @@ export const ME = {
   role: 'member',
   show_last_seen: true,
   findable_by_number: true,
+  cycle_tracking: false,
+  health_cleared_at: null,
   created_at: LONG_AGO,
 };
 

@@ -11,6 +11,7 @@ import { blocksRouter } from './modules/blocks/blocks.router';
 import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
 import { friendsRouter } from './modules/friends/friends.router';
+import { healthRouter } from './modules/health/health.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { messagesRouter } from './modules/messages/messages.router';
 import { presenceRouter } from './modules/presence/presence.router';
@@ -46,6 +47,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(catchUpRouter());
   app.use(tilesRouter());
   app.use(investingRouter());
+  app.use(healthRouter());
 
   app.use(refuseUnknownRoute, answerErrors(context.logger));
 

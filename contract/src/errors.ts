@@ -33,6 +33,22 @@ export const ERRORS = {
 
   empty_message: { status: 400, message: 'Write something first.' },
   message_too_long: { status: 400, message: 'A message holds up to 4,096 characters.' },
+
+  invalid_sleep: { status: 400, message: 'Enter 0 to 24 hours, in half hours such as 7.5.' },
+  invalid_mood: { status: 400, message: 'Pick one of the five moods.' },
+  invalid_energy: { status: 400, message: 'Pick your energy, from 1 to 5.' },
+  invalid_water: { status: 400, message: 'Enter 0 to 30 whole glasses.' },
+  invalid_date: { status: 400, message: 'Pick a valid date.' },
+  future_date: { status: 400, message: "That day hasn't come yet." },
+  end_before_start: { status: 400, message: "The end can't be before the start." },
+  invalid_symptom: { status: 400, message: 'Use 1 to 80 characters for a symptom.' },
+  too_many_symptoms: { status: 400, message: 'A period holds up to 20 symptoms.' },
+  cycle_tracking_off: { status: 403, message: 'Turn on cycle tracking first.' },
+  period_overlaps: { status: 409, message: "Those days overlap a period you've logged." },
+  health_data_cleared: {
+    status: 409,
+    message: 'Your health data was deleted after this check-in.',
+  },
 } as const;
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -29,6 +29,7 @@ const serverEvents = {
   typing: z.object({ conversation_id: idSchema, profile_id: idSchema }),
   presence: presenceSchema,
   'friendship.changed': otherMemberSchema,
+  'health.cleared': emptySchema,
 };
 
 export type ClientEvent = keyof typeof clientEvents;

@@ -1,6 +1,7 @@
 export * from './auth';
 export * from './chats';
 export * from './common';
+export * from './cycles';
 export * from './errors';
 export * from './events';
 export * from './friends';
@@ -8,3 +9,4 @@ export * from './investing';
 export * from './presence';
 export * from './profiles';
 export * from './tiles';
+export * from './vitals';

@@ -48,7 +48,11 @@ export const newProfileSchema = z.object({
 });
 
 export const profileChangesSchema = newProfileSchema
-  .extend({ show_last_seen: z.boolean(), findable_by_number: z.boolean() })
+  .extend({
+    show_last_seen: z.boolean(),
+    findable_by_number: z.boolean(),
+    cycle_tracking: z.boolean(),
+  })
   .partial();
 
 export const handleQuerySchema = z.object({ handle: handleSchema });
@@ -69,6 +73,8 @@ export const profileSchema = publicProfileSchema.extend({
   role: z.enum(['member', 'moderator']),
   show_last_seen: z.boolean(),
   findable_by_number: z.boolean(),
+  cycle_tracking: z.boolean(),
+  health_cleared_at: timeSchema.nullable(),
   created_at: timeSchema,
 });
 

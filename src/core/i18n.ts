@@ -7,6 +7,7 @@ import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
 import { profileEn } from '@features/profile';
 import { settingsEn } from '@features/settings';
+import { vitalsEn } from '@features/vitals';
 import { commonEn, errorsEn } from '@shared/i18n/en';
 
 const en = {
@@ -19,6 +20,7 @@ const en = {
   investing: investingEn,
   profile: profileEn,
   settings: settingsEn,
+  vitals: vitalsEn,
 };
 
 declare module 'i18next' {

@@ -1,6 +1,7 @@
 import type { ServerOptions } from '../../src/context';
 import { profiles } from '../../src/modules/profiles/profiles.tables';
 import { loadSampleChats } from './chats';
+import { loadSampleHealth } from './health';
 import { loadSamplePeople } from './people';
 
 /** Fills a database that has no members yet, and leaves any other alone. */
@@ -9,4 +10,5 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
 
   const people = await loadSamplePeople(server);
   await loadSampleChats(server, people);
+  await loadSampleHealth(server, people);
 }

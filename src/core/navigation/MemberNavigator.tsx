@@ -6,6 +6,13 @@ import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends
 import { InvestingScreen } from '@features/investing';
 import { MemberProfileScreen } from '@features/profile';
 import { SettingsScreen } from '@features/settings';
+import {
+  CheckInScreen,
+  CycleScreen,
+  PeriodScreen,
+  VitalsScreen,
+  VitalsSettingsScreen,
+} from '@features/vitals';
 
 import { NAVIGATION_THEME, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -24,6 +31,11 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
+        <Stack.Screen name="Vitals" component={VitalsScreen} />
+        <Stack.Screen name="VitalsSettings" component={VitalsSettingsScreen} />
+        <Stack.Screen name="CheckIn" component={CheckInScreen} />
+        <Stack.Screen name="Cycle" component={CycleScreen} />
+        <Stack.Screen name="Period" component={PeriodScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

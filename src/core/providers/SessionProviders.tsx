@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { ChatsProvider } from '@features/chats';
+import { HealthProvider } from '@features/vitals';
 import { DialogsProvider } from '@shared/components/Dialogs';
 import { useIsInFront, useIsOnline } from '@shared/device/useDevice';
 import { persistOptionsFor } from '@shared/session/queryClient';
@@ -28,7 +29,9 @@ export function SessionProviders({ session, children }: Props): ReactNode {
     <SessionContext value={session}>
       <PersistQueryClientProvider client={session.queryClient} persistOptions={persistOptions}>
         <ChatsProvider>
-          <DialogsProvider>{children}</DialogsProvider>
+          <HealthProvider>
+            <DialogsProvider>{children}</DialogsProvider>
+          </HealthProvider>
         </ChatsProvider>
       </PersistQueryClientProvider>
     </SessionContext>

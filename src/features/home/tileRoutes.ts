@@ -6,6 +6,7 @@ import type { Color } from '@shared/theme/tokens';
 /** The screens that a tile may open, each with its tile's colour. */
 export const TILE_COLORS = {
   Investing: 'success',
+  Vitals: 'pink',
 } satisfies Partial<Record<keyof Routes, Color>>;
 
 export type KnownTile = Tile & { route: keyof typeof TILE_COLORS };

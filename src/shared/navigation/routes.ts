@@ -23,6 +23,11 @@ export type Routes = {
   MemberProfile: { profileId: string };
   Settings: undefined;
   Investing: undefined;
+  Vitals: undefined;
+  VitalsSettings: undefined;
+  CheckIn: { day: string };
+  Cycle: undefined;
+  Period: { day: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

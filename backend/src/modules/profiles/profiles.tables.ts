@@ -30,6 +30,8 @@ export const profiles = pgTable(
     last_seen: instant(),
     show_last_seen: boolean().notNull().default(true),
     findable_by_number: boolean().notNull().default(true),
+    cycle_tracking: boolean().notNull().default(false),
+    health_cleared_at: instant(),
     created_at: instant().notNull().default(NOW),
   },
   table => [
