@@ -5,6 +5,7 @@ import { chatsEn } from '@features/chats';
 import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
+import { mediaEn } from '@features/media';
 import { profileEn } from '@features/profile';
 import { settingsEn } from '@features/settings';
 import { vitalsEn } from '@features/vitals';
@@ -18,6 +19,7 @@ const en = {
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
+  media: mediaEn,
   profile: profileEn,
   settings: settingsEn,
   vitals: vitalsEn,
