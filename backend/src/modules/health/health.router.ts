@@ -16,12 +16,6 @@ import { listVitals, saveCheckIn } from './vitals.service';
 export function healthRouter(): Router {
   const router = Router();
 
-  // A phone's HTTP cache would otherwise keep a copy that no deletion reaches.
-  router.use(['/vitals', '/cycles'], (_request, response, next) => {
-    response.set('Cache-Control', 'no-store');
-    next();
-  });
-
   router.get('/vitals', async (request, response) => {
     const range = vitalsRangeSchema.parse(request.query);
 
