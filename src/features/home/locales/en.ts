@@ -4,7 +4,7 @@ export const homeEn = {
   empty: 'Nothing here today',
   emptyHint: 'Your chats are one tab away.',
   tileHints: {
-    Vitals: 'Your daily check-in',
+    Vitals: 'Daily check-in',
     Investing: 'Stocks, funds and crypto',
   },
 };
