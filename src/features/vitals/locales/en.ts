@@ -44,8 +44,7 @@ export const vitalsEn = {
     fillIn: 'Fill in',
     edit: 'Edit',
     emptyTitle: 'No check-ins to show',
-    emptyHint:
-      "Save today's check-in to start your charts. To track your cycle too, turn it on in the settings above.",
+    emptyHint: "Save today's check-in to start your charts. Cycle tracking is in the settings.",
   },
 
   cycle: {
