@@ -13,6 +13,7 @@ import { conversationsRouter } from './modules/conversations/conversations.route
 import { faithRouter } from './modules/faith/faith.router';
 import { friendsRouter } from './modules/friends/friends.router';
 import { groupsRouter } from './modules/groups/groups.router';
+import { healthRouter } from './modules/health/health.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
@@ -65,6 +66,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(placesRouter());
   app.use(ridesRouter(context));
   app.use(weatherRouter(context));
+  app.use(healthRouter());
 
   app.use(refuseUnknownRoute, answerErrors(context.logger));
 

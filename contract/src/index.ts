@@ -1,6 +1,7 @@
 export * from './auth';
 export * from './chats';
 export * from './common';
+export * from './cycles';
 export * from './errors';
 export * from './events';
 export * from './faith';
@@ -16,3 +17,4 @@ export * from './profiles';
 export * from './rides';
 export * from './tiles';
 export * from './weather';
+export * from './vitals';

@@ -8,11 +8,12 @@ import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
 import { mediaEn } from '@features/media';
 import { miniAppsEn } from '@features/mini-apps';
-import { pricesEn } from '@features/prices';
 import { placesEn } from '@features/places';
+import { pricesEn } from '@features/prices';
 import { profileEn } from '@features/profile';
 import { ridesEn } from '@features/rides';
 import { settingsEn } from '@features/settings';
+import { vitalsEn } from '@features/vitals';
 import { weatherEn } from '@features/weather';
 import { commonEn, errorsEn } from '@shared/i18n/en';
 
@@ -33,6 +34,7 @@ const en = {
   rides: ridesEn,
   settings: settingsEn,
   weather: weatherEn,
+  vitals: vitalsEn,
 };
 
 declare module 'i18next' {

@@ -2,6 +2,7 @@ import type { ServerOptions } from '../../src/context';
 import { profiles } from '../../src/modules/profiles/profiles.tables';
 import { loadSampleChats } from './chats';
 import { loadSampleDevotionals } from './devotionals';
+import { loadSampleHealth } from './health';
 import { loadSamplePeople } from './people';
 import { loadSamplePrices } from './prices';
 
@@ -13,4 +14,5 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
   await loadSampleChats(server, people);
   await loadSamplePrices(server);
   await loadSampleDevotionals(server);
+  await loadSampleHealth(server, people);
 }

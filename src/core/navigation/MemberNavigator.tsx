@@ -20,6 +20,13 @@ import { PricesScreen } from '@features/prices';
 import { MemberProfileScreen } from '@features/profile';
 import { RidesScreen } from '@features/rides';
 import { SettingsScreen } from '@features/settings';
+import {
+  CheckInScreen,
+  CycleScreen,
+  PeriodScreen,
+  VitalsScreen,
+  VitalsSettingsScreen,
+} from '@features/vitals';
 import { WeatherScreen } from '@features/weather';
 
 import { NAVIGATION_THEME, Stack } from './stack';
@@ -57,6 +64,11 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="MiniApp" component={MiniAppScreen} />
         <Stack.Screen name="Rides" component={RidesScreen} />
         <Stack.Screen name="Weather" component={WeatherScreen} />
+        <Stack.Screen name="Vitals" component={VitalsScreen} />
+        <Stack.Screen name="VitalsSettings" component={VitalsSettingsScreen} />
+        <Stack.Screen name="CheckIn" component={CheckInScreen} />
+        <Stack.Screen name="Cycle" component={CycleScreen} />
+        <Stack.Screen name="Period" component={PeriodScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

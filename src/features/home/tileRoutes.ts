@@ -11,6 +11,7 @@ export const TILE_COLORS = {
   MiniApps: 'blue',
   Rides: 'accent',
   Weather: 'blue',
+  Vitals: 'pink',
 } satisfies Partial<Record<keyof Routes, Color>>;
 
 export type KnownTile = Tile & { route: keyof typeof TILE_COLORS };

@@ -39,6 +39,11 @@ export type Routes = {
   MiniApp: { title: string; url: string };
   Rides: undefined;
   Weather: undefined;
+  Vitals: undefined;
+  VitalsSettings: undefined;
+  CheckIn: { day: string };
+  Cycle: undefined;
+  Period: { day: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
