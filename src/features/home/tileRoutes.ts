@@ -5,18 +5,20 @@ import type { Color } from '@shared/theme/tokens';
 
 /** The screens that a tile may open, each with its tile's colour. */
 export const TILE_COLORS = {
-  Investing: 'success',
+  Vitals: 'pink',
+  Rides: 'accent',
   Prices: 'success',
   Faith: 'violet',
-  MiniApps: 'blue',
-  Rides: 'accent',
   Weather: 'blue',
-  Vitals: 'pink',
+  Investing: 'success',
+  MiniApps: 'pink',
 } satisfies Partial<Record<keyof Routes, Color>>;
 
-export type KnownTile = Tile & { route: keyof typeof TILE_COLORS };
+export function isTileScreen(route: string): route is keyof typeof TILE_COLORS {
+  return Object.hasOwn(TILE_COLORS, route);
+}
 
-/** The server may list a tile for a screen that this build does not have. */
-export function isKnownTile(tile: Tile): tile is KnownTile {
-  return Object.hasOwn(TILE_COLORS, tile.route);
+/** A tile opens a screen or a mini-app. The server may name a screen that this build lacks. */
+export function canOpen({ route }: Tile): boolean {
+  return isTileScreen(route) || route.startsWith('https://');
 }

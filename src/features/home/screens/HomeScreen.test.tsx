@@ -42,3 +42,12 @@ test('the tiles show offline after a restart', async () => {
 
   expect(screen.getByText('Investing')).toBeVisible();
 });
+
+test('a new tile with an https address opens as a mini-app', async () => {
+  const news = { ...INVESTING, title: 'News', icon: 'unheard-of', route: 'https://news.example' };
+  const { navigations } = await showHome([news]);
+
+  await tap(/News/);
+
+  expect(navigations).toMatchObject([{ name: 'MiniApp', params: { url: 'https://news.example' } }]);
+});
