@@ -6,6 +6,11 @@ export const commonEn = {
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
+  discard: {
+    title: 'Leave without saving?',
+    message: "What you've changed here isn't saved yet.",
+    confirm: 'Discard',
+  },
   done: 'Done',
   retry: 'Retry',
   loading: 'Loading',

@@ -9,7 +9,7 @@ import { useToast } from '@shared/components/Toast';
 
 import { readAmount } from '../store/amounts';
 import type { Unsent } from '../store/healthState';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
 import { useHealth, useHealthEngine } from './useHealth';
 
 type TypedCheckIn = Record<Measure, string>;

@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { periodSchema, type CycleLog, type Period } from '@tapri/contract';
-import { useEffect, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import * as z from 'zod';
 
 import { useSubmitFailure } from '@shared/hooks/useSubmitFailure';
-import { useAppNavigation } from '@shared/navigation/routes';
 
 import { withTypedSymptom } from '../store/symptoms';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useEditorExit } from '@shared/hooks/useDiscardGuard';
 import { useHealthEngine } from './useHealth';
 
 type PeriodFields = Period & { typedSymptom: string };
@@ -33,23 +31,16 @@ interface PeriodForm {
 /** Edits `log`, or without one starts a period on `day`. It closes its screen when it is done. */
 export function usePeriodForm(day: string, log: CycleLog | undefined): PeriodForm {
   const engine = useHealthEngine();
-  const navigation = useAppNavigation();
-  const [isDone, setIsDone] = useState(false);
 
   const form = useForm<PeriodFields, unknown, Period>({
     resolver: zodResolver(periodFieldsSchema),
     defaultValues: { start_date: day, end_date: null, symptoms: [], typedSymptom: '', ...log },
   });
   const showFailure = useSubmitFailure(form);
-
-  // Leaving waits for the render in which the guard is down.
-  useDiscardGuard(form.formState.isDirty && !isDone);
-  useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
+  const close = useEditorExit(form.formState.isDirty);
 
   function finishAfter(work: Promise<void>): Promise<void> {
-    return work.then(() => setIsDone(true), showFailure);
+    return work.then(close, showFailure);
   }
 
   return {

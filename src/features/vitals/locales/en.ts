@@ -27,12 +27,6 @@ export const vitalsEn = {
     missedDay: 'Fill in a missed day',
   },
 
-  discard: {
-    title: 'Leave without saving?',
-    message: "What you've changed here isn't saved yet.",
-    confirm: 'Discard',
-  },
-
   charts: {
     span: '{{count}} days',
     average: '{{amount}} on average',

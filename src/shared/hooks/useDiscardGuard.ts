@@ -1,0 +1,36 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '../components/Dialogs';
+import { useAppNavigation } from '../navigation/routes';
+
+/** Asks before the member leaves a screen with changes that are not saved. */
+export function useDiscardGuard(hasChanges: boolean): void {
+  const { t } = useTranslation();
+  const dialogs = useDialogs();
+  const navigation = useAppNavigation();
+
+  usePreventRemove(hasChanges, ({ data }) =>
+    dialogs.confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      onConfirm: () => navigation.dispatch(data.action),
+    }),
+  );
+}
+
+/** Guards an editor's changes. The function that it returns closes the screen without asking. */
+export function useEditorExit(hasChanges: boolean): () => void {
+  const navigation = useAppNavigation();
+  const [isDone, setIsDone] = useState(false);
+
+  // Leaving waits for the render in which the guard is down.
+  useDiscardGuard(hasChanges && !isDone);
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+
+  return () => setIsDone(true);
+}
