@@ -1,3 +1,5 @@
+export { useProfileChange } from './hooks/useProfileChange';
 export { profileEn } from './locales/en';
+export { EditProfileScreen } from './screens/EditProfileScreen';
 export { MemberProfileScreen } from './screens/MemberProfileScreen';
 export { ProfileSetupScreen } from './screens/ProfileSetupScreen';

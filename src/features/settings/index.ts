@@ -1,2 +1,9 @@
 export { settingsEn } from './locales/en';
+export { AboutScreen } from './screens/AboutScreen';
+export { BlockedMembersScreen } from './screens/BlockedMembersScreen';
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+export { DevicesScreen } from './screens/DevicesScreen';
+export { DownloadDataScreen } from './screens/DownloadDataScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';
 export { SettingsScreen } from './screens/SettingsScreen';
+export { StoredDataScreen } from './screens/StoredDataScreen';

@@ -5,12 +5,16 @@ import { View } from 'react-native';
 import { LocalPreview, usePickFiles } from '@features/media';
 import { useDialogs, type MenuAction } from '@shared/components/Dialogs';
 import { Icon } from '@shared/components/Icon';
+import { RemoteImage } from '@shared/components/RemoteImage';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import type { LocalFile } from '@shared/device/media';
 
+/** A file that was just picked, or the address of the avatar that the server has. */
+export type Photo = LocalFile | string | null;
+
 interface Props {
-  photo: LocalFile | null;
+  photo: Photo;
   onChange: (photo: LocalFile | null) => void;
 }
 
@@ -50,15 +54,17 @@ export function AvatarPicker({ photo, onChange }: Props): ReactNode {
   return (
     <Touchable className="items-center gap-2 self-center" onPress={showChoices}>
       <View className="h-24 w-24 items-center justify-center overflow-hidden rounded-full bg-raised">
-        {photo ? (
-          <LocalPreview file={photo} />
-        ) : (
-          <Icon name="add-a-photo" size={32} color="secondary" />
-        )}
+        <Preview photo={photo} />
       </View>
       <Text variant="label" color="accent">
         {t(photo ? 'profile.changePhoto' : 'profile.addPhoto')}
       </Text>
     </Touchable>
   );
+}
+
+function Preview({ photo }: { photo: Photo }): ReactNode {
+  if (!photo) return <Icon name="add-a-photo" size={32} color="secondary" />;
+
+  return typeof photo === 'string' ? <RemoteImage url={photo} /> : <LocalPreview file={photo} />;
 }

@@ -1,6 +1,7 @@
 export const profileEn = {
   setupTitle: 'Profile setup',
   setupHint: 'This is how friends will find you.',
+  edit: 'Edit profile',
   photo: 'Profile photo',
   addPhoto: 'Add a photo',
   changePhoto: 'Change photo',

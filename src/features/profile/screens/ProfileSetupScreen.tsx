@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
-import { FormField } from '@shared/components/FormField';
 import { TabHeader } from '@shared/components/Header';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
@@ -11,8 +10,7 @@ import { Text } from '@shared/components/Text';
 import { useAccount } from '@shared/session/useSession';
 
 import { AvatarPicker } from '../components/AvatarPicker';
-import { BirthDateField } from '../components/BirthDateField';
-import { HandleField } from '../components/HandleField';
+import { ProfileFields } from '../components/ProfileFields';
 import { useProfileSetup } from '../hooks/useProfileSetup';
 
 export function ProfileSetupScreen({ token }: { token: string }): ReactNode {
@@ -27,15 +25,7 @@ export function ProfileSetupScreen({ token }: { token: string }): ReactNode {
       <ScrollBody>
         <Text color="secondary">{t('profile.setupHint')}</Text>
         <AvatarPicker photo={photo} onChange={setPhoto} />
-        <FormField
-          control={form.control}
-          name="display_name"
-          label={t('profile.name')}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
-        <HandleField control={form.control} />
-        <BirthDateField control={form.control} />
+        <ProfileFields control={form.control} />
         <Button
           variant="quiet"
           label={t('profile.startOver')}

@@ -1,4 +1,4 @@
-import { handleStatusSchema, profileSchema, type NewProfile, type Profile } from '@tapri/contract';
+import { handleStatusSchema, profileSchema, type NewProfile, type Profile, type ProfileChanges } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
 import { codeOf } from '@shared/services/apiError';
@@ -11,6 +11,11 @@ export const profileService = {
       throw error;
     });
 
+    return profileSchema.parse(response.data);
+  },
+
+  async change(api: Api, changes: ProfileChanges): Promise<Profile> {
+    const response = await api.patch('/me', changes);
     return profileSchema.parse(response.data);
   },
 

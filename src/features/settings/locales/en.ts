@@ -1,7 +1,81 @@
+import { factsEn } from './facts';
+
 export const settingsEn = {
   title: 'Settings',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of Tapri?',
   signOutMessage:
     "Everything of yours leaves this phone, including messages that haven't been sent yet.",
+
+  privacy: {
+    title: 'Privacy',
+    lastSeen: 'Show my last seen',
+    lastSeenHint: "Friends see when you were last here. They always see when you're online.",
+    findable: 'Find me by my number',
+    findableHint: 'People who have your number can find you from their contacts.',
+    blocked: 'Blocked members',
+  },
+
+  devices: {
+    title: 'Signed-in devices',
+    current: 'This device',
+    unnamed: 'Unknown device',
+    since: 'Since {{date}}, {{time}}',
+    signOut: 'Sign out {{name}}',
+    askTitle: 'Sign out {{name}}?',
+    askMessage: "It loses your account now, and erases what it has saved when it's next online.",
+    hint: "Lost a phone, or see one you don't know? Sign it out here.",
+  },
+
+  export: {
+    title: 'Download my data',
+    intro_zero: 'Get a copy of your data as one zip.',
+    intro_one: 'Get a copy of your data as one zip, with your 1 file ({{size}}).',
+    intro_other: 'Get a copy of your data as one zip, with your {{count}} files ({{size}}).',
+    inside: "What's inside",
+    hint: 'Stay on this screen until you have saved the zip. Anyone who has it can read it.',
+    start: 'Download',
+    downloading: 'Downloading',
+    received: '{{size}} downloaded',
+    share: 'Save or share',
+  },
+
+  deletion: {
+    title: 'Delete account',
+    goes: 'What goes',
+    stays: 'What stays',
+    downloadFirst: 'Download my data first',
+    start: 'Delete my account',
+    askTitle: 'Delete @{{handle}}?',
+    askMessage: "This can't be undone. If you sign up again, you start with nothing.",
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted',
+  },
+
+  about: {
+    title: 'About',
+    appName: 'Tapri',
+    version: 'Version {{version}}',
+    credits: 'Credits',
+    sources: {
+      weather: 'Weather · CC BY 4.0',
+      towns: 'Towns, with some names updated · CC BY 4.0',
+      airports: 'Airports',
+      festivals: 'Festival dates',
+      typeface: 'Typeface · SIL Open Font License',
+      icons: 'Icons · Apache License 2.0',
+    },
+    modelWritten:
+      'A language model wrote the verses in Faith and the places within cities. No scholar has checked the verses, and the positions are approximate.',
+  },
+
+  stored: {
+    title: 'What Tapri stores',
+    intro: 'Tapri has no ads and no trackers. You can download or delete your data in Settings.',
+    onServer: 'On our server',
+    onPhone: 'On this phone',
+    never: 'Never kept on our server',
+  },
+
+  facts: factsEn,
 };

@@ -2,29 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@features/friends';
-import { useDialogs } from '@shared/components/Dialogs';
+import { ModerationRow } from '@features/moderation';
 import { Header } from '@shared/components/Header';
 import { Icon } from '@shared/components/Icon';
+import { IconBadge } from '@shared/components/IconBadge';
 import { ListRow } from '@shared/components/ListRow';
 import { RowGroup } from '@shared/components/RowGroup';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
-import { useAccount, useOwnProfile } from '@shared/session/useSession';
+import type { ScreenProps } from '@shared/navigation/routes';
+import { useOwnProfile } from '@shared/session/useSession';
 
-export function SettingsScreen(): ReactNode {
+import { LinkRow } from '../components/LinkRow';
+import { useAskToSignOut } from '../hooks/useAskToSignOut';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
-  const dialogs = useDialogs();
   const profile = useOwnProfile();
-
-  function askToSignOut(): void {
-    dialogs.confirm({
-      title: t('settings.signOutTitle'),
-      message: t('settings.signOutMessage'),
-      confirmLabel: t('settings.signOut'),
-      onConfirm: () => void account.signOut(),
-    });
-  }
+  const askToSignOut = useAskToSignOut();
 
   return (
     <Screen>
@@ -32,14 +27,33 @@ export function SettingsScreen(): ReactNode {
 
       <ScrollBody>
         <RowGroup>
-          <PersonRow profile={profile} />
+          <PersonRow
+            profile={profile}
+            trailing={<Icon name="edit" color="accent" label={t('profile.edit')} />}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
         </RowGroup>
+
+        <ModerationRow />
+
+        <RowGroup>
+          <LinkRow icon="lock" color="success" title={t('settings.privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+          <LinkRow icon="notifications" color="accent" title={t('notifications.title')} onPress={() => navigation.navigate('NotificationSettings')} />
+          <LinkRow icon="devices" color="blue" title={t('settings.devices.title')} onPress={() => navigation.navigate('Devices')} />
+        </RowGroup>
+
+        <RowGroup>
+          <LinkRow icon="download" color="violet" title={t('settings.export.title')} onPress={() => navigation.navigate('DownloadData')} />
+          <LinkRow icon="info" color="pink" title={t('settings.about.title')} onPress={() => navigation.navigate('About')} />
+        </RowGroup>
+
         <RowGroup>
           <ListRow
             title={t('settings.signOut')}
-            leading={<Icon name="logout" color="secondary" />}
+            leading={<IconBadge icon="logout" color="secondary" size={36} />}
             onPress={askToSignOut}
           />
+          <LinkRow icon="delete-forever" color="danger" title={t('settings.deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
         </RowGroup>
       </ScrollBody>
     </Screen>

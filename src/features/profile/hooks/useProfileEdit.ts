@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newProfileSchema, type NewProfile, type ProfileChanges } from '@tapri/contract';
+import { pick, pickBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+
+import { useDevice } from '@shared/device/useDevice';
+import { useEditorExit } from '@shared/hooks/useDiscardGuard';
+import { useSubmitFailure } from '@shared/hooks/useSubmitFailure';
+import { uploadFile } from '@shared/services/upload';
+import { OWN_PROFILE_KEY, useOwnProfile, useSession } from '@shared/session/useSession';
+
+import type { Photo } from '../components/AvatarPicker';
+import { profileService } from '../services/profileService';
+
+interface ProfileEdit {
+  control: Control<NewProfile>;
+  photo: Photo;
+  isSaving: boolean;
+  setPhoto: (photo: Photo) => void;
+  submit: () => void;
+}
+
+/** Edits the member's own profile, and closes its screen once that is saved. */
+export function useProfileEdit(): ProfileEdit {
+  const { api, queryClient } = useSession();
+  const { files } = useDevice();
+  const [opened] = useState(useOwnProfile());
+  const [photo, setPhoto] = useState<Photo>(opened.avatar_url);
+  const hasNewPhoto = photo !== opened.avatar_url;
+
+  const form = useForm({
+    resolver: zodResolver(newProfileSchema),
+    defaultValues: pick(opened, ['display_name', 'handle', 'birth_date']),
+  });
+  const showFailure = useSubmitFailure(form);
+  const close = useEditorExit(form.formState.isDirty || hasNewPhoto);
+
+  async function save(fields: NewProfile): Promise<void> {
+    // Only what changed here is sent, so that a change made on another device stands.
+    const changes: ProfileChanges = pickBy(fields, (_value, name) => form.getFieldState(name).isDirty);
+    if (hasNewPhoto && typeof photo !== 'string') {
+      changes.avatar_id = photo && (await uploadFile(api, files, { file: photo })).id;
+    }
+
+    queryClient.setQueryData(OWN_PROFILE_KEY, await profileService.change(api, changes));
+    close();
+  }
+
+  return {
+    control: form.control,
+    photo,
+    isSaving: form.formState.isSubmitting,
+    setPhoto,
+    submit: () => void form.handleSubmit(save)().catch(showFailure),
+  };
+}

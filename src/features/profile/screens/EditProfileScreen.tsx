@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@shared/components/Button';
+import { Footer } from '@shared/components/Footer';
+import { Header } from '@shared/components/Header';
+import { Screen } from '@shared/components/Screen';
+import { ScrollBody } from '@shared/components/ScrollBody';
+
+import { AvatarPicker } from '../components/AvatarPicker';
+import { ProfileFields } from '../components/ProfileFields';
+import { useProfileEdit } from '../hooks/useProfileEdit';
+
+export function EditProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { control, photo, isSaving, setPhoto, submit } = useProfileEdit();
+
+  return (
+    <Screen>
+      <Header title={t('profile.edit')} />
+
+      <ScrollBody>
+        <AvatarPicker photo={photo} onChange={setPhoto} />
+        <ProfileFields control={control} />
+      </ScrollBody>
+
+      <Footer>
+        <Button size="large" label={t('profile.save')} isBusy={isSaving} onPress={submit} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@shared/components/Button';
+import { Footer } from '@shared/components/Footer';
+import { Header } from '@shared/components/Header';
+import { Screen } from '@shared/components/Screen';
+import { ScrollBody } from '@shared/components/ScrollBody';
+import type { ScreenProps } from '@shared/navigation/routes';
+
+import { Fact } from '../components/Fact';
+import { FactGroup } from '../components/FactGroup';
+import { useAccountDeletion } from '../hooks/useAccountDeletion';
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
+  const { t } = useTranslation();
+  const { isDeleting, askToDelete } = useAccountDeletion();
+
+  return (
+    <Screen>
+      <Header title={t('settings.deletion.title')} />
+
+      <ScrollBody>
+        <FactGroup title={t('settings.deletion.goes')}>
+          <Fact name="goesAtOnce" icon="bolt" />
+          <Fact name="goesSoon" icon="schedule" />
+        </FactGroup>
+        <FactGroup title={t('settings.deletion.stays')}>
+          <Fact name="messagesStay" icon="chat-bubble" />
+          <Fact name="reportsStay" icon="flag" />
+        </FactGroup>
+        <Button
+          variant="quiet"
+          label={t('settings.deletion.downloadFirst')}
+          onPress={() => navigation.navigate('DownloadData')}
+        />
+      </ScrollBody>
+
+      <Footer>
+        <Button
+          variant="danger"
+          size="large"
+          label={t('settings.deletion.start')}
+          isBusy={isDeleting}
+          onPress={askToDelete}
+        />
+      </Footer>
+    </Screen>
+  );
+}
