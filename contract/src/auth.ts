@@ -1,6 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import * as z from 'zod';
 
+import { idSchema, textSchema, timeSchema } from './common';
 import { refuseAs } from './errors';
 import { profileSchema } from './profiles';
 
@@ -8,6 +9,7 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 
 const MAX_IDENTIFIER_LENGTH = 254;
+const MAX_DEVICE_NAME_LENGTH = 100;
 
 /** A phone number in E.164, however it was typed. A number without a country is Indian. */
 export function toPhoneNumber(typed: string): string | null {
@@ -43,9 +45,20 @@ const codeSchema = z
   .length(CODE_LENGTH, refuseAs('invalid_code'))
   .regex(/^\d*$/, refuseAs('invalid_code'));
 
+export const deviceNameSchema = textSchema.min(1).max(MAX_DEVICE_NAME_LENGTH);
+
 export const codeRequestSchema = z.object({ identifier: identifierSchema });
-export const codeAttemptSchema = z.object({ identifier: identifierSchema, code: codeSchema });
+export const codeAttemptSchema = z.object({ identifier: identifierSchema, code: codeSchema, device_name: deviceNameSchema.optional() });
 export const signInSchema = z.object({ token: z.string(), profile: profileSchema.nullable() });
 
+export const signedInDeviceSchema = z.object({
+  /** The id of its session. */
+  id: idSchema,
+  device_name: z.string().nullable(),
+  created_at: timeSchema,
+  is_current: z.boolean(),
+});
+
+export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;
 export type CodeAttempt = z.infer<typeof codeAttemptSchema>;
 export type SignIn = z.infer<typeof signInSchema>;

@@ -21,7 +21,7 @@ export function authRouter(context: Context): Router {
     const attempt = codeAttemptSchema.parse(request.body);
 
     await redeemCode(context, attempt);
-    response.json(await startSession(context.database, attempt.identifier));
+    response.json(await startSession(context.database, attempt.identifier, attempt.device_name));
   });
 
   router.post('/auth/sign-out', requireSession(context), async (request, response) => {

@@ -27,6 +27,7 @@ export const sessions = pgTable(
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     token_hash: text().notNull().unique(),
+    device_name: text(),
     created_at: instant().notNull().default(NOW),
   },
   table => [index().on(table.account_id)],

@@ -6,7 +6,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { firstOrNotFound } from '../../db/rows';
-import { profiles } from '../profiles/profiles.tables';
+import { ownProfileFields, profiles } from '../profiles/profiles.tables';
 import { accounts, sessions } from './auth.tables';
 
 const TOKEN_BYTES = 32;
@@ -18,7 +18,7 @@ export interface Session {
 }
 
 /** Signs in someone who has proved their identifier, and opens an account if they have none. */
-export async function startSession({ asOwner }: Database, identifier: string): Promise<SignIn> {
+export async function startSession({ asOwner }: Database, identifier: string, device_name?: string): Promise<SignIn> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
 
   const account = await asOwner
@@ -27,9 +27,9 @@ export async function startSession({ asOwner }: Database, identifier: string): P
     .onConflictDoUpdate({ target: accounts.identifier, set: { identifier } })
     .returning()
     .then(firstOrNotFound);
-  await asOwner.insert(sessions).values({ account_id: account.id, token_hash: hashToken(token) });
+  await asOwner.insert(sessions).values({ account_id: account.id, token_hash: hashToken(token), device_name });
 
-  const [profile] = await asOwner.select().from(profiles).where(eq(profiles.id, account.id));
+  const [profile] = await asOwner.select(ownProfileFields).from(profiles).where(eq(profiles.id, account.id));
   return { token, profile: profile ?? null };
 }
 

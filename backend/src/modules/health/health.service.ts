@@ -4,21 +4,22 @@ import { eq } from 'drizzle-orm';
 import type { Actor } from '../../actor';
 import { NOW } from '../../db/columns';
 import { firstOrNotFound } from '../../db/rows';
+import { getOwnProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { cycleLogs, vitalEntries } from './health.tables';
 
 type HealthSettings = Pick<Profile, 'cycle_tracking' | 'health_cleared_at'>;
 
 /** The lock makes a member's health writes take turns with each other and with a deletion. */
-export function lockHealthSettings(me: Actor): Promise<HealthSettings> {
-  const { cycle_tracking, health_cleared_at } = profiles;
-
-  return me.db
-    .select({ cycle_tracking, health_cleared_at })
+export async function lockHealthSettings(me: Actor): Promise<HealthSettings> {
+  await me.db
+    .select({ id: profiles.id })
     .from(profiles)
     .where(eq(profiles.id, me.id))
     .for('no key update')
     .then(firstOrNotFound);
+
+  return getOwnProfile(me);
 }
 
 export async function deleteHealthData(me: Actor): Promise<void> {

@@ -5,7 +5,7 @@ import {
   type ProfileChanges,
   type PublicProfile,
 } from '@tapri/contract';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { toIsoTime } from '../../db/columns';
@@ -14,12 +14,12 @@ import { firstOrNotFound, violates } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { announceProfileChange } from '../conversations/revisions.service';
 import { getOwnAttachment } from '../media/media.service';
-import { profiles, UNIQUE_HANDLE } from './profiles.tables';
+import { ownProfileFields, profiles, UNIQUE_HANDLE } from './profiles.tables';
 
 const MAX_SEARCH_RESULTS = 20;
 const SHOWN_IN_CHATS = ['display_name', 'handle', 'avatar_id'];
 
-/** Policies choose rows, not columns, so other people are always read through this selection. */
+/** Other people are always read through this selection, which decides who sees `last_seen`. */
 export const publicProfile = {
   id: profiles.id,
   handle: profiles.handle,
@@ -31,31 +31,34 @@ export const publicProfile = {
 };
 
 export async function createProfile(me: Actor, fields: NewProfile): Promise<Profile> {
-  const [profile] = await me.db
+  const inserted = await me.db
     .insert(profiles)
     .values({ ...fields, id: me.id, avatar_url: await avatarUrlFor(me, fields) })
     .onConflictDoNothing({ target: profiles.id })
-    .returning()
     .catch(explainTakenHandle);
-  if (!profile) throw new Refusal('profile_exists');
+  if (!inserted.rowCount) throw new Refusal('profile_exists');
 
-  return profile;
+  return getOwnProfile(me);
 }
 
+/** A member has no grant on the private columns, and reads their own through this function. */
 export function getOwnProfile(me: Actor): Promise<Profile> {
-  return me.db.select().from(profiles).where(eq(profiles.id, me.id)).then(firstOrNotFound);
+  const own = me.db.$with('own', ownProfileFields).as(sql`select * from own_profile()`);
+
+  return me.db.with(own).select().from(own).then(firstOrNotFound);
 }
 
 export async function changeProfile(me: Actor, changes: ProfileChanges): Promise<Profile> {
   if (Object.keys(changes).length === 0) return getOwnProfile(me);
   if (SHOWN_IN_CHATS.some(field => field in changes)) await announceProfileChange(me);
 
-  return me.db
+  await me.db
     .update(profiles)
     .set({ ...changes, avatar_url: await avatarUrlFor(me, changes) })
     .where(eq(profiles.id, me.id))
-    .returning()
-    .then(firstOrNotFound, explainTakenHandle);
+    .catch(explainTakenHandle);
+
+  return getOwnProfile(me);
 }
 
 export async function isHandleAvailable(me: Actor, handle: string): Promise<boolean> {
@@ -68,7 +71,7 @@ export function getPublicProfile(me: Actor, id: string): Promise<PublicProfile> 
   return me.db
     .select(publicProfile)
     .from(profiles)
-    .where(eq(profiles.id, id))
+    .where(and(eq(profiles.id, id), not(profiles.is_deleted)))
     .then(firstOrNotFound);
 }
 
@@ -114,7 +117,7 @@ async function avatarUrlFor(
 }
 
 function findableBy(me: Actor): SQL {
-  return sql`${profiles.id} <> ${me.id} and not is_blocked_with(${profiles.id})`;
+  return sql`${profiles.id} <> ${me.id} and not ${profiles.is_deleted} and not is_blocked_with(${profiles.id})`;
 }
 
 function explainTakenHandle(error: unknown): never {

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -11,6 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { omit } from 'es-toolkit';
 
 import { instant, NOW } from '../../db/columns';
 import { ME, memberRole } from '../../db/policies';
@@ -36,6 +37,8 @@ export const profiles = pgTable(
     cycle_tracking: boolean().notNull().default(false),
     health_cleared_at: instant(),
     created_at: instant().notNull().default(NOW),
+    /** The row is then blank, and stays only as the sender of the member's messages. */
+    is_deleted: boolean().notNull().default(false),
   },
   table => [
     // The operator class lets the same index serve a search by the start of a handle.
@@ -55,10 +58,12 @@ export const profiles = pgTable(
     pgPolicy('a member edits their own', {
       for: 'update',
       to: memberRole,
-      using: sql`${table.id} = ${ME}`,
+      using: sql`${table.id} = ${ME} and not ${table.is_deleted}`,
     }),
   ],
 );
+
+export const ownProfileFields = omit(getTableColumns(profiles), ['is_deleted']);
 
 export const avatarAccess = pgPolicy('whoever sees a profile sees its avatar', {
   for: 'select',

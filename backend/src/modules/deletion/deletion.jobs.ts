@@ -1,0 +1,56 @@
+import { and, eq, lte, ne, or, sql } from 'drizzle-orm';
+
+import { describeError } from '../../config/logger';
+import type { ServerOptions } from '../../context';
+import { minutesFromNow } from '../../db/columns';
+import type { Queries } from '../../db/database';
+import { isStillReferenced } from '../../db/rows';
+import { reports } from '../moderation/moderation.tables';
+import { profiles } from '../profiles/profiles.tables';
+import { pendingPurges } from './deletion.tables';
+import { PURGE_STEPS } from './purgeSteps';
+
+// By then, any request or call that was under way at the deletion has ended.
+const WAIT_MINUTES = 1;
+const MAX_REPORT_HOLD_MINUTES = 14 * 24 * 60;
+
+interface DuePurge {
+  id: string;
+  mayHoldReports: boolean;
+}
+
+export async function purgeDeletedAccounts({ database, logger }: ServerOptions): Promise<void> {
+  const { profile_id, deleted_at } = pendingPurges;
+  const due: DuePurge[] = await database.asOwner
+    .select({
+      id: profile_id,
+      mayHoldReports: sql<boolean>`${deleted_at} > ${minutesFromNow(-MAX_REPORT_HOLD_MINUTES)}`,
+    })
+    .from(pendingPurges)
+    .where(lte(deleted_at, minutesFromNow(-WAIT_MINUTES)))
+    .orderBy(deleted_at);
+
+  for (const account of due) {
+    await purge(database.asOwner, account).catch((error: unknown) =>
+      logger.error('account purge failed', describeError(error)),
+    );
+  }
+}
+
+/** The account stays pending until the last line, so a purge that is cut short is run again. */
+async function purge(db: Queries, { id, mayHoldReports }: DuePurge): Promise<void> {
+  for (const step of PURGE_STEPS) await step(db, id);
+
+  // Leaving neither erases evidence nor withdraws a complaint, so an open report gets time.
+  const byOrAboutThem = or(eq(reports.reporter_id, id), eq(reports.target_author_id, id));
+  const isReleased = mayHoldReports ? ne(reports.status, 'open') : undefined;
+  await db.delete(reports).where(and(byOrAboutThem, isReleased));
+  if ((await db.$count(reports, byOrAboutThem)) > 0) return;
+
+  await db.delete(profiles).where(eq(profiles.id, id)).catch(keepAnonymousSender);
+  await db.delete(pendingPurges).where(eq(pendingPurges.profile_id, id));
+}
+
+function keepAnonymousSender(error: unknown): void {
+  if (!isStillReferenced(error)) throw error;
+}

@@ -1,0 +1,81 @@
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import { NOW } from '../../db/columns';
+import type { Queries } from '../../db/database';
+import { blocks } from '../blocks/blocks.tables';
+import { callParticipants, calls } from '../calls/calls.tables';
+import { members } from '../conversations/conversations.tables';
+import { raiseRevision } from '../conversations/revisions.service';
+import { friendships } from '../friends/friends.tables';
+import { attachments } from '../media/media.tables';
+import { hiddenMessages, messages } from '../messages/messages.tables';
+import { notificationPreferences } from '../notifications/notifications.tables';
+import { posts } from '../posts/posts.tables';
+import { comments, reactions, updateViews } from '../posts/responses.tables';
+import { stars } from '../stars/stars.tables';
+
+/** Removes one kind of a deleted member's data. It must be safe to run twice. */
+type PurgeStep = (db: Queries, memberId: string) => Promise<unknown>;
+
+export const PURGE_STEPS: PurgeStep[] = [
+  // These three go with the account, but another member's request may have crossed the deletion.
+  deleteRows(friendships.requester_id),
+  deleteRows(friendships.addressee_id),
+  deleteRows(members.profile_id),
+
+  deleteRows(blocks.blocker_id),
+  deleteRows(blocks.blocked_id),
+  deleteRows(stars.profile_id),
+  deleteRows(hiddenMessages.profile_id),
+  deleteRows(notificationPreferences.profile_id),
+  deleteDirectCalls,
+  deleteRows(callParticipants.profile_id),
+  deleteRows(posts.author_id),
+  deleteRows(comments.author_id),
+  deleteRows(reactions.profile_id),
+  deleteRows(updateViews.viewer_id),
+  takeFilesOutOfMessages,
+  handFilesToTheFilePurge,
+];
+
+function deleteRows(owner: PgColumn): PurgeStep {
+  return (db, memberId) => db.delete(owner.table).where(eq(owner, memberId));
+}
+
+async function deleteDirectCalls(db: Queries, memberId: string): Promise<void> {
+  const theirCalls = db
+    .select({ id: callParticipants.call_id })
+    .from(callParticipants)
+    .where(eq(callParticipants.profile_id, memberId));
+
+  await db.delete(calls).where(and(eq(calls.kind, 'direct'), inArray(calls.id, theirCalls)));
+}
+
+/** A caption stays. The new revision makes other phones erase their copy of the file. */
+async function takeFilesOutOfMessages(db: Queries, memberId: string): Promise<void> {
+  const holdsTheirFile = and(eq(messages.sender_id, memberId), isNotNull(messages.attachment_id));
+  const chats = await db
+    .selectDistinct({ id: messages.conversation_id })
+    .from(messages)
+    .where(holdsTheirFile);
+
+  for (const chat of chats) {
+    await db.transaction(async transaction => {
+      const { revision } = await raiseRevision({ db: transaction }, chat.id);
+
+      await transaction
+        .update(messages)
+        .set({ attachment_id: null, revision })
+        .where(and(holdsTheirFile, eq(messages.conversation_id, chat.id)));
+      await transaction
+        .update(messages)
+        .set({ deleted_for_all: true, reply_to_id: null })
+        .where(and(eq(messages.conversation_id, chat.id), eq(messages.revision, revision), isNull(messages.body)));
+    });
+  }
+}
+
+async function handFilesToTheFilePurge(db: Queries, memberId: string): Promise<void> {
+  await db.update(attachments).set({ purge_at: NOW }).where(eq(attachments.owner_id, memberId));
+}

@@ -1,0 +1,64 @@
+import { aChat, aFriendOf, aMember, requestCode } from './builders';
+import { dial, hangUp } from './calls';
+import { upload } from './files';
+import { startGroup } from './groups';
+import { checkIn, logPeriod } from './health';
+import { anUploadedPhoto, comment, publish, report } from './posts';
+import { registerToken } from './pushes';
+
+/** Asha, who has used every feature that stores something. A new feature adds its use here. */
+export async function aBusyMember() {
+  const people = await aChat();
+
+  for (const fill of [fillProfile, fillPeople, fillChats, fillCalls, fillPosts, fillHealth]) await fill(people);
+  return people;
+}
+
+async function fillProfile({ asha }) {
+  await asha.http.patch('/me').send({ avatar_id: (await anUploadedPhoto(asha)).id });
+  await asha.http.patch('/notification-preferences').send({ show_previews: false });
+  await registerToken(asha);
+  await requestCode(asha.identifier);
+}
+
+async function fillPeople({ asha }) {
+  const [admirer, foe] = [await aMember(), await aMember()];
+
+  await admirer.http.post('/friendships').send({ profile_id: asha.id });
+  await asha.http.put(`/blocks/${foe.id}`);
+  await foe.http.put(`/blocks/${asha.id}`);
+}
+
+async function fillChats({ asha, chat, ashaPhone, bilalPhone }) {
+  const notes = await upload(asha, Buffer.from('notes'));
+  const [starred, hidden] = [await bilalPhone.send(chat, 'one'), await bilalPhone.send(chat, 'two')];
+
+  await ashaPhone.send(chat, 'my notes', { attachment_id: notes.id });
+  await asha.http.put(`/stars/${starred.id}`);
+  await ashaPhone.ask('message.delete', { message_id: hidden.id, scope: 'me' });
+  await upload(asha, Buffer.from('never sent'));
+}
+
+async function fillCalls({ asha, bilal, chat, ashaPhone }) {
+  const { body: group } = await startGroup(asha, [bilal, await aFriendOf(asha)]);
+
+  for (const callee of [chat, group]) await hangUp(ashaPhone, await dial(ashaPhone, callee));
+}
+
+async function fillPosts({ asha, bilal }) {
+  for (const [author, reader] of [[asha, bilal], [bilal, asha]]) {
+    const { body: moment } = await publish(author, 'moment', [await anUploadedPhoto(author)]);
+    const { body: update } = await publish(author, 'update', [await anUploadedPhoto(author)]);
+
+    await comment(reader, moment);
+    await reader.http.put(`/posts/${moment.id}/like`);
+    await reader.http.put(`/posts/${update.id}/view`);
+    await report(reader, 'post', moment);
+  }
+}
+
+async function fillHealth({ asha }) {
+  await asha.http.patch('/me').send({ cycle_tracking: true });
+  await checkIn(asha);
+  await logPeriod(asha);
+}
