@@ -13,11 +13,16 @@ const UNCOMPILED_APP_PACKAGES = [
 const UNCOMPILED_BACKEND_PACKAGES = [
   '@borewit',
   '@tokenizer',
+  'archiver',
+  'compress-commons',
+  'crc32-stream',
   'file-type',
+  'is-stream',
   'strtok3',
   'token-types',
   'uint8array-extras',
   'uuid',
+  'zip-stream',
 ];
 
 module.exports = {

@@ -37,7 +37,8 @@ BEGIN
 
   IF chat.kind = 'group' THEN
     blockers := blockers_in(chat.id);
-  ELSIF is_blocked_with((array_remove(chat.pair, sender))[1]) THEN
+  -- The sender is alone in a direct chat once the other person has deleted their account.
+  ELSIF recipients = ARRAY[sender] OR is_blocked_with((array_remove(chat.pair, sender))[1]) THEN
     RETURN json_build_object('refusal', 'member_unavailable');
   END IF;
 

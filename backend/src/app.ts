@@ -7,9 +7,12 @@ import { answerErrors, refuseUnknownRoute } from './middlewares/error.middleware
 import { logRequests } from './middlewares/log.middleware';
 import { limitPerMember } from './middlewares/rateLimit.middleware';
 import { authRouter } from './modules/auth/auth.router';
+import { devicesRouter } from './modules/auth/devices.router';
 import { blocksRouter } from './modules/blocks/blocks.router';
 import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
+import { deletionRouter } from './modules/deletion/deletion.router';
+import { exportRouter } from './modules/export/export.router';
 import { faithRouter } from './modules/faith/faith.router';
 import { friendsRouter } from './modules/friends/friends.router';
 import { groupsRouter } from './modules/groups/groups.router';
@@ -50,6 +53,9 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   // Open to members.
   app.use(requireProfile);
   app.use(profilesRouter(context));
+  app.use(devicesRouter(context));
+  app.use(exportRouter(context));
+  app.use(deletionRouter(context));
   app.use(friendsRouter(context));
   app.use(blocksRouter());
   app.use(presenceRouter());

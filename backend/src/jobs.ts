@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss';
 
 import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
+import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
 
@@ -12,6 +13,7 @@ interface Job {
 }
 
 const JOBS: Record<string, Job> = {
+  'purge-deleted-accounts': { cron: '* * * * *', run: purgeDeletedAccounts },
   'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
   'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },
 };

@@ -8,6 +8,7 @@ import { contacts } from './contacts';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { haptics } from './haptics';
+import { info } from './info';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
 import { createLocator } from './locator';
@@ -24,6 +25,7 @@ export function createNativeDevice(serverUrl: string): Device {
     network: watchNetwork(serverUrl),
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
+    info,
     clipboard: { copy: text => Clipboard.setString(text) },
     haptics,
     pickers,

@@ -14,6 +14,7 @@ export function aDevice() {
     network: createStore(() => ({ isOnline: true, kind: 'wifi' })),
     lifecycle: createStore(() => ({ isInFront: true })),
     locale: { uses24HourClock: () => false },
+    info: { name: 'Google Pixel 8', appVersion: '1.0 (1)' },
     clipboard: { copy: jest.fn() },
     haptics: { tick: jest.fn() },
     ...mediaStandIns(),

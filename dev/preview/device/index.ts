@@ -1,6 +1,7 @@
 import type { Device } from '@shared/device/types';
 
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
+import { version } from '../../../package.json';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { locator } from './locator';
@@ -23,6 +24,7 @@ export function createBrowserDevice(): Device {
     network: watchNetwork(),
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock: () => !hour12 },
+    info: { name: 'Browser preview', appVersion: version },
     clipboard: { copy: text => void navigator.clipboard.writeText(text) },
     haptics: { tick: () => undefined },
     pickers,

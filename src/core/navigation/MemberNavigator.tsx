@@ -17,9 +17,9 @@ import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { PricesScreen } from '@features/prices';
-import { MemberProfileScreen } from '@features/profile';
+import { EditProfileScreen, MemberProfileScreen } from '@features/profile';
 import { RidesScreen } from '@features/rides';
-import { SettingsScreen } from '@features/settings';
+import { AboutScreen, BlockedMembersScreen, DeleteAccountScreen, DevicesScreen, DownloadDataScreen, PrivacyScreen, SettingsScreen, StoredDataScreen } from '@features/settings';
 import {
   CheckInScreen,
   CycleScreen,
@@ -57,6 +57,14 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="DownloadData" component={DownloadDataScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="StoredData" component={StoredDataScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
         <Stack.Screen name="Prices" component={PricesScreen} />
         <Stack.Screen name="Faith" component={FaithScreen} />

@@ -1,7 +1,9 @@
 export { FriendshipButtons } from './components/FriendshipButtons';
 export { PartingRows } from './components/PartingRows';
+export { PeopleList } from './components/PeopleList';
 export { PersonRow } from './components/PersonRow';
 export { useCircle, useLiveFriends, useRelation } from './hooks/useCircle';
+export { useNameOf } from './hooks/useNameOf';
 export { usePublicProfile } from './hooks/usePeople';
 export { friendsEn } from './locales/en';
 export { ContactsScreen } from './screens/ContactsScreen';

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { DeviceInfo } from './info';
 import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
 import type { WebViewProps } from './webView';
@@ -62,6 +63,7 @@ export interface Device {
   network: Live<NetworkState>;
   lifecycle: Live<{ isInFront: boolean }>;
   locale: { uses24HourClock(): boolean };
+  info: DeviceInfo;
   clipboard: { copy(text: string): void };
   haptics: { tick(): void };
   pickers: Pickers;

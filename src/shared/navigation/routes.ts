@@ -32,6 +32,14 @@ export type Routes = {
   Contacts: undefined;
   MemberProfile: { profileId: string };
   Settings: undefined;
+  EditProfile: undefined;
+  Privacy: undefined;
+  BlockedMembers: undefined;
+  Devices: undefined;
+  DownloadData: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  StoredData: undefined;
   Investing: undefined;
   Prices: undefined;
   Faith: undefined;

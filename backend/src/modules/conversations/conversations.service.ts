@@ -7,6 +7,7 @@ import { groupBy, mapValues, omit } from 'es-toolkit';
 import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
 import { firstOrNotFound, isAnyOf, pageOf } from '../../db/rows';
+import { withDeletedPeer } from '../deletion/deletedPeer';
 import { assertFriends } from '../friends/friends.service';
 import { findMessages, lastMessageId, unreadCount } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
@@ -74,7 +75,7 @@ export async function findConversations(me: Actor, filter?: SQL): Promise<Conver
 
   return rows.map(({ conversation, unread_count }) => ({
     ...omit(conversation, ['pair']),
-    members: membersOf[conversation.id] ?? [],
+    members: withDeletedPeer(conversation, membersOf[conversation.id] ?? []),
     last_message: lastMessageOf.get(conversation.id) ?? null,
     unread_count,
   }));

@@ -27,7 +27,7 @@ export async function lockConversation(me: Actor, id: string): Promise<void> {
 
 /** Counts one change, and says who should hear of it. */
 export function raiseRevision(
-  me: Actor,
+  me: Pick<Actor, 'db'>,
   id: string,
   fields?: PgUpdateSetSource<typeof conversations>,
 ): Promise<RaisedRevision> {

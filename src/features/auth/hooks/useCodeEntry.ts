@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { CODE_LENGTH } from '@tapri/contract';
 import { useState } from 'react';
 
+import { useDevice } from '@shared/device/useDevice';
 import { isTemporary } from '@shared/services/apiError';
 import { useAccount } from '@shared/session/useSession';
 
@@ -19,13 +20,14 @@ interface CodeEntry {
 
 export function useCodeEntry(identifier: string): CodeEntry {
   const account = useAccount();
+  const { info } = useDevice();
   const [code, setCode] = useState('');
 
   const check = useMutation({
     async mutationFn(whole: string) {
-      await account.signIn(
-        await authService.verifyCode(account.api(), { identifier, code: whole }),
-      );
+      const attempt = { identifier, code: whole, device_name: info.name };
+
+      await account.signIn(await authService.verifyCode(account.api(), attempt));
     },
     onError(error) {
       if (!isTemporary(error)) setCode('');

@@ -65,7 +65,7 @@ test('a whole pasted text message gives its code', async () => {
   await fillIn('6-digit code', '123456 is your Tapri code. It works for 10 minutes.');
 
   expect(server.received('POST /auth/verify')).toEqual([
-    { identifier: '+919876543210', code: '123456' },
+    { identifier: '+919876543210', code: '123456', device_name: 'Google Pixel 8' },
   ]);
 });
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePublicProfile } from '@features/friends';
+import { useNameOf } from '@features/friends';
 import { useSession } from '@shared/session/useSession';
 
 import { memberOf } from '../store/chat';
@@ -13,7 +13,7 @@ export function useMemberName(chatId: string, profileId: string | undefined): st
   const current = useChatState(
     ({ chats }) => memberOf(chats[chatId], profileId ?? '')?.profile.display_name,
   );
-  const former = usePublicProfile(current ? undefined : profileId).data?.display_name;
+  const former = useNameOf(current ? undefined : profileId);
 
   if (profileId === memberId) return t('chats.you');
   return current ?? former ?? t('chats.someone');

@@ -26,6 +26,7 @@ export const chatsEn = {
   composer: 'Message',
   send: 'Send',
   youBlocked: 'You blocked {{name}}.',
+  accountDeleted: 'This account has been deleted.',
   delete: 'Delete',
   pending: 'pending',
   editedAt: 'edited · {{when}}',

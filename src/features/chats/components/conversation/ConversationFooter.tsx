@@ -1,3 +1,4 @@
+import { isDeletedProfile } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ import { Composer } from '../composer/Composer';
 import { Editor } from '../composer/Editor';
 import { TargetBar } from '../composer/TargetBar';
 
-/** The composer, unless the member has blocked the other person. */
+/** The composer, unless the other person is blocked or has deleted their account. */
 export function ConversationFooter({
   chat,
   target,
@@ -21,9 +22,20 @@ export function ConversationFooter({
   target: Target | null;
 }): ReactNode {
   const { t } = useTranslation();
-  const relation = useRelation(useChatFace(chat).peer?.id);
+  const { peer } = useChatFace(chat);
+  const relation = useRelation(peer?.id);
   const edited = target?.mode === 'edit' ? chat.messages[target.messageId] : undefined;
   const replyToId = target?.mode === 'reply' ? target.messageId : undefined;
+
+  if (peer && isDeletedProfile(peer)) {
+    return (
+      <Footer>
+        <Text color="secondary" className="text-center">
+          {t('chats.accountDeleted')}
+        </Text>
+      </Footer>
+    );
+  }
 
   if (relation?.kind === 'blocked') {
     return (

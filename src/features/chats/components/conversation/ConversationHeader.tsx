@@ -1,3 +1,4 @@
+import { isDeletedProfile } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +20,8 @@ export function ConversationHeader({ chat }: { chat: Chat }): ReactNode {
   const navigation = useAppNavigation();
   const { peer, avatar, isOnline, typingText } = useChatFace(chat);
   const liveStatus = typingText ?? (isOnline ? t('common.online') : null);
+
+  if (peer && isDeletedProfile(peer)) return <Header title={peer.display_name} />;
 
   function openDetails(): void {
     if (peer) navigation.navigate('MemberProfile', { profileId: peer.id });
