@@ -15,7 +15,7 @@ async function openSettings(cycle_tracking = true) {
 }
 
 async function flipTracking() {
-  fireEvent(screen.getByRole('switch', { name: 'Cycle tracking' }), 'valueChange');
+  fireEvent.press(screen.getByRole('switch', { name: /Cycle tracking/ }));
   await wait();
 }
 

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Switch, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@shared/components/Button';
-import { Card } from '@shared/components/Card';
 import { useDialogs } from '@shared/components/Dialogs';
 import { Header } from '@shared/components/Header';
 import { Icon } from '@shared/components/Icon';
@@ -13,7 +12,7 @@ import { Note } from '@shared/components/Note';
 import { RowGroup } from '@shared/components/RowGroup';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
-import { Text } from '@shared/components/Text';
+import { SwitchRow } from '@shared/components/SwitchRow';
 import { useToast } from '@shared/components/Toast';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { colors } from '@shared/theme/tokens';
@@ -48,30 +47,22 @@ export function VitalsSettingsScreen({ navigation }: ScreenProps<'VitalsSettings
       <Header title={t('vitals.settings.title')} />
 
       <ScrollBody>
-        <Card className="gap-3">
-          <View className="flex-row items-center gap-3">
-            <Text variant="strong" className="flex-1">
-              {t('vitals.settings.tracking')}
-            </Text>
-            <Switch
-              aria-label={t('vitals.settings.tracking')}
-              value={tracking.isOn}
-              onValueChange={tracking.toggle}
-              trackColor={{ false: colors.highest, true: colors.success }}
-              thumbColor={colors.text}
-            />
-          </View>
-          <Text variant="detail" color="secondary">
-            {t('vitals.settings.trackingHint')}
-          </Text>
+        <RowGroup>
+          <SwitchRow
+            title={t('vitals.settings.tracking')}
+            hint={t('vitals.settings.trackingHint')}
+            isOn={tracking.isOn}
+            onChange={tracking.toggle}
+          />
           {tracking.isOn && (
             <Button
               variant="secondary"
+              className="mx-4 mb-3"
               label={t('vitals.settings.openCycle')}
               onPress={() => navigation.navigate('Cycle')}
             />
           )}
-        </Card>
+        </RowGroup>
 
         <RowGroup>
           <ListRow
