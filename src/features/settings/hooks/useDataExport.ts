@@ -42,7 +42,7 @@ export function useDataExport(): DataExport {
     files.share({ ...ZIP, uri }).catch(toast.showError);
   }
 
-  const { data: zipUri, isPending, mutate } = useMutation({
+  const { data: zipUri, isPending, mutate, reset } = useMutation({
     async mutationFn(signal: AbortSignal) {
       // The phone would otherwise answer with the zip from last time.
       await files.forgetDownloads(DOWNLOAD_ID);
@@ -76,7 +76,10 @@ export function useDataExport(): DataExport {
       setReceivedBytes(0);
       mutate(controller.current.signal, { onSuccess: share });
     },
-    cancel: () => controller.current?.abort(),
+    cancel() {
+      controller.current?.abort();
+      reset();
+    },
     shareAgain: zipUri ? () => share(zipUri) : null,
   };
 }

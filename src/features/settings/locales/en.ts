@@ -59,7 +59,7 @@ export const settingsEn = {
     credits: 'Credits',
     sources: {
       weather: 'Weather · CC BY 4.0',
-      towns: 'Towns, with some names updated · CC BY 4.0',
+      towns: 'Towns, some renamed · CC BY 4.0',
       airports: 'Airports',
       festivals: 'Festival dates',
       typeface: 'Typeface · SIL Open Font License',
@@ -71,7 +71,7 @@ export const settingsEn = {
 
   stored: {
     title: 'What Tapri stores',
-    intro: 'Tapri has no ads and no trackers. You can download or delete your data in Settings.',
+    intro: 'Tapri has no ads and no analytics. You can download or delete your data in Settings.',
     onServer: 'On our server',
     onPhone: 'On this phone',
     never: 'Never kept on our server',
