@@ -1,6 +1,14 @@
 import { sql } from 'drizzle-orm';
 
-import { aChat, aMember, historyOf, itemsOf, requestCode, twoFriends, verifyCode } from './support/builders';
+import {
+  aChat,
+  aMember,
+  historyOf,
+  itemsOf,
+  requestCode,
+  twoFriends,
+  verifyCode,
+} from './support/builders';
 import { anActiveCall, anotherPhoneOf, dial, updateAfter } from './support/calls';
 import { httpWith } from './support/clients';
 import { download } from './support/files';
@@ -66,7 +74,11 @@ describe('as soon as an account is deleted', () => {
 
     await deleteAccount(asha);
 
-    expect(await columnsHolding(asha.id)).toEqual(['pending_purges.profile_id', 'profiles.handle', 'profiles.id']);
+    expect(await columnsHolding(asha.id)).toEqual([
+      'pending_purges.profile_id',
+      'profiles.handle',
+      'profiles.id',
+    ]);
   });
 
   test('its friends are told, and lose it from their list', async () => {
@@ -100,7 +112,9 @@ describe('as soon as an account is deleted', () => {
 
     await deleteAccount(asha);
 
-    expect(await asha.query(sql`update profiles set display_name = 'Asha' returning id`)).toEqual([]);
+    expect(await asha.query(sql`update profiles set display_name = 'Asha' returning id`)).toEqual(
+      [],
+    );
   });
 });
 
@@ -121,7 +135,9 @@ describe('in a direct chat with a deleted member', () => {
   });
 
   test('a cached chat catches up with "Deleted user"', async () => {
-    const { body } = await bilal.http.post('/catch-up').send({ revisions: { [chat.id]: revisionBefore } });
+    const { body } = await bilal.http
+      .post('/catch-up')
+      .send({ revisions: { [chat.id]: revisionBefore } });
 
     const names = body.changes[0].conversation.members.map(({ profile }) => profile.display_name);
     expect(names).toEqual([bilal.display_name, 'Deleted user']);

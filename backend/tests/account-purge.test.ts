@@ -39,7 +39,9 @@ describe('for a member who has used everything', () => {
 
   // When this fails for a new table, fill it in `aBusyMember` and add a step to `PURGE_STEPS`.
   test('every column that can name a member named them', async () => {
-    expect(difference(await columnsNamingMembers(), filledBefore)).toEqual(['pending_purges.profile_id']);
+    expect(difference(await columnsNamingMembers(), filledBefore)).toEqual([
+      'pending_purges.profile_id',
+    ]);
   });
 
   test('the purge leaves only their messages and the anonymous sender', async () => {
@@ -127,9 +129,13 @@ describe('a file that they sent', () => {
   test('leaves its caption, also in a cached chat', async () => {
     const { bilal, held } = await sendAndLeave('my notes');
 
-    const { body } = await bilal.http.post('/catch-up').send({ revisions: { [held.id]: held.revision } });
+    const { body } = await bilal.http
+      .post('/catch-up')
+      .send({ revisions: { [held.id]: held.revision } });
 
-    expect(body.changes[0].messages).toMatchObject([{ body: 'my notes', attachment: null, deleted_for_all: false }]);
+    expect(body.changes[0].messages).toMatchObject([
+      { body: 'my notes', attachment: null, deleted_for_all: false },
+    ]);
   });
 
   test('becomes a deleted message when it had no caption', async () => {

@@ -18,7 +18,10 @@ withServer({ logger: captureLogs().logger });
 afterEach(() => jest.restoreAllMocks());
 
 function startExport({ token }, signal?) {
-  return fetch(`${server.url}/me/export`, { headers: { Authorization: `Bearer ${token}` }, signal });
+  return fetch(`${server.url}/me/export`, {
+    headers: { Authorization: `Bearer ${token}` },
+    signal,
+  });
 }
 
 test('it holds the profile and the number', async () => {
@@ -111,7 +114,11 @@ test('it holds nothing that is private to someone else', async () => {
   const file = await upload(bilal, Buffer.from('secret file'));
   await bilal.http.patch('/me').send({ birth_date: '1999-09-09', cycle_tracking: true });
   await logPeriod(bilal, { symptoms: ['secret symptom'] }).expect(200);
-  await report(asha, 'message', await bilalPhone.send(chat, 'secret words', { attachment_id: file.id }));
+  await report(
+    asha,
+    'message',
+    await bilalPhone.send(chat, 'secret words', { attachment_id: file.id }),
+  );
   await report(bilal, 'message', await ashaPhone.send(chat, 'hi'), 'secret reason');
 
   const { text } = await exportOf(asha);
@@ -123,7 +130,10 @@ test('it holds nothing that is private to someone else', async () => {
 test('its size counts only their own files', async () => {
   const { asha, bilal, photo } = await aPost();
 
-  expect((await asha.http.get('/me/export/size')).body).toEqual({ file_count: 1, size_bytes: photo.size_bytes });
+  expect((await asha.http.get('/me/export/size')).body).toEqual({
+    file_count: 1,
+    size_bytes: photo.size_bytes,
+  });
   expect((await bilal.http.get('/me/export/size')).body).toEqual({ file_count: 0, size_bytes: 0 });
 });
 

@@ -48,7 +48,11 @@ const codeSchema = z
 export const deviceNameSchema = textSchema.min(1).max(MAX_DEVICE_NAME_LENGTH);
 
 export const codeRequestSchema = z.object({ identifier: identifierSchema });
-export const codeAttemptSchema = z.object({ identifier: identifierSchema, code: codeSchema, device_name: deviceNameSchema.optional() });
+export const codeAttemptSchema = z.object({
+  identifier: identifierSchema,
+  code: codeSchema,
+  device_name: deviceNameSchema.optional(),
+});
 export const signInSchema = z.object({ token: z.string(), profile: profileSchema.nullable() });
 
 export const signedInDeviceSchema = z.object({

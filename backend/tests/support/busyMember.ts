@@ -10,7 +10,8 @@ import { registerToken } from './pushes';
 export async function aBusyMember() {
   const people = await aChat();
 
-  for (const fill of [fillProfile, fillPeople, fillChats, fillCalls, fillPosts, fillHealth]) await fill(people);
+  for (const fill of [fillProfile, fillPeople, fillChats, fillCalls, fillPosts, fillHealth])
+    await fill(people);
   return people;
 }
 
@@ -31,7 +32,10 @@ async function fillPeople({ asha }) {
 
 async function fillChats({ asha, chat, ashaPhone, bilalPhone }) {
   const notes = await upload(asha, Buffer.from('notes'));
-  const [starred, hidden] = [await bilalPhone.send(chat, 'one'), await bilalPhone.send(chat, 'two')];
+  const [starred, hidden] = [
+    await bilalPhone.send(chat, 'one'),
+    await bilalPhone.send(chat, 'two'),
+  ];
 
   await ashaPhone.send(chat, 'my notes', { attachment_id: notes.id });
   await asha.http.put(`/stars/${starred.id}`);
@@ -46,7 +50,10 @@ async function fillCalls({ asha, bilal, chat, ashaPhone }) {
 }
 
 async function fillPosts({ asha, bilal }) {
-  for (const [author, reader] of [[asha, bilal], [bilal, asha]]) {
+  for (const [author, reader] of [
+    [asha, bilal],
+    [bilal, asha],
+  ]) {
     const { body: moment } = await publish(author, 'moment', [await anUploadedPhoto(author)]);
     const { body: update } = await publish(author, 'update', [await anUploadedPhoto(author)]);
 

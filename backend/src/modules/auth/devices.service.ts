@@ -21,7 +21,8 @@ export function listDevices({ asOwner }: Database, current: Session): Promise<Si
 
 export async function signOutDevice(context: Context, current: Session, id: string): Promise<void> {
   const isOwn = and(eq(sessions.id, id), eq(sessions.account_id, current.account_id));
-  if ((await context.database.asOwner.$count(sessions, isOwn)) === 0) throw new Refusal('not_found');
+  if ((await context.database.asOwner.$count(sessions, isOwn)) === 0)
+    throw new Refusal('not_found');
 
   await endSession(context, id);
 }

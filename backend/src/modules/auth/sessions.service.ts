@@ -18,7 +18,11 @@ export interface Session {
 }
 
 /** Signs in someone who has proved their identifier, and opens an account if they have none. */
-export async function startSession({ asOwner }: Database, identifier: string, device_name?: string): Promise<SignIn> {
+export async function startSession(
+  { asOwner }: Database,
+  identifier: string,
+  device_name?: string,
+): Promise<SignIn> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
 
   const account = await asOwner
@@ -27,9 +31,14 @@ export async function startSession({ asOwner }: Database, identifier: string, de
     .onConflictDoUpdate({ target: accounts.identifier, set: { identifier } })
     .returning()
     .then(firstOrNotFound);
-  await asOwner.insert(sessions).values({ account_id: account.id, token_hash: hashToken(token), device_name });
+  await asOwner
+    .insert(sessions)
+    .values({ account_id: account.id, token_hash: hashToken(token), device_name });
 
-  const [profile] = await asOwner.select(ownProfileFields).from(profiles).where(eq(profiles.id, account.id));
+  const [profile] = await asOwner
+    .select(ownProfileFields)
+    .from(profiles)
+    .where(eq(profiles.id, account.id));
   return { token, profile: profile ?? null };
 }
 

@@ -71,7 +71,13 @@ async function takeFilesOutOfMessages(db: Queries, memberId: string): Promise<vo
       await transaction
         .update(messages)
         .set({ deleted_for_all: true, reply_to_id: null })
-        .where(and(eq(messages.conversation_id, chat.id), eq(messages.revision, revision), isNull(messages.body)));
+        .where(
+          and(
+            eq(messages.conversation_id, chat.id),
+            eq(messages.revision, revision),
+            isNull(messages.body),
+          ),
+        );
     });
   }
 }

@@ -24,7 +24,10 @@ export function measureExport(me: Actor): Promise<ExportSize> {
     .then(firstOrNotFound);
 }
 
-export async function* exportEntries(requester: Requester, store: MediaStore): AsyncIterable<ZipEntry> {
+export async function* exportEntries(
+  requester: Requester,
+  store: MediaStore,
+): AsyncIterable<ZipEntry> {
   for (const [name, read] of Object.entries(EXPORT_PARTS)) yield { name, content: read(requester) };
 
   yield* fileEntries(await requester.asMember(listOwnFiles), store);

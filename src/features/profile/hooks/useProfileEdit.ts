@@ -38,7 +38,10 @@ export function useProfileEdit(): ProfileEdit {
 
   async function save(fields: NewProfile): Promise<void> {
     // Only what changed here is sent, so that a change made on another device stands.
-    const changes: ProfileChanges = pickBy(fields, (_value, name) => form.getFieldState(name).isDirty);
+    const changes: ProfileChanges = pickBy(
+      fields,
+      (_value, name) => form.getFieldState(name).isDirty,
+    );
     if (hasNewPhoto && typeof photo !== 'string') {
       changes.avatar_id = photo && (await uploadFile(api, files, { file: photo })).id;
     }

@@ -1,4 +1,10 @@
-import { handleStatusSchema, profileSchema, type NewProfile, type Profile, type ProfileChanges } from '@tapri/contract';
+import {
+  handleStatusSchema,
+  profileSchema,
+  type NewProfile,
+  type Profile,
+  type ProfileChanges,
+} from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
 import { codeOf } from '@shared/services/apiError';

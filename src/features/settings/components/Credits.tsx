@@ -16,7 +16,11 @@ const SOURCES = [
   { gives: 'festivals', name: 'vacanza/holidays', url: 'https://github.com/vacanza/holidays' },
   { gives: 'typeface', name: 'Inter', url: 'https://github.com/rsms/inter' },
   { gives: 'typeface', name: 'Manrope', url: 'https://github.com/sharanda/manrope' },
-  { gives: 'icons', name: 'Material Icons', url: 'https://github.com/google/material-design-icons' },
+  {
+    gives: 'icons',
+    name: 'Material Icons',
+    url: 'https://github.com/google/material-design-icons',
+  },
 ] as const;
 
 export function Credits(): ReactNode {

@@ -20,7 +20,10 @@ export function DeviceRow({ device }: { device: SignedInDevice }): ReactNode {
   const askToSignOutHere = useAskToSignOut();
 
   const name = device_name ?? t('settings.devices.unnamed');
-  const since = t('settings.devices.since', { date: dates.date(created_at), time: dates.time(created_at) });
+  const since = t('settings.devices.since', {
+    date: dates.date(created_at),
+    time: dates.time(created_at),
+  });
 
   function askToSignOutThere(): void {
     dialogs.confirm({

@@ -16,11 +16,15 @@ export function ExportControls({ expectedBytes }: { expectedBytes: number }): Re
   const { isDownloading, receivedBytes, start, cancel, shareAgain } = useDataExport();
 
   if (shareAgain) {
-    return <Button size="large" icon="share" label={t('settings.export.share')} onPress={shareAgain} />;
+    return (
+      <Button size="large" icon="share" label={t('settings.export.share')} onPress={shareAgain} />
+    );
   }
 
   if (!isDownloading) {
-    return <Button size="large" icon="download" label={t('settings.export.start')} onPress={start} />;
+    return (
+      <Button size="large" icon="download" label={t('settings.export.start')} onPress={start} />
+    );
   }
 
   return (

@@ -42,7 +42,12 @@ export function useDataExport(): DataExport {
     files.share({ ...ZIP, uri }).catch(toast.showError);
   }
 
-  const { data: zipUri, isPending, mutate, reset } = useMutation({
+  const {
+    data: zipUri,
+    isPending,
+    mutate,
+    reset,
+  } = useMutation({
     async mutationFn(signal: AbortSignal) {
       // The phone would otherwise answer with the zip from last time.
       await files.forgetDownloads(DOWNLOAD_ID);

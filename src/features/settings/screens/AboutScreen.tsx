@@ -27,7 +27,12 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
           <Text variant="detail">{t('settings.about.version', { version: info.appVersion })}</Text>
         </HeroCard>
         <RowGroup>
-          <LinkRow icon="shield" color="success" title={t('settings.stored.title')} onPress={() => navigation.navigate('StoredData')} />
+          <LinkRow
+            icon="shield"
+            color="success"
+            title={t('settings.stored.title')}
+            onPress={() => navigation.navigate('StoredData')}
+          />
         </RowGroup>
         <Credits />
       </ScrollBody>

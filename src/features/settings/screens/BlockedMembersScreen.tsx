@@ -12,7 +12,11 @@ export function BlockedMembersScreen(): ReactNode {
   const query = useCircle('blocked');
 
   const empty = (
-    <EmptyState icon="block" title={t('friends.lists.blocked.empty')} hint={t('friends.lists.blocked.hint')} />
+    <EmptyState
+      icon="block"
+      title={t('friends.lists.blocked.empty')}
+      hint={t('friends.lists.blocked.hint')}
+    />
   );
 
   return (

@@ -15,7 +15,9 @@ async function showScreen() {
 function stopHalfway({ onProgress, signal }) {
   onProgress(2048);
 
-  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new ApiError('offline'))));
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new ApiError('offline'))),
+  );
 }
 
 test('the finished zip opens the share sheet', async () => {

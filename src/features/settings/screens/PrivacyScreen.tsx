@@ -38,7 +38,12 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode
         </RowGroup>
 
         <RowGroup>
-          <LinkRow icon="block" color="danger" title={t('settings.privacy.blocked')} onPress={() => navigation.navigate('BlockedMembers')} />
+          <LinkRow
+            icon="block"
+            color="danger"
+            title={t('settings.privacy.blocked')}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
         </RowGroup>
       </ScrollBody>
     </Screen>

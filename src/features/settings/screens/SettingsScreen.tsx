@@ -37,14 +37,39 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <ModerationRow />
 
         <RowGroup>
-          <LinkRow icon="lock" color="success" title={t('settings.privacy.title')} onPress={() => navigation.navigate('Privacy')} />
-          <LinkRow icon="notifications" color="accent" title={t('notifications.title')} onPress={() => navigation.navigate('NotificationSettings')} />
-          <LinkRow icon="devices" color="blue" title={t('settings.devices.title')} onPress={() => navigation.navigate('Devices')} />
+          <LinkRow
+            icon="lock"
+            color="success"
+            title={t('settings.privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <LinkRow
+            icon="notifications"
+            color="accent"
+            title={t('notifications.title')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <LinkRow
+            icon="devices"
+            color="blue"
+            title={t('settings.devices.title')}
+            onPress={() => navigation.navigate('Devices')}
+          />
         </RowGroup>
 
         <RowGroup>
-          <LinkRow icon="download" color="violet" title={t('settings.export.title')} onPress={() => navigation.navigate('DownloadData')} />
-          <LinkRow icon="info" color="pink" title={t('settings.about.title')} onPress={() => navigation.navigate('About')} />
+          <LinkRow
+            icon="download"
+            color="violet"
+            title={t('settings.export.title')}
+            onPress={() => navigation.navigate('DownloadData')}
+          />
+          <LinkRow
+            icon="info"
+            color="pink"
+            title={t('settings.about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
         </RowGroup>
 
         <RowGroup>
@@ -53,7 +78,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             leading={<IconBadge icon="logout" color="secondary" size={36} />}
             onPress={askToSignOut}
           />
-          <LinkRow icon="delete-forever" color="danger" title={t('settings.deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+          <LinkRow
+            icon="delete-forever"
+            color="danger"
+            title={t('settings.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </RowGroup>
       </ScrollBody>
     </Screen>

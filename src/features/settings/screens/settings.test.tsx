@@ -47,7 +47,9 @@ describe('among the signed-in devices', () => {
   const there = { id: BILAL.id, device_name: 'Redmi Note 13', created_at, is_current: false };
 
   function showDevices() {
-    return renderScreen(DevicesScreen, { server: aServer({ 'GET /sessions': aList([here, there]) }) });
+    return renderScreen(DevicesScreen, {
+      server: aServer({ 'GET /sessions': aList([here, there]) }),
+    });
   }
 
   test('another is signed out once that is confirmed', async () => {

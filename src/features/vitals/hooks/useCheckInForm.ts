@@ -6,10 +6,10 @@ import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
 import { useToast } from '@shared/components/Toast';
+import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
 
 import { readAmount } from '../store/amounts';
 import type { Unsent } from '../store/healthState';
-import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
 import { useHealth, useHealthEngine } from './useHealth';
 
 type TypedCheckIn = Record<Measure, string>;

@@ -3,10 +3,10 @@ import { periodSchema, type CycleLog, type Period } from '@tapri/contract';
 import { useForm, type Control } from 'react-hook-form';
 import * as z from 'zod';
 
+import { useEditorExit } from '@shared/hooks/useDiscardGuard';
 import { useSubmitFailure } from '@shared/hooks/useSubmitFailure';
 
 import { withTypedSymptom } from '../store/symptoms';
-import { useEditorExit } from '@shared/hooks/useDiscardGuard';
 import { useHealthEngine } from './useHealth';
 
 type PeriodFields = Period & { typedSymptom: string };
