@@ -1,5 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { omit, pick } from 'es-toolkit';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { accounts, sessions } from '../auth/auth.tables';
@@ -32,47 +31,64 @@ export const EXPORT_PARTS: Record<string, Reader> = {
   'account.json': ownRows({
     owner: accounts.id,
     order: [accounts.created_at, accounts.id],
-    fields: pick(accounts, ['identifier', 'created_at']),
+    columns: [accounts.identifier, accounts.created_at],
   }),
   'devices.json': ownRows({
     owner: sessions.account_id,
     order: [sessions.created_at, sessions.id],
-    fields: pick(sessions, ['created_at', 'device_name']),
+    columns: [sessions.created_at, sessions.device_name],
   }),
   'messages.json': ownRows({
     owner: messages.sender_id,
     order: [messages.sent_at, messages.id],
-    fields: omit(getTableColumns(messages), ['sender_id', 'client_id', 'revision']),
+    columns: [
+      messages.sent_at,
+      messages.body,
+      messages.id,
+      messages.conversation_id,
+      messages.reply_to_id,
+      messages.attachment_id,
+      messages.post_id,
+      messages.notice,
+      messages.edited_at,
+      messages.deleted_for_all,
+    ],
   }),
   'stars.json': ownRows({
     owner: stars.profile_id,
     order: [stars.created_at, stars.message_id],
-    fields: pick(stars, ['message_id', 'created_at']),
+    columns: [stars.message_id, stars.created_at],
   }),
   'posts.json': ownRows({
     owner: posts.author_id,
     order: [posts.created_at, posts.id],
-    fields: omit(getTableColumns(posts), ['author_id', 'client_id']),
+    columns: [posts.id, posts.kind, posts.text, posts.media_urls, posts.hidden, posts.created_at],
   }),
   'comments.json': ownRows({
     owner: comments.author_id,
     order: [comments.created_at, comments.id],
-    fields: pick(comments, ['post_id', 'body', 'created_at']),
+    columns: [comments.post_id, comments.body, comments.created_at],
   }),
   'likes.json': ownRows({
     owner: reactions.profile_id,
     order: [reactions.created_at, reactions.post_id],
-    fields: pick(reactions, ['post_id', 'created_at']),
+    columns: [reactions.post_id, reactions.created_at],
   }),
   'updates-viewed.json': ownRows({
     owner: updateViews.viewer_id,
     order: [updateViews.viewed_at, updateViews.post_id],
-    fields: pick(updateViews, ['post_id', 'viewed_at']),
+    columns: [updateViews.post_id, updateViews.viewed_at],
   }),
   'reports.json': ownRows({
     owner: reports.reporter_id,
     order: [reports.created_at, reports.id],
-    fields: pick(reports, ['target_type', 'target_id', 'reason', 'status', 'created_at']),
+    columns: [
+      reports.target_type,
+      reports.target_id,
+      reports.reason,
+      reports.status,
+      reports.created_at,
+    ],
   }),
 };
 
@@ -84,13 +100,15 @@ function listChats(me: Actor): Promise<unknown> {
 
   return me.db
     .select({
-      ...pick(conversations, ['id', 'kind', 'title']),
+      id: conversations.id,
+      kind: conversations.kind,
+      title: conversations.title,
       members: sql`array_agg(${profiles.display_name} order by ${profiles.display_name})`,
     })
     .from(conversations)
     .innerJoin(members, eq(members.conversation_id, conversations.id))
     .innerJoin(profiles, eq(profiles.id, members.profile_id))
-    .where(sql`${conversations.id} in ${myChats}`)
+    .where(inArray(conversations.id, myChats))
     .groupBy(conversations.id)
     .orderBy(conversations.created_at);
 }
@@ -98,8 +116,12 @@ function listChats(me: Actor): Promise<unknown> {
 function listCalls(me: Actor): Promise<unknown> {
   return me.db
     .select({
-      ...pick(calls, ['conversation_id', 'media', 'started_by', 'started_at']),
-      ...pick(callParticipants, ['state', 'duration_s']),
+      conversation_id: calls.conversation_id,
+      media: calls.media,
+      started_by: calls.started_by,
+      started_at: calls.started_at,
+      state: callParticipants.state,
+      duration_s: callParticipants.duration_s,
     })
     .from(callParticipants)
     .innerJoin(calls, eq(calls.id, callParticipants.call_id))

@@ -1,5 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { keyBy } from 'es-toolkit';
 
 import type { Actor, AsMember } from '../../actor';
 import { olderThan, type Cursor } from '../../db/cursor';
@@ -20,7 +21,7 @@ export type Reader = (requester: Requester) => AsyncIterable<string>;
 interface OwnRows {
   owner: PgColumn;
   order: [time: PgColumn, id: PgColumn];
-  fields: Record<string, PgColumn>;
+  columns: PgColumn[];
 }
 
 export function toJson(value: unknown): string {
@@ -38,7 +39,9 @@ export function answerOf(service: (me: Actor) => Promise<unknown>): Reader {
  * Every row of one table that is the member's own, newest first and one to a line. It reads as the
  * owner, because the access rules hide some of them, such as messages in a group that they left.
  */
-export function ownRows({ owner, order: [time, id], fields }: OwnRows): Reader {
+export function ownRows({ owner, order: [time, id], columns }: OwnRows): Reader {
+  const fields = keyBy(columns, column => column.name);
+
   return async function* ({ database, session }) {
     const pageAfter = (cursor?: Cursor): Promise<{ row: unknown; cursor: Cursor }[]> =>
       database.asOwner

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newProfileSchema, type NewProfile, type ProfileChanges } from '@tapri/contract';
-import { pick, pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
@@ -25,13 +25,13 @@ interface ProfileEdit {
 export function useProfileEdit(): ProfileEdit {
   const { api, queryClient } = useSession();
   const { files } = useDevice();
-  const [opened] = useState(useOwnProfile());
-  const [photo, setPhoto] = useState<Photo>(opened.avatar_url);
-  const hasNewPhoto = photo !== opened.avatar_url;
+  const [{ display_name, handle, birth_date, avatar_url }] = useState(useOwnProfile());
+  const [photo, setPhoto] = useState<Photo>(avatar_url);
+  const hasNewPhoto = photo !== avatar_url;
 
   const form = useForm({
     resolver: zodResolver(newProfileSchema),
-    defaultValues: pick(opened, ['display_name', 'handle', 'birth_date']),
+    defaultValues: { display_name, handle, birth_date },
   });
   const showFailure = useSubmitFailure(form);
   const close = useEditorExit(form.formState.isDirty || hasNewPhoto);
