@@ -70,7 +70,8 @@ export const members = pgTable(
   },
   ({ conversation_id, profile_id }) => [
     primaryKey({ columns: [conversation_id, profile_id] }),
-    index().on(profile_id),
+    // With the profile alone, the planner walks all of a member's chats for each message read.
+    index().on(profile_id, conversation_id),
     pgPolicy('members see each other', {
       for: 'select',
       to: memberRole,

@@ -15,6 +15,9 @@ const isWithheld = sql<boolean>`(
   ${messages.sender_id} in (select ${blocks.blocked_id} from ${blocks})
   and (select kind = 'group' from ${conversations} where ${eq(conversations.id, messages.conversation_id)}))`;
 
+// Under a policy PostgreSQL puts a `case` into an index condition, but not a `coalesce`.
+const readUpTo = sql`case when ${members.last_read_at} is null then '-infinity' else ${members.last_read_at} end`;
+
 export function withhold(message: Message): Message {
   return {
     ...message,
@@ -79,7 +82,7 @@ export function unreadCount(me: Actor): SQL<number> {
     messages,
     and(
       eq(messages.conversation_id, members.conversation_id),
-      gt(messages.sent_at, sql`coalesce(${members.last_read_at}, '-infinity')`),
+      gt(messages.sent_at, readUpTo),
       ne(messages.sender_id, me.id),
       isNull(messages.notice),
       not(messages.deleted_for_all),
