@@ -1,0 +1,40 @@
+GRANT SELECT, INSERT, UPDATE (text, edited_at), DELETE ON posts TO tapri_member;
+GRANT SELECT, INSERT ON post_files, update_views TO tapri_member;
+GRANT SELECT, INSERT, DELETE ON reactions, comments, report_files TO tapri_member;
+GRANT SELECT, INSERT, UPDATE (status, snapshot_text) ON reports TO tapri_member;
+--> statement-breakpoint
+
+CREATE TRIGGER release_post_file AFTER DELETE ON post_files
+FOR EACH ROW EXECUTE FUNCTION release_attachment('attachment_id');
+CREATE TRIGGER release_report_file AFTER DELETE ON report_files
+FOR EACH ROW EXECUTE FUNCTION release_attachment('attachment_id');
+--> statement-breakpoint
+
+-- A moderator may not read what was reported, only its snapshot, so this hides it for them. It
+-- returns where the target showed and who may have it on screen.
+CREATE FUNCTION hide_reported(report_id uuid, OUT audience uuid[], OUT post_id uuid)
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp
+AS $$
+DECLARE
+  report reports;
+  author uuid;
+BEGIN
+  SELECT * INTO STRICT report FROM reports
+  WHERE id = report_id AND status = 'open'
+    AND is_moderator() AND target_author_id <> current_member_id();
+
+  IF report.target_type = 'post' THEN
+    UPDATE posts SET hidden = true WHERE id = report.target_id RETURNING id INTO post_id;
+  ELSE
+    UPDATE comments SET hidden = true WHERE id = report.target_id
+    RETURNING comments.post_id INTO post_id;
+  END IF;
+
+  SELECT author_id INTO author FROM posts WHERE id = post_id;
+  audience := ARRAY(
+    SELECT author
+    UNION SELECT addressee_id FROM friendships WHERE requester_id = author AND status = 'accepted'
+    UNION SELECT requester_id FROM friendships WHERE addressee_id = author AND status = 'accepted'
+    EXCEPT SELECT blocked_id FROM blocks WHERE blocker_id = author
+    EXCEPT SELECT blocker_id FROM blocks WHERE blocked_id = author);
+END $$;

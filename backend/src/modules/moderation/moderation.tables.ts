@@ -1,0 +1,104 @@
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  pgEnum,
+  pgPolicy,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant, NOW } from '../../db/columns';
+import { ME, memberRole } from '../../db/policies';
+import { attachments } from '../media/media.tables';
+import { profiles } from '../profiles/profiles.tables';
+
+const I_MODERATE = sql`(select is_moderator())`;
+
+export const reportTargetType = pgEnum('report_target_type', ['post', 'message', 'comment']);
+export const reportStatus = pgEnum('report_status', ['open', 'hidden', 'dismissed']);
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    reporter_id: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    target_type: reportTargetType().notNull(),
+    /** No foreign key, because a report outlives its target. */
+    target_id: uuid().notNull(),
+    target_author_id: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    /** The target's words when it was reported. Erased when the report is settled. */
+    snapshot_text: text().notNull(),
+    reason: text().notNull(),
+    status: reportStatus().notNull().default('open'),
+    created_at: instant().notNull().default(NOW),
+  },
+  ({ reporter_id, target_id, target_author_id, snapshot_text, status, created_at }) => {
+    // A moderator has no say over reports on themselves, and could tell who had made them.
+    const isMineToJudge = sql`${I_MODERATE} and ${target_author_id} <> ${ME}`;
+    const isOpen = sql`${status} = 'open'`;
+
+    return [
+      uniqueIndex('reports_once_per_wording')
+        .on(target_id, reporter_id, sql`md5(${snapshot_text})`)
+        .where(isOpen),
+      index().on(created_at).where(isOpen),
+      index().on(reporter_id),
+      index().on(target_author_id),
+      pgPolicy('the reporter and moderators see it', {
+        for: 'select',
+        to: memberRole,
+        using: sql`${reporter_id} = ${ME} or (${isMineToJudge})`,
+      }),
+      pgPolicy('a member reports in their own name', {
+        for: 'insert',
+        to: memberRole,
+        withCheck: sql`${reporter_id} = ${ME} and ${isOpen}`,
+      }),
+      pgPolicy('moderators settle it', { for: 'update', to: memberRole, using: isMineToJudge }),
+    ];
+  },
+);
+
+/** Holds on to a reported thing's files until the report is settled. */
+export const reportFiles = pgTable(
+  'report_files',
+  {
+    report_id: uuid()
+      .notNull()
+      .references(() => reports.id, { onDelete: 'cascade' }),
+    attachment_id: uuid()
+      .notNull()
+      .references(() => attachments.id),
+    position: smallint().notNull(),
+  },
+  ({ report_id, attachment_id, position }) => {
+    const itsReport = sql`select from ${reports} where ${reports.id} = ${report_id}`;
+    const isMineToJudge = sql`${I_MODERATE} and exists (${itsReport})`;
+
+    return [
+      primaryKey({ columns: [report_id, position] }),
+      index().on(attachment_id),
+      pgPolicy('moderators see it', { for: 'select', to: memberRole, using: isMineToJudge }),
+      pgPolicy('moderators release it', { for: 'delete', to: memberRole, using: isMineToJudge }),
+      pgPolicy('the reporter adds it', {
+        for: 'insert',
+        to: memberRole,
+        withCheck: sql`exists (${itsReport} and ${reports.reporter_id} = ${ME})`,
+      }),
+    ];
+  },
+);
+
+export const reportFileAccess = pgPolicy('moderators see reported files', {
+  for: 'select',
+  to: memberRole,
+  using: sql`exists (select from ${reportFiles} where ${reportFiles.attachment_id} = ${attachments.id})`,
+}).link(attachments);

@@ -1,0 +1,67 @@
+import type { Comment, List } from '@tapri/contract';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+
+import type { Actor } from '../../actor';
+import { olderThan, toCursor, type Cursor } from '../../db/cursor';
+import { firstOrNotFound, pageOf } from '../../db/rows';
+import { publicProfile } from '../profiles/profiles.service';
+import { profiles } from '../profiles/profiles.tables';
+import { findPost } from './feed.service';
+import { comments } from './responses.tables';
+
+const PAGE_SIZE = 50;
+
+const commentFields = omit(getTableColumns(comments), ['hidden']);
+
+export async function listComments(
+  me: Actor,
+  postId: string,
+  cursor?: Cursor,
+): Promise<List<Comment>> {
+  await findPost(me, postId);
+
+  const rows = await readComments(
+    me,
+    and(eq(comments.post_id, postId), olderThan(cursor, comments.created_at, comments.id)),
+  );
+  return pageOf(rows, PAGE_SIZE, comment => toCursor(comment.created_at, comment.id));
+}
+
+export function getComment(me: Actor, id: string): Promise<Comment> {
+  return readComments(me, eq(comments.id, id)).then(firstOrNotFound);
+}
+
+export async function addComment(me: Actor, post_id: string, body: string): Promise<Comment> {
+  const post = await findPost(me, post_id);
+
+  const { id } = await me.db
+    .insert(comments)
+    .values({ post_id, author_id: me.id, body })
+    .returning()
+    .then(firstOrNotFound);
+
+  me.emit([post.author_id], 'post.changed', { id: post_id });
+  return getComment(me, id);
+}
+
+export async function deleteComment(me: Actor, id: string): Promise<void> {
+  const { post_id, author_id } = await me.db
+    .delete(comments)
+    .where(eq(comments.id, id))
+    .returning()
+    .then(firstOrNotFound);
+  const post = await findPost(me, post_id);
+
+  me.emit([post.author_id, author_id], 'post.changed', { id: post_id });
+}
+
+function readComments(me: Actor, filter: SQL | undefined): Promise<Comment[]> {
+  return me.db
+    .select({ ...commentFields, author: publicProfile })
+    .from(comments)
+    .innerJoin(profiles, eq(profiles.id, comments.author_id))
+    .where(filter)
+    .orderBy(desc(comments.created_at), desc(comments.id))
+    .limit(PAGE_SIZE + 1);
+}

@@ -1,0 +1,14 @@
+import { and, isNotNull, lte } from 'drizzle-orm';
+
+import type { ServerOptions } from '../../context';
+import { minutesFromNow } from '../../db/columns';
+import { posts } from './posts.tables';
+
+const KEPT_MINUTES = 7 * 24 * 60;
+
+/** Deleting an Update releases its file, which the purge of unused files then removes. */
+export async function purgeOldUpdates({ database }: ServerOptions): Promise<void> {
+  await database.asOwner
+    .delete(posts)
+    .where(and(isNotNull(posts.expires_at), lte(posts.created_at, minutesFromNow(-KEPT_MINUTES))));
+}

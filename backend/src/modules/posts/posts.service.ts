@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+
+import { whyUnfitFor, type Attachment, type NewPost, type Post } from '@tapri/contract';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Actor } from '../../actor';
+import { minutesFromNow, NOW } from '../../db/columns';
+import { firstOrNotFound } from '../../db/rows';
+import { Refusal } from '../../errors';
+import { getOwnAttachment } from '../media/media.service';
+import { getPost } from './feed.service';
+import { postFiles, posts } from './posts.tables';
+
+const UPDATE_LIFE_MINUTES = 24 * 60;
+
+export async function createPost(me: Actor, draft: NewPost): Promise<Post> {
+  const { kind, text, client_id = randomUUID() } = draft;
+  const files = await checkedFilesOf(me, draft);
+  if (!text && files.length === 0) throw new Refusal('empty_post');
+
+  const [created] = await me.db
+    .insert(posts)
+    .values({
+      author_id: me.id,
+      client_id,
+      kind,
+      text: text || null,
+      media_urls: files.map(file => file.url),
+      expires_at: kind === 'update' ? minutesFromNow(UPDATE_LIFE_MINUTES) : null,
+    })
+    .onConflictDoNothing()
+    .returning({ id: posts.id, kind: posts.kind });
+  if (!created) return getPostByClientId(me, client_id);
+
+  for (const [position, file] of files.entries()) {
+    await me.db.insert(postFiles).values({ post_id: created.id, position, attachment_id: file.id });
+  }
+
+  me.emit(await audienceOf(me), 'post.new', created);
+  return getPost(me, created.id);
+}
+
+export async function editPost(me: Actor, id: string, text: string): Promise<Post> {
+  const edited = await me.db
+    .update(posts)
+    .set({ text: text || null, edited_at: NOW })
+    .where(eq(posts.id, id))
+    .returning()
+    .then(firstOrNotFound);
+  if (!text && edited.media_urls.length === 0) throw new Refusal('empty_post');
+
+  me.emit(await audienceOf(me), 'post.changed', { id });
+  return getPost(me, id);
+}
+
+export async function deletePost(me: Actor, id: string): Promise<void> {
+  await me.db.delete(posts).where(eq(posts.id, id)).returning().then(firstOrNotFound);
+
+  me.emit(await audienceOf(me), 'post.changed', { id });
+}
+
+async function checkedFilesOf(me: Actor, { kind, media_ids }: NewPost): Promise<Attachment[]> {
+  if (kind !== 'moment' && media_ids.length !== 1) throw new Refusal('one_file_needed');
+
+  const files: Attachment[] = [];
+  for (const id of media_ids) {
+    const file = await getOwnAttachment(me, id);
+    const problem = whyUnfitFor(kind, file);
+    if (problem) throw new Refusal(problem);
+
+    files.push(file);
+  }
+
+  return files;
+}
+
+async function getPostByClientId(me: Actor, clientId: string): Promise<Post> {
+  const { id } = await me.db
+    .select({ id: posts.id })
+    .from(posts)
+    .where(and(eq(posts.author_id, me.id), eq(posts.client_id, clientId)))
+    .then(firstOrNotFound);
+
+  return getPost(me, id);
+}
+
+async function audienceOf(me: Actor): Promise<string[]> {
+  const { rows } = await me.db.execute<{ id: string }>(sql`select friend_ids() as id`);
+
+  return [me.id, ...rows.map(friend => friend.id)];
+}

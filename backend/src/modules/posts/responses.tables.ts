@@ -1,0 +1,107 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { boolean, index, pgPolicy, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant, NOW } from '../../db/columns';
+import { ME, memberRole } from '../../db/policies';
+import { profiles } from '../profiles/profiles.tables';
+import { posts, seesPost, wrotePost } from './posts.tables';
+
+const CASCADE = { onDelete: 'cascade' } as const;
+
+function isNotBlocked(profileId: Column): SQL {
+  return sql`${profileId} not in (select ids_blocked_with())`;
+}
+
+export const reactions = pgTable(
+  'reactions',
+  {
+    post_id: uuid()
+      .notNull()
+      .references(() => posts.id, CASCADE),
+    profile_id: uuid()
+      .notNull()
+      .references(() => profiles.id, CASCADE),
+    created_at: instant().notNull().default(NOW),
+  },
+  ({ post_id, profile_id }) => [
+    primaryKey({ columns: [post_id, profile_id] }),
+    index().on(profile_id),
+    pgPolicy('seen with the post, except across a block', {
+      for: 'select',
+      to: memberRole,
+      using: sql`${seesPost(post_id)} and ${isNotBlocked(profile_id)}`,
+    }),
+    pgPolicy('whoever sees the post likes it', {
+      for: 'insert',
+      to: memberRole,
+      withCheck: sql`${profile_id} = ${ME} and ${seesPost(post_id)}`,
+    }),
+    pgPolicy('a member takes back their own', {
+      for: 'delete',
+      to: memberRole,
+      using: sql`${profile_id} = ${ME}`,
+    }),
+  ],
+);
+
+export const comments = pgTable(
+  'comments',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    post_id: uuid()
+      .notNull()
+      .references(() => posts.id, CASCADE),
+    author_id: uuid()
+      .notNull()
+      .references(() => profiles.id, CASCADE),
+    body: text().notNull(),
+    hidden: boolean().notNull().default(false),
+    created_at: instant().notNull().default(NOW),
+  },
+  ({ post_id, author_id, hidden, created_at }) => [
+    index().on(post_id, created_at),
+    index().on(author_id),
+    pgPolicy('seen with the post, except across a block', {
+      for: 'select',
+      to: memberRole,
+      using: sql`not ${hidden} and ${seesPost(post_id)} and ${isNotBlocked(author_id)}`,
+    }),
+    pgPolicy('whoever sees the post comments on it', {
+      for: 'insert',
+      to: memberRole,
+      withCheck: sql`${author_id} = ${ME} and ${seesPost(post_id)}`,
+    }),
+    pgPolicy('its author or the author of the post deletes it', {
+      for: 'delete',
+      to: memberRole,
+      using: sql`${author_id} = ${ME} or ${wrotePost(post_id)}`,
+    }),
+  ],
+);
+
+export const updateViews = pgTable(
+  'update_views',
+  {
+    post_id: uuid()
+      .notNull()
+      .references(() => posts.id, CASCADE),
+    viewer_id: uuid()
+      .notNull()
+      .references(() => profiles.id, CASCADE),
+    viewed_at: instant().notNull().default(NOW),
+  },
+  ({ post_id, viewer_id }) => [
+    primaryKey({ columns: [post_id, viewer_id] }),
+    index().on(viewer_id),
+    pgPolicy('only the viewer and the author see it', {
+      for: 'select',
+      to: memberRole,
+      using: sql`${viewer_id} = ${ME} or (${wrotePost(post_id)} and ${isNotBlocked(viewer_id)})`,
+    }),
+    pgPolicy('whoever sees the post views it', {
+      for: 'insert',
+      to: memberRole,
+      withCheck: sql`${viewer_id} = ${ME} and ${seesPost(post_id)}`,
+    }),
+  ],
+);

@@ -1,0 +1,89 @@
+import * as z from 'zod';
+
+import { idSchema, textSchema, timeSchema } from './common';
+import { refuseAs, type ErrorCode } from './errors';
+import { attachmentSchema } from './media';
+import { publicProfileSchema } from './profiles';
+
+export const MAX_MOMENT_PHOTOS = 10;
+export const MAX_VIDEO_SECONDS = { update: 30, clip: 60 };
+
+const MAX_TEXT_LENGTH = 2200;
+// An encoder finishes the frame that it is on, so a "30-second" recording runs a little over.
+const GRACE_SECONDS = 0.5;
+
+const postKindSchema = z.enum(['moment', 'update', 'clip']);
+
+const writingSchema = textSchema.refine(
+  text => Array.from(text).length <= MAX_TEXT_LENGTH,
+  refuseAs('text_too_long'),
+);
+
+export const newPostSchema = z.object({
+  kind: postKindSchema,
+  text: writingSchema.nullish(),
+  media_ids: z.array(idSchema).max(MAX_MOMENT_PHOTOS, refuseAs('too_many_photos')).default([]),
+  /** A repeat with the same id gets the first post back, and makes no second one. */
+  client_id: idSchema.optional(),
+});
+
+export const postTextSchema = z.object({ text: writingSchema });
+export const feedQuerySchema = z.object({ kind: postKindSchema, author_id: idSchema.optional() });
+export const postEventSchema = z.object({ id: idSchema, kind: postKindSchema });
+
+export const postSchema = z.object({
+  id: idSchema,
+  author_id: idSchema,
+  author: publicProfileSchema,
+  kind: postKindSchema,
+  text: z.string().nullable(),
+  media_urls: z.array(z.string()),
+  media: z.array(attachmentSchema),
+  created_at: timeSchema,
+  edited_at: timeSchema.nullable(),
+  expires_at: timeSchema.nullable(),
+  like_count: z.int(),
+  comment_count: z.int(),
+  /** Null for everyone but the author. */
+  view_count: z.int().nullable(),
+  liked: z.boolean(),
+  viewed: z.boolean(),
+});
+
+/** Someone who liked or viewed a post, and when. */
+export const postVisitorSchema = publicProfileSchema.extend({ at: timeSchema });
+
+export const newCommentSchema = z.object({ body: writingSchema.min(1, refuseAs('empty_message')) });
+
+export const commentSchema = z.object({
+  id: idSchema,
+  post_id: idSchema,
+  author_id: idSchema,
+  author: publicProfileSchema,
+  body: z.string(),
+  created_at: timeSchema,
+});
+
+export type PostKind = z.infer<typeof postKindSchema>;
+export type NewPost = z.infer<typeof newPostSchema>;
+export type PostText = z.infer<typeof postTextSchema>;
+export type FeedQuery = z.infer<typeof feedQuerySchema>;
+export type Post = z.infer<typeof postSchema>;
+export type PostVisitor = z.infer<typeof postVisitorSchema>;
+export type Comment = z.infer<typeof commentSchema>;
+
+/** Why a file cannot be in a post of this kind, or null if it can. */
+export function whyUnfitFor(
+  postKind: PostKind,
+  file: { kind: string | undefined; duration_s?: number | null },
+): ErrorCode | null {
+  if (postKind === 'moment') return file.kind === 'image' ? null : 'not_a_photo';
+
+  if (file.kind === 'video') {
+    const fits = (file.duration_s ?? 0) <= MAX_VIDEO_SECONDS[postKind] + GRACE_SECONDS;
+    return fits ? null : `${postKind}_too_long`;
+  }
+
+  if (postKind === 'clip') return 'not_a_video';
+  return file.kind === 'image' ? null : 'not_a_photo_or_video';
+}

@@ -1,0 +1,68 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import type { Post } from '@tapri/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AuthorLine, Caption, LikeSurface, PlaybackBar, PostVideo, Scrim } from '@features/posts';
+import { Icon } from '@shared/components/Icon';
+import { useBottomSpace } from '@shared/navigation/useBottomSpace';
+
+import { ClipActions } from './ClipActions';
+
+// Tells the list that a change of state leaves the page's size alone.
+const SAME_SIZE = true;
+
+interface Props {
+  clip: Post;
+  isCurrent: boolean;
+  hasPlayer: boolean;
+  isMuted: boolean;
+}
+
+export function ClipPage({ clip, isCurrent, hasPlayer, isMuted }: Props): ReactNode {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomSpace();
+  const [isPaused, setIsPaused] = useRecyclingState(false, [clip.id, isCurrent]);
+  const [share, setShare] = useRecyclingState(0, [clip.id, hasPlayer]);
+  const [file] = clip.media;
+
+  return (
+    <View className="flex-1 justify-end overflow-hidden">
+      {hasPlayer && file && (
+        <PostVideo
+          key={clip.id}
+          file={file}
+          loops
+          isPaused={isPaused || !isCurrent}
+          isMuted={isMuted}
+          onProgress={played => setShare(played, SAME_SIZE)}
+        >
+          <LikeSurface
+            post={clip}
+            label={isPaused ? t('posts.play') : t('posts.pause')}
+            onTap={() => setIsPaused(!isPaused, SAME_SIZE)}
+          >
+            {isPaused && (
+              <View className="m-auto rounded-full bg-ground/60 p-4">
+                <Icon name="play-arrow" size={48} />
+              </View>
+            )}
+          </LikeSurface>
+        </PostVideo>
+      )}
+      <Scrim />
+
+      <View pointerEvents="box-none" className="gap-3 px-4" style={{ paddingBottom }}>
+        <View pointerEvents="box-none" className="flex-row items-end gap-3">
+          <View className="flex-1 gap-2">
+            <AuthorLine of={clip} />
+            <Caption post={clip} />
+          </View>
+          <ClipActions clip={clip} />
+        </View>
+        <PlaybackBar share={share} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+
+import { PlayersAllowedContext } from '@features/media';
+import { aLocalPhoto } from '@test/device/media';
+import { aPost, aServerWithPosts } from '@test/posts';
+import { renderScreen, renderSignedIn, tap } from '@test/render';
+
+import { ClipsScreen } from './ClipsScreen';
+
+const CLIPS = range(6).map(() => aPost({ kind: 'clip' }));
+
+async function openClips() {
+  const app = await renderSignedIn({ server: aServerWithPosts(CLIPS) });
+  await tap('Clips', 'tab');
+
+  return app;
+}
+
+/** Every mounted player, with the position of its clip in the feed. */
+function players() {
+  return screen.queryAllByTestId('video', { includeHiddenElements: true }).map(({ props }) => ({
+    ...props,
+    clip: CLIPS.findIndex(clip => props.source.uri.endsWith(clip.media[0].url)),
+  }));
+}
+
+function playing() {
+  return players().filter(player => !player.isPaused);
+}
+
+test('only the clip on screen plays, between two that are ready', async () => {
+  await openClips();
+
+  fireEvent(screen.UNSAFE_getByType(FlashList.type), 'scroll', {
+    nativeEvent: { contentOffset: { y: 2 * initialWindowMetrics.frame.height } },
+  });
+
+  expect(players()).toMatchObject([
+    { clip: 1, isPaused: true },
+    { clip: 2, isPaused: false },
+    { clip: 3, isPaused: true },
+  ]);
+});
+
+test('Mute silences the clip and leaves it playing', async () => {
+  await openClips();
+
+  await tap('Mute');
+
+  expect(playing()).toMatchObject([{ isMuted: true }]);
+});
+
+describe('the sound stops when the member', () => {
+  test('changes tab', async () => {
+    await openClips();
+
+    await tap('Home', 'tab');
+
+    expect(playing()).toEqual([]);
+  });
+
+  test('leaves the app', async () => {
+    const { device } = await openClips();
+
+    await act(async () => device.lifecycle.setState({ isInFront: false }));
+
+    expect(playing()).toEqual([]);
+  });
+
+  test('is in a call', async () => {
+    const InCall = () => (
+      <PlayersAllowedContext value={false}>
+        <ClipsScreen />
+      </PlayersAllowedContext>
+    );
+
+    await renderScreen(InCall, { server: aServerWithPosts(CLIPS) });
+
+    expect(players()).toEqual([]);
+  });
+});
+
+test('recording without the camera explains, and links to settings', async () => {
+  const { device } = await openClips();
+  device.permissions.request.mockResolvedValue(false);
+
+  await tap('Record a clip');
+  await tap('Open settings');
+
+  expect(device.permissions.openSettings).toHaveBeenCalled();
+});
+
+test('a video that is too long is refused before any upload', async () => {
+  const { device } = await openClips();
+  device.pickers.gallery.mockResolvedValue([aLocalPhoto({ mime: 'video/mp4', duration_s: 61 })]);
+
+  await tap('Pick a video');
+
+  expect(screen.getByText('A clip can be up to 60 seconds long.')).toBeVisible();
+});

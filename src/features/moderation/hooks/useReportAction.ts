@@ -1,0 +1,17 @@
+import type { ReportTarget } from '@tapri/contract';
+import { useTranslation } from 'react-i18next';
+
+import type { MenuAction } from '@shared/components/Dialogs';
+import { useAppNavigation } from '@shared/navigation/routes';
+
+/** Makes the Report row for the menu of a post, comment or message. */
+export function useReportAction(): (target: ReportTarget, authorId: string) => MenuAction {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (target, authorId) => ({
+    label: t('moderation.report'),
+    icon: 'flag',
+    onPress: () => navigation.navigate('Report', { target, authorId }),
+  });
+}

@@ -1,0 +1,5 @@
+export { ModerationRow } from './components/ModerationRow';
+export { useReportAction } from './hooks/useReportAction';
+export { moderationEn } from './locales/en';
+export { ModerationScreen } from './screens/ModerationScreen';
+export { ReportScreen } from './screens/ReportScreen';

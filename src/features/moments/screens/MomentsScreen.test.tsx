@@ -1,0 +1,111 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { BILAL, ME } from '@test/builders';
+import { aPost, aServerWithPosts } from '@test/posts';
+import { fillIn, renderSignedIn, tap, wait } from '@test/render';
+import { aRefusal } from '@test/server';
+
+async function openFeed(posts, answers?) {
+  const app = await renderSignedIn({ server: aServerWithPosts(posts, answers) });
+  await tap('Moments', 'tab');
+
+  return app;
+}
+
+test('the feed loads only the small version of a photo', async () => {
+  const { device } = await openFeed([aPost()]);
+
+  expect(device.files.download.mock.calls).toMatchObject([[{ name: 'small.webp' }]]);
+});
+
+test('a double tap likes a photo without opening it', async () => {
+  await openFeed([aPost()]);
+
+  fireEvent.press(screen.getByLabelText('Photo 1 of 1'));
+  await tap('Photo 1 of 1');
+
+  expect(screen.getByText('1 like')).toBeVisible();
+  expect(screen.queryByLabelText('Zoom')).toBeNull();
+});
+
+test('a single tap opens a photo in the viewer', async () => {
+  await openFeed([aPost()]);
+
+  await tap('Photo 1 of 1');
+
+  expect(screen.getByLabelText('Zoom')).toBeVisible();
+});
+
+test('a like that fails is taken back', async () => {
+  const { server } = await openFeed([aPost({ like_count: 2 })]);
+  server.goDown();
+
+  await tap('Like');
+
+  expect(screen.getByText('2 likes')).toBeVisible();
+  expect(screen.getByText("You're offline")).toBeVisible();
+});
+
+test('an edit shows in the feed', async () => {
+  const post = aPost({ author: ME });
+  await openFeed([post], { [`PATCH /posts/${post.id}`]: changes => ({ ...post, ...changes }) });
+  await tap('More');
+  await tap('Edit');
+
+  await fillIn('Text', 'Sunset');
+  await tap('Save');
+
+  expect(screen.getByText('Sunset')).toBeVisible();
+});
+
+test('a post comes back when deleting it fails', async () => {
+  const { server } = await openFeed([aPost({ author: ME })]);
+  server.goDown();
+
+  await tap('More');
+  await tap('Delete');
+  await wait();
+  await tap('Delete');
+
+  expect(screen.getByText('Sunrise')).toBeVisible();
+  expect(screen.getByText("You're offline")).toBeVisible();
+});
+
+test('a hidden post leaves the open feed, and its photo leaves the phone', async () => {
+  const post = aPost();
+  const { server, device } = await openFeed([post]);
+  server.routes[`GET /posts/${post.id}`] = aRefusal('not_found');
+
+  server.socket.push('post.changed', { id: post.id });
+  await wait();
+
+  expect(screen.getByText('No Moments yet')).toBeVisible();
+  expect(device.files.forgetDownloads).toHaveBeenCalledWith(post.media[0].id);
+});
+
+test("a friend's new post waits behind New posts", async () => {
+  const posts = [aPost()];
+  const { server } = await openFeed(posts);
+  posts.unshift(aPost({ text: 'Dosa?' }));
+  await act(async () => server.socket.push('post.new', posts[0]));
+
+  await tap('New posts');
+
+  expect(screen.getByText('Dosa?')).toBeVisible();
+});
+
+test('a report gives its reason, and is followed by an offer to block', async () => {
+  const post = aPost();
+  const answers = { 'POST /reports': {}, [`GET /profiles/${BILAL.id}`]: BILAL };
+  const { server } = await openFeed([post], answers);
+  await tap('More');
+  await tap('Report');
+
+  await tap('Spam', 'radio');
+  await tap('Send report');
+
+  expect(server.received('POST /reports')).toEqual([
+    { target_type: 'post', target_id: post.id, reason: 'Spam' },
+  ]);
+  expect(screen.getByText('Block Bilal Khan?')).toBeVisible();
+});

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NewPostsPill, useFeed } from '@features/posts';
+import { RingRow } from '@features/updates';
+import { EmptyState } from '@shared/components/EmptyState';
+import { TabHeader } from '@shared/components/Header';
+import { IconButton } from '@shared/components/IconButton';
+import { PagedListView } from '@shared/components/PagedListView';
+import { Screen } from '@shared/components/Screen';
+import { useAppNavigation } from '@shared/navigation/routes';
+
+import { MomentCard } from '../components/MomentCard';
+
+export function MomentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const moments = useFeed('moment');
+  const updates = useFeed('update');
+  const [isAtTop, setIsAtTop] = useState(true);
+
+  const compose = (): void => navigation.navigate('NewMoment');
+  const refetch = (): Promise<unknown> => Promise.all([moments.refetch(), updates.refetch()]);
+
+  return (
+    <Screen>
+      <TabHeader title={t('moments.title')}>
+        <IconButton icon="edit" variant="primary" label={t('posts.new.moment')} onPress={compose} />
+      </TabHeader>
+
+      <View className="flex-1">
+        <PagedListView
+          list={{ ...moments, refetch }}
+          ListHeaderComponent={RingRow}
+          renderItem={({ item }) => <MomentCard post={item} />}
+          // New posts come into view at the top, and keep out of the way further down.
+          maintainVisibleContentPosition={{ disabled: isAtTop }}
+          onScroll={event => setIsAtTop(event.nativeEvent.contentOffset.y <= 0)}
+          empty={
+            <EmptyState
+              icon="auto-awesome"
+              title={t('moments.empty')}
+              hint={t('moments.emptyHint')}
+              action={{ label: t('moments.share'), onPress: compose }}
+            />
+          }
+        />
+        <NewPostsPill kind="moment" />
+      </View>
+    </Screen>
+  );
+}

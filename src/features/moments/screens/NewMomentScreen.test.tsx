@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { aLocalPhoto } from '@test/device/media';
+import { anImage, aServerWithPosts } from '@test/posts';
+import { fillIn, renderSignedIn, tap } from '@test/render';
+import { aRefusal } from '@test/server';
+
+async function aDraftWith(photoCount, answers = {}) {
+  const { server, device } = await renderSignedIn({
+    server: aServerWithPosts([], { 'POST /media': () => anImage(), 'POST /posts': {}, ...answers }),
+  });
+  device.pickers.gallery.mockResolvedValue(
+    range(photoCount).map(index => aLocalPhoto({ uri: `picked://${index}.jpg` })),
+  );
+
+  await tap('Moments', 'tab');
+  await tap('New Moment');
+  await fillIn("What's happening?", 'Chai time');
+  await tap('Add photos');
+  await tap('Gallery');
+
+  return server;
+}
+
+test('an eleventh photo is refused, and the other ten stay', async () => {
+  await aDraftWith(11);
+
+  expect(screen.getByText('A Moment holds up to 10 photos.')).toBeVisible();
+  expect(screen.getByText('Photos · 10 of 10')).toBeVisible();
+});
+
+test('a file that is not a photo is pointed out, and the draft stays', async () => {
+  await aDraftWith(1, { 'POST /media': anImage({ kind: 'file' }) });
+
+  await tap('Post');
+
+  expect(screen.getByText("Can't use this")).toBeVisible();
+  expect(screen.getByDisplayValue('Chai time')).toBeVisible();
+});
+
+test('Retry after a failed upload sends only what is missing', async () => {
+  const [first, second] = [anImage(), anImage()];
+  const uploads = [first, aRefusal('internal_error'), second];
+  const server = await aDraftWith(2, { 'POST /media': () => uploads.shift() });
+  await tap('Post');
+
+  await tap('Retry');
+
+  expect(server.received('POST /posts')).toMatchObject([
+    { text: 'Chai time', media_ids: [first.id, second.id] },
+  ]);
+});
+
+test('Retry after a lost answer repeats the client id', async () => {
+  const server = await aDraftWith(1, { 'POST /posts': aRefusal('internal_error') });
+  await tap('Post');
+
+  await tap('Retry');
+
+  const [first, second] = server.received('POST /posts');
+  expect(second.client_id).toBe(first.client_id);
+});
+
+test('posting closes the composer', async () => {
+  await aDraftWith(1);
+
+  await tap('Post');
+
+  expect(screen.queryByDisplayValue('Chai time')).toBeNull();
+});
+
+test('leaving a draft asks first', async () => {
+  await aDraftWith(1);
+
+  await tap('Back');
+
+  expect(screen.getByText('Discard what you started?')).toBeVisible();
+});

@@ -1,0 +1,55 @@
+import type { Attachment } from '@tapri/contract';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Player } from '@features/media';
+import { ErrorState } from '@shared/components/ErrorState';
+import type { VideoProps } from '@shared/device/media';
+import { useIsOnline } from '@shared/device/useDevice';
+import { ApiError } from '@shared/services/apiError';
+import { useSession } from '@shared/session/useSession';
+import { colors } from '@shared/theme/tokens';
+
+import { fitOf } from '../fit';
+
+export interface PostVideoProps extends Pick<
+  VideoProps,
+  'isPaused' | 'isMuted' | 'loops' | 'onEnd'
+> {
+  file: Attachment;
+  /** From 0 to 1. */
+  onProgress: (share: number) => void;
+  /** What takes taps. It lies over the video, and under Retry. */
+  children: ReactNode;
+}
+
+/** A full-screen video, with a spinner until it has loaded and Retry if it fails. */
+export function PostVideo({ file, onProgress, children, ...player }: PostVideoProps): ReactNode {
+  const { sourceOf } = useSession();
+  const isOnline = useIsOnline();
+  const [state, setState] = useState<'loading' | 'ready' | 'failed'>('loading');
+
+  return (
+    <View className="absolute inset-0 justify-center">
+      {state !== 'failed' && (
+        <Player
+          {...player}
+          source={sourceOf(file.url)}
+          fit={fitOf(file)}
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setState('ready')}
+          onProgress={seconds => onProgress(seconds / (file.duration_s || 1))}
+          onError={() => setState('failed')}
+        />
+      )}
+      {state === 'loading' && <ActivityIndicator size="large" color={colors.accent} />}
+      {children}
+      {state === 'failed' && (
+        <ErrorState
+          error={isOnline ? null : new ApiError('offline')}
+          onRetry={() => setState('loading')}
+        />
+      )}
+    </View>
+  );
+}

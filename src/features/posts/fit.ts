@@ -1,0 +1,8 @@
+import type { Attachment } from '@tapri/contract';
+
+const TALL = 1.6;
+
+/** What is about as tall as a phone fills the screen. Anything wider is shown whole. */
+export function fitOf({ width, height }: Attachment): 'cover' | 'contain' {
+  return width && height && height / width >= TALL ? 'cover' : 'contain';
+}

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { postTextSchema, type PostKind, type PostText } from '@tapri/contract';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { v4 as newId, v5 as derivedId } from 'uuid';
+
+import type { LocalFile } from '@shared/device/media';
+import { useSession } from '@shared/session/useSession';
+
+import { postService } from '../services/postService';
+import { FEEDS_KEY } from '../store/postCache';
+import { useLeaveWhenSaved } from './useLeaveWhenSaved';
+import { useUploads } from './useUploads';
+
+export interface Draft {
+  kind: PostKind;
+  control: Control<PostText>;
+  files: LocalFile[];
+  setFiles: (files: LocalFile[]) => void;
+  unfitFile: LocalFile | null;
+  isStarted: boolean;
+  isPosting: boolean;
+  progress: number;
+  error: Error | null;
+  post: () => void;
+}
+
+/** A post in the making. A failure leaves it as it was, and success closes its screen. */
+export function useDraft(kind: PostKind, initialFiles: LocalFile[] = []): Draft {
+  const { api, queryClient } = useSession();
+  const [draftId] = useState(() => newId());
+  const [files, setFiles] = useState(initialFiles);
+  const form = useForm({ resolver: zodResolver(postTextSchema), defaultValues: { text: '' } });
+  const uploads = useUploads(kind, draftId);
+
+  const posting = useMutation({
+    async mutationFn({ text }: PostText) {
+      const content = { kind, text, media_ids: await uploads.send(files) };
+
+      // A retry repeats the id, so a lost answer makes no second post. A changed draft gets a new one.
+      const client_id = derivedId(JSON.stringify(content), draftId);
+      await postService.create(api, { ...content, client_id });
+    },
+    onSuccess: () => void queryClient.resetQueries({ queryKey: [...FEEDS_KEY, kind] }),
+  });
+
+  const isStarted = form.formState.isDirty || files.length > 0;
+  useLeaveWhenSaved({ isStarted, isSaved: posting.isSuccess });
+
+  return {
+    kind,
+    control: form.control,
+    files,
+    setFiles(chosen) {
+      setFiles(chosen);
+      posting.reset();
+    },
+    unfitFile: uploads.unfitFile,
+    isStarted,
+    isPosting: posting.isPending,
+    progress: uploads.progress,
+    error: posting.error,
+    post: () => void form.handleSubmit(fields => posting.mutate(fields))(),
+  };
+}

@@ -1,0 +1,64 @@
+import {
+  listOf,
+  postSchema,
+  postVisitorSchema,
+  type FeedQuery,
+  type List,
+  type NewPost,
+  type Post,
+  type PostText,
+  type PostVisitor,
+} from '@tapri/contract';
+
+import type { Api } from '@shared/services/api';
+import { codeOf } from '@shared/services/apiError';
+
+export type Visits = 'likes' | 'views';
+
+export const postService = {
+  async list(api: Api, feed: FeedQuery, cursor?: string): Promise<List<Post>> {
+    const response = await api.get('/posts', { params: { ...feed, cursor } });
+    return listOf(postSchema).parse(response.data);
+  },
+
+  /** Null when the post has gone, or is not for this member. */
+  async find(api: Api, id: string): Promise<Post | null> {
+    try {
+      return postSchema.parse((await api.get(`/posts/${id}`)).data);
+    } catch (error) {
+      if (codeOf(error) === 'not_found') return null;
+      throw error;
+    }
+  },
+
+  async create(api: Api, draft: NewPost): Promise<void> {
+    await api.post('/posts', draft);
+  },
+
+  async edit(api: Api, id: string, changes: PostText): Promise<Post> {
+    const response = await api.patch(`/posts/${id}`, changes);
+    return postSchema.parse(response.data);
+  },
+
+  async delete(api: Api, id: string): Promise<void> {
+    await api.delete(`/posts/${id}`);
+  },
+
+  async setLiked(api: Api, id: string, isLiked: boolean): Promise<void> {
+    await api.request({ method: isLiked ? 'put' : 'delete', url: `/posts/${id}/like` });
+  },
+
+  async recordView(api: Api, id: string): Promise<void> {
+    await api.put(`/posts/${id}/view`);
+  },
+
+  async listVisitors(
+    api: Api,
+    id: string,
+    visits: Visits,
+    cursor?: string,
+  ): Promise<List<PostVisitor>> {
+    const response = await api.get(`/posts/${id}/${visits}`, { params: { cursor } });
+    return listOf(postVisitorSchema).parse(response.data);
+  },
+};

@@ -1,0 +1,37 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Post } from '@tapri/contract';
+
+import { itemsIn, withChanged, type Pages } from '@shared/hooks/usePagedList';
+
+export const POSTS_KEY = ['posts'];
+export const FEEDS_KEY = [...POSTS_KEY, 'feed'];
+
+export function postKey(id: string): string[] {
+  return [...POSTS_KEY, 'one', id];
+}
+
+/** Under this key are a post's comments, likes and views. */
+export function responsesKey(id: string): string[] {
+  return [...POSTS_KEY, 'responses', id];
+}
+
+export function cachedPost(cache: QueryClient, id: string): Post | undefined {
+  const inFeeds = cache
+    .getQueriesData<Pages<Post>>({ queryKey: FEEDS_KEY })
+    .flatMap(([, pages]) => (pages ? itemsIn(pages) : []));
+
+  return cache.getQueryData<Post | null>(postKey(id)) ?? inFeeds.find(post => post.id === id);
+}
+
+/** Changes a post wherever it is shown, or removes it if `change` gives null. */
+export function changePost(
+  cache: QueryClient,
+  id: string,
+  change: (post: Post) => Post | null,
+): void {
+  cache.setQueryData<Post | null>(postKey(id), post => post && change(post));
+  cache.setQueriesData<Pages<Post>>(
+    { queryKey: FEEDS_KEY },
+    pages => pages && withChanged(pages, id, change),
+  );
+}

@@ -1,0 +1,3 @@
+export { RingRow } from './components/RingRow';
+export { updatesEn } from './locales/en';
+export { UpdateScreen } from './screens/UpdateScreen';

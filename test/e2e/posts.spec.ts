@@ -1,0 +1,95 @@
+import { aMember, twoFriends } from './support/api';
+import { runSql } from './support/database';
+import { expect, test } from './support/fixtures';
+import { aPicture, pickWith, VIDEO } from './support/posts';
+import { openTab, shown, tap } from './support/steps';
+
+test('a Moment is posted, liked and commented on', async ({ phoneOf }) => {
+  const { asha, bilal } = await twoFriends();
+  const [ashaPhone, bilalPhone] = [await phoneOf(asha), await phoneOf(bilal)];
+
+  await openTab(ashaPhone, 'Moments');
+  await tap(ashaPhone, 'New Moment');
+  await ashaPhone.getByLabel("What's happening?").fill('Worth the alarm');
+  await tap(ashaPhone, 'Add photos');
+  await pickWith(ashaPhone, 'Gallery', await aPicture());
+  await tap(ashaPhone, 'Post');
+  await expect(ashaPhone.getByLabel('Photo 1 of 1')).toBeVisible();
+
+  await openTab(bilalPhone, 'Moments');
+  await bilalPhone.getByLabel('Photo 1 of 1').dblclick();
+  await expect(shown(ashaPhone, '1 like')).toBeVisible();
+
+  await tap(bilalPhone, '0 comments');
+  await bilalPhone.getByLabel('Add a comment').fill('That sky!');
+  await tap(bilalPhone, 'Send');
+  await tap(ashaPhone, '1 comment');
+  await expect(shown(ashaPhone, 'That sky!')).toBeVisible();
+});
+
+test('a reported Moment that a moderator hides leaves the open feed', async ({ phoneOf }) => {
+  const [{ asha, bilal }, moderator] = [await twoFriends(), await aMember('Nisha Menon')];
+  await runSql("update profiles set role = 'moderator' where id = $1", [moderator.id]);
+  await asha.http.post('/posts', { kind: 'moment', text: 'Free money' });
+  const [bilalPhone, moderatorPhone] = [await phoneOf(bilal), await phoneOf(moderator)];
+
+  await openTab(bilalPhone, 'Moments');
+  await tap(bilalPhone, 'More');
+  await tap(bilalPhone, 'Report');
+  await bilalPhone.getByRole('radio', { name: 'Scam or fraud' }).click();
+  await tap(bilalPhone, 'Send report');
+  await tap(bilalPhone, 'Done');
+  await expect(shown(bilalPhone, 'Free money')).toBeVisible();
+
+  await tap(moderatorPhone, /Settings/);
+  await tap(moderatorPhone, 'Moderation queue');
+  await tap(moderatorPhone, 'Hide');
+  await expect(shown(moderatorPhone, 'Hide this for everyone?')).toBeVisible();
+  await tap(moderatorPhone, 'Hide');
+  await expect(shown(bilalPhone, 'No Moments yet')).toBeVisible();
+});
+
+test('an Update posted 25 hours ago no longer appears to friends', async ({ phoneOf }) => {
+  const { asha, bilal } = await twoFriends();
+  const [ashaPhone, bilalPhone] = [await phoneOf(asha), await phoneOf(bilal)];
+  await openTab(bilalPhone, 'Moments');
+
+  await openTab(ashaPhone, 'Moments');
+  await tap(ashaPhone, 'New Update');
+  await pickWith(ashaPhone, 'Gallery', await aPicture());
+  await tap(ashaPhone, 'Post');
+  await tap(bilalPhone, 'New Updates from Asha Rao');
+  await tap(bilalPhone, 'Pause');
+
+  await runSql(
+    `update posts
+     set created_at = created_at - interval '25 hours', expires_at = expires_at - interval '25 hours'
+     where author_id = $1`,
+    [asha.id],
+  );
+  await tap(bilalPhone, 'Close');
+
+  await expect(bilalPhone.getByLabel('New Update', { exact: true })).toBeVisible();
+  await expect(bilalPhone.getByLabel('Updates from Asha Rao')).toHaveCount(0);
+});
+
+test('a clip plays, and is shared to a chat where it plays too', async ({ phoneOf }) => {
+  const { asha, bilal } = await twoFriends();
+  const [ashaPhone, bilalPhone] = [await phoneOf(asha), await phoneOf(bilal)];
+  const secondsPlayedOn = phone => () => phone.locator('video').evaluate(video => video.currentTime);
+
+  await openTab(ashaPhone, 'Clips');
+  await pickWith(ashaPhone, 'Record a clip', VIDEO);
+  await ashaPhone.getByLabel('Add a caption').fill('Gokarna');
+  await tap(ashaPhone, 'Post');
+  await expect(shown(ashaPhone, 'Share')).toBeVisible();
+  await expect.poll(secondsPlayedOn(ashaPhone)).toBeGreaterThan(0.5);
+
+  await tap(ashaPhone, 'Share');
+  await tap(ashaPhone, /Bilal Khan/);
+
+  await openTab(bilalPhone, 'Chats');
+  await tap(bilalPhone, /Asha Rao/);
+  await tap(bilalPhone, /Gokarna/);
+  await expect.poll(secondsPlayedOn(bilalPhone)).toBeGreaterThan(0.5);
+});

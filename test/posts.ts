@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import { BILAL } from './builders';
+import { aList, aServer } from './server';
+
+export function anImage(fields = {}) {
+  const id = randomUUID();
+
+  return {
+    id,
+    url: `/media/${id}.jpg`,
+    mime: 'image/jpeg',
+    size_bytes: 2048,
+    name: 'sunset.jpg',
+    kind: 'image',
+    width: 1200,
+    height: 800,
+    duration_s: null,
+    ...fields,
+  };
+}
+
+export function aPost({ author = BILAL, kind = 'moment', ...fields } = {}) {
+  const file = anImage(kind === 'clip' ? { kind: 'video', duration_s: 10 } : {});
+
+  return {
+    id: randomUUID(),
+    author_id: author.id,
+    author,
+    kind,
+    text: 'Sunrise',
+    media_urls: [file.url],
+    media: [file],
+    created_at: new Date().toISOString(),
+    edited_at: null,
+    expires_at: null,
+    like_count: 0,
+    comment_count: 0,
+    view_count: null,
+    liked: false,
+    viewed: false,
+    ...fields,
+  };
+}
+
+/** A backend whose feeds hold these posts, newest first. */
+export function aServerWithPosts(posts, answers = {}) {
+  const server = aServer({
+    'GET /posts': ({ kind }) => aList(posts.filter(post => post.kind === kind)),
+    ...answers,
+  });
+
+  for (const post of posts) {
+    server.routes[`GET /posts/${post.id}`] = post;
+    server.routes[`PUT /posts/${post.id}/like`] = {};
+    server.routes[`PUT /posts/${post.id}/view`] = () => void (post.viewed = true);
+  }
+
+  return server;
+}
