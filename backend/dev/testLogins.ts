@@ -5,6 +5,7 @@ export const TEST_LOGINS = {
   zoya: { display_name: 'Zoya Khan', identifier: '+919000000003' },
   rohan: { display_name: 'रोहन', identifier: '+919000000004' },
   kabir: { display_name: 'Kabir Singh', identifier: '+919000000005' },
+  nisha: { display_name: 'Nisha (moderator)', identifier: '+919000000006' },
   anna: { display_name: "Anna D'Souza", identifier: 'anna@example.com' },
 };
 

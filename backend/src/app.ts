@@ -14,6 +14,9 @@ import { friendsRouter } from './modules/friends/friends.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
+import { moderationRouter } from './modules/moderation/moderation.router';
+import { postsRouter } from './modules/posts/posts.router';
+import { responsesRouter } from './modules/posts/responses.router';
 import { presenceRouter } from './modules/presence/presence.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
@@ -46,6 +49,9 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(conversationsRouter());
   app.use(messagesRouter());
   app.use(catchUpRouter());
+  app.use(postsRouter(context));
+  app.use(responsesRouter(context));
+  app.use(moderationRouter(context));
   app.use(tilesRouter());
   app.use(investingRouter());
 

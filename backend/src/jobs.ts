@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
+import { purgeOldUpdates } from './modules/posts/posts.jobs';
 
 interface Job {
   cron: string;
@@ -12,6 +13,7 @@ interface Job {
 
 const JOBS: Record<string, Job> = {
   'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
+  'purge-old-updates': { cron: '0 * * * *', run: purgeOldUpdates },
 };
 
 /** Starts the job queue. However many servers run, each scheduled run happens on one. */

@@ -36,6 +36,16 @@ export const ERRORS = {
   file_too_large: { status: 413, message: 'File too large' },
   invalid_range: { status: 416, message: 'The file has no such part.' },
 
+  empty_post: { status: 400, message: 'Write something or add a photo.' },
+  text_too_long: { status: 400, message: 'Keep it to 2,200 characters.' },
+  too_many_photos: { status: 400, message: 'A Moment holds up to 10 photos.' },
+  one_file_needed: { status: 400, message: 'An Update or a clip needs exactly one file.' },
+  not_a_video: { status: 400, message: "That file isn't a video we can use." },
+  not_a_photo_or_video: { status: 400, message: "That file isn't a photo or video we can use." },
+  update_too_long: { status: 400, message: 'An Update can be up to 30 seconds long.' },
+  clip_too_long: { status: 400, message: 'A clip can be up to 60 seconds long.' },
+  invalid_reason: { status: 400, message: 'Give a reason of up to 500 characters.' },
+
   empty_message: { status: 400, message: 'Write something first.' },
   message_too_long: { status: 400, message: 'A message holds up to 4,096 characters.' },
 } as const;

@@ -7,8 +7,9 @@ import {
   newMessageSchema,
   receiptSchema,
 } from './chats';
-import { emptySchema, idSchema, timeSchema } from './common';
+import { emptySchema, idParamsSchema, idSchema, timeSchema } from './common';
 import { otherMemberSchema } from './friends';
+import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
 const clientEvents = {
@@ -29,6 +30,8 @@ const serverEvents = {
   typing: z.object({ conversation_id: idSchema, profile_id: idSchema }),
   presence: presenceSchema,
   'friendship.changed': otherMemberSchema,
+  'post.new': postEventSchema,
+  'post.changed': idParamsSchema,
 };
 
 export type ClientEvent = keyof typeof clientEvents;

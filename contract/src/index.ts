@@ -6,6 +6,8 @@ export * from './events';
 export * from './friends';
 export * from './investing';
 export * from './media';
+export * from './posts';
 export * from './presence';
 export * from './profiles';
+export * from './reports';
 export * from './tiles';

@@ -2,12 +2,17 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import { authEn } from '@features/auth';
 import { chatsEn } from '@features/chats';
+import { clipsEn } from '@features/clips';
 import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
 import { mediaEn } from '@features/media';
+import { moderationEn } from '@features/moderation';
+import { momentsEn } from '@features/moments';
+import { postsEn } from '@features/posts';
 import { profileEn } from '@features/profile';
 import { settingsEn } from '@features/settings';
+import { updatesEn } from '@features/updates';
 import { commonEn, errorsEn } from '@shared/i18n/en';
 
 const en = {
@@ -15,12 +20,17 @@ const en = {
   errors: errorsEn,
   auth: authEn,
   chats: chatsEn,
+  clips: clipsEn,
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
   media: mediaEn,
+  moderation: moderationEn,
+  moments: momentsEn,
+  posts: postsEn,
   profile: profileEn,
   settings: settingsEn,
+  updates: updatesEn,
 };
 
 declare module 'i18next' {

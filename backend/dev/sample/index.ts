@@ -2,6 +2,7 @@ import type { ServerOptions } from '../../src/context';
 import { profiles } from '../../src/modules/profiles/profiles.tables';
 import { loadSampleChats } from './chats';
 import { loadSamplePeople } from './people';
+import { loadSamplePosts } from './posts';
 
 /** Fills a database that has no members yet, and leaves any other alone. */
 export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
@@ -9,4 +10,5 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
 
   const people = await loadSamplePeople(server);
   await loadSampleChats(server, people);
+  await loadSamplePosts(server, people);
 }

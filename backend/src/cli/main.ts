@@ -1,11 +1,13 @@
 import { Command } from 'commander';
 
 import { exitWithReason } from '../exit';
+import { moderatorsCommand } from './moderators.command';
 import { tilesCommand } from './tiles.command';
 import { withOwner } from './withOwner';
 
 new Command('tapri')
   .description('Operator commands. They need the settings DATABASE_URL and MEDIA_DIR.')
+  .addCommand(moderatorsCommand(withOwner))
   .addCommand(tilesCommand(withOwner))
   .parseAsync()
   .catch(exitWithReason);

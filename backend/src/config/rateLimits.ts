@@ -15,6 +15,9 @@ export const RATE_LIMITS = {
   friendRequestsPerMember: { count: 100, seconds: HOUR },
   contactMatchesPerMember: { count: 20, seconds: DAY },
   uploadsPerMember: { count: 300, seconds: HOUR },
+  postsPerMember: { count: 60, seconds: HOUR },
+  commentsPerMember: { count: 300, seconds: HOUR },
+  reportsPerMember: { count: 60, seconds: HOUR },
   eventsPerMember: { count: 600, seconds: 10 },
 } satisfies Record<string, RateLimit>;
 

@@ -2,17 +2,29 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ConversationScreen, NewChatScreen } from '@features/chats';
+import { ClipScreen } from '@features/clips';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
+import { ModerationScreen, ReportScreen } from '@features/moderation';
+import { NewMomentScreen } from '@features/moments';
+import {
+  CaptionScreen,
+  CommentsScreen,
+  EditPostScreen,
+  useLivePosts,
+  VisitorsScreen,
+} from '@features/posts';
 import { MemberProfileScreen } from '@features/profile';
 import { SettingsScreen } from '@features/settings';
+import { UpdateScreen } from '@features/updates';
 
 import { NAVIGATION_THEME, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function MemberNavigator(): ReactNode {
   useLiveFriends();
+  useLivePosts();
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
@@ -24,6 +36,15 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Friends" component={FriendsScreen} />
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
+        <Stack.Screen name="NewMoment" component={NewMomentScreen} />
+        <Stack.Screen name="Caption" component={CaptionScreen} />
+        <Stack.Screen name="EditPost" component={EditPostScreen} />
+        <Stack.Screen name="Comments" component={CommentsScreen} />
+        <Stack.Screen name="Visitors" component={VisitorsScreen} />
+        <Stack.Screen name="Update" component={UpdateScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Clip" component={ClipScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
       </Stack.Navigator>

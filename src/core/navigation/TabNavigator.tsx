@@ -6,7 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatsScreen, useUnreadChatCount } from '@features/chats';
+import { ClipsScreen } from '@features/clips';
 import { HomeScreen } from '@features/home';
+import { MomentsScreen } from '@features/moments';
 import { Icon, type IconName } from '@shared/components/Icon';
 import type { TabRoutes } from '@shared/navigation/routes';
 
@@ -29,6 +31,16 @@ export function TabNavigator(): ReactNode {
         name="Chats"
         component={ChatsScreen}
         options={tab(t('chats.title'), 'chat-bubble', unreadChats)}
+      />
+      <Tabs.Screen
+        name="Moments"
+        component={MomentsScreen}
+        options={tab(t('moments.title'), 'auto-awesome')}
+      />
+      <Tabs.Screen
+        name="Clips"
+        component={ClipsScreen}
+        options={tab(t('clips.title'), 'play-circle')}
       />
       <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('home.title'), 'grid-view')} />
     </Tabs.Navigator>

@@ -8,6 +8,7 @@ export const commonEn = {
   close: 'Close',
   done: 'Done',
   retry: 'Retry',
+  showMore: 'Show more',
   loading: 'Loading',
   online: 'online',
   openSettings: 'Open settings',

@@ -4,10 +4,14 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Attachment } from '@tapri/contract';
+import type { Attachment, ReportTarget } from '@tapri/contract';
+
+import type { LocalFile } from '../device/media';
 
 export type TabRoutes = {
   Chats: undefined;
+  Moments: undefined;
+  Clips: undefined;
   Home: undefined;
 };
 
@@ -23,6 +27,16 @@ export type Routes = {
   Friends: undefined;
   Contacts: undefined;
   MemberProfile: { profileId: string };
+  NewMoment: undefined;
+  Caption: { kind: 'update' | 'clip'; file: LocalFile };
+  EditPost: { postId: string };
+  Comments: { postId: string };
+  Visitors: { postId: string; visits: 'likes' | 'views' };
+  Update: { postId: string };
+  Clip: { postId: string };
+  ShareClip: { postId: string };
+  Report: { target: ReportTarget; authorId: string };
+  Moderation: undefined;
   Settings: undefined;
   Investing: undefined;
 };

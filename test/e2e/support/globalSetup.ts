@@ -9,6 +9,7 @@ export default async function globalSetup() {
   const { build, preview } = await import('vite');
   const backend = await startScratchServer();
   process.env.VITE_SERVER_URL = backend.url;
+  process.env.JOURNEY_DATABASE_URL = backend.databaseUrl;
 
   const outDir = await mkdtemp(path.join(tmpdir(), 'tapri-preview-'));
   const config = {

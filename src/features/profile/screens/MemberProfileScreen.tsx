@@ -6,11 +6,11 @@ import { Avatar } from '@shared/components/Avatar';
 import { Header } from '@shared/components/Header';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
-import { ScrollBody } from '@shared/components/ScrollBody';
 import { Text } from '@shared/components/Text';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { MemberActions } from '../components/MemberActions';
+import { MemberPosts } from '../components/MemberPosts';
 
 export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): ReactNode {
   const query = usePublicProfile(route.params.profileId);
@@ -21,7 +21,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
 
       <QueryView query={query} skeleton="rows">
         {profile => (
-          <ScrollBody>
+          <MemberPosts profileId={profile.id}>
             <View className="items-center gap-1">
               <Avatar of={profile} size="large" />
               <Text role="heading" variant="display" className="pt-3 text-center">
@@ -30,7 +30,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
               <Text color="secondary">@{profile.handle}</Text>
             </View>
             <MemberActions profile={profile} />
-          </ScrollBody>
+          </MemberPosts>
         )}
       </QueryView>
     </Screen>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonRow } from '@features/friends';
+import { ModerationRow } from '@features/moderation';
 import { useDialogs } from '@shared/components/Dialogs';
 import { Header } from '@shared/components/Header';
 import { Icon } from '@shared/components/Icon';
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactNode {
         <RowGroup>
           <PersonRow profile={profile} />
         </RowGroup>
+        <ModerationRow />
         <RowGroup>
           <ListRow
             title={t('settings.signOut')}
