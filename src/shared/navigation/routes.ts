@@ -8,6 +8,8 @@ import type { Attachment, ReportTarget } from '@tapri/contract';
 
 import type { LocalFile } from '../device/media';
 
+import type { LocalFile } from '../device/media';
+
 export type TabRoutes = {
   Chats: undefined;
   Moments: undefined;
@@ -22,7 +24,13 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewChat: undefined;
-  Conversation: { conversationId: string };
+  NewGroup: undefined;
+  Conversation: { conversationId: string; messageId?: string };
+  GroupInfo: { conversationId: string };
+  AddMembers: { conversationId: string };
+  ReadBy: { conversationId: string; messageId: string };
+  SendFiles: { conversationId: string; files: LocalFile[]; replyToId?: string };
+  Starred: undefined;
   Viewer: { files: Attachment[]; index: number };
   Friends: undefined;
   Contacts: undefined;
