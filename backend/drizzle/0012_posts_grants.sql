@@ -1,4 +1,5 @@
 GRANT SELECT, INSERT, UPDATE (text, edited_at), DELETE ON posts TO tapri_member;
+GRANT UPDATE (post_id) ON messages TO tapri_member;
 GRANT SELECT, INSERT ON post_files, update_views TO tapri_member;
 GRANT SELECT, INSERT, DELETE ON reactions, comments, report_files TO tapri_member;
 GRANT SELECT, INSERT, UPDATE (status, snapshot_text) ON reports TO tapri_member;
@@ -12,16 +13,33 @@ FOR EACH ROW EXECUTE FUNCTION release_attachment('attachment_id');
 
 -- A moderator may not read what was reported, only its snapshot, so this hides it for them. It
 -- returns where the target showed and who may have it on screen.
-CREATE FUNCTION hide_reported(report_id uuid, OUT audience uuid[], OUT post_id uuid)
+CREATE FUNCTION hide_reported(report_id uuid, OUT audience uuid[], OUT post_id uuid, OUT chat json)
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp
 AS $$
 DECLARE
   report reports;
+  raised conversations;
   author uuid;
 BEGIN
   SELECT * INTO STRICT report FROM reports
   WHERE id = report_id AND status = 'open'
     AND is_moderator() AND target_author_id <> current_member_id();
+
+  -- A message is erased as if its sender had deleted it, under a new revision of its conversation.
+  IF report.target_type = 'message' THEN
+    UPDATE conversations SET revision = revision + 1
+    WHERE id = (SELECT conversation_id FROM messages WHERE id = report.target_id)
+    RETURNING * INTO raised;
+
+    UPDATE messages
+    SET deleted_for_all = true, revision = raised.revision,
+      body = NULL, attachment_id = NULL, reply_to_id = NULL, post_id = NULL, edited_at = NULL
+    WHERE id = report.target_id;
+
+    chat := json_build_object('conversation_id', raised.id, 'revision', raised.revision);
+    audience := ARRAY(SELECT profile_id FROM members WHERE conversation_id = raised.id);
+    RETURN;
+  END IF;
 
   IF report.target_type = 'post' THEN
     UPDATE posts SET hidden = true WHERE id = report.target_id RETURNING id INTO post_id;

@@ -76,7 +76,8 @@ test('an Update posted 25 hours ago no longer appears to friends', async ({ phon
 test('a clip plays, and is shared to a chat where it plays too', async ({ phoneOf }) => {
   const { asha, bilal } = await twoFriends();
   const [ashaPhone, bilalPhone] = [await phoneOf(asha), await phoneOf(bilal)];
-  const secondsPlayedOn = phone => () => phone.locator('video').evaluate(video => video.currentTime);
+  const secondsPlayedOn = phone => () =>
+    phone.locator('video').evaluate(video => video.currentTime);
 
   await openTab(ashaPhone, 'Clips');
   await pickWith(ashaPhone, 'Record a clip', VIDEO);
@@ -86,7 +87,7 @@ test('a clip plays, and is shared to a chat where it plays too', async ({ phoneO
   await expect.poll(secondsPlayedOn(ashaPhone)).toBeGreaterThan(0.5);
 
   await tap(ashaPhone, 'Share');
-  await tap(ashaPhone, /Bilal Khan/);
+  await tap(ashaPhone, 'Send to Bilal Khan');
 
   await openTab(bilalPhone, 'Chats');
   await tap(bilalPhone, /Asha Rao/);

@@ -8,6 +8,7 @@ export { PlaybackBar } from './components/PlaybackBar';
 export { PostVideo, type PostVideoProps } from './components/PostVideo';
 export { ReplyBox } from './components/ReplyBox';
 export { Scrim } from './components/Scrim';
+export { SharedPost } from './components/SharedPost';
 export { Unavailable } from './components/Unavailable';
 export { fitOf } from './fit';
 export { useChooseFiles } from './hooks/useChooseFiles';

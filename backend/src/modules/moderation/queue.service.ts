@@ -1,4 +1,4 @@
-import type { Case, List } from '@tapri/contract';
+import type { Case, ConversationRevision, List } from '@tapri/contract';
 import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
 
@@ -15,7 +15,7 @@ import { reportFiles, reports } from './moderation.tables';
 type FirstReport = Pick<Case, 'id' | 'target_type' | 'target_id' | 'created_at' | 'author'>;
 
 /** Where a hidden thing showed, and to whom. */
-type Hidden = { audience: string[]; post_id: string | null };
+type Hidden = { audience: string[]; post_id: string | null; chat: ConversationRevision | null };
 
 const PAGE_SIZE = 20;
 
@@ -69,9 +69,10 @@ export async function settleCase(
 
 async function hideTargetOf(me: Actor, reportId: string): Promise<void> {
   const { rows } = await me.db.execute<Hidden>(sql`select * from hide_reported(${reportId})`);
-  const { audience, post_id } = firstOrNotFound(rows);
+  const { audience, post_id, chat } = firstOrNotFound(rows);
 
   if (post_id) me.emit(audience, 'post.changed', { id: post_id });
+  if (chat) me.emit(audience, 'conversation.changed', chat);
 }
 
 async function withEvidence(me: Actor, firstReports: FirstReport[]): Promise<Case[]> {

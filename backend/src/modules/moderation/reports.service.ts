@@ -1,11 +1,13 @@
 import type { Attachment, NewReport, Report, ReportTarget } from '@tapri/contract';
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound } from '../../db/rows';
+import { Refusal } from '../../errors';
+import { getMessage } from '../messages/messages.service';
 import { getComment } from '../posts/comments.service';
-import { getPost } from '../posts/feed.service';
+import { getPost, readPosts } from '../posts/feed.service';
 import { reportFiles, reports } from './moderation.tables';
 
 interface Snapshot {
@@ -42,9 +44,22 @@ export async function fileReport(me: Actor, report: NewReport): Promise<Report> 
 /** Reads the target as the reporter, so nobody reports what they may not see. */
 async function snapshotOf(me: Actor, { target_type, target_id }: ReportTarget): Promise<Snapshot> {
   if (target_type === 'post') return getPost(me, target_id);
+  if (target_type === 'message') return snapshotOfMessage(me, target_id);
 
   const { author_id, body } = await getComment(me, target_id);
   return { author_id, text: body, media: [] };
+}
+
+async function snapshotOfMessage(me: Actor, id: string): Promise<Snapshot> {
+  const { sender_id, body, attachment, post_id, deleted_for_all } = await getMessage(me, id);
+  if (deleted_for_all) throw new Refusal('message_deleted');
+
+  const [shared] = await readPosts(me, compact([post_id]));
+  return {
+    author_id: sender_id,
+    text: body,
+    media: compact([attachment, ...(shared?.media ?? [])]),
+  };
 }
 
 function getOwnReportOn(me: Actor, targetId: string): Promise<Report> {

@@ -83,7 +83,7 @@ function newestPosts(
 }
 
 /** Two queries, however many posts there are. */
-async function readPosts(me: Actor, ids: string[]): Promise<Post[]> {
+export async function readPosts(me: Actor, ids: string[]): Promise<Post[]> {
   const itsLikes = eq(reactions.post_id, posts.id);
   const itsViews = eq(updateViews.post_id, posts.id);
   const forAuthor = (count: SQL): SQL<number | null> =>

@@ -1,6 +1,5 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import type { Post } from '@tapri/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,9 +8,6 @@ import { Icon } from '@shared/components/Icon';
 import { useBottomSpace } from '@shared/navigation/useBottomSpace';
 
 import { ClipActions } from './ClipActions';
-
-// Tells the list that a change of state leaves the page's size alone.
-const SAME_SIZE = true;
 
 interface Props {
   clip: Post;
@@ -23,25 +19,27 @@ interface Props {
 export function ClipPage({ clip, isCurrent, hasPlayer, isMuted }: Props): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomSpace();
-  const [isPaused, setIsPaused] = useRecyclingState(false, [clip.id, isCurrent]);
-  const [share, setShare] = useRecyclingState(0, [clip.id, hasPlayer]);
+  const [isPaused, setIsPaused] = useState(false);
+  const [share, setShare] = useState(0);
   const [file] = clip.media;
+
+  // A clip that was left paused plays when the member comes back to it.
+  if (isPaused && !isCurrent) setIsPaused(false);
 
   return (
     <View className="flex-1 justify-end overflow-hidden">
       {hasPlayer && file && (
         <PostVideo
-          key={clip.id}
           file={file}
           loops
           isPaused={isPaused || !isCurrent}
           isMuted={isMuted}
-          onProgress={played => setShare(played, SAME_SIZE)}
+          onProgress={setShare}
         >
           <LikeSurface
             post={clip}
             label={isPaused ? t('posts.play') : t('posts.pause')}
-            onTap={() => setIsPaused(!isPaused, SAME_SIZE)}
+            onTap={() => setIsPaused(!isPaused)}
           >
             {isPaused && (
               <View className="m-auto rounded-full bg-ground/60 p-4">

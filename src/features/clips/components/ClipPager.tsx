@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { Post } from '@tapri/contract';
 import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ClipPage } from './ClipPage';
@@ -24,12 +23,16 @@ export function ClipPager({ clips, isMuted, onNearEnd }: Props): ReactNode {
   const neighbours = useIsFocused() ? 1 : 0;
 
   return (
-    <FlashList
+    <FlatList
       data={clips}
       keyExtractor={clip => clip.id}
+      getItemLayout={(_clips, index) => ({ index, length: height, offset: index * height })}
       pagingEnabled
       showsVerticalScrollIndicator={false}
-      drawDistance={height}
+      initialNumToRender={2}
+      windowSize={5}
+      maintainVisibleContentPosition={current > 0 ? { minIndexForVisible: 0 } : undefined}
+      scrollEventThrottle={50}
       onScroll={event => setPage(Math.round(event.nativeEvent.contentOffset.y / height))}
       onEndReached={onNearEnd}
       onEndReachedThreshold={3}

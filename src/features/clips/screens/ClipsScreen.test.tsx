@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { PlayersAllowedContext } from '@features/media';
+import { BILAL } from '@test/builders';
 import { aLocalPhoto } from '@test/device/media';
 import { aPost, aServerWithPosts } from '@test/posts';
-import { renderScreen, renderSignedIn, tap } from '@test/render';
+import { renderScreen, renderSignedIn, tap, wait } from '@test/render';
 
 import { ClipsScreen } from './ClipsScreen';
 
@@ -17,6 +17,21 @@ async function openClips() {
   await tap('Clips', 'tab');
 
   return app;
+}
+
+async function swipeTo(page) {
+  const { width, height } = initialWindowMetrics.frame;
+  const pager = screen.getAllByText('Sunrise')[0];
+
+  fireEvent(pager, 'contentSizeChange', width, CLIPS.length * height);
+  fireEvent.scroll(pager, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: page * height },
+      contentSize: { width, height: CLIPS.length * height },
+      layoutMeasurement: { width, height },
+    },
+  });
+  await wait();
 }
 
 /** Every mounted player, with the position of its clip in the feed. */
@@ -34,9 +49,7 @@ function playing() {
 test('only the clip on screen plays, between two that are ready', async () => {
   await openClips();
 
-  fireEvent(screen.UNSAFE_getByType(FlashList.type), 'scroll', {
-    nativeEvent: { contentOffset: { y: 2 * initialWindowMetrics.frame.height } },
-  });
+  await swipeTo(2);
 
   expect(players()).toMatchObject([
     { clip: 1, isPaused: true },
@@ -81,6 +94,21 @@ describe('the sound stops when the member', () => {
 
     expect(players()).toEqual([]);
   });
+});
+
+test('a clip shared to a group offline is sent on reconnect', async () => {
+  const server = aServerWithPosts(CLIPS);
+  const group = server.addChat([BILAL], { kind: 'group', title: 'Goa Plan', revision: 1 });
+  await renderSignedIn({ server });
+  await tap('Clips', 'tab');
+  await tap('Share');
+  server.goDown();
+
+  await tap('Send to Goa Plan');
+  await act(async () => server.comeBack());
+  await wait();
+
+  expect(group.messages).toMatchObject([{ post_id: expect.any(String), body: null }]);
 });
 
 test('recording without the camera explains, and links to settings', async () => {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import { useSendPost } from '@features/chats';
 import { Caption, ReplyBox } from '@features/posts';
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
@@ -19,9 +20,10 @@ export function SlideFooter({ update, onWriting }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
+  const sendPost = useSendPost();
 
   async function reply(body: string): Promise<void> {
-    void body;
+    await sendPost({ friendId: update.author_id }, { post_id: update.id, body });
 
     Keyboard.dismiss();
     toast.show(t('updates.replied'));

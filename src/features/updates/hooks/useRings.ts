@@ -1,25 +1,26 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { useServerClock } from '@features/chats';
 import { useFeed } from '@features/posts';
 import type { PagedList } from '@shared/hooks/usePagedList';
 import { useSession } from '@shared/session/useSession';
 
 import { toRings, type Ring } from '../store/rings';
 
-// The server's clock decides when an Update ends, so the phone keeps asking.
-const EXPIRY_CHECK_MS = 60_000;
+const REFRESH_MS = 60_000;
 
 /** The rings, kept current while their screen is in view. */
 export function useRings(): PagedList<Ring> {
   const { memberId, socket } = useSession();
+  const serverNow = useServerClock();
   const feed = useFeed('update');
   const { refetch } = feed;
 
   useFocusEffect(
     useCallback(() => {
       const refresh = (): void => void refetch();
-      const timer = setInterval(refresh, EXPIRY_CHECK_MS);
+      const timer = setInterval(refresh, REFRESH_MS);
       const unsubscribe = socket.on('post.new', ({ kind }) => kind === 'update' && refresh());
 
       refresh();
@@ -30,5 +31,10 @@ export function useRings(): PagedList<Ring> {
     }, [socket, refetch]),
   );
 
-  return { ...feed, data: feed.data && toRings(feed.data, memberId) };
+  // An Update ends on time on a phone that is offline, too.
+  const live = feed.data?.filter(
+    ({ expires_at }) => !expires_at || Date.parse(expires_at) > serverNow(),
+  );
+
+  return { ...feed, data: live && toRings(live, memberId) };
 }

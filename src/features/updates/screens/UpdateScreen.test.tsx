@@ -1,20 +1,24 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { ME } from '@test/builders';
+import { BILAL, ME } from '@test/builders';
 import { aPost, aServerWithPosts } from '@test/posts';
-import { renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderScreen, tap, wait } from '@test/render';
 
 import { UpdateScreen } from './UpdateScreen';
 
 async function watchTwo(fields = {}) {
-  const [first, second] = ['First', 'Second'].map(text => aPost({ kind: 'update', text, ...fields }));
+  const [first, second] = ['First', 'Second'].map(text =>
+    aPost({ kind: 'update', text, ...fields }),
+  );
+  const server = aServerWithPosts([second, first]);
+  const chat = server.addChat(BILAL);
   const app = await renderScreen(UpdateScreen, {
     params: { postId: first.id },
-    server: aServerWithPosts([second, first]),
+    server,
   });
   await wait();
 
-  return { ...app, first, second };
+  return { ...app, chat, first, second };
 }
 
 test('a photo gives way to the next after five seconds', async () => {
@@ -66,6 +70,25 @@ test('only the Update on screen counts as viewed', async () => {
 
   expect(server.received(`PUT /posts/${first.id}/view`)).toHaveLength(1);
   expect(server.received(`PUT /posts/${second.id}/view`)).toHaveLength(0);
+});
+
+test('a reply goes to the direct chat, and points at the Update', async () => {
+  const { chat, first } = await watchTwo();
+
+  await fillIn('Send a reply', 'Where is this?');
+  await tap('Send');
+
+  expect(chat.messages).toMatchObject([{ body: 'Where is this?', post_id: first.id }]);
+});
+
+test('an Update ends on time while the phone is offline', async () => {
+  const { server } = await watchTwo({ expires_at: new Date(Date.now() + 30_000).toISOString() });
+  await tap('Pause');
+  server.goDown();
+
+  await wait(65_000);
+
+  expect(screen.getByText('This post is unavailable')).toBeVisible();
 });
 
 test('the author can see who viewed', async () => {
