@@ -80,6 +80,7 @@ export function aMessage(fields = {}) {
     client_id: randomUUID(),
     body: 'hi',
     reply_to_id: null,
+    post_id: null,
     attachment_id: null,
     attachment: null,
     notice: null,

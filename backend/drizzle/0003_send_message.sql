@@ -63,10 +63,10 @@ BEGIN
 
   INSERT INTO messages (
     conversation_id, sender_id, client_id, sent_at, revision,
-    body, reply_to_id, attachment_id)
+    body, reply_to_id, attachment_id, post_id)
   VALUES (
     chat.id, sender, draft.client_id, chat.active_at, chat.revision,
-    nullif(draft.body, ''), draft.reply_to_id, draft.attachment_id)
+    nullif(draft.body, ''), draft.reply_to_id, draft.attachment_id, draft.post_id)
   ON CONFLICT (sender_id, client_id) DO NOTHING
   RETURNING * INTO message;
 

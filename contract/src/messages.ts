@@ -27,8 +27,9 @@ export const newMessageSchema = z
     body: captionSchema.nullish(),
     reply_to_id: idSchema.nullish(),
     attachment_id: idSchema.nullish(),
+    post_id: idSchema.nullish(),
   })
-  .refine(({ body, attachment_id }) => body || attachment_id, {
+  .refine(({ body, attachment_id, post_id }) => body || attachment_id || post_id, {
     ...refuseAs('empty_message'),
     path: ['body'],
   });
@@ -58,6 +59,8 @@ export const messageSchema = z.object({
   reply_to_id: idSchema.nullable(),
   attachment_id: idSchema.nullable(),
   attachment: attachmentSchema.nullable(),
+  /** A shared clip, or the Update that this answers. Also only a reference. */
+  post_id: idSchema.nullable(),
   notice: noticeSchema.nullable(),
   edited_at: timeSchema.nullable(),
   deleted_for_all: z.boolean(),

@@ -11,7 +11,7 @@ import {
   SendFilesScreen,
   StarredScreen,
 } from '@features/chats';
-import { ClipScreen } from '@features/clips';
+import { ClipScreen, ShareClipScreen } from '@features/clips';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
@@ -63,6 +63,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Visitors" component={VisitorsScreen} />
         <Stack.Screen name="Update" component={UpdateScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Clip" component={ClipScreen} />
+        <Stack.Screen name="ShareClip" component={ShareClipScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,5 +1,7 @@
 export { ChatsProvider } from './components/ChatsProvider';
-export { useUnreadChatCount } from './hooks/useChatList';
+export { useChatList, useUnreadChatCount } from './hooks/useChatList';
+export { useSendPost, type Recipient } from './hooks/useSendPost';
+export { useServerClock } from './hooks/useServerClock';
 export { useOpenDirectChat } from './hooks/useStartChat';
 export { chatsEn } from './locales/en';
 export { AddMembersScreen } from './screens/AddMembersScreen';

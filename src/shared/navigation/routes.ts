@@ -8,8 +8,6 @@ import type { Attachment, ReportTarget } from '@tapri/contract';
 
 import type { LocalFile } from '../device/media';
 
-import type { LocalFile } from '../device/media';
-
 export type TabRoutes = {
   Chats: undefined;
   Moments: undefined;

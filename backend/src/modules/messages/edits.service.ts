@@ -39,6 +39,7 @@ export async function deleteForEveryone(me: Actor, messageId: string): Promise<v
     body: null,
     attachment_id: null,
     reply_to_id: null,
+    post_id: null,
     edited_at: null,
   });
 }

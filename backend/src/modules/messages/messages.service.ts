@@ -21,6 +21,7 @@ export function withhold(message: Message): Message {
     withheld: true,
     body: null,
     reply_to_id: null,
+    post_id: null,
     attachment_id: null,
     attachment: null,
   };

@@ -34,6 +34,8 @@ export const messages = pgTable(
     body: text(),
     reply_to_id: uuid().references((): AnyPgColumn => messages.id),
     attachment_id: uuid().references(() => attachments.id),
+    /** No foreign key: it grants nothing, and stays as "unavailable" when the post has gone. */
+    post_id: uuid(),
     notice: jsonb().$type<Notice>(),
     edited_at: instant(),
     deleted_for_all: boolean().notNull().default(false),

@@ -1,6 +1,7 @@
 import type { Message } from '@tapri/contract';
 import { useTranslation } from 'react-i18next';
 
+import { useReportAction } from '@features/moderation';
 import { useDialogs, type MenuAction } from '@shared/components/Dialogs';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/useDevice';
@@ -24,6 +25,7 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
   const dialogs = useDialogs();
   const toast = useToast();
   const setStar = useSetStar();
+  const reportAction = useReportAction();
   const { id: messageId, conversation_id: conversationId } = message;
 
   function copy(): void {
@@ -63,6 +65,7 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
         icon: 'done-all',
         onPress: () => navigation.navigate('ReadBy', { conversationId, messageId }),
       },
+      report: reportAction({ target_type: 'message', target_id: messageId }, message.sender_id),
       deleteForMe: deletion('me'),
       deleteForEveryone: deletion('everyone'),
     };

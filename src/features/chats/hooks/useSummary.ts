@@ -32,6 +32,7 @@ export function useSummary(message: Message): Summary {
   }
   if (message.deleted_for_all) return { text: t('chats.deleted'), icon: 'block' };
   if (message.withheld) return { text: t('chats.withheld'), icon: 'visibility-off' };
+  if (message.post_id && !body) return { text: t('posts.kinds.clip'), icon: 'play-circle' };
   if (!attachment) return { text: body ?? '' };
 
   const { kind, name } = attachment;

@@ -1,7 +1,7 @@
 import { DELETE_WINDOW_MINUTES, EDIT_WINDOW_MINUTES, type Message } from '@tapri/contract';
 
 export type MessageAction =
-  'reply' | 'star' | 'copy' | 'edit' | 'readBy' | 'deleteForMe' | 'deleteForEveryone';
+  'reply' | 'star' | 'copy' | 'edit' | 'readBy' | 'report' | 'deleteForMe' | 'deleteForEveryone';
 
 interface Situation {
   memberId: string;
@@ -28,6 +28,7 @@ export function allowedActions(
   if (hasText) actions.push('copy');
   if (isOwn && hasText && minutesOld <= EDIT_WINDOW_MINUTES) actions.push('edit');
   if (isOwn && isGroup) actions.push('readBy');
+  if (!isOwn) actions.push('report');
   actions.push('deleteForMe');
   if (isOwn && minutesOld <= DELETE_WINDOW_MINUTES) actions.push('deleteForEveryone');
 

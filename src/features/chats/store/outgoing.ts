@@ -64,6 +64,13 @@ function withChange(chat: Chat, change: Outgoing): Chat {
   const fields =
     change.kind === 'edit'
       ? { body: change.body, edited_at: change.writtenAt }
-      : { deleted_for_all: true, body: null, attachment: null, reply_to_id: null, edited_at: null };
+      : {
+          deleted_for_all: true,
+          body: null,
+          attachment: null,
+          reply_to_id: null,
+          post_id: null,
+          edited_at: null,
+        };
   return { ...chat, messages: { ...chat.messages, [message.id]: { ...message, ...fields } } };
 }

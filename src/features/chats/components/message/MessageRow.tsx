@@ -1,6 +1,7 @@
 import type { Message } from '@tapri/contract';
 import { memo, type ReactNode } from 'react';
 
+import { SharedPost } from '@features/posts';
 import { LinkedText } from '@shared/components/LinkedText';
 import { useSession } from '@shared/session/useSession';
 
@@ -25,7 +26,7 @@ interface Props {
 }
 
 export const MessageRow = memo(function MessageRow({ message, showsSender }: Props): ReactNode {
-  const { conversation_id: chatId, reply_to_id, attachment, body } = message;
+  const { conversation_id: chatId, reply_to_id, post_id, attachment, body } = message;
   const { aim } = useConversationControls();
   const isOwn = message.sender_id === useSession().memberId;
   const isWhole = hasContent(message);
@@ -59,6 +60,7 @@ export const MessageRow = memo(function MessageRow({ message, showsSender }: Pro
       >
         {showsSender && <SenderName message={message} className="px-2 pb-0.5 pt-1" />}
         {reply_to_id && <Quote chatId={chatId} messageId={reply_to_id} onLongPress={openMenu} />}
+        {post_id && <SharedPost id={post_id} onLongPress={openMenu} />}
         {attachment && <MessageFile key={attachment.id} file={attachment} onLongPress={openMenu} />}
       </Bubble>
     </SwipeToReply>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FileCard, LocalPreview } from '@features/media';
+import { SharedPost } from '@features/posts';
 import { Button } from '@shared/components/Button';
 import { IconButton } from '@shared/components/IconButton';
 import { LinkedText } from '@shared/components/LinkedText';
@@ -34,6 +35,7 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing }: Props): React
         stamp={<Stamp time={writtenAt} tick={failure ? 'failed' : 'pending'} />}
       >
         {content.reply_to_id && <Quote chatId={chatId} messageId={content.reply_to_id} />}
+        {content.post_id && <SharedPost id={content.post_id} />}
         {file && holdsPicture && (
           <PictureFrame of={file}>
             <LocalPreview file={file} />
