@@ -43,6 +43,17 @@ export function aPost({ author = BILAL, kind = 'moment', ...fields } = {}) {
   };
 }
 
+export function aComment(post, author) {
+  return {
+    id: randomUUID(),
+    post_id: post.id,
+    author_id: author.id,
+    author,
+    body: 'Lovely',
+    created_at: post.created_at,
+  };
+}
+
 /** A backend whose feeds hold these posts, newest first. */
 export function aServerWithPosts(posts, answers = {}) {
   const server = aServer({

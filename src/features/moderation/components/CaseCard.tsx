@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { PersonRow } from '@features/friends';
 import { Button } from '@shared/components/Button';
 import { useDialogs } from '@shared/components/Dialogs';
+import { Note } from '@shared/components/Note';
 import { Text } from '@shared/components/Text';
 import { useDates } from '@shared/i18n/useDates';
 
@@ -46,6 +47,7 @@ export function CaseCard({ item }: { item: Case }): ReactNode {
             <Text selectable>{text}</Text>
           </View>
         ))}
+        {item.texts.length + item.files.length === 0 && <Note>{t('moderation.blank')}</Note>}
         {item.files.length > 0 && (
           <View className="flex-row flex-wrap gap-2">
             {item.files.map((file, index) => (

@@ -26,6 +26,7 @@ export const moderationEn = {
   targets: { post: 'Post', comment: 'Comment', message: 'Message' },
   reportCount_one: '1 report',
   reportCount_other: '{{count}} reports',
+  blank: 'It showed no text or files to whoever reported it.',
   open: 'Open {{name}}',
   hide: 'Hide',
   hideTitle: 'Hide this for everyone?',

@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+
+import { ME } from '@test/builders';
+import { renderScreen } from '@test/render';
+import { aServer } from '@test/server';
+
+import { ModerationRow } from './ModerationRow';
+
+test('a moderator is shown the way to the queue', async () => {
+  await renderScreen(ModerationRow, { server: aServer({ 'GET /me': { ...ME, role: 'moderator' } }) });
+
+  expect(screen.getByText('Moderation queue')).toBeVisible();
+});
+
+test('a member is not', async () => {
+  await renderScreen(ModerationRow);
+
+  expect(screen.queryByText('Moderation queue')).toBeNull();
+});
