@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
+import { purgeSpentForecasts } from './modules/weather/weather.jobs';
 import { purgeOldUpdates } from './modules/posts/posts.jobs';
 
 interface Job {
@@ -13,6 +14,7 @@ interface Job {
 
 const JOBS: Record<string, Job> = {
   'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
+  'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },
   'purge-old-updates': { cron: '0 * * * *', run: purgeOldUpdates },
 };
 

@@ -36,6 +36,7 @@ const serverEvents = {
   typing: z.object({ conversation_id: idSchema, profile_id: idSchema }),
   presence: presenceSchema,
   'friendship.changed': otherMemberSchema,
+  'health.cleared': emptySchema,
   'post.new': postEventSchema,
   'post.changed': idParamsSchema,
 };

@@ -1,8 +1,10 @@
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
+import { aLocator, PinMap } from './location';
 import { mediaStandIns } from './media';
 import { inMemoryStorage } from './storage';
+import { aWebView } from './webView';
 
 /** A phone that lives in memory. Reuse one across renders to restart the app on it. */
 export function aDevice() {
@@ -23,7 +25,14 @@ export function aDevice() {
     storage: inMemoryStorage(),
     permissions: { request: jest.fn(async () => true), openSettings: jest.fn(async () => {}) },
     contacts: { readPhoneNumbers: jest.fn(async () => []) },
-    links: { open: jest.fn(async () => {}), openApp: jest.fn(async () => {}) },
+    links: {
+      open: jest.fn(async () => {}),
+      openApp: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
+    locator: aLocator(),
+    PinMap,
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
+    WebView: aWebView(),
   };
 }

@@ -1,7 +1,10 @@
 import type { ServerOptions } from '../../src/context';
 import { profiles } from '../../src/modules/profiles/profiles.tables';
 import { loadSampleChats } from './chats';
+import { loadSampleDevotionals } from './devotionals';
+import { loadSampleHealth } from './health';
 import { loadSamplePeople } from './people';
+import { loadSamplePrices } from './prices';
 import { loadSamplePosts } from './posts';
 
 /** Fills a database that has no members yet, and leaves any other alone. */
@@ -10,5 +13,8 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
 
   const people = await loadSamplePeople(server);
   await loadSampleChats(server, people);
+  await loadSamplePrices(server);
+  await loadSampleDevotionals(server);
+  await loadSampleHealth(server, people);
   await loadSamplePosts(server, people);
 }

@@ -1,6 +1,8 @@
 import { Command } from 'commander';
 
 import { exitWithReason } from '../exit';
+import { devotionalsCommand } from './devotionals.command';
+import { pricesCommand } from './prices.command';
 import { moderatorsCommand } from './moderators.command';
 import { tilesCommand } from './tiles.command';
 import { withOwner } from './withOwner';
@@ -9,5 +11,7 @@ new Command('tapri')
   .description('Operator commands. They need the settings DATABASE_URL and MEDIA_DIR.')
   .addCommand(moderatorsCommand(withOwner))
   .addCommand(tilesCommand(withOwner))
+  .addCommand(pricesCommand(withOwner))
+  .addCommand(devotionalsCommand(withOwner))
   .parseAsync()
   .catch(exitWithReason);

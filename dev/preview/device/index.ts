@@ -3,10 +3,13 @@ import type { Device } from '@shared/device/types';
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { locator } from './locator';
 import { pickers } from './pickers';
+import { PinMap } from './PinMap';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
 import { Video } from './Video';
+import { WebView } from './WebView';
 
 async function open(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
@@ -31,7 +34,14 @@ export function createBrowserDevice(): Device {
     contacts: {
       readPhoneNumbers: async () => Object.values(TEST_LOGINS).map(login => login.identifier),
     },
-    links: { open, openApp: app => open(app.url) },
+    links: {
+      open,
+      openApp: app => open(app.url),
+      shareText: text => navigator.clipboard.writeText(text),
+    },
+    locator,
+    PinMap,
     DatePicker,
+    WebView,
   };
 }

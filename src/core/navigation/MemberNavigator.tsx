@@ -11,10 +11,13 @@ import {
   SendFilesScreen,
   StarredScreen,
 } from '@features/chats';
-import { ClipScreen, ShareClipScreen } from '@features/clips';
+import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
+import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
+import { PricesScreen } from '@features/prices';
+import { ClipScreen, ShareClipScreen } from '@features/clips';
 import { ModerationScreen, ReportScreen } from '@features/moderation';
 import { NewMomentScreen } from '@features/moments';
 import {
@@ -25,7 +28,16 @@ import {
   VisitorsScreen,
 } from '@features/posts';
 import { MemberProfileScreen } from '@features/profile';
+import { RidesScreen } from '@features/rides';
 import { SettingsScreen } from '@features/settings';
+import {
+  CheckInScreen,
+  CycleScreen,
+  PeriodScreen,
+  VitalsScreen,
+  VitalsSettingsScreen,
+} from '@features/vitals';
+import { WeatherScreen } from '@features/weather';
 import { UpdateScreen } from '@features/updates';
 
 import { NAVIGATION_THEME, Stack } from './stack';
@@ -68,6 +80,17 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
+        <Stack.Screen name="Prices" component={PricesScreen} />
+        <Stack.Screen name="Faith" component={FaithScreen} />
+        <Stack.Screen name="MiniApps" component={MiniAppsScreen} />
+        <Stack.Screen name="MiniApp" component={MiniAppScreen} />
+        <Stack.Screen name="Rides" component={RidesScreen} />
+        <Stack.Screen name="Weather" component={WeatherScreen} />
+        <Stack.Screen name="Vitals" component={VitalsScreen} />
+        <Stack.Screen name="VitalsSettings" component={VitalsSettingsScreen} />
+        <Stack.Screen name="CheckIn" component={CheckInScreen} />
+        <Stack.Screen name="Cycle" component={CycleScreen} />
+        <Stack.Screen name="Period" component={PeriodScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,12 @@ import type { Color } from '@shared/theme/tokens';
 /** The screens that a tile may open, each with its tile's colour. */
 export const TILE_COLORS = {
   Investing: 'success',
+  Prices: 'success',
+  Faith: 'violet',
+  MiniApps: 'blue',
+  Rides: 'accent',
+  Weather: 'blue',
+  Vitals: 'pink',
 } satisfies Partial<Record<keyof Routes, Color>>;
 
 export type KnownTile = Tile & { route: keyof typeof TILE_COLORS };

@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
+import type { WebViewProps } from './webView';
 
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
 type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -42,6 +44,8 @@ export interface Links {
   open(url: string): Promise<void>;
   /** Opens another company's app, or failing that its site. */
   openApp(app: { url: string; android_package: string | null }): Promise<void>;
+  /** Offers some text to other apps. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface DatePickerProps {
@@ -68,6 +72,10 @@ export interface Device {
   permissions: Permissions;
   contacts: Contacts;
   links: Links;
+  locator: Locator;
+  /** Null on a build that cannot show a map. */
+  PinMap: ComponentType<PinMapProps> | null;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  WebView: ComponentType<WebViewProps>;
 }

@@ -45,6 +45,17 @@ export type Routes = {
   Moderation: undefined;
   Settings: undefined;
   Investing: undefined;
+  Prices: undefined;
+  Faith: undefined;
+  MiniApps: undefined;
+  MiniApp: { title: string; url: string };
+  Rides: undefined;
+  Weather: undefined;
+  Vitals: undefined;
+  VitalsSettings: undefined;
+  CheckIn: { day: string };
+  Cycle: undefined;
+  Period: { day: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
