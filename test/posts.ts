@@ -1,27 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { BILAL } from './builders';
+import { anAttachment, BILAL } from './builders';
 import { aList, aServer } from './server';
 
-export function anImage(fields = {}) {
-  const id = randomUUID();
-
-  return {
-    id,
-    url: `/media/${id}.jpg`,
-    mime: 'image/jpeg',
-    size_bytes: 2048,
-    name: 'sunset.jpg',
-    kind: 'image',
-    width: 1200,
-    height: 800,
-    duration_s: null,
-    ...fields,
-  };
-}
-
 export function aPost({ author = BILAL, kind = 'moment', ...fields } = {}) {
-  const file = anImage(kind === 'clip' ? { kind: 'video', duration_s: 10 } : {});
+  const file = anAttachment(kind === 'clip' ? { kind: 'video', duration_s: 10 } : {});
 
   return {
     id: randomUUID(),

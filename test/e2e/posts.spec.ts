@@ -1,5 +1,5 @@
+import { runSql } from '../../backend/dev/runSql';
 import { aMember, twoFriends } from './support/api';
-import { runSql } from './support/database';
 import { expect, test } from './support/fixtures';
 import { aPicture, pickWith, VIDEO } from './support/posts';
 import { openTab, shown, tap } from './support/steps';
@@ -29,7 +29,11 @@ test('a Moment is posted, liked and commented on', async ({ phoneOf }) => {
 
 test('a reported Moment that a moderator hides leaves the open feed', async ({ phoneOf }) => {
   const [{ asha, bilal }, moderator] = [await twoFriends(), await aMember('Nisha Menon')];
-  await runSql("update profiles set role = 'moderator' where id = $1", [moderator.id]);
+  await runSql(
+    process.env.JOURNEY_DATABASE_URL,
+    "update profiles set role = 'moderator' where id = $1",
+    [moderator.id],
+  );
   await asha.http.post('/posts', { kind: 'moment', text: 'Free money' });
   const [bilalPhone, moderatorPhone] = [await phoneOf(bilal), await phoneOf(moderator)];
 
@@ -62,6 +66,7 @@ test('an Update posted 25 hours ago no longer appears to friends', async ({ phon
   await tap(bilalPhone, 'Pause');
 
   await runSql(
+    process.env.JOURNEY_DATABASE_URL,
     `update posts
      set created_at = created_at - interval '25 hours', expires_at = expires_at - interval '25 hours'
      where author_id = $1`,

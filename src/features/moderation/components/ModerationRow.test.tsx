@@ -7,7 +7,9 @@ import { aServer } from '@test/server';
 import { ModerationRow } from './ModerationRow';
 
 test('a moderator is shown the way to the queue', async () => {
-  await renderScreen(ModerationRow, { server: aServer({ 'GET /me': { ...ME, role: 'moderator' } }) });
+  await renderScreen(ModerationRow, {
+    server: aServer({ 'GET /me': { ...ME, role: 'moderator' } }),
+  });
 
   expect(screen.getByText('Moderation queue')).toBeVisible();
 });

@@ -1,14 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { anAttachment } from '@test/builders';
 import { aLocalPhoto } from '@test/device/media';
-import { anImage, aServerWithPosts } from '@test/posts';
+import { aServerWithPosts } from '@test/posts';
 import { fillIn, renderSignedIn, tap } from '@test/render';
 import { aRefusal } from '@test/server';
 
 async function aDraftWith(photoCount, answers = {}) {
   const { server, device } = await renderSignedIn({
-    server: aServerWithPosts([], { 'POST /media': () => anImage(), 'POST /posts': {}, ...answers }),
+    server: aServerWithPosts([], {
+      'POST /media': () => anAttachment(),
+      'POST /posts': {},
+      ...answers,
+    }),
   });
   device.pickers.gallery.mockResolvedValue(
     range(photoCount).map(index => aLocalPhoto({ uri: `picked://${index}.jpg` })),
@@ -31,7 +36,7 @@ test('an eleventh photo is refused, and the other ten stay', async () => {
 });
 
 test('a file that is not a photo is pointed out, and the draft stays', async () => {
-  await aDraftWith(1, { 'POST /media': anImage({ kind: 'file' }) });
+  await aDraftWith(1, { 'POST /media': anAttachment({ kind: 'file' }) });
 
   await tap('Post');
 
@@ -40,7 +45,7 @@ test('a file that is not a photo is pointed out, and the draft stays', async () 
 });
 
 test('Retry after a failed upload sends only what is missing', async () => {
-  const [first, second] = [anImage(), anImage()];
+  const [first, second] = [anAttachment(), anAttachment()];
   const uploads = [first, aRefusal('internal_error'), second];
   const server = await aDraftWith(2, { 'POST /media': () => uploads.shift() });
   await tap('Post');

@@ -5,14 +5,21 @@ import { aComment, aPost, aServerWithPosts } from '@test/posts';
 import { fillIn, renderScreen, tap, wait } from '@test/render';
 import { aList, aRefusal } from '@test/server';
 
+import { useLivePosts } from '../hooks/useLivePosts';
 import { CommentsScreen } from './CommentsScreen';
+
+function LiveComments(props) {
+  useLivePosts();
+
+  return <CommentsScreen {...props} />;
+}
 
 async function openComments(author = BILAL) {
   const post = aPost({ author });
   const comments = aList([aComment(post, aPerson('Chitra'))]);
   const server = aServerWithPosts([post], { [`GET /posts/${post.id}/comments`]: comments });
 
-  await renderScreen(CommentsScreen, { params: { postId: post.id }, server });
+  await renderScreen(LiveComments, { params: { postId: post.id }, server });
   await wait();
   return { post, server };
 }
