@@ -3,8 +3,8 @@ import PgBoss from 'pg-boss';
 import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
-import { purgeSpentForecasts } from './modules/weather/weather.jobs';
 import { purgeOldUpdates } from './modules/posts/posts.jobs';
+import { purgeSpentForecasts } from './modules/weather/weather.jobs';
 
 interface Job {
   cron: string;

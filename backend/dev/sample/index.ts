@@ -4,8 +4,8 @@ import { loadSampleChats } from './chats';
 import { loadSampleDevotionals } from './devotionals';
 import { loadSampleHealth } from './health';
 import { loadSamplePeople } from './people';
-import { loadSamplePrices } from './prices';
 import { loadSamplePosts } from './posts';
+import { loadSamplePrices } from './prices';
 
 /** Fills a database that has no members yet, and leaves any other alone. */
 export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {

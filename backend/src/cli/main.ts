@@ -2,8 +2,8 @@ import { Command } from 'commander';
 
 import { exitWithReason } from '../exit';
 import { devotionalsCommand } from './devotionals.command';
-import { pricesCommand } from './prices.command';
 import { moderatorsCommand } from './moderators.command';
+import { pricesCommand } from './prices.command';
 import { tilesCommand } from './tiles.command';
 import { withOwner } from './withOwner';
 

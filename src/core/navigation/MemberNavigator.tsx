@@ -11,13 +11,12 @@ import {
   SendFilesScreen,
   StarredScreen,
 } from '@features/chats';
+import { ClipScreen, ShareClipScreen } from '@features/clips';
 import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
-import { PricesScreen } from '@features/prices';
-import { ClipScreen, ShareClipScreen } from '@features/clips';
 import { ModerationScreen, ReportScreen } from '@features/moderation';
 import { NewMomentScreen } from '@features/moments';
 import {
@@ -27,9 +26,11 @@ import {
   useLivePosts,
   VisitorsScreen,
 } from '@features/posts';
+import { PricesScreen } from '@features/prices';
 import { MemberProfileScreen } from '@features/profile';
 import { RidesScreen } from '@features/rides';
 import { SettingsScreen } from '@features/settings';
+import { UpdateScreen } from '@features/updates';
 import {
   CheckInScreen,
   CycleScreen,
@@ -38,7 +39,6 @@ import {
   VitalsSettingsScreen,
 } from '@features/vitals';
 import { WeatherScreen } from '@features/weather';
-import { UpdateScreen } from '@features/updates';
 
 import { NAVIGATION_THEME, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
