@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { conversationRevisionSchema, receiptSchema } from './chats';
-import { emptySchema, idSchema, timeSchema } from './common';
+import { emptySchema, idParamsSchema, idSchema, timeSchema } from './common';
 import { otherMemberSchema } from './friends';
 import {
   messageDeletionSchema,
@@ -11,6 +11,7 @@ import {
   messageSchema,
   newMessageSchema,
 } from './messages';
+import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
 const clientEvents = {
@@ -36,6 +37,8 @@ const serverEvents = {
   presence: presenceSchema,
   'friendship.changed': otherMemberSchema,
   'health.cleared': emptySchema,
+  'post.new': postEventSchema,
+  'post.changed': idParamsSchema,
 };
 
 export type ClientEvent = keyof typeof clientEvents;
