@@ -4,6 +4,7 @@ import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
 import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
+import { purgeOldUpdates } from './modules/posts/posts.jobs';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
 
 interface Job {
@@ -16,6 +17,7 @@ const JOBS: Record<string, Job> = {
   'purge-deleted-accounts': { cron: '* * * * *', run: purgeDeletedAccounts },
   'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
   'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },
+  'purge-old-updates': { cron: '0 * * * *', run: purgeOldUpdates },
 };
 
 /** Starts the job queue. However many servers run, each scheduled run happens on one. */

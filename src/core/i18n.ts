@@ -2,17 +2,22 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import { authEn } from '@features/auth';
 import { chatsEn } from '@features/chats';
+import { clipsEn } from '@features/clips';
 import { faithEn } from '@features/faith';
 import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
 import { mediaEn } from '@features/media';
 import { miniAppsEn } from '@features/mini-apps';
+import { moderationEn } from '@features/moderation';
+import { momentsEn } from '@features/moments';
 import { placesEn } from '@features/places';
+import { postsEn } from '@features/posts';
 import { pricesEn } from '@features/prices';
 import { profileEn } from '@features/profile';
 import { ridesEn } from '@features/rides';
 import { settingsEn } from '@features/settings';
+import { updatesEn } from '@features/updates';
 import { vitalsEn } from '@features/vitals';
 import { weatherEn } from '@features/weather';
 import { commonEn, errorsEn } from '@shared/i18n/en';
@@ -22,19 +27,24 @@ const en = {
   errors: errorsEn,
   auth: authEn,
   chats: chatsEn,
+  clips: clipsEn,
   faith: faithEn,
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
   media: mediaEn,
   miniApps: miniAppsEn,
-  prices: pricesEn,
+  moderation: moderationEn,
+  moments: momentsEn,
   places: placesEn,
+  posts: postsEn,
+  prices: pricesEn,
   profile: profileEn,
   rides: ridesEn,
   settings: settingsEn,
-  weather: weatherEn,
+  updates: updatesEn,
   vitals: vitalsEn,
+  weather: weatherEn,
 };
 
 declare module 'i18next' {

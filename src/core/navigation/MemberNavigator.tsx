@@ -11,15 +11,26 @@ import {
   SendFilesScreen,
   StarredScreen,
 } from '@features/chats';
+import { ClipScreen, ShareClipScreen } from '@features/clips';
 import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
+import { ModerationScreen, ReportScreen } from '@features/moderation';
+import { NewMomentScreen } from '@features/moments';
+import {
+  CaptionScreen,
+  CommentsScreen,
+  EditPostScreen,
+  useLivePosts,
+  VisitorsScreen,
+} from '@features/posts';
 import { PricesScreen } from '@features/prices';
 import { EditProfileScreen, MemberProfileScreen } from '@features/profile';
 import { RidesScreen } from '@features/rides';
 import { AboutScreen, BlockedMembersScreen, DeleteAccountScreen, DevicesScreen, DownloadDataScreen, PrivacyScreen, SettingsScreen, StoredDataScreen } from '@features/settings';
+import { UpdateScreen } from '@features/updates';
 import {
   CheckInScreen,
   CycleScreen,
@@ -34,6 +45,7 @@ import { TabNavigator } from './TabNavigator';
 
 export function MemberNavigator(): ReactNode {
   useLiveFriends();
+  useLivePosts();
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
@@ -56,6 +68,16 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Friends" component={FriendsScreen} />
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
+        <Stack.Screen name="NewMoment" component={NewMomentScreen} />
+        <Stack.Screen name="Caption" component={CaptionScreen} />
+        <Stack.Screen name="EditPost" component={EditPostScreen} />
+        <Stack.Screen name="Comments" component={CommentsScreen} />
+        <Stack.Screen name="Visitors" component={VisitorsScreen} />
+        <Stack.Screen name="Update" component={UpdateScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Clip" component={ClipScreen} />
+        <Stack.Screen name="ShareClip" component={ShareClipScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -13,6 +13,7 @@ export const commonEn = {
   },
   done: 'Done',
   retry: 'Retry',
+  showMore: 'Show more',
   loading: 'Loading',
   online: 'online',
   openSettings: 'Open settings',

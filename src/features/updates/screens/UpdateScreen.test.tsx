@@ -1,0 +1,102 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { BILAL, ME } from '@test/builders';
+import { aPost, aServerWithPosts } from '@test/posts';
+import { fillIn, renderScreen, tap, wait } from '@test/render';
+
+import { UpdateScreen } from './UpdateScreen';
+
+async function watchTwo(fields = {}) {
+  const [first, second] = ['First', 'Second'].map(text =>
+    aPost({ kind: 'update', text, ...fields }),
+  );
+  const server = aServerWithPosts([second, first]);
+  const chat = server.addChat(BILAL);
+  const app = await renderScreen(UpdateScreen, {
+    params: { postId: first.id },
+    server,
+  });
+  await wait();
+
+  return { ...app, chat, first, second };
+}
+
+test('a photo gives way to the next after five seconds', async () => {
+  await watchTwo();
+
+  await wait(5000);
+
+  expect(screen.getByText('Second')).toBeVisible();
+});
+
+test('taps go on and back', async () => {
+  await watchTwo();
+
+  await tap('Next');
+  expect(screen.getByLabelText('Update 2 of 2')).toBeVisible();
+
+  await tap('Previous');
+  expect(screen.getByLabelText('Update 1 of 2')).toBeVisible();
+});
+
+test('holding pauses', async () => {
+  await watchTwo();
+
+  fireEvent(screen.getByLabelText('Next'), 'longPress');
+  await wait(6000);
+
+  expect(screen.getByText('First')).toBeVisible();
+});
+
+test('leaving the app pauses', async () => {
+  const { device } = await watchTwo();
+
+  await act(async () => device.lifecycle.setState({ isInFront: false }));
+  await wait(6000);
+
+  expect(screen.getByText('First')).toBeVisible();
+});
+
+test('the next Update loads ahead', async () => {
+  const { device, second } = await watchTwo();
+
+  expect(device.files.download).toHaveBeenCalledWith(
+    expect.objectContaining({ id: second.media[0].id }),
+  );
+});
+
+test('only the Update on screen counts as viewed', async () => {
+  const { server, first, second } = await watchTwo();
+
+  expect(server.received(`PUT /posts/${first.id}/view`)).toHaveLength(1);
+  expect(server.received(`PUT /posts/${second.id}/view`)).toHaveLength(0);
+});
+
+test('a reply goes to the direct chat, and points at the Update', async () => {
+  const { chat, first } = await watchTwo();
+
+  await fillIn('Send a reply', 'Where is this?');
+  await tap('Send');
+
+  expect(chat.messages).toMatchObject([{ body: 'Where is this?', post_id: first.id }]);
+});
+
+test('an Update ends on time while the phone is offline', async () => {
+  const { server } = await watchTwo({ expires_at: new Date(Date.now() + 30_000).toISOString() });
+  await tap('Pause');
+  server.goDown();
+
+  await wait(65_000);
+
+  expect(screen.getByText('This post is unavailable')).toBeVisible();
+});
+
+test('the author can see who viewed', async () => {
+  const { navigations, first } = await watchTwo({ author: ME, view_count: 3 });
+
+  await tap('3 views');
+
+  expect(navigations).toMatchObject([
+    { name: 'Visitors', params: { postId: first.id, visits: 'views' } },
+  ]);
+});
