@@ -1,4 +1,4 @@
-import type { PublicProfile } from '@tapri/contract';
+import { isDeletedProfile, type PublicProfile } from '@tapri/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@shared/session/useSession';
@@ -37,7 +37,7 @@ export function useChatFace(chat: Chat): ChatFace {
   return {
     peer,
     avatar: peer ?? { id: chat.id, display_name: chat.title ?? '' },
-    isOnline,
+    isOnline: isOnline && peer !== undefined && !isDeletedProfile(peer),
     typingText: typingText(),
   };
 }
