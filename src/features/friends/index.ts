@@ -1,3 +1,4 @@
+export { FriendList } from './components/FriendList';
 export { FriendshipButtons } from './components/FriendshipButtons';
 export { PartingRows } from './components/PartingRows';
 export { PersonRow } from './components/PersonRow';

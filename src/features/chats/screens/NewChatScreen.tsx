@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PersonRow } from '@features/friends';
+import { FriendList, PersonRow } from '@features/friends';
 import { Header } from '@shared/components/Header';
 import { IconButton } from '@shared/components/IconButton';
 import { Screen } from '@shared/components/Screen';
 import type { ScreenProps } from '@shared/navigation/routes';
 
-import { FriendList } from '../components/FriendList';
 import { useOpenDirectChat } from '../hooks/useOpenDirectChat';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode {

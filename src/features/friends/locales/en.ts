@@ -3,6 +3,10 @@ export const friendsEn = {
   search: 'Search by handle',
   noMatch: 'Nobody has that handle',
   noMatchHint: 'Check the spelling, or ask your friend for theirs.',
+  searchFriends: 'Search friends',
+  noFriends: 'No friends to show',
+  noFriendsHint: 'Add someone by their handle or from your contacts.',
+  findFriends: 'Find friends',
   lists: {
     friend: {
       label: 'Friends',

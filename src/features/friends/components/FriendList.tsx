@@ -3,12 +3,13 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCircle } from '@features/friends';
 import { EmptyState } from '@shared/components/EmptyState';
 import { List } from '@shared/components/List';
 import { QueryView } from '@shared/components/QueryView';
 import { SearchField } from '@shared/components/SearchField';
 import { useAppNavigation } from '@shared/navigation/routes';
+
+import { useCircle } from '../hooks/useCircle';
 
 interface Props {
   renderFriend: (friend: PublicProfile) => ReactElement;
@@ -28,7 +29,7 @@ export function FriendList({ renderFriend }: Props): ReactNode {
   return (
     <>
       <View className="px-4 pb-2">
-        <SearchField label={t('chats.searchFriends')} value={typed} onChangeText={setTyped} />
+        <SearchField label={t('friends.searchFriends')} value={typed} onChangeText={setTyped} />
       </View>
       <QueryView query={query} skeleton="rows">
         {friends => (
@@ -39,10 +40,10 @@ export function FriendList({ renderFriend }: Props): ReactNode {
             ListEmptyComponent={
               <EmptyState
                 icon="group"
-                title={t('chats.noFriends')}
-                hint={t('chats.noFriendsHint')}
+                title={t('friends.noFriends')}
+                hint={t('friends.noFriendsHint')}
                 action={{
-                  label: t('chats.findFriends'),
+                  label: t('friends.findFriends'),
                   onPress: () => navigation.navigate('Friends'),
                 }}
               />
