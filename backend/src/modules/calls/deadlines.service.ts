@@ -1,0 +1,85 @@
+import { CALL_AWAY_SECONDS } from '@tapri/contract';
+import { and, eq, isNotNull, lt, or, sql } from 'drizzle-orm';
+
+import { describeError } from '../../config/logger';
+import type { Context } from '../../context';
+import { isAnyOf } from '../../db/rows';
+import type { Realtime } from '../../socket/realtime';
+import { members } from '../conversations/conversations.tables';
+import { callParticipants, calls } from './calls.tables';
+import { dropParticipants, lockCall, secondsFromNow, settleCall } from './changes.service';
+
+const CHECK_EVERY_MS = 1000;
+const RENEW_EVERY_SECONDS = 3;
+
+const { call_id, profile_id, session_id, state, deadline } = callParticipants;
+
+const isStillInChat = sql`exists (
+  select from ${members} join ${calls} using (conversation_id)
+  where ${calls.id} = ${call_id} and ${members.profile_id} = ${profile_id})`;
+const hasSignedOut = sql`${state} = 'joined' and ${session_id} is null`;
+const isGone = sql`(${deadline} <= now() or (${hasSignedOut}) or not ${isStillInChat})`;
+
+/** Checks the stored deadlines every second, until the function that it returns is called. */
+export function watchCallDeadlines(context: Context): () => Promise<void> {
+  let check: Promise<unknown> | null = null;
+
+  const timer = setInterval(() => {
+    check ??= enforceDeadlines(context)
+      .catch((error: unknown) => context.logger.error('call check failed', describeError(error)))
+      .finally(() => (check = null));
+  }, CHECK_EVERY_MS);
+
+  return async () => {
+    clearInterval(timer);
+    await check;
+  };
+}
+
+async function enforceDeadlines(context: Context): Promise<void> {
+  const { asOwner } = context.database;
+
+  const due = await asOwner
+    .select({ session_id })
+    .from(callParticipants)
+    .where(and(isNotNull(deadline), or(lt(deadline, secondsFromNow(CALL_AWAY_SECONDS)), isGone)));
+  if (due.length === 0) return;
+
+  const sessionIds = due.flatMap(seat => seat.session_id ?? []);
+  await renewSeats(context, sessionIds.filter(context.realtime.isConnectedHere));
+
+  const overdue = await asOwner
+    .selectDistinct({ call_id })
+    .from(callParticipants)
+    .where(and(isNotNull(deadline), isGone));
+  for (const call of overdue) await dropTheGone(context, call.call_id);
+}
+
+/** Each server process vouches for the devices that are connected to it. */
+async function renewSeats({ database }: Context, sessionIds: string[]): Promise<void> {
+  // A seat that is being changed waits for the next check, so this cannot deadlock with a hang-up.
+  const free = database.asOwner
+    .select({ session_id })
+    .from(callParticipants)
+    .where(isAnyOf(session_id, sessionIds))
+    .for('no key update', { skipLocked: true });
+
+  await database.asOwner
+    .update(callParticipants)
+    .set({ deadline: secondsFromNow(CALL_AWAY_SECONDS + RENEW_EVERY_SECONDS) })
+    .where(sql`${session_id} in ${free}`);
+}
+
+async function dropTheGone({ database, realtime }: Context, callId: string): Promise<void> {
+  const events: Parameters<Realtime['emit']>[] = [];
+
+  await database.asOwner.transaction(async db => {
+    const call = await lockCall(db, eq(calls.id, callId));
+
+    if (call && (await dropParticipants(db, call, isGone))) {
+      await settleCall({ db, emit: (...event) => events.push(event) }, call);
+    }
+  });
+
+  for (const event of events) realtime.emit(...event);
+}

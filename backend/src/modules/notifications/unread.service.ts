@@ -1,0 +1,79 @@
+import type { NotificationPreferences, PushPayload } from '@tapri/contract';
+import { and, desc, eq, gt, ne, notInArray, sql } from 'drizzle-orm';
+
+import type { Actor } from '../../actor';
+import { blocks } from '../blocks/blocks.tables';
+import { conversations, members } from '../conversations/conversations.tables';
+import { messages } from '../messages/messages.tables';
+import { profiles } from '../profiles/profiles.tables';
+
+const MESSAGES_SHOWN = 6;
+const PREVIEW_LENGTH = 200;
+const CHATS_CAUGHT_UP = 40;
+
+/** What a chat's notification should show now. With nothing unread, the phone removes it. */
+export async function chatPush(
+  me: Actor,
+  conversation_id: string,
+  preferences: NotificationPreferences,
+): Promise<PushPayload> {
+  const rows = preferences.messages ? await findUnread(me, conversation_id) : [];
+
+  return {
+    kind: 'chat',
+    conversation_id,
+    title: rows[0]?.title ?? null,
+    unread: rows.toReversed().map(({ sender_name, sent_at, preview }) => ({
+      sender_name,
+      sent_at,
+      preview: preferences.show_previews ? preview : null,
+    })),
+  };
+}
+
+export async function chatsActiveSince(me: Actor, since: string): Promise<string[]> {
+  const chats = await me.db
+    .select({ id: conversations.id })
+    .from(members)
+    .innerJoin(conversations, eq(conversations.id, members.conversation_id))
+    .where(and(eq(members.profile_id, me.id), gt(conversations.active_at, since)))
+    .orderBy(desc(conversations.active_at))
+    .limit(CHATS_CAUGHT_UP);
+
+  return chats.map(chat => chat.id);
+}
+
+interface Unread {
+  title: string | null;
+  sender_name: string;
+  sent_at: string;
+  preview: string;
+}
+
+function findUnread(me: Actor, conversationId: string): Promise<Unread[]> {
+  const readMark = me.db
+    .select({ at: members.last_read_at })
+    .from(members)
+    .where(and(eq(members.conversation_id, conversationId), eq(members.profile_id, me.id)));
+
+  return me.db
+    .select({
+      title: conversations.title,
+      sender_name: profiles.display_name,
+      sent_at: messages.sent_at,
+      preview: sql<string>`left(coalesce(${messages.body}, ''), ${PREVIEW_LENGTH})`,
+    })
+    .from(messages)
+    .innerJoin(conversations, eq(conversations.id, messages.conversation_id))
+    .innerJoin(profiles, eq(profiles.id, messages.sender_id))
+    .where(
+      and(
+        eq(messages.conversation_id, conversationId),
+        gt(messages.sent_at, sql`coalesce(${readMark}, '-infinity')`),
+        ne(messages.sender_id, me.id),
+        notInArray(messages.sender_id, me.db.select({ id: blocks.blocked_id }).from(blocks)),
+      ),
+    )
+    .orderBy(desc(messages.sent_at))
+    .limit(MESSAGES_SHOWN);
+}

@@ -1,0 +1,117 @@
+import * as z from 'zod';
+
+import { emptySchema, idSchema, timeSchema } from './common';
+import { publicProfileSchema } from './profiles';
+
+export const MAX_CALL_SIZE = 8;
+export const RING_SECONDS = 45;
+export const CALL_AWAY_SECONDS = 30;
+
+const MAX_DESCRIPTION_LENGTH = 65_536;
+const MAX_CANDIDATE_LENGTH = 1024;
+
+const callMediaSchema = z.enum(['audio', 'video']);
+
+const participantSchema = z.object({
+  profile: publicProfileSchema.pick({ id: true, display_name: true, avatar_url: true }),
+  state: z.enum(['ringing', 'joined', 'left', 'declined', 'missed', 'busy']),
+  joined_at: timeSchema.nullable(),
+  is_muted: z.boolean(),
+  is_camera_on: z.boolean(),
+});
+
+/** A call from one member's side: `status`, `direction` and `duration_s` are their own. */
+export const callSchema = z.object({
+  id: idSchema,
+  conversation_id: idSchema,
+  kind: z.enum(['direct', 'group']),
+  title: z.string().nullable(),
+  media: callMediaSchema,
+  started_by: idSchema,
+  status: z.enum(['ringing', 'active', 'ended', 'missed', 'declined']),
+  direction: z.enum(['incoming', 'outgoing']),
+  started_at: timeSchema,
+  ended_at: timeSchema.nullable(),
+  duration_s: z.int(),
+  /** Whether the ring has reached any phone. */
+  has_rung: z.boolean(),
+  /** Rises with every change, so that a phone can tell the newer of two copies. */
+  revision: z.int(),
+  /** Those who have joined come first, in the order of their joining. */
+  participants: z.array(participantSchema),
+});
+
+export const newCallSchema = z.object({ conversation_id: idSchema, media: callMediaSchema });
+export const callFilterSchema = z.object({ filter: z.enum(['all', 'missed']).default('all') });
+export const unseenCallsSchema = z.object({ count: z.int() });
+
+export const iceServerSchema = z.object({
+  urls: z.array(z.string()),
+  username: z.string(),
+  credential: z.string(),
+});
+
+const callIdSchema = z.object({ call_id: idSchema });
+const switchesSchema = callIdSchema.extend({ is_muted: z.boolean(), is_camera_on: z.boolean() });
+
+const description = z.object({
+  type: z.enum(['offer', 'answer']),
+  sdp: z.string().max(MAX_DESCRIPTION_LENGTH),
+});
+
+const candidate = z.object({
+  candidate: z.string().max(MAX_CANDIDATE_LENGTH),
+  sdpMid: z.string().max(MAX_CANDIDATE_LENGTH).nullish(),
+  sdpMLineIndex: z.int().nullish(),
+});
+
+const sentSignal = callIdSchema.extend({ to: idSchema });
+const relayedSignal = callIdSchema.extend({ from: idSchema });
+
+export const callClientEvents = {
+  'call.start': { input: newCallSchema, result: callSchema },
+  'call.accept': { input: callIdSchema, result: callSchema },
+  'call.decline': { input: callIdSchema, result: callSchema },
+  'call.end': { input: callIdSchema, result: callSchema },
+  'call.switches': { input: switchesSchema, result: callSchema },
+  'call.sync': {
+    /** The call that this device is in, if any. */
+    input: z.object({ call_id: idSchema.nullable() }),
+    result: z.object({ calls: z.array(callSchema), server_time: timeSchema }),
+  },
+  'call.offer': { input: sentSignal.extend({ description }), result: emptySchema },
+  'call.answer': { input: sentSignal.extend({ description }), result: emptySchema },
+  'call.candidate': { input: sentSignal.extend({ candidate }), result: emptySchema },
+  'call.restart': { input: sentSignal, result: emptySchema },
+};
+
+export const callServerEvents = {
+  'call.ring': callSchema,
+  'call.updated': callSchema,
+  'call.missed': callSchema,
+  'calls.seen': emptySchema,
+  'call.offer': relayedSignal.extend({ description }),
+  'call.answer': relayedSignal.extend({ description }),
+  'call.candidate': relayedSignal.extend({ candidate }),
+  'call.restart': relayedSignal,
+};
+
+export type Call = z.infer<typeof callSchema>;
+export type CallMedia = z.infer<typeof callMediaSchema>;
+export type CallParticipant = z.infer<typeof participantSchema>;
+export type CallFilter = z.infer<typeof callFilterSchema>['filter'];
+export type CallSwitches = z.infer<typeof switchesSchema>;
+export type NewCall = z.infer<typeof newCallSchema>;
+export type IceServer = z.infer<typeof iceServerSchema>;
+export type IceCandidate = z.infer<typeof candidate>;
+export type SessionDescription = z.infer<typeof description>;
+
+/** Whether the member whose copy this is, is being rung. */
+export function isRinging({ direction, status }: Call): boolean {
+  return direction === 'incoming' && status === 'ringing';
+}
+
+/** How much longer a call may ring, given the server's time in milliseconds. */
+export function ringTimeLeft(call: Call, serverTime: number): number {
+  return Date.parse(call.started_at) + RING_SECONDS * 1000 - serverTime;
+}

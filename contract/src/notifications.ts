@@ -1,0 +1,55 @@
+import * as z from 'zod';
+
+import { callSchema } from './calls';
+import { idSchema, timeSchema } from './common';
+
+/** The Socket.IO namespace on which a phone listens for its pushes. */
+export const PUSH_CHANNEL = '/push';
+
+export const deviceTokenSchema = z.object({
+  token: z.string().regex(/^[\w-]{32,200}$/),
+  platform: z
+    .string()
+    .regex(/^\w{1,20}$/)
+    .toLowerCase(),
+});
+
+export const notificationPreferencesSchema = z.object({
+  messages: z.boolean(),
+  calls: z.boolean(),
+  show_previews: z.boolean(),
+});
+
+const unreadMessageSchema = z.object({
+  sender_name: z.string(),
+  sent_at: timeSchema,
+  /** Null when previews are off, and empty for a file without a caption. */
+  preview: z.string().nullable(),
+});
+
+/** All that a push can carry. */
+export const pushSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('chat'),
+    conversation_id: idSchema,
+    title: z.string().nullable(),
+    /** The chat's last few unread messages as they are now, oldest first. */
+    unread: z.array(unreadMessageSchema),
+  }),
+  z.object({ kind: z.literal('ring'), call: callSchema, time_left_ms: z.int().positive() }),
+  z.object({ kind: z.literal('ring_over'), call_id: idSchema }),
+  z.object({ kind: z.literal('missed_call'), call: callSchema }),
+  z.object({ kind: z.literal('calls_seen') }),
+  z.object({
+    kind: z.literal('friend_request'),
+    profile_id: idSchema,
+    name: z.string(),
+    created_at: timeSchema,
+  }),
+  z.object({ kind: z.literal('friend_request_over'), profile_id: idSchema }),
+]);
+
+export type DeviceToken = z.infer<typeof deviceTokenSchema>;
+export type NotificationPreferences = z.infer<typeof notificationPreferencesSchema>;
+export type PushPayload = z.infer<typeof pushSchema>;
+export type PushOf<Kind extends PushPayload['kind']> = Extract<PushPayload, { kind: Kind }>;
