@@ -1,0 +1,47 @@
+import type { Notice, NoticePress, Notifications } from '@shared/device/notifications';
+
+/** A notification shade that opens over the phone, in the page's `#shade` popover. */
+export function createShade(): Notifications {
+  let notices: Notice[] = [];
+  let handler: ((press: NoticePress) => Promise<void>) | undefined;
+
+  function button(notice: Notice, action: NoticePress['action'], text: string): HTMLElement {
+    return Object.assign(document.createElement('button'), {
+      textContent: text,
+      onclick() {
+        document.getElementById('shade')?.hidePopover();
+        void shade.dismiss(notice);
+        void handler?.({ kind: notice.kind, id: notice.id, action });
+      },
+    });
+  }
+
+  function buttonsOf(notice: Notice): HTMLElement[] {
+    const main = button(notice, 'open', `${notice.title}\n${notice.body}`);
+    if (!notice.ring) return [main];
+
+    const { accept, decline } = notice.ring.labels;
+    return [main, button(notice, 'decline', decline), button(notice, 'accept', accept)];
+  }
+
+  function draw(next: Notice[]): void {
+    notices = next;
+    document.getElementById('shade')?.replaceChildren(...notices.flatMap(buttonsOf));
+  }
+
+  const shade: Notifications = {
+    createChannels: async () => undefined,
+    requestPermission: async () => undefined,
+    isAllowed: async () => true,
+    listShown: async () => notices,
+    dismiss: async ({ kind, id }) =>
+      draw(notices.filter(one => one.kind !== kind || one.id !== id)),
+    async show(notice) {
+      await shade.dismiss(notice);
+      draw([notice, ...notices]);
+    },
+    onPress: next => void (handler = next),
+  };
+
+  return shade;
+}

@@ -1,0 +1,88 @@
+import type { CallParticipant } from '@tapri/contract';
+import { chunk } from 'es-toolkit';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@shared/components/Avatar';
+import { useOwnProfile } from '@shared/session/useSession';
+import { firstNameOf } from '@shared/utils/names';
+
+import type { CurrentCall } from '../store/callState';
+import { faceOf, peopleIn } from '../store/selectors';
+import { Tile } from './Tile';
+
+type Size = ComponentProps<typeof Tile>['size'];
+
+/** One other person fills the screen. More share it in two columns. */
+export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
+  const { t } = useTranslation();
+  const me = useOwnProfile();
+  const others = peopleIn(current.call).filter(({ profile }) => profile.id !== me.id);
+
+  function ownTile(size: Size): ReactNode {
+    return (
+      <Tile
+        key={me.id}
+        profile={me}
+        caption={t('calls.you')}
+        isMuted={current.isMuted}
+        video={current.isCameraOn ? current.stream : null}
+        isMirrored={current.isFrontCamera}
+        size={size}
+      />
+    );
+  }
+
+  function tileOf({ profile, is_muted, is_camera_on }: CallParticipant, size: Size): ReactNode {
+    const { isConnected, stream } = current.links[profile.id] ?? {};
+    const name = firstNameOf(profile.display_name);
+    const trouble = t(
+      isConnected === false ? 'calls.status.reconnecting' : 'calls.status.connecting',
+    );
+
+    return (
+      <Tile
+        key={profile.id}
+        profile={profile}
+        caption={isConnected ? name : `${name} · ${trouble}`}
+        isMuted={is_muted}
+        video={isConnected && is_camera_on ? stream : null}
+        size={size}
+      />
+    );
+  }
+
+  if (others.length > 1) {
+    const tiles = [...others.map(other => tileOf(other, 'medium')), ownTile('medium')];
+
+    return (
+      <View className="flex-1 gap-2">
+        {chunk(tiles, 2).map((row, index) => (
+          <View key={index} className="flex-1 flex-row gap-2">
+            {row}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  if (others[0]) {
+    return (
+      <View className="flex-1">
+        {tileOf(others[0], 'large')}
+        {current.media === 'video' && (
+          <View className="absolute right-2 top-2 h-36 w-24">{ownTile('small')}</View>
+        )}
+      </View>
+    );
+  }
+
+  if (current.media === 'video') return ownTile('large');
+
+  return (
+    <View className="flex-1 items-center justify-center rounded-card bg-surface">
+      {current.call && <Avatar of={faceOf(current.call)} size="large" />}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { CallParticipant } from '@tapri/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@shared/components/Avatar';
+import { Icon } from '@shared/components/Icon';
+import { Text } from '@shared/components/Text';
+import type { CallStream } from '@shared/device/calling';
+import { useDevice } from '@shared/device/useDevice';
+import { tintFor } from '@shared/theme/tints';
+import { colors } from '@shared/theme/tokens';
+
+const FAINT = '3d';
+
+interface Props {
+  profile: CallParticipant['profile'];
+  caption: string;
+  isMuted: boolean;
+  /** Without a video, the tile shows the avatar. */
+  video?: CallStream | null;
+  isMirrored?: boolean;
+  /** A small tile lies over a large one. */
+  size: 'small' | 'medium' | 'large';
+}
+
+export function Tile({
+  profile,
+  caption,
+  isMuted,
+  video,
+  isMirrored = false,
+  size,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { Video } = useDevice().calling;
+
+  return (
+    <View className="flex-1 overflow-hidden rounded-card bg-ground">
+      <View
+        className="flex-1 items-center justify-center"
+        style={{ backgroundColor: colors[tintFor(profile.id)] + FAINT }}
+      >
+        {video ? (
+          <Video stream={video} isMirrored={isMirrored} isOnTop={size === 'small'} />
+        ) : (
+          <Avatar of={profile} size={size} />
+        )}
+      </View>
+      <View className="absolute inset-x-2 bottom-2 flex-row">
+        <View className="shrink flex-row items-center gap-1 rounded-full bg-ground/80 px-2.5 py-1">
+          {isMuted && <Icon name="mic-off" size={14} label={t('calls.muted')} />}
+          <Text variant="badge" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
+            {caption}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}

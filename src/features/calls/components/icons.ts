@@ -1,0 +1,1 @@
+export const MEDIA_ICONS = { audio: 'call', video: 'videocam' } as const;

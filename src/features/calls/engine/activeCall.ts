@@ -1,0 +1,105 @@
+import { CALL_AWAY_SECONDS, RING_SECONDS, type Call, type NewCall } from '@tapri/contract';
+
+import type { CallStream } from '@shared/device/calling';
+import { ApiError, isTemporary } from '@shared/services/apiError';
+
+import { callService } from '../services/callService';
+import type { Ending } from '../store/callState';
+import { endingOf, peopleIn, phaseOf, type Phase } from '../store/selectors';
+import { watch, type CallContext } from './context';
+import { keepMesh } from './mesh';
+import { followSwitches } from './switches';
+import { cameraRequest } from './video';
+
+const PERMISSIONS = { audio: ['microphone'], video: ['microphone', 'camera'] } as const;
+
+// The server ends a call that goes nowhere. A phone that cannot hear it gives up a little later.
+const GRACE_SECONDS = 5;
+
+/** The one teardown, safe to run twice. Without an ending, the screen closes without a word. */
+export type Finish = (ending?: Ending) => void;
+
+/** Starts a new call or joins one. All that the call takes is tied to the context's scope. */
+export function enterCall(context: CallContext, target: NewCall | Call): Finish {
+  const { memberId, api, socket, device, dispatch, scope } = context;
+  const { conversation_id, media } = target;
+  const existing = 'id' in target ? target : null;
+  let isOver = false;
+
+  const finish: Finish = ending => {
+    if (isOver) return;
+
+    isOver = true;
+    scope.close();
+    if (existing && !mayRingAgain(ending)) dispatch({ type: 'silenced', callId: existing.id });
+    dispatch(ending ? { type: 'ended', ending } : { type: 'closed' });
+  };
+
+  async function connect(): Promise<void> {
+    if (!device.network.getState().isOnline) throw new ApiError('offline');
+
+    for (const permission of PERMISSIONS[media]) {
+      const isGranted = await device.permissions.request(permission);
+      if (!isGranted) return finish({ reason: 'denied', permission });
+    }
+    await device.callAudio.askForHeadsets();
+    if (isOver) return;
+
+    const [stream, iceServers] = await Promise.all([capture(), callService.iceServers(api)]);
+    if (isOver) return;
+
+    dispatch({ type: 'captured', stream });
+    followSwitches(context, stream);
+
+    const call = await (existing
+      ? socket.request('call.accept', { call_id: existing.id })
+      : socket.request('call.start', { conversation_id, media }));
+    scope.onClose(() => socket.notify('call.end', { call_id: call.id }));
+    if (isOver) return;
+
+    dispatch({ type: 'heard', call });
+    dispatch({ type: 'joined', call });
+    watch(context, state => state.calls[call.id], followServer);
+    if (isOver) return;
+
+    keepMesh(context, { call, stream, iceServers });
+    watch(context, state => state.current && phaseOf(state.current), followPhase);
+  }
+
+  async function capture(): Promise<CallStream> {
+    device.callAudio.startSession(media);
+    scope.onClose(device.callAudio.stopSession);
+    scope.onClose(device.foregroundService.hold(media, context.ongoingTitle));
+
+    const stream = await device.calling.openStream(media === 'video' && cameraRequest(true));
+    scope.onClose(() => device.calling.closeStream(stream));
+    return stream;
+  }
+
+  function followServer(call: Call | undefined): void {
+    if (!call) finish({ reason: 'ended' });
+    else if (!peopleIn(call).some(({ profile }) => profile.id === memberId)) finish(endingOf(call));
+  }
+
+  function followPhase(phase: Phase | null): void {
+    if (isOver) return;
+
+    const isUnanswered = phase === 'calling' || phase === 'ringing';
+    const patience = (isUnanswered ? RING_SECONDS : CALL_AWAY_SECONDS) + GRACE_SECONDS;
+
+    device.callAudio.setRingback(phase === 'ringing');
+    scope.schedule('give up', patience * 1000, () => {
+      if (phase !== 'connected') finish({ reason: isUnanswered ? 'noAnswer' : 'dropped' });
+    });
+  }
+
+  dispatch({ type: 'opened', media, call: existing });
+  connect().catch((error: unknown) => finish({ reason: 'failed', error }));
+
+  return finish;
+}
+
+/** An answer that failed for want of a permission or a network can be tried again. */
+function mayRingAgain(ending?: Ending): boolean {
+  return ending?.reason === 'denied' || (ending?.reason === 'failed' && isTemporary(ending.error));
+}

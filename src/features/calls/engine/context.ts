@@ -1,0 +1,38 @@
+import type { StoreApi } from 'zustand';
+
+import type { Device } from '@shared/device/types';
+import type { Session } from '@shared/session/session';
+import type { Scope } from '@shared/utils/scope';
+
+import type { CallEvent, CallState } from '../store/callState';
+
+/** What each part of the call engine works with. */
+export interface CallContext extends Pick<Session, 'memberId' | 'api' | 'socket'> {
+  device: Device;
+  store: StoreApi<CallState>;
+  dispatch(event: CallEvent): void;
+  /** The engine's own scope, or for the parts of one call, that call's. */
+  scope: Scope;
+  /** What the foreground service's notification says during a call. */
+  ongoingTitle: string;
+}
+
+/** Calls `listener` with a part of the state, now and whenever it changes, until the scope closes. */
+export function watch<Part>(
+  { store, scope }: CallContext,
+  select: (state: CallState) => Part,
+  listener: (part: Part) => void,
+): void {
+  let part = select(store.getState());
+
+  scope.onClose(
+    store.subscribe(state => {
+      const next = select(state);
+      if (next === part) return;
+
+      part = next;
+      listener(part);
+    }),
+  );
+  listener(part);
+}

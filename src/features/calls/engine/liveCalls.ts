@@ -1,0 +1,68 @@
+import { isRinging, RING_SECONDS, ringTimeLeft, type Call } from '@tapri/contract';
+import { difference, noop } from 'es-toolkit';
+
+import { callService } from '../services/callService';
+import { ongoingCallOf, ringOf } from '../store/selectors';
+import type { CallContext } from './context';
+
+/** Keeps the store's calls equal to the server's, across gaps in the connection. */
+export function followCalls({ api, socket, device, store, dispatch, scope }: CallContext): void {
+  // How far the server's clock is ahead of the phone's, once that is known.
+  let clockOffset: number | null = null;
+
+  function hear(call: Call): void {
+    if (isRinging(call)) limitRing(call);
+
+    dispatch({ type: 'heard', call });
+  }
+
+  /** A ring stops at its deadline without word from the server, and a late one never starts. */
+  function limitRing(call: Call): void {
+    const silence = (): void => dispatch({ type: 'silenced', callId: call.id });
+    const timeLeft =
+      clockOffset === null ? RING_SECONDS * 1000 : ringTimeLeft(call, Date.now() + clockOffset);
+    if (timeLeft <= 0) return silence();
+
+    scope.schedule(`ring ${call.id}`, timeLeft, silence);
+    if (!call.has_rung) callService.reportRinging(api, call.id).catch(noop);
+  }
+
+  async function sync(): Promise<void> {
+    const before = store.getState();
+    const call_id = ongoingCallOf(before)?.call?.id ?? null;
+
+    const { calls, server_time } = await socket.request('call.sync', { call_id });
+    const liveIds = calls.map(call => call.id);
+
+    clockOffset = Date.parse(server_time) - Date.now();
+    dispatch({ type: 'forgotten', callIds: difference(Object.keys(before.calls), liveIds) });
+    calls.forEach(hear);
+  }
+
+  // A sync fails when the connection does, and the next connection makes another.
+  const trySync = (): void => void sync().catch(noop);
+
+  scope.onClose(socket.on('call.ring', hear));
+  scope.onClose(socket.on('call.updated', hear));
+  scope.onClose(device.push.onIncoming(push => push.kind === 'ring' && hear(push.call)));
+  scope.onClose(socket.onConnect(trySync));
+  trySync();
+}
+
+/** Plays the ringtone while the app is in front. In the background a notification rings instead. */
+export function playRingtone({ device, store, scope }: CallContext): void {
+  let isPlaying = false;
+
+  function play(shouldPlay: boolean): void {
+    if (shouldPlay !== isPlaying) device.callAudio.setRingtone(shouldPlay);
+    isPlaying = shouldPlay;
+  }
+
+  function update(): void {
+    play(device.lifecycle.getState().isInFront && ringOf(store.getState()) !== null);
+  }
+
+  scope.onClose(store.subscribe(update));
+  scope.onClose(device.lifecycle.subscribe(update));
+  scope.onClose(() => play(false));
+}

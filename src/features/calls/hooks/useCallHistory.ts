@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import type { Call, CallFilter } from '@tapri/contract';
+import { useEffect } from 'react';
+
+import { useIsInFront } from '@shared/device/useDevice';
+import { KEPT_OFFLINE } from '@shared/session/queryClient';
+import { useRefetchOn } from '@shared/session/useRefetchOn';
+import { useSession } from '@shared/session/useSession';
+
+import { callService } from '../services/callService';
+
+const HISTORY_KEY = ['calls', 'history'];
+const UNSEEN_KEY = ['calls', 'unseen'];
+
+export function useCallHistory(filter: CallFilter): UseInfiniteQueryResult<Call[]> {
+  const { api } = useSession();
+  useRefetchOn('call.updated', HISTORY_KEY);
+
+  return useInfiniteQuery({
+    ...KEPT_OFFLINE,
+    queryKey: [...HISTORY_KEY, filter],
+    queryFn: ({ pageParam }) => callService.list(api, filter, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.next_cursor,
+    select: ({ pages }) => pages.flatMap(page => page.items),
+    // A call updates at every mute, so the list waits until it is on screen again.
+    enabled: useIsFocused(),
+  });
+}
+
+/** Missed calls since the member last looked at the Calls tab, on any of their devices. */
+export function useUnseenCallCount(): number {
+  const { api } = useSession();
+  useRefetchOn('call.missed', UNSEEN_KEY);
+  useRefetchOn('calls.seen', UNSEEN_KEY);
+
+  return useQuery({ queryKey: UNSEEN_KEY, queryFn: () => callService.countUnseen(api) }).data ?? 0;
+}
+
+export function useMarkCallsSeen(): void {
+  const { api, queryClient } = useSession();
+  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
+  const unseen = useUnseenCallCount();
+
+  const { mutate: markSeen } = useMutation({
+    mutationFn: () => callService.markSeen(api),
+    onSuccess: () => queryClient.setQueryData(UNSEEN_KEY, 0),
+  });
+
+  useEffect(() => {
+    if (isFocused && isInFront && unseen > 0) markSeen();
+  }, [isFocused, isInFront, unseen, markSeen]);
+}

@@ -1,0 +1,12 @@
+export { CallButtons } from './components/CallButtons';
+export { CallFrame } from './components/CallFrame';
+export { CallsProvider } from './components/CallsProvider';
+export { useCallEngine, useRing } from './hooks/useCallEngine';
+export { useUnseenCallCount } from './hooks/useCallHistory';
+export { describeRing } from './locales/describe';
+export { callsEn } from './locales/en';
+export { CallScreen } from './screens/CallScreen';
+export { CallsScreen } from './screens/CallsScreen';
+export { NewCallScreen } from './screens/NewCallScreen';
+export { callService } from './services/callService';
+export { faceOf } from './store/selectors';

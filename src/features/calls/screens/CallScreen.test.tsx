@@ -1,0 +1,160 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { ApiError } from '@shared/services/apiError';
+import { aPerson, BILAL, ME } from '@test/builders';
+import { aCallPhone } from '@test/callEngine';
+import { renderScreen, renderSignedIn, tap, wait } from '@test/render';
+import { aServer } from '@test/server';
+import { loopCallsBetween } from '@test/server/calls';
+
+import { CallButtons } from '../components/CallButtons';
+
+function linesFor(...people) {
+  const lines = people.map(person => ({ person, server: aServer() }));
+
+  loopCallsBetween(lines);
+  return lines;
+}
+
+/** The whole app, with Bilal calling. */
+async function aRingingApp(media = 'video') {
+  const [mine, his] = linesFor(ME, BILAL);
+  const bilal = aCallPhone(his);
+  const app = await renderSignedIn({ server: mine.server });
+
+  await act(() => bilal.dial(media));
+  await wait();
+  return { ...app, bilal };
+}
+
+async function anAppInCall(media?) {
+  const app = await aRingingApp(media);
+
+  await tap('Accept');
+  return app;
+}
+
+test('the ringer says who is calling', async () => {
+  await aRingingApp();
+
+  expect(screen.getByText('Bilal Khan')).toBeVisible();
+  expect(screen.getByText('Incoming video call')).toBeVisible();
+});
+
+test('Decline tells the caller and closes the ringer', async () => {
+  const { bilal } = await aRingingApp();
+
+  await tap('Decline');
+
+  expect(bilal.phase()).toBe('declined');
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('Accept shows both videos and a running timer', async () => {
+  await anAppInCall();
+
+  await wait(65_000);
+
+  expect(screen.getAllByTestId('call video')).toHaveLength(2);
+  expect(screen.getByText('01:05')).toBeVisible();
+});
+
+test('someone who mutes is marked', async () => {
+  const { bilal } = await anAppInCall('audio');
+
+  bilal.engine.setSwitches({ isMuted: true });
+  await wait();
+
+  expect(screen.getByLabelText('Muted')).toBeVisible();
+});
+
+test.each([
+  ['Mute', 'audio'],
+  ['Turn camera off', 'video'],
+])('%s stops the %s', async (button, kind) => {
+  const { device } = await anAppInCall();
+
+  await tap(button);
+
+  expect(device.calling.track(kind).enabled).toBe(false);
+});
+
+test('Flip turns to the back camera', async () => {
+  const { device } = await anAppInCall();
+
+  await tap('Flip');
+
+  expect(device.calling.track('video').applyConstraints).toHaveBeenCalledWith(
+    expect.objectContaining({ facingMode: 'environment' }),
+  );
+});
+
+test('the route picker offers a headset that is connected', async () => {
+  const { device } = await anAppInCall();
+  act(() => device.callAudio.routes.setState({ available: ['earpiece', 'bluetooth'] }));
+
+  await tap('Audio output: Earpiece');
+  await tap('Bluetooth');
+  await wait();
+
+  expect(device.callAudio.routes.getState().selected).toBe('bluetooth');
+});
+
+test('a call shrinks to a bar and goes on', async () => {
+  const { bilal } = await anAppInCall();
+
+  await tap('Minimise call');
+  expect(screen.getByRole('tab', { name: 'Chats' })).toBeVisible();
+  await tap('Return to call');
+
+  expect(screen.getByRole('button', { name: 'End' })).toBeVisible();
+  expect(bilal.phase()).toBe('connected');
+});
+
+test('the ninth person is told that the call is full', async () => {
+  const { server } = await aRingingApp();
+  server.socket.handlers['call.accept'] = () => Promise.reject(new ApiError('call_full'));
+
+  await tap('Accept');
+
+  expect(screen.getByText('Call is full')).toBeVisible();
+});
+
+describe('without a permission', () => {
+  test.each([
+    ['microphone', 'Calls need your microphone'],
+    ['camera', 'Video calls need your camera'],
+  ])('for the %s, a call explains and links to settings', async (denied, explanation) => {
+    const { device } = await aRingingApp();
+    device.permissions.request.mockImplementation(async permission => permission !== denied);
+
+    await tap('Accept');
+    await wait(10_000);
+    await tap('Open settings');
+
+    expect(screen.getByText(explanation)).toBeVisible();
+    expect(device.permissions.openSettings).toHaveBeenCalled();
+  });
+
+  test('the call can still be accepted once it is granted', async () => {
+    const { device, bilal } = await aRingingApp();
+    device.permissions.request.mockResolvedValueOnce(false);
+    await tap('Accept');
+
+    await tap('Close');
+    await tap('Accept');
+
+    expect(bilal.phase()).toBe('connected');
+  });
+});
+
+test("a group's call in progress can be joined from its chat", async () => {
+  const [mine, his] = linesFor(ME, BILAL, aPerson('Chitra Nair'));
+  const bilal = aCallPhone(his);
+  await bilal.dial('audio', 'the group');
+  await renderScreen(() => <CallButtons conversationId="the group" />, { server: mine.server });
+
+  await tap('Join');
+
+  expect(bilal.phase()).toBe('connected');
+});

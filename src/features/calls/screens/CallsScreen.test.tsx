@@ -1,0 +1,111 @@
+import { act, screen, within } from '@testing-library/react-native';
+
+import { aConversation, aFriendship, BILAL, ME } from '@test/builders';
+import { renderScreen, renderSignedIn, tap } from '@test/render';
+import { aList, aServer } from '@test/server';
+import { aCall, loopCallsBetween } from '@test/server/calls';
+
+import { CallsScreen } from './CallsScreen';
+import { NewCallScreen } from './NewCallScreen';
+
+const AT_SIX = new Date(2026, 0, 7, 18, 5).toISOString();
+
+function aCallServer(answers) {
+  const server = aServer(answers);
+
+  loopCallsBetween([
+    { person: ME, server },
+    { person: BILAL, server: aServer() },
+  ]);
+  return server;
+}
+
+function renderHistory(...calls) {
+  return renderScreen(CallsScreen, { server: aCallServer({ 'GET /calls': aList(calls) }) });
+}
+
+test('with no calls, it says how to start one', async () => {
+  const { navigations } = await renderHistory();
+
+  await tap('Start a call');
+
+  expect(navigations).toMatchObject([{ name: 'NewCall' }]);
+});
+
+test.each([
+  [{ status: 'ended', duration_s: 40 }, '6:05 pm · 40 s'],
+  [{ status: 'ended', duration_s: 1440 }, '6:05 pm · 24 min'],
+  [{ status: 'ended', duration_s: 3900 }, '6:05 pm · 1 h 5 min'],
+  [{ status: 'missed' }, 'Missed · 6:05 pm'],
+  [{ status: 'declined' }, 'Declined · 6:05 pm'],
+])('%j reads "%s"', async (fields, line) => {
+  await renderHistory(aCall({ ...fields, started_at: AT_SIX }));
+
+  expect(screen.getByText(line)).toBeVisible();
+});
+
+test('tapping an entry calls again in the same way', async () => {
+  const { conversation_id, ...call } = aCall({ status: 'missed', media: 'video' });
+  const { server } = await renderHistory({ ...call, conversation_id });
+
+  await tap(/Bilal Khan/);
+
+  expect(server.socket.sent('call.start')).toEqual([{ conversation_id, media: 'video' }]);
+});
+
+test('offline, a call does not start', async () => {
+  const { device } = await renderHistory(aCall({ status: 'missed' }));
+  act(() => device.network.setState({ isOnline: false }));
+
+  await tap(/Bilal Khan/);
+
+  expect(screen.getAllByText("You're offline")).toHaveLength(2);
+  expect(device.permissions.request).not.toHaveBeenCalled();
+});
+
+test('Missed asks the server for missed calls only', async () => {
+  const { server } = await renderHistory();
+
+  await tap('Missed', 'radio');
+
+  expect(server.received('GET /calls').at(-1)).toEqual({ filter: 'missed' });
+});
+
+test('the end of the list loads the next page', async () => {
+  const first = { items: [aCall({ status: 'missed' })], next_cursor: 'next' };
+  const second = aList([aCall({ status: 'declined', started_at: AT_SIX })]);
+
+  await renderScreen(CallsScreen, {
+    server: aServer({ 'GET /calls': ({ cursor }) => (cursor ? second : first) }),
+  });
+
+  expect(await screen.findByText('Declined · 6:05 pm')).toBeVisible();
+});
+
+test('the badge counts missed calls until the tab is opened', async () => {
+  const server = aServer({
+    'GET /calls': aList(),
+    'GET /calls/unseen': { count: 2 },
+    'DELETE /calls/unseen': {},
+  });
+  await renderSignedIn({ server });
+  const tab = () => within(screen.getByRole('tab', { name: /Calls/ }));
+  expect(tab().getByText('2')).toBeVisible();
+
+  await tap(/Calls/, 'tab');
+
+  expect(tab().queryByText('2')).toBeNull();
+});
+
+test('New call rings a friend in their direct chat', async () => {
+  const chat = aConversation([ME, BILAL]);
+  const server = aCallServer({
+    'GET /friendships': aList([aFriendship(BILAL)]),
+    'POST /conversations': chat,
+  });
+  await renderScreen(NewCallScreen, { server });
+
+  await tap('Audio call');
+
+  expect(server.socket.sent('call.start')).toEqual([{ conversation_id: chat.id, media: 'audio' }]);
+});

@@ -1,0 +1,48 @@
+import {
+  callSchema,
+  conversationSchema,
+  iceServerSchema,
+  listOf,
+  unseenCallsSchema,
+  type Call,
+  type CallFilter,
+  type IceServer,
+  type List,
+} from '@tapri/contract';
+
+import type { Api } from '@shared/services/api';
+
+export const callService = {
+  async list(api: Api, filter: CallFilter, cursor?: string): Promise<List<Call>> {
+    const response = await api.get('/calls', { params: { filter, cursor } });
+    return listOf(callSchema).parse(response.data);
+  },
+
+  async countUnseen(api: Api): Promise<number> {
+    const response = await api.get('/calls/unseen');
+    return unseenCallsSchema.parse(response.data).count;
+  },
+
+  async markSeen(api: Api): Promise<void> {
+    await api.delete('/calls/unseen');
+  },
+
+  async iceServers(api: Api): Promise<IceServer[]> {
+    const response = await api.get('/calls/ice-servers');
+    return listOf(iceServerSchema).parse(response.data).items;
+  },
+
+  async reportRinging(api: Api, callId: string): Promise<void> {
+    await api.post(`/calls/${callId}/ringing`);
+  },
+
+  async decline(api: Api, callId: string): Promise<void> {
+    await api.post(`/calls/${callId}/decline`);
+  },
+
+  /** A call belongs to a chat, so calling a friend for the first time starts one. */
+  async chatIdWith(api: Api, friendId: string): Promise<string> {
+    const response = await api.post('/conversations', { kind: 'direct', member_ids: [friendId] });
+    return conversationSchema.parse(response.data).id;
+  },
+};

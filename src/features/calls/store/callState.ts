@@ -1,0 +1,140 @@
+import type { Call, CallMedia } from '@tapri/contract';
+import { omit } from 'es-toolkit';
+
+import type { CallStream } from '@shared/device/calling';
+
+/** Why a call is over, for as long as the screen says so. */
+export type Ending =
+  | { reason: 'ended' | 'declined' | 'busy' | 'noAnswer' | 'dropped' }
+  | { reason: 'denied'; permission: 'microphone' | 'camera' }
+  | { reason: 'failed'; error: unknown };
+
+/** The media connection to one other person. */
+export interface Link {
+  isConnected?: boolean;
+  stream?: CallStream;
+}
+
+export interface Switches {
+  isMuted: boolean;
+  isCameraOn: boolean;
+  isFrontCamera: boolean;
+}
+
+/** The call that this phone is in, is entering, or has just left. */
+export interface CurrentCall extends Switches {
+  media: CallMedia;
+  /** Null until the server has started an outgoing call. */
+  call: Call | null;
+  hasJoined: boolean;
+  stream: CallStream | null;
+  links: Record<string, Link>;
+  connectedAt: number | null;
+  ending: Ending | null;
+}
+
+export interface CallState {
+  /** The newest copy of each call that the phone has heard of. */
+  calls: Record<string, Call>;
+  /** Calls that must not ring here again. */
+  silencedIds: string[];
+  current: CurrentCall | null;
+}
+
+export type CallEvent =
+  | { type: 'heard'; call: Call }
+  | { type: 'forgotten'; callIds: string[] }
+  | { type: 'silenced'; callId: string }
+  | { type: 'opened'; media: CallMedia; call: Call | null }
+  | { type: 'closed' }
+  | CurrentCallEvent;
+
+type CurrentCallEvent =
+  | { type: 'captured'; stream: CallStream }
+  | { type: 'joined'; call: Call }
+  | { type: 'switched'; switches: Partial<Switches> }
+  | { type: 'linked'; profileId: string; link: Link; at: number }
+  | { type: 'unlinked'; profileId: string }
+  | { type: 'ended'; ending: Ending };
+
+export const NO_CALLS: CallState = { calls: {}, silencedIds: [], current: null };
+
+export function reduceCalls(state: CallState, event: CallEvent): CallState {
+  const { calls, current } = state;
+
+  switch (event.type) {
+    case 'heard': {
+      const call = newestCopy(state, event.call);
+
+      return {
+        ...state,
+        calls: { ...calls, [call.id]: call },
+        current: current?.call?.id === call.id ? { ...current, call } : current,
+      };
+    }
+    case 'forgotten':
+      return { ...state, calls: omit(calls, event.callIds) };
+    case 'silenced':
+      return { ...state, silencedIds: [...state.silencedIds, event.callId] };
+    case 'opened':
+      return { ...state, current: entering(event.media, event.call) };
+    case 'closed':
+      return { ...state, current: null };
+    default:
+      if (!current || current.ending) return state;
+      return { ...state, current: { ...current, ...changeOf(state, current, event) } };
+  }
+}
+
+function changeOf(
+  state: CallState,
+  current: CurrentCall,
+  event: CurrentCallEvent,
+): Partial<CurrentCall> {
+  const { links } = current;
+
+  switch (event.type) {
+    case 'captured':
+      return { stream: event.stream };
+    case 'joined': {
+      const joined = { call: newestCopy(state, event.call), hasJoined: true };
+
+      // Asking for video can land in an audio call that the other side started a moment earlier.
+      return event.call.media === 'audio'
+        ? { ...joined, media: 'audio', isCameraOn: false }
+        : joined;
+    }
+    case 'switched':
+      return event.switches;
+    case 'linked':
+      return {
+        links: { ...links, [event.profileId]: { ...links[event.profileId], ...event.link } },
+        connectedAt: current.connectedAt ?? (event.link.isConnected ? event.at : null),
+      };
+    case 'unlinked':
+      return { links: omit(links, [event.profileId]) };
+    case 'ended':
+      return { ending: event.ending, stream: null, links: {} };
+  }
+}
+
+function newestCopy({ calls }: CallState, call: Call): Call {
+  const known = calls[call.id];
+
+  return known && known.revision > call.revision ? known : call;
+}
+
+function entering(media: CallMedia, call: Call | null): CurrentCall {
+  return {
+    media,
+    call,
+    hasJoined: false,
+    isMuted: false,
+    isCameraOn: media === 'video',
+    isFrontCamera: true,
+    stream: null,
+    links: {},
+    connectedAt: null,
+    ending: null,
+  };
+}

@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { aFriendship, BILAL, LONG_AGO, ME } from '@test/builders';
+import { aCallPhone } from '@test/callEngine';
+import { aDevice } from '@test/device';
+import { renderSignedIn, tap, wait } from '@test/render';
+import { aList, aRefusal, aServer } from '@test/server';
+import { loopCallsBetween } from '@test/server/calls';
+
+function aChatPush(conversation_id) {
+  const unread = [{ sender_name: 'Bilal Khan', sent_at: LONG_AGO, preview: 'hi' }];
+
+  return { kind: 'chat', conversation_id, title: null, unread };
+}
+
+/** Starts the app from cold by pressing a notification. */
+async function launchBy(press, server) {
+  const device = aDevice();
+
+  await device.notifications.press(...press);
+  await renderSignedIn({ device, server });
+  await wait();
+  return device;
+}
+
+async function anAndroidThatStaysConnected() {
+  const device = aDevice();
+  device.foregroundService.isAvailable = true;
+
+  const app = await renderSignedIn({ device });
+  await wait();
+  await tap('Stay connected');
+  return app;
+}
+
+describe('from a cold start', () => {
+  test('a message opens its chat', async () => {
+    const server = aServer();
+    const chat = server.addChat(BILAL);
+    chat.write(BILAL, 'chai?');
+
+    await launchBy(['chat', chat.id], server);
+
+    expect(screen.getByText('chai?')).toBeVisible();
+  });
+
+  test('a missed call opens the Calls tab', async () => {
+    await launchBy(['missed_call', 'chat'], aServer({ 'GET /calls': aList() }));
+
+    expect(screen.getByRole('button', { name: 'New call' })).toBeVisible();
+  });
+
+  test('a friend request opens the requests', async () => {
+    const server = aServer({ 'GET /friendships': aList([aFriendship(BILAL, 'pending')]) });
+
+    await launchBy(['friend_request', BILAL.id], server);
+
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeVisible();
+  });
+
+  test('Accept joins the call', async () => {
+    const [mine, his] = [ME, BILAL].map(person => ({ person, server: aServer() }));
+    loopCallsBetween([mine, his]);
+    const bilal = aCallPhone(his);
+    await bilal.dial();
+
+    await launchBy(['ring', bilal.current().call.id, 'accept'], mine.server);
+
+    expect(bilal.phase()).toBe('connected');
+  });
+});
+
+test.each([
+  ['nothing shows for the chat on screen', true, 0],
+  ['the open chat notifies while the phone is locked', false, 1],
+])('%s', async (_, isInFront, count) => {
+  const server = aServer();
+  const chat = server.addChat(BILAL);
+  const device = await launchBy(['chat', chat.id], server);
+  act(() => device.lifecycle.setState({ isInFront }));
+
+  device.push.deliver(aChatPush(chat.id));
+  await wait();
+
+  expect(device.notifications.shown()).toHaveLength(count);
+});
+
+test('"Stay connected" goes on when Android destroys the screens', async () => {
+  const { device } = await anAndroidThatStaysConnected();
+
+  screen.unmount();
+
+  expect([device.push.isRegistered, device.inUse()]).toEqual([true, ['service for messages']]);
+});
+
+test('the end of the session leaves no notification, channel or service', async () => {
+  const { device, server } = await anAndroidThatStaysConnected();
+  device.push.deliver(aChatPush('chat'));
+
+  server.routes['GET /calls'] = aRefusal('unauthorized');
+  await tap('Calls', 'tab');
+
+  expect(device.notifications.shown()).toEqual([]);
+  expect([device.push.isRegistered, device.inUse()]).toEqual([false, []]);
+});

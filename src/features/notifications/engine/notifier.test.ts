@@ -1,0 +1,149 @@
+import { createInstance } from 'i18next';
+
+import { callsEn } from '@features/calls';
+import { settle } from '@test/chatEngine';
+import { aDevice } from '@test/device';
+import { aServer } from '@test/server';
+import { aCall } from '@test/server/calls';
+
+import { notificationsEn } from '../locales/en';
+import { startNotifier } from './notifier';
+
+/** A signed-in phone whose app is in the background, with no screen at all. */
+async function aPocketedPhone() {
+  const [device, server] = [aDevice(), aServer()];
+  const translation = { calls: callsEn, notifications: notificationsEn };
+  const t = await createInstance().init({ lng: 'en', resources: { en: { translation } } });
+
+  await device.secureStore.saveToken('token');
+  device.lifecycle.setState({ isInFront: false });
+  startNotifier({ device, server }, t);
+
+  function deliver(push) {
+    device.push.deliver(push);
+    return settle();
+  }
+
+  return { device, server, deliver, shown: device.notifications.shown };
+}
+
+function aChatPush(previews, fields = {}) {
+  const unread = previews.map((preview, index) => ({
+    sender_name: 'Bilal Khan',
+    sent_at: new Date(index + 1).toISOString(),
+    preview,
+  }));
+
+  return { kind: 'chat', conversation_id: 'chat', title: null, unread, ...fields };
+}
+
+function aRingPush() {
+  return { kind: 'ring', call: aCall(), time_left_ms: 40_000 };
+}
+
+describe('messages', () => {
+  test('are grouped by chat', async () => {
+    const { deliver, shown } = await aPocketedPhone();
+
+    await deliver(aChatPush(['hi']));
+    await deliver(aChatPush(['hi', 'chai?']));
+    await deliver(aChatPush(['train'], { conversation_id: 'group', title: 'Goa Plan' }));
+
+    expect(shown()).toMatchObject([
+      { title: 'Bilal Khan', thread: { lines: [{ text: 'hi' }, { text: 'chai?' }] } },
+      { title: 'Goa Plan', body: 'Bilal Khan: train' },
+    ]);
+  });
+
+  test.each([
+    [null, 'New message'],
+    ['', 'Sent a file'],
+  ])('with the preview %j read "%s"', async (preview, body) => {
+    const { deliver, shown } = await aPocketedPhone();
+
+    await deliver(aChatPush([preview]));
+
+    expect(shown()).toMatchObject([{ body }]);
+  });
+
+  test('lose a deleted line without a sound', async () => {
+    const { deliver, shown } = await aPocketedPhone();
+    await deliver(aChatPush(['hi', 'oops']));
+
+    await deliver(aChatPush(['hi']));
+
+    expect(shown()).toMatchObject([{ body: 'hi', isQuiet: true }]);
+  });
+
+  test('go once nothing is unread', async () => {
+    const { deliver, shown } = await aPocketedPhone();
+    await deliver(aChatPush(['hi']));
+
+    await deliver(aChatPush([]));
+
+    expect(shown()).toEqual([]);
+  });
+
+  test('that were swiped away do not come back for an edit', async () => {
+    const { device, deliver, shown } = await aPocketedPhone();
+    await deliver(aChatPush(['hi']));
+    await device.notifications.dismiss(shown()[0]);
+
+    await deliver(aChatPush(['hello']));
+
+    expect(shown()).toEqual([]);
+  });
+});
+
+describe('a call', () => {
+  test('rings for the time that it has left, and the caller is told', async () => {
+    const { server, deliver, shown } = await aPocketedPhone();
+    const ring = aRingPush();
+
+    await deliver(ring);
+
+    expect(shown()).toMatchObject([{ title: 'Bilal Khan', ring: { durationMs: 40_000 } }]);
+    expect(server.received(`POST /calls/${ring.call.id}/ringing`)).toHaveLength(1);
+  });
+
+  test('is declined without a screen', async () => {
+    const { device, server, deliver, shown } = await aPocketedPhone();
+    const ring = aRingPush();
+    await deliver(ring);
+
+    await device.notifications.press('ring', ring.call.id, 'decline');
+
+    expect(server.received(`POST /calls/${ring.call.id}/decline`)).toHaveLength(1);
+    expect(shown()).toEqual([]);
+  });
+
+  test('stops ringing when it is settled elsewhere', async () => {
+    const { deliver, shown } = await aPocketedPhone();
+    const ring = aRingPush();
+    await deliver(ring);
+
+    await deliver({ kind: 'ring_over', call_id: ring.call.id });
+
+    expect(shown()).toEqual([]);
+  });
+
+  test("gives way to the app's own ringer when the app comes to the front", async () => {
+    const { device, deliver, shown } = await aPocketedPhone();
+    await deliver(aRingPush());
+
+    device.lifecycle.setState({ isInFront: true });
+    await settle();
+
+    expect(shown()).toEqual([]);
+  });
+
+  test('that was missed shows until the Calls tab is seen', async () => {
+    const { deliver, shown } = await aPocketedPhone();
+    await deliver({ kind: 'missed_call', call: aCall({ status: 'missed' }) });
+    expect(shown()).toMatchObject([{ body: 'Missed audio call' }]);
+
+    await deliver({ kind: 'calls_seen' });
+
+    expect(shown()).toEqual([]);
+  });
+});

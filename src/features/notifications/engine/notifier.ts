@@ -1,0 +1,92 @@
+import type { PushPayload } from '@tapri/contract';
+import { noop } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import { createStore, type StoreApi } from 'zustand';
+
+import { callService } from '@features/calls';
+import type { NoticePress } from '@shared/device/notifications';
+import type { Api } from '@shared/services/api';
+import { backgroundApi } from '@shared/services/backgroundApi';
+import type { Surroundings } from '@shared/session/session';
+
+import { createPresenter } from './presenter';
+
+/**
+ * Turns pushes into notifications. It starts with the process and lives outside React, because
+ * Android destroys the screens while "Stay connected" keeps the process running.
+ */
+export interface Notifier {
+  /** Holds a press until there is a screen to act on it. */
+  store: StoreApi<{ press: NoticePress | null }>;
+  setChatOnScreen(conversationId: string | null): void;
+  stayConnected(isOn: boolean): void;
+  /** Leaves nothing of the member who has signed out. */
+  reset(): void;
+}
+
+export function startNotifier({ device, server }: Surroundings, t: TFunction): Notifier {
+  const { notifications, push, lifecycle, foregroundService } = device;
+  const store = createStore<{ press: NoticePress | null }>(() => ({ press: null }));
+  const presenter = createPresenter(device, t);
+
+  let steps = notifications.createChannels(t('notifications.channels', { returnObjects: true }));
+  let chatOnScreen: string | null = null;
+  let releaseService: (() => void) | null = null;
+
+  /** In order, so that a removal never overtakes what it removes. */
+  function inTurn(step: () => Promise<void>): void {
+    steps = steps.then(step, step);
+  }
+
+  function present(payload: PushPayload): void {
+    inTurn(() => presenter.present(payload, chatOnScreen));
+  }
+
+  /** Offline there is nobody to tell, and the call rings out by itself. */
+  function tellServer(request: (api: Api) => Promise<void>): Promise<void> {
+    return backgroundApi(server, device.secureStore).then(request).catch(noop);
+  }
+
+  push.onIncoming(payload => {
+    present(payload);
+
+    if (payload.kind === 'ring' && !lifecycle.getState().isInFront) {
+      void tellServer(api => callService.reportRinging(api, payload.call.id));
+    }
+  });
+
+  notifications.onPress(async press => {
+    if (press.kind === 'ring') present({ kind: 'ring_over', call_id: press.id });
+
+    if (press.action === 'decline') await tellServer(api => callService.decline(api, press.id));
+    else store.setState({ press });
+  });
+
+  lifecycle.subscribe(() => inTurn(presenter.refreshRings));
+
+  function stayConnected(isOn: boolean): void {
+    if (isOn) {
+      releaseService ??= foregroundService.hold('messages', t('notifications.connected'));
+    } else {
+      releaseService?.();
+      releaseService = null;
+    }
+  }
+
+  return {
+    store,
+    stayConnected,
+
+    setChatOnScreen(id) {
+      chatOnScreen = id;
+      if (id) inTurn(() => notifications.dismiss({ kind: 'chat', id }));
+    },
+
+    reset() {
+      push.unregister();
+      stayConnected(false);
+      store.setState({ press: null });
+      inTurn(presenter.clear);
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import type { Call, PushOf, PushPayload } from '@tapri/contract';
+import type { TFunction } from 'i18next';
+
+import type { Notice, NoticeKind } from '@shared/device/notifications';
+import type { Device } from '@shared/device/types';
+
+import { chatNotice, friendRequestNotice, missedCallNotice, ringNotice } from './notices';
+
+/** Decides what each push does to the phone's notifications. */
+export interface Presenter {
+  present(push: PushPayload, chatOnScreen: string | null): Promise<void>;
+  /** A call rings as a notification only while the app, with its own ringer, is not in front. */
+  refreshRings(): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export function createPresenter({ notifications, lifecycle }: Device, t: TFunction): Presenter {
+  const rings = new Map<string, { call: Call; endsAt: number }>();
+  /** By subject, the time of the newest thing that the member has been told of. */
+  const announced = new Map<string, string>();
+
+  /** News makes a sound. Anything else only corrects a notification that is still showing. */
+  async function announce(notice: Notice, happenedAt: string): Promise<void> {
+    const subject = `${notice.kind} ${notice.id}`;
+
+    if (happenedAt > (announced.get(subject) ?? '')) {
+      announced.set(subject, happenedAt);
+      return notifications.show(notice);
+    }
+
+    const shown = await notifications.listShown();
+    if (shown.some(({ kind, id }) => kind === notice.kind && id === notice.id)) {
+      await notifications.show({ ...notice, isQuiet: true });
+    }
+  }
+
+  function presentChat(push: PushOf<'chat'>, chatOnScreen: string | null): Promise<void> {
+    const notice = chatNotice(push, t);
+    const newest = push.unread.at(-1);
+    const isBeingRead = push.conversation_id === chatOnScreen;
+
+    if (notice && newest && !isBeingRead) return announce(notice, newest.sent_at);
+    return notifications.dismiss({ kind: 'chat', id: push.conversation_id });
+  }
+
+  async function refreshRings(): Promise<void> {
+    for (const [id, { call, endsAt }] of rings) {
+      const timeLeft = endsAt - Date.now();
+
+      if (timeLeft <= 0) rings.delete(id);
+      if (timeLeft <= 0 || lifecycle.getState().isInFront)
+        await notifications.dismiss({ kind: 'ring', id });
+      else await notifications.show(ringNotice(call, timeLeft, t));
+    }
+  }
+
+  async function dismissAll(kind?: NoticeKind): Promise<void> {
+    for (const subject of await notifications.listShown()) {
+      if (!kind || subject.kind === kind) await notifications.dismiss(subject);
+    }
+  }
+
+  return {
+    refreshRings,
+
+    present(push, chatOnScreen) {
+      switch (push.kind) {
+        case 'chat':
+          return presentChat(push, chatOnScreen);
+        case 'ring':
+          rings.set(push.call.id, { call: push.call, endsAt: Date.now() + push.time_left_ms });
+          return refreshRings();
+        case 'ring_over':
+          rings.delete(push.call_id);
+          return notifications.dismiss({ kind: 'ring', id: push.call_id });
+        case 'missed_call':
+          return announce(missedCallNotice(push.call, t), push.call.started_at);
+        case 'calls_seen':
+          return dismissAll('missed_call');
+        case 'friend_request':
+          return announce(friendRequestNotice(push, t), push.created_at);
+        case 'friend_request_over':
+          return notifications.dismiss({ kind: 'friend_request', id: push.profile_id });
+      }
+    },
+
+    clear() {
+      rings.clear();
+      announced.clear();
+      return dismissAll();
+    },
+  };
+}

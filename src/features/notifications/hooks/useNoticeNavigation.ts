@@ -1,0 +1,57 @@
+import type { Route } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useCallEngine, useRing } from '@features/calls';
+import { useIsInFront } from '@shared/device/useDevice';
+import { useAppNavigation, type Routes } from '@shared/navigation/routes';
+import { useCurrentRoute } from '@shared/navigation/useCurrentRoute';
+
+import { useNotifier } from './useNotifier';
+
+/** Tells the notifier which chat is being read. */
+export function useReportChatOnScreen(): void {
+  const notifier = useNotifier();
+  const isInFront = useIsInFront();
+  const chatId = useCurrentRoute(chatIdOf);
+
+  useEffect(() => {
+    notifier.setChatOnScreen(isInFront ? chatId : null);
+    return () => notifier.setChatOnScreen(null);
+  }, [notifier, isInFront, chatId]);
+}
+
+/** Acts on a pressed notification, once the app is in front. */
+export function useFollowPresses(): void {
+  const { store } = useNotifier();
+  const navigation = useAppNavigation();
+  const calls = useCallEngine();
+  const ring = useRing();
+  const isInFront = useIsInFront();
+  const press = useStore(store, state => state.press);
+
+  useEffect(() => {
+    if (!press || !isInFront) return;
+
+    if (press.action === 'accept') {
+      // After a cold start, the press waits for the server to say that the call still rings.
+      if (ring?.id !== press.id) return;
+      calls.enter(ring);
+    }
+
+    const options = { pop: true };
+    if (press.kind === 'chat')
+      navigation.navigate('Conversation', { conversationId: press.id }, options);
+    if (press.kind === 'missed_call') navigation.navigate('Tabs', { screen: 'Calls' }, options);
+    if (press.kind === 'friend_request')
+      navigation.navigate('Friends', { list: 'received' }, options);
+
+    store.setState({ press: null });
+  }, [store, navigation, calls, ring, isInFront, press]);
+}
+
+function chatIdOf(route: Route<string> | undefined): string | null {
+  return route?.name === 'Conversation'
+    ? (route.params as Routes['Conversation']).conversationId
+    : null;
+}

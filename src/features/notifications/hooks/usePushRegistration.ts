@@ -1,0 +1,39 @@
+import { noop } from 'es-toolkit';
+import { useEffect } from 'react';
+
+import { useDevice, useIsInFront } from '@shared/device/useDevice';
+import { useAccount, useSession } from '@shared/session/useSession';
+
+import { useNotifier } from './useNotifier';
+import { useStayConnected } from './usePreferences';
+
+/** Keeps pushes coming from sign-in to sign-out. */
+export function usePushRegistration(): void {
+  const account = useAccount();
+  const notifier = useNotifier();
+  const { socket } = useSession();
+  const { push, notifications } = useDevice();
+  const isInFront = useIsInFront();
+  const staysConnected = useStayConnected().isOn;
+
+  useEffect(() => {
+    // Registering fails offline, and is tried again on every connection.
+    const register = (): void => void push.registerToken().catch(noop);
+    const stopRetrying = socket.onConnect(register);
+
+    register();
+    void notifications.requestPermission();
+
+    return () => {
+      stopRetrying();
+
+      // The screens also unmount when Android destroys them, and pushes must then go on.
+      if (account.store.getState().status !== 'signedIn') notifier.reset();
+    };
+  }, [account, notifier, socket, push, notifications]);
+
+  // Android lets only an app that is in front start a foreground service.
+  useEffect(() => {
+    if (isInFront && typeof staysConnected === 'boolean') notifier.stayConnected(staysConnected);
+  }, [notifier, isInFront, staysConnected]);
+}

@@ -1,0 +1,5 @@
+export { MemberNotifications } from './components/MemberNotifications';
+export { startNotifier, type Notifier } from './engine/notifier';
+export { NotifierContext } from './hooks/useNotifier';
+export { notificationsEn } from './locales/en';
+export { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';

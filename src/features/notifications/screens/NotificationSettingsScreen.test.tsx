@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import { aDevice } from '@test/device';
+import { renderScreen, tap } from '@test/render';
+import { aServer } from '@test/server';
+
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+function renderSettings(device = aDevice()) {
+  const preferences = { messages: true, calls: true, show_previews: true };
+  const server = aServer({
+    'GET /notification-preferences': () => preferences,
+    'PATCH /notification-preferences': changes => Object.assign(preferences, changes),
+  });
+
+  return renderScreen(NotificationSettingsScreen, { device, server });
+}
+
+test('a switch saves its own preference', async () => {
+  const { server } = await renderSettings();
+
+  await tap(/Show previews/, 'switch');
+
+  expect(server.received('PATCH /notification-preferences')).toEqual([{ show_previews: false }]);
+  expect(screen.getByRole('switch', { name: /Show previews/ })).not.toBeChecked();
+});
+
+test('a switch that cannot be saved goes back', async () => {
+  const { server } = await renderSettings();
+  server.goDown();
+
+  await tap(/Show previews/, 'switch');
+
+  expect(screen.getByRole('switch', { name: /Show previews/ })).toBeChecked();
+  expect(screen.getByText("You're offline")).toBeVisible();
+});
+
+test('when the system blocks notifications, it links to settings', async () => {
+  const device = aDevice();
+  device.notifications.isAllowed = async () => false;
+  await renderSettings(device);
+
+  await tap('Open settings');
+
+  expect(device.permissions.openSettings).toHaveBeenCalled();
+});

@@ -1,0 +1,74 @@
+import { RING_SECONDS } from '@tapri/contract';
+import { invert, range } from 'es-toolkit';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { PERMISSIONS, request } from 'react-native-permissions';
+import * as z from 'zod';
+import { createStore } from 'zustand';
+
+import type { AudioRoutes, CallAudio } from '@shared/device/calling';
+
+const ANDROID_DEVICES = {
+  earpiece: 'EARPIECE',
+  speaker: 'SPEAKER_PHONE',
+  bluetooth: 'BLUETOOTH',
+  wired: 'WIRED_HEADSET',
+} as const;
+
+const routeSchema = z.enum(ANDROID_DEVICES).transform(device => invert(ANDROID_DEVICES)[device]);
+
+// The library plays a pattern once, so this one buzzes every other second for a whole ring.
+const VIBRATION = [0, ...range(RING_SECONDS).map(() => 1000)];
+
+interface AndroidDevices {
+  /** A JSON array. */
+  availableAudioDeviceList: string;
+  selectedAudioDevice: string;
+}
+
+export function createCallAudio(): CallAudio {
+  // iOS reports no routes. It has a speaker switch, and picks a headset by itself.
+  const routes = createStore<AudioRoutes>(() => ({
+    available: ['earpiece', 'speaker'],
+    selected: 'earpiece',
+  }));
+
+  DeviceEventEmitter.addListener('onAudioDeviceChanged', (devices: AndroidDevices) =>
+    routes.setState({
+      available: z.array(routeSchema).parse(JSON.parse(devices.availableAudioDeviceList)).sort(),
+      selected: routeSchema.catch('earpiece').parse(devices.selectedAudioDevice),
+    }),
+  );
+
+  return {
+    routes,
+
+    chooseRoute(route) {
+      if (Platform.OS === 'ios') InCallManager.setForceSpeakerphoneOn(route === 'speaker');
+      else void InCallManager.chooseAudioRoute(ANDROID_DEVICES[route]);
+
+      routes.setState({ selected: route });
+    },
+
+    async askForHeadsets() {
+      if (Platform.OS === 'android') await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+    },
+
+    startSession(media) {
+      routes.setState({ selected: media === 'video' ? 'speaker' : 'earpiece' });
+      InCallManager.start({ media });
+    },
+
+    stopSession: () => InCallManager.stop(),
+
+    setRingtone(isOn) {
+      if (isOn) InCallManager.startRingtone('_DEFAULT_', VIBRATION, 'default', RING_SECONDS);
+      else InCallManager.stopRingtone();
+    },
+
+    setRingback(isOn) {
+      if (isOn) InCallManager.startRingback('_DTMF_');
+      else InCallManager.stopRingback();
+    },
+  };
+}
