@@ -2,9 +2,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@core/App';
+import { createI18n } from '@core/i18n';
 import { Stack } from '@core/navigation/stack';
 import { AppProviders } from '@core/providers/AppProviders';
 import { SessionProviders } from '@core/providers/SessionProviders';
+import { startNotifier } from '@features/notifications';
 import { createAccount } from '@shared/session/account';
 
 import { ME } from './builders';
@@ -30,7 +32,9 @@ export async function fillIn(label: string, text: string) {
 
 /** Launches the whole app on a device, in whatever state that device was left. */
 export async function renderApp({ device = aDevice(), server = aServer() } = {}) {
-  render(<App device={device} server={server} />);
+  const notifier = startNotifier({ device, server }, createI18n().t);
+
+  render(<App device={device} server={server} notifier={notifier} />);
   await wait();
 
   return { device, server };

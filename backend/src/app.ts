@@ -8,12 +8,14 @@ import { logRequests } from './middlewares/log.middleware';
 import { limitPerMember } from './middlewares/rateLimit.middleware';
 import { authRouter } from './modules/auth/auth.router';
 import { blocksRouter } from './modules/blocks/blocks.router';
+import { callsRouter } from './modules/calls/calls.router';
 import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
 import { friendsRouter } from './modules/friends/friends.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
+import { notificationsRouter } from './modules/notifications/notifications.router';
 import { presenceRouter } from './modules/presence/presence.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
@@ -46,6 +48,8 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(conversationsRouter());
   app.use(messagesRouter());
   app.use(catchUpRouter());
+  app.use(callsRouter(context));
+  app.use(notificationsRouter(context));
   app.use(tilesRouter());
   app.use(investingRouter());
 

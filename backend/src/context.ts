@@ -4,6 +4,7 @@ import type { Sms } from './adapters/sms';
 import type { Logger } from './config/logger';
 import type { RateLimits } from './config/rateLimits';
 import type { Database } from './db/database';
+import type { TurnServer } from './modules/calls/ice.service';
 import type { Realtime } from './socket/realtime';
 
 /** What an entry hands to the server. */
@@ -18,6 +19,8 @@ export interface ServerOptions {
   codeSecret: string;
   /** How many proxies stand in front of the server, and so may say where a request came from. */
   trustedProxies: number;
+  /** Without one, a call connects only where the phones can reach each other directly. */
+  turn?: TurnServer;
 }
 
 /** What the server hands to its modules. */

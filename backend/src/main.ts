@@ -23,6 +23,10 @@ async function main(): Promise<void> {
     rateLimits: RATE_LIMITS,
     codeSecret: settings.CODE_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
+    turn:
+      settings.TURN_URLS && settings.TURN_SECRET
+        ? { urls: settings.TURN_URLS, secret: settings.TURN_SECRET }
+        : undefined,
   };
 
   await startJobs(settings.DATABASE_URL, options);

@@ -7,6 +7,8 @@ import { Server as SocketServer } from 'socket.io';
 
 import { createApp } from './app';
 import type { Context, ServerOptions } from './context';
+import { watchCallDeadlines } from './modules/calls/deadlines.service';
+import { withPushes } from './modules/notifications/notifications.socket';
 import { acceptMembers } from './socket/gateway';
 import { createRealtime } from './socket/realtime';
 
@@ -25,17 +27,21 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
   });
-  const context: Context = { ...options, realtime: createRealtime(io) };
+  const context: Context = { ...options, realtime: withPushes(createRealtime(io), io, options) };
   const httpServer = http.createServer(createApp(context, entryRouters));
 
   io.attach(httpServer);
   acceptMembers(io, context);
+  const stopWatchingCalls = watchCallDeadlines(context);
 
   return {
     async listen(port, host) {
       await once(httpServer.listen(port, host), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
-    close: () => io.close(),
+    async close() {
+      await stopWatchingCalls();
+      await io.close();
+    },
   };
 }

@@ -38,6 +38,11 @@ export const ERRORS = {
 
   empty_message: { status: 400, message: 'Write something first.' },
   message_too_long: { status: 400, message: 'A message holds up to 4,096 characters.' },
+
+  call_ended: { status: 409, message: 'This call has ended.' },
+  call_full: { status: 409, message: 'Call is full' },
+  already_in_call: { status: 409, message: "You're already in a call." },
+  nobody_to_call: { status: 409, message: "There's nobody here to call." },
 } as const;
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { callClientEvents, callServerEvents } from './calls';
 import {
   conversationRevisionSchema,
   messageMarkSchema,
@@ -12,6 +13,7 @@ import { otherMemberSchema } from './friends';
 import { presenceSchema } from './presence';
 
 const clientEvents = {
+  ...callClientEvents,
   'message.send': {
     input: newMessageSchema,
     result: z.object({ id: idSchema, sent_at: timeSchema }),
@@ -23,6 +25,7 @@ const clientEvents = {
 };
 
 const serverEvents = {
+  ...callServerEvents,
   'message.new': messageSchema,
   receipt: receiptSchema,
   'conversation.changed': conversationRevisionSchema,

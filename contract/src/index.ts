@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './calls';
 export * from './chats';
 export * from './common';
 export * from './errors';
@@ -6,6 +7,7 @@ export * from './events';
 export * from './friends';
 export * from './investing';
 export * from './media';
+export * from './notifications';
 export * from './presence';
 export * from './profiles';
 export * from './tiles';

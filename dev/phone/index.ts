@@ -6,6 +6,7 @@ import { registerApp } from '@core/registerApp';
 import { createNativeDevice } from '@native/device';
 import { serverAt } from '@shared/services/server';
 
+import { createFakePush } from '../fakePush';
 import { readInbox } from '../inbox';
 
 const BACKEND_PORT = 4000;
@@ -23,4 +24,9 @@ DevSettings.addMenuItem('Show sign-in code', async () => {
   Alert.alert(newest?.to ?? 'No code yet', newest?.text);
 });
 
-registerApp({ device: createNativeDevice(url), server: serverAt(url) });
+const device = createNativeDevice(url);
+const push = createFakePush(device.push);
+
+DevSettings.addMenuItem('Fire an incoming call', push.fireIncomingCall);
+
+registerApp({ device: { ...device, push }, server: serverAt(url) });

@@ -33,3 +33,7 @@ showPairs(
   Object.values(TEST_LOGINS).map(login => [login.display_name, login.identifier]),
 );
 setInterval(() => void showCodes(), POLL_MS);
+
+for (const button of document.querySelectorAll('button')) {
+  button.onclick = () => window.frames[0]?.postMessage(button.value);
+}

@@ -15,6 +15,8 @@
         Each tab is a phone of its own.
         <a href="./" target="_blank" rel="noopener">Open another</a> and chat between the two.
       </p>
+      <button value="open-shade">Show notifications</button>
+      <button value="fire-call">Fire an incoming call</button>
       <h2>Sample members</h2>
       <dl id="logins"></dl>
       <h2>Sign-in codes</h2>

@@ -49,3 +49,27 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+#shade {
+  width: calc(100% - 32px);
+  margin-top: 8px;
+  padding: 8px;
+  border: 0;
+  border-radius: 16px;
+  background: theme('colors.highest');
+  font: 14px/1.5 'Inter-Regular';
+}
+
+#shade:empty::after {
+  content: 'No notifications';
+}
+
+#shade button {
+  width: 100%;
+  margin: 2px 0;
+  padding: 12px;
+  border-radius: 12px;
+  background: theme('colors.surface');
+  text-align: left;
+  white-space: pre-line;
+}

@@ -9,6 +9,7 @@
   </head>
   <body>
     <main id="root"></main>
+    <section id="shade" aria-label="Notification shade" popover></section>
     <script type="module" src="./phone.ts"></script>
   </body>
 </html>

@@ -3,9 +3,19 @@ import { AppRegistry } from 'react-native';
 import { APP_NAME, registerApp } from '@core/registerApp';
 import { serverAt } from '@shared/services/server';
 
+import { createFakePush } from '../fakePush';
 import { createBrowserDevice } from './device';
 import { SERVER_URL } from './serverUrl';
 
-registerApp({ device: createBrowserDevice(), server: serverAt(SERVER_URL) });
+const device = createBrowserDevice();
+const push = createFakePush(device.push);
+
+// The buttons beside the phone send these.
+window.addEventListener('message', ({ data }) => {
+  if (data === 'fire-call') push.fireIncomingCall();
+  if (data === 'open-shade') document.getElementById('shade')?.showPopover();
+});
+
+registerApp({ device: { ...device, push }, server: serverAt(SERVER_URL) });
 
 AppRegistry.runApplication(APP_NAME, { rootTag: document.getElementById('root') });

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
+import { NotifierContext, type Notifier } from '@features/notifications';
 import { createAccount } from '@shared/session/account';
 import type { Surroundings } from '@shared/session/session';
 import { useAccount } from '@shared/session/useSession';
@@ -11,12 +12,17 @@ import { WelcomeNavigator } from './navigation/WelcomeNavigator';
 import { AppProviders } from './providers/AppProviders';
 import { SessionProviders } from './providers/SessionProviders';
 
-export function App(surroundings: Surroundings): ReactNode {
+export function App({
+  notifier,
+  ...surroundings
+}: Surroundings & { notifier: Notifier }): ReactNode {
   const [account] = useState(() => createAccount(surroundings));
 
   return (
     <AppProviders device={surroundings.device} account={account}>
-      <AccountGate />
+      <NotifierContext value={notifier}>
+        <AccountGate />
+      </NotifierContext>
     </AppProviders>
   );
 }

@@ -1,22 +1,30 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getSystemName } from 'react-native-device-info';
 import { uses24HourClock } from 'react-native-localize';
 
 import type { Device } from '@shared/device/types';
+import { createPushChannel } from '@shared/services/pushChannel';
 
+import { createCallAudio } from './callAudio';
+import { calling } from './calling';
 import { contacts } from './contacts';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { createForegroundService } from './foregroundService';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
 import { watchNetwork } from './network';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { secureStore } from './secureStore';
 import { Video } from './Video';
 
 export function createNativeDevice(serverUrl: string): Device {
+  const network = watchNetwork(serverUrl);
+
   return {
-    network: watchNetwork(serverUrl),
+    network,
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
     pickers,
@@ -27,6 +35,11 @@ export function createNativeDevice(serverUrl: string): Device {
     permissions,
     contacts,
     links,
+    calling,
+    callAudio: createCallAudio(),
+    foregroundService: createForegroundService(),
+    notifications,
+    push: createPushChannel({ serverUrl, platform: getSystemName(), network, secureStore }),
     DatePicker,
   };
 }

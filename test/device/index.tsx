@@ -1,7 +1,9 @@
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
+import { callStandIns } from './calling';
 import { mediaStandIns } from './media';
+import { notificationStandIns } from './notifications';
 
 /** A phone that lives in memory. Reuse one across renders to restart the app on it. */
 export function aDevice() {
@@ -13,6 +15,8 @@ export function aDevice() {
     lifecycle: createStore(() => ({ isInFront: true })),
     locale: { uses24HourClock: () => false },
     ...mediaStandIns(),
+    ...callStandIns(),
+    ...notificationStandIns(),
     secureStore: {
       readToken: async () => token,
       saveToken: async value => void (token = value),

@@ -27,6 +27,7 @@ export function aServer(answers = {}) {
     'GET /friendships': aList(),
     'GET /blocks': aList(),
     'GET /presence': aList(),
+    'GET /calls/unseen': { count: 0 },
   };
   const addChat = serveChats(routes, socket);
   Object.assign(routes, answers);

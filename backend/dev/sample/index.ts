@@ -1,5 +1,6 @@
 import type { ServerOptions } from '../../src/context';
 import { profiles } from '../../src/modules/profiles/profiles.tables';
+import { loadSampleCalls } from './calls';
 import { loadSampleChats } from './chats';
 import { loadSamplePeople } from './people';
 
@@ -9,4 +10,5 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
 
   const people = await loadSamplePeople(server);
   await loadSampleChats(server, people);
+  await loadSampleCalls(server, people);
 }

@@ -15,17 +15,28 @@ const storageSettingsSchema = z.object({
   MEDIA_DIR: z.string().min(1),
 });
 
-const settingsSchema = storageSettingsSchema.extend({
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(1).max(65_535).default(4000),
-  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
-  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
-  CODE_SECRET: z.string().min(32, 'must have at least 32 characters'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().min(1),
-  SMS_GATEWAY_URL: secureUrlSchema,
-  SMS_GATEWAY_TOKEN: z.string().min(1),
-});
+const settingsSchema = storageSettingsSchema
+  .extend({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(1).max(65_535).default(4000),
+    TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
+    CODE_SECRET: z.string().min(32, 'must have at least 32 characters'),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().min(1),
+    SMS_GATEWAY_URL: secureUrlSchema,
+    SMS_GATEWAY_TOKEN: z.string().min(1),
+    TURN_URLS: z
+      .string()
+      .transform(urls => urls.split(',').map(url => url.trim()))
+      .pipe(z.array(z.string().regex(/^(stun|turn)s?:[^\s/]+$/, 'must look like turn:host:3478')))
+      .optional(),
+    TURN_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
+  })
+  .refine(settings => !settings.TURN_URLS === !settings.TURN_SECRET, {
+    path: ['TURN_SECRET'],
+    error: 'must be set together with TURN_URLS',
+  });
 
 export function readSettings(environment: NodeJS.ProcessEnv): z.infer<typeof settingsSchema> {
   return read(settingsSchema, environment);

@@ -11,9 +11,11 @@ import type { Socket } from 'socket.io';
 import { actAs, type AsMember } from '../actor';
 import type { Context } from '../context';
 import { Refusal, toFailure } from '../errors';
+import type { Session } from '../modules/auth/sessions.service';
 
 interface Sender {
   id: string;
+  sessionId: string;
   asMember: AsMember;
 }
 
@@ -32,10 +34,14 @@ type Acknowledge = (answer: unknown) => void;
 /** Limits, validates and answers a socket's events, one at a time and in the order they came. */
 export function serveEvents(
   socket: Socket,
-  memberId: string,
+  { id: sessionId, account_id: memberId }: Session,
   { context, handlers, limiter }: EventService,
 ): void {
-  const sender = { id: memberId, asMember: actAs(memberId, context.database, context.realtime) };
+  const sender = {
+    id: memberId,
+    sessionId,
+    asMember: actAs(memberId, context.database, context.realtime),
+  };
   const turn = new Mutex();
 
   async function answer(event: unknown, payload: unknown): Promise<unknown> {

@@ -4,6 +4,7 @@ import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Context } from '../context';
 import { Refusal, toFailure } from '../errors';
 import { findSession, type Session } from '../modules/auth/sessions.service';
+import { callsEvents } from '../modules/calls/calls.socket';
 import { messagesEvents } from '../modules/messages/messages.socket';
 import { presenceEvents } from '../modules/presence/presence.socket';
 import { receiptsEvents } from '../modules/receipts/receipts.socket';
@@ -20,6 +21,7 @@ export function acceptMembers(io: Server, context: Context): void {
     ...messagesEvents(context),
     ...receiptsEvents,
     ...presenceEvents,
+    ...callsEvents(context),
   };
 
   async function authenticate(socket: MemberSocket): Promise<void> {
@@ -48,7 +50,7 @@ export function acceptMembers(io: Server, context: Context): void {
     const { id, account_id } = socket.data;
 
     void socket.join([account_id, id]);
-    serveEvents(socket, account_id, { context, handlers, limiter });
+    serveEvents(socket, socket.data, { context, handlers, limiter });
 
     // A sign-out during the handshake finds no socket in the session's room to close.
     authenticate(socket).catch(() => socket.conn.close());

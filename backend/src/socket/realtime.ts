@@ -9,6 +9,8 @@ export interface Realtime {
     payload: EventPayload<Event>,
   ) => void;
   disconnectSession(sessionId: string): void;
+  /** Whether a session has a socket on this server process. */
+  isConnectedHere(sessionId: string): boolean;
 }
 
 /** Each socket is in two rooms, named by the ids of its member and its session. */
@@ -21,5 +23,6 @@ export function createRealtime(io: Server): Realtime {
     disconnectSession(sessionId) {
       io.in(sessionId).disconnectSockets(true);
     },
+    isConnectedHere: sessionId => io.sockets.adapter.rooms.has(sessionId),
   };
 }

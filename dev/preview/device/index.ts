@@ -1,8 +1,14 @@
+import { noop } from 'es-toolkit';
+
 import type { Device } from '@shared/device/types';
+import { createPushChannel } from '@shared/services/pushChannel';
 
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
+import { SERVER_URL } from '../serverUrl';
+import { calling, createCallAudio } from './calling';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { createShade } from './notifications';
 import { pickers } from './pickers';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
@@ -15,9 +21,10 @@ async function open(url: string): Promise<void> {
 /** A browser tab standing in for a phone. */
 export function createBrowserDevice(): Device {
   const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  const network = watchNetwork();
 
   return {
-    network: watchNetwork(),
+    network,
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock: () => !hour12 },
     pickers,
@@ -30,6 +37,11 @@ export function createBrowserDevice(): Device {
       readPhoneNumbers: async () => Object.values(TEST_LOGINS).map(login => login.identifier),
     },
     links: { open, openApp: app => open(app.url) },
+    calling,
+    callAudio: createCallAudio(),
+    foregroundService: { isAvailable: false, hold: () => noop },
+    notifications: createShade(),
+    push: createPushChannel({ serverUrl: SERVER_URL, platform: 'browser', network, secureStore }),
     DatePicker,
   };
 }

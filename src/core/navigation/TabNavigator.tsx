@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallsScreen, useUnseenCallCount } from '@features/calls';
 import { ChatsScreen, useUnreadChatCount } from '@features/chats';
 import { HomeScreen } from '@features/home';
 import { Icon, type IconName } from '@shared/components/Icon';
@@ -17,6 +18,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const unreadChats = useUnreadChatCount();
+  const missedCalls = useUnseenCallCount();
 
   return (
     <Tabs.Navigator
@@ -29,6 +31,11 @@ export function TabNavigator(): ReactNode {
         name="Chats"
         component={ChatsScreen}
         options={tab(t('chats.title'), 'chat-bubble', unreadChats)}
+      />
+      <Tabs.Screen
+        name="Calls"
+        component={CallsScreen}
+        options={tab(t('calls.title'), 'call', missedCalls)}
       />
       <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('home.title'), 'grid-view')} />
     </Tabs.Navigator>

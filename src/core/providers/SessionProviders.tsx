@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { CallsProvider } from '@features/calls';
 import { ChatsProvider } from '@features/chats';
 import { DialogsProvider } from '@shared/components/Dialogs';
 import { useIsInFront, useIsOnline } from '@shared/device/useDevice';
@@ -28,7 +29,9 @@ export function SessionProviders({ session, children }: Props): ReactNode {
     <SessionContext value={session}>
       <PersistQueryClientProvider client={session.queryClient} persistOptions={persistOptions}>
         <ChatsProvider>
-          <DialogsProvider>{children}</DialogsProvider>
+          <CallsProvider>
+            <DialogsProvider>{children}</DialogsProvider>
+          </CallsProvider>
         </ChatsProvider>
       </PersistQueryClientProvider>
     </SessionContext>

@@ -1,10 +1,13 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { CallAudio, Calling } from './calling';
+import type { ForegroundService } from './foregroundService';
 import type { Files, Pickers, VideoProps } from './media';
+import type { Notifications, Push } from './notifications';
 
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
-type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+export type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 export interface NetworkState {
   isOnline: boolean;
@@ -66,6 +69,11 @@ export interface Device {
   permissions: Permissions;
   contacts: Contacts;
   links: Links;
+  calling: Calling;
+  callAudio: CallAudio;
+  foregroundService: ForegroundService;
+  notifications: Notifications;
+  push: Push;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -8,6 +8,7 @@ import type { Attachment } from '@tapri/contract';
 
 export type TabRoutes = {
   Chats: undefined;
+  Calls: undefined;
   Home: undefined;
 };
 
@@ -20,10 +21,13 @@ export type Routes = {
   NewChat: undefined;
   Conversation: { conversationId: string };
   Viewer: { files: Attachment[]; index: number };
-  Friends: undefined;
+  Call: undefined;
+  NewCall: undefined;
+  Friends: { list: 'received' } | undefined;
   Contacts: undefined;
   MemberProfile: { profileId: string };
   Settings: undefined;
+  NotificationSettings: undefined;
   Investing: undefined;
 };
 

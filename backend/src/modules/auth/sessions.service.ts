@@ -55,6 +55,6 @@ export async function endSession({ database, realtime }: Context, id: string): P
   realtime.disconnectSession(id);
 }
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }

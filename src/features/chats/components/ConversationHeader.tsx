@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CallButtons } from '@features/calls';
 import { usePublicProfile } from '@features/friends';
 import { Avatar } from '@shared/components/Avatar';
 import { Header } from '@shared/components/Header';
@@ -40,7 +41,11 @@ export function ConversationHeader({ chat }: { chat: Chat }): ReactNode {
     </Touchable>
   );
 
-  return <Header title={title} />;
+  return (
+    <Header title={title}>
+      <CallButtons conversationId={chat.id} />
+    </Header>
+  );
 }
 
 function LastSeen({ profileId }: { profileId: string }): ReactNode {

@@ -11,10 +11,10 @@ import { CIRCLES, type Circle } from '../store/relations';
 import { PeopleList } from './PeopleList';
 
 /** The people that the member knows, a list at a time. It opens on requests if any are waiting. */
-export function Circles(): ReactNode {
+export function Circles({ opensOn }: { opensOn?: Circle }): ReactNode {
   const { t } = useTranslation();
   const waiting = useCircle('received').data?.length ?? 0;
-  const [circle, setCircle] = useState<Circle>(waiting > 0 ? 'received' : 'friend');
+  const [circle, setCircle] = useState<Circle>(opensOn ?? (waiting > 0 ? 'received' : 'friend'));
   const query = useCircle(circle);
 
   function labelOf(option: Circle): string {

@@ -11,9 +11,10 @@ import type { ScreenProps } from '@shared/navigation/routes';
 import { Circles } from '../components/Circles';
 import { SearchResults } from '../components/SearchResults';
 
-export function FriendsScreen({ navigation }: ScreenProps<'Friends'>): ReactNode {
+export function FriendsScreen({ navigation, route }: ScreenProps<'Friends'>): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  const list = route.params?.list;
 
   return (
     <Screen>
@@ -28,7 +29,7 @@ export function FriendsScreen({ navigation }: ScreenProps<'Friends'>): ReactNode
       <View className="px-4 pb-2">
         <SearchField label={t('friends.search')} value={typed} onChangeText={setTyped} />
       </View>
-      {typed.trim() ? <SearchResults typed={typed} /> : <Circles />}
+      {typed.trim() ? <SearchResults typed={typed} /> : <Circles key={list} opensOn={list} />}
     </Screen>
   );
 }

@@ -9,10 +9,12 @@ import { ListRow } from '@shared/components/ListRow';
 import { RowGroup } from '@shared/components/RowGroup';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
+import { useAppNavigation } from '@shared/navigation/routes';
 import { useAccount, useOwnProfile } from '@shared/session/useSession';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const account = useAccount();
   const dialogs = useDialogs();
   const profile = useOwnProfile();
@@ -35,6 +37,11 @@ export function SettingsScreen(): ReactNode {
           <PersonRow profile={profile} />
         </RowGroup>
         <RowGroup>
+          <ListRow
+            title={t('notifications.title')}
+            leading={<Icon name="notifications" color="secondary" />}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
           <ListRow
             title={t('settings.signOut')}
             leading={<Icon name="logout" color="secondary" />}
