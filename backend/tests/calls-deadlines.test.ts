@@ -85,3 +85,11 @@ test('signing out leaves the call', async () => {
 
   expect(update.status).toBe('ended');
 });
+
+test('blocking the other person ends a one-to-one call', async () => {
+  const { asha, bilal, bilalPhone } = await anActiveCall();
+
+  const update = await updateAfter(bilalPhone, () => asha.http.put(`/blocks/${bilal.id}`));
+
+  expect(update.status).toBe('ended');
+});

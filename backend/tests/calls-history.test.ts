@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 
 import { sql } from 'drizzle-orm';
 
+import { readSettings } from '../src/config/settings';
 import { aChat, aMember, itemsOf } from './support/builders';
 import { anActiveCall, aRingingCall, dial, hangUp } from './support/calls';
 import { withServer } from './support/server';
@@ -50,6 +51,12 @@ test("a relay credential is signed with coturn's secret and lasts four hours", a
   expect(urls).toEqual(TURN.urls);
   expect(credential).toBe(createHmac('sha1', TURN.secret).update(username).digest('base64'));
   expect((parseInt(username) - Date.now() / 1000) / 3600).toBeCloseTo(4, 1);
+});
+
+test('a relay address in the wrong form is named at start-up', () => {
+  expect(() => readSettings({ TURN_URLS: 'turn://turn.tapri.test' })).toThrow(
+    'must look like turn:host:3478',
+  );
 });
 
 describe('the database', () => {

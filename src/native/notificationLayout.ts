@@ -39,6 +39,7 @@ export function toNotification(notice: Notice): Notification {
     ios: {
       threadId: id,
       categoryId: kind,
+      foregroundPresentationOptions: { banner: !isQuiet },
       ...(isQuiet ? { interruptionLevel: 'passive' } : { sound: 'default' }),
     },
   };

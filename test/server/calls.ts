@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { BILAL, ME } from '../builders';
 import { aList } from '.';
+import { BILAL, ME } from '../builders';
 
 const SIGNALS = ['call.offer', 'call.answer', 'call.candidate', 'call.restart'];
 

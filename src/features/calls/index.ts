@@ -1,7 +1,7 @@
 export { CallButtons } from './components/CallButtons';
 export { CallFrame } from './components/CallFrame';
 export { CallsProvider } from './components/CallsProvider';
-export { useCallEngine, useRing } from './hooks/useCallEngine';
+export { useCallEngine, useCallState, useRing } from './hooks/useCallEngine';
 export { useUnseenCallCount } from './hooks/useCallHistory';
 export { describeRing } from './locales/describe';
 export { callsEn } from './locales/en';

@@ -30,7 +30,7 @@ export function SwitchRow({ title, hint, isOn, onChange }: Props): ReactNode {
         <Switch
           value={isOn}
           thumbColor={colors.text}
-          trackColor={{ false: colors.highest, true: colors.accent }}
+          trackColor={{ false: colors.highest, true: colors.success }}
         />
       </View>
     </Pressable>

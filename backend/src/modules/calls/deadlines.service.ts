@@ -5,6 +5,7 @@ import { describeError } from '../../config/logger';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/rows';
 import type { Realtime } from '../../socket/realtime';
+import { blocks } from '../blocks/blocks.tables';
 import { members } from '../conversations/conversations.tables';
 import { callParticipants, calls } from './calls.tables';
 import { dropParticipants, lockCall, secondsFromNow, settleCall } from './changes.service';
@@ -17,8 +18,14 @@ const { call_id, profile_id, session_id, state, deadline } = callParticipants;
 const isStillInChat = sql`exists (
   select from ${members} join ${calls} using (conversation_id)
   where ${calls.id} = ${call_id} and ${members.profile_id} = ${profile_id})`;
+const hasBlockedTheOther = sql`exists (
+  select from ${calls}
+  join ${members} using (conversation_id)
+  join ${blocks} on ${blocks.blocked_id} = ${members.profile_id}
+  where ${calls.id} = ${call_id} and ${calls.kind} = 'direct' and ${blocks.blocker_id} = ${profile_id})`;
 const hasSignedOut = sql`${state} = 'joined' and ${session_id} is null`;
-const isGone = sql`(${deadline} <= now() or (${hasSignedOut}) or not ${isStillInChat})`;
+const isGone = sql`(
+  ${deadline} <= now() or (${hasSignedOut}) or ${hasBlockedTheOther} or not ${isStillInChat})`;
 
 /** Checks the stored deadlines every second, until the function that it returns is called. */
 export function watchCallDeadlines(context: Context): () => Promise<void> {

@@ -97,6 +97,17 @@ describe('the caller', () => {
   });
 });
 
+test('a start whose answer was lost tells the server that this phone is in no call', async () => {
+  const { asha } = await somePhones(2);
+  const { socket } = asha.server;
+  const earlierSyncs = socket.sent('call.sync').length;
+  socket.handlers['call.start'] = () => Promise.reject(new ApiError('offline'));
+
+  await asha.dial();
+
+  expect(socket.sent('call.sync').slice(earlierSyncs)).toEqual([{ call_id: null }]);
+});
+
 test('a mute made while the call is starting holds', async () => {
   const { asha, bilal } = await somePhones(2);
 

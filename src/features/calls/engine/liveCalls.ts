@@ -3,10 +3,12 @@ import { difference, noop } from 'es-toolkit';
 
 import { callService } from '../services/callService';
 import { ongoingCallOf, ringOf } from '../store/selectors';
-import type { CallContext } from './context';
+import { watch, type CallContext } from './context';
 
 /** Keeps the store's calls equal to the server's, across gaps in the connection. */
-export function followCalls({ api, socket, device, store, dispatch, scope }: CallContext): void {
+export function followCalls(context: CallContext): void {
+  const { api, socket, device, store, dispatch, scope } = context;
+
   // How far the server's clock is ahead of the phone's, once that is known.
   let clockOffset: number | null = null;
 
@@ -47,6 +49,13 @@ export function followCalls({ api, socket, device, store, dispatch, scope }: Cal
   scope.onClose(device.push.onIncoming(push => push.kind === 'ring' && hear(push.call)));
   scope.onClose(socket.onConnect(trySync));
   trySync();
+
+  // A request that timed out here may still have taken a seat on the server.
+  watch(
+    context,
+    state => state.current?.ending?.reason,
+    reason => reason === 'failed' && trySync(),
+  );
 }
 
 /** Plays the ringtone while the app is in front. In the background a notification rings instead. */

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { Player } from '@features/media';
 import { ApiError } from '@shared/services/apiError';
 import { aPerson, BILAL, ME } from '@test/builders';
 import { aCallPhone } from '@test/callEngine';
@@ -146,6 +147,21 @@ describe('without a permission', () => {
 
     expect(bilal.phase()).toBe('connected');
   });
+});
+
+test('a call unmounts every player', async () => {
+  const Subject = () => (
+    <>
+      <Player source={{ uri: 'clip.mp4' }} />
+      <CallButtons conversationId="the chat" />
+    </>
+  );
+  await renderScreen(Subject, { server: linesFor(ME, BILAL)[0].server });
+  expect(screen.getByTestId('video')).toBeVisible();
+
+  await tap('Audio call');
+
+  expect(screen.queryByTestId('video')).toBeNull();
 });
 
 test("a group's call in progress can be joined from its chat", async () => {

@@ -5,7 +5,7 @@ import { aCallPhone } from '@test/callEngine';
 import { aDevice } from '@test/device';
 import { renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
-import { loopCallsBetween } from '@test/server/calls';
+import { aCall, loopCallsBetween } from '@test/server/calls';
 
 function aChatPush(conversation_id) {
   const unread = [{ sender_name: 'Bilal Khan', sent_at: LONG_AGO, preview: 'hi' }];
@@ -83,6 +83,18 @@ test.each([
   await wait();
 
   expect(device.notifications.shown()).toHaveLength(count);
+});
+
+test('a permission prompt after Accept does not bring the ring back', async () => {
+  const { device } = await renderSignedIn();
+  device.permissions.request.mockReturnValue(new Promise(() => {}));
+  act(() => device.push.deliver({ kind: 'ring', call: aCall(), time_left_ms: 40_000 }));
+  await tap('Accept');
+
+  act(() => device.lifecycle.setState({ isInFront: false }));
+  await wait();
+
+  expect(device.notifications.shown()).toEqual([]);
 });
 
 test('"Stay connected" goes on when Android destroys the screens', async () => {

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useDevice } from '@shared/device/useDevice';
 
-import { useFollowPresses, useReportChatOnScreen } from '../hooks/useNoticeNavigation';
+import {
+  useFollowPresses,
+  useReportAnsweredCall,
+  useReportChatOnScreen,
+} from '../hooks/useNoticeNavigation';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { StayConnectedOffer } from './StayConnectedOffer';
 
@@ -12,6 +16,7 @@ export function MemberNotifications(): ReactNode {
 
   usePushRegistration();
   useReportChatOnScreen();
+  useReportAnsweredCall();
   useFollowPresses();
 
   return foregroundService.isAvailable && <StayConnectedOffer />;

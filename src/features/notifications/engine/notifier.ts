@@ -19,6 +19,7 @@ export interface Notifier {
   /** Holds a press until there is a screen to act on it. */
   store: StoreApi<{ press: NoticePress | null }>;
   setChatOnScreen(conversationId: string | null): void;
+  stopRinging(callId: string): void;
   stayConnected(isOn: boolean): void;
   /** Leaves nothing of the member who has signed out. */
   reset(): void;
@@ -42,6 +43,10 @@ export function startNotifier({ device, server }: Surroundings, t: TFunction): N
     inTurn(() => presenter.present(payload, chatOnScreen));
   }
 
+  function stopRinging(call_id: string): void {
+    present({ kind: 'ring_over', call_id });
+  }
+
   /** Offline there is nobody to tell, and the call rings out by itself. */
   function tellServer(request: (api: Api) => Promise<void>): Promise<void> {
     return backgroundApi(server, device.secureStore).then(request).catch(noop);
@@ -56,7 +61,7 @@ export function startNotifier({ device, server }: Surroundings, t: TFunction): N
   });
 
   notifications.onPress(async press => {
-    if (press.kind === 'ring') present({ kind: 'ring_over', call_id: press.id });
+    if (press.kind === 'ring') stopRinging(press.id);
 
     if (press.action === 'decline') await tellServer(api => callService.decline(api, press.id));
     else store.setState({ press });
@@ -75,6 +80,7 @@ export function startNotifier({ device, server }: Surroundings, t: TFunction): N
 
   return {
     store,
+    stopRinging,
     stayConnected,
 
     setChatOnScreen(id) {

@@ -1,4 +1,5 @@
 import type { Call, PushOf, PushPayload } from '@tapri/contract';
+import { isEqual } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import type { Notice, NoticeKind } from '@shared/device/notifications';
@@ -16,17 +17,21 @@ export interface Presenter {
 
 export function createPresenter({ notifications, lifecycle }: Device, t: TFunction): Presenter {
   const rings = new Map<string, { call: Call; endsAt: number }>();
-  /** By subject, the time of the newest thing that the member has been told of. */
-  const announced = new Map<string, string>();
+  /** By subject, what the member was last shown, and the time of its newest news. */
+  const announced = new Map<string, { notice: Notice; newsAt: string }>();
 
   /** News makes a sound. Anything else only corrects a notification that is still showing. */
   async function announce(notice: Notice, happenedAt: string): Promise<void> {
     const subject = `${notice.kind} ${notice.id}`;
+    const last = announced.get(subject);
 
-    if (happenedAt > (announced.get(subject) ?? '')) {
-      announced.set(subject, happenedAt);
+    if (!last || happenedAt > last.newsAt) {
+      announced.set(subject, { notice, newsAt: happenedAt });
       return notifications.show(notice);
     }
+
+    if (isEqual(notice, last.notice)) return;
+    announced.set(subject, { ...last, notice });
 
     const shown = await notifications.listShown();
     if (shown.some(({ kind, id }) => kind === notice.kind && id === notice.id)) {

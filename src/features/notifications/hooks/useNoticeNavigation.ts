@@ -2,7 +2,7 @@ import type { Route } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useCallEngine, useRing } from '@features/calls';
+import { useCallEngine, useCallState, useRing } from '@features/calls';
 import { useIsInFront } from '@shared/device/useDevice';
 import { useAppNavigation, type Routes } from '@shared/navigation/routes';
 import { useCurrentRoute } from '@shared/navigation/useCurrentRoute';
@@ -19,6 +19,16 @@ export function useReportChatOnScreen(): void {
     notifier.setChatOnScreen(isInFront ? chatId : null);
     return () => notifier.setChatOnScreen(null);
   }, [notifier, isInFront, chatId]);
+}
+
+/** A permission prompt after Accept takes the app out of the front, which must not ring again. */
+export function useReportAnsweredCall(): void {
+  const notifier = useNotifier();
+  const callId = useCallState(state => state.current?.call?.id);
+
+  useEffect(() => {
+    if (callId) notifier.stopRinging(callId);
+  }, [notifier, callId]);
 }
 
 /** Acts on a pressed notification, once the app is in front. */
