@@ -1,15 +1,17 @@
 import * as z from 'zod';
 
 import { callClientEvents, callServerEvents } from './calls';
+import { conversationRevisionSchema, receiptSchema } from './chats';
+import { emptySchema, idSchema, timeSchema } from './common';
+import { otherMemberSchema } from './friends';
 import {
-  conversationRevisionSchema,
+  messageDeletionSchema,
+  messageEditSchema,
+  messageIdSchema,
   messageMarkSchema,
   messageSchema,
   newMessageSchema,
-  receiptSchema,
-} from './chats';
-import { emptySchema, idSchema, timeSchema } from './common';
-import { otherMemberSchema } from './friends';
+} from './messages';
 import { presenceSchema } from './presence';
 
 const clientEvents = {
@@ -18,6 +20,8 @@ const clientEvents = {
     input: newMessageSchema,
     result: z.object({ id: idSchema, sent_at: timeSchema }),
   },
+  'message.edit': { input: messageEditSchema, result: messageSchema },
+  'message.delete': { input: messageDeletionSchema, result: emptySchema },
   delivered: { input: messageMarkSchema, result: emptySchema },
   read: { input: messageMarkSchema, result: emptySchema },
   typing: { input: z.object({ conversation_id: idSchema }), result: emptySchema },
@@ -27,6 +31,8 @@ const clientEvents = {
 const serverEvents = {
   ...callServerEvents,
   'message.new': messageSchema,
+  'message.updated': messageSchema,
+  'star.changed': messageIdSchema,
   receipt: receiptSchema,
   'conversation.changed': conversationRevisionSchema,
   typing: z.object({ conversation_id: idSchema, profile_id: idSchema }),

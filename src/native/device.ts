@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
 import { getSystemName } from 'react-native-device-info';
 import { uses24HourClock } from 'react-native-localize';
 
@@ -11,6 +12,7 @@ import { contacts } from './contacts';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { createForegroundService } from './foregroundService';
+import { haptics } from './haptics';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
 import { watchNetwork } from './network';
@@ -27,6 +29,8 @@ export function createNativeDevice(serverUrl: string): Device {
     network,
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
+    clipboard: { copy: text => Clipboard.setString(text) },
+    haptics,
     pickers,
     files,
     Video,

@@ -28,6 +28,7 @@ export function aServer(answers = {}) {
     'GET /blocks': aList(),
     'GET /presence': aList(),
     'GET /calls/unseen': { count: 0 },
+    'GET /stars/ids': aList(),
   };
   const addChat = serveChats(routes, socket);
   Object.assign(routes, answers);

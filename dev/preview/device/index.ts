@@ -27,6 +27,8 @@ export function createBrowserDevice(): Device {
     network,
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock: () => !hour12 },
+    clipboard: { copy: text => void navigator.clipboard.writeText(text) },
+    haptics: { tick: () => undefined },
     pickers,
     files,
     Video,

@@ -105,9 +105,12 @@ export const callParticipants = pgTable(
     is_camera_on: boolean().notNull().default(false),
     is_seen: boolean().notNull().default(false),
   },
-  ({ call_id, profile_id, started_at, state, session_id, deadline }) => [
+  ({ call_id, profile_id, started_at, state, session_id, deadline, is_seen }) => [
     primaryKey({ columns: [call_id, profile_id] }),
     index().on(profile_id, started_at, call_id),
+    index('call_participants_unseen')
+      .on(profile_id)
+      .where(sql`not ${is_seen} and ${state} in ('missed', 'busy')`),
     index()
       .on(session_id)
       .where(sql`${session_id} is not null`),

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { FriendList, PersonRow } from '@features/friends';
 import { Header } from '@shared/components/Header';
+import { IconBadge } from '@shared/components/IconBadge';
 import { IconButton } from '@shared/components/IconButton';
+import { ListRow } from '@shared/components/ListRow';
 import { Screen } from '@shared/components/Screen';
 import type { ScreenProps } from '@shared/navigation/routes';
 
-import { useOpenDirectChat } from '../hooks/useOpenDirectChat';
+import { useOpenDirectChat } from '../hooks/useStartChat';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +26,13 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode
       </Header>
 
       <FriendList
+        header={
+          <ListRow
+            title={t('chats.group.new')}
+            leading={<IconBadge icon="group-add" size={52} />}
+            onPress={() => navigation.navigate('NewGroup')}
+          />
+        }
         renderFriend={friend => (
           <PersonRow
             profile={friend}
