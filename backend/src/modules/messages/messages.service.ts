@@ -73,20 +73,22 @@ export async function pageOfHistory(
   return pageOf(rows, MESSAGE_PAGE_SIZE, last => last.sent_at);
 }
 
+/** Relates `messages` to the member's own rows of `members`. */
+export function isUnread(me: Actor): SQL | undefined {
+  return and(
+    eq(messages.conversation_id, members.conversation_id),
+    gt(messages.sent_at, sql`coalesce(${members.last_read_at}, '-infinity')`),
+    ne(messages.sender_id, me.id),
+    isNull(messages.notice),
+    not(messages.deleted_for_all),
+    not(isWithheld),
+    isNotHidden,
+  );
+}
+
 /** A column for a query over the member's own rows of `members`. */
 export function unreadCount(me: Actor): SQL<number> {
-  return me.db.$count(
-    messages,
-    and(
-      eq(messages.conversation_id, members.conversation_id),
-      gt(messages.sent_at, sql`coalesce(${members.last_read_at}, '-infinity')`),
-      ne(messages.sender_id, me.id),
-      isNull(messages.notice),
-      not(messages.deleted_for_all),
-      not(isWithheld),
-      isNotHidden,
-    ),
-  );
+  return me.db.$count(messages, isUnread(me));
 }
 
 /** Another such column. */
