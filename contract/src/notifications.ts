@@ -33,6 +33,8 @@ export const pushSchema = z.discriminatedUnion('kind', [
     kind: z.literal('chat'),
     conversation_id: idSchema,
     title: z.string().nullable(),
+    /** False after a read, an edit or a deletion, which only correct what is showing. */
+    has_news: z.boolean(),
     /** The chat's last few unread messages as they are now, oldest first. */
     unread: z.array(unreadMessageSchema),
   }),

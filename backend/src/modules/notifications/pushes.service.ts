@@ -24,8 +24,11 @@ type Triggers = {
 
 /** What each event means for the notifications of a member who receives it. */
 export const PUSH_TRIGGERS: Triggers = {
-  'message.new': (message, memberId) =>
-    message.sender_id === memberId ? [] : refreshChat(message),
+  'message.new': ({ conversation_id, sender_id, withheld, notice }, memberId) =>
+    sender_id === memberId || withheld || notice
+      ? []
+      : describeChat({ conversation_id, has_news: true }),
+  'message.updated': refreshChat,
   receipt: (receipt, memberId) => (receipt.profile_id === memberId ? refreshChat(receipt) : []),
   'conversation.changed': refreshChat,
 
@@ -49,14 +52,19 @@ export async function pushesSince(me: Actor, since: string): Promise<PushPayload
   const missed = preferences.calls ? await listUnseenCalls(me, since) : [];
   for (const call of missed) pushes.push({ kind: 'missed_call', call });
 
-  for (const id of await chatsActiveSince(me, since))
-    pushes.push(await chatPush(me, id, preferences));
+  for (const conversation_id of await chatsActiveSince(me, since)) {
+    pushes.push(await chatPush(me, { conversation_id, has_news: true }, preferences));
+  }
 
   return pushes;
 }
 
 function refreshChat({ conversation_id }: { conversation_id: string }): Pushes {
-  return async me => [await chatPush(me, conversation_id, await readPreferences(me))];
+  return describeChat({ conversation_id, has_news: false });
+}
+
+function describeChat(chat: { conversation_id: string; has_news: boolean }): Pushes {
+  return async me => [await chatPush(me, chat, await readPreferences(me))];
 }
 
 function refreshFriendRequest(profile_id: string): Pushes {

@@ -1,9 +1,9 @@
 import type { NotificationPreferences, PushPayload } from '@tapri/contract';
-import { and, desc, eq, gt, ne, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { blocks } from '../blocks/blocks.tables';
 import { conversations, members } from '../conversations/conversations.tables';
+import { isUnread } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
 import { profiles } from '../profiles/profiles.tables';
 
@@ -14,7 +14,7 @@ const CHATS_CAUGHT_UP = 40;
 /** What a chat's notification should show now. With nothing unread, the phone removes it. */
 export async function chatPush(
   me: Actor,
-  conversation_id: string,
+  { conversation_id, has_news }: { conversation_id: string; has_news: boolean },
   preferences: NotificationPreferences,
 ): Promise<PushPayload> {
   const rows = preferences.messages ? await findUnread(me, conversation_id) : [];
@@ -22,8 +22,9 @@ export async function chatPush(
   return {
     kind: 'chat',
     conversation_id,
+    has_news,
     title: rows[0]?.title ?? null,
-    unread: rows.toReversed().map(({ sender_name, sent_at, preview }) => ({
+    unread: rows.map(({ sender_name, sent_at, preview }) => ({
       sender_name,
       sent_at,
       preview: preferences.show_previews ? preview : null,
@@ -51,29 +52,25 @@ interface Unread {
 }
 
 function findUnread(me: Actor, conversationId: string): Promise<Unread[]> {
-  const readMark = me.db
-    .select({ at: members.last_read_at })
-    .from(members)
-    .where(and(eq(members.conversation_id, conversationId), eq(members.profile_id, me.id)));
+  const unread = me.db
+    .select({ sender_id: messages.sender_id, sent_at: messages.sent_at, body: messages.body })
+    .from(messages)
+    .where(isUnread(me))
+    .orderBy(desc(messages.sent_at))
+    .limit(MESSAGES_SHOWN)
+    .as('unread');
 
   return me.db
     .select({
       title: conversations.title,
       sender_name: profiles.display_name,
-      sent_at: messages.sent_at,
-      preview: sql<string>`left(coalesce(${messages.body}, ''), ${PREVIEW_LENGTH})`,
+      sent_at: unread.sent_at,
+      preview: sql<string>`left(coalesce(${unread.body}, ''), ${PREVIEW_LENGTH})`,
     })
-    .from(messages)
-    .innerJoin(conversations, eq(conversations.id, messages.conversation_id))
-    .innerJoin(profiles, eq(profiles.id, messages.sender_id))
-    .where(
-      and(
-        eq(messages.conversation_id, conversationId),
-        gt(messages.sent_at, sql`coalesce(${readMark}, '-infinity')`),
-        ne(messages.sender_id, me.id),
-        notInArray(messages.sender_id, me.db.select({ id: blocks.blocked_id }).from(blocks)),
-      ),
-    )
-    .orderBy(desc(messages.sent_at))
-    .limit(MESSAGES_SHOWN);
+    .from(members)
+    .crossJoinLateral(unread)
+    .innerJoin(conversations, eq(conversations.id, members.conversation_id))
+    .innerJoin(profiles, eq(profiles.id, unread.sender_id))
+    .where(and(eq(members.conversation_id, conversationId), eq(members.profile_id, me.id)))
+    .orderBy(unread.sent_at);
 }

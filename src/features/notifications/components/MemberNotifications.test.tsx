@@ -10,7 +10,7 @@ import { aCall, loopCallsBetween } from '@test/server/calls';
 function aChatPush(conversation_id) {
   const unread = [{ sender_name: 'Bilal Khan', sent_at: LONG_AGO, preview: 'hi' }];
 
-  return { kind: 'chat', conversation_id, title: null, unread };
+  return { kind: 'chat', conversation_id, title: null, has_news: true, unread };
 }
 
 /** Starts the app from cold by pressing a notification. */

@@ -34,7 +34,7 @@ function aChatPush(previews, fields = {}) {
     preview,
   }));
 
-  return { kind: 'chat', conversation_id: 'chat', title: null, unread, ...fields };
+  return { kind: 'chat', conversation_id: 'chat', title: null, has_news: true, unread, ...fields };
 }
 
 function aRingPush() {
@@ -73,6 +73,14 @@ describe('messages', () => {
     await deliver(aChatPush(['hi']));
 
     expect(shown()).toMatchObject([{ body: 'hi', isQuiet: true }]);
+  });
+
+  test('are not announced by a push that only corrects', async () => {
+    const { deliver, shown } = await aPocketedPhone();
+
+    await deliver(aChatPush(['from yesterday'], { has_news: false }));
+
+    expect(shown()).toEqual([]);
   });
 
   test('go once nothing is unread', async () => {

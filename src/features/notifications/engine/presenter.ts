@@ -21,11 +21,11 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
   const announced = new Map<string, { notice: Notice; newsAt: string }>();
 
   /** News makes a sound. Anything else only corrects a notification that is still showing. */
-  async function announce(notice: Notice, happenedAt: string): Promise<void> {
+  async function announce(notice: Notice, happenedAt?: string): Promise<void> {
     const subject = `${notice.kind} ${notice.id}`;
-    const last = announced.get(subject);
+    const last = announced.get(subject) ?? { notice: null, newsAt: '' };
 
-    if (!last || happenedAt > last.newsAt) {
+    if (happenedAt && happenedAt > last.newsAt) {
       announced.set(subject, { notice, newsAt: happenedAt });
       return notifications.show(notice);
     }
@@ -41,10 +41,10 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
 
   function presentChat(push: PushOf<'chat'>, chatOnScreen: string | null): Promise<void> {
     const notice = chatNotice(push, t);
-    const newest = push.unread.at(-1);
+    const news = push.has_news ? push.unread.at(-1) : undefined;
     const isBeingRead = push.conversation_id === chatOnScreen;
 
-    if (notice && newest && !isBeingRead) return announce(notice, newest.sent_at);
+    if (notice && !isBeingRead) return announce(notice, news?.sent_at);
     return notifications.dismiss({ kind: 'chat', id: push.conversation_id });
   }
 
