@@ -59,6 +59,9 @@ const description = z.object({
   sdp: z.string().max(MAX_DESCRIPTION_LENGTH),
 });
 
+/** An answer repeats its offer's `round`, so that a late one is not taken for a newer offer's. */
+const negotiationSchema = z.object({ description, round: z.int().optional() });
+
 const candidate = z.object({
   candidate: z.string().max(MAX_CANDIDATE_LENGTH),
   sdpMid: z.string().max(MAX_CANDIDATE_LENGTH).nullish(),
@@ -79,8 +82,8 @@ export const callClientEvents = {
     input: z.object({ call_id: idSchema.nullable() }),
     result: z.object({ calls: z.array(callSchema), server_time: timeSchema }),
   },
-  'call.offer': { input: sentSignal.extend({ description }), result: emptySchema },
-  'call.answer': { input: sentSignal.extend({ description }), result: emptySchema },
+  'call.offer': { input: sentSignal.extend(negotiationSchema.shape), result: emptySchema },
+  'call.answer': { input: sentSignal.extend(negotiationSchema.shape), result: emptySchema },
   'call.candidate': { input: sentSignal.extend({ candidate }), result: emptySchema },
   'call.restart': { input: sentSignal, result: emptySchema },
 };
@@ -90,8 +93,8 @@ export const callServerEvents = {
   'call.updated': callSchema,
   'call.missed': callSchema,
   'calls.seen': emptySchema,
-  'call.offer': relayedSignal.extend({ description }),
-  'call.answer': relayedSignal.extend({ description }),
+  'call.offer': relayedSignal.extend(negotiationSchema.shape),
+  'call.answer': relayedSignal.extend(negotiationSchema.shape),
   'call.candidate': relayedSignal.extend({ candidate }),
   'call.restart': relayedSignal,
 };
@@ -104,6 +107,7 @@ export type CallSwitches = z.infer<typeof switchesSchema>;
 export type NewCall = z.infer<typeof newCallSchema>;
 export type IceServer = z.infer<typeof iceServerSchema>;
 export type IceCandidate = z.infer<typeof candidate>;
+export type Negotiation = z.infer<typeof negotiationSchema>;
 export type SessionDescription = z.infer<typeof description>;
 
 /** Whether the member whose copy this is, is being rung. */

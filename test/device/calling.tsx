@@ -8,6 +8,7 @@ function aTrack(kind) {
 /** Connects once it has both descriptions and a candidate, and refuses them out of order. */
 function aPeerConnection(events) {
   const senders = [];
+  let awaitsAnswer = false;
   const peer = {
     isClosed: false,
     iceRestarts: 0,
@@ -25,16 +26,18 @@ function aPeerConnection(events) {
     getSenders: () => senders,
     async createOffer({ iceRestart }) {
       if (iceRestart) peer.iceRestarts++;
-      return { sdp: 'offer' };
+      return { sdp: `offer ${peer.iceRestarts}` };
     },
-    createAnswer: async () => ({ sdp: 'answer' }),
+    createAnswer: async () => ({ sdp: `answer to ${peer.remote.sdp}` }),
     async setLocalDescription(description) {
       peer.local = description;
+      awaitsAnswer = description.type === 'offer';
       events.onCandidate({ candidate: 'candidate' });
     },
     async setRemoteDescription(description) {
-      if (description.type === peer.local?.type) throw new Error('Two offers have crossed.');
+      if (awaitsAnswer !== (description.type === 'answer')) throw new Error('Out of turn.');
 
+      awaitsAnswer = false;
       peer.remote = description;
       events.onStream({ getTracks: () => [] });
     },

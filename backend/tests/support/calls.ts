@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { startSession } from '../../src/modules/auth/sessions.service';
 import { aChat, aFriendOf, aMember, queryAsOwner } from './builders';
 import { connectWith } from './clients';
+import { startGroup } from './groups';
 import { server } from './server';
 
 export function dial(phone, chat, media = 'audio') {
@@ -49,11 +50,7 @@ export async function aGroupOf(size: number) {
   const people = [await aMember()];
   while (people.length < size) people.push(await aFriendOf(people[0]));
 
-  const member_ids = people.slice(1).map(person => person.id);
-  const { body: chat } = await people[0].http
-    .post('/conversations')
-    .send({ kind: 'group', title: 'Goa Plan', member_ids })
-    .expect(200);
+  const { body: chat } = await startGroup(people[0], people.slice(1)).expect(200);
 
   return { chat, people, phones: await Promise.all(people.map(person => person.connect())) };
 }

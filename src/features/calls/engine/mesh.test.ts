@@ -46,6 +46,19 @@ test.each(['asha', 'bilal'])(
   },
 );
 
+test('when both sides reconnect at once, the newest offer gets its own answer', async () => {
+  const { asha, bilal } = await aCallOf(2);
+  const { handlers } = bilal.server.socket;
+  const relay = handlers['call.offer'];
+  handlers['call.offer'] = offer => setTimeout(relay, 100, offer);
+
+  asha.server.comeBack();
+  bilal.server.comeBack();
+  await settle(200);
+
+  expect(bilal.device.calling.openPeers()[0].remote.sdp).toBe('answer to offer 2');
+});
+
 test('an offer that was lost is made again', async () => {
   const { asha, bilal } = await somePhones(2);
   jest.spyOn(bilal.server.socket.handlers, 'call.offer').mockImplementationOnce(() => {});

@@ -36,8 +36,8 @@ export function keepMesh(context: CallContext, setup: MediaSetup): void {
   }
 
   const cleanUps = [
-    socket.on('call.offer', signal => senderOf(signal)?.takeOffer(signal.description)),
-    socket.on('call.answer', signal => senderOf(signal)?.takeAnswer(signal.description)),
+    socket.on('call.offer', signal => senderOf(signal)?.takeOffer(signal)),
+    socket.on('call.answer', signal => senderOf(signal)?.takeAnswer(signal)),
     socket.on('call.candidate', signal => senderOf(signal)?.takeCandidate(signal.candidate)),
     socket.on('call.restart', signal => senderOf(signal)?.restartIce()),
     // The socket reconnects on every change of network, which is when the old addresses die.

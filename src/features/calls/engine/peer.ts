@@ -1,5 +1,11 @@
-import type { Call, IceCandidate, IceServer, SessionDescription } from '@tapri/contract';
-import { noop } from 'es-toolkit';
+import type {
+  Call,
+  IceCandidate,
+  IceServer,
+  Negotiation,
+  SessionDescription,
+} from '@tapri/contract';
+import { isEqual, noop } from 'es-toolkit';
 
 import type { CallStream } from '@shared/device/calling';
 import { createScope } from '@shared/utils/scope';
@@ -8,7 +14,7 @@ import type { Link } from '../store/callState';
 import type { CallContext } from './context';
 import type { VideoLimit } from './video';
 
-const RETRY_MS = 8000;
+const FIRST_RETRY_MS = 8000;
 
 export interface MediaSetup {
   call: Call;
@@ -17,8 +23,8 @@ export interface MediaSetup {
 }
 
 export interface Peer {
-  takeOffer(offer: SessionDescription): void;
-  takeAnswer(answer: SessionDescription): void;
+  takeOffer(offer: Negotiation): void;
+  takeAnswer(answer: Negotiation): void;
   takeCandidate(candidate: IceCandidate): void;
   restartIce(): void;
   limitVideo(limit: VideoLimit): void;
@@ -35,6 +41,8 @@ export function openPeer(
   const address = { call_id: call.id, to: profileId };
   let steps = Promise.resolve();
   let videoLimit: VideoLimit | null = null;
+  let round = 0;
+  let retries = 0;
   let isConnected = false;
   let isClosed = false;
 
@@ -45,6 +53,7 @@ export function openPeer(
       if (isNowConnected === isConnected) return;
 
       isConnected = isNowConnected;
+      retries = 0;
       report({ isConnected });
       retryUnlessConnected();
     },
@@ -59,13 +68,19 @@ export function openPeer(
     steps = steps.then(() => (isClosed ? undefined : step())).catch(noop);
   }
 
+  /** Each wait is twice the last, so that a slow link is not restarted before it can connect. */
   function retryUnlessConnected(): void {
-    timers.schedule('retry', RETRY_MS, () => isOfferer && !isConnected && offer(true));
+    timers.schedule('retry', FIRST_RETRY_MS * 2 ** retries, () => {
+      if (!isOfferer || isConnected) return;
+
+      retries++;
+      offer(true);
+    });
   }
 
   /** A description is sent before it is set, so that it travels ahead of its own candidates. */
   async function describe(type: SessionDescription['type'], { sdp = '' }): Promise<void> {
-    socket.notify(`call.${type}`, { ...address, description: { type, sdp } });
+    socket.notify(`call.${type}`, { ...address, round, description: { type, sdp } });
     await connection.setLocalDescription({ type, sdp });
     await applyVideoLimit();
   }
@@ -73,7 +88,10 @@ export function openPeer(
   function offer(iceRestart: boolean): void {
     const options = { iceRestart, offerToReceiveVideo: call.media === 'video' };
 
-    inTurn(async () => describe('offer', await connection.createOffer(options)));
+    inTurn(async () => {
+      round++;
+      await describe('offer', await connection.createOffer(options));
+    });
     retryUnlessConnected();
   }
 
@@ -90,12 +108,16 @@ export function openPeer(
   if (isOfferer) offer(false);
 
   return {
-    takeOffer: description =>
+    takeOffer: theirs =>
       inTurn(async () => {
-        await connection.setRemoteDescription(description);
+        round = theirs.round ?? 0;
+        await connection.setRemoteDescription(theirs.description);
         await describe('answer', await connection.createAnswer());
       }),
-    takeAnswer: description => inTurn(() => connection.setRemoteDescription(description)),
+    takeAnswer: theirs =>
+      inTurn(async () => {
+        if (theirs.round === round) await connection.setRemoteDescription(theirs.description);
+      }),
     takeCandidate: candidate => inTurn(() => connection.addIceCandidate(candidate)),
 
     restartIce() {
@@ -104,6 +126,8 @@ export function openPeer(
     },
 
     limitVideo(limit) {
+      if (isEqual(limit, videoLimit)) return;
+
       videoLimit = limit;
       inTurn(applyVideoLimit);
     },
