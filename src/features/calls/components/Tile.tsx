@@ -17,7 +17,7 @@ interface Props {
   profile: CallParticipant['profile'];
   caption: string;
   isMuted: boolean;
-  /** Without a video, the tile shows the avatar. */
+  /** Covers the avatar from its first frame on. */
   video?: CallStream | null;
   isMirrored?: boolean;
   /** A small tile lies over a large one. */
@@ -41,11 +41,8 @@ export function Tile({
         className="flex-1 items-center justify-center"
         style={{ backgroundColor: colors[tintFor(profile.id)] + FAINT }}
       >
-        {video ? (
-          <Video stream={video} isMirrored={isMirrored} isOnTop={size === 'small'} />
-        ) : (
-          <Avatar of={profile} size={size} />
-        )}
+        <Avatar of={profile} size={size} />
+        {video && <Video stream={video} isMirrored={isMirrored} isOnTop={size === 'small'} />}
       </View>
       <View className="absolute inset-x-2 bottom-2 flex-row">
         <View className="shrink flex-row items-center gap-1 rounded-full bg-ground/80 px-2.5 py-1">
