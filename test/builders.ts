@@ -15,6 +15,8 @@ export const ME = {
   role: 'member',
   show_last_seen: true,
   findable_by_number: true,
+  cycle_tracking: false,
+  health_cleared_at: null,
   created_at: LONG_AGO,
 };
 
@@ -80,6 +82,7 @@ export function aMessage(fields = {}) {
     client_id: randomUUID(),
     body: 'hi',
     reply_to_id: null,
+    post_id: null,
     attachment_id: null,
     attachment: null,
     notice: null,

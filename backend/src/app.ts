@@ -11,16 +11,26 @@ import { blocksRouter } from './modules/blocks/blocks.router';
 import { callsRouter } from './modules/calls/calls.router';
 import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
+import { faithRouter } from './modules/faith/faith.router';
 import { friendsRouter } from './modules/friends/friends.router';
 import { groupsRouter } from './modules/groups/groups.router';
+import { healthRouter } from './modules/health/health.router';
 import { investingRouter } from './modules/investing/investing.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
+import { miniAppPagesRouter, miniAppsRouter } from './modules/mini-apps/mini-apps.router';
+import { moderationRouter } from './modules/moderation/moderation.router';
 import { notificationsRouter } from './modules/notifications/notifications.router';
+import { placesRouter } from './modules/places/places.router';
+import { postsRouter } from './modules/posts/posts.router';
+import { responsesRouter } from './modules/posts/responses.router';
 import { presenceRouter } from './modules/presence/presence.router';
+import { pricesRouter } from './modules/prices/prices.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
+import { ridesRouter } from './modules/rides/rides.router';
 import { starsRouter } from './modules/stars/stars.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
+import { weatherRouter } from './modules/weather/weather.router';
 
 const MAX_BODY_SIZE = '256kb';
 
@@ -35,6 +45,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   // Open to anyone.
   app.get('/healthz', (_request, response) => response.sendStatus(204));
   app.use(authRouter(context));
+  app.use(miniAppPagesRouter());
 
   // Open to anyone who has signed in.
   app.use(requireSession(context), limitPerMember(context.rateLimits.requestsPerMember));
@@ -54,8 +65,18 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(catchUpRouter());
   app.use(callsRouter(context));
   app.use(notificationsRouter(context));
+  app.use(postsRouter(context));
+  app.use(responsesRouter(context));
+  app.use(moderationRouter(context));
   app.use(tilesRouter());
   app.use(investingRouter());
+  app.use(pricesRouter());
+  app.use(faithRouter());
+  app.use(miniAppsRouter());
+  app.use(placesRouter());
+  app.use(ridesRouter(context));
+  app.use(weatherRouter(context));
+  app.use(healthRouter());
 
   app.use(refuseUnknownRoute, answerErrors(context.logger));
 

@@ -37,6 +37,16 @@ export const ERRORS = {
   upload_failed: { status: 500, message: "The upload didn't finish." },
   invalid_range: { status: 416, message: 'The file has no such part.' },
 
+  empty_post: { status: 400, message: 'Write something or add a photo.' },
+  text_too_long: { status: 400, message: 'Keep it to 2,200 characters.' },
+  too_many_photos: { status: 400, message: 'A Moment holds up to 10 photos.' },
+  one_file_needed: { status: 400, message: 'An Update or a clip needs exactly one file.' },
+  not_a_video: { status: 400, message: "That file isn't a video we can use." },
+  not_a_photo_or_video: { status: 400, message: "That file isn't a photo or video we can use." },
+  update_too_long: { status: 400, message: 'An Update can be up to 30 seconds long.' },
+  clip_too_long: { status: 400, message: 'A clip can be up to 60 seconds long.' },
+  invalid_reason: { status: 400, message: 'Give a reason of up to 500 characters.' },
+
   empty_message: { status: 400, message: 'Write something first.' },
   message_too_long: { status: 400, message: 'A message holds up to 4,096 characters.' },
   not_your_message: { status: 403, message: 'You can only do that to your own messages.' },
@@ -56,6 +66,30 @@ export const ERRORS = {
   call_full: { status: 409, message: 'Call is full' },
   already_in_call: { status: 409, message: "You're already in a call." },
   nobody_to_call: { status: 409, message: "There's nobody here to call." },
+
+  same_place: { status: 400, message: 'Pickup and drop are the same place.' },
+  outside_india: { status: 400, message: 'We compare rides only within India.' },
+  trip_too_long: { status: 400, message: "That's too far. We compare rides of up to 100 km." },
+  no_quotes: { status: 503, message: 'No quotes right now, try again' },
+
+  weather_unavailable: { status: 503, message: "There's no forecast right now. Try again soon." },
+  weather_not_set_up: { status: 503, message: "Weather isn't set up on this server." },
+
+  invalid_sleep: { status: 400, message: 'Enter 0 to 24 hours, in half hours such as 7.5.' },
+  invalid_mood: { status: 400, message: 'Pick one of the five moods.' },
+  invalid_energy: { status: 400, message: 'Pick your energy, from 1 to 5.' },
+  invalid_water: { status: 400, message: 'Enter 0 to 30 whole glasses.' },
+  invalid_date: { status: 400, message: 'Pick a valid date.' },
+  future_date: { status: 400, message: "That day hasn't come yet." },
+  end_before_start: { status: 400, message: "The end can't be before the start." },
+  invalid_symptom: { status: 400, message: 'Use 1 to 80 characters for a symptom.' },
+  too_many_symptoms: { status: 400, message: 'A period holds up to 20 symptoms.' },
+  cycle_tracking_off: { status: 403, message: 'Turn on cycle tracking first.' },
+  period_overlaps: { status: 409, message: "Those days overlap a period you've logged." },
+  health_data_cleared: {
+    status: 409,
+    message: 'Your health data was deleted after this check-in.',
+  },
 } as const;
 
 export type ErrorCode = keyof typeof ERRORS;

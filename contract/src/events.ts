@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { callClientEvents, callServerEvents } from './calls';
 import { conversationRevisionSchema, receiptSchema } from './chats';
-import { emptySchema, idSchema, timeSchema } from './common';
+import { emptySchema, idParamsSchema, idSchema, timeSchema } from './common';
 import { otherMemberSchema } from './friends';
 import {
   messageDeletionSchema,
@@ -12,6 +12,7 @@ import {
   messageSchema,
   newMessageSchema,
 } from './messages';
+import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
 const clientEvents = {
@@ -38,6 +39,9 @@ const serverEvents = {
   typing: z.object({ conversation_id: idSchema, profile_id: idSchema }),
   presence: presenceSchema,
   'friendship.changed': otherMemberSchema,
+  'health.cleared': emptySchema,
+  'post.new': postEventSchema,
+  'post.changed': idParamsSchema,
 };
 
 export type ClientEvent = keyof typeof clientEvents;

@@ -15,12 +15,15 @@ import { createForegroundService } from './foregroundService';
 import { haptics } from './haptics';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
+import { createLocator } from './locator';
 import { watchNetwork } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
+import { PinMap } from './PinMap';
 import { secureStore } from './secureStore';
 import { Video } from './Video';
+import { WebView } from './WebView';
 
 export function createNativeDevice(serverUrl: string): Device {
   const network = watchNetwork(serverUrl);
@@ -44,6 +47,9 @@ export function createNativeDevice(serverUrl: string): Device {
     foregroundService: createForegroundService(),
     notifications,
     push: createPushChannel({ serverUrl, platform: getSystemName(), network, secureStore }),
+    locator: createLocator(),
+    PinMap,
     DatePicker,
+    WebView,
   };
 }

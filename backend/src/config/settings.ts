@@ -10,6 +10,16 @@ const secureUrlSchema = z
   .url({ protocol: /^https?$/, abort: true })
   .refine(url => url.startsWith('https:') || isLoopback(url), 'must use https, except on loopback');
 
+const turnUrlsSchema = z
+  .string()
+  .transform(urls => urls.split(',').map(url => url.trim()))
+  .pipe(z.array(z.string().regex(/^(stun|turn)s?:[^\s/]+$/, 'must look like turn:host:3478')));
+
+/** An optional setting. An empty value counts as none. */
+function unlessEmpty<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
+  return z.preprocess(value => value || undefined, schema.optional());
+}
+
 const storageSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   MEDIA_DIR: z.string().min(1),
@@ -26,12 +36,9 @@ const settingsSchema = storageSettingsSchema
     MAIL_FROM: z.string().min(1),
     SMS_GATEWAY_URL: secureUrlSchema,
     SMS_GATEWAY_TOKEN: z.string().min(1),
-    TURN_URLS: z
-      .string()
-      .transform(urls => urls.split(',').map(url => url.trim()))
-      .pipe(z.array(z.string().regex(/^(stun|turn)s?:[^\s/]+$/, 'must look like turn:host:3478')))
-      .optional(),
-    TURN_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
+    OPEN_METEO_URL: unlessEmpty(secureUrlSchema),
+    TURN_URLS: unlessEmpty(turnUrlsSchema),
+    TURN_SECRET: unlessEmpty(z.string().min(32, 'must have at least 32 characters')),
   })
   .refine(settings => !settings.TURN_URLS === !settings.TURN_SECRET, {
     path: ['TURN_SECRET'],

@@ -8,11 +8,14 @@ import { SERVER_URL } from '../serverUrl';
 import { calling, createCallAudio } from './calling';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { locator } from './locator';
 import { createShade } from './notifications';
 import { pickers } from './pickers';
+import { PinMap } from './PinMap';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
 import { Video } from './Video';
+import { WebView } from './WebView';
 
 async function open(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
@@ -38,12 +41,19 @@ export function createBrowserDevice(): Device {
     contacts: {
       readPhoneNumbers: async () => Object.values(TEST_LOGINS).map(login => login.identifier),
     },
-    links: { open, openApp: app => open(app.url) },
     calling,
     callAudio: createCallAudio(),
     foregroundService: { isAvailable: false, hold: () => noop },
     notifications: createShade(),
     push: createPushChannel({ serverUrl: SERVER_URL, platform: 'browser', network, secureStore }),
+    links: {
+      open,
+      openApp: app => open(app.url),
+      shareText: text => navigator.clipboard.writeText(text),
+    },
+    locator,
+    PinMap,
     DatePicker,
+    WebView,
   };
 }

@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CallsScreen, useUnseenCallCount } from '@features/calls';
 import { ChatsScreen, useUnreadChatCount } from '@features/chats';
+import { ClipsScreen } from '@features/clips';
 import { HomeScreen } from '@features/home';
+import { MomentsScreen } from '@features/moments';
 import { Icon, type IconName } from '@shared/components/Icon';
 import type { TabRoutes } from '@shared/navigation/routes';
 
@@ -36,6 +38,16 @@ export function TabNavigator(): ReactNode {
         name="Calls"
         component={CallsScreen}
         options={tab(t('calls.title'), 'call', missedCalls)}
+      />
+      <Tabs.Screen
+        name="Moments"
+        component={MomentsScreen}
+        options={tab(t('moments.title'), 'auto-awesome')}
+      />
+      <Tabs.Screen
+        name="Clips"
+        component={ClipsScreen}
+        options={tab(t('clips.title'), 'play-circle')}
       />
       <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('home.title'), 'grid-view')} />
     </Tabs.Navigator>

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { CallsProvider } from '@features/calls';
 import { ChatsProvider } from '@features/chats';
+import { HealthProvider } from '@features/vitals';
 import { DialogsProvider } from '@shared/components/Dialogs';
 import { useIsInFront, useIsOnline } from '@shared/device/useDevice';
 import { persistOptionsFor } from '@shared/session/queryClient';
@@ -30,7 +31,9 @@ export function SessionProviders({ session, children }: Props): ReactNode {
       <PersistQueryClientProvider client={session.queryClient} persistOptions={persistOptions}>
         <ChatsProvider>
           <CallsProvider>
-            <DialogsProvider>{children}</DialogsProvider>
+            <HealthProvider>
+              <DialogsProvider>{children}</DialogsProvider>
+            </HealthProvider>
           </CallsProvider>
         </ChatsProvider>
       </PersistQueryClientProvider>

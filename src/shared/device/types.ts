@@ -3,8 +3,10 @@ import type { StoreApi } from 'zustand';
 
 import type { CallAudio, Calling } from './calling';
 import type { ForegroundService } from './foregroundService';
+import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
 import type { Notifications, Push } from './notifications';
+import type { WebViewProps } from './webView';
 
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
 export type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -45,6 +47,8 @@ export interface Links {
   open(url: string): Promise<void>;
   /** Opens another company's app, or failing that its site. */
   openApp(app: { url: string; android_package: string | null }): Promise<void>;
+  /** Offers some text to other apps. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface DatePickerProps {
@@ -76,6 +80,10 @@ export interface Device {
   foregroundService: ForegroundService;
   notifications: Notifications;
   push: Push;
+  locator: Locator;
+  /** Null on a build that cannot show a map. */
+  PinMap: ComponentType<PinMapProps> | null;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  WebView: ComponentType<WebViewProps>;
 }

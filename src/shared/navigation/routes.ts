@@ -4,13 +4,15 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Attachment } from '@tapri/contract';
+import type { Attachment, ReportTarget } from '@tapri/contract';
 
 import type { LocalFile } from '../device/media';
 
 export type TabRoutes = {
   Chats: undefined;
   Calls: undefined;
+  Moments: undefined;
+  Clips: undefined;
   Home: undefined;
 };
 
@@ -34,9 +36,30 @@ export type Routes = {
   Friends: { list: 'received' } | undefined;
   Contacts: undefined;
   MemberProfile: { profileId: string };
+  NewMoment: undefined;
+  Caption: { kind: 'update' | 'clip'; file: LocalFile };
+  EditPost: { postId: string };
+  Comments: { postId: string };
+  Visitors: { postId: string; visits: 'likes' | 'views' };
+  Update: { postId: string };
+  Clip: { postId: string };
+  ShareClip: { postId: string };
+  Report: { target: ReportTarget; authorId: string };
+  Moderation: undefined;
   Settings: undefined;
   NotificationSettings: undefined;
   Investing: undefined;
+  Prices: undefined;
+  Faith: undefined;
+  MiniApps: undefined;
+  MiniApp: { title: string; url: string };
+  Rides: undefined;
+  Weather: undefined;
+  Vitals: undefined;
+  VitalsSettings: undefined;
+  CheckIn: { day: string };
+  Cycle: undefined;
+  Period: { day: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,18 @@
+export const clipsEn = {
+  title: 'Clips',
+  empty: 'No clips yet',
+  emptyHint: 'Record up to 60 seconds for your friends.',
+  record: 'Record a clip',
+  browse: 'Pick a video',
+  mute: 'Mute',
+  unmute: 'Unmute',
+  share: 'Share',
+  shareTitle: 'Share to chat',
+  shareNote: "Only its author's friends can watch a clip.",
+  search: 'Search friends and groups',
+  group: 'Group',
+  send: 'Send',
+  sendTo: 'Send to {{name}}',
+  sent: 'Sent',
+  sentTo: 'Sent to {{name}}',
+};
