@@ -62,6 +62,11 @@ export const ERRORS = {
   admins_only: { status: 403, message: 'Only a group admin can do that.' },
   group_full: { status: 409, message: 'A group holds up to 32 people.' },
 
+  call_ended: { status: 409, message: 'This call has ended.' },
+  call_full: { status: 409, message: 'Call is full' },
+  already_in_call: { status: 409, message: "You're already in a call." },
+  nobody_to_call: { status: 409, message: "There's nobody here to call." },
+
   same_place: { status: 400, message: 'Pickup and drop are the same place.' },
   outside_india: { status: 400, message: 'We compare rides only within India.' },
   trip_too_long: { status: 400, message: "That's too far. We compare rides of up to 100 km." },

@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallsScreen, useUnseenCallCount } from '@features/calls';
 import { ChatsScreen, useUnreadChatCount } from '@features/chats';
 import { ClipsScreen } from '@features/clips';
 import { HomeScreen } from '@features/home';
@@ -19,6 +20,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const unreadChats = useUnreadChatCount();
+  const missedCalls = useUnseenCallCount();
 
   return (
     <Tabs.Navigator
@@ -31,6 +33,11 @@ export function TabNavigator(): ReactNode {
         name="Chats"
         component={ChatsScreen}
         options={tab(t('chats.title'), 'chat-bubble', unreadChats)}
+      />
+      <Tabs.Screen
+        name="Calls"
+        component={CallsScreen}
+        options={tab(t('calls.title'), 'call', missedCalls)}
       />
       <Tabs.Screen
         name="Moments"

@@ -10,6 +10,7 @@ import type { LocalFile } from '../device/media';
 
 export type TabRoutes = {
   Chats: undefined;
+  Calls: undefined;
   Moments: undefined;
   Clips: undefined;
   Home: undefined;
@@ -30,7 +31,9 @@ export type Routes = {
   SendFiles: { conversationId: string; files: LocalFile[]; replyToId?: string };
   Starred: undefined;
   Viewer: { files: Attachment[]; index: number };
-  Friends: undefined;
+  Call: undefined;
+  NewCall: undefined;
+  Friends: { list: 'received' } | undefined;
   Contacts: undefined;
   MemberProfile: { profileId: string };
   NewMoment: undefined;
@@ -52,6 +55,7 @@ export type Routes = {
   DeleteAccount: undefined;
   About: undefined;
   StoredData: undefined;
+  NotificationSettings: undefined;
   Investing: undefined;
   Prices: undefined;
   Faith: undefined;
