@@ -31,7 +31,16 @@ import {
 import { PricesScreen } from '@features/prices';
 import { EditProfileScreen, MemberProfileScreen } from '@features/profile';
 import { RidesScreen } from '@features/rides';
-import { AboutScreen, BlockedMembersScreen, DeleteAccountScreen, DevicesScreen, DownloadDataScreen, PrivacyScreen, SettingsScreen, StoredDataScreen } from '@features/settings';
+import {
+  AboutScreen,
+  BlockedMembersScreen,
+  DeleteAccountScreen,
+  DevicesScreen,
+  DownloadDataScreen,
+  PrivacyScreen,
+  SettingsScreen,
+  StoredDataScreen,
+} from '@features/settings';
 import { UpdateScreen } from '@features/updates';
 import {
   CheckInScreen,

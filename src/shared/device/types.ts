@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
-import type { DeviceInfo } from './info';
 import type { CallAudio, Calling } from './calling';
 import type { ForegroundService } from './foregroundService';
+import type { DeviceInfo } from './info';
 import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
 import type { Notifications, Push } from './notifications';
