@@ -1,8 +1,10 @@
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
+import { callStandIns } from './calling';
 import { aLocator, PinMap } from './location';
 import { mediaStandIns } from './media';
+import { notificationStandIns } from './notifications';
 import { inMemoryStorage } from './storage';
 import { aWebView } from './webView';
 
@@ -17,6 +19,8 @@ export function aDevice() {
     clipboard: { copy: jest.fn() },
     haptics: { tick: jest.fn() },
     ...mediaStandIns(),
+    ...callStandIns(),
+    ...notificationStandIns(),
     secureStore: {
       readToken: async () => token,
       saveToken: async value => void (token = value),

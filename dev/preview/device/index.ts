@@ -1,9 +1,15 @@
+import { noop } from 'es-toolkit';
+
 import type { Device } from '@shared/device/types';
+import { createPushChannel } from '@shared/services/pushChannel';
 
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
+import { SERVER_URL } from '../serverUrl';
+import { calling, createCallAudio } from './calling';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { locator } from './locator';
+import { createShade } from './notifications';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
 import { watchLifecycle, watchNetwork } from './status';
@@ -18,9 +24,10 @@ async function open(url: string): Promise<void> {
 /** A browser tab standing in for a phone. */
 export function createBrowserDevice(): Device {
   const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  const network = watchNetwork();
 
   return {
-    network: watchNetwork(),
+    network,
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock: () => !hour12 },
     clipboard: { copy: text => void navigator.clipboard.writeText(text) },
@@ -34,6 +41,11 @@ export function createBrowserDevice(): Device {
     contacts: {
       readPhoneNumbers: async () => Object.values(TEST_LOGINS).map(login => login.identifier),
     },
+    calling,
+    callAudio: createCallAudio(),
+    foregroundService: { isAvailable: false, hold: () => noop },
+    notifications: createShade(),
+    push: createPushChannel({ serverUrl: SERVER_URL, platform: 'browser', network, secureStore }),
     links: {
       open,
       openApp: app => open(app.url),

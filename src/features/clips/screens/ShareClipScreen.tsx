@@ -75,8 +75,8 @@ export function ShareClipScreen({ route }: ScreenProps<'ShareClip'>): ReactNode 
             ListEmptyComponent={
               <EmptyState
                 icon="group"
-                title={t('chats.noFriends')}
-                hint={t('chats.noFriendsHint')}
+                title={t('friends.noFriends')}
+                hint={t('friends.noFriendsHint')}
               />
             }
           />

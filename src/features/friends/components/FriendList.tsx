@@ -3,12 +3,13 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCircle } from '@features/friends';
 import { EmptyState } from '@shared/components/EmptyState';
 import { List } from '@shared/components/List';
 import { QueryView } from '@shared/components/QueryView';
 import { SearchField } from '@shared/components/SearchField';
 import { useAppNavigation } from '@shared/navigation/routes';
+
+import { useCircle } from '../hooks/useCircle';
 
 interface Props {
   exceptIds?: string[];
@@ -31,7 +32,7 @@ export function FriendList({ exceptIds = [], header, renderFriend }: Props): Rea
   return (
     <View className="flex-1">
       <View className="px-4 pb-2">
-        <SearchField label={t('chats.searchFriends')} value={typed} onChangeText={setTyped} />
+        <SearchField label={t('friends.searchFriends')} value={typed} onChangeText={setTyped} />
       </View>
       <QueryView query={query} skeleton="rows">
         {friends => (
@@ -43,10 +44,10 @@ export function FriendList({ exceptIds = [], header, renderFriend }: Props): Rea
             ListEmptyComponent={
               <EmptyState
                 icon="group"
-                title={t('chats.noFriends')}
-                hint={t('chats.noFriendsHint')}
+                title={t('friends.noFriends')}
+                hint={t('friends.noFriendsHint')}
                 action={{
-                  label: t('chats.findFriends'),
+                  label: t('friends.findFriends'),
                   onPress: () => navigation.navigate('Friends'),
                 }}
               />
