@@ -30,6 +30,14 @@ test('the app opens offline with its chats', async () => {
   expect(screen.getByText('chai at 5?')).toBeVisible();
 });
 
+test("the socket closes with the app's screens", async () => {
+  const { server } = await withAChat();
+
+  screen.unmount();
+
+  expect(server.socket.isConnected()).toBe(false);
+});
+
 test('a token left in the keychain by an earlier install is cleared', async () => {
   const device = aDevice();
   await device.secureStore.saveToken('left behind');

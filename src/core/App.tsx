@@ -34,7 +34,10 @@ function AccountGate(): ReactNode {
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    if (account.store.getState().status === 'changing') account.restore().catch(showBoundary);
+    account.restore().catch(showBoundary);
+
+    // On Android the app's process can outlive its screens.
+    return () => void account.close();
   }, [account, showBoundary]);
 
   if (state.status === 'changing') return null;

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { createStore } from 'zustand';
 
 import { createChatEngine } from '@features/chats/engine/chatEngine';
@@ -49,8 +47,6 @@ export async function aPhone(url: string, member) {
       await phone.engine.start();
     },
     async kill() {
-      // No app can keep what it is killed too soon to write down, so writes get one turn.
-      await setImmediate();
       phone.engine.stop();
       await phone.session.close();
     },

@@ -22,6 +22,8 @@ export interface Account {
   /** A client for the steps before there is a session. It carries the token once there is one. */
   api(): Api;
   restore(): Promise<void>;
+  /** Closes the session and keeps what is saved, for `restore` to open again. */
+  close(): Promise<void>;
   signIn(signIn: SignIn): Promise<void>;
   signOut(): Promise<void>;
 }
@@ -53,11 +55,15 @@ export function createAccount(surroundings: Surroundings): Account {
     store.setState({ status: 'signedIn', token, session }, true);
   }
 
-  async function forget(): Promise<void> {
+  async function close(): Promise<void> {
     const state = store.getState();
     store.setState({ status: 'changing' }, true);
 
     if (state.status === 'signedIn') await state.session.close();
+  }
+
+  async function forget(): Promise<void> {
+    await close();
     await Promise.allSettled([
       device.secureStore.clear(),
       device.storage.clear(),
@@ -70,6 +76,7 @@ export function createAccount(surroundings: Surroundings): Account {
   return {
     store,
     api,
+    close,
 
     async restore() {
       const token = await device.secureStore.readToken();

@@ -10,7 +10,7 @@ export interface AccountStorage {
   readAll<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]>;
   write(key: string, value: unknown): Promise<void>;
   remove(key: string): Promise<void>;
-  /** Waits for the write under way and ignores later ones, so that none outlives a sign-out. */
+  /** Waits for the writes under way and ignores later ones, so that none outlives a sign-out. */
   close(): Promise<void>;
 }
 
@@ -20,9 +20,11 @@ export function createAccountStorage(storage: CacheStorage): AccountStorage {
   let isClosed = false;
 
   async function inTurn(change: () => Promise<void>): Promise<void> {
+    if (isClosed) return;
+
     await turn.acquire();
     try {
-      if (!isClosed) await change();
+      await change();
     } finally {
       turn.release();
     }
@@ -46,8 +48,10 @@ export function createAccountStorage(storage: CacheStorage): AccountStorage {
     write: (key, value) => inTurn(() => storage.setItem(key, JSON.stringify(value))),
     remove: key => inTurn(() => storage.removeItem(key)),
     close() {
+      const writesDone = inTurn(() => Promise.resolve());
+
       isClosed = true;
-      return inTurn(() => Promise.resolve());
+      return writesDone;
     },
   };
 }
