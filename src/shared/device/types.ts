@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 
 import type { CallAudio, Calling } from './calling';
 import type { ForegroundService } from './foregroundService';
+import type { DeviceInfo } from './info';
 import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
 import type { Notifications, Push } from './notifications';
@@ -65,6 +66,7 @@ export interface Device {
   network: Live<NetworkState>;
   lifecycle: Live<{ isInFront: boolean }>;
   locale: { uses24HourClock(): boolean };
+  info: DeviceInfo;
   clipboard: { copy(text: string): void };
   haptics: { tick(): void };
   pickers: Pickers;
