@@ -1,0 +1,25 @@
+import type { authEn } from './en';
+
+export const authHi: typeof authEn = {
+  headline: 'आपके लोग।\nआपका दिन।',
+  headlineEnd: 'एक Tapri।',
+  pitch: 'चैट, कॉल, शेयर और आना-जाना, सब एक जगह।',
+  phone: {
+    choice: 'फ़ोन',
+    label: 'फ़ोन नंबर',
+    smallPrint: 'हम SMS से 6 अंकों का कोड भेजेंगे। आपकी उम्र कम से कम 13 साल होनी चाहिए।',
+  },
+  email: {
+    choice: 'ईमेल',
+    label: 'ईमेल पता',
+    smallPrint: 'हम ईमेल से 6 अंकों का कोड भेजेंगे। आपकी उम्र कम से कम 13 साल होनी चाहिए।',
+  },
+  sendCode: 'कोड भेजें',
+  codeTitle: 'अपना कोड डालें',
+  codeSentTo: 'हमने इसे {{identifier}} पर भेजा है।',
+  codeLabel: '6 अंकों का कोड',
+  verify: 'आगे बढ़ें',
+  resend: 'नया कोड भेजें',
+  resendIn: 'नया कोड {{seconds}} सेकंड बाद',
+  resent: 'नया कोड भेज दिया है।',
+};

@@ -1,0 +1,37 @@
+import type { notificationsEn } from './en';
+
+export const notificationsHi: typeof notificationsEn = {
+  title: 'नोटिफ़िकेशन',
+  allPhones: 'आपके सभी फ़ोन पर',
+  thisPhone: 'इस फ़ोन पर',
+  preferences: {
+    messages: { title: 'मैसेज', hint: 'आपकी चैट और ग्रुप के नए मैसेज।' },
+    show_previews: { title: 'प्रीव्यू दिखाएँ', hint: 'नोटिफ़िकेशन में मैसेज का टेक्स्ट दिखेगा।' },
+    calls: { title: 'कॉल', hint: 'इनकमिंग और मिस्ड कॉल। Tapri खुला हो तो घंटी हमेशा बजती है।' },
+  },
+  stayConnected: {
+    title: 'कनेक्टेड रहें',
+    hint: 'Tapri बंद होने पर भी कॉल और मैसेज पाएँ। बैटरी थोड़ी ज़्यादा लगती है।',
+  },
+  offer: {
+    title: 'कोई कॉल न छूटे',
+    message:
+      'Tapri बैकग्राउंड में कनेक्टेड रह सकता है, ताकि बंद होने पर भी कॉल और मैसेज आप तक पहुँचें। एक साइलेंट नोटिफ़िकेशन दिखेगा और बैटरी थोड़ी ज़्यादा लगेगी।',
+    refuse: 'अभी नहीं',
+  },
+  blocked: 'आपके फ़ोन की सेटिंग में Tapri के नोटिफ़िकेशन बंद हैं।',
+  onlyWhileOpen: 'इस फ़ोन पर कॉल और मैसेज तभी आते हैं जब Tapri खुला हो।',
+
+  newMessage: 'नया मैसेज',
+  sent: { file: 'फ़ाइल भेजी', ride: 'राइड भेजी', price: 'दाम भेजा', split: 'बिल बाँटा' },
+  friendRequest: 'आपको फ़्रेंड रिक्वेस्ट भेजी है',
+  missed: { audio: 'मिस्ड ऑडियो कॉल', video: 'मिस्ड वीडियो कॉल' },
+  connected: 'कॉल और मैसेज के लिए तैयार',
+  channels: {
+    chat: 'मैसेज',
+    ring: 'इनकमिंग कॉल',
+    missed_call: 'मिस्ड कॉल',
+    friend_request: 'फ़्रेंड रिक्वेस्ट',
+    service: 'बैकग्राउंड में चालू',
+  },
+};

@@ -1,0 +1,111 @@
+import type { vitalsEn } from './en';
+
+export const vitalsHi: typeof vitalsEn = {
+  title: 'सेहत',
+  onlyYou: 'सिर्फ़ आप',
+  save: 'सेव करें',
+  labelled: '{{label}}: {{value}}',
+
+  measures: { sleep_h: 'नींद', mood: 'मूड', energy: 'एनर्जी', water_glasses: 'पानी' },
+  units: { sleep_h: 'घंटे', water_glasses_one: 'गिलास', water_glasses_other: 'गिलास' },
+  amounts: {
+    sleep_h: '{{count}} घंटे',
+    mood: '5 में से {{count}}',
+    energy: '5 में से {{count}}',
+    water_glasses_one: '{{count}} गिलास',
+    water_glasses_other: '{{count}} गिलास',
+  },
+
+  checkIn: {
+    title: 'चेक-इन',
+    today: 'आज का चेक-इन',
+    less: { sleep_h: 'नींद घटाएँ', water_glasses: 'पानी घटाएँ' },
+    more: { sleep_h: 'नींद बढ़ाएँ', water_glasses: 'पानी बढ़ाएँ' },
+    saved: 'सेव हो गया',
+    waiting: 'इस फ़ोन पर सेव है। इंटरनेट आने पर भेज दिया जाएगा।',
+    refused: 'यह सेव नहीं हुआ। {{reason}}',
+    dropped: 'आपका हेल्थ डेटा दूसरे फ़ोन से डिलीट हुआ था, इसलिए यहाँ रुके हुए चेक-इन नहीं भेजे गए।',
+    missedDay: 'छूटा हुआ दिन भरें',
+  },
+
+  charts: {
+    span: '{{count}} दिन',
+    average: 'औसतन {{amount}}',
+    nothingInSpan: 'इन दिनों कोई चेक-इन नहीं',
+    noCheckIn: 'चेक-इन नहीं',
+    dayLabel: '{{measure}}, {{day}}: {{amount}}',
+    previousDay: 'पिछला दिन',
+    nextDay: 'अगला दिन',
+    fillIn: 'भरें',
+    edit: 'बदलें',
+    emptyTitle: 'अभी कोई चेक-इन नहीं',
+    emptyHint: 'चार्ट शुरू करने के लिए आज का चेक-इन सेव करें। पीरियड ट्रैकिंग सेटिंग में है।',
+  },
+
+  cycle: {
+    title: 'पीरियड साइकल',
+    nextPeriod: 'अगला पीरियड',
+    around: '{{date}} के आसपास',
+    dueToday: 'आज शुरू होने का अनुमान है',
+    dueIn_one: 'कल शुरू होने का अनुमान है',
+    dueIn_other: '{{count}} दिन में शुरू होने का अनुमान है',
+    overdue_one: 'कल शुरू होने का अनुमान था',
+    overdue_other: '{{count}} दिन पहले शुरू होने का अनुमान था',
+    logMore: 'और पीरियड दर्ज करें',
+    logMoreHint: 'अनुमान के लिए दो पीरियड चाहिए।',
+    estimate:
+      'यह आपके पिछले पीरियड से लगाया गया अनुमान है। इसे गर्भनिरोध का तरीका या डॉक्टर की सलाह न मानें।',
+    previousMonth: 'पिछला महीना',
+    nextMonth: 'अगला महीना',
+    logged: 'पीरियड',
+    predicted: 'अनुमान',
+    history: 'हाल के पीरियड',
+    range: '{{start}} – {{end}}',
+    started: '{{start}} से शुरू',
+  },
+
+  period: {
+    log: 'पीरियड दर्ज करें',
+    edit: 'पीरियड एडिट करें',
+    start: 'पहला दिन',
+    end: 'आखिरी दिन',
+    noEnd: 'अभी खत्म नहीं हुआ',
+    clearEnd: 'आखिरी दिन हटाएँ',
+    symptoms: 'लक्षण',
+    otherSymptom: 'कोई और लक्षण',
+    addSymptom: 'लक्षण जोड़ें',
+    delete: 'पीरियड डिलीट करें',
+    deleteTitle: 'यह पीरियड डिलीट करें?',
+    deleteMessage: 'इसकी तारीखें और लक्षण हमेशा के लिए मिट जाएँगे। ये वापस नहीं आएँगे।',
+  },
+
+  symptoms: {
+    cramps: 'क्रैम्प्स',
+    headache: 'सिरदर्द',
+    bloating: 'पेट फूलना',
+    tiredness: 'थकान',
+    backache: 'कमर दर्द',
+    acne: 'मुँहासे',
+    nausea: 'जी मिचलाना',
+    cravings: 'क्रेविंग',
+    irritability: 'चिड़चिड़ापन',
+  },
+
+  settings: {
+    title: 'सेहत की सेटिंग',
+    privacy:
+      'आपका हेल्थ डेटा कोई दोस्त या मॉडरेटर नहीं देख सकता। यह न कभी शेयर होता है, न विज्ञापनों में इस्तेमाल।',
+    tracking: 'पीरियड ट्रैकिंग',
+    trackingHint: 'पीरियड और लक्षण दर्ज करें, और अगले पीरियड का अनुमान देखें। ये आपके अकाउंट में सेव होते हैं।',
+    openCycle: 'पीरियड साइकल खोलें',
+    turnOffTitle: 'पीरियड ट्रैकिंग बंद करें?',
+    keepLogs: 'बंद करें, रिकॉर्ड रखें',
+    turnOffAndDelete: 'बंद करें, रिकॉर्ड डिलीट करें',
+    deleteAll: 'सारा हेल्थ डेटा डिलीट करें',
+    deleteAllTitle: 'सारा हेल्थ डेटा डिलीट करें?',
+    deleteAllMessage:
+      'हर चेक-इन, पीरियड और लक्षण आपके अकाउंट और सभी फ़ोन से मिट जाएगा। यह वापस नहीं आएगा।',
+    deleteAllConfirm: 'सब डिलीट करें',
+    deleted: 'आपका हेल्थ डेटा डिलीट हो गया',
+  },
+};

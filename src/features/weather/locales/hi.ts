@@ -1,0 +1,37 @@
+import type { weatherEn } from './en';
+
+export const weatherHi: typeof weatherEn = {
+  title: 'मौसम',
+  empty: 'बाहर मौसम कैसा है?',
+  emptyHint: 'शहर चुनें या अपनी लोकेशन दें।',
+  choosePlace: 'जगह चुनें',
+  changePlace: 'जगह बदलें',
+  loading: 'आसमान देख रहे हैं…',
+  conditions: {
+    sunny: 'धूप',
+    clear: 'साफ़ आसमान',
+    partly_cloudy: 'हल्के बादल',
+    cloudy: 'बादल',
+    fog: 'कोहरा',
+    drizzle: 'बूँदाबाँदी',
+    rain: 'बारिश',
+    snow: 'बर्फ़बारी',
+    storm: 'आँधी-तूफ़ान',
+  },
+  rainFrom: '{{condition}} · {{hour}} से बारिश',
+  now: 'अभी',
+  nextHours: 'अगले 48 घंटे',
+  readings: {
+    feels_like_c: 'महसूस होता है',
+    rain_percent: 'बारिश के आसार',
+    humidity_percent: 'नमी',
+    wind_kmh: 'हवा',
+  },
+  units: { degrees: '{{value}}°', percent: '{{value}}%', speed: '{{value}} km/h' },
+  unknown: 'पता नहीं',
+  hourSummary: '{{hour}}, {{condition}}, {{temperature}}, बारिश के आसार {{rain}}',
+  updatedNow: 'अभी अपडेट हुआ',
+  updatedMinutesAgo: '{{minutes}} मिनट पहले अपडेट हुआ',
+  updatedHoursAgo: '{{hours}} घंटे पहले अपडेट हुआ',
+  credit: 'समय उसी जगह के हिसाब से है। मौसम का डेटा Open-Meteo.com (CC BY 4.0) से।',
+};
