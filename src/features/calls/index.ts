@@ -5,6 +5,7 @@ export { useCallEngine, useCallState, useRing } from './hooks/useCallEngine';
 export { useUnseenCallCount } from './hooks/useCallHistory';
 export { describeRing } from './locales/describe';
 export { callsEn } from './locales/en';
+export { callsHi } from './locales/hi';
 export { CallScreen } from './screens/CallScreen';
 export { CallsScreen } from './screens/CallsScreen';
 export { NewCallScreen } from './screens/NewCallScreen';

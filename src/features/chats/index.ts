@@ -4,6 +4,7 @@ export { useSendPost, type Recipient } from './hooks/useSendPost';
 export { useServerClock } from './hooks/useServerClock';
 export { useOpenDirectChat } from './hooks/useStartChat';
 export { chatsEn } from './locales/en';
+export { chatsHi } from './locales/hi';
 export { AddMembersScreen } from './screens/AddMembersScreen';
 export { ChatsScreen } from './screens/ChatsScreen';
 export { ConversationScreen } from './screens/ConversationScreen';

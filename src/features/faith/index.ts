@@ -1,2 +1,3 @@
 export { faithEn } from './locales/en';
+export { faithHi } from './locales/hi';
 export { FaithScreen } from './screens/FaithScreen';

@@ -8,5 +8,6 @@ export { useFriendActions } from './hooks/useFriendActions';
 export { useNameOf } from './hooks/useNameOf';
 export { usePublicProfile } from './hooks/usePeople';
 export { friendsEn } from './locales/en';
+export { friendsHi } from './locales/hi';
 export { ContactsScreen } from './screens/ContactsScreen';
 export { FriendsScreen } from './screens/FriendsScreen';

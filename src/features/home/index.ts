@@ -1,2 +1,3 @@
 export { homeEn } from './locales/en';
+export { homeHi } from './locales/hi';
 export { HomeScreen } from './screens/HomeScreen';

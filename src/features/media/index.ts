@@ -6,4 +6,5 @@ export { formatBytes, formatDuration } from './formats';
 export { useOpenFile } from './hooks/useOpenFile';
 export { usePickFiles } from './hooks/usePickFiles';
 export { mediaEn } from './locales/en';
+export { mediaHi } from './locales/hi';
 export { ViewerScreen } from './screens/ViewerScreen';

@@ -1,4 +1,5 @@
 export { MomentCard } from './components/MomentCard';
 export { momentsEn } from './locales/en';
+export { momentsHi } from './locales/hi';
 export { MomentsScreen } from './screens/MomentsScreen';
 export { NewMomentScreen } from './screens/NewMomentScreen';

@@ -2,4 +2,5 @@ export { MemberNotifications } from './components/MemberNotifications';
 export { startNotifier, type Notifier } from './engine/notifier';
 export { NotifierContext } from './hooks/useNotifier';
 export { notificationsEn } from './locales/en';
+export { notificationsHi } from './locales/hi';
 export { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';

@@ -1,4 +1,5 @@
 export { PlacePicker } from './components/PlacePicker';
 export { placesEn } from './locales/en';
+export { placesHi } from './locales/hi';
 export { pickedPlaceSchema, type PickedPlace } from './pickedPlace';
 export { usePlaceAt } from './hooks/usePlaces';

@@ -19,6 +19,7 @@ export { usePostMenu } from './hooks/usePostMenu';
 export { useFeed, usePost } from './hooks/usePosts';
 export { useRecordView } from './hooks/useRecordView';
 export { postsEn } from './locales/en';
+export { postsHi } from './locales/hi';
 export { CaptionScreen } from './screens/CaptionScreen';
 export { CommentsScreen } from './screens/CommentsScreen';
 export { EditPostScreen } from './screens/EditPostScreen';

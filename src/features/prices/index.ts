@@ -1,2 +1,3 @@
 export { pricesEn } from './locales/en';
+export { pricesHi } from './locales/hi';
 export { PricesScreen } from './screens/PricesScreen';

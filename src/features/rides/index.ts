@@ -1,2 +1,3 @@
 export { ridesEn } from './locales/en';
+export { ridesHi } from './locales/hi';
 export { RidesScreen } from './screens/RidesScreen';

@@ -1,4 +1,5 @@
 export { settingsEn } from './locales/en';
+export { settingsHi } from './locales/hi';
 export { AboutScreen } from './screens/AboutScreen';
 export { BlockedMembersScreen } from './screens/BlockedMembersScreen';
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';

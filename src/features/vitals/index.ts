@@ -1,5 +1,6 @@
 export { HealthProvider } from './components/HealthProvider';
 export { vitalsEn } from './locales/en';
+export { vitalsHi } from './locales/hi';
 export { CheckInScreen } from './screens/CheckInScreen';
 export { CycleScreen } from './screens/CycleScreen';
 export { PeriodScreen } from './screens/PeriodScreen';

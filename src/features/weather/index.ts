@@ -1,3 +1,4 @@
 export { WeatherCard } from './components/WeatherCard';
 export { weatherEn } from './locales/en';
+export { weatherHi } from './locales/hi';
 export { WeatherScreen } from './screens/WeatherScreen';
