@@ -5,6 +5,7 @@ export { BlockedMembersScreen } from './screens/BlockedMembersScreen';
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 export { DevicesScreen } from './screens/DevicesScreen';
 export { DownloadDataScreen } from './screens/DownloadDataScreen';
+export { LanguageScreen } from './screens/LanguageScreen';
 export { PrivacyScreen } from './screens/PrivacyScreen';
 export { SettingsScreen } from './screens/SettingsScreen';
 export { StoredDataScreen } from './screens/StoredDataScreen';

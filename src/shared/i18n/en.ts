@@ -1,4 +1,4 @@
-import { ERRORS } from '@tapri/contract';
+import { DELETED_NAME, ERRORS } from '@tapri/contract';
 import { mapValues } from 'es-toolkit';
 
 export const commonEn = {
@@ -6,6 +6,7 @@ export const commonEn = {
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
+  deletedUser: DELETED_NAME,
   discard: {
     title: 'Leave without saving?',
     message: "What you've changed here isn't saved yet.",

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
+import { enUS } from 'date-fns/locale/en-US';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../device/useDevice';
@@ -26,7 +27,9 @@ export function useDates(): Dates {
   const { locale } = useDevice();
 
   const dates: Dates = {
-    time: moment => format(moment, locale.uses24HourClock() ? 'HH:mm' : 'h:mm aaa'),
+    // Hindi is written with "am" and "pm" too, where date-fns has formal words.
+    time: moment =>
+      format(moment, locale.uses24HourClock() ? 'HH:mm' : 'h:mm aaa', { locale: enUS }),
     date: moment => format(moment, isThisYear(moment) ? 'd MMMM' : 'd MMMM yyyy'),
     weekdayAndDate: moment => format(moment, 'EEEE, d MMMM'),
     day(moment) {

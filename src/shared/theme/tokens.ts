@@ -28,14 +28,14 @@ export const fonts = {
   display: 'Manrope-ExtraBold',
 } as const;
 
-/** @public Size and line height. */
+/** @public Size and line height. Under 1.3 times the size, a line clips Devanagari's vowel signs. */
 export const fontSizes = {
   xs: ['12px', '16px'],
   sm: ['14px', '20px'],
   base: ['16px', '22px'],
   xl: ['20px', '28px'],
-  '2xl': ['28px', '36px'],
-  '3xl': ['40px', '46px'],
+  '2xl': ['28px', '38px'],
+  '3xl': ['40px', '52px'],
 };
 
 export const shadows = {

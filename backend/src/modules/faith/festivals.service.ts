@@ -1,18 +1,24 @@
-import { TRADITIONS, type Festival, type Tradition } from '@tapri/contract';
+import { TRADITIONS, type Festival, type Language, type Tradition } from '@tapri/contract';
 import { sortBy } from 'es-toolkit';
 
 import { FESTIVAL_DATES, LAST_GAZETTED_DAY } from './festivals.data';
 
 /** In date order. Without a year, it lists every year in the table. */
-export function listFestivals(year = ''): Festival[] {
-  const festivals = TRADITIONS.flatMap(festivalsOf).filter(({ date }) => date.startsWith(year));
+export function listFestivals(language: Language, year = ''): Festival[] {
+  const festivals = TRADITIONS.flatMap(tradition => festivalsOf(tradition, language));
+  const inYear = festivals.filter(({ date }) => date.startsWith(year));
 
-  return sortBy(festivals, ['date']);
+  return sortBy(inYear, ['date']);
 }
 
-function festivalsOf(tradition: Tradition): Festival[] {
-  return Object.entries(FESTIVAL_DATES[tradition]).flatMap(([name, dates]) =>
-    dates.map(date => ({ name, date, tradition, is_expected: isExpected(tradition, date) })),
+function festivalsOf(tradition: Tradition, language: Language): Festival[] {
+  return FESTIVAL_DATES[tradition].flatMap(({ dates, ...names }) =>
+    dates.map(date => ({
+      name: names[language],
+      date,
+      tradition,
+      is_expected: isExpected(tradition, date),
+    })),
   );
 }
 

@@ -1,25 +1,26 @@
-import type { MiniApp } from '@tapri/contract';
-
-export const MINI_APPS: MiniApp[] = [
+export const MINI_APPS = [
   {
     id: 'attendance',
-    title: 'Attendance',
-    description: 'How many classes can I miss?',
+    title: { en: 'Attendance', hi: 'अटेंडेंस' },
+    description: { en: 'How many classes can I miss?', hi: 'कितनी क्लास छोड़ सकते हैं?' },
     icon: 'event-available',
-    url: '/apps/attendance/',
+    url: { en: '/apps/attendance/', hi: '/apps/attendance/?lang=hi' },
   },
   {
     id: 'cgpa',
-    title: 'CGPA',
-    description: 'Turn your grades into your SGPA and CGPA',
+    title: { en: 'CGPA', hi: 'CGPA' },
+    description: {
+      en: 'Turn your grades into your SGPA and CGPA',
+      hi: 'अपने ग्रेड से SGPA और CGPA निकालें',
+    },
     icon: 'school',
-    url: '/apps/cgpa/',
+    url: { en: '/apps/cgpa/', hi: '/apps/cgpa/?lang=hi' },
   },
   {
     id: 'focus',
-    title: 'Focus timer',
-    description: 'Study in rounds, with breaks between',
+    title: { en: 'Focus timer', hi: 'फ़ोकस टाइमर' },
+    description: { en: 'Study in rounds, with breaks between', hi: 'राउंड में पढ़ें, बीच में ब्रेक लें' },
     icon: 'timer',
-    url: '/apps/focus/',
+    url: { en: '/apps/focus/', hi: '/apps/focus/?lang=hi' },
   },
 ];

@@ -1,11 +1,12 @@
 import path from 'node:path';
 
+import { languageQuerySchema } from '@tapri/contract';
 import express, { Router } from 'express';
 import { contentSecurityPolicy } from 'helmet';
 
 import { wholeList } from '../../db/rows';
 import { refuseUnknownRoute } from '../../middlewares/error.middleware';
-import { MINI_APPS } from './mini-apps.data';
+import { listMiniApps } from './mini-apps.service';
 
 const PAGES_FOLDER = path.join(__dirname, '../../../mini-apps');
 
@@ -29,8 +30,10 @@ export function miniAppPagesRouter(): Router {
 export function miniAppsRouter(): Router {
   const router = Router();
 
-  router.get('/mini-apps', (_request, response) => {
-    response.json(wholeList(MINI_APPS));
+  router.get('/mini-apps', (request, response) => {
+    const { lang } = languageQuerySchema.parse(request.query);
+
+    response.json(wholeList(listMiniApps(lang)));
   });
 
   return router;

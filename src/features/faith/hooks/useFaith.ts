@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Devotional, Festival, Verse } from '@tapri/contract';
 
+import { useLanguage } from '@shared/i18n/language';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useSession } from '@shared/session/useSession';
 
@@ -15,14 +16,15 @@ interface Faith {
 /** All that the hub can show, for every tradition. */
 export function useFaith(): UseQueryResult<Faith> {
   const { api } = useSession();
+  const language = useLanguage();
 
   return useQuery({
     ...KEPT_OFFLINE,
-    queryKey: ['faith'],
+    queryKey: ['faith', language],
     async queryFn() {
       const [verses, festivals, devotionals] = await Promise.all([
-        faithService.listVerses(api),
-        faithService.listFestivals(api),
+        faithService.listVerses(api, language),
+        faithService.listFestivals(api, language),
         faithService.listDevotionals(api),
       ]);
 

@@ -9,12 +9,14 @@ import { Text } from '@shared/components/Text';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { tintFor } from '@shared/theme/tints';
 
+import { useTileTitle } from '../hooks/useTileTitle';
 import { isTileScreen, TILE_COLORS } from '../tileRoutes';
 
 export function TileCard({ tile, isLarge }: { tile: Tile; isLarge: boolean }): ReactNode {
-  const { id, title, icon, route } = tile;
+  const { id, icon, route } = tile;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const title = useTileTitle(tile);
 
   function open(): void {
     if (isTileScreen(route)) navigation.navigate(route);

@@ -3,6 +3,15 @@ export const homeEn = {
   greeting: 'Hey, {{name}}',
   empty: 'Nothing here today',
   emptyHint: 'Your chats are one tab away.',
+  tileTitles: {
+    Vitals: 'Vitals',
+    Investing: 'Investing',
+    Prices: 'Price Scout',
+    Faith: 'Faith',
+    MiniApps: 'Mini-apps',
+    Rides: 'Rides',
+    Weather: 'Weather',
+  },
   tileHints: {
     Vitals: 'Daily check-in',
     Investing: 'Stocks, funds and crypto',

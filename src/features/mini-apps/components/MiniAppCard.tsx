@@ -11,14 +11,14 @@ import { tintFor } from '@shared/theme/tints';
 
 export function MiniAppCard({ app }: { app: MiniApp }): ReactNode {
   const navigation = useAppNavigation();
-  const { title, url, icon, description } = app;
+  const { id, title, url, icon, description } = app;
 
   return (
     <Card
       className="flex-row items-center gap-3"
       onPress={() => navigation.navigate('MiniApp', { title, url })}
     >
-      <IconBadge icon={isIconName(icon) ? icon : 'apps'} color={tintFor(title)} size={56} />
+      <IconBadge icon={isIconName(icon) ? icon : 'apps'} color={tintFor(id)} size={56} />
       <View className="flex-1 gap-0.5">
         <Text variant="strong">{title}</Text>
         <Text variant="detail" color="secondary">

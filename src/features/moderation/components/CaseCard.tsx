@@ -1,3 +1,4 @@
+import { useReasons } from '../hooks/useReasons';
 import type { Case } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { EvidenceFile } from './EvidenceFile';
 
 export function CaseCard({ item }: { item: Case }): ReactNode {
   const { t } = useTranslation();
+  const reasons = useReasons();
   const dates = useDates();
   const dialogs = useDialogs();
   const settle = useSettleCase();
@@ -59,7 +61,7 @@ export function CaseCard({ item }: { item: Case }): ReactNode {
           {item.reasons.map(({ reason, count }) => (
             <View key={reason} className="max-w-full rounded-xl bg-danger/15 px-3 py-1">
               <Text variant="badge" color="danger">
-                {reason} · {count}
+                {reasons.get(reason) ?? reason} · {count}
               </Text>
             </View>
           ))}

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
-import { Icon } from '@shared/components/Icon';
-import { ListRow } from '@shared/components/ListRow';
 import { Note } from '@shared/components/Note';
+import { RadioRow } from '@shared/components/RadioRow';
 import { RowGroup } from '@shared/components/RowGroup';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { Text } from '@shared/components/Text';
+
+import { useReasons } from '../hooks/useReasons';
 
 interface Props {
   question: string;
@@ -19,26 +20,19 @@ interface Props {
 export function ReasonForm({ question, isSending, onSend }: Props): ReactNode {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState('');
-  const reasons = Object.values(t('moderation.reasons', { returnObjects: true }));
+  const reasons = useReasons();
 
   return (
     <>
       <ScrollBody>
         <Text variant="strong">{question}</Text>
         <RowGroup>
-          {reasons.map(reason => (
-            <ListRow
+          {[...reasons].map(([reason, label]) => (
+            <RadioRow
               key={reason}
-              role="radio"
-              aria-checked={reason === chosen}
-              title={reason}
+              title={label}
+              isChosen={reason === chosen}
               onPress={() => setChosen(reason)}
-              leading={
-                <Icon
-                  name={reason === chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
-                  color={reason === chosen ? 'accent' : 'secondary'}
-                />
-              }
             />
           ))}
         </RowGroup>

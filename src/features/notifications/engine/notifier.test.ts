@@ -13,11 +13,12 @@ import { startNotifier } from './notifier';
 async function aPocketedPhone() {
   const [device, server] = [aDevice(), aServer()];
   const translation = { calls: callsEn, notifications: notificationsEn };
-  const t = await createInstance().init({ lng: 'en', resources: { en: { translation } } });
+  const i18n = createInstance();
 
+  await i18n.init({ lng: 'en', resources: { en: { translation } } });
   await device.secureStore.saveToken('token');
   device.lifecycle.setState({ isInFront: false });
-  startNotifier({ device, server }, t);
+  startNotifier({ device, server }, i18n);
 
   function deliver(push) {
     device.push.deliver(push);

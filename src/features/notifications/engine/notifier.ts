@@ -1,6 +1,6 @@
 import type { PushPayload } from '@tapri/contract';
 import { noop } from 'es-toolkit';
-import type { TFunction } from 'i18next';
+import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand';
 
 import { callService } from '@features/calls';
@@ -25,14 +25,19 @@ export interface Notifier {
   reset(): void;
 }
 
-export function startNotifier({ device, server }: Surroundings, t: TFunction): Notifier {
+export function startNotifier({ device, server }: Surroundings, i18n: I18n): Notifier {
+  const { t } = i18n;
   const { notifications, push, lifecycle, foregroundService } = device;
   const store = createStore<{ press: NoticePress | null }>(() => ({ press: null }));
   const presenter = createPresenter(device, t);
 
-  let steps = notifications.createChannels(t('notifications.channels', { returnObjects: true }));
+  let steps = nameChannels();
   let chatOnScreen: string | null = null;
   let releaseService: (() => void) | null = null;
+
+  function nameChannels(): Promise<void> {
+    return notifications.createChannels(t('notifications.channels', { returnObjects: true }));
+  }
 
   /** In order, so that a removal never overtakes what it removes. */
   function inTurn(step: () => Promise<void>): void {
@@ -69,9 +74,23 @@ export function startNotifier({ device, server }: Surroundings, t: TFunction): N
 
   lifecycle.subscribe(() => inTurn(presenter.refreshRings));
 
+  function holdService(): () => void {
+    return foregroundService.hold('messages', t('notifications.connected'));
+  }
+
+  i18n.on('languageChanged', () => {
+    inTurn(nameChannels);
+    if (!releaseService) return;
+
+    // The new hold comes first, so that the service is retitled without stopping.
+    const releaseOld = releaseService;
+    releaseService = holdService();
+    releaseOld();
+  });
+
   function stayConnected(isOn: boolean): void {
     if (isOn) {
-      releaseService ??= foregroundService.hold('messages', t('notifications.connected'));
+      releaseService ??= holdService();
     } else {
       releaseService?.();
       releaseService = null;

@@ -12,7 +12,8 @@ export const postsEn = {
 
   justNow: 'Just now',
   minutesAgo: '{{count}} min ago',
-  hoursAgo: '{{count}} h ago',
+  hoursAgo_one: '{{count}} h ago',
+  hoursAgo_other: '{{count}} h ago',
   edited: '{{when}} · edited',
 
   caption: 'Add a caption',

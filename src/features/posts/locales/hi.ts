@@ -14,7 +14,8 @@ export const postsHi: typeof postsEn = {
 
   justNow: 'अभी-अभी',
   minutesAgo: '{{count}} मिनट पहले',
-  hoursAgo: '{{count}} घंटे पहले',
+  hoursAgo_one: '{{count}} घंटा पहले',
+  hoursAgo_other: '{{count}} घंटे पहले',
   edited: '{{when}} · एडिट किया',
 
   caption: 'कैप्शन लिखें',

@@ -7,6 +7,12 @@ export const settingsEn = {
   signOutMessage:
     "Everything of yours leaves this phone, including messages that haven't been sent yet.",
 
+  language: {
+    title: 'Language',
+    phone: 'Same as my phone',
+    hint: 'A language model wrote the Hindi translation.',
+  },
+
   privacy: {
     title: 'Privacy',
     lastSeen: 'Show my last seen',

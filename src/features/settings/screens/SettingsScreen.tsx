@@ -50,6 +50,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => navigation.navigate('NotificationSettings')}
           />
           <LinkRow
+            icon="translate"
+            color="pink"
+            title={t('settings.language.title')}
+            onPress={() => navigation.navigate('Language')}
+          />
+          <LinkRow
             icon="devices"
             color="blue"
             title={t('settings.devices.title')}

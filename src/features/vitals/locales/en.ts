@@ -5,9 +5,15 @@ export const vitalsEn = {
   labelled: '{{label}}: {{value}}',
 
   measures: { sleep_h: 'Sleep', mood: 'Mood', energy: 'Energy', water_glasses: 'Water' },
-  units: { sleep_h: 'h', water_glasses_one: 'glass', water_glasses_other: 'glasses' },
+  units: {
+    sleep_h_one: 'h',
+    sleep_h_other: 'h',
+    water_glasses_one: 'glass',
+    water_glasses_other: 'glasses',
+  },
   amounts: {
-    sleep_h: '{{count}} h',
+    sleep_h_one: '{{count}} h',
+    sleep_h_other: '{{count}} h',
     mood: '{{count}} of 5',
     energy: '{{count}} of 5',
     water_glasses_one: '{{count}} glass',

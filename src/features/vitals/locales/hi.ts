@@ -7,9 +7,15 @@ export const vitalsHi: typeof vitalsEn = {
   labelled: '{{label}}: {{value}}',
 
   measures: { sleep_h: 'नींद', mood: 'मूड', energy: 'एनर्जी', water_glasses: 'पानी' },
-  units: { sleep_h: 'घंटे', water_glasses_one: 'गिलास', water_glasses_other: 'गिलास' },
+  units: {
+    sleep_h_one: 'घंटा',
+    sleep_h_other: 'घंटे',
+    water_glasses_one: 'गिलास',
+    water_glasses_other: 'गिलास',
+  },
   amounts: {
-    sleep_h: '{{count}} घंटे',
+    sleep_h_one: '{{count}} घंटा',
+    sleep_h_other: '{{count}} घंटे',
     mood: '5 में से {{count}}',
     energy: '5 में से {{count}}',
     water_glasses_one: '{{count}} गिलास',

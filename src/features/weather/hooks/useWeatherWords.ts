@@ -55,7 +55,7 @@ export function useWeatherWords(report: Report): WeatherWords {
 
       if (minutes < 1) return t('weather.updatedNow');
       if (minutes < 60) return t('weather.updatedMinutesAgo', { minutes });
-      return t('weather.updatedHoursAgo', { hours: Math.floor(minutes / 60) });
+      return t('weather.updatedHoursAgo', { count: Math.floor(minutes / 60) });
     },
   };
 

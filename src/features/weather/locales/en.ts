@@ -30,6 +30,7 @@ export const weatherEn = {
   hourSummary: '{{hour}}, {{condition}}, {{temperature}}, chance of rain {{rain}}',
   updatedNow: 'Updated just now',
   updatedMinutesAgo: 'Updated {{minutes}} min ago',
-  updatedHoursAgo: 'Updated {{hours}} h ago',
+  updatedHoursAgo_one: 'Updated {{count}} h ago',
+  updatedHoursAgo_other: 'Updated {{count}} h ago',
   credit: 'Times are local to the place. Weather data by Open-Meteo.com (CC BY 4.0).',
 };

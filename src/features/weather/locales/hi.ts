@@ -32,6 +32,7 @@ export const weatherHi: typeof weatherEn = {
   hourSummary: '{{hour}}, {{condition}}, {{temperature}}, बारिश के आसार {{rain}}',
   updatedNow: 'अभी अपडेट हुआ',
   updatedMinutesAgo: '{{minutes}} मिनट पहले अपडेट हुआ',
-  updatedHoursAgo: '{{hours}} घंटे पहले अपडेट हुआ',
+  updatedHoursAgo_one: '{{count}} घंटा पहले अपडेट हुआ',
+  updatedHoursAgo_other: '{{count}} घंटे पहले अपडेट हुआ',
   credit: 'समय उसी जगह के हिसाब से है। मौसम का डेटा Open-Meteo.com (CC BY 4.0) से।',
 };

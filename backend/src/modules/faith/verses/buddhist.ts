@@ -1,58 +1,100 @@
 export const buddhist = [
   {
-    reference: 'Dhammapada 5',
-    text: 'Hate has never put an end to hate. Only letting go of hate does. This has always been so.',
+    reference: { en: 'Dhammapada 5', hi: 'धम्मपद 5' },
+    text: {
+      en: 'Hate has never put an end to hate. Only letting go of hate does. This has always been so.',
+      hi: 'बैर से बैर कभी नहीं मिटा। वह बैर छोड़ने से ही मिटता है। सदा से ऐसा ही है।',
+    },
   },
   {
-    reference: 'Dhammapada 2',
-    text: 'Speak and act with a clear heart, and happiness keeps beside you like your shadow.',
+    reference: { en: 'Dhammapada 2', hi: 'धम्मपद 2' },
+    text: {
+      en: 'Speak and act with a clear heart, and happiness keeps beside you like your shadow.',
+      hi: 'साफ़ मन से बोलो और काम करो, तो सुख परछाईं की तरह साथ चलता है।',
+    },
   },
   {
-    reference: 'Dhammapada 122',
-    text: 'Think no good deed too small. A pot fills one drop at a time.',
+    reference: { en: 'Dhammapada 122', hi: 'धम्मपद 122' },
+    text: {
+      en: 'Think no good deed too small. A pot fills one drop at a time.',
+      hi: 'किसी भले काम को छोटा मत समझो। बूँद-बूँद से घड़ा भरता है।',
+    },
   },
   {
-    reference: 'the Metta Sutta, Sutta Nipata 1.8',
-    text: 'As a mother guards her only child, hold every living thing in a heart without limits.',
+    reference: { en: 'the Metta Sutta, Sutta Nipata 1.8', hi: 'मेत्त सुत्त, सुत्तनिपात 1.8' },
+    text: {
+      en: 'As a mother guards her only child, hold every living thing in a heart without limits.',
+      hi: 'जैसे माँ अपने इकलौते बच्चे की रक्षा करती है, वैसे ही हर जीव के लिए मन में असीम प्रेम रखो।',
+    },
   },
   {
-    reference: 'Dhammapada 81',
-    text: 'Wind does not move a rock. Praise and blame do not move the wise.',
+    reference: { en: 'Dhammapada 81', hi: 'धम्मपद 81' },
+    text: {
+      en: 'Wind does not move a rock. Praise and blame do not move the wise.',
+      hi: 'हवा चट्टान को नहीं हिलाती। तारीफ़ और निंदा ज्ञानी को नहीं डिगातीं।',
+    },
   },
   {
-    reference: 'Dhammapada 50',
-    text: 'Never mind the faults of others. Look at what you yourself have done and left undone.',
+    reference: { en: 'Dhammapada 50', hi: 'धम्मपद 50' },
+    text: {
+      en: 'Never mind the faults of others. Look at what you yourself have done and left undone.',
+      hi: 'दूसरों के दोष रहने दो। देखो कि तुमने खुद क्या किया और क्या नहीं किया।',
+    },
   },
   {
-    reference: 'Majjhima Nikaya 131',
-    text: 'The past has gone and the future has not come. See clearly what is here.',
+    reference: { en: 'Majjhima Nikaya 131', hi: 'मज्झिम निकाय 131' },
+    text: {
+      en: 'The past has gone and the future has not come. See clearly what is here.',
+      hi: 'बीता समय जा चुका, और आने वाला अभी आया नहीं। जो सामने है, उसे साफ़ देखो।',
+    },
   },
   {
-    reference: 'Dhammapada 103',
-    text: 'To win a thousand battles is less than to win over yourself.',
+    reference: { en: 'Dhammapada 103', hi: 'धम्मपद 103' },
+    text: {
+      en: 'To win a thousand battles is less than to win over yourself.',
+      hi: 'हज़ार युद्ध जीतने से बड़ा है खुद को जीत लेना।',
+    },
   },
   {
-    reference: 'Dhammapada 223',
-    text: 'Meet anger with calm, harm with good, meanness with a gift, and lies with the truth.',
+    reference: { en: 'Dhammapada 223', hi: 'धम्मपद 223' },
+    text: {
+      en: 'Meet anger with calm, harm with good, meanness with a gift, and lies with the truth.',
+      hi: 'क्रोध को शांति से, बुराई को भलाई से, कंजूसी को दान से और झूठ को सच से जीतो।',
+    },
   },
   {
-    reference: 'Dhammapada 204',
-    text: 'Health is the best gain, contentment the best wealth, and someone you trust the best family.',
+    reference: { en: 'Dhammapada 204', hi: 'धम्मपद 204' },
+    text: {
+      en: 'Health is the best gain, contentment the best wealth, and someone you trust the best family.',
+      hi: 'सेहत सबसे बड़ा लाभ है, संतोष सबसे बड़ा धन, और भरोसे का साथी सबसे सगा।',
+    },
   },
   {
-    reference: 'Dhammapada 100',
-    text: 'One word that brings peace is worth more than a thousand empty ones.',
+    reference: { en: 'Dhammapada 100', hi: 'धम्मपद 100' },
+    text: {
+      en: 'One word that brings peace is worth more than a thousand empty ones.',
+      hi: 'शांति देने वाला एक शब्द हज़ार खोखले शब्दों से बढ़कर है।',
+    },
   },
   {
-    reference: 'Dhammapada 129',
-    text: 'Everyone flinches from a blow. See yourself in them, and hurt nobody.',
+    reference: { en: 'Dhammapada 129', hi: 'धम्मपद 129' },
+    text: {
+      en: 'Everyone flinches from a blow. See yourself in them, and hurt nobody.',
+      hi: 'चोट से सब डरते हैं। उनमें खुद को देखो, और किसी को दुख मत दो।',
+    },
   },
   {
-    reference: 'Dhammapada 276',
-    text: 'The awakened can only point the way. The walking is up to you.',
+    reference: { en: 'Dhammapada 276', hi: 'धम्मपद 276' },
+    text: {
+      en: 'The awakened can only point the way. The walking is up to you.',
+      hi: 'बुद्ध बस राह दिखा सकते हैं। चलना तुम्हें खुद है।',
+    },
   },
   {
-    reference: 'Dhammapada 183',
-    text: 'Do no harm, grow in goodness, and clear your mind. All the Buddhas teach this.',
+    reference: { en: 'Dhammapada 183', hi: 'धम्मपद 183' },
+    text: {
+      en: 'Do no harm, grow in goodness, and clear your mind. All the Buddhas teach this.',
+      hi: 'बुरा मत करो, भलाई बढ़ाओ और मन को साफ़ रखो। सभी बुद्ध यही सिखाते हैं।',
+    },
   },
 ];

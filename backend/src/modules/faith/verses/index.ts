@@ -1,4 +1,4 @@
-import { TRADITIONS, type Verse } from '@tapri/contract';
+import { TRADITIONS, type Language, type Verse } from '@tapri/contract';
 
 import { buddhist } from './buddhist';
 import { christian } from './christian';
@@ -10,6 +10,12 @@ import { sikh } from './sikh';
 const PASSAGES = { buddhist, christian, hindu, jain, muslim, sikh };
 
 /** Free renderings of well-known passages, written by a language model. */
-export const VERSES: Verse[] = TRADITIONS.flatMap(tradition =>
-  PASSAGES[tradition].map(passage => ({ tradition, ...passage })),
-);
+export function listVerses(language: Language): Verse[] {
+  return TRADITIONS.flatMap(tradition =>
+    PASSAGES[tradition].map(({ reference, text }) => ({
+      tradition,
+      reference: reference[language],
+      text: text[language],
+    })),
+  );
+}

@@ -1,0 +1,40 @@
+import { LANGUAGES, type Translated } from '@tapri/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '@shared/components/Header';
+import { Note } from '@shared/components/Note';
+import { RadioRow } from '@shared/components/RadioRow';
+import { RowGroup } from '@shared/components/RowGroup';
+import { Screen } from '@shared/components/Screen';
+import { ScrollBody } from '@shared/components/ScrollBody';
+
+import { useLanguageChoice } from '../hooks/useLanguageChoice';
+
+/** Each in its own script, so that a member can find theirs from any other. */
+const NAMES: Translated = { en: 'English', hi: 'हिंदी' };
+
+export function LanguageScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [chosen, choose] = useLanguageChoice();
+
+  return (
+    <Screen>
+      <Header title={t('settings.language.title')} />
+
+      <ScrollBody>
+        <RowGroup>
+          {[null, ...LANGUAGES].map(choice => (
+            <RadioRow
+              key={choice ?? 'phone'}
+              title={choice ? NAMES[choice] : t('settings.language.phone')}
+              isChosen={choice === chosen}
+              onPress={() => choose(choice)}
+            />
+          ))}
+        </RowGroup>
+        <Note>{t('settings.language.hint')}</Note>
+      </ScrollBody>
+    </Screen>
+  );
+}
