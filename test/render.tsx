@@ -32,9 +32,10 @@ export async function fillIn(label: string, text: string) {
 
 /** Launches the whole app on a device, in whatever state that device was left. */
 export async function renderApp({ device = aDevice(), server = aServer() } = {}) {
-  const notifier = startNotifier({ device, server }, createI18n().t);
+  const i18n = createI18n(device);
+  const notifier = startNotifier({ device, server }, i18n);
 
-  render(<App device={device} server={server} notifier={notifier} />);
+  render(<App device={device} server={server} i18n={i18n} notifier={notifier} />);
   await wait();
 
   return { device, server };
@@ -64,7 +65,7 @@ export async function renderScreen(
   const navigations = [];
 
   render(
-    <AppProviders device={device} account={account}>
+    <AppProviders device={device} account={account} i18n={createI18n(device)}>
       <SessionProviders session={session}>
         <NavigationContainer onUnhandledAction={action => navigations.push(action.payload)}>
           <Stack.Navigator>

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { daySchema, idSchema } from './common';
+import { languageQuerySchema } from './languages';
 
 export const TRADITIONS = ['hindu', 'muslim', 'sikh', 'christian', 'buddhist', 'jain'] as const;
 
@@ -17,7 +18,7 @@ export const verseSchema = z.object({
 
 export type Verse = z.infer<typeof verseSchema>;
 
-export const festivalQuerySchema = z.object({
+export const festivalQuerySchema = languageQuerySchema.extend({
   year: z
     .string()
     .regex(/^\d{4}$/)

@@ -8,6 +8,7 @@ export * from './events';
 export * from './faith';
 export * from './friends';
 export * from './investing';
+export * from './languages';
 export * from './leaving';
 export * from './media';
 export * from './messages';

@@ -1,8 +1,10 @@
+import type { i18n as I18n } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
 import { NotifierContext, type Notifier } from '@features/notifications';
+import { refreshLanguage } from '@shared/i18n/language';
 import { createAccount } from '@shared/session/account';
 import type { Surroundings } from '@shared/session/session';
 import { useAccount } from '@shared/session/useSession';
@@ -13,13 +15,21 @@ import { AppProviders } from './providers/AppProviders';
 import { SessionProviders } from './providers/SessionProviders';
 
 export function App({
+  i18n,
   notifier,
   ...surroundings
-}: Surroundings & { notifier: Notifier }): ReactNode {
+}: Surroundings & { i18n: I18n; notifier: Notifier }): ReactNode {
   const [account] = useState(() => createAccount(surroundings));
+  const { device } = surroundings;
+
+  // Signing out erases the chosen language with everything else.
+  useEffect(
+    () => account.store.subscribe(() => void refreshLanguage(i18n, device)),
+    [account, i18n, device],
+  );
 
   return (
-    <AppProviders device={surroundings.device} account={account}>
+    <AppProviders device={device} account={account} i18n={i18n}>
       <NotifierContext value={notifier}>
         <AccountGate />
       </NotifierContext>

@@ -11,9 +11,10 @@ import { createI18n } from './i18n';
 export const APP_NAME = 'Tapri';
 
 export function registerApp(surroundings: Surroundings): void {
-  const notifier = startNotifier(surroundings, createI18n().t);
+  const i18n = createI18n(surroundings.device);
+  const notifier = startNotifier(surroundings, i18n);
 
   AppRegistry.registerComponent(APP_NAME, () => () => (
-    <App {...surroundings} notifier={notifier} />
+    <App {...surroundings} i18n={i18n} notifier={notifier} />
   ));
 }

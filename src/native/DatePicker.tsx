@@ -23,7 +23,7 @@ function AndroidDatePicker({ day, latestDay, onPick, onDismiss }: DatePickerProp
 
 /** iOS has only the wheels, which report every turn, so they get a sheet and a button. */
 function IosDatePicker({ day, latestDay, title, onPick, onDismiss }: DatePickerProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [date, setDate] = useState(() => fromDay(day));
 
   return (
@@ -33,6 +33,7 @@ function IosDatePicker({ day, latestDay, title, onPick, onDismiss }: DatePickerP
           mode="date"
           display="spinner"
           themeVariant="dark"
+          locale={`${i18n.language}-IN`}
           value={date}
           maximumDate={fromDay(latestDay)}
           onValueChange={(_event, turnedTo) => setDate(turnedTo)}

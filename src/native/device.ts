@@ -1,7 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { getSystemName } from 'react-native-device-info';
-import { uses24HourClock } from 'react-native-localize';
 
 import type { Device } from '@shared/device/types';
 import { createPushChannel } from '@shared/services/pushChannel';
@@ -16,6 +15,7 @@ import { haptics } from './haptics';
 import { info } from './info';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
+import { locale } from './locale';
 import { createLocator } from './locator';
 import { watchNetwork } from './network';
 import { notifications } from './notifications';
@@ -32,7 +32,7 @@ export function createNativeDevice(serverUrl: string): Device {
   return {
     network,
     lifecycle: watchLifecycle(),
-    locale: { uses24HourClock },
+    locale,
     info,
     clipboard: { copy: text => Clipboard.setString(text) },
     haptics,

@@ -15,7 +15,7 @@ export function aDevice() {
   return {
     network: createStore(() => ({ isOnline: true, kind: 'wifi' })),
     lifecycle: createStore(() => ({ isInFront: true })),
-    locale: { uses24HourClock: () => false },
+    locale: { language: () => 'en', uses24HourClock: () => false },
     info: { name: 'Google Pixel 8', appVersion: '1.0 (1)' },
     clipboard: { copy: jest.fn() },
     haptics: { tick: jest.fn() },

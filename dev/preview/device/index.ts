@@ -30,7 +30,10 @@ export function createBrowserDevice(): Device {
   return {
     network,
     lifecycle: watchLifecycle(),
-    locale: { uses24HourClock: () => !hour12 },
+    locale: {
+      language: () => (navigator.language.startsWith('hi') ? 'hi' : 'en'),
+      uses24HourClock: () => !hour12,
+    },
     info: { name: 'Browser preview', appVersion: version },
     clipboard: { copy: text => void navigator.clipboard.writeText(text) },
     haptics: { tick: () => undefined },

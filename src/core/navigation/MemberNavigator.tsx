@@ -37,6 +37,7 @@ import {
   DeleteAccountScreen,
   DevicesScreen,
   DownloadDataScreen,
+  LanguageScreen,
   PrivacyScreen,
   SettingsScreen,
   StoredDataScreen,
@@ -96,6 +97,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />

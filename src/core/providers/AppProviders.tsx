@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { i18n as I18n } from 'i18next';
+import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
@@ -15,18 +16,15 @@ import type { Account } from '@shared/session/account';
 import { AccountContext } from '@shared/session/useSession';
 import { colors } from '@shared/theme/tokens';
 
-import { createI18n } from '../i18n';
-
 interface Props {
   device: Device;
   account: Account;
+  i18n: I18n;
   children: ReactNode;
 }
 
 /** What every screen needs, signed in or not. */
-export function AppProviders({ device, account, children }: Props): ReactNode {
-  const [i18n] = useState(createI18n);
-
+export function AppProviders({ device, account, i18n, children }: Props): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
       <StatusBar barStyle="light-content" />

@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand';
 import type { CallAudio, Calling } from './calling';
 import type { ForegroundService } from './foregroundService';
 import type { DeviceInfo } from './info';
+import type { Locale } from './locale';
 import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
 import type { Notifications, Push } from './notifications';
@@ -65,7 +66,7 @@ export interface DatePickerProps {
 export interface Device {
   network: Live<NetworkState>;
   lifecycle: Live<{ isInFront: boolean }>;
-  locale: { uses24HourClock(): boolean };
+  locale: Locale;
   info: DeviceInfo;
   clipboard: { copy(text: string): void };
   haptics: { tick(): void };

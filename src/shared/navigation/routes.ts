@@ -49,6 +49,7 @@ export type Routes = {
   Settings: undefined;
   EditProfile: undefined;
   Privacy: undefined;
+  Language: undefined;
   BlockedMembers: undefined;
   Devices: undefined;
   DownloadData: undefined;

@@ -1,3 +1,4 @@
+import { useNameText } from '@shared/i18n/useNameText';
 import { isDeletedProfile, type PublicProfile } from '@tapri/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -19,9 +20,11 @@ interface ChatFace {
 /** How a chat presents itself in the list and in its header. */
 export function useChatFace(chat: Chat): ChatFace {
   const { t } = useTranslation();
+  const nameText = useNameText();
   const { memberId } = useSession();
   const other = chat.members.find(member => member.profile_id !== memberId);
-  const peer = chat.kind === 'direct' ? other?.profile : undefined;
+  const profile = chat.kind === 'direct' ? other?.profile : undefined;
+  const peer = profile && { ...profile, display_name: nameText(profile.display_name) };
 
   const isOnline = useChatState(({ presence }) => presence[peer?.id ?? '']?.isOnline ?? false);
   const typistIds = useChatState(({ typing }) => typing[chat.id] ?? []);

@@ -1,3 +1,4 @@
+import { useNameText } from '@shared/i18n/useNameText';
 import { useTranslation } from 'react-i18next';
 
 import { useNameOf } from '@features/friends';
@@ -9,6 +10,7 @@ import { useChatState } from './useChatEngine';
 /** What to call someone in a chat, also after they have left it. */
 export function useMemberName(chatId: string, profileId: string | undefined): string {
   const { t } = useTranslation();
+  const nameText = useNameText();
   const { memberId } = useSession();
   const current = useChatState(
     ({ chats }) => memberOf(chats[chatId], profileId ?? '')?.profile.display_name,
@@ -16,5 +18,5 @@ export function useMemberName(chatId: string, profileId: string | undefined): st
   const former = useNameOf(current ? undefined : profileId);
 
   if (profileId === memberId) return t('chats.you');
-  return current ?? former ?? t('chats.someone');
+  return nameText(current ?? former ?? t('chats.someone'));
 }
