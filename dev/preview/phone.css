@@ -18,6 +18,28 @@
   src: url('../../assets/fonts/Manrope-ExtraBold.ttf');
 }
 
+/* A phone matches its own Devanagari to the font's weight. A browser has to be told. */
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src:
+    local('Noto Sans Devanagari Bold'), local('Kohinoor Devanagari Bold'), local('Nirmala UI Bold');
+  unicode-range: U+0900-097F;
+}
+
+@font-face {
+  font-family: 'Manrope-Bold';
+  src:
+    local('Noto Sans Devanagari Bold'), local('Kohinoor Devanagari Bold'), local('Nirmala UI Bold');
+  unicode-range: U+0900-097F;
+}
+
+@font-face {
+  font-family: 'Manrope-ExtraBold';
+  src:
+    local('Noto Sans Devanagari Bold'), local('Kohinoor Devanagari Bold'), local('Nirmala UI Bold');
+  unicode-range: U+0900-097F;
+}
+
 @font-face {
   font-family: 'MaterialIcons-Regular';
   src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');

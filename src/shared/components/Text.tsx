@@ -14,8 +14,10 @@ const VARIANTS = {
   detail: 'font-body text-sm',
   caption: 'font-body text-xs',
   badge: 'font-strong text-xs',
-  overline: 'font-strong text-xs uppercase tracking-wider',
+  overline: 'font-strong text-xs uppercase',
 };
+
+const DEVANAGARI = /[\u0900-\u097f]/;
 
 export type TextVariant = keyof typeof VARIANTS;
 
@@ -31,10 +33,16 @@ export function Text({
   style,
   ...props
 }: Props): ReactNode {
+  // Space between its letters breaks the line that joins a Devanagari word.
+  const isSpaced =
+    variant === 'overline' &&
+    typeof props.children === 'string' &&
+    !DEVANAGARI.test(props.children);
+
   return (
     <NativeText
       {...props}
-      className={clsx(VARIANTS[variant], className)}
+      className={clsx(VARIANTS[variant], isSpaced && 'tracking-wider', className)}
       style={[{ color: colors[color] }, style]}
     />
   );
