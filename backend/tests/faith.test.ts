@@ -51,3 +51,19 @@ test('a year that is not four digits is refused', async () => {
 
   expect((await asha.http.get('/festivals?year=20')).status).toBe(400);
 });
+
+test.each([
+  ['/verses', 'text'],
+  ['/verses', 'reference'],
+  ['/festivals', 'name'],
+])('in Hindi, %s has no English %s', async (route, field) => {
+  const items = await itemsOf(await aMember(), `${route}?lang=hi`);
+
+  expect(items.map(item => item[field]).join()).toMatch(/^[^a-z]+$/i);
+});
+
+test('a language that Tapri does not have is refused', async () => {
+  const asha = await aMember();
+
+  expect((await asha.http.get('/verses?lang=fr')).status).toBe(400);
+});

@@ -1,8 +1,8 @@
 import type { authEn } from './en';
 
 export const authHi: typeof authEn = {
-  headline: 'आपके लोग।\nआपका दिन।',
-  headlineEnd: 'एक Tapri।',
+  headline: 'आपके लोग,\nआपका दिन,',
+  headlineEnd: 'एक Tapri',
   pitch: 'चैट, कॉल, शेयर और आना-जाना, सब एक जगह।',
   phone: {
     choice: 'फ़ोन',

@@ -18,7 +18,7 @@ export const chatsHi: typeof chatsEn = {
   typingInGroup_other: '{{names}} टाइप कर रहे हैं…',
   you: 'आप',
   youAsObject: 'आप',
-  someone: 'कोई सदस्य',
+  someone: 'एक सदस्य',
   composer: 'मैसेज',
   send: 'भेजें',
   youBlocked: 'आपने {{name}} को ब्लॉक किया है।',
