@@ -2,17 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { flattenObject, mapValues } from 'es-toolkit';
 
 import { aDevice } from '@test/device';
+import { aPhoneIn } from '@test/device/locale';
 import { renderApp, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { createI18n } from './i18n';
-
-function aPhoneIn(language) {
-  const device = aDevice();
-  device.locale.language = () => language;
-
-  return device;
-}
 
 function placeholdersIn(language) {
   const words = flattenObject(createI18n(aDevice()).getResourceBundle(language, 'translation'));
@@ -31,7 +25,9 @@ test('both languages have the same keys, with the same placeholders', () => {
 
 describe('on a phone set to Hindi', () => {
   function renderHomeWith(title) {
-    const tiles = aList([{ id: 'faith', title, icon: 'apps', route: 'Faith', order: 1 }]);
+    const tiles = aList([
+      { id: 'faith', title, icon: 'apps', route: 'Faith', order: 1, enabled: true },
+    ]);
 
     return renderSignedIn({ device: aPhoneIn('hi'), server: aServer({ 'GET /tiles': tiles }) });
   }

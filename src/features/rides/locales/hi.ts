@@ -9,7 +9,7 @@ export const ridesHi: typeof ridesEn = {
   emptyHint: 'बाइक, ऑटो और कैब की तुलना के लिए पिकअप और ड्रॉप चुनें।',
   vehicles: { all: 'सभी', bike: 'बाइक', auto: 'ऑटो', cab: 'कैब', pool: 'पूल' },
   distance: 'करीब {{km}} किमी · अनुमान',
-  times: '~{{eta}}\u00a0मिनट में पिकअप · {{trip}}\u00a0मिनट\u00a0का\u00a0सफ़र',
+  times: '~{{eta}}\u00a0मिनट दूर · {{trip}}\u00a0मिनट\u00a0सफ़र',
   lowest: 'सबसे कम',
   nightRate: 'रात का रेट',
   bases: {

@@ -49,7 +49,7 @@ export const vitalsHi: typeof vitalsEn = {
   },
 
   cycle: {
-    title: 'पीरियड साइकल',
+    title: 'पीरियड',
     nextPeriod: 'अगला पीरियड',
     around: '{{date}} के आसपास',
     dueToday: 'आज शुरू होने का अनुमान है',
@@ -103,7 +103,7 @@ export const vitalsHi: typeof vitalsEn = {
       'आपका हेल्थ डेटा कोई दोस्त या मॉडरेटर नहीं देख सकता। यह न कभी शेयर होता है, न विज्ञापनों में इस्तेमाल।',
     tracking: 'पीरियड ट्रैकिंग',
     trackingHint: 'पीरियड और लक्षण दर्ज करें, और अगले पीरियड का अनुमान देखें। ये आपके अकाउंट में सेव होते हैं।',
-    openCycle: 'पीरियड साइकल खोलें',
+    openCycle: 'पीरियड कैलेंडर खोलें',
     turnOffTitle: 'पीरियड ट्रैकिंग बंद करें?',
     keepLogs: 'बंद करें, रिकॉर्ड रखें',
     turnOffAndDelete: 'बंद करें, रिकॉर्ड डिलीट करें',
