@@ -1,9 +1,11 @@
 export { FileCard } from './components/FileCard';
 export { LocalPreview } from './components/LocalPreview';
-export { Player, PlayersAllowedContext } from './components/Player';
+export { Player, PlayersAllowedContext, usePlayersAllowed } from './components/Player';
 export { VideoStill } from './components/VideoStill';
 export { formatBytes, formatDuration } from './formats';
+export { useLocalCopy } from './hooks/useLocalCopy';
 export { useOpenFile } from './hooks/useOpenFile';
 export { usePickFiles } from './hooks/usePickFiles';
+export { useVoiceRecorder, type VoiceRecorder } from './hooks/useVoiceRecorder';
 export { mediaEn } from './locales/en';
 export { ViewerScreen } from './screens/ViewerScreen';

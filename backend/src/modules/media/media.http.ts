@@ -22,8 +22,8 @@ export async function receiveFile(
   await promisify(parse)(request, response).catch(explainBadUpload);
   if (!request.file) throw new Refusal('file_missing');
 
-  const { name } = uploadFieldsSchema.parse({ name: request.file.originalname, ...request.body });
-  return { path: request.file.path, name };
+  const fields = uploadFieldsSchema.parse({ name: request.file.originalname, ...request.body });
+  return { path: request.file.path, ...fields };
 }
 
 function explainBadUpload(error: NodeJS.ErrnoException): never {

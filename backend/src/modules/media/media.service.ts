@@ -22,6 +22,7 @@ export const attachmentFields = omit(getTableColumns(attachments), [
 export interface IncomingFile {
   path: string;
   name: string;
+  waveform?: number[];
 }
 
 export function smallKeyOf(id: string): string {
@@ -49,6 +50,7 @@ export function storeFile(
       width: null,
       height: null,
       duration_s: null,
+      waveform: facts.kind === 'audio' ? (incoming.waveform ?? null) : null,
       ...facts,
     };
 

@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgEnum, pgPolicy, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgPolicy,
+  pgTable,
+  real,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from '../../db/columns';
 import { ME, memberRole } from '../../db/policies';
@@ -24,6 +34,7 @@ export const attachments = pgTable(
     width: integer(),
     height: integer(),
     duration_s: real(),
+    waveform: smallint().array(),
     created_at: instant().notNull().default(NOW),
     /** When the file goes, unless something uses it then. */
     purge_at: instant().default(sql`now() + interval '1 day'`),

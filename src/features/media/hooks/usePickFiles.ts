@@ -1,18 +1,17 @@
 import { MAX_FILE_BYTES } from '@tapri/contract';
-import { useTranslation } from 'react-i18next';
 
-import { useDialogs } from '@shared/components/Dialogs';
 import { useToast } from '@shared/components/Toast';
 import type { LocalFile, Pickers } from '@shared/device/media';
 import { useDevice } from '@shared/device/useDevice';
+
+import { useAskFor } from './useAskFor';
 
 const NEEDED_FOR = { photo: ['camera'], video: ['camera', 'microphone'] } as const;
 
 /** The phone's pickers, with permissions asked for and refusals explained. They never reject. */
 export function usePickFiles(): Pickers {
-  const { t } = useTranslation();
-  const { pickers, permissions } = useDevice();
-  const dialogs = useDialogs();
+  const { pickers } = useDevice();
+  const askFor = useAskFor();
   const toast = useToast();
 
   async function checked(picking: Promise<LocalFile[]>): Promise<LocalFile[]> {
@@ -34,16 +33,7 @@ export function usePickFiles(): Pickers {
 
     async camera(kind, maxSeconds) {
       for (const permission of NEEDED_FOR[kind]) {
-        if (await permissions.request(permission)) continue;
-
-        dialogs.confirm({
-          title: t(`media.denied.${permission}.title`),
-          message: t(`media.denied.${permission}.message`),
-          confirmLabel: t('common.openSettings'),
-          variant: 'primary',
-          onConfirm: () => void permissions.openSettings(),
-        });
-        return [];
+        if (!(await askFor(permission))) return [];
       }
 
       return checked(pickers.camera(kind, maxSeconds));

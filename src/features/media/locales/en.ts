@@ -11,8 +11,12 @@ export const mediaEn = {
     },
     microphone: {
       title: "Tapri can't use your microphone",
-      message: 'Allow the microphone in settings to record with sound.',
+      message: 'Allow the microphone in settings to record voice notes and videos.',
     },
+  },
+  voice: {
+    inCall: "You can't record during a call.",
+    tooShort: 'That was too short. Hold the mic while you talk.',
   },
   downloading: 'Downloading',
   share: 'Open or share',

@@ -1,7 +1,8 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
+import { useVoiceRecorder } from '@features/media';
 import { IconButton } from '@shared/components/IconButton';
 
 import { useAttachMenu } from '../../hooks/useAttachMenu';
@@ -9,6 +10,8 @@ import { useChatEngine } from '../../hooks/useChatEngine';
 import { useConversationControls } from '../../hooks/useConversation';
 import { useDraft } from '../../hooks/useDraft';
 import { ComposerBar } from './ComposerBar';
+import { RecordButton } from './RecordButton';
+import { RecordingPill } from './RecordingPill';
 
 export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: string }): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +20,13 @@ export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: st
   const attach = useAttachMenu(chatId, replyToId);
   const [text, type] = useDraft(chatId);
   const input = useRef<TextInput>(null);
+  const [isMicHeld, setIsMicHeld] = useState(false);
+
+  const recorder = useVoiceRecorder(file => {
+    outbox.add(chatId, { kind: 'send', content: { reply_to_id: replyToId }, file });
+    clearTarget();
+  });
+  const isWriting = recorder.phase === 'idle';
 
   useEffect(() => {
     if (replyToId) input.current?.focus();
@@ -33,12 +43,20 @@ export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: st
       ref={input}
       label={t('chats.composer')}
       value={text}
-      onChangeText={type}
-      leading={<IconButton icon="add" label={t('chats.attach')} onPress={attach.open} />}
+      onChangeText={isWriting ? type : undefined}
+      leading={
+        isWriting && <IconButton icon="add" label={t('chats.attach')} onPress={attach.open} />
+      }
       trailing={
-        <IconButton icon="photo-camera" label={t('chats.camera')} onPress={attach.takePhoto} />
+        isWriting && (
+          <IconButton icon="photo-camera" label={t('chats.camera')} onPress={attach.takePhoto} />
+        )
       }
       button={{ icon: 'send', label: t('chats.send') }}
+      idleButton={
+        <RecordButton recorder={recorder} isHeld={isMicHeld} onHeldChange={setIsMicHeld} />
+      }
+      cover={!isWriting && <RecordingPill recorder={recorder} isHeld={isMicHeld} />}
       onSubmit={send}
     />
   );

@@ -17,6 +17,10 @@ interface Props extends InputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   button: { icon: IconName; label: string; isBusy?: boolean };
+  /** Takes the button's place while there is no text. */
+  idleButton?: ReactNode;
+  /** Drawn over the pill. The input stays beneath, so the keyboard does not move. */
+  cover?: ReactNode;
   onSubmit: (text: string) => void;
 }
 
@@ -27,6 +31,8 @@ export function ComposerBar({
   leading,
   trailing,
   button,
+  idleButton,
+  cover,
   onSubmit,
   ...input
 }: Props): ReactNode {
@@ -57,15 +63,20 @@ export function ComposerBar({
             className="max-h-32 self-center"
           />
           <View className="pb-0.5">{trailing}</View>
+          {cover}
         </View>
-        <IconButton
-          icon={button.icon}
-          label={button.label}
-          variant="primary"
-          size="large"
-          disabled={!canSubmit}
-          onPress={() => onSubmit(text ?? '')}
-        />
+        {idleButton && text === '' ? (
+          idleButton
+        ) : (
+          <IconButton
+            icon={button.icon}
+            label={button.label}
+            variant="primary"
+            size="large"
+            disabled={!canSubmit}
+            onPress={() => onSubmit(text ?? '')}
+          />
+        )}
       </View>
     </>
   );

@@ -10,6 +10,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
+import { VoiceNote } from '../voice/VoiceNote';
 import { PictureFrame } from './PictureFrame';
 
 interface Props {
@@ -22,6 +23,8 @@ export function isPicture(file: Attachment | null): boolean {
 }
 
 export function MessageFile(props: Props): ReactNode {
+  if (props.file.waveform) return <VoiceNote {...props} bars={props.file.waveform} />;
+
   return isPicture(props.file) ? <Picture {...props} /> : <Download {...props} />;
 }
 
