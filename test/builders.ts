@@ -70,6 +70,7 @@ export function anAttachment(fields = {}) {
     width: 1200,
     height: 800,
     duration_s: null,
+    waveform: null,
     ...fields,
   };
 }

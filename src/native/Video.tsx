@@ -24,6 +24,7 @@ export function Video({ ref, source, onLoad, onProgress, ...props }: VideoProps)
       source={nativeSource}
       paused={props.isPaused}
       muted={props.isMuted}
+      rate={props.speed ?? 1}
       repeat={props.loops}
       controls={props.hasControls}
       resizeMode={props.fit ?? 'contain'}

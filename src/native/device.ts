@@ -15,6 +15,7 @@ import { watchNetwork } from './network';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
+import { recorder } from './recorder';
 import { secureStore } from './secureStore';
 import { Video } from './Video';
 import { WebView } from './WebView';
@@ -28,6 +29,7 @@ export function createNativeDevice(serverUrl: string): Device {
     haptics,
     pickers,
     files,
+    recorder,
     Video,
     secureStore,
     storage: createAsyncStorage('tapri'),

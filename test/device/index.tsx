@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 
 import { aLocator, PinMap } from './location';
 import { mediaStandIns } from './media';
+import { aRecorder } from './recorder';
 import { inMemoryStorage } from './storage';
 import { aWebView } from './webView';
 
@@ -17,6 +18,7 @@ export function aDevice() {
     clipboard: { copy: jest.fn() },
     haptics: { tick: jest.fn() },
     ...mediaStandIns(),
+    recorder: aRecorder(),
     secureStore: {
       readToken: async () => token,
       saveToken: async value => void (token = value),

@@ -17,6 +17,7 @@ export function Video({
   source,
   isPaused,
   style,
+  speed = 1,
   fit = 'contain',
   ...props
 }: VideoProps): ReactNode {
@@ -39,6 +40,10 @@ export function Video({
     if (isPaused) video.current?.pause();
     else if (src) video.current?.play().catch(() => undefined);
   }, [isPaused, src]);
+
+  useEffect(() => {
+    if (video.current) video.current.playbackRate = speed;
+  }, [speed, src]);
 
   useImperativeHandle(ref, () => ({
     seek(seconds) {

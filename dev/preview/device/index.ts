@@ -6,6 +6,7 @@ import { files } from './files';
 import { locator } from './locator';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
+import { recorder } from './recorder';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
 import { Video } from './Video';
@@ -27,6 +28,7 @@ export function createBrowserDevice(): Device {
     haptics: { tick: () => undefined },
     pickers,
     files,
+    recorder,
     Video,
     secureStore,
     storage,

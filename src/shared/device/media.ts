@@ -11,6 +11,7 @@ export const localFileSchema = z.object({
   width: z.number().optional(),
   height: z.number().optional(),
   duration_s: z.number().optional(),
+  waveform: z.array(z.number()).optional(),
 });
 
 export type LocalFile = z.infer<typeof localFileSchema>;
@@ -62,6 +63,7 @@ export interface VideoProps {
   source: FileSource;
   isPaused: boolean;
   isMuted?: boolean;
+  speed?: number;
   loops?: boolean;
   hasControls?: boolean;
   fit?: 'cover' | 'contain';

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 
 import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
+import type { Recorder } from './recorder';
 import type { WebViewProps } from './webView';
 
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
@@ -66,6 +67,7 @@ export interface Device {
   haptics: { tick(): void };
   pickers: Pickers;
   files: Files;
+  recorder: Recorder;
   Video: ComponentType<VideoProps>;
   secureStore: SecureStore;
   storage: CacheStorage;

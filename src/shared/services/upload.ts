@@ -25,6 +25,7 @@ export async function uploadFile(
   // React Native percent-encodes a file's own name, so the real one travels beside it.
   const form = await files.toForm(file);
   form.append('name', file.name);
+  if (file.waveform) form.append('waveform', file.waveform.join());
 
   // A large file may take any length of time, as long as it keeps moving.
   const abortIfStalled = debounce(() => controller.abort(), STALL_MS);

@@ -1,6 +1,8 @@
 import type { Message } from '@tapri/contract';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { formatDuration } from '@features/media';
 import type { IconName } from '@shared/components/Icon';
 import { useSession } from '@shared/session/useSession';
 
@@ -16,6 +18,13 @@ const FILE_ICONS = {
 export interface Summary {
   text: string;
   icon?: IconName;
+}
+
+export function voiceSummary(t: TFunction, note: { duration_s?: number | null }): Summary {
+  return {
+    text: t('chats.voice.summary', { length: formatDuration(note.duration_s ?? 0) }),
+    icon: 'mic',
+  };
 }
 
 /** A message in a few words, for the chat list, a quote, or a message with nothing to show. */
@@ -34,6 +43,7 @@ export function useSummary(message: Message): Summary {
   if (message.withheld) return { text: t('chats.withheld'), icon: 'visibility-off' };
   if (message.post_id && !body) return { text: t('posts.kinds.clip'), icon: 'play-circle' };
   if (!attachment) return { text: body ?? '' };
+  if (attachment.waveform) return voiceSummary(t, attachment);
 
   const { kind, name } = attachment;
   const label = kind === 'image' || kind === 'video' ? t(`media.kinds.${kind}`) : name;

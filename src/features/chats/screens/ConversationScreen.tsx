@@ -6,6 +6,7 @@ import { ChatScreenFrame } from '../components/ChatScreenFrame';
 import { ConversationBody } from '../components/conversation/ConversationBody';
 import { ConversationFooter } from '../components/conversation/ConversationFooter';
 import { ConversationHeader } from '../components/conversation/ConversationHeader';
+import { VoicePlayback } from '../components/voice/VoicePlayback';
 import { ConversationContext, useConversation } from '../hooks/useConversation';
 import { useOpenChat } from '../hooks/useOpenChat';
 
@@ -20,7 +21,9 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
       {chat => (
         <ConversationContext value={controls}>
           <ConversationHeader chat={chat} />
-          <ConversationBody chat={chat} anchor={anchor} />
+          <VoicePlayback chat={chat}>
+            <ConversationBody chat={chat} anchor={anchor} />
+          </VoicePlayback>
           <ConversationFooter chat={chat} target={target} />
         </ConversationContext>
       )}

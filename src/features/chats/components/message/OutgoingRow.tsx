@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FileCard, LocalPreview } from '@features/media';
+import { LocalPreview } from '@features/media';
 import { SharedPost } from '@features/posts';
 import { Button } from '@shared/components/Button';
 import { IconButton } from '@shared/components/IconButton';
@@ -17,6 +17,7 @@ import { Bubble } from './Bubble';
 import { PictureFrame } from './PictureFrame';
 import { Quote } from './Quote';
 import { Stamp } from './Stamp';
+import { UnsentFile } from './UnsentFile';
 
 interface Props {
   outgoing: OutgoingMessage;
@@ -41,7 +42,7 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing }: Props): React
             <LocalPreview file={file} />
           </PictureFrame>
         )}
-        {file && !holdsPicture && <FileCard file={file} />}
+        {file && !holdsPicture && <UnsentFile file={file} />}
         {file && !failure && !content.attachment_id && <UploadProgress outgoing={outgoing} />}
       </Bubble>
       {failure && <Failure outgoing={outgoing} />}
