@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, timeSchema } from './common';
+import { idSchema, textSchema, timeSchema } from './common';
 import { refuseAs } from './errors';
 import { messageSchema, revisionSchema } from './messages';
 import { nameSchema, publicProfileSchema } from './profiles';
@@ -35,6 +35,19 @@ const memberSchema = marksSchema.extend({
   profile: publicProfileSchema,
 });
 
+/** The member's own, and seen by nobody else. */
+const chatPreferencesSchema = z.object({
+  pinned: z.boolean(),
+  muted: z.boolean(),
+  archived: z.boolean(),
+});
+
+export const chatArrangementSchema = z.object({
+  conversation_id: idSchema,
+  preference: chatPreferencesSchema.keyof(),
+  value: z.boolean(),
+});
+
 export const conversationSchema = z.object({
   id: idSchema,
   kind: z.enum(['direct', 'group']),
@@ -46,6 +59,15 @@ export const conversationSchema = z.object({
   members: z.array(memberSchema),
   last_message: messageSchema.nullable(),
   unread_count: z.int(),
+  preferences: chatPreferencesSchema,
+});
+
+export const messageSearchSchema = z.object({ q: textSchema.max(100) });
+
+export const SHELVES = ['pictures', 'documents'] as const;
+export const sharedFilesQuerySchema = z.object({
+  shelf: z.enum(SHELVES),
+  cursor: timeSchema.optional(),
 });
 
 export const conversationRevisionSchema = z.object({
@@ -85,6 +107,10 @@ export type NewConversation = z.infer<typeof newConversationSchema>;
 export type NewGroup = z.infer<typeof newGroupSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type Conversation = z.infer<typeof conversationSchema>;
+export type ChatPreferences = z.infer<typeof chatPreferencesSchema>;
+export type ChatArrangement = z.infer<typeof chatArrangementSchema>;
+export type Shelf = (typeof SHELVES)[number];
+export type SharedFilesQuery = z.infer<typeof sharedFilesQuerySchema>;
 export type ConversationRevision = z.infer<typeof conversationRevisionSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type Revisions = z.infer<typeof catchUpRequestSchema>['revisions'];

@@ -13,8 +13,11 @@ import { messages } from '../messages/messages.tables';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { conversations, members } from './conversations.tables';
+import { preferenceFields } from './preferences.service';
+import { chatPreferences } from './preferences.tables';
 
 const PAGE_SIZE = 250;
+const NO_PREFERENCES = { pinned: false, muted: false, archived: false };
 
 /** Returns the pair's chat, and starts it if they have none. */
 export async function openDirectChat(me: Actor, otherId: string): Promise<Conversation> {
@@ -56,11 +59,13 @@ export async function findConversations(me: Actor, filter?: SQL): Promise<Conver
   const rows = await me.db
     .select({
       conversation: conversations,
+      preferences: preferenceFields,
       unread_count: unreadCount(me),
       lastMessageId: lastMessageId(me),
     })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, members.conversation_id))
+    .leftJoin(chatPreferences, eq(chatPreferences.conversation_id, conversations.id))
     .where(and(eq(members.profile_id, me.id), filter))
     .orderBy(desc(conversations.active_at), desc(conversations.id))
     .limit(PAGE_SIZE + 1);
@@ -72,11 +77,12 @@ export async function findConversations(me: Actor, filter?: SQL): Promise<Conver
   const lastMessages = await findMessages(me, isAnyOf(messages.id, lastMessageIds), ids.length);
   const lastMessageOf = new Map(lastMessages.map(message => [message.conversation_id, message]));
 
-  return rows.map(({ conversation, unread_count }) => ({
+  return rows.map(({ conversation, preferences, unread_count }) => ({
     ...omit(conversation, ['pair']),
     members: membersOf[conversation.id] ?? [],
     last_message: lastMessageOf.get(conversation.id) ?? null,
     unread_count,
+    preferences: preferences ?? NO_PREFERENCES,
   }));
 }
 

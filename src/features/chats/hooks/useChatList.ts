@@ -1,8 +1,7 @@
 import { useSession } from '@shared/session/useSession';
 
 import type { Chat } from '../store/chat';
-import { listedChats } from '../store/chatList';
-import { unreadCountOf } from '../store/marks';
+import { chatsIn, listedChats, preferencesOf, type ChatView } from '../store/chatList';
 import { useChatEngine, useChatState } from './useChatEngine';
 
 interface ChatList {
@@ -12,19 +11,23 @@ interface ChatList {
   refetch: () => unknown;
 }
 
-export function useChatList(): ChatList {
+/** Without a view it gives every chat, archived or not. */
+export function useChatList(view?: ChatView): ChatList {
+  const { memberId } = useSession();
   const { catchUp } = useChatEngine();
-  const chats = useChatState(listedChats);
+  const chats = useChatState(state => (view ? chatsIn(view, state, memberId) : listedChats(state)));
   const hasCaughtUpOnce = useChatState(state => state.clockOffset !== null);
   const error = useChatState(state => state.catchUpError);
 
   return { data: hasCaughtUpOnce || chats.length > 0 ? chats : undefined, error, refetch: catchUp };
 }
 
+/** Muted and archived chats ask for no attention, so they are not counted. */
 export function useUnreadChatCount(): number {
   const { memberId } = useSession();
 
   return useChatState(
-    ({ chats }) => Object.values(chats).filter(chat => unreadCountOf(chat, memberId) > 0).length,
+    state =>
+      chatsIn('unread', state, memberId).filter(chat => !preferencesOf(state, chat).muted).length,
   );
 }

@@ -1,8 +1,6 @@
 export const chatsEn = {
   title: 'Chats',
   newChat: 'New chat',
-  empty: 'No chats yet',
-  emptyHint: 'Pick a friend and say hi.',
   start: 'Start a chat',
   unread: '{{count}} unread',
   searchFriends: 'Search friends',
@@ -59,6 +57,38 @@ export const chatsEn = {
   sendFiles_other: 'Preview {{count}} files',
   uploading: 'Uploading',
   cancelUpload: 'Cancel upload',
+  draft: 'Draft:',
+  views: {
+    all: { label: 'All', empty: 'No chats yet', hint: 'Pick a friend and say hi.' },
+    unread: {
+      label: 'Unread',
+      empty: "You're all caught up",
+      hint: 'Chats with new messages show here.',
+    },
+    groups: { label: 'Groups', empty: 'No groups yet', hint: 'Bring your friends into one chat.' },
+    archived: {
+      label: 'Archived',
+      empty: 'Nothing archived',
+      hint: 'Hold a chat and tap Archive chat to put it away here.',
+    },
+  },
+  preferences: {
+    pinned: { label: 'Pinned', set: 'Pin chat', unset: 'Unpin chat' },
+    muted: { label: 'Muted', set: 'Mute chat', unset: 'Unmute chat' },
+    archived: { set: 'Archive chat', unset: 'Unarchive chat' },
+  },
+  search: {
+    label: 'Search chats and messages',
+    messages: 'Messages',
+    empty: 'No messages found',
+    hint: 'Try another word, or just its first letters.',
+  },
+  files: {
+    title: 'Photos and files',
+    hint: 'Whatever is sent in this chat collects here.',
+    pictures: { label: 'Photos and videos', empty: 'No photos or videos yet' },
+    documents: { label: 'Files', empty: 'No files yet' },
+  },
   voice: {
     summary: 'Voice note · {{length}}',
     record: 'Record a voice note',

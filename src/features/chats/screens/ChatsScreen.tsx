@@ -1,24 +1,27 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useCircle } from '@features/friends';
-import { EmptyState } from '@shared/components/EmptyState';
+import { ChipRow } from '@shared/components/Chip';
 import { TabHeader } from '@shared/components/Header';
 import { IconButton } from '@shared/components/IconButton';
-import { List } from '@shared/components/List';
-import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
+import { SearchField } from '@shared/components/SearchField';
 import { useAppNavigation } from '@shared/navigation/routes';
 
-import { ChatRow } from '../components/list/ChatRow';
-import { useChatList } from '../hooks/useChatList';
+import { ArchiveRow } from '../components/list/ArchiveRow';
+import { ChatList } from '../components/list/ChatList';
+import { SearchResults } from '../components/list/SearchResults';
+import { CHAT_FILTERS, type ChatView } from '../store/chatList';
 
 export function ChatsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const list = useChatList();
   const requests = useCircle('received').data;
-  const startChat = (): void => navigation.navigate('NewChat');
+  const [view, setView] = useState<ChatView>('all');
+  const [typed, setTyped] = useState('');
+  const isSearching = typed.trim() !== '';
 
   return (
     <Screen>
@@ -36,26 +39,31 @@ export function ChatsScreen(): ReactNode {
           count={requests?.length}
           onPress={() => navigation.navigate('Friends')}
         />
-        <IconButton icon="add" variant="primary" label={t('chats.newChat')} onPress={startChat} />
+        <IconButton
+          icon="add"
+          variant="primary"
+          label={t('chats.newChat')}
+          onPress={() => navigation.navigate('NewChat')}
+        />
       </TabHeader>
 
-      <QueryView query={list} skeleton="rows">
-        {chats => (
-          <List
-            data={chats}
-            keyExtractor={chat => chat.id}
-            renderItem={({ item }) => <ChatRow chat={item} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon="chat-bubble"
-                title={t('chats.empty')}
-                hint={t('chats.emptyHint')}
-                action={{ label: t('chats.start'), onPress: startChat }}
-              />
-            }
+      <View className="gap-2 px-4 pb-1">
+        <SearchField label={t('chats.search.label')} value={typed} onChangeText={setTyped} />
+        {!isSearching && (
+          <ChipRow
+            options={CHAT_FILTERS}
+            selected={view}
+            labelOf={option => t(`chats.views.${option}.label`)}
+            onSelect={setView}
           />
         )}
-      </QueryView>
+      </View>
+
+      {isSearching ? (
+        <SearchResults typed={typed.trim()} />
+      ) : (
+        <ChatList view={view} header={view === 'all' ? <ArchiveRow /> : undefined} />
+      )}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { Section } from '@shared/components/Section';
 import { useAppNavigation, type ScreenProps } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
+import { ChatActionRows } from '../components/ChatActionRows';
 import { ChatScreenFrame } from '../components/ChatScreenFrame';
 import { GroupMemberRow } from '../components/group/GroupMemberRow';
 import { GroupTitle } from '../components/group/GroupTitle';
@@ -41,6 +42,7 @@ function GroupInfo({ group }: { group: Chat }): ReactNode {
 
       <ScrollBody>
         <GroupTitle group={group} canRename={isAdmin} />
+        <ChatActionRows chat={group} />
         <Section title={t('chats.group.members', { count: members.length })}>
           <RowGroup>
             {isAdmin && members.length < MAX_GROUP_MEMBERS && (

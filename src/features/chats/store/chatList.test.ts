@@ -21,3 +21,23 @@ test('the chat with the newest message comes first', async () => {
 
   expect(listedChats(state())).toMatchObject([{ id: later.id }, { id: earlier.id }]);
 });
+
+test('a pinned chat comes before a newer one', async () => {
+  const { server, engine, chat: pinned, state } = await anEngine();
+  pinned.write(BILAL, 'hi');
+  await settle(1000);
+  server.addChat(BILAL, { kind: 'group', title: 'Goa Plan' }).write(BILAL, 'newer');
+
+  engine.outbox.add(pinned.id, { kind: 'arrange', preference: 'pinned', value: true });
+  await settle();
+
+  expect(listedChats(state())).toMatchObject([{ id: pinned.id }, { title: 'Goa Plan' }]);
+});
+
+test('a chat that holds only a draft is listed', async () => {
+  const { engine, chat, state } = await anEngine();
+
+  engine.saveDraft(chat.id, 'hello');
+
+  expect(listedChats(state())).toMatchObject([{ id: chat.id }]);
+});

@@ -15,7 +15,12 @@ import { useOpenFile } from '../hooks/useOpenFile';
 import { Player } from './Player';
 import { toggleZoom, Zoomable } from './Zoomable';
 
-export function ViewerPage({ file }: { file: Attachment }): ReactNode {
+interface Props {
+  file: Attachment;
+  onSwipe: (step: number) => void;
+}
+
+export function ViewerPage({ file, onSwipe }: Props): ReactNode {
   const { t } = useTranslation();
   const { open, progress } = useOpenFile(file);
   const zoom = useSharedValue(1);
@@ -31,7 +36,7 @@ export function ViewerPage({ file }: { file: Attachment }): ReactNode {
       {progress !== null && <ProgressBar share={progress} label={t('media.downloading')} />}
 
       {file.kind === 'image' ? (
-        <Zoomable zoom={zoom}>
+        <Zoomable zoom={zoom} onSwipe={onSwipe}>
           <View accessible role="img" aria-label={file.name} className="flex-1">
             <RemoteImage url={file.url} fit="contain" />
             <RemoteImage url={file.url} fit="contain" size="full" />

@@ -14,9 +14,11 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_ZOOM = 5;
 const STEP_ZOOM = 2.5;
+const SWIPE_DISTANCE = 64;
 
 export function toggleZoom(zoom: SharedValue<number>): void {
   'worklet';
@@ -25,14 +27,17 @@ export function toggleZoom(zoom: SharedValue<number>): void {
 
 interface Props {
   zoom: SharedValue<number>;
+  /** 1 is on to the next picture, and -1 is back. */
+  onSwipe: (step: number) => void;
   children: ReactNode;
 }
 
-/** Pinch or double-tap to zoom, and drag to look around. */
-export function Zoomable({ zoom, children }: Props): ReactNode {
+/** Pinch or double-tap to zoom, and drag to look around. Unzoomed, a sideways drag is a swipe. */
+export function Zoomable({ zoom, onSwipe, children }: Props): ReactNode {
   const { width, height } = useWindowDimensions();
   const x = useSharedValue(0);
   const y = useSharedValue(0);
+  const pull = useSharedValue(0);
 
   function withinEdges(offset: number, side: number, scale: number): number {
     'worklet';
@@ -51,6 +56,13 @@ export function Zoomable({ zoom, children }: Props): ReactNode {
       'worklet';
       x.set(withinEdges(x.get() + event.changeX, width, zoom.get()));
       y.set(withinEdges(y.get() + event.changeY, height, zoom.get()));
+      pull.set(zoom.get() === 1 && event.numberOfPointers === 1 ? pull.get() + event.changeX : 0);
+    },
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      if (!canceled && Math.abs(pull.get()) >= SWIPE_DISTANCE)
+        scheduleOnRN(onSwipe, -Math.sign(pull.get()));
+      pull.set(withTiming(0));
     },
   });
   const doubleTap = useTapGesture({
@@ -64,7 +76,7 @@ export function Zoomable({ zoom, children }: Props): ReactNode {
 
   const style = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withinEdges(x.get(), width, zoom.get()) },
+      { translateX: withinEdges(x.get(), width, zoom.get()) + pull.get() },
       { translateY: withinEdges(y.get(), height, zoom.get()) },
       { scale: zoom.get() },
     ],

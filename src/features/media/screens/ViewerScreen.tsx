@@ -15,9 +15,13 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
   const { files, index } = route.params;
   const file = files[index];
 
+  function move(step: number): void {
+    if (files[index + step]) navigation.setParams({ index: index + step });
+  }
+
   return (
     <Screen>
-      {file && <ViewerPage key={file.id} file={file} />}
+      {file && <ViewerPage key={file.id} file={file} onSwipe={move} />}
 
       <Footer>
         {files.length > 1 && (
@@ -27,7 +31,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
               variant="tonal"
               label={t('media.previous')}
               disabled={index === 0}
-              onPress={() => navigation.setParams({ index: index - 1 })}
+              onPress={() => move(-1)}
             />
             <Text variant="label">
               {t('media.position', { number: index + 1, count: files.length })}
@@ -37,7 +41,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
               variant="tonal"
               label={t('media.next')}
               disabled={index === files.length - 1}
-              onPress={() => navigation.setParams({ index: index + 1 })}
+              onPress={() => move(1)}
             />
           </View>
         )}

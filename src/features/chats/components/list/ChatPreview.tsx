@@ -17,12 +17,23 @@ import { unsentMessagesIn } from '../../store/outgoing';
 import { SummaryLine } from '../message/SummaryLine';
 import { TickIcon } from '../message/TickIcon';
 
-/** A chat's newest message in one line. */
+/** A chat's draft, or else its newest message, in one line. */
 export function ChatPreview({ chatId }: { chatId: string }): ReactNode {
   const { t } = useTranslation();
   const chat = useChat(chatId);
   const unsent = useChatState(state => unsentMessagesIn(state.outbox, chatId).at(-1));
   const message = chat && lastMessageOf(chat);
+  const draft = chat?.draft.trim();
+
+  if (draft && !unsent?.failure) {
+    return (
+      <SummaryLine text={draft}>
+        <Text variant="label" color="accent">
+          {t('chats.draft')}
+        </Text>
+      </SummaryLine>
+    );
+  }
 
   if (unsent) {
     const { content, file } = unsent;

@@ -4,14 +4,19 @@ import { View } from 'react-native';
 
 import { Avatar } from '@shared/components/Avatar';
 import { CountBadge } from '@shared/components/CountBadge';
+import { useDialogs } from '@shared/components/Dialogs';
+import { Icon } from '@shared/components/Icon';
 import { ListRow } from '@shared/components/ListRow';
 import { Text } from '@shared/components/Text';
 import { useDates } from '@shared/i18n/useDates';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
+import { useChatActions } from '../../hooks/useChatActions';
+import { useChatState } from '../../hooks/useChatEngine';
 import { useChatFace } from '../../hooks/useChatFace';
 import type { Chat } from '../../store/chat';
+import { preferencesOf } from '../../store/chatList';
 import { unreadCountOf } from '../../store/marks';
 import { ChatPreview } from './ChatPreview';
 
@@ -19,6 +24,9 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactNod
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dates = useDates();
+  const dialogs = useDialogs();
+  const actions = useChatActions(chat);
+  const { pinned, muted } = useChatState(state => preferencesOf(state, chat));
   const { avatar, isOnline, typingText } = useChatFace(chat);
   const unread = unreadCountOf(chat, useSession().memberId);
 
@@ -44,10 +52,29 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactNod
           >
             {dates.timeOrDay(chat.active_at)}
           </Text>
-          <CountBadge count={unread} label={t('chats.unread', { count: unread })} />
+          <View className="flex-row items-center gap-1">
+            {muted && (
+              <Icon
+                name="notifications-off"
+                size={16}
+                color="secondary"
+                label={t('chats.preferences.muted.label')}
+              />
+            )}
+            {pinned && (
+              <Icon
+                name="push-pin"
+                size={16}
+                color="secondary"
+                label={t('chats.preferences.pinned.label')}
+              />
+            )}
+            <CountBadge count={unread} label={t('chats.unread', { count: unread })} />
+          </View>
         </View>
       }
       onPress={() => navigation.navigate('Conversation', { conversationId: chat.id })}
+      onLongPress={() => dialogs.showMenu({ title: avatar.display_name, actions })}
     />
   );
 });

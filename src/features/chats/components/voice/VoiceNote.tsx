@@ -19,7 +19,7 @@ const STEP_SECONDS = 5;
 interface Props {
   file: Attachment;
   bars: number[];
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 export function VoiceNote({ file, bars, onLongPress }: Props): ReactNode {

@@ -14,7 +14,8 @@ import { useSummary } from '../../hooks/useSummary';
 import type { Chat } from '../../store/chat';
 import { SummaryLine } from '../message/SummaryLine';
 
-export function StarredRow({ chat, message }: { chat: Chat; message: Message }): ReactNode {
+/** A message away from its chat, which leads to its place there. */
+export function MessageLink({ chat, message }: { chat: Chat; message: Message }): ReactNode {
   const navigation = useAppNavigation();
   const dates = useDates();
   const { avatar } = useChatFace(chat);

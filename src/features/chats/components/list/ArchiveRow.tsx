@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CountBadge } from '@shared/components/CountBadge';
+import { Icon } from '@shared/components/Icon';
+import { ListRow } from '@shared/components/ListRow';
+import { useAppNavigation } from '@shared/navigation/routes';
+import { useSession } from '@shared/session/useSession';
+
+import { useChatList } from '../../hooks/useChatList';
+import { unreadCountOf } from '../../store/marks';
+
+/** The way to the archived chats, while there are any. */
+export function ArchiveRow(): ReactNode {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const navigation = useAppNavigation();
+  const { data: archived = [] } = useChatList('archived');
+  const count = archived.filter(chat => unreadCountOf(chat, memberId) > 0).length;
+
+  if (archived.length === 0) return null;
+
+  return (
+    <ListRow
+      title={t('chats.views.archived.label')}
+      titleColor="secondary"
+      leading={
+        <View className="w-[52px] items-center">
+          <Icon name="archive" color="secondary" />
+        </View>
+      }
+      trailing={<CountBadge count={count} label={t('chats.unread', { count })} />}
+      onPress={() => navigation.navigate('Archived')}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export const invitesEn = {
+  share: 'Share my invite link',
+  message: "I'm @{{handle}} on Tapri. Add me: {{link}}",
+};
