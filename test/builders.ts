@@ -45,6 +45,7 @@ export function aConversation(people, fields = {}) {
     revision: 0,
     last_message: null,
     unread_count: 0,
+    preferences: { pinned: false, muted: false, archived: false },
     members: people.map(profile => ({
       profile_id: profile.id,
       role: 'member',

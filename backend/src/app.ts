@@ -15,6 +15,7 @@ import { friendsRouter } from './modules/friends/friends.router';
 import { groupsRouter } from './modules/groups/groups.router';
 import { healthRouter } from './modules/health/health.router';
 import { investingRouter } from './modules/investing/investing.router';
+import { invitePageRouter } from './modules/invites/invites.router';
 import { mediaRouter } from './modules/media/media.router';
 import { messagesRouter } from './modules/messages/messages.router';
 import { miniAppPagesRouter, miniAppsRouter } from './modules/mini-apps/mini-apps.router';
@@ -26,6 +27,7 @@ import { presenceRouter } from './modules/presence/presence.router';
 import { pricesRouter } from './modules/prices/prices.router';
 import { profileSetupRouter, profilesRouter } from './modules/profiles/profiles.router';
 import { ridesRouter } from './modules/rides/rides.router';
+import { searchRouter } from './modules/search/search.router';
 import { starsRouter } from './modules/stars/stars.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
 import { weatherRouter } from './modules/weather/weather.router';
@@ -44,6 +46,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.get('/healthz', (_request, response) => response.sendStatus(204));
   app.use(authRouter(context));
   app.use(miniAppPagesRouter());
+  app.use(invitePageRouter());
 
   // Open to anyone who has signed in.
   app.use(requireSession(context), limitPerMember(context.rateLimits.requestsPerMember));
@@ -58,6 +61,8 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(presenceRouter());
   app.use(conversationsRouter());
   app.use(groupsRouter());
+  // First, or `/messages/:id` would take "search" for an id.
+  app.use(searchRouter());
   app.use(messagesRouter());
   app.use(starsRouter());
   app.use(catchUpRouter());

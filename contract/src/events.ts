@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { conversationRevisionSchema, receiptSchema } from './chats';
+import { chatArrangementSchema, conversationRevisionSchema, receiptSchema } from './chats';
 import { emptySchema, idParamsSchema, idSchema, timeSchema } from './common';
 import { otherMemberSchema } from './friends';
 import {
@@ -24,6 +24,7 @@ const clientEvents = {
   delivered: { input: messageMarkSchema, result: emptySchema },
   read: { input: messageMarkSchema, result: emptySchema },
   typing: { input: z.object({ conversation_id: idSchema }), result: emptySchema },
+  'conversation.arrange': { input: chatArrangementSchema, result: emptySchema },
   'presence.ping': { input: emptySchema.nullish(), result: emptySchema },
 };
 

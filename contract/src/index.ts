@@ -7,6 +7,7 @@ export * from './events';
 export * from './faith';
 export * from './friends';
 export * from './investing';
+export * from './invites';
 export * from './media';
 export * from './messages';
 export * from './miniApps';

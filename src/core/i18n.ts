@@ -7,6 +7,7 @@ import { faithEn } from '@features/faith';
 import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
+import { invitesEn } from '@features/invites';
 import { mediaEn } from '@features/media';
 import { miniAppsEn } from '@features/mini-apps';
 import { moderationEn } from '@features/moderation';
@@ -32,6 +33,7 @@ const en = {
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
+  invites: invitesEn,
   media: mediaEn,
   miniApps: miniAppsEn,
   moderation: moderationEn,

@@ -21,4 +21,11 @@ export const links: Links = {
   async shareText(message) {
     await Share.open({ message, failOnCancel: false });
   },
+
+  onIncoming(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+
+    void Linking.getInitialURL().then(url => url && listener(url));
+    return () => subscription.remove();
+  },
 };

@@ -31,6 +31,7 @@ export function aDevice() {
       open: jest.fn(async () => {}),
       openApp: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
+      onIncoming: jest.fn(() => () => {}),
     },
     locator: aLocator(),
     PinMap,

@@ -76,6 +76,12 @@ export function serveChats(routes, socket) {
     server_time: new Date().toISOString(),
   });
 
+  socket.handlers['conversation.arrange'] = ({ conversation_id, preference, value }) => {
+    const { conversation } = chats.find(({ id }) => id === conversation_id);
+
+    conversation.preferences[preference] = value;
+    conversation.revision++;
+  };
   socket.handlers['message.send'] = ({ conversation_id, body, ...fields }) => {
     const chat = chats.find(({ id }) => id === conversation_id);
     const earlier = chat.messages.find(message => message.client_id === fields.client_id);

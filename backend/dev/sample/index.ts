@@ -1,6 +1,7 @@
 import type { ServerOptions } from '../../src/context';
 import { profiles } from '../../src/modules/profiles/profiles.tables';
 import { loadSampleChats } from './chats';
+import { loadSampleChatTools } from './chatTools';
 import { loadSampleDevotionals } from './devotionals';
 import { loadSampleHealth } from './health';
 import { loadSamplePeople } from './people';
@@ -13,6 +14,7 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
 
   const people = await loadSamplePeople(server);
   await loadSampleChats(server, people);
+  await loadSampleChatTools(server, people);
   await loadSamplePrices(server);
   await loadSampleDevotionals(server);
   await loadSampleHealth(server, people);

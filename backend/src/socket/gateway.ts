@@ -4,6 +4,7 @@ import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Context } from '../context';
 import { Refusal, toFailure } from '../errors';
 import { findSession, type Session } from '../modules/auth/sessions.service';
+import { conversationsEvents } from '../modules/conversations/conversations.socket';
 import { messagesEvents } from '../modules/messages/messages.socket';
 import { presenceEvents } from '../modules/presence/presence.socket';
 import { receiptsEvents } from '../modules/receipts/receipts.socket';
@@ -18,6 +19,7 @@ export function acceptMembers(io: Server, context: Context): void {
 
   const handlers: EventHandlers = {
     ...messagesEvents(context),
+    ...conversationsEvents,
     ...receiptsEvents,
     ...presenceEvents,
   };

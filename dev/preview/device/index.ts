@@ -3,6 +3,7 @@ import type { Device } from '@shared/device/types';
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { onIncomingLink } from './incomingLinks';
 import { locator } from './locator';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
@@ -40,6 +41,7 @@ export function createBrowserDevice(): Device {
       open,
       openApp: app => open(app.url),
       shareText: text => navigator.clipboard.writeText(text),
+      onIncoming: onIncomingLink,
     },
     locator,
     PinMap,

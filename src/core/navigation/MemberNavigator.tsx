@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 
 import {
   AddMembersScreen,
+  ArchivedScreen,
   ConversationScreen,
   GroupInfoScreen,
   NewChatScreen,
   NewGroupScreen,
   ReadByScreen,
   SendFilesScreen,
+  SharedFilesScreen,
   StarredScreen,
 } from '@features/chats';
 import { ClipScreen, ShareClipScreen } from '@features/clips';
@@ -64,7 +66,13 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="ReadBy" component={ReadByScreen} />
         <Stack.Screen name="SendFiles" component={SendFilesScreen} />
         <Stack.Screen name="Starred" component={StarredScreen} />
-        <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Archived" component={ArchivedScreen} />
+        <Stack.Screen name="SharedFiles" component={SharedFilesScreen} />
+        <Stack.Screen
+          name="Viewer"
+          component={ViewerScreen}
+          options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Friends" component={FriendsScreen} />
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />

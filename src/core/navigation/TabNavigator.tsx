@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ChatsScreen, useUnreadChatCount } from '@features/chats';
 import { ClipsScreen } from '@features/clips';
 import { HomeScreen } from '@features/home';
+import { useOpenInvites } from '@features/invites';
 import { MomentsScreen } from '@features/moments';
 import { Icon, type IconName } from '@shared/components/Icon';
 import type { TabRoutes } from '@shared/navigation/routes';
@@ -19,6 +20,8 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const unreadChats = useUnreadChatCount();
+
+  useOpenInvites();
 
   return (
     <Tabs.Navigator

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { InvitesProvider } from '@features/invites';
 import { ErrorState } from '@shared/components/ErrorState';
 import { Screen } from '@shared/components/Screen';
 import { ToastProvider } from '@shared/components/Toast';
@@ -36,7 +37,9 @@ export function AppProviders({ device, account, children }: Props): ReactNode {
             <DeviceContext value={device}>
               <AccountContext value={account}>
                 <ErrorBoundary FallbackComponent={CrashScreen}>
-                  <ToastProvider>{children}</ToastProvider>
+                  <ToastProvider>
+                    <InvitesProvider>{children}</InvitesProvider>
+                  </ToastProvider>
                 </ErrorBoundary>
               </AccountContext>
             </DeviceContext>

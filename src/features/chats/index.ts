@@ -1,3 +1,4 @@
+export { DirectChatRows } from './components/ChatActionRows';
 export { ChatsProvider } from './components/ChatsProvider';
 export { useChatList, useUnreadChatCount } from './hooks/useChatList';
 export { useSendPost, type Recipient } from './hooks/useSendPost';
@@ -5,6 +6,7 @@ export { useServerClock } from './hooks/useServerClock';
 export { useOpenDirectChat } from './hooks/useStartChat';
 export { chatsEn } from './locales/en';
 export { AddMembersScreen } from './screens/AddMembersScreen';
+export { ArchivedScreen } from './screens/ArchivedScreen';
 export { ChatsScreen } from './screens/ChatsScreen';
 export { ConversationScreen } from './screens/ConversationScreen';
 export { GroupInfoScreen } from './screens/GroupInfoScreen';
@@ -12,4 +14,5 @@ export { NewChatScreen } from './screens/NewChatScreen';
 export { NewGroupScreen } from './screens/NewGroupScreen';
 export { ReadByScreen } from './screens/ReadByScreen';
 export { SendFilesScreen } from './screens/SendFilesScreen';
+export { SharedFilesScreen } from './screens/SharedFilesScreen';
 export { StarredScreen } from './screens/StarredScreen';

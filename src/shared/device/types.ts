@@ -47,6 +47,8 @@ export interface Links {
   openApp(app: { url: string; android_package: string | null }): Promise<void>;
   /** Offers some text to other apps. */
   shareText(text: string): Promise<void>;
+  /** Reports the link that launched the app, if one did, and each that opens it later. */
+  onIncoming(listener: (url: string) => void): () => void;
 }
 
 export interface DatePickerProps {

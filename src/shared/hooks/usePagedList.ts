@@ -17,8 +17,10 @@ export interface PagedList<Item> {
 export function usePagedList<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor?: string) => Promise<List<Item>>,
+  options?: { gcTime: number },
 ): PagedList<Item> {
   const query = useInfiniteQuery({
+    ...options,
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,

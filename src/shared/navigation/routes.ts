@@ -29,6 +29,8 @@ export type Routes = {
   ReadBy: { conversationId: string; messageId: string };
   SendFiles: { conversationId: string; files: LocalFile[]; replyToId?: string };
   Starred: undefined;
+  Archived: undefined;
+  SharedFiles: { conversationId: string };
   Viewer: { files: Attachment[]; index: number };
   Friends: undefined;
   Contacts: undefined;

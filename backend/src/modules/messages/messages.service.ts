@@ -11,7 +11,7 @@ import { hiddenMessages, messages } from './messages.tables';
 
 // The access rules limit both sub-selects to the acting member's own rows.
 const isNotHidden = sql`not exists (select from ${hiddenMessages} where ${eq(hiddenMessages.message_id, messages.id)})`;
-const isWithheld = sql<boolean>`(
+export const isWithheld = sql<boolean>`(
   ${messages.sender_id} in (select ${blocks.blocked_id} from ${blocks})
   and (select kind = 'group' from ${conversations} where ${eq(conversations.id, messages.conversation_id)}))`;
 
@@ -105,7 +105,7 @@ export function lastMessageId(me: Actor): SQL<string | null> {
   return sql`${newest}`;
 }
 
-async function assertVisible(me: Actor, conversationId: string): Promise<void> {
+export async function assertVisible(me: Actor, conversationId: string): Promise<void> {
   const found = await me.db.$count(conversations, eq(conversations.id, conversationId));
 
   if (found === 0) throw new Refusal('not_found');

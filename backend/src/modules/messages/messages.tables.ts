@@ -53,6 +53,10 @@ export const messages = pgTable(
     index()
       .on(table.attachment_id)
       .where(sql`${table.attachment_id} is not null`),
+    // Without a pending list no send pays for the others' entries, and no search reads them all.
+    index('messages_words_index')
+      .using('gin', sql`search_words(${table.conversation_id}, ${table.body})`)
+      .with({ fastupdate: 'off' }),
     pgPolicy('members read from their joining on', {
       for: 'select',
       to: memberRole,

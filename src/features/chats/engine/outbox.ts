@@ -37,6 +37,12 @@ export function createOutbox(context: EngineContext, catchUp: CatchUpNow): Outbo
       return store.getState().chats[conversation_id]?.messages[id] !== undefined;
     }
 
+    if (outgoing.kind === 'arrange') {
+      const { preference, value } = outgoing;
+      await socket.request('conversation.arrange', { conversation_id, preference, value });
+      return false;
+    }
+
     const { message_id } = outgoing;
     if (outgoing.kind === 'edit')
       await socket.request('message.edit', { message_id, body: outgoing.body });

@@ -11,7 +11,7 @@ export function useQuoted(chatId: string, messageId: string): Message | 'loading
   const quoted = useChatState(({ chats, outbox }) => {
     const chat = chats[chatId];
     const changes = outbox.filter(
-      change => change.kind !== 'send' && change.message_id === messageId,
+      change => 'message_id' in change && change.message_id === messageId,
     );
 
     return chat && withWaitingChanges(chat, changes).messages[messageId];

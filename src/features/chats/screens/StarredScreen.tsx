@@ -7,7 +7,7 @@ import { List } from '@shared/components/List';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 
-import { StarredRow } from '../components/list/StarredRow';
+import { MessageLink } from '../components/list/MessageLink';
 import { useChatState } from '../hooks/useChatEngine';
 import { useStarredMessages } from '../hooks/useStars';
 
@@ -27,7 +27,7 @@ export function StarredScreen(): ReactNode {
             keyExtractor={message => message.id}
             renderItem={({ item: message }) => {
               const chat = chats[message.conversation_id];
-              return chat ? <StarredRow chat={chat} message={message} /> : null;
+              return chat ? <MessageLink chat={chat} message={message} /> : null;
             }}
             onEndReached={() =>
               query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })

@@ -1,4 +1,5 @@
 import {
+  chatArrangementSchema,
   isErrorCode,
   messageDeletionSchema,
   messageEditSchema,
@@ -32,6 +33,7 @@ const sendSchema = z.object({
 
 const actionSchema = z.discriminatedUnion('kind', [
   sendSchema,
+  chatArrangementSchema.omit({ conversation_id: true }).extend({ kind: z.literal('arrange') }),
   messageEditSchema.extend({ kind: z.literal('edit') }),
   messageDeletionSchema.extend({ kind: z.literal('delete') }),
 ]);
@@ -55,6 +57,8 @@ export function withWaitingChanges(chat: Chat, outbox: Outgoing[]): Chat {
 
 function withChange(chat: Chat, change: Outgoing): Chat {
   if (change.kind === 'send') return chat;
+  if (change.kind === 'arrange')
+    return { ...chat, preferences: { ...chat.preferences, [change.preference]: change.value } };
   if (change.kind === 'delete' && change.scope === 'me')
     return withHidden(chat, [change.message_id]);
 

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { InviteButton } from '@features/invites';
 import { Header } from '@shared/components/Header';
 import { IconButton } from '@shared/components/IconButton';
 import { Screen } from '@shared/components/Screen';
@@ -18,6 +19,7 @@ export function FriendsScreen({ navigation }: ScreenProps<'Friends'>): ReactNode
   return (
     <Screen>
       <Header title={t('friends.title')}>
+        <InviteButton />
         <IconButton
           icon="contacts"
           label={t('friends.contacts.title')}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOpenDirectChat } from '@features/chats';
+import { DirectChatRows, useOpenDirectChat } from '@features/chats';
 import { FriendshipButtons, PartingRows, useRelation } from '@features/friends';
 import { Button } from '@shared/components/Button';
 
@@ -28,6 +28,7 @@ export function MemberActions({ profile }: { profile: PublicProfile }): ReactNod
           <FriendshipButtons profile={profile} size="medium" />
         )}
       </View>
+      <DirectChatRows profileId={profile.id} />
       <PartingRows profile={profile} />
     </>
   );
