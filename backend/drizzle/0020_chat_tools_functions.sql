@@ -13,9 +13,12 @@ DECLARE
   words text[] := '{}';
   word text;
 BEGIN
-  body := regexp_replace(lower(normalize(body, NFKD)), ignored, '', 'g');
+  -- Every send runs this, and most are plain ASCII.
+  IF octet_length(body) > length(body) THEN
+    body := regexp_replace(normalize(body, NFKD), ignored, '', 'g');
+  END IF;
 
-  FOREACH word IN ARRAY array_remove(regexp_split_to_array(body, separators), '') LOOP
+  FOREACH word IN ARRAY array_remove(regexp_split_to_array(lower(body), separators), '') LOOP
     -- An index entry has a size limit, and a longer one would fail the send.
     words := array_append(words, tag || left(word, 32));
   END LOOP;

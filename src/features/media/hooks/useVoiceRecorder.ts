@@ -48,7 +48,6 @@ export function useVoiceRecorder(onSend: (note: LocalFile) => void): VoiceRecord
     const opening = open().catch(toast.showError);
 
     take.current = opening;
-    microphone.setState({ isInUse: true });
     setSeconds(0);
     setPhase('starting');
 
@@ -63,7 +62,6 @@ export function useVoiceRecorder(onSend: (note: LocalFile) => void): VoiceRecord
     const closing = take.current;
 
     take.current = null;
-    microphone.setState({ isInUse: false });
     setPhase('idle');
     return (await closing)?.finish();
   }
@@ -94,6 +92,14 @@ export function useVoiceRecorder(onSend: (note: LocalFile) => void): VoiceRecord
   useEffect(() => {
     if (phase === 'stopped') take.current?.then(opened => opened?.finish()).catch(toast.showError);
   }, [phase, toast]);
+
+  const isListening = phase === 'starting' || phase === 'recording';
+  useEffect(() => {
+    if (!isListening) return;
+
+    microphone.setState({ isInUse: true });
+    return () => microphone.setState({ isInUse: false });
+  }, [isListening]);
 
   const onLeave = useEffectEvent(discard);
   useEffect(() => () => onLeave(), []);

@@ -10,6 +10,8 @@ import { Touchable } from '@shared/components/Touchable';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
+import { useChatEngine } from '../../hooks/useChatEngine';
+import { timelineOf } from '../../store/chat';
 import { VoiceNote } from '../voice/VoiceNote';
 import { PictureFrame } from './PictureFrame';
 
@@ -32,11 +34,23 @@ function Picture({ file, onLongPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { sourceOf } = useSession();
   const navigation = useAppNavigation();
+  const { store } = useChatEngine();
+
+  function viewAmongTheOthers(): void {
+    const { chats, openChatId } = store.getState();
+    const chat = chats[openChatId ?? ''];
+    if (!chat) return;
+
+    const files = timelineOf(chat)
+      .flatMap(message => message.attachment ?? [])
+      .filter(isPicture);
+    navigation.navigate('Viewer', { files, index: files.findIndex(({ id }) => id === file.id) });
+  }
 
   return (
     <Touchable
       aria-label={t(`media.kinds.${file.kind}`)}
-      onPress={() => navigation.navigate('Viewer', { files: [file], index: 0 })}
+      onPress={viewAmongTheOthers}
       onLongPress={onLongPress}
     >
       <PictureFrame of={file}>
