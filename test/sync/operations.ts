@@ -40,6 +40,13 @@ export const OPERATIONS = {
       phone.engine.store.setState({ openChatId: null });
     },
   },
+  arrange: {
+    weight: 1,
+    run({ phone, chat, choice }) {
+      const preference = ['pinned', 'muted', 'archived'][choice % 3];
+      phone.engine.outbox.add(chat.id, { kind: 'arrange', preference, value: choice % 2 === 0 });
+    },
+  },
   scrollBack: { weight: 1, run: ({ phone, chat }) => void phone.engine.history.loadOlder(chat) },
   dropConnection: { weight: 1, run: ({ phone }) => phone.session.socket.close() },
   reconnect: {

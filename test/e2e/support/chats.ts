@@ -6,15 +6,28 @@ import { io } from 'socket.io-client';
 import { shown } from './steps';
 
 export async function directChatOf(member, friend) {
-  const { data } = await member.http.post('/conversations', { kind: 'direct', member_ids: [friend.id] });
+  const { data } = await member.http.post('/conversations', {
+    kind: 'direct',
+    member_ids: [friend.id],
+  });
 
   return data;
 }
 
 /** Sends messages as `member` from a device that the journey does not show. */
 export async function writeAs(member, chat, bodies: string[], fields = {}) {
-  const socket = io(process.env.VITE_SERVER_URL, { transports: ['websocket'], auth: { token: member.token }, forceNew: true });
-  const send = body => socket.emitWithAck('message.send', { conversation_id: chat.id, client_id: randomUUID(), body, ...fields });
+  const socket = io(process.env.VITE_SERVER_URL, {
+    transports: ['websocket'],
+    auth: { token: member.token },
+    forceNew: true,
+  });
+  const send = body =>
+    socket.emitWithAck('message.send', {
+      conversation_id: chat.id,
+      client_id: randomUUID(),
+      body,
+      ...fields,
+    });
 
   return Promise.all(bodies.map(send)).finally(() => socket.close());
 }
@@ -32,5 +45,16 @@ export async function swipeRight(phone: Page, text: string) {
   await phone.mouse.move(60, y + 8);
   await phone.mouse.down();
   await phone.mouse.move(200, y + 8, { steps: 6 });
+  await phone.mouse.up();
+}
+
+/** Needs a browser with a fake microphone. */
+export async function recordVoiceNote(phone: Page) {
+  await phone.getByLabel('Record a voice note').hover();
+  await phone.mouse.down();
+  await phone
+    .getByRole('timer')
+    .filter({ hasText: /0:0[3-9]/ })
+    .waitFor();
   await phone.mouse.up();
 }
