@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss';
 
 import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
+import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
 import { purgeOldUpdates } from './modules/posts/posts.jobs';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
@@ -13,6 +14,7 @@ interface Job {
 }
 
 const JOBS: Record<string, Job> = {
+  'purge-deleted-accounts': { cron: '* * * * *', run: purgeDeletedAccounts },
   'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
   'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },
   'purge-old-updates': { cron: '0 * * * *', run: purgeOldUpdates },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { callClientEvents, callServerEvents } from './calls';
 import { chatArrangementSchema, conversationRevisionSchema, receiptSchema } from './chats';
 import { emptySchema, idParamsSchema, idSchema, timeSchema } from './common';
 import { otherMemberSchema } from './friends';
@@ -15,6 +16,7 @@ import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
 const clientEvents = {
+  ...callClientEvents,
   'message.send': {
     input: newMessageSchema,
     result: z.object({ id: idSchema, sent_at: timeSchema }),
@@ -29,6 +31,7 @@ const clientEvents = {
 };
 
 const serverEvents = {
+  ...callServerEvents,
   'message.new': messageSchema,
   'message.updated': messageSchema,
   'star.changed': messageIdSchema,

@@ -1,8 +1,10 @@
 import { TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
+import { callStandIns } from './calling';
 import { aLocator, PinMap } from './location';
 import { mediaStandIns } from './media';
+import { notificationStandIns } from './notifications';
 import { aRecorder } from './recorder';
 import { inMemoryStorage } from './storage';
 import { aWebView } from './webView';
@@ -15,10 +17,13 @@ export function aDevice() {
     network: createStore(() => ({ isOnline: true, kind: 'wifi' })),
     lifecycle: createStore(() => ({ isInFront: true })),
     locale: { uses24HourClock: () => false },
+    info: { name: 'Google Pixel 8', appVersion: '1.0 (1)' },
     clipboard: { copy: jest.fn() },
     haptics: { tick: jest.fn() },
     ...mediaStandIns(),
     recorder: aRecorder(),
+    ...callStandIns(),
+    ...notificationStandIns(),
     secureStore: {
       readToken: async () => token,
       saveToken: async value => void (token = value),

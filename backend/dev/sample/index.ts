@@ -1,5 +1,6 @@
 import type { ServerOptions } from '../../src/context';
 import { profiles } from '../../src/modules/profiles/profiles.tables';
+import { loadSampleCalls } from './calls';
 import { loadSampleChats } from './chats';
 import { loadSampleChatTools } from './chatTools';
 import { loadSampleDevotionals } from './devotionals';
@@ -15,6 +16,7 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
   const people = await loadSamplePeople(server);
   await loadSampleChats(server, people);
   await loadSampleChatTools(server, people);
+  await loadSampleCalls(server, people);
   await loadSamplePrices(server);
   await loadSampleDevotionals(server);
   await loadSampleHealth(server, people);

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { CallFrame, CallScreen, NewCallScreen } from '@features/calls';
 import {
   AddMembersScreen,
   ArchivedScreen,
@@ -21,6 +22,7 @@ import { ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { ModerationScreen, ReportScreen } from '@features/moderation';
 import { NewMomentScreen } from '@features/moments';
+import { MemberNotifications, NotificationSettingsScreen } from '@features/notifications';
 import {
   CaptionScreen,
   CommentsScreen,
@@ -29,9 +31,18 @@ import {
   VisitorsScreen,
 } from '@features/posts';
 import { PricesScreen } from '@features/prices';
-import { MemberProfileScreen } from '@features/profile';
+import { EditProfileScreen, MemberProfileScreen } from '@features/profile';
 import { RidesScreen } from '@features/rides';
-import { SettingsScreen } from '@features/settings';
+import {
+  AboutScreen,
+  BlockedMembersScreen,
+  DeleteAccountScreen,
+  DevicesScreen,
+  DownloadDataScreen,
+  PrivacyScreen,
+  SettingsScreen,
+  StoredDataScreen,
+} from '@features/settings';
 import { UpdateScreen } from '@features/updates';
 import {
   CheckInScreen,
@@ -51,7 +62,10 @@ export function MemberNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ children }) => <CallFrame>{children}</CallFrame>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NewChat" component={NewChatScreen} />
         <Stack.Screen name="NewGroup" component={NewGroupScreen} />
@@ -73,6 +87,8 @@ export function MemberNavigator(): ReactNode {
           component={ViewerScreen}
           options={{ animation: 'fade', fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="Call" component={CallScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="NewCall" component={NewCallScreen} />
         <Stack.Screen name="Friends" component={FriendsScreen} />
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
@@ -87,6 +103,15 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="DownloadData" component={DownloadDataScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="StoredData" component={StoredDataScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
         <Stack.Screen name="Prices" component={PricesScreen} />
         <Stack.Screen name="Faith" component={FaithScreen} />
@@ -100,6 +125,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Cycle" component={CycleScreen} />
         <Stack.Screen name="Period" component={PeriodScreen} />
       </Stack.Navigator>
+      <MemberNotifications />
     </NavigationContainer>
   );
 }

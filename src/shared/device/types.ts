@@ -1,13 +1,17 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { CallAudio, Calling } from './calling';
+import type { ForegroundService } from './foregroundService';
+import type { DeviceInfo } from './info';
 import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
+import type { Notifications, Push } from './notifications';
 import type { Recorder } from './recorder';
 import type { WebViewProps } from './webView';
 
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
-type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+export type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 export interface NetworkState {
   isOnline: boolean;
@@ -65,6 +69,7 @@ export interface Device {
   network: Live<NetworkState>;
   lifecycle: Live<{ isInFront: boolean }>;
   locale: { uses24HourClock(): boolean };
+  info: DeviceInfo;
   clipboard: { copy(text: string): void };
   haptics: { tick(): void };
   pickers: Pickers;
@@ -76,6 +81,11 @@ export interface Device {
   permissions: Permissions;
   contacts: Contacts;
   links: Links;
+  calling: Calling;
+  callAudio: CallAudio;
+  foregroundService: ForegroundService;
+  notifications: Notifications;
+  push: Push;
   locator: Locator;
   /** Null on a build that cannot show a map. */
   PinMap: ComponentType<PinMapProps> | null;

@@ -10,6 +10,7 @@ import type { LocalFile } from '../device/media';
 
 export type TabRoutes = {
   Chats: undefined;
+  Calls: undefined;
   Moments: undefined;
   Clips: undefined;
   Home: undefined;
@@ -32,7 +33,9 @@ export type Routes = {
   Archived: undefined;
   SharedFiles: { conversationId: string };
   Viewer: { files: Attachment[]; index: number };
-  Friends: undefined;
+  Call: undefined;
+  NewCall: undefined;
+  Friends: { list: 'received' } | undefined;
   Contacts: undefined;
   MemberProfile: { profileId: string };
   NewMoment: undefined;
@@ -46,6 +49,15 @@ export type Routes = {
   Report: { target: ReportTarget; authorId: string };
   Moderation: undefined;
   Settings: undefined;
+  EditProfile: undefined;
+  Privacy: undefined;
+  BlockedMembers: undefined;
+  Devices: undefined;
+  DownloadData: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  StoredData: undefined;
+  NotificationSettings: undefined;
   Investing: undefined;
   Prices: undefined;
   Faith: undefined;

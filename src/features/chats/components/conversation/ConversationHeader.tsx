@@ -1,7 +1,9 @@
+import { isDeletedProfile } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CallButtons } from '@features/calls';
 import { usePublicProfile } from '@features/friends';
 import { Avatar } from '@shared/components/Avatar';
 import { Header } from '@shared/components/Header';
@@ -19,6 +21,8 @@ export function ConversationHeader({ chat }: { chat: Chat }): ReactNode {
   const navigation = useAppNavigation();
   const { peer, avatar, isOnline, typingText } = useChatFace(chat);
   const liveStatus = typingText ?? (isOnline ? t('common.online') : null);
+
+  if (peer && isDeletedProfile(peer)) return <Header title={peer.display_name} />;
 
   function openDetails(): void {
     if (peer) navigation.navigate('MemberProfile', { profileId: peer.id });
@@ -47,7 +51,11 @@ export function ConversationHeader({ chat }: { chat: Chat }): ReactNode {
     </Touchable>
   );
 
-  return <Header title={title} />;
+  return (
+    <Header title={title}>
+      <CallButtons conversationId={chat.id} />
+    </Header>
+  );
 }
 
 function LastSeen({ profileId }: { profileId: string }): ReactNode {
