@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 
 import { aChat, aMember, itemsOf } from './support/builders';
 import { aGroup } from './support/groups';
+import { exportOf } from './support/leaving';
+import { openChannel } from './support/pushes';
 import { withServer } from './support/server';
 
 withServer();
@@ -74,4 +76,24 @@ test('leaving a group forgets its preferences', async () => {
   await bilal.http.delete(pathTo(bilal)).expect(204);
 
   expect(await bilal.query(sql`select * from chat_preferences`)).toEqual([]);
+});
+
+test('a muted group notifies everyone but the member who muted it', async () => {
+  const { asha, bilal, chitra, group } = await aGroup();
+  await arrange(await bilal.connect(), group, 'muted');
+  const [muted, unmuted] = [await openChannel(bilal), await openChannel(chitra)];
+
+  await (await asha.connect()).send(group, 'train or bus');
+
+  expect((await muted.last('chat')).unread).toEqual([]);
+  expect((await unmuted.last('chat')).unread).toMatchObject([{ preview: 'train or bus' }]);
+});
+
+test("they are in the member's export", async () => {
+  const { asha, chat, ashaPhone } = await aChat();
+  await arrange(ashaPhone, chat, 'pinned');
+
+  const { json } = await exportOf(asha);
+
+  expect(json('chat-preferences.json')).toMatchObject([{ conversation_id: chat.id, pinned: true }]);
 });

@@ -4,7 +4,7 @@ import { orderBy } from 'es-toolkit';
 import type { Chat } from './chat';
 import type { ChatState } from './chatStore';
 import { unreadCountOf } from './marks';
-import { unsentMessagesIn, withWaitingChanges } from './outgoing';
+import { unsentMessagesIn } from './outgoing';
 import { matches } from './words';
 
 export const CHAT_FILTERS = ['all', 'unread', 'groups'] as const;
@@ -13,9 +13,13 @@ export type ChatView = (typeof CHAT_FILTERS)[number] | 'archived';
 
 /** With the changes that still wait in the outbox. */
 export function preferencesOf({ outbox }: ChatState, chat: Chat): ChatPreferences {
-  const waiting = outbox.filter(({ chatId, kind }) => chatId === chat.id && kind === 'arrange');
+  const preferences = { ...chat.preferences };
 
-  return withWaitingChanges(chat, waiting).preferences;
+  for (const change of outbox) {
+    if (change.kind === 'arrange' && change.chatId === chat.id)
+      preferences[change.preference] = change.value;
+  }
+  return preferences;
 }
 
 /** Pinned chats first, then the newest. A chat in which nobody has written yet is left out. */
