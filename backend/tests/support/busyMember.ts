@@ -40,6 +40,11 @@ async function fillChats({ asha, chat, ashaPhone, bilalPhone }) {
   await ashaPhone.send(chat, 'my notes', { attachment_id: notes.id });
   await asha.http.put(`/stars/${starred.id}`);
   await ashaPhone.ask('message.delete', { message_id: hidden.id, scope: 'me' });
+  await ashaPhone.ask('conversation.arrange', {
+    conversation_id: chat.id,
+    preference: 'pinned',
+    value: true,
+  });
   await upload(asha, Buffer.from('never sent'));
 }
 

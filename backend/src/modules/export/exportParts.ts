@@ -5,6 +5,7 @@ import { accounts, sessions } from '../auth/auth.tables';
 import { listBlockedMembers } from '../blocks/blocks.service';
 import { callParticipants, calls } from '../calls/calls.tables';
 import { conversations, members } from '../conversations/conversations.tables';
+import { chatPreferences } from '../conversations/preferences.tables';
 import { listFriendships } from '../friends/friends.service';
 import { cycleLogs, vitalEntries } from '../health/health.tables';
 import { messages } from '../messages/messages.tables';
@@ -24,6 +25,7 @@ export const EXPORT_PARTS: Record<string, Reader> = {
   'friends.json': answerOf(listFriendships),
   'blocked.json': answerOf(listBlockedMembers),
   'chats.json': answerOf(listChats),
+  'chat-preferences.json': answerOf(me => me.db.select().from(chatPreferences)),
   'calls.json': answerOf(listCalls),
   'vitals.json': answerOf(me => me.db.select().from(vitalEntries).orderBy(vitalEntries.day)),
   'cycles.json': answerOf(me => me.db.select().from(cycleLogs).orderBy(cycleLogs.start_date)),

@@ -3,6 +3,7 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { conversations, members } from '../conversations/conversations.tables';
+import { isMuted } from '../conversations/preferences.service';
 import { isUnread } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
 import { profiles } from '../profiles/profiles.tables';
@@ -17,7 +18,8 @@ export async function chatPush(
   { conversation_id, has_news }: { conversation_id: string; has_news: boolean },
   preferences: NotificationPreferences,
 ): Promise<PushPayload> {
-  const rows = preferences.messages ? await findUnread(me, conversation_id) : [];
+  const isWanted = preferences.messages && !(await isMuted(me, conversation_id));
+  const rows = isWanted ? await findUnread(me, conversation_id) : [];
 
   return {
     kind: 'chat',

@@ -56,9 +56,7 @@ export function withWaitingChanges(chat: Chat, outbox: Outgoing[]): Chat {
 }
 
 function withChange(chat: Chat, change: Outgoing): Chat {
-  if (change.kind === 'send') return chat;
-  if (change.kind === 'arrange')
-    return { ...chat, preferences: { ...chat.preferences, [change.preference]: change.value } };
+  if (change.kind === 'send' || change.kind === 'arrange') return chat;
   if (change.kind === 'delete' && change.scope === 'me')
     return withHidden(chat, [change.message_id]);
 
