@@ -39,8 +39,7 @@ test("a swipe moves between a chat's photos, unless one is zoomed", async ({ pho
   const chat = await directChatOf(bilal, asha);
   for (const name of ['one.jpg', 'two.jpg', 'three.jpg']) {
     const { data } = await bilal.http.postForm('/media', {
-      name,
-      file: await aPhoto(600, 200).toBuffer(),
+      file: new File([await aPhoto(600, 200).toBuffer()], name),
     });
     await writeAs(bilal, chat, [name], { attachment_id: data.id });
   }

@@ -22,7 +22,7 @@ export function preferencesOf({ outbox }: ChatState, chat: Chat): ChatPreference
   return preferences;
 }
 
-/** Pinned chats first, then the newest. A chat in which nobody has written yet is left out. */
+/** Pinned chats first, then the newest. A direct chat in which nobody has written yet is left out. */
 export function listedChats(state: ChatState): Chat[] {
   function activeAt(chat: Chat): string {
     const writtenAt = unsentMessagesIn(state.outbox, chat.id).at(-1)?.writtenAt ?? '';
@@ -31,6 +31,7 @@ export function listedChats(state: ChatState): Chat[] {
 
   const written = Object.values(state.chats).filter(
     chat =>
+      chat.kind === 'group' ||
       chat.active_at > chat.created_at ||
       chat.draft.trim() ||
       unsentMessagesIn(state.outbox, chat.id).length > 0,
