@@ -38,9 +38,9 @@ test("a swipe moves between a chat's photos, unless one is zoomed", async ({ pho
   const { asha, bilal } = await twoFriends();
   const chat = await directChatOf(bilal, asha);
   for (const name of ['one.jpg', 'two.jpg', 'three.jpg']) {
-    const { data } = await bilal.http.postForm('/media', {
-      file: new File([await aPhoto(600, 200).toBuffer()], name),
-    });
+    const form = new FormData();
+    form.append('file', new File([await aPhoto(600, 200).toBuffer()], name));
+    const { data } = await bilal.http.post('/media', form);
     await writeAs(bilal, chat, [name], { attachment_id: data.id });
   }
   const phone = await phoneOf(asha);
