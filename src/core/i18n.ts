@@ -12,6 +12,7 @@ import { faithEn, faithHi } from '@features/faith';
 import { friendsEn, friendsHi } from '@features/friends';
 import { homeEn, homeHi } from '@features/home';
 import { investingEn, investingHi } from '@features/investing';
+import { invitesEn, invitesHi } from '@features/invites';
 import { mediaEn, mediaHi } from '@features/media';
 import { miniAppsEn, miniAppsHi } from '@features/mini-apps';
 import { moderationEn, moderationHi } from '@features/moderation';
@@ -42,6 +43,7 @@ const en = {
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
+  invites: invitesEn,
   media: mediaEn,
   notifications: notificationsEn,
   miniApps: miniAppsEn,
@@ -69,6 +71,7 @@ const hi: typeof en = {
   friends: friendsHi,
   home: homeHi,
   investing: investingHi,
+  invites: invitesHi,
   media: mediaHi,
   notifications: notificationsHi,
   miniApps: miniAppsHi,

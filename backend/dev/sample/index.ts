@@ -2,6 +2,7 @@ import type { ServerOptions } from '../../src/context';
 import { profiles } from '../../src/modules/profiles/profiles.tables';
 import { loadSampleCalls } from './calls';
 import { loadSampleChats } from './chats';
+import { loadSampleChatTools } from './chatTools';
 import { loadSampleDevotionals } from './devotionals';
 import { loadSampleHealth } from './health';
 import { loadSamplePeople } from './people';
@@ -14,6 +15,7 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
 
   const people = await loadSamplePeople(server);
   await loadSampleChats(server, people);
+  await loadSampleChatTools(server, people);
   await loadSampleCalls(server, people);
   await loadSamplePrices(server);
   await loadSampleDevotionals(server);
