@@ -1,7 +1,7 @@
-import { useNameText } from '@shared/i18n/useNameText';
 import { isDeletedProfile, type PublicProfile } from '@tapri/contract';
 import { useTranslation } from 'react-i18next';
 
+import { useNameText } from '@shared/i18n/useNameText';
 import { useSession } from '@shared/session/useSession';
 import { firstNameOf } from '@shared/utils/names';
 

@@ -1,7 +1,7 @@
-import { useNameText } from '@shared/i18n/useNameText';
 import { useTranslation } from 'react-i18next';
 
 import { useNameOf } from '@features/friends';
+import { useNameText } from '@shared/i18n/useNameText';
 import { useSession } from '@shared/session/useSession';
 
 import { memberOf } from '../store/chat';

@@ -1,4 +1,3 @@
-import { useReasons } from '../hooks/useReasons';
 import type { Case } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Note } from '@shared/components/Note';
 import { Text } from '@shared/components/Text';
 import { useDates } from '@shared/i18n/useDates';
 
+import { useReasons } from '../hooks/useReasons';
 import { useSettleCase } from '../hooks/useReports';
 import { EvidenceFile } from './EvidenceFile';
 
