@@ -1,15 +1,15 @@
-import path from 'node:path';
-
 import { sql } from 'drizzle-orm';
-import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
 
 import { describeError, type Logger } from '../config/logger';
+import { MIGRATIONS_FOLDER } from '../folders';
 import { memberRole } from './policies';
+import { pooledDrizzle } from './pooledDrizzle';
+import { withSetupLock } from './setupLock';
 
-const MIGRATIONS_FOLDER = path.join(__dirname, '../../drizzle');
 const CONNECT_TIMEOUT_MS = 10_000;
 
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
@@ -35,7 +35,7 @@ export interface Database {
 /** Connects, brings the schema up to date, and checks that the access rules are in force. */
 export async function openDatabase(url: string, logger: Logger): Promise<Database> {
   const pool = createPool(url, logger);
-  const owner = drizzle(pool);
+  const owner = pooledDrizzle(pool);
 
   const database: Database = {
     asOwner: owner,
@@ -49,7 +49,7 @@ export async function openDatabase(url: string, logger: Logger): Promise<Databas
     close: () => pool.end(),
   };
 
-  await migrate(owner, { migrationsFolder: MIGRATIONS_FOLDER });
+  await withSetupLock(url, () => migrate(owner, { migrationsFolder: MIGRATIONS_FOLDER }));
   await database.asMember('', assertRowSecurity);
 
   return database;
