@@ -1,3 +1,6 @@
+import type { RateLimiterAbstract } from 'rate-limiter-flexible';
+
+import type { Cluster } from './adapters/cluster';
 import type { Mail } from './adapters/mail';
 import type { MediaStore } from './adapters/mediaStore';
 import type { Sms } from './adapters/sms';
@@ -12,6 +15,7 @@ import type { Realtime } from './socket/realtime';
 export interface ServerOptions {
   database: Database;
   logger: Logger;
+  cluster: Cluster;
   mail: Mail;
   sms: Sms;
   rideProviders: RideProvider[];
@@ -26,6 +30,8 @@ export interface ServerOptions {
 }
 
 /** What the server hands to its modules. */
-export interface Context extends ServerOptions {
+export interface Context extends Omit<ServerOptions, 'rateLimits'> {
+  /** Each counts across all server processes. */
+  rateLimits: Record<keyof RateLimits, RateLimiterAbstract>;
   realtime: Realtime;
 }

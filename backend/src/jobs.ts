@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss';
 
 import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
+import { withSetupLock } from './db/setupLock';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
 
@@ -22,15 +23,22 @@ export async function startJobs(databaseUrl: string, options: ServerOptions): Pr
   const queue = new PgBoss({ connectionString: databaseUrl, max: 2 });
 
   queue.on('error', error => logger.error('job queue failed', describeError(error)));
-  await queue.start();
 
-  for (const [name, { cron, run }] of Object.entries(JOBS)) {
-    await queue.createQueue(name, { name, policy: 'stately' });
-    await queue.schedule(name, cron);
+  await withSetupLock(databaseUrl, async () => {
+    await queue.start();
+
+    for (const [name, { cron }] of Object.entries(JOBS)) {
+      await queue.createQueue(name, { name, policy: 'stately' });
+      await queue.schedule(name, cron);
+    }
+  });
+
+  for (const [name, { run }] of Object.entries(JOBS)) {
     await queue.work(name, async () => {
       // The next scheduled run is the retry. A thrown error would be stored, values and all.
-      await run(options).catch((error: unknown) =>
-        logger.error('job failed', { job: name, ...describeError(error) }),
+      await run(options).then(
+        () => logger.info('job done', { job: name }),
+        (error: unknown) => logger.error('job failed', { job: name, ...describeError(error) }),
       );
     });
   }

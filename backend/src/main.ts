@@ -1,37 +1,69 @@
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { createChosenStore } from './adapters/chosenStore';
+import { SINGLE_PROCESS } from './adapters/cluster';
 import { createSmtpMail } from './adapters/mail';
-import { createFolderStore } from './adapters/mediaStore';
+import { joinRedisCluster } from './adapters/redisCluster';
 import { createGatewaySms } from './adapters/sms';
 import { createOpenMeteo } from './adapters/weather';
 import { createLogger } from './config/logger';
 import { RATE_LIMITS } from './config/rateLimits';
-import { readSettings } from './config/settings';
+import { readSettings, type Settings } from './config/settings';
 import type { ServerOptions } from './context';
 import { openDatabase } from './db/database';
 import { exitWithReason } from './exit';
 import { startJobs } from './jobs';
+import { serveMetrics } from './metrics';
 import { RIDE_PROVIDERS } from './modules/rides/providers';
 import { createServer } from './server';
 
+const DRAIN_MS = 20_000;
+
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
+  const options = await connect(settings);
+  const { logger, database, cluster } = options;
+
+  const jobs = await startJobs(settings.DATABASE_URL, options);
+  const server = createServer(options);
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+
+  if (settings.METRICS_PORT) await serveMetrics(server, logger, settings.METRICS_PORT);
+  const port = await server.listen(settings.PORT, settings.HOST);
+  logger.info('listening', { host: settings.HOST, port });
+
+  async function drain(): Promise<string> {
+    await Promise.all([server.close(), jobs.stop({ timeout: DRAIN_MS / 2 })]);
+    // Redis goes last, so that the last commits are still announced.
+    await database.close();
+    await cluster.close();
+    return 'stopped';
+  }
+
+  await stopSignal;
+  logger.info('draining');
+  logger.info(await Promise.race([drain(), delay(DRAIN_MS, 'stopped with work unfinished')]));
+  logger.end().on('finish', () => process.exit());
+}
+
+async function connect(settings: Settings): Promise<ServerOptions> {
+  const { REDIS_URL, OPEN_METEO_URL } = settings;
   const logger = createLogger(settings.LOG_LEVEL, process.stdout);
 
-  const options: ServerOptions = {
+  return {
     database: await openDatabase(settings.DATABASE_URL, logger),
     logger,
+    cluster: REDIS_URL ? await joinRedisCluster(REDIS_URL, logger) : SINGLE_PROCESS,
     mail: createSmtpMail({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     sms: createGatewaySms({ url: settings.SMS_GATEWAY_URL, token: settings.SMS_GATEWAY_TOKEN }),
-    mediaStore: createFolderStore(settings.MEDIA_DIR),
+    mediaStore: createChosenStore(settings),
     rideProviders: RIDE_PROVIDERS,
-    weatherSource: settings.OPEN_METEO_URL ? createOpenMeteo(settings.OPEN_METEO_URL) : null,
+    weatherSource: OPEN_METEO_URL ? createOpenMeteo(OPEN_METEO_URL) : null,
     rateLimits: RATE_LIMITS,
     codeSecret: settings.CODE_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
   };
-
-  await startJobs(settings.DATABASE_URL, options);
-  const port = await createServer(options).listen(settings.PORT, settings.HOST);
-  logger.info('listening', { host: settings.HOST, port });
 }
 
 main().catch(exitWithReason);

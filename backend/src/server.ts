@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import http from 'node:http';
+import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { mapValues } from 'es-toolkit';
 import type { Router } from 'express';
 import { Server as SocketServer } from 'socket.io';
 
@@ -9,33 +10,64 @@ import { createApp } from './app';
 import type { Context, ServerOptions } from './context';
 import { acceptMembers } from './socket/gateway';
 import { createRealtime } from './socket/realtime';
+import { reconnectEveryone } from './socket/reconnect';
 
 const MAX_EVENT_BYTES = 256 * 1024;
+const MINUTE_MS = 60_000;
+
+const HTTP_TIMEOUTS = {
+  // Time for 100 MB over a slow mobile network.
+  requestTimeout: 30 * MINUTE_MS,
+  // Longer than a proxy's, which would otherwise send a request on a connection as it closes.
+  keepAliveTimeout: 3 * MINUTE_MS,
+};
 
 export interface Server {
+  http: HttpServer;
+  io: SocketServer;
   /** Resolves with the port, which the system picks when `port` is 0. */
   listen(port: number, host: string): Promise<number>;
+  /** Stops listening, sends phones away to reconnect, and waits for the requests under way. */
   close(): Promise<void>;
 }
 
 /** `entryRouters` are an entry's own additions, and see each request before the API does. */
 export function createServer(options: ServerOptions, entryRouters: Router[] = []): Server {
+  const { cluster } = options;
   const io = new SocketServer({
+    ...cluster.socketOptions,
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
   });
-  const context: Context = { ...options, realtime: createRealtime(io) };
-  const httpServer = http.createServer(createApp(context, entryRouters));
+  const context: Context = {
+    ...options,
+    rateLimits: mapValues(options.rateLimits, (limit, name) => cluster.createLimiter(limit, name)),
+    realtime: createRealtime(io),
+  };
+  const http = createHttpServer(HTTP_TIMEOUTS, createApp(context, entryRouters));
 
-  io.attach(httpServer);
+  io.attach(http);
   acceptMembers(io, context);
+  cluster.onEventsLost(() => reconnectEveryone(io.sockets));
 
   return {
+    http,
+    io,
     async listen(port, host) {
-      await once(httpServer.listen(port, host), 'listening');
-      return (httpServer.address() as AddressInfo).port;
+      await once(http.listen(port, host), 'listening');
+      return (http.address() as AddressInfo).port;
     },
-    close: () => io.close(),
+    async close() {
+      stopKeepingAlive(http);
+      await io.close();
+    },
   };
+}
+
+function stopKeepingAlive(http: HttpServer): void {
+  http.keepAliveTimeout = 1;
+  http.prependListener('request', (_request, response) =>
+    response.setHeader('Connection', 'close'),
+  );
 }

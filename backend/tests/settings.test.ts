@@ -27,3 +27,23 @@ test('an SMS gateway without TLS is refused', () => {
 test.each([undefined, ''])('a weather source set to %p is no source', OPEN_METEO_URL => {
   expect(readSettings({ ...COMPLETE, OPEN_METEO_URL }).OPEN_METEO_URL).toBeUndefined();
 });
+
+test.each([
+  ['DATABASE_URL', 'postgres://tapri@db.example.com/tapri'],
+  ['DATABASE_URL', 'postgres://tapri@db.example.com/tapri?sslmode=disable'],
+  ['REDIS_URL', 'redis://cache.example.com'],
+  ['S3_URL', 'http://files.example.com'],
+])('%s=%s is refused for lack of TLS', (setting, url) => {
+  expect(() => readSettings({ ...COMPLETE, [setting]: url })).toThrow(`${setting}: must`);
+});
+
+test.each([
+  'postgres://tapri@db.example.com/tapri?sslmode=verify-full',
+  'postgres:///tapri?host=/var/run/postgresql',
+])('the database %s is accepted', DATABASE_URL => {
+  expect(readSettings({ ...COMPLETE, DATABASE_URL })).toMatchObject({ DATABASE_URL });
+});
+
+test('half an S3 setup is named, not passed over for the folder', () => {
+  expect(() => readSettings({ ...COMPLETE, S3_BUCKET: 'tapri' })).toThrow('S3_URL: is missing');
+});

@@ -1,47 +1,84 @@
+import { pickBy } from 'es-toolkit';
+import { Client } from 'pg';
 import * as z from 'zod';
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]', '::1'];
 
 export function isLoopback(url: string): boolean {
   return LOOPBACK_HOSTS.includes(new URL(url).hostname);
 }
 
-const secureUrlSchema = z
-  .url({ protocol: /^https?$/, abort: true })
-  .refine(url => url.startsWith('https:') || isLoopback(url), 'must use https, except on loopback');
+/** An address with TLS, which only loopback may do without. */
+function secureUrlSchema(plain: 'http' | 'redis'): z.ZodURL {
+  return z
+    .url({ protocol: new RegExp(`^${plain}s?$`), abort: true })
+    .refine(
+      url => url.startsWith(`${plain}s:`) || isLoopback(url),
+      `must use ${plain}s, except on loopback`,
+    );
+}
 
-const storageSettingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  MEDIA_DIR: z.string().min(1),
+function isSecureDatabase(url: string): boolean {
+  const { host, ssl } = new Client(url);
+
+  return Boolean(ssl) || LOOPBACK_HOSTS.includes(host) || host.startsWith('/');
+}
+
+const portSchema = z.coerce.number().int().min(1).max(65_535);
+const secretSchema = z.string().min(32, 'must have at least 32 characters');
+
+const folderSchema = z.object({ MEDIA_DIR: z.string() });
+
+const s3Schema = z.object({
+  S3_URL: secureUrlSchema('http'),
+  S3_BUCKET: z.string(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string(),
+  S3_SECRET_ACCESS_KEY: z.string(),
 });
 
-const settingsSchema = storageSettingsSchema.extend({
+const databaseSchema = z.object({
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, abort: true })
+    .refine(isSecureDatabase, 'must have ?sslmode=verify-full, except on loopback'),
+});
+
+const serverSchema = databaseSchema.extend({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(1).max(65_535).default(4000),
+  PORT: portSchema.default(4000),
+  METRICS_PORT: portSchema.optional(),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
-  CODE_SECRET: z.string().min(32, 'must have at least 32 characters'),
+  REDIS_URL: secureUrlSchema('redis').optional(),
+  CODE_SECRET: secretSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().min(1),
-  SMS_GATEWAY_URL: secureUrlSchema,
-  SMS_GATEWAY_TOKEN: z.string().min(1),
-  OPEN_METEO_URL: z.preprocess(url => url || undefined, secureUrlSchema.optional()),
+  MAIL_FROM: z.string(),
+  SMS_GATEWAY_URL: secureUrlSchema('http'),
+  SMS_GATEWAY_TOKEN: z.string(),
+  OPEN_METEO_URL: secureUrlSchema('http').optional(),
 });
 
-export function readSettings(environment: NodeJS.ProcessEnv): z.infer<typeof settingsSchema> {
-  return read(settingsSchema, environment);
+export type S3Settings = z.infer<typeof s3Schema>;
+export type StoreSettings = S3Settings | z.infer<typeof folderSchema>;
+export type Settings = z.infer<typeof serverSchema> & StoreSettings;
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  return read(serverSchema, environment);
 }
 
 /** The few settings that operator commands need. */
 export function readStorageSettings(
   environment: NodeJS.ProcessEnv,
-): z.infer<typeof storageSettingsSchema> {
-  return read(storageSettingsSchema, environment);
+): z.infer<typeof databaseSchema> & StoreSettings {
+  return read(databaseSchema, environment);
 }
 
-/** Throws one error that names every setting that is missing or wrong. */
-function read<Settings>(schema: z.ZodType<Settings>, environment: NodeJS.ProcessEnv): Settings {
-  const settings = schema.safeParse(environment, {
+/** Throws one error that names every setting that is missing or wrong. An empty one is unset. */
+function read<Own>(schema: z.ZodType<Own>, environment: NodeJS.ProcessEnv): Own & StoreSettings {
+  const given = pickBy(environment, Boolean);
+  const usesS3 = Object.keys(s3Schema.shape).some(name => name in given);
+
+  const settings = schema.and(usesS3 ? s3Schema : folderSchema).safeParse(given, {
     error: issue => (issue.input === undefined ? 'is missing' : undefined),
   });
   if (settings.success) return settings.data;

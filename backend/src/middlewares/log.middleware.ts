@@ -1,8 +1,12 @@
-import type { IRoute, RequestHandler } from 'express';
+import type { IRoute, Request, RequestHandler } from 'express';
 
 import type { Logger } from '../config/logger';
 
-/** Logs the route's pattern and never the address, which can hold a search or a location. */
+/** The route's pattern and never the address, which can hold a search or a location. */
+export function routeOf(request: Request): string | undefined {
+  return (request.route as IRoute | undefined)?.path;
+}
+
 export function logRequests(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startedAt = performance.now();
@@ -10,7 +14,7 @@ export function logRequests(logger: Logger): RequestHandler {
     response.on('finish', () => {
       logger.http('request', {
         method: request.method,
-        route: (request.route as IRoute | undefined)?.path,
+        route: routeOf(request),
         status: response.statusCode,
         ms: Math.round(performance.now() - startedAt),
       });

@@ -1,21 +1,25 @@
 import type { Request, RequestHandler } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator } from 'express-rate-limit';
+import type { RateLimiterAbstract, RateLimiterRes } from 'rate-limiter-flexible';
 
-import type { RateLimit } from '../config/rateLimits';
 import { Refusal } from '../errors';
 
 /** Counts requests by `keyOf`, or by the caller's address when there is none. */
-export function limitRate(limit: RateLimit, keyOf?: (request: Request) => string): RequestHandler {
-  return rateLimit({
-    limit: limit.count,
-    windowMs: limit.seconds * 1000,
-    keyGenerator: keyOf,
-    standardHeaders: true,
-    legacyHeaders: false,
-    handler: (_request, _response, next) => next(new Refusal('rate_limited')),
-  });
+export function limitRate(limiter: RateLimiterAbstract, keyOf = addressOf): RequestHandler {
+  return async (request, response, next) => {
+    await limiter.consume(keyOf(request)).catch(({ msBeforeNext }: RateLimiterRes) => {
+      response.set('Retry-After', String(Math.ceil(msBeforeNext / 1000)));
+      throw new Refusal('rate_limited');
+    });
+    next();
+  };
 }
 
-export function limitPerMember(limit: RateLimit): RequestHandler {
-  return limitRate(limit, request => request.session.account_id);
+export function limitPerMember(limiter: RateLimiterAbstract): RequestHandler {
+  return limitRate(limiter, request => request.session.account_id);
+}
+
+/** An IPv6 caller has a whole subnet to send from, which counts as one address. */
+function addressOf(request: Request): string {
+  return ipKeyGenerator(request.ip ?? '');
 }

@@ -1,4 +1,3 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import type { Context } from '../context';
@@ -13,8 +12,7 @@ type MemberSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap,
 
 /** Lets signed-in members connect, and serves their events. */
 export function acceptMembers(io: Server, context: Context): void {
-  const { count, seconds } = context.rateLimits.eventsPerMember;
-  const limiter = new RateLimiterMemory({ points: count, duration: seconds });
+  const limiter = context.rateLimits.eventsPerMember;
 
   const handlers: EventHandlers = {
     ...messagesEvents(context),
