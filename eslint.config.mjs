@@ -90,6 +90,5 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  { files: ['backend/mini-apps/**/*.js'], languageOptions: { globals: globals.browser } },
   { files: JEST_TESTS, extends: [jest.configs['flat/recommended']] },
 );

@@ -36,6 +36,7 @@ module.exports = {
     {
       displayName: 'backend',
       roots: ['<rootDir>/backend/tests', '<rootDir>/test/sync'],
+      testPathIgnorePatterns: ['<rootDir>/backend/tests/cluster'],
       resolver: '<rootDir>/backend/tests/support/resolver.js',
       transform: {
         '/(backend|contract|node_modules)/.+\\.[jt]s$': [

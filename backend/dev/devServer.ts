@@ -2,6 +2,7 @@ import cors from 'cors';
 import { mapValues } from 'es-toolkit';
 import { Router } from 'express';
 
+import { SINGLE_PROCESS } from '../src/adapters/cluster';
 import { createFolderStore } from '../src/adapters/mediaStore';
 import { createLogger } from '../src/config/logger';
 import { RATE_LIMITS } from '../src/config/rateLimits';
@@ -12,6 +13,7 @@ import { createServer } from '../src/server';
 import { createScratchDatabase } from './databases';
 import { allowFramedMiniApps } from './framing';
 import { createInbox, inboxRouter, type Inbox } from './inbox';
+import { miniAppScriptsRouter } from './miniAppScripts';
 import { devSettings } from './settings';
 import { fakeWeather } from './weather';
 
@@ -45,6 +47,7 @@ export async function startDevServer(
   const options: ServerOptions = {
     database,
     logger,
+    cluster: SINGLE_PROCESS,
     mail: inbox,
     sms: inbox,
     rideProviders: RIDE_PROVIDERS,
@@ -58,7 +61,12 @@ export async function startDevServer(
   await prepare?.(options);
 
   const allowPreview = Router().use(cors({ origin: PREVIEW_ORIGIN, maxAge: 600 }));
-  const server = createServer(options, [allowPreview, allowFramedMiniApps(), inboxRouter(inbox)]);
+  const server = createServer(options, [
+    allowPreview,
+    allowFramedMiniApps(),
+    miniAppScriptsRouter(),
+    inboxRouter(inbox),
+  ]);
 
   return {
     ...options,

@@ -26,6 +26,7 @@ import { ridesRouter } from './modules/rides/rides.router';
 import { starsRouter } from './modules/stars/stars.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
 import { weatherRouter } from './modules/weather/weather.router';
+import { probesRouter } from './probes';
 
 const MAX_BODY_SIZE = '256kb';
 
@@ -38,7 +39,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(express.json({ limit: MAX_BODY_SIZE }));
 
   // Open to anyone.
-  app.get('/healthz', (_request, response) => response.sendStatus(204));
+  app.use(probesRouter(context));
   app.use(authRouter(context));
   app.use(miniAppPagesRouter());
 

@@ -7,7 +7,7 @@ import { tilesCommand } from './tiles.command';
 import { withOwner } from './withOwner';
 
 new Command('tapri')
-  .description('Operator commands. They need the settings DATABASE_URL and MEDIA_DIR.')
+  .description('Operator commands. They need DATABASE_URL, and MEDIA_DIR or the S3 settings.')
   .addCommand(tilesCommand(withOwner))
   .addCommand(pricesCommand(withOwner))
   .addCommand(devotionalsCommand(withOwner))

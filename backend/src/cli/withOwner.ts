@@ -1,4 +1,5 @@
-import { createFolderStore, type MediaStore } from '../adapters/mediaStore';
+import { createChosenStore } from '../adapters/chosenStore';
+import type { MediaStore } from '../adapters/mediaStore';
 import { createLogger } from '../config/logger';
 import { readStorageSettings } from '../config/settings';
 import { openDatabase, type Queries } from '../db/database';
@@ -19,7 +20,7 @@ export const withOwner: WithOwner = async work => {
   try {
     await work({
       db: database.asOwner,
-      mediaStore: createFolderStore(settings.MEDIA_DIR),
+      mediaStore: createChosenStore(settings),
       print: line => process.stdout.write(`${line}\n`),
     });
   } finally {

@@ -9,13 +9,14 @@ export function anonymous() {
   return request(server.url);
 }
 
-export function httpWith(token: string) {
-  return request.agent(server.url).auth(token, { type: 'bearer' });
+export function httpWith(token: string, { url, ca } = server) {
+  return request.agent(url).ca(ca).auth(token, { type: 'bearer' });
 }
 
 /** One connected device. It records every event that the server sends it. */
-export async function connectWith(token: unknown) {
-  const socket = io(server.url, {
+export async function connectWith(token: unknown, { url, ca } = server) {
+  const socket = io(url, {
+    ca,
     transports: ['websocket'],
     auth: { token },
     forceNew: true,

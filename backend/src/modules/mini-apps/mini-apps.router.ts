@@ -1,13 +1,10 @@
-import path from 'node:path';
-
 import express, { Router } from 'express';
 import { contentSecurityPolicy } from 'helmet';
 
 import { wholeList } from '../../db/rows';
+import { MINI_APPS_FOLDER } from '../../folders';
 import { refuseUnknownRoute } from '../../middlewares/error.middleware';
 import { MINI_APPS } from './mini-apps.data';
-
-const PAGES_FOLDER = path.join(__dirname, '../../../mini-apps');
 
 /** The pages load only their own files, and can send nothing anywhere. */
 const pagePolicy = contentSecurityPolicy({
@@ -23,7 +20,7 @@ const pagePolicy = contentSecurityPolicy({
 
 /** Open to anyone, because the in-app browser carries no token. */
 export function miniAppPagesRouter(): Router {
-  return Router().use('/apps', pagePolicy, express.static(PAGES_FOLDER), refuseUnknownRoute);
+  return Router().use('/apps', pagePolicy, express.static(MINI_APPS_FOLDER), refuseUnknownRoute);
 }
 
 export function miniAppsRouter(): Router {
