@@ -35,6 +35,8 @@ export const ERRORS = {
   not_a_photo: { status: 400, message: "That file isn't a photo we can use." },
   file_too_large: { status: 413, message: 'File too large' },
   upload_failed: { status: 500, message: "The upload didn't finish." },
+  storage_full: { status: 409, message: 'Your files fill your 20 GB. Delete some to send more.' },
+  storage_unavailable: { status: 503, message: "We can't store files right now. Try again later." },
   invalid_range: { status: 416, message: 'The file has no such part.' },
 
   empty_message: { status: 400, message: 'Write something first.' },

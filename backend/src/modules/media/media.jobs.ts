@@ -2,7 +2,7 @@ import { eq, lte } from 'drizzle-orm';
 
 import type { ServerOptions } from '../../context';
 import { NOW } from '../../db/columns';
-import type { Queries } from '../../db/database';
+import type { Database, Queries } from '../../db/database';
 import { isStillReferenced } from '../../db/rows';
 import { removeBytes } from './media.service';
 import { attachments } from './media.tables';
@@ -18,6 +18,14 @@ export async function purgeUnusedFiles({ database, mediaStore }: ServerOptions):
       if (await deleteUnlessUsed(db, id)) await removeBytes(mediaStore, id);
     });
   }
+}
+
+/** Hands an upload that failed to the next purge. From now on it takes none of its owner's room. */
+export async function abandonUpload({ asOwner }: Database, id: string): Promise<void> {
+  await asOwner
+    .update(attachments)
+    .set({ purge_at: attachments.created_at })
+    .where(eq(attachments.id, id));
 }
 
 /** Foreign keys decide what is in use, so no table that uses files can be overlooked. */

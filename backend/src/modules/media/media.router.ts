@@ -3,23 +3,16 @@ import { Router } from 'express';
 
 import type { Context } from '../../context';
 import { limitPerMember } from '../../middlewares/rateLimit.middleware';
-import { receiveFile, sendFile, sendSmallVersion } from './media.http';
-import { getAttachment, recordUpload, storeFile } from './media.service';
-import { inScratchFolder } from './scratchFolder';
+import { sendFile, sendSmallVersion } from './media.http';
+import { getAttachment } from './media.service';
+import { acceptUpload } from './upload.http';
 
-export function mediaRouter({ mediaStore, rateLimits }: Context): Router {
+export function mediaRouter(context: Context): Router {
+  const { mediaStore, rateLimits } = context;
   const router = Router();
 
   router.post('/media', limitPerMember(rateLimits.uploadsPerMember), async (request, response) => {
-    const attachment = await inScratchFolder(async folder => {
-      const incoming = await receiveFile(request, response, folder);
-
-      return storeFile(mediaStore, incoming, file =>
-        request.asMember(me => recordUpload(me, file)),
-      );
-    });
-
-    response.json(attachment);
+    response.json(await acceptUpload(request, response, context));
   });
 
   router.get('/media/:file', async (request, response) => {

@@ -11,6 +11,7 @@ import type { MediaStore } from '../../adapters/mediaStore';
 import { firstOrNotFound, isAnyOf } from '../../db/rows';
 import { attachments } from './media.tables';
 import { prepareFile } from './prepare';
+import { assertRoomFor } from './quota.service';
 import { inScratchFolder } from './scratchFolder';
 
 export const attachmentFields = omit(getTableColumns(attachments), [
@@ -66,6 +67,7 @@ export function storeFile(
 }
 
 export async function recordUpload(me: Actor, attachment: Attachment): Promise<void> {
+  await assertRoomFor(me, attachment.size_bytes);
   await me.db.insert(attachments).values({ ...attachment, owner_id: me.id });
 }
 
