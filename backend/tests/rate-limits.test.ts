@@ -1,13 +1,15 @@
 import { range } from 'es-toolkit';
 
 import { LOOSE_RATE_LIMITS } from '../dev/devServer';
-import { aMember, aPhoneNumber } from './support/builders';
+import { aMember, aPhoneNumber, requestCode, verifyCode } from './support/builders';
 import { anonymous } from './support/clients';
-import { withServer } from './support/server';
+import { captureLogs } from './support/logs';
+import { server, withServer } from './support/server';
 
 const TWO_AN_HOUR = { count: 2, seconds: 3600 };
 
 withServer({
+  logger: captureLogs().logger,
   rateLimits: {
     ...LOOSE_RATE_LIMITS,
     codesPerIdentifier: TWO_AN_HOUR,
@@ -53,4 +55,27 @@ test("socket events are limited across a member's devices", async () => {
   await Promise.all([phone.ask('presence.ping'), phone.ask('presence.ping')]);
 
   expect((await tablet.ask('presence.ping')).error.code).toBe('rate_limited');
+});
+
+describe('a gateway that fails', () => {
+  async function askInVain(identifier) {
+    jest.spyOn(server.inbox, 'send').mockRejectedValueOnce(new Error('The gateway is down.'));
+    await askForCode(identifier).expect(502);
+  }
+
+  test('uses up none of the codes that one may ask for', async () => {
+    const number = aPhoneNumber();
+    await askInVain(number);
+    await askInVain(number);
+
+    expect((await askForCode(number)).status).toBe(204);
+  });
+
+  test('leaves the code that did arrive working', async () => {
+    const number = aPhoneNumber();
+    const code = await requestCode(number);
+    await askInVain(number);
+
+    expect((await verifyCode(number, code)).body).toHaveProperty('token');
+  });
 });

@@ -27,12 +27,12 @@ export async function issueCode(context: Context, identifier: string): Promise<v
     expires_at: minutesFromNow(CODE_LIFETIME_MINUTES),
   };
 
+  // A code that could not be sent must not replace one that was.
+  await deliverCode(context, identifier, code);
   await context.database.asOwner
     .insert(signInCodes)
     .values({ identifier, ...fresh })
     .onConflictDoUpdate({ target: signInCodes.identifier, set: fresh });
-
-  await deliverCode(context, identifier, code);
 }
 
 export async function redeemCode(context: Context, attempt: CodeAttempt): Promise<void> {
@@ -79,7 +79,7 @@ async function checkCode(db: Queries, identifier: string, hash: string): Promise
 }
 
 async function deliverCode(
-  { mail, sms, logger }: Context,
+  { mail, sms, logger, rateLimits }: Context,
   to: string,
   code: string,
 ): Promise<void> {
@@ -90,6 +90,7 @@ async function deliverCode(
     else await sms.send({ to, text });
   } catch (error) {
     logger.error('sign-in code not sent', describeError(error));
+    await rateLimits.codesPerIdentifier.reward(to);
     throw new Refusal('code_not_sent');
   }
 }
