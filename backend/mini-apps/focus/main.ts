@@ -1,5 +1,5 @@
-import { find, show } from '../shared/page.js';
-import { atStartOf, lengthOf, nextAfter, startOrPause, timeLeft } from './timer.js';
+import { find, show } from '../shared/page';
+import { atStartOf, lengthOf, nextAfter, startOrPause, timeLeft, type Timer } from './timer';
 
 const TICK_MS = 250;
 const CHIME_HERTZ = 880;
@@ -10,8 +10,7 @@ const lengthButtons = find('#lengths', HTMLElement).querySelectorAll('button');
 
 let timer = atStartOf({ focusMinutes: 25, round: 1, isBreak: false });
 
-/** @param {import('./timer.js').Timer} next */
-function update(next) {
+function update(next: Timer): void {
   timer = next;
 
   const leftMs = timeLeft(timer, Date.now());
@@ -29,7 +28,7 @@ function update(next) {
   }
 }
 
-function chime() {
+function chime(): void {
   const tone = new OscillatorNode(audio, { frequency: CHIME_HERTZ });
   const volume = new GainNode(audio);
   const end = audio.currentTime + CHIME_SECONDS;
@@ -40,7 +39,7 @@ function chime() {
   tone.stop(end);
 }
 
-function tick() {
+function tick(): void {
   const isOver = timeLeft(timer, Date.now()) === 0;
 
   if (isOver) chime();

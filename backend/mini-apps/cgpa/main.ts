@@ -1,11 +1,11 @@
-import { brokenRule, find, show } from '../shared/page.js';
-import { averageOf, creditsIn, isHalfFilled } from './grades.js';
+import { brokenRule, find, show } from '../shared/page';
+import { averageOf, creditsIn, isHalfFilled, type Result } from './grades';
 
 const SUBJECTS_AT_START = 4;
 
 const subjects = find('#subjects', HTMLElement);
 
-function addSubject() {
+function addSubject(): void {
   const copy = document.importNode(find('#subject', HTMLTemplateElement).content, true);
   const row = find('.row', HTMLElement, copy);
 
@@ -16,7 +16,7 @@ function addSubject() {
   subjects.append(row);
 }
 
-function answer() {
+function answer(): Record<'cgpa' | 'sgpa' | 'detail', string> {
   const rule = brokenRule();
   if (rule) return { cgpa: '–', sgpa: '–', detail: rule };
 
@@ -33,8 +33,7 @@ function answer() {
   return { cgpa: averageOf(all), sgpa: averageOf(semester), detail: describe(all) };
 }
 
-/** @param {import('./grades.js').Result[]} results */
-function describe(results) {
+function describe(results: Result[]): string {
   if (results.some(isHalfFilled)) return "A half-filled row isn't counted.";
 
   const credits = creditsIn(results);

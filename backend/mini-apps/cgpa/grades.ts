@@ -1,16 +1,15 @@
-/** @typedef {{ credits: number, points: number }} Result A field that is still empty is NaN. */
+/** A field that is still empty is NaN. */
+export interface Result {
+  credits: number;
+  points: number;
+}
 
-/** @param {Result[]} results */
-export function creditsIn(results) {
+export function creditsIn(results: Result[]): number {
   return results.filter(isComplete).reduce((sum, { credits }) => sum + credits, 0);
 }
 
-/**
- * The mean of the grade points, weighted by credits, to two decimals.
- *
- * @param {Result[]} results
- */
-export function averageOf(results) {
+/** The mean of the grade points, weighted by credits, to two decimals. */
+export function averageOf(results: Result[]): string {
   const credits = creditsIn(results);
   if (credits === 0) return '–';
 
@@ -20,12 +19,10 @@ export function averageOf(results) {
   return (Math.round((earned * 100) / credits) / 100).toFixed(2);
 }
 
-/** @param {Result} result */
-export function isHalfFilled({ credits, points }) {
+export function isHalfFilled({ credits, points }: Result): boolean {
   return Number.isNaN(credits) !== Number.isNaN(points);
 }
 
-/** @param {Result} result */
-function isComplete({ credits, points }) {
+function isComplete({ credits, points }: Result): boolean {
   return !Number.isNaN(credits) && !Number.isNaN(points);
 }

@@ -1,7 +1,7 @@
-import { brokenRule, find, show } from '../shared/page.js';
-import { judgeAttendance } from './attendance.js';
+import { brokenRule, find, show } from '../shared/page';
+import { judgeAttendance, type Judgement } from './attendance';
 
-function answer() {
+function answer(): Judgement {
   const rule = brokenRule();
   if (rule) return { verdict: 'Check your numbers', detail: rule };
 

@@ -1,18 +1,16 @@
-/**
- * @template {Element} Kind
- * @param {string} selector
- * @param {new () => Kind} kind
- * @param {ParentNode} parent
- */
-export function find(selector, kind, parent = document) {
+export function find<Kind extends Element>(
+  selector: string,
+  kind: new () => Kind,
+  parent: ParentNode = document,
+): Kind {
   const element = parent.querySelector(selector);
   if (!(element instanceof kind)) throw new Error(`The page has no ${selector}.`);
 
   return element;
 }
 
-/** @param {Record<string, string>} texts What each element should say, by its id. */
-export function show(texts) {
+/** `texts` holds what each element should say, by its id. */
+export function show(texts: Record<string, string>): void {
   for (const [id, text] of Object.entries(texts)) {
     const element = find(`#${id}`, HTMLElement);
 
@@ -22,6 +20,6 @@ export function show(texts) {
 }
 
 /** The rule of the first field that breaks its own. Each field states that in its `title`. */
-export function brokenRule() {
+export function brokenRule(): string | null | undefined {
   return document.querySelector('input:invalid')?.getAttribute('title');
 }

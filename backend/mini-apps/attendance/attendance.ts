@@ -1,8 +1,16 @@
 // Shares are counted in hundredths of a percent, so that every step is exact.
 const WHOLE = 10_000;
 
-/** @param {{ held: number, attended: number, needed: number }} record `needed` is a percentage. */
-export function judgeAttendance({ held, attended, needed }) {
+interface Attendance {
+  held: number;
+  attended: number;
+  /** A percentage. */
+  needed: number;
+}
+
+export type Judgement = Record<'verdict' | 'detail', string>;
+
+export function judgeAttendance({ held, attended, needed }: Attendance): Judgement {
   if (attended > held) {
     return { verdict: 'Check your numbers', detail: "You can't attend more than were held." };
   }
@@ -32,7 +40,6 @@ export function judgeAttendance({ held, attended, needed }) {
   };
 }
 
-/** @param {number} count */
-function classes(count) {
+function classes(count: number): string {
   return count === 1 ? '1 class' : `${count} classes`;
 }
