@@ -4,6 +4,7 @@ import { loadSampleChats } from './chats';
 import { loadSampleDevotionals } from './devotionals';
 import { loadSampleHealth } from './health';
 import { loadSamplePeople } from './people';
+import { loadSamplePosts } from './posts';
 import { loadSamplePrices } from './prices';
 
 /** Fills a database that has no members yet, and leaves any other alone. */
@@ -15,4 +16,5 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
   await loadSamplePrices(server);
   await loadSampleDevotionals(server);
   await loadSampleHealth(server, people);
+  await loadSamplePosts(server, people);
 }

@@ -2,12 +2,14 @@ import { Command } from 'commander';
 
 import { exitWithReason } from '../exit';
 import { devotionalsCommand } from './devotionals.command';
+import { moderatorsCommand } from './moderators.command';
 import { pricesCommand } from './prices.command';
 import { tilesCommand } from './tiles.command';
 import { withOwner } from './withOwner';
 
 new Command('tapri')
   .description('Operator commands. They need DATABASE_URL, and MEDIA_DIR or the S3 settings.')
+  .addCommand(moderatorsCommand(withOwner))
   .addCommand(tilesCommand(withOwner))
   .addCommand(pricesCommand(withOwner))
   .addCommand(devotionalsCommand(withOwner))
