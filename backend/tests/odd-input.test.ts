@@ -7,8 +7,10 @@ import { ZodType } from 'zod';
 
 import { cursorQuerySchema } from '../src/db/cursor';
 import { aChat, aMember } from './support/builders';
-import { aPhoto, upload } from './support/files';
-import { oddInputFor } from './support/oddInput';
+import { aPhoto, aVideo, upload } from './support/files';
+import { logPeriod } from './support/health';
+import { damaged, oddInputFor } from './support/oddInput';
+import { anUploadedPhoto, comment, publish } from './support/posts';
 import { ROUTES } from './support/routes';
 import { withServer } from './support/server';
 
@@ -29,11 +31,17 @@ beforeEach(() => SCHEMAS.forEach(schema => jest.spyOn(schema, 'parse').mockClear
 async function aMemberWithThings() {
   const { asha, bilal, chat, ashaPhone, bilalPhone } = await aChat();
   const group = { kind: 'group', title: 'Goa Plan', member_ids: [bilal.id] };
+  const { body: post } = await publish(asha, 'moment', [], { text: 'Sunrise' }).expect(200);
+  await asha.http.patch('/me').send({ cycle_tracking: true });
+
   const things = await Promise.all([
+    post,
+    comment(bilal, post),
+    logPeriod(asha).then(({ body }) => body),
     aMember(),
     ashaPhone.send(chat, 'Chai?'),
     bilalPhone.send(chat, 'Coming'),
-    upload(asha, await aPhoto(8, 8).toBuffer()),
+    anUploadedPhoto(asha),
     asha.http
       .post('/conversations')
       .send(group)
@@ -96,6 +104,33 @@ test.each(Object.entries(contract.CLIENT_EVENTS))(
     await fc.assert(property, RUNS);
   },
 );
+
+test('a damaged upload form is never the fault of the server', async () => {
+  const { http } = await aMember();
+  const form = Buffer.from(
+    '--b\r\nContent-Disposition: form-data; name="name"\r\n\r\nnotes\r\n' +
+      '--b\r\nContent-Disposition: form-data; name="file"; filename="a.txt"\r\n\r\nhi\r\n--b--\r\n',
+  );
+
+  const property = fc.asyncProperty(damaged(form), async bytes => {
+    const answer = await http.post('/media').type('multipart/form-data; boundary=b').send(bytes);
+
+    expect(answer.status).toBeLessThan(500);
+  });
+
+  await fc.assert(property, RUNS);
+});
+
+test('a damaged photo or video is still stored', async () => {
+  const asha = await aMember();
+  const files = fc.oneof(damaged(await aPhoto(8, 8).toBuffer()), damaged(await aVideo()));
+
+  const property = fc.asyncProperty(files, async bytes => {
+    expect(await upload(asha, bytes)).toHaveProperty('id');
+  });
+
+  await fc.assert(property, RUNS);
+});
 
 test('every route refuses a body over the limit', async () => {
   const { http } = await aMember();

@@ -74,3 +74,16 @@ export function oddInputFor(schemas, ids: string[]) {
 
   return fc.oneof({ arbitrary: valid, weight: 4 }, { arbitrary: spoiled, weight: 3 }, junk);
 }
+
+/** The given bytes with a few of them changed, and sometimes cut short. */
+export function damaged(original: Buffer) {
+  const place = fc.nat(original.length - 1).noBias();
+  const changes = fc.array(fc.tuple(place, fc.nat(255)), { maxLength: 3 });
+
+  return fc.tuple(changes, fc.option(place, { freq: 2, nil: undefined })).map(([bytes, end]) => {
+    const copy = Buffer.from(original);
+    for (const [index, byte] of bytes) copy[index] = byte;
+
+    return copy.subarray(0, end);
+  });
+}

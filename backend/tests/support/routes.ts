@@ -1,5 +1,5 @@
-import { RATE_LIMITS } from '../../src/config/rateLimits';
 import { createApp } from '../../src/app';
+import { RATE_LIMITS } from '../../src/config/rateLimits';
 
 function routesOf(router) {
   return router.stack.flatMap(({ route, handle }) => {

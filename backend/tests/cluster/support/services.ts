@@ -70,19 +70,22 @@ export async function startCaddy(upstreams) {
   const folder = aFolder();
   const url = `https://localhost:${await freePort()}`;
 
-  await startProgram(['caddy', 'run', '--config', path.join(__dirname, '../../../Caddyfile')], {
-    readyWords: 'certificate obtained',
-    env: {
-      XDG_CONFIG_HOME: folder,
-      XDG_DATA_HOME: folder,
-      CADDY_OPTIONS: 'default_bind 127.0.0.1\nlocal_certs\nauto_https disable_redirects',
-      TAPRI_DOMAIN: url,
-      TAPRI_UPSTREAMS: upstreams.map(upstream => upstream.url).join(' '),
+  const program = await startProgram(
+    ['caddy', 'run', '--config', path.join(__dirname, '../../../Caddyfile')],
+    {
+      readyWords: 'certificate obtained',
+      env: {
+        XDG_CONFIG_HOME: folder,
+        XDG_DATA_HOME: folder,
+        CADDY_OPTIONS: 'default_bind 127.0.0.1\nlocal_certs\nauto_https disable_redirects',
+        TAPRI_DOMAIN: url,
+        TAPRI_UPSTREAMS: upstreams.map(upstream => upstream.url).join(' '),
+      },
     },
-  });
+  );
 
   const ca = await readFile(path.join(folder, 'caddy/pki/authorities/local/root.crt'), 'utf8');
   await eventually(() => request(url).get('/readyz').ca(ca).expect(204));
 
-  return { url, ca };
+  return { ...program, url, ca };
 }
