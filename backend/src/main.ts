@@ -48,7 +48,7 @@ async function main(): Promise<void> {
 }
 
 async function connect(settings: Settings): Promise<ServerOptions> {
-  const { REDIS_URL, OPEN_METEO_URL } = settings;
+  const { REDIS_URL, OPEN_METEO_URL, TURN_URLS, TURN_SECRET } = settings;
   const logger = createLogger(settings.LOG_LEVEL, process.stdout);
 
   return {
@@ -63,6 +63,7 @@ async function connect(settings: Settings): Promise<ServerOptions> {
     rateLimits: RATE_LIMITS,
     codeSecret: settings.CODE_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
+    turn: TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET } : undefined,
   };
 }
 

@@ -8,6 +8,8 @@ import { Server as SocketServer } from 'socket.io';
 
 import { createApp } from './app';
 import type { Context, ServerOptions } from './context';
+import { watchCallDeadlines } from './modules/calls/deadlines.service';
+import { withPushes } from './modules/notifications/notifications.socket';
 import { acceptMembers } from './socket/gateway';
 import { createRealtime } from './socket/realtime';
 import { reconnectEveryone } from './socket/reconnect';
@@ -43,13 +45,14 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
   const context: Context = {
     ...options,
     rateLimits: mapValues(options.rateLimits, (limit, name) => cluster.createLimiter(limit, name)),
-    realtime: createRealtime(io),
+    realtime: withPushes(createRealtime(io), io, options),
   };
   const http = createHttpServer(HTTP_TIMEOUTS, createApp(context, entryRouters));
 
   io.attach(http);
   acceptMembers(io, context);
   cluster.onEventsLost(() => reconnectEveryone(io.sockets));
+  const stopWatchingCalls = watchCallDeadlines(context);
 
   return {
     http,
@@ -60,7 +63,7 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     },
     async close() {
       stopKeepingAlive(http);
-      await io.close();
+      await Promise.all([stopWatchingCalls(), io.close()]);
     },
   };
 }

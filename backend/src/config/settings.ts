@@ -27,6 +27,11 @@ function isSecureDatabase(url: string): boolean {
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 const secretSchema = z.string().min(32, 'must have at least 32 characters');
 
+const turnUrlsSchema = z
+  .string()
+  .transform(urls => urls.split(',').map(url => url.trim()))
+  .pipe(z.array(z.string().regex(/^(stun|turn)s?:[^\s/]+$/, 'must look like turn:host:3478')));
+
 const folderSchema = z.object({ MEDIA_DIR: z.string() });
 
 const s3Schema = z.object({
@@ -43,20 +48,27 @@ const databaseSchema = z.object({
     .refine(isSecureDatabase, 'must have ?sslmode=verify-full, except on loopback'),
 });
 
-const serverSchema = databaseSchema.extend({
-  HOST: z.string().default('127.0.0.1'),
-  PORT: portSchema.default(4000),
-  METRICS_PORT: portSchema.optional(),
-  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
-  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
-  REDIS_URL: secureUrlSchema('redis').optional(),
-  CODE_SECRET: secretSchema,
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string(),
-  SMS_GATEWAY_URL: secureUrlSchema('http'),
-  SMS_GATEWAY_TOKEN: z.string(),
-  OPEN_METEO_URL: secureUrlSchema('http').optional(),
-});
+const serverSchema = databaseSchema
+  .extend({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: portSchema.default(4000),
+    METRICS_PORT: portSchema.optional(),
+    TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
+    REDIS_URL: secureUrlSchema('redis').optional(),
+    CODE_SECRET: secretSchema,
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string(),
+    SMS_GATEWAY_URL: secureUrlSchema('http'),
+    SMS_GATEWAY_TOKEN: z.string(),
+    OPEN_METEO_URL: secureUrlSchema('http').optional(),
+    TURN_URLS: turnUrlsSchema.optional(),
+    TURN_SECRET: secretSchema.optional(),
+  })
+  .refine(settings => !settings.TURN_URLS === !settings.TURN_SECRET, {
+    path: ['TURN_SECRET'],
+    error: 'must be set together with TURN_URLS',
+  });
 
 export type S3Settings = z.infer<typeof s3Schema>;
 export type StoreSettings = S3Settings | z.infer<typeof folderSchema>;

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { CallsProvider } from '@features/calls';
 import { ChatsProvider } from '@features/chats';
 import { HealthProvider } from '@features/vitals';
 import { DialogsProvider } from '@shared/components/Dialogs';
@@ -29,9 +30,11 @@ export function SessionProviders({ session, children }: Props): ReactNode {
     <SessionContext value={session}>
       <PersistQueryClientProvider client={session.queryClient} persistOptions={persistOptions}>
         <ChatsProvider>
-          <HealthProvider>
-            <DialogsProvider>{children}</DialogsProvider>
-          </HealthProvider>
+          <CallsProvider>
+            <HealthProvider>
+              <DialogsProvider>{children}</DialogsProvider>
+            </HealthProvider>
+          </CallsProvider>
         </ChatsProvider>
       </PersistQueryClientProvider>
     </SessionContext>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PersonRow } from '@features/friends';
+import { FriendList, PersonRow } from '@features/friends';
 import { Header } from '@shared/components/Header';
 import { IconBadge } from '@shared/components/IconBadge';
 import { IconButton } from '@shared/components/IconButton';
@@ -9,7 +9,6 @@ import { ListRow } from '@shared/components/ListRow';
 import { Screen } from '@shared/components/Screen';
 import type { ScreenProps } from '@shared/navigation/routes';
 
-import { FriendList } from '../components/FriendList';
 import { useOpenDirectChat } from '../hooks/useStartChat';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode {

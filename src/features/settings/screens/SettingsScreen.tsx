@@ -10,10 +10,12 @@ import { ListRow } from '@shared/components/ListRow';
 import { RowGroup } from '@shared/components/RowGroup';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
+import { useAppNavigation } from '@shared/navigation/routes';
 import { useAccount, useOwnProfile } from '@shared/session/useSession';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const account = useAccount();
   const dialogs = useDialogs();
   const profile = useOwnProfile();
@@ -37,6 +39,11 @@ export function SettingsScreen(): ReactNode {
         </RowGroup>
         <ModerationRow />
         <RowGroup>
+          <ListRow
+            title={t('notifications.title')}
+            leading={<Icon name="notifications" color="secondary" />}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
           <ListRow
             title={t('settings.signOut')}
             leading={<Icon name="logout" color="secondary" />}

@@ -2,11 +2,9 @@ import { MAX_GROUP_MEMBERS } from '@tapri/contract';
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { PersonRow } from '@features/friends';
+import { FriendList, PersonRow } from '@features/friends';
 import { Icon } from '@shared/components/Icon';
 import { useToast } from '@shared/components/Toast';
-
-import { FriendList } from '../FriendList';
 
 interface Props {
   pickedIds: string[];
