@@ -14,8 +14,8 @@ export async function registerToken(member) {
 }
 
 /** A phone that listens for the member's pushes. */
-export async function openChannel(member, token?) {
-  const socket = io(server.url + PUSH_CHANNEL, {
+export async function openChannel(member, token?, { url } = server) {
+  const socket = io(url + PUSH_CHANNEL, {
     auth: { token: token ?? (await registerToken(member)) },
     transports: ['websocket'],
     reconnection: false,

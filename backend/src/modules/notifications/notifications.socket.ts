@@ -1,4 +1,4 @@
-import { PUSH_CHANNEL } from '@tapri/contract';
+import { PUSH_CHANNEL, type EventPayload, type ServerEvent } from '@tapri/contract';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import { actAs } from '../../actor';
@@ -6,6 +6,7 @@ import { describeError } from '../../config/logger';
 import type { ServerOptions } from '../../context';
 import { Refusal } from '../../errors';
 import type { Realtime } from '../../socket/realtime';
+import { reconnectEveryone } from '../../socket/reconnect';
 import { PUSH_TRIGGERS, pushesSince, type Pushes } from './pushes.service';
 import { findDevice, type RegisteredDevice } from './tokens.service';
 
@@ -23,7 +24,7 @@ type Channel = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, List
 export function withPushes(
   realtime: Realtime,
   io: Server,
-  { database, logger }: ServerOptions,
+  { database, logger, cluster }: ServerOptions,
 ): Realtime {
   const channels = io.of(PUSH_CHANNEL);
 
@@ -57,21 +58,30 @@ export function withPushes(
     findDevice(database, channel.handshake.auth.token).catch(() => channel.conn.close());
   });
 
+  function pushHere<Event extends ServerEvent>(
+    memberIds: string[],
+    event: Event,
+    payload: EventPayload<Event>,
+  ): void {
+    const trigger = PUSH_TRIGGERS[event];
+
+    for (const memberId of memberIds) {
+      channels.adapter.rooms.get(memberId)?.forEach(channelId => {
+        const channel = channels.sockets.get(channelId);
+        if (channel && trigger) send(channel as Channel, trigger(payload, memberId));
+      });
+    }
+  }
+
+  const pushEverywhere = cluster.everywhere('push', pushHere);
+  cluster.onEventsLost(() => reconnectEveryone(channels));
+
   return {
     ...realtime,
 
     emit(memberIds, event, payload) {
       realtime.emit(memberIds, event, payload);
-
-      const trigger = PUSH_TRIGGERS[event];
-      if (!trigger) return;
-
-      for (const memberId of memberIds) {
-        channels.adapter.rooms.get(memberId)?.forEach(channelId => {
-          const channel = channels.sockets.get(channelId);
-          if (channel) send(channel as Channel, trigger(payload, memberId));
-        });
-      }
+      if (PUSH_TRIGGERS[event]) pushEverywhere(memberIds, event, payload);
     },
 
     disconnectSession(sessionId) {
