@@ -54,9 +54,25 @@ export async function joinRedisCluster(url: string, logger: Logger): Promise<Clu
     };
   };
 
+  const lossListeners: (() => void)[] = [];
+  // Processes find Redis again one after another, and one report covers them all.
+  const reportLoss = debounce(
+    () => lossListeners.forEach(listener => listener()),
+    2 * RETRY_EVERY_MS,
+  );
+
+  subscriber.on('ready', reportLoss);
+  publisher.on('ready', everywhere('events-lost', reportLoss));
+
+  // The pings find a connection that died silently, and report an outage that goes on.
+  const checks = setInterval(() => {
+    Promise.all([publisher.ping(), subscriber.ping()]).catch(reportLoss);
+  }, CHECK_EVERY_MS);
+
   return {
     socketOptions: { adapter: createAdapter(publisher, subscriber, { key: 'tapri' }) },
     everywhere,
+    onEventsLost: listener => lossListeners.push(listener),
 
     createLimiter: (limit, name) =>
       new RateLimiterRedis({
@@ -67,20 +83,8 @@ export async function joinRedisCluster(url: string, logger: Logger): Promise<Clu
         insuranceLimiter: SINGLE_PROCESS.createLimiter(limit, name),
       }),
 
-    onEventsLost(listener) {
-      // Processes find Redis again one after another, and one call covers them all.
-      const report = debounce(listener, 2 * RETRY_EVERY_MS);
-
-      subscriber.on('ready', report);
-      publisher.on('ready', everywhere('events-lost', report));
-
-      // The pings find a connection that died silently, and report an outage that goes on.
-      setInterval(() => {
-        Promise.all([publisher.ping(), subscriber.ping()]).catch(report);
-      }, CHECK_EVERY_MS).unref();
-    },
-
     async close() {
+      clearInterval(checks);
       await Promise.all([publisher.quit(), subscriber.quit()]).catch(noop);
     },
   };

@@ -2,7 +2,9 @@ import { range } from 'es-toolkit';
 import PgBoss from 'pg-boss';
 
 import { aMember } from '../support/builders';
+import { accept, dial } from '../support/calls';
 import { connectWith, httpWith } from '../support/clients';
+import { openChannel, registerToken } from '../support/pushes';
 import { server } from '../support/server';
 import { aChatAcross, cluster, withCluster } from './support/cluster';
 import { eventually } from './support/programs';
@@ -36,6 +38,29 @@ test.each([
   await ashaPhone.ask(sent, { conversation_id: chat.id });
 
   expect((await arrival).profile_id).toBe(asha.id);
+});
+
+test('a call rings, is answered and is signalled across processes', async () => {
+  const { asha, bilal, chat, ashaPhone, bilalPhone } = await aChatAcross();
+  const [ring, offer] = [nextEvent(bilalPhone, 'call.ring'), nextEvent(ashaPhone, 'call.offer')];
+  const description = { type: 'offer', sdp: 'v=0' };
+
+  await dial(ashaPhone, chat);
+  const call = await accept(bilalPhone, await ring);
+  await bilalPhone.ask('call.offer', { call_id: call.id, to: asha.id, description });
+
+  expect(await offer).toMatchObject({ from: bilal.id, description });
+});
+
+test('a push reaches a channel on the other process, once', async () => {
+  const { bilal, chat, ashaPhone } = await aChatAcross();
+  const channel = await openChannel(bilal, await registerToken(bilal), cluster.processes[1]);
+  const earlier = await channel.received('chat');
+
+  await ashaPhone.send(chat, 'Chai?');
+
+  const pushes = (await channel.received('chat')).slice(earlier.length);
+  expect(pushes).toMatchObject([{ unread: [{ preview: 'Chai?' }] }]);
 });
 
 test("signing out closes the session's socket on the other process", async () => {
