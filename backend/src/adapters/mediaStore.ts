@@ -24,8 +24,13 @@ export function createFolderStore(folder: string): MediaStore {
 
   return {
     async write(key, bytes) {
-      await mkdir(path.dirname(pathOf(key)), { recursive: true, mode: 0o700 });
-      await pipeline(bytes, createWriteStream(pathOf(key), { flush: true }));
+      try {
+        await mkdir(path.dirname(pathOf(key)), { recursive: true, mode: 0o700 });
+        await pipeline(bytes, createWriteStream(pathOf(key), { flush: true }));
+      } finally {
+        // A source left open would keep its space on a disk that is already full.
+        bytes.destroy();
+      }
     },
 
     async read(key, range) {
