@@ -4,6 +4,7 @@ import type { Device } from '@shared/device/types';
 import { createPushChannel } from '@shared/services/pushChannel';
 
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
+import { version } from '../../../package.json';
 import { SERVER_URL } from '../serverUrl';
 import { calling, createCallAudio } from './calling';
 import { DatePicker } from './DatePicker';
@@ -30,6 +31,7 @@ export function createBrowserDevice(): Device {
     network,
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock: () => !hour12 },
+    info: { name: 'Browser preview', appVersion: version },
     clipboard: { copy: text => void navigator.clipboard.writeText(text) },
     haptics: { tick: () => undefined },
     pickers,

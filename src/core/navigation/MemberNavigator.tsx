@@ -29,9 +29,18 @@ import {
   VisitorsScreen,
 } from '@features/posts';
 import { PricesScreen } from '@features/prices';
-import { MemberProfileScreen } from '@features/profile';
+import { EditProfileScreen, MemberProfileScreen } from '@features/profile';
 import { RidesScreen } from '@features/rides';
-import { SettingsScreen } from '@features/settings';
+import {
+  AboutScreen,
+  BlockedMembersScreen,
+  DeleteAccountScreen,
+  DevicesScreen,
+  DownloadDataScreen,
+  PrivacyScreen,
+  SettingsScreen,
+  StoredDataScreen,
+} from '@features/settings';
 import { UpdateScreen } from '@features/updates';
 import {
   CheckInScreen,
@@ -86,6 +95,14 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="DownloadData" component={DownloadDataScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="StoredData" component={StoredDataScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
         <Stack.Screen name="Prices" component={PricesScreen} />
