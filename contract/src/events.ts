@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { callClientEvents, callServerEvents } from './calls';
-import { conversationRevisionSchema, receiptSchema } from './chats';
+import { chatArrangementSchema, conversationRevisionSchema, receiptSchema } from './chats';
 import { emptySchema, idParamsSchema, idSchema, timeSchema } from './common';
 import { otherMemberSchema } from './friends';
 import {
@@ -26,6 +26,7 @@ const clientEvents = {
   delivered: { input: messageMarkSchema, result: emptySchema },
   read: { input: messageMarkSchema, result: emptySchema },
   typing: { input: z.object({ conversation_id: idSchema }), result: emptySchema },
+  'conversation.arrange': { input: chatArrangementSchema, result: emptySchema },
   'presence.ping': { input: emptySchema.nullish(), result: emptySchema },
 };
 

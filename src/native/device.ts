@@ -22,6 +22,7 @@ import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
+import { recorder } from './recorder';
 import { secureStore } from './secureStore';
 import { Video } from './Video';
 import { WebView } from './WebView';
@@ -38,6 +39,7 @@ export function createNativeDevice(serverUrl: string): Device {
     haptics,
     pickers,
     files,
+    recorder,
     Video,
     secureStore,
     storage: createAsyncStorage('tapri'),

@@ -9,10 +9,12 @@ import { SERVER_URL } from '../serverUrl';
 import { calling, createCallAudio } from './calling';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { onIncomingLink } from './incomingLinks';
 import { locator } from './locator';
 import { createShade } from './notifications';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
+import { recorder } from './recorder';
 import { watchLifecycle, watchNetwork } from './status';
 import { secureStore, storage } from './storage';
 import { Video } from './Video';
@@ -36,6 +38,7 @@ export function createBrowserDevice(): Device {
     haptics: { tick: () => undefined },
     pickers,
     files,
+    recorder,
     Video,
     secureStore,
     storage,
@@ -52,6 +55,7 @@ export function createBrowserDevice(): Device {
       open,
       openApp: app => open(app.url),
       shareText: text => navigator.clipboard.writeText(text),
+      onIncoming: onIncomingLink,
     },
     locator,
     PinMap,

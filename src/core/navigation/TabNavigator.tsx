@@ -9,6 +9,7 @@ import { CallsScreen, useUnseenCallCount } from '@features/calls';
 import { ChatsScreen, useUnreadChatCount } from '@features/chats';
 import { ClipsScreen } from '@features/clips';
 import { HomeScreen } from '@features/home';
+import { useOpenInvites } from '@features/invites';
 import { MomentsScreen } from '@features/moments';
 import { Icon, type IconName } from '@shared/components/Icon';
 import type { TabRoutes } from '@shared/navigation/routes';
@@ -21,6 +22,8 @@ export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const unreadChats = useUnreadChatCount();
   const missedCalls = useUnseenCallCount();
+
+  useOpenInvites();
 
   return (
     <Tabs.Navigator

@@ -23,6 +23,7 @@ export const attachmentFields = omit(getTableColumns(attachments), [
 export interface IncomingFile {
   path: string;
   name: string;
+  waveform?: number[];
 }
 
 export function smallKeyOf(id: string): string {
@@ -50,6 +51,7 @@ export function storeFile(
       width: null,
       height: null,
       duration_s: null,
+      waveform: facts.kind === 'audio' ? (incoming.waveform ?? null) : null,
       ...facts,
     };
 
