@@ -15,14 +15,8 @@ import { createRealtime } from './socket/realtime';
 import { reconnectEveryone } from './socket/reconnect';
 
 const MAX_EVENT_BYTES = 256 * 1024;
-const MINUTE_MS = 60_000;
-
-const HTTP_TIMEOUTS = {
-  // Time for 100 MB over a slow mobile network.
-  requestTimeout: 30 * MINUTE_MS,
-  // Longer than a proxy's, which would otherwise send a request on a connection as it closes.
-  keepAliveTimeout: 3 * MINUTE_MS,
-};
+// Time for 100 MB over a slow mobile network.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 export interface Server {
   http: HttpServer;
@@ -47,7 +41,10 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     rateLimits: mapValues(options.rateLimits, (limit, name) => cluster.createLimiter(limit, name)),
     realtime: withPushes(createRealtime(io), io, options),
   };
-  const http = createHttpServer(HTTP_TIMEOUTS, createApp(context, entryRouters));
+  const http = createHttpServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    createApp(context, entryRouters),
+  );
 
   io.attach(http);
   acceptMembers(io, context);

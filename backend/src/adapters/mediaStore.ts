@@ -13,6 +13,7 @@ export interface ByteRange {
 /** Holds files' bytes. The server makes every key; none comes from a member. */
 export interface MediaStore {
   write(key: string, bytes: Readable): Promise<void>;
+  /** Rejects with the code `ENOENT` when there is no such key. */
   read(key: string, range?: ByteRange): Promise<Readable>;
   /** Does nothing when there is no such key. */
   remove(key: string): Promise<void>;

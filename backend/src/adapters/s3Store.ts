@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-import { S3 } from '@aws-sdk/client-s3';
+import { NoSuchKey, S3 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 
 import type { S3Settings } from '../config/settings';
@@ -41,7 +41,7 @@ export function createS3Store(settings: S3Settings): MediaStore {
 
     async read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
-      const { Body } = await client.getObject({ Bucket, Key, Range });
+      const { Body } = await client.getObject({ Bucket, Key, Range }).catch(nameMissingKey);
 
       return Body as Readable;
     },
@@ -50,4 +50,8 @@ export function createS3Store(settings: S3Settings): MediaStore {
       await client.deleteObject({ Bucket, Key });
     },
   };
+}
+
+function nameMissingKey(error: unknown): never {
+  throw error instanceof NoSuchKey ? Object.assign(error, { code: 'ENOENT' }) : error;
 }

@@ -34,7 +34,7 @@ export function testMediaStore(store: () => MediaStore) {
 
     await store().remove(key);
 
-    await expect(store().read(key)).rejects.toThrow();
+    await expect(store().read(key)).rejects.toHaveProperty('code', 'ENOENT');
   });
 
   test('removing what is not there does nothing', async () => {
