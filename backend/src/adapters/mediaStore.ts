@@ -13,6 +13,7 @@ export interface ByteRange {
 /** Holds files' bytes. The server makes every key; none comes from a member. */
 export interface MediaStore {
   write(key: string, bytes: Readable): Promise<void>;
+  /** Rejects with the code `ENOENT` when there is no such key. */
   read(key: string, range?: ByteRange): Promise<Readable>;
   /** Does nothing when there is no such key. */
   remove(key: string): Promise<void>;
@@ -24,8 +25,13 @@ export function createFolderStore(folder: string): MediaStore {
 
   return {
     async write(key, bytes) {
-      await mkdir(path.dirname(pathOf(key)), { recursive: true, mode: 0o700 });
-      await pipeline(bytes, createWriteStream(pathOf(key), { flush: true }));
+      try {
+        await mkdir(path.dirname(pathOf(key)), { recursive: true, mode: 0o700 });
+        await pipeline(bytes, createWriteStream(pathOf(key), { flush: true }));
+      } finally {
+        // A source left open would keep its space on a disk that is already full.
+        bytes.destroy();
+      }
     },
 
     async read(key, range) {
