@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import http from 'node:http';
+import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { mapValues } from 'es-toolkit';
 import type { Router } from 'express';
 import { Server as SocketServer } from 'socket.io';
 
@@ -11,37 +12,62 @@ import { watchCallDeadlines } from './modules/calls/deadlines.service';
 import { withPushes } from './modules/notifications/notifications.socket';
 import { acceptMembers } from './socket/gateway';
 import { createRealtime } from './socket/realtime';
+import { reconnectEveryone } from './socket/reconnect';
 
 const MAX_EVENT_BYTES = 256 * 1024;
+// Time for 100 MB over a slow mobile network.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 export interface Server {
+  http: HttpServer;
+  io: SocketServer;
   /** Resolves with the port, which the system picks when `port` is 0. */
   listen(port: number, host: string): Promise<number>;
+  /** Stops listening, sends phones away to reconnect, and waits for the requests under way. */
   close(): Promise<void>;
 }
 
 /** `entryRouters` are an entry's own additions, and see each request before the API does. */
 export function createServer(options: ServerOptions, entryRouters: Router[] = []): Server {
+  const { cluster } = options;
   const io = new SocketServer({
+    ...cluster.socketOptions,
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
   });
-  const context: Context = { ...options, realtime: withPushes(createRealtime(io), io, options) };
-  const httpServer = http.createServer(createApp(context, entryRouters));
+  const context: Context = {
+    ...options,
+    rateLimits: mapValues(options.rateLimits, (limit, name) => cluster.createLimiter(limit, name)),
+    realtime: withPushes(createRealtime(io), io, options),
+  };
+  const http = createHttpServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    createApp(context, entryRouters),
+  );
 
-  io.attach(httpServer);
+  io.attach(http);
   acceptMembers(io, context);
+  cluster.onEventsLost(() => reconnectEveryone(io.sockets));
   const stopWatchingCalls = watchCallDeadlines(context);
 
   return {
+    http,
+    io,
     async listen(port, host) {
-      await once(httpServer.listen(port, host), 'listening');
-      return (httpServer.address() as AddressInfo).port;
+      await once(http.listen(port, host), 'listening');
+      return (http.address() as AddressInfo).port;
     },
     async close() {
-      await stopWatchingCalls();
-      await io.close();
+      stopKeepingAlive(http);
+      await Promise.all([stopWatchingCalls(), io.close()]);
     },
   };
+}
+
+function stopKeepingAlive(http: HttpServer): void {
+  http.keepAliveTimeout = 1;
+  http.prependListener('request', (_request, response) =>
+    response.setHeader('Connection', 'close'),
+  );
 }

@@ -1,14 +1,11 @@
-import path from 'node:path';
-
 import { languageQuerySchema } from '@tapri/contract';
 import express, { Router } from 'express';
 import { contentSecurityPolicy } from 'helmet';
 
 import { wholeList } from '../../db/rows';
+import { MINI_APPS_FOLDER } from '../../folders';
 import { refuseUnknownRoute } from '../../middlewares/error.middleware';
 import { listMiniApps } from './mini-apps.service';
-
-const PAGES_FOLDER = path.join(__dirname, '../../../mini-apps');
 
 /** The pages load only their own files, and can send nothing anywhere. */
 const pagePolicy = contentSecurityPolicy({
@@ -24,7 +21,7 @@ const pagePolicy = contentSecurityPolicy({
 
 /** Open to anyone, because the in-app browser carries no token. */
 export function miniAppPagesRouter(): Router {
-  return Router().use('/apps', pagePolicy, express.static(PAGES_FOLDER), refuseUnknownRoute);
+  return Router().use('/apps', pagePolicy, express.static(MINI_APPS_FOLDER), refuseUnknownRoute);
 }
 
 export function miniAppsRouter(): Router {
