@@ -1,4 +1,5 @@
 import { judgeAttendance } from '../mini-apps/attendance/attendance';
+import { WORDS } from '../mini-apps/attendance/words';
 import { averageOf } from '../mini-apps/cgpa/grades';
 import { atStartOf, nextAfter, startOrPause, timeLeft } from '../mini-apps/focus/timer';
 import { aMember, itemsOf } from './support/builders';
@@ -34,7 +35,7 @@ describe('attendance', () => {
     [39, 40, 100, '100% is out of reach'],
     [41, 40, 75, 'Check your numbers'],
   ])('%i of %i, needing %i percent: %s', (attended, held, needed, verdict) => {
-    expect(judgeAttendance({ attended, held, needed }).verdict).toBe(verdict);
+    expect(judgeAttendance({ attended, held, needed }, WORDS.en).verdict).toBe(verdict);
   });
 });
 

@@ -3,40 +3,40 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Attendance</title>
+    <title data-text="title"></title>
     <link rel="stylesheet" href="../shared/style.css" />
     <script type="module" src="main.js"></script>
   </head>
   <body>
     <main>
       <section class="card">
-        <h1>How many classes can I miss?</h1>
+        <h1 data-text="question"></h1>
         <div class="row">
           <label>
-            Classes held
+            <span data-text="held"></span>
             <input
               id="held"
               type="number"
               inputmode="numeric"
               min="1"
               max="9999"
-              title="Classes held is a whole number from 1 to 9,999."
+              data-title="heldRule"
             />
           </label>
           <label>
-            You attended
+            <span data-text="attended"></span>
             <input
               id="attended"
               type="number"
               inputmode="numeric"
               min="0"
               max="9999"
-              title="Classes attended is a whole number from 0 to 9,999."
+              data-title="attendedRule"
             />
           </label>
         </div>
         <label>
-          Attendance you need (%)
+          <span data-text="needed"></span>
           <input
             id="needed"
             type="number"
@@ -45,7 +45,7 @@
             max="100"
             step="0.01"
             value="75"
-            title="The attendance you need is from 1 to 100, with two decimals at most."
+            data-title="neededRule"
           />
         </label>
       </section>

@@ -1,9 +1,12 @@
-import { brokenRule, find, show } from '../shared/page';
+import { brokenRule, find, language, show, translate } from '../shared/page';
 import { judgeAttendance, type Judgement } from './attendance';
+import { WORDS } from './words';
+
+const words = WORDS[language];
 
 function answer(): Judgement {
   const rule = brokenRule();
-  if (rule) return { verdict: 'Check your numbers', detail: rule };
+  if (rule) return { verdict: words.check, detail: rule };
 
   const record = {
     held: find('#held', HTMLInputElement).valueAsNumber,
@@ -11,11 +14,12 @@ function answer(): Judgement {
     needed: find('#needed', HTMLInputElement).valueAsNumber,
   };
   if (Object.values(record).some(Number.isNaN)) {
-    return { verdict: 'Can you skip it?', detail: 'Fill in your classes so far to find out.' };
+    return { verdict: words.ask, detail: words.fillIn };
   }
 
-  return judgeAttendance(record);
+  return judgeAttendance(record, words);
 }
 
+translate(words.page);
 document.addEventListener('input', () => show(answer()));
 show(answer());

@@ -25,16 +25,16 @@
       </section>
 
       <section class="card">
-        <h2>This semester's subjects</h2>
+        <h2 data-text="semester"></h2>
         <div id="subjects" class="stack"></div>
-        <button id="add">Add a subject</button>
+        <button id="add" data-text="add"></button>
       </section>
 
       <section class="card">
-        <h2>Earlier semesters, if any</h2>
+        <h2 data-text="earlier"></h2>
         <div id="earlier" class="row">
           <label>
-            Credits so far
+            <span data-text="creditsSoFar"></span>
             <input
               name="credits"
               type="number"
@@ -42,11 +42,11 @@
               min="0"
               max="999"
               step="any"
-              title="Credits so far are from 0 to 999."
+              data-title="creditsSoFarRule"
             />
           </label>
           <label>
-            CGPA so far
+            <span data-text="cgpaSoFar"></span>
             <input
               name="points"
               type="number"
@@ -54,19 +54,19 @@
               min="0"
               max="10"
               step="any"
-              title="A CGPA is from 0 to 10."
+              data-title="cgpaSoFarRule"
             />
           </label>
         </div>
       </section>
 
-      <p class="hint">If your college uses other letters, pick the grade by its points.</p>
+      <p class="hint" data-text="hint"></p>
     </main>
 
     <template id="subject">
-      <div class="row" role="group" aria-label="Subject">
+      <div class="row" role="group" data-label="subject">
         <label>
-          Credits
+          <span data-text="credits"></span>
           <input
             name="credits"
             type="number"
@@ -74,13 +74,13 @@
             min="0"
             max="40"
             step="any"
-            title="A subject has from 0 to 40 credits."
+            data-title="creditsRule"
           />
         </label>
         <label>
-          Grade
+          <span data-text="grade"></span>
           <select name="points">
-            <option value="">Pick</option>
+            <option value="" data-text="pick"></option>
             <option value="10">O · 10</option>
             <option value="9">A+ · 9</option>
             <option value="8">A · 8</option>
@@ -91,7 +91,7 @@
             <option value="0">F · 0</option>
           </select>
         </label>
-        <button class="remove" aria-label="Remove this subject">×</button>
+        <button class="remove" data-label="remove">×</button>
       </div>
     </template>
   </body>

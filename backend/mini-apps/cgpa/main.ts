@@ -1,8 +1,10 @@
-import { brokenRule, find, show } from '../shared/page';
+import { brokenRule, find, language, show, translate } from '../shared/page';
 import { averageOf, creditsIn, isHalfFilled, type Result } from './grades';
+import { WORDS } from './words';
 
 const SUBJECTS_AT_START = 4;
 
+const words = WORDS[language];
 const subjects = find('#subjects', HTMLElement);
 
 function addSubject(): void {
@@ -14,6 +16,7 @@ function addSubject(): void {
     show(answer());
   });
   subjects.append(row);
+  translate(words.page);
 }
 
 function answer(): Record<'cgpa' | 'sgpa' | 'detail', string> {
@@ -34,10 +37,10 @@ function answer(): Record<'cgpa' | 'sgpa' | 'detail', string> {
 }
 
 function describe(results: Result[]): string {
-  if (results.some(isHalfFilled)) return "A half-filled row isn't counted.";
+  if (results.some(isHalfFilled)) return words.halfFilled;
 
   const credits = creditsIn(results);
-  return credits > 0 ? `Credits counted: ${credits}` : 'Fill in your credits and grades.';
+  return credits > 0 ? words.counted(credits) : words.fillIn;
 }
 
 for (let count = 0; count < SUBJECTS_AT_START; count++) addSubject();

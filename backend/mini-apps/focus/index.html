@@ -3,17 +3,17 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Focus timer</title>
+    <title data-text="title"></title>
     <link rel="stylesheet" href="../shared/style.css" />
     <link rel="stylesheet" href="style.css" />
     <script type="module" src="main.js"></script>
   </head>
   <body>
     <main>
-      <div id="lengths" class="row" role="group" aria-label="Length of a round">
-        <button value="15">15 min</button>
-        <button value="25">25 min</button>
-        <button value="50">50 min</button>
+      <div id="lengths" class="row" role="group" data-label="length">
+        <button value="15" data-text="short"></button>
+        <button value="25" data-text="medium"></button>
+        <button value="50" data-text="long"></button>
       </div>
 
       <section class="hero">
@@ -28,15 +28,12 @@
       </section>
 
       <div class="row">
-        <button id="reset">Reset</button>
+        <button id="reset" data-text="reset"></button>
         <button id="toggle" class="primary"></button>
-        <button id="skip">Skip</button>
+        <button id="skip" data-text="skip"></button>
       </div>
 
-      <p class="hint">
-        The timer keeps counting while your phone is locked, but it chimes only while you can see
-        it.
-      </p>
+      <p class="hint" data-text="hint"></p>
     </main>
   </body>
 </html>

@@ -1,10 +1,12 @@
-import { find, show } from '../shared/page';
+import { find, language, show, translate } from '../shared/page';
 import { atStartOf, lengthOf, nextAfter, startOrPause, timeLeft, type Timer } from './timer';
+import { WORDS } from './words';
 
 const TICK_MS = 250;
 const CHIME_HERTZ = 880;
 const CHIME_SECONDS = 2;
 
+const words = WORDS[language];
 const audio = new AudioContext();
 const lengthButtons = find('#lengths', HTMLElement).querySelectorAll('button');
 
@@ -17,9 +19,9 @@ function update(next: Timer): void {
   const seconds = Math.ceil(leftMs / 1000);
 
   show({
-    phase: timer.isBreak ? 'Take a break' : `Focus · round ${timer.round}`,
+    phase: timer.isBreak ? words.takeBreak : words.focus(timer.round),
     clock: `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
-    toggle: timer.endsAt === null ? 'Start' : 'Pause',
+    toggle: timer.endsAt === null ? words.start : words.pause,
   });
   find('#ring', SVGElement).setAttribute('stroke-dasharray', `${leftMs / lengthOf(timer)} 1`);
 
@@ -60,5 +62,6 @@ for (const button of lengthButtons) {
   });
 }
 
+translate(words.page);
 tick();
 setInterval(tick, TICK_MS);

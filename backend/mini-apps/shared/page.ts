@@ -1,3 +1,5 @@
+export const language = new URLSearchParams(location.search).get('lang') === 'hi' ? 'hi' : 'en';
+
 export function find<Kind extends Element>(
   selector: string,
   kind: new () => Kind,
@@ -22,4 +24,17 @@ export function show(texts: Record<string, string>): void {
 /** The rule of the first field that breaks its own. Each field states that in its `title`. */
 export function brokenRule(): string | null | undefined {
   return document.querySelector('input:invalid')?.getAttribute('title');
+}
+
+/** Fills in the words that the page's `data-text`, `data-title` and `data-label` name. */
+export function translate(words: Record<string, string>): void {
+  document.documentElement.lang = language;
+
+  for (const element of document.querySelectorAll<HTMLElement>('*')) {
+    const { text, title, label } = element.dataset;
+
+    if (text) element.textContent = words[text] ?? text;
+    if (title) element.title = words[title] ?? title;
+    if (label) element.ariaLabel = words[label] ?? label;
+  }
 }

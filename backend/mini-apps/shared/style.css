@@ -42,6 +42,10 @@ h2 {
   text-transform: uppercase;
 }
 
+:is(h1, h2):lang(hi) {
+  letter-spacing: normal;
+}
+
 main,
 .card,
 .stack {
@@ -68,7 +72,7 @@ main,
   font-size: 1.75rem;
   font-weight: 800;
   font-variant-numeric: tabular-nums;
-  line-height: 1.2;
+  line-height: 1.3;
 }
 
 .hint,
