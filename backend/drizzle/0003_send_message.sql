@@ -57,16 +57,26 @@ BEGIN
     END IF;
   END IF;
 
+  IF draft.card ->> 'kind' = 'split' THEN
+    PERFORM FROM jsonb_to_recordset(draft.card -> 'shares') AS shares (profile_id uuid)
+    WHERE profile_id <> ALL (recipients);
+    IF FOUND THEN
+      RETURN json_build_object('refusal', 'not_in_chat');
+    END IF;
+  END IF;
+
   UPDATE conversations SET revision = revision + 1, active_at = next_sent_at(active_at)
   WHERE id = chat.id
   RETURNING * INTO chat;
 
   INSERT INTO messages (
     conversation_id, sender_id, client_id, sent_at, revision,
-    body, reply_to_id, attachment_id, post_id)
+    body, reply_to_id, attachment_id, post_id,
+    card, forwarded)
   VALUES (
     chat.id, sender, draft.client_id, chat.active_at, chat.revision,
-    nullif(draft.body, ''), draft.reply_to_id, draft.attachment_id, draft.post_id)
+    nullif(draft.body, ''), draft.reply_to_id, draft.attachment_id, draft.post_id,
+    draft.card, draft.forwarded IS TRUE)
   ON CONFLICT (sender_id, client_id) DO NOTHING
   RETURNING * INTO message;
 

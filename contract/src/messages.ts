@@ -1,12 +1,28 @@
 import * as z from 'zod';
 
+import { cardSchema } from './cards';
 import { idSchema, textSchema, timeSchema } from './common';
 import { refuseAs } from './errors';
 import { attachmentSchema } from './media';
+import type { Share } from './splits';
 
 export const MESSAGE_PAGE_SIZE = 50;
 export const EDIT_WINDOW_MINUTES = 15;
 export const DELETE_WINDOW_MINUTES = 24 * 60;
+export const REACTIONS = [
+  '👍',
+  '❤️',
+  '😂',
+  '😮',
+  '😢',
+  '🙏',
+  '😍',
+  '🔥',
+  '🎉',
+  '💯',
+  '☕',
+  '👎',
+] as const;
 
 const MAX_BODY_LENGTH = 4096;
 
@@ -28,8 +44,9 @@ export const newMessageSchema = z
     reply_to_id: idSchema.nullish(),
     attachment_id: idSchema.nullish(),
     post_id: idSchema.nullish(),
+    card: cardSchema.nullish(),
   })
-  .refine(({ body, attachment_id, post_id }) => body || attachment_id || post_id, {
+  .refine(({ body, attachment_id, post_id, card }) => body || attachment_id || post_id || card, {
     ...refuseAs('empty_message'),
     path: ['body'],
   });
@@ -38,6 +55,29 @@ export const messageIdSchema = z.object({ message_id: idSchema });
 export const messageEditSchema = messageIdSchema.extend({ body: bodySchema });
 export const messageDeletionSchema = messageIdSchema.extend({ scope: z.enum(['me', 'everyone']) });
 export const messageMarkSchema = messageIdSchema.extend({ conversation_id: idSchema });
+export const messageForwardSchema = messageIdSchema.extend({
+  conversation_id: idSchema,
+  client_id: idSchema,
+});
+
+/** What one member has put on a message: a reaction and, on a split, that their share is paid. */
+const responseSchema = z.object({
+  profile_id: idSchema,
+  emoji: z.string().nullable(),
+  paid: z.boolean(),
+});
+
+/** What is left out stays as it was. A null `emoji` takes the reaction back. */
+export const responseChangeSchema = messageIdSchema.extend({
+  emoji: z.enum(REACTIONS).nullish(),
+  paid: z.boolean().optional(),
+});
+
+export const responseEventSchema = responseSchema.extend({
+  conversation_id: idSchema,
+  message_id: idSchema,
+  revision: revisionSchema,
+});
 
 /** `cursor` pages back in time. `after` pages forward, from a message that was jumped to. */
 export const historyQuerySchema = z.object({ cursor: timeSchema, after: timeSchema }).partial();
@@ -61,6 +101,10 @@ export const messageSchema = z.object({
   attachment: attachmentSchema.nullable(),
   /** A shared clip, or the Update that this answers. Also only a reference. */
   post_id: idSchema.nullable(),
+  // Most messages have none of these three, so each is left out rather than sent empty.
+  card: cardSchema.optional(),
+  forwarded: z.literal(true).optional(),
+  responses: z.array(responseSchema).optional(),
   notice: noticeSchema.nullable(),
   edited_at: timeSchema.nullable(),
   deleted_for_all: z.boolean(),
@@ -74,6 +118,34 @@ export const messageSchema = z.object({
 export type NewMessage = z.infer<typeof newMessageSchema>;
 export type MessageEdit = z.infer<typeof messageEditSchema>;
 export type MessageMark = z.infer<typeof messageMarkSchema>;
+export type MessageForward = z.infer<typeof messageForwardSchema>;
+export type Reaction = (typeof REACTIONS)[number];
+export type MessageResponse = z.infer<typeof responseSchema>;
+export type ResponseChange = z.infer<typeof responseChangeSchema>;
+export type ResponseEvent = z.infer<typeof responseEventSchema>;
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 export type Notice = z.infer<typeof noticeSchema>;
 export type Message = z.infer<typeof messageSchema>;
+
+/** What is left of a deleted or withheld message. Its twin in SQL is `erase_message`. */
+export function withoutContent(message: Message): Message {
+  return {
+    ...message,
+    body: null,
+    reply_to_id: null,
+    attachment_id: null,
+    attachment: null,
+    post_id: null,
+    card: undefined,
+    forwarded: undefined,
+    responses: undefined,
+    edited_at: null,
+  };
+}
+
+/** The share that someone owes the sender of a split. The sender's own share is owed to nobody. */
+export function debtOf({ card, sender_id }: Message, profileId: string): Share | undefined {
+  if (card?.kind !== 'split' || sender_id === profileId) return undefined;
+
+  return card.shares.find(share => share.profile_id === profileId);
+}

@@ -92,7 +92,8 @@ test('a clip plays, and is shared to a chat where it plays too', async ({ phoneO
   await expect.poll(secondsPlayedOn(ashaPhone)).toBeGreaterThan(0.5);
 
   await tap(ashaPhone, 'Share');
-  await tap(ashaPhone, 'Send to Bilal Khan');
+  await ashaPhone.getByRole('checkbox', { name: /Bilal Khan/ }).click();
+  await tap(ashaPhone, 'Send to 1 chat');
 
   await openTab(bilalPhone, 'Chats');
   await tap(bilalPhone, /Asha Rao/);

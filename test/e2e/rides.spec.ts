@@ -1,12 +1,7 @@
 import { aMember } from './support/api';
 import { expect, test } from './support/fixtures';
+import { pickPlace } from './support/places';
 import { shown, tap } from './support/steps';
-
-async function pickPlace(phone, button: string | RegExp, typed: string, result: RegExp) {
-  await tap(phone, button);
-  await phone.getByRole('searchbox').fill(typed);
-  await phone.getByRole('dialog').getByRole('button', { name: result }).first().click();
-}
 
 // The journeys' backend is handed an Ola that always fails.
 test('with one provider failing, the other quotes list by their lowest fare', async ({

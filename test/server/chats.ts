@@ -1,5 +1,6 @@
-import { MESSAGE_PAGE_SIZE } from '@tapri/contract';
+import { MESSAGE_PAGE_SIZE, withoutContent } from '@tapri/contract';
 
+import { responseOf, withResponse } from '@features/chats/store/responses';
 import { ApiError } from '@shared/services/apiError';
 
 import { aConversation, aMessage, ME } from '../builders';
@@ -48,6 +49,20 @@ function createChat(conversation, routes, socket) {
       Object.assign(message, fields, { revision: ++conversation.revision });
       socket.push('message.updated', { ...message });
     },
+
+    /** Sets `member`'s reaction or paid mark on a message. */
+    respond(member, message, change) {
+      const response = { ...responseOf(message, member.id), ...change };
+      const revision = ++conversation.revision;
+
+      Object.assign(message, withResponse(message, response), { revision });
+      socket.push('message.responded', {
+        ...response,
+        conversation_id: conversation.id,
+        message_id: message.id,
+        revision,
+      });
+    },
   };
 }
 
@@ -55,12 +70,16 @@ function createChat(conversation, routes, socket) {
 export function serveChats(routes, socket) {
   const chats = [];
 
-  function change(messageId, fields) {
+  const chatOf = ({ conversation_id }) => chats.find(({ id }) => id === conversation_id);
+
+  function find(messageId) {
     const message = chats.flatMap(chat => chat.messages).find(({ id }) => id === messageId);
     if (message.deleted_for_all) throw new ApiError('message_deleted');
 
-    chats.find(({ id }) => id === message.conversation_id).change(message, fields);
+    return message;
   }
+
+  const change = (message, fields) => chatOf(message).change(message, fields);
 
   routes['POST /catch-up'] = ({ revisions }) => ({
     changes: chats
@@ -82,10 +101,29 @@ export function serveChats(routes, socket) {
 
     return earlier ?? chat.write(ME, body || null, JSON.parse(JSON.stringify(fields)));
   };
+  socket.handlers['message.forward'] = ({ message_id, ...address }) => {
+    const { body, attachment, post_id, card } = find(message_id);
+
+    return chatOf(address).write(ME, body, {
+      ...address,
+      attachment,
+      post_id,
+      card,
+      forwarded: true,
+    });
+  };
+  socket.handlers['message.respond'] = ({ message_id, ...fields }) => {
+    const message = find(message_id);
+
+    chatOf(message).respond(ME, message, JSON.parse(JSON.stringify(fields)));
+  };
   socket.handlers['message.edit'] = ({ message_id, body }) =>
-    change(message_id, { body, edited_at: new Date().toISOString() });
-  socket.handlers['message.delete'] = ({ message_id }) =>
-    change(message_id, { body: null, attachment: null, deleted_for_all: true });
+    change(find(message_id), { body, edited_at: new Date().toISOString() });
+  socket.handlers['message.delete'] = ({ message_id }) => {
+    const message = find(message_id);
+
+    change(message, { ...withoutContent(message), deleted_for_all: true });
+  };
 
   return (others, fields = {}) => {
     chats.push(createChat(aConversation([ME, others].flat(), fields), routes, socket));

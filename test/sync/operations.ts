@@ -1,6 +1,8 @@
 import { timelineOf } from '@features/chats/store/chat';
 
 const RECENT = 12;
+const EMOJI = ['👍', '😂', '🔥', null];
+const EVENTS = ['message.new', 'message.updated', 'message.responded', 'receipt'];
 
 function changeOneOf(messages, { phone, chat, choice }, change) {
   const message = messages.at(-1 - (choice % Math.min(RECENT, messages.length)));
@@ -24,6 +26,14 @@ export const OPERATIONS = {
     weight: 3,
     run: step =>
       changeOneOf(ownMessages(step), step, { kind: 'edit', body: `edit ${step.choice}` }),
+  },
+  react: {
+    weight: 5,
+    run: step =>
+      changeOneOf(timelineOf(step.chat), step, {
+        kind: 'respond',
+        emoji: EMOJI[Math.floor(step.choice / RECENT) % EMOJI.length],
+      }),
   },
   deleteForEveryone: {
     weight: 2,
@@ -49,8 +59,7 @@ export const OPERATIONS = {
   loseAcknowledgement: { weight: 1, run: ({ phone }) => phone.faults.add('acknowledgement') },
   loseEvent: {
     weight: 1,
-    run: ({ phone, choice }) =>
-      phone.faults.add(['message.new', 'message.updated', 'receipt'][choice % 3]),
+    run: ({ phone, choice }) => phone.faults.add(EVENTS[choice % EVENTS.length]),
   },
   restart: { weight: 1, run: ({ phone }) => phone.kill().then(phone.launch) },
   letTimePass: { weight: 12, run: ({ phone }) => phone.member.http.get('/me') },

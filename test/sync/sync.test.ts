@@ -88,9 +88,10 @@ async function fetchedBy({ member }, conversation) {
 
 async function expectInSync(phone) {
   for (const conversation of await itemsOf(phone.member, '/conversations')) {
-    expect(await heldBy(phone, conversation.id)).toMatchObject(
-      await fetchedBy(phone, conversation),
-    );
+    const held = await heldBy(phone, conversation.id);
+    const fetched = await fetchedBy(phone, conversation);
+    expect(held).toMatchObject(fetched);
+    expect(held.messages).toEqual(fetched.messages);
 
     const typedIds = phone.typed
       .filter(({ chatId }) => chatId === conversation.id)

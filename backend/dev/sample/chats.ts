@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { mapAsync } from 'es-toolkit';
+import { mapAsync, uniq, zip } from 'es-toolkit';
 
 import type { ServerOptions } from '../../src/context';
 import { minutesFromNow } from '../../src/db/columns';
 import { conversations, members } from '../../src/modules/conversations/conversations.tables';
 import { messages } from '../../src/modules/messages/messages.tables';
+import { messageResponses } from '../../src/modules/messages/responses.tables';
 import { CHAT_SCRIPTS, type ChatScript } from './chatScripts';
 import type { SamplePeople } from './people';
 import { storeSunset } from './sunset';
@@ -24,19 +25,30 @@ async function insertChat(
   const conversation_id = randomUUID();
   const joined_at = minutesFromNow(-WEEK_IN_MINUTES);
   const ids = lines.map(() => randomUUID());
+  const memberIds = uniq(lines.map(([, sender]) => people[sender])).sort();
 
-  const rows = await mapAsync(lines, async ([minutesAgo, sender, body, extra], index) => ({
+  const rows = await mapAsync(lines, async ([minutesAgo, sender, content, ...extras], index) => ({
     id: ids[index],
     conversation_id,
     sender_id: people[sender],
     client_id: randomUUID(),
-    body,
-    reply_to_id: extra === 'reply' ? ids[index - 1] : null,
-    attachment_id: extra === 'photo' ? await storeSunset(server, people[sender]) : null,
+    ...(typeof content === 'string'
+      ? { body: content }
+      : { card: content(uniq([people[sender], ...memberIds])) }),
+    reply_to_id: extras.includes('reply') ? ids[index - 1] : null,
+    attachment_id: extras.includes('photo') ? await storeSunset(server, people[sender]) : null,
     sent_at: minutesFromNow(-minutesAgo),
     revision: index + 1,
   }));
-  const memberIds = [...new Set(rows.map(row => row.sender_id))].sort();
+  const responses = zip(ids, lines).flatMap(([message_id, [, , , ...extras]]) =>
+    extras
+      .filter(extra => typeof extra !== 'string')
+      .map(([by, response]) => ({
+        message_id,
+        profile_id: people[by],
+        ...(response === 'paid' ? { paid: true } : { emoji: response }),
+      })),
+  );
   const active_at = rows.at(-1)?.sent_at;
 
   // One transaction has one `now()`, so each mark lands exactly on its message.
@@ -60,5 +72,6 @@ async function insertChat(
       });
     }
     await db.insert(messages).values(rows);
+    for (const response of responses) await db.insert(messageResponses).values(response);
   });
 }

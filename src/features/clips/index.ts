@@ -2,4 +2,3 @@ export { ClipRow } from './components/ClipRow';
 export { clipsEn } from './locales/en';
 export { ClipScreen } from './screens/ClipScreen';
 export { ClipsScreen } from './screens/ClipsScreen';
-export { ShareClipScreen } from './screens/ShareClipScreen';

@@ -1,2 +1,3 @@
+export { SharedPrice } from './components/SharedPrice';
 export { pricesEn } from './locales/en';
 export { PricesScreen } from './screens/PricesScreen';

@@ -1,4 +1,4 @@
-import type { PriceResult } from '@tapri/contract';
+import { MAX_PRICE_SEARCH_LENGTH, type PriceCard, type PriceResult } from '@tapri/contract';
 import { uniqBy } from 'es-toolkit';
 
 export interface Product {
@@ -25,4 +25,15 @@ export function toProducts(results: PriceResult[]): Product[] {
       saving: Math.max(...prices) - lowestPrice,
     };
   });
+}
+
+export function toCard({ product_title, store, price_inr, checked_at }: PriceResult): PriceCard {
+  return { kind: 'price', title: product_title, store, price_inr, checked_at };
+}
+
+/** As many whole words of a title as a search holds. */
+export function searchFor(title: string): string {
+  if (title.length <= MAX_PRICE_SEARCH_LENGTH) return title;
+
+  return title.slice(0, MAX_PRICE_SEARCH_LENGTH).replace(/\s\S*$/, '');
 }

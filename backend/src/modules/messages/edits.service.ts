@@ -4,22 +4,23 @@ import {
   type Message,
   type MessageEdit,
 } from '@tapri/contract';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import type { Actor } from '../../actor';
 import { minutesFromNow, NOW } from '../../db/columns';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
-import { lockConversation, raiseRevision } from '../conversations/revisions.service';
-import { emitMessage } from './audience';
-import { getMessage } from './messages.service';
+import { raiseRevision } from '../conversations/revisions.service';
+import { audienceOf, emitMessage } from './audience';
+import { conversationIdOf, getMessage, lockMessage } from './messages.service';
 import { hiddenMessages, messages } from './messages.tables';
 
 export async function editMessage(me: Actor, { message_id, body }: MessageEdit): Promise<Message> {
   const message = await lockOwnMessage(me, message_id);
 
   if (message.deleted_for_all) throw new Refusal('message_deleted');
+  if (message.forwarded) throw new Refusal('forward_not_editable');
   if (message.body === body) return message;
   if (!(await wasSentWithin(me, message, EDIT_WINDOW_MINUTES)))
     throw new Refusal('edit_window_closed');
@@ -34,22 +35,12 @@ export async function deleteForEveryone(me: Actor, messageId: string): Promise<v
   if (!(await wasSentWithin(me, message, DELETE_WINDOW_MINUTES)))
     throw new Refusal('delete_window_closed');
 
-  await changeMessage(me, message, {
-    deleted_for_all: true,
-    body: null,
-    attachment_id: null,
-    reply_to_id: null,
-    post_id: null,
-    edited_at: null,
-  });
+  // The `erase_message` trigger takes the content.
+  await changeMessage(me, message, { deleted_for_all: true });
 }
 
 export async function deleteForMe(me: Actor, message_id: string): Promise<void> {
-  const { conversation_id } = await me.db
-    .select({ conversation_id: messages.conversation_id })
-    .from(messages)
-    .where(eq(messages.id, message_id))
-    .then(firstOrNotFound);
+  const conversation_id = await conversationIdOf(me, message_id);
   const { revision } = await raiseRevision(me, conversation_id);
 
   await me.db
@@ -61,12 +52,10 @@ export async function deleteForMe(me: Actor, message_id: string): Promise<void> 
 }
 
 async function lockOwnMessage(me: Actor, id: string): Promise<Message> {
-  const { sender_id, notice, conversation_id } = await getMessage(me, id);
-  if (sender_id !== me.id || notice) throw new Refusal('not_your_message');
+  const message = await lockMessage(me, id);
+  if (message.sender_id !== me.id || message.notice) throw new Refusal('not_your_message');
 
-  // It is read again, because another device may have changed it before the lock was won.
-  await lockConversation(me, conversation_id);
-  return getMessage(me, id);
+  return message;
 }
 
 async function wasSentWithin(me: Actor, { id }: Message, minutes: number): Promise<boolean> {
@@ -77,19 +66,17 @@ async function wasSentWithin(me: Actor, { id }: Message, minutes: number): Promi
 
 async function changeMessage(
   me: Actor,
-  { id, conversation_id }: Message,
+  message: Message,
   fields: PgUpdateSetSource<typeof messages>,
 ): Promise<Message> {
+  const { id, conversation_id } = message;
   const { revision } = await raiseRevision(me, conversation_id);
 
   const audience = await me.db
     .update(messages)
     .set({ ...fields, revision })
     .where(eq(messages.id, id))
-    .returning({
-      recipients: sql<string[]>`viewers_of(${id})`,
-      blockers: sql<string[]>`blockers_in(${conversation_id})`,
-    })
+    .returning(audienceOf(message))
     .then(firstOrNotFound);
   const changed = await getMessage(me, id);
 

@@ -1,33 +1,83 @@
-import { MESSAGE_PAGE_SIZE, type HistoryQuery, type List, type Message } from '@tapri/contract';
-import { and, asc, desc, eq, gt, isNull, lt, ne, not, sql, type SQL } from 'drizzle-orm';
+import {
+  MESSAGE_PAGE_SIZE,
+  withoutContent,
+  type Attachment,
+  type HistoryQuery,
+  type List,
+  type Message,
+  type MessageResponse,
+} from '@tapri/contract';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  isNull,
+  lt,
+  ne,
+  not,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound, pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { blocks } from '../blocks/blocks.tables';
 import { conversations, members } from '../conversations/conversations.tables';
+import { lockConversation } from '../conversations/revisions.service';
 import { findAttachments } from '../media/media.service';
 import { hiddenMessages, messages } from './messages.tables';
+import { messageResponses } from './responses.tables';
+
+export type MessageRow = typeof messages.$inferSelect;
 
 // The access rules limit both sub-selects to the acting member's own rows.
 const isNotHidden = sql`not exists (select from ${hiddenMessages} where ${eq(hiddenMessages.message_id, messages.id)})`;
-const isWithheld = sql<boolean>`(
-  ${messages.sender_id} in (select ${blocks.blocked_id} from ${blocks})
-  and (select kind = 'group' from ${conversations} where ${eq(conversations.id, messages.conversation_id)}))`;
+const isWithheld = isBlockedInGroup(messages.sender_id);
 
 // Under a policy PostgreSQL puts a `case` into an index condition, but not a `coalesce`.
 const readUpTo = sql`case when ${members.last_read_at} is null then '-infinity' else ${members.last_read_at} end`;
 
-export function withhold(message: Message): Message {
+function isBlockedInGroup(person: Column): SQL<boolean> {
+  return sql`(
+    ${person} in (select ${blocks.blocked_id} from ${blocks})
+    and (select kind = 'group' from ${conversations} where ${eq(conversations.id, messages.conversation_id)}))`;
+}
+
+/** A column for a query over `messages`. A block withholds a reaction, but not a payment. */
+function shownResponses(me: Actor): SQL<MessageResponse[] | null> {
+  const { message_id, profile_id, emoji, paid } = messageResponses;
+  const shownEmoji = sql`case when not ${isBlockedInGroup(profile_id)} then ${emoji} end`;
+  const responses = me.db
+    .select({ profile_id, emoji: shownEmoji.as('emoji'), paid })
+    .from(messageResponses)
+    .where(eq(message_id, messages.id));
+
+  return sql`(
+    select json_agg(response order by profile_id) from ${responses} response
+    where emoji is not null or paid)`;
+}
+
+export function toMessage(row: MessageRow, attachment: Attachment | null): Message {
   return {
-    ...message,
-    withheld: true,
-    body: null,
-    reply_to_id: null,
-    post_id: null,
-    attachment_id: null,
-    attachment: null,
+    ...row,
+    attachment,
+    withheld: false,
+    card: row.card ?? undefined,
+    forwarded: row.forwarded || undefined,
   };
+}
+
+export function withhold(message: Message): Message {
+  return { ...withoutContent(message), withheld: true };
+}
+
+export function assertHasContent({ deleted_for_all, withheld }: Message): void {
+  if (deleted_for_all) throw new Refusal('message_deleted');
+  if (withheld) throw new Refusal('member_unavailable');
 }
 
 /** Messages as this member sees them, newest first unless told otherwise. */
@@ -38,7 +88,7 @@ export async function findMessages(
   order = desc(messages.sent_at),
 ): Promise<Message[]> {
   const rows = await me.db
-    .select({ message: messages, withheld: isWithheld })
+    .select({ message: messages, withheld: isWithheld, responses: shownResponses(me) })
     .from(messages)
     .where(and(filter, isNotHidden))
     .orderBy(order)
@@ -48,15 +98,32 @@ export async function findMessages(
     rows.flatMap(row => row.message.attachment_id ?? []),
   );
 
-  return rows.map(({ message, withheld }) => {
-    const whole = { ...message, withheld, attachment: files.get(message.attachment_id) ?? null };
+  return rows.map(({ message, withheld, responses }) => {
+    const whole = toMessage(message, files.get(message.attachment_id) ?? null);
 
-    return withheld ? withhold(whole) : whole;
+    return withheld ? withhold(whole) : { ...whole, responses: responses ?? undefined };
   });
 }
 
 export function getMessage(me: Actor, id: string): Promise<Message> {
   return findMessages(me, eq(messages.id, id), 1).then(firstOrNotFound);
+}
+
+export async function conversationIdOf(me: Actor, messageId: string): Promise<string> {
+  const { conversation_id } = await me.db
+    .select({ conversation_id: messages.conversation_id })
+    .from(messages)
+    .where(eq(messages.id, messageId))
+    .then(firstOrNotFound);
+
+  return conversation_id;
+}
+
+/** Takes the lock of the message's conversation, and returns the message as it then is. */
+export async function lockMessage(me: Actor, id: string): Promise<Message> {
+  await lockConversation(me, await conversationIdOf(me, id));
+
+  return getMessage(me, id);
 }
 
 /** A page runs away from its starting point: newest first going back, oldest first going on. */

@@ -1,4 +1,4 @@
-import type { Notice } from '@tapri/contract';
+import type { Card, Notice } from '@tapri/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -36,6 +36,8 @@ export const messages = pgTable(
     attachment_id: uuid().references(() => attachments.id),
     /** No foreign key: it grants nothing, and stays as "unavailable" when the post has gone. */
     post_id: uuid(),
+    card: jsonb().$type<Card>(),
+    forwarded: boolean().notNull().default(false),
     notice: jsonb().$type<Notice>(),
     edited_at: instant(),
     deleted_for_all: boolean().notNull().default(false),

@@ -8,14 +8,15 @@ import { toIsoTime } from '../../db/columns';
 import type { Database } from '../../db/database';
 import { Refusal } from '../../errors';
 import { emitMessage, type Audience } from './audience';
+import { toMessage, type MessageRow } from './messages.service';
 
 const GROUPS_IN_FLIGHT = 4;
 const MAX_GROUP_SIZE = 25;
 
-type Draft = NewMessage & { sender_id: string };
+export type Draft = NewMessage & { sender_id: string; forwarded?: boolean };
 type Outcome =
   | { refusal: ErrorCode }
-  | (Audience & { message: Message; attachment: Attachment | null; is_repeat: boolean });
+  | (Audience & { message: MessageRow; attachment: Attachment | null; is_repeat: boolean });
 
 interface WaitingSend {
   draft: Draft;
@@ -30,12 +31,8 @@ export function prepareSend({ database, realtime }: Context): (draft: Draft) => 
     const outcome = await store(draft);
     if ('refusal' in outcome) throw new Refusal(outcome.refusal);
 
-    const message = {
-      ...outcome.message,
-      attachment: outcome.attachment,
-      withheld: false,
-      sent_at: toIsoTime(outcome.message.sent_at),
-    };
+    const sent_at = toIsoTime(outcome.message.sent_at);
+    const message = toMessage({ ...outcome.message, sent_at }, outcome.attachment);
     const { conversation_id, revision } = message;
 
     if (outcome.is_repeat) {

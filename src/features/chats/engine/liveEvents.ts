@@ -1,6 +1,11 @@
-import type { ConversationRevision } from '@tapri/contract';
+import type { ConversationRevision, ResponseEvent } from '@tapri/contract';
 
-import { applyNewMessage, applyReceipt, applyUpdatedMessage } from '../store/changes';
+import {
+  applyNewMessage,
+  applyReceipt,
+  applyResponse,
+  applyUpdatedMessage,
+} from '../store/changes';
 import type { Chat } from '../store/chat';
 import { updateChat } from '../store/chatStore';
 import type { CatchUpNow } from './catchUp';
@@ -25,6 +30,14 @@ export function followLiveEvents(
     else catchUpIfBehind(event);
   }
 
+  /** A page on its way may hold the message without this response, so one not held is fetched. */
+  function followResponse(event: ResponseEvent): void {
+    const message = store.getState().chats[event.conversation_id]?.messages[event.message_id];
+
+    if (message) applyInOrder(event, chat => applyResponse(chat, message, event));
+    else catchUpIfBehind(event);
+  }
+
   const subscriptions = [
     socket.on('message.new', message =>
       applyInOrder(message, chat => applyNewMessage(chat, message, memberId)),
@@ -32,6 +45,7 @@ export function followLiveEvents(
     socket.on('message.updated', message =>
       applyInOrder(message, chat => applyUpdatedMessage(chat, message, memberId)),
     ),
+    socket.on('message.responded', followResponse),
     socket.on('receipt', receipt => applyInOrder(receipt, chat => applyReceipt(chat, receipt))),
     socket.on('conversation.changed', catchUpIfBehind),
   ];

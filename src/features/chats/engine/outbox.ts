@@ -9,7 +9,7 @@ import { RETRY_DELAY_MS, type EngineContext } from './context';
 import { createOutboxEntries } from './outboxEntries';
 import { createUploads } from './uploads';
 
-/** Messages, edits and deletions on their way to the server. Each is safe to send twice. */
+/** Messages, and changes to them, on their way to the server. Each is safe to send twice. */
 export interface Outbox {
   add(chatId: string, action: Action): void;
   retry(outgoing: OutgoingMessage): void;
@@ -26,22 +26,27 @@ export function createOutbox(context: EngineContext, catchUp: CatchUpNow): Outbo
 
   /** Says whether the result has already come back into the phone's copy of the chat. */
   async function request(outgoing: Outgoing): Promise<boolean> {
-    const { id: client_id, chatId: conversation_id } = outgoing;
-
-    if (outgoing.kind === 'send') {
-      const { id } = await socket.request('message.send', {
-        ...outgoing.content,
-        conversation_id,
-        client_id,
-      });
-      return store.getState().chats[conversation_id]?.messages[id] !== undefined;
-    }
+    if (outgoing.kind === 'send') return requestSend(outgoing);
 
     const { message_id } = outgoing;
-    if (outgoing.kind === 'edit')
+    if (outgoing.kind === 'edit') {
       await socket.request('message.edit', { message_id, body: outgoing.body });
-    else await socket.request('message.delete', { message_id, scope: outgoing.scope });
+    } else if (outgoing.kind === 'respond') {
+      const { emoji, paid } = outgoing;
+      await socket.request('message.respond', { message_id, emoji, paid });
+    } else {
+      await socket.request('message.delete', { message_id, scope: outgoing.scope });
+    }
     return false;
+  }
+
+  async function requestSend({ id, chatId, content, original }: OutgoingMessage): Promise<boolean> {
+    const address = { conversation_id: chatId, client_id: id };
+    const sent = original
+      ? await socket.request('message.forward', { ...address, message_id: original.message_id })
+      : await socket.request('message.send', { ...content, ...address });
+
+    return store.getState().chats[chatId]?.messages[sent.id] !== undefined;
   }
 
   async function advance(outgoing: Outgoing): Promise<void> {
@@ -111,9 +116,14 @@ export function createOutbox(context: EngineContext, catchUp: CatchUpNow): Outbo
 
   return {
     add: (chatId, action) => enqueue(randomUuid(), chatId, action),
-    retry({ id, chatId, content, file }) {
+    retry({ id, chatId, content, file, original }) {
       // An upload that waited too long has been purged, so a retry starts from the file.
-      enqueue(id, chatId, { kind: 'send', content: { ...content, attachment_id: null }, file });
+      enqueue(id, chatId, {
+        kind: 'send',
+        content: { ...content, attachment_id: null },
+        file,
+        original,
+      });
     },
     discard(outgoing) {
       entries.remove(outgoing);

@@ -6,6 +6,7 @@ import type { LocalFile } from '@shared/device/media';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import { useConversationControls } from './useConversation';
+import { useJumpOnReturn } from './useJumpOnReturn';
 
 const MAX_FROM_GALLERY = 10;
 
@@ -16,9 +17,10 @@ interface AttachMenu {
 
 export function useAttachMenu(conversationId: string, replyToId: string | undefined): AttachMenu {
   const { t } = useTranslation();
-  const { clearTarget, jumpToNewest } = useConversationControls();
+  const { clearTarget } = useConversationControls();
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
+  const jumpOnReturn = useJumpOnReturn();
   const pick = usePickFiles();
 
   function preview(files: LocalFile[]): void {
@@ -26,11 +28,12 @@ export function useAttachMenu(conversationId: string, replyToId: string | undefi
 
     navigation.navigate('SendFiles', { conversationId, files, replyToId });
     clearTarget();
+    jumpOnReturn();
+  }
 
-    const stopListening = navigation.addListener('focus', () => {
-      stopListening();
-      jumpToNewest();
-    });
+  function splitBill(): void {
+    navigation.navigate('NewSplit', { conversationId });
+    jumpOnReturn();
   }
 
   function takePhoto(): void {
@@ -57,6 +60,7 @@ export function useAttachMenu(conversationId: string, replyToId: string | undefi
           icon: 'description',
           onPress: () => void pick.documents().then(preview),
         },
+        { label: t('sharing.split.start'), icon: 'currency-rupee', onPress: splitBill },
       ],
     });
   }

@@ -1,9 +1,12 @@
-import type { Message } from '@tapri/contract';
+import type { Attachment, Card, Message, NewMessage } from '@tapri/contract';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@shared/components/Icon';
 import { useSession } from '@shared/session/useSession';
+import { formatRupees } from '@shared/utils/money';
 
+import { formatTotal } from '../splits';
 import { useMemberName } from './useMemberName';
 
 const FILE_ICONS = {
@@ -18,11 +21,15 @@ export interface Summary {
   icon?: IconName;
 }
 
+interface Content extends Pick<NewMessage, 'body' | 'post_id' | 'card'> {
+  attachment?: Attachment | null;
+}
+
 /** A message in a few words, for the chat list, a quote, or a message with nothing to show. */
 export function useSummary(message: Message): Summary {
   const { t } = useTranslation();
   const { memberId } = useSession();
-  const { conversation_id, sender_id, notice, attachment, body } = message;
+  const { conversation_id, sender_id, notice } = message;
   const actor = useMemberName(conversation_id, notice ? sender_id : undefined);
   const subject = useMemberName(conversation_id, notice?.profile_id);
 
@@ -32,10 +39,25 @@ export function useSummary(message: Message): Summary {
   }
   if (message.deleted_for_all) return { text: t('chats.deleted'), icon: 'block' };
   if (message.withheld) return { text: t('chats.withheld'), icon: 'visibility-off' };
-  if (message.post_id && !body) return { text: t('posts.kinds.clip'), icon: 'play-circle' };
+  return summaryOf(t, message);
+}
+
+export function summaryOf(t: TFunction, { body, post_id, card, attachment }: Content): Summary {
+  if (card) return summaryOfCard(t, card);
+  if (post_id && !body) return { text: t('posts.kinds.clip'), icon: 'play-circle' };
   if (!attachment) return { text: body ?? '' };
 
   const { kind, name } = attachment;
   const label = kind === 'image' || kind === 'video' ? t(`media.kinds.${kind}`) : name;
   return { text: body ?? label, icon: FILE_ICONS[kind] };
+}
+
+function summaryOfCard(t: TFunction, card: Card): Summary {
+  if (card.kind === 'ride')
+    return { text: t('sharing.rideTo', { name: card.drop.name }), icon: 'local-taxi' };
+  if (card.kind === 'price')
+    return { text: `${formatRupees(card.price_inr)} · ${card.title}`, icon: 'sell' };
+
+  const text = t('sharing.split.summary', { title: card.title, amount: formatTotal(card) });
+  return { text, icon: 'currency-rupee' };
 }

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { aPerson, BILAL, ME } from '@test/builders';
+import { hold } from '@test/chats';
 import { fillIn, renderScreen, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 
@@ -21,11 +22,6 @@ async function showChat(arrange, others = BILAL, fields = {}) {
 
 const showGroup = arrange =>
   showChat(arrange, [BILAL, aPerson('Chitra Nair')], { kind: 'group', title: 'Goa' });
-
-async function hold(text) {
-  fireEvent(screen.getByText(text), 'longPress');
-  await wait();
-}
 
 test('Copy puts the text on the clipboard', async () => {
   const { device } = await showChat(chat => chat.write(BILAL, 'gate 3'));

@@ -4,12 +4,14 @@ import {
   type ChatChange,
   type Message,
   type Receipt,
+  type ResponseEvent,
   type Revisions,
 } from '@tapri/contract';
 import { omit } from 'es-toolkit';
 
 import { memberOf, withHidden, withMessages, type Chat } from './chat';
 import { reaches } from './marks';
+import { withResponse } from './responses';
 
 type Chats = Record<string, Chat>;
 
@@ -34,6 +36,14 @@ export function applyUpdatedMessage(chat: Chat, message: Message, memberId: stri
   return withMessages({ ...chat, unread_count: chat.unread_count - (stopsCounting ? 1 : 0) }, [
     message,
   ]);
+}
+
+export function applyResponse(
+  chat: Chat,
+  message: Message,
+  { profile_id, emoji, paid, revision }: ResponseEvent,
+): Chat {
+  return withMessages(chat, [{ ...withResponse(message, { profile_id, emoji, paid }), revision }]);
 }
 
 function isUnread(chat: Chat, message: Message, memberId: string): boolean {

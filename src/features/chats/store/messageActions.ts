@@ -1,7 +1,16 @@
 import { DELETE_WINDOW_MINUTES, EDIT_WINDOW_MINUTES, type Message } from '@tapri/contract';
 
 export type MessageAction =
-  'reply' | 'star' | 'copy' | 'edit' | 'readBy' | 'report' | 'deleteForMe' | 'deleteForEveryone';
+  | 'reply'
+  | 'forward'
+  | 'splitFare'
+  | 'star'
+  | 'copy'
+  | 'edit'
+  | 'readBy'
+  | 'report'
+  | 'deleteForMe'
+  | 'deleteForEveryone';
 
 interface Situation {
   memberId: string;
@@ -24,9 +33,13 @@ export function allowedActions(
   const hasText = message.body !== null;
   const minutesOld = (now - Date.parse(message.sent_at)) / 60_000;
 
-  const actions: MessageAction[] = ['reply', 'star'];
+  const actions: MessageAction[] = ['reply'];
+  if (message.card?.kind !== 'split') actions.push('forward');
+  if (message.card?.kind === 'ride') actions.push('splitFare');
+  actions.push('star');
   if (hasText) actions.push('copy');
-  if (isOwn && hasText && minutesOld <= EDIT_WINDOW_MINUTES) actions.push('edit');
+  if (isOwn && hasText && !message.forwarded && minutesOld <= EDIT_WINDOW_MINUTES)
+    actions.push('edit');
   if (isOwn && isGroup) actions.push('readBy');
   if (!isOwn) actions.push('report');
   actions.push('deleteForMe');

@@ -1,16 +1,22 @@
 import {
+  attachmentSchema,
   isErrorCode,
   messageDeletionSchema,
   messageEditSchema,
+  messageIdSchema,
   newMessageSchema,
+  responseChangeSchema,
   timeSchema,
+  withoutContent,
   type ErrorCode,
+  type Message,
 } from '@tapri/contract';
 import * as z from 'zod';
 
 import { localFileSchema } from '@shared/device/media';
 
 import { withHidden, type Chat } from './chat';
+import { responseOf, withResponse } from './responses';
 
 const entrySchema = z.object({
   /** For a new message, this is its client id. */
@@ -28,19 +34,33 @@ const sendSchema = z.object({
   content: z.object(newMessageSchema.shape).omit({ conversation_id: true, client_id: true }),
   /** Uploaded first. The upload's id then becomes the content's `attachment_id`. */
   file: localFileSchema.optional(),
+  /** Makes it a forward. The server copies this message, and `content` only shows meanwhile. */
+  original: messageIdSchema.extend({ attachment: attachmentSchema.nullable() }).optional(),
 });
 
 const actionSchema = z.discriminatedUnion('kind', [
   sendSchema,
   messageEditSchema.extend({ kind: z.literal('edit') }),
   messageDeletionSchema.extend({ kind: z.literal('delete') }),
+  responseChangeSchema.extend({ kind: z.literal('respond') }),
 ]);
 
 export const outgoingSchema = entrySchema.and(actionSchema);
 
+export type Send = z.infer<typeof sendSchema>;
 export type Action = z.infer<typeof actionSchema>;
 export type Outgoing = z.infer<typeof outgoingSchema>;
 export type OutgoingMessage = Extract<Outgoing, { kind: 'send' }>;
+
+type Change = Exclude<Outgoing, OutgoingMessage>;
+
+export function toForward({ id, body, post_id, card, attachment }: Message): Send {
+  return {
+    kind: 'send',
+    content: { body, post_id, card },
+    original: { message_id: id, attachment },
+  };
+}
 
 export function unsentMessagesIn(outbox: Outgoing[], chatId: string): OutgoingMessage[] {
   return outbox
@@ -48,29 +68,31 @@ export function unsentMessagesIn(outbox: Outgoing[], chatId: string): OutgoingMe
     .filter(outgoing => outgoing.kind === 'send');
 }
 
-/** The chat as it will be once the server has the edits and deletions that are waiting. */
-export function withWaitingChanges(chat: Chat, outbox: Outgoing[]): Chat {
-  return outbox.reduce(withChange, chat);
+/** The chat as it will be once the server has the member's changes that are waiting. */
+export function withWaitingChanges(chat: Chat, outbox: Outgoing[], memberId: string): Chat {
+  return outbox
+    .filter(outgoing => outgoing.kind !== 'send')
+    .reduce((changed, change) => withChange(changed, change, memberId), chat);
 }
 
-function withChange(chat: Chat, change: Outgoing): Chat {
-  if (change.kind === 'send') return chat;
+function withChange(chat: Chat, change: Change, memberId: string): Chat {
   if (change.kind === 'delete' && change.scope === 'me')
     return withHidden(chat, [change.message_id]);
 
   const message = chat.messages[change.message_id];
   if (!message || message.deleted_for_all) return chat;
 
-  const fields =
-    change.kind === 'edit'
-      ? { body: change.body, edited_at: change.writtenAt }
-      : {
-          deleted_for_all: true,
-          body: null,
-          attachment: null,
-          reply_to_id: null,
-          post_id: null,
-          edited_at: null,
-        };
-  return { ...chat, messages: { ...chat.messages, [message.id]: { ...message, ...fields } } };
+  return {
+    ...chat,
+    messages: { ...chat.messages, [message.id]: afterChange(message, change, memberId) },
+  };
+}
+
+function afterChange(message: Message, change: Change, memberId: string): Message {
+  if (change.kind === 'edit') return { ...message, body: change.body, edited_at: change.writtenAt };
+  if (change.kind === 'delete') return { ...withoutContent(message), deleted_for_all: true };
+
+  const before = responseOf(message, memberId);
+  const { emoji = before.emoji, paid = before.paid } = change;
+  return withResponse(message, { ...before, emoji, paid });
 }

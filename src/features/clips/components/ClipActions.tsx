@@ -37,7 +37,7 @@ export function ClipActions({ clip }: { clip: Post }): ReactNode {
         icon="send"
         label={t('clips.share')}
         caption={t('clips.share')}
-        onPress={() => navigation.navigate('ShareClip', { postId })}
+        onPress={() => navigation.navigate('Share', { post_id: postId })}
       />
       <IconButton icon="more-horiz" label={t('posts.more')} onPress={openMenu} />
     </View>

@@ -7,12 +7,4 @@ export const clipsEn = {
   mute: 'Mute',
   unmute: 'Unmute',
   share: 'Share',
-  shareTitle: 'Share to chat',
-  shareNote: "Only its author's friends can watch a clip.",
-  search: 'Search friends and groups',
-  group: 'Group',
-  send: 'Send',
-  sendTo: 'Send to {{name}}',
-  sent: 'Sent',
-  sentTo: 'Sent to {{name}}',
 };

@@ -104,7 +104,8 @@ test('a clip shared to a group offline is sent on reconnect', async () => {
   await tap('Share');
   server.goDown();
 
-  await tap('Send to Goa Plan');
+  await tap(/Goa Plan/, 'checkbox');
+  await tap('Send to 1 chat');
   await act(async () => server.comeBack());
   await wait();
 

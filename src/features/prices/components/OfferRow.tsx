@@ -1,8 +1,4 @@
 import type { PriceResult } from '@tapri/contract';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInHours } from 'date-fns/differenceInHours';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -12,6 +8,8 @@ import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/useDevice';
 import { formatRupees } from '@shared/utils/money';
+
+import { describeAge } from '../age';
 
 interface Props {
   offer: PriceResult;
@@ -53,15 +51,4 @@ export function OfferRow({ offer, saving }: Props): ReactNode {
       <Icon name="open-in-new" size={20} color="secondary" />
     </Pressable>
   );
-}
-
-function describeAge(t: TFunction, checkedAt: string): string {
-  const now = new Date();
-  const minutes = differenceInMinutes(now, checkedAt);
-  const hours = differenceInHours(now, checkedAt);
-
-  if (minutes < 1) return t('prices.checkedJustNow');
-  if (hours < 1) return t('prices.checkedMinutesAgo', { count: minutes });
-  if (hours < 24) return t('prices.checkedHoursAgo', { count: hours });
-  return t('prices.checkedDaysAgo', { count: differenceInCalendarDays(now, checkedAt) });
 }

@@ -15,4 +15,9 @@ export const pricesEn = {
   checkedDaysAgo_other: 'Checked {{count}} days ago',
   note: "Prices leave out delivery and may have changed. The store's page has the final one.",
   otherStores: 'Search other stores',
+  card: {
+    send: 'Send {{title}} to a chat',
+    detail: '{{amount}} at {{store}}',
+    open: 'Compare prices',
+  },
 };

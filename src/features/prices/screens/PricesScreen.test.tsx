@@ -79,3 +79,11 @@ test("a search made offline does not show the last search's prices", async () =>
   expect(screen.getByText("You're offline")).toBeVisible();
   expect(screen.queryByText('Croma')).toBeNull();
 });
+
+test('the card for a chat holds the cheapest offer', async () => {
+  const { navigations } = await searchAmong([anOffer('Flipkart', 900), anOffer('Croma', 950)]);
+
+  await tap('Send Phone to a chat');
+
+  expect(navigations[0].params.card).toMatchObject({ store: 'Flipkart', price_inr: 900 });
+});

@@ -7,13 +7,14 @@ import { Header } from '@shared/components/Header';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { SearchField } from '@shared/components/SearchField';
+import type { ScreenProps } from '@shared/navigation/routes';
 
 import { ProductResults } from '../components/ProductResults';
 import { StoreLinks } from '../components/StoreLinks';
 
-export function PricesScreen(): ReactNode {
+export function PricesScreen({ route }: ScreenProps<'Prices'>): ReactNode {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(route.params?.search ?? '');
   const search = typed.trim();
 
   return (
@@ -21,7 +22,12 @@ export function PricesScreen(): ReactNode {
       <Header title={t('prices.title')} />
 
       <View className="px-4 pb-3">
-        <SearchField autoFocus label={t('prices.search')} value={typed} onChangeText={setTyped} />
+        <SearchField
+          autoFocus={!route.params}
+          label={t('prices.search')}
+          value={typed}
+          onChangeText={setTyped}
+        />
       </View>
 
       <ScrollBody>

@@ -1,5 +1,5 @@
 import type { RideRequest } from '@tapri/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@shared/components/EmptyState';
@@ -7,17 +7,23 @@ import { QueryView } from '@shared/components/QueryView';
 import { useErrorText } from '@shared/i18n/useErrorText';
 import { codeOf } from '@shared/services/apiError';
 
+import type { VehicleFilter } from '../fares';
 import { useQuotes } from '../hooks/useQuotes';
-import { QuoteList, type VehicleFilter } from './QuoteList';
+import { QuoteList } from './QuoteList';
 
 /** Refusals of the trip itself, for which Retry would be no help. */
 const TRIP_REFUSALS = ['same_place', 'outside_india', 'trip_too_long'];
 
-export function Comparison({ trip }: { trip: RideRequest }): ReactNode {
+interface Props {
+  trip: RideRequest;
+  filter: VehicleFilter;
+  onFilter: (filter: VehicleFilter) => void;
+}
+
+export function Comparison({ trip, filter, onFilter }: Props): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const query = useQuotes(trip);
-  const [filter, setFilter] = useState<VehicleFilter>('all');
 
   if (TRIP_REFUSALS.includes(codeOf(query.error))) {
     return (
@@ -31,7 +37,7 @@ export function Comparison({ trip }: { trip: RideRequest }): ReactNode {
 
   return (
     <QueryView query={query} skeleton="cards">
-      {comparison => <QuoteList comparison={comparison} filter={filter} onFilter={setFilter} />}
+      {comparison => <QuoteList comparison={comparison} filter={filter} onFilter={onFilter} />}
     </QueryView>
   );
 }

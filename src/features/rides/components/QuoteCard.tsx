@@ -9,7 +9,8 @@ import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { Touchable } from '@shared/components/Touchable';
 import { useDevice } from '@shared/device/useDevice';
-import { formatRupees } from '@shared/utils/money';
+
+import { fareRangeOf } from '../fares';
 
 interface Props {
   quote: RideQuote;
@@ -61,9 +62,4 @@ export function QuoteCard({ quote, isLowest }: Props): ReactNode {
       </View>
     </Touchable>
   );
-}
-
-/** "₹110–130". */
-function fareRangeOf({ fare_min, fare_max }: RideQuote): string {
-  return `${formatRupees(fare_min)}–${formatRupees(fare_max).replace('₹', '')}`;
 }

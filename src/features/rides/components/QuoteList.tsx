@@ -1,14 +1,13 @@
-import { VEHICLES, type RideComparison, type Vehicle } from '@tapri/contract';
+import { VEHICLES, type RideComparison } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow } from '@shared/components/Chip';
 import { Section } from '@shared/components/Section';
 
+import { shownQuotes, type VehicleFilter } from '../fares';
 import { BasisNote } from './BasisNote';
 import { QuoteCard } from './QuoteCard';
-
-export type VehicleFilter = Vehicle | 'all';
 
 interface Props {
   comparison: RideComparison;
@@ -22,7 +21,7 @@ export function QuoteList({ comparison, filter, onFilter }: Props): ReactNode {
 
   const offered = VEHICLES.filter(vehicle => items.some(quote => quote.vehicle === vehicle));
   const chosen = offered.find(vehicle => vehicle === filter);
-  const quotes = chosen ? items.filter(quote => quote.vehicle === chosen) : items;
+  const quotes = shownQuotes(items, filter);
   const [cheapest] = quotes;
 
   return (

@@ -18,4 +18,10 @@ export const ridesEn = {
   },
   finalFare: "Times assume usual traffic and waits. The provider's app shows the final fare.",
   changeTrip: 'Try another trip',
+  card: {
+    send: 'Send to a chat',
+    title: 'To {{name}}',
+    detail: '{{vehicle}} · {{fare}} · ~{{minutes}}\u00a0min',
+    open: 'Compare rides',
+  },
 };

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { RIDE } from '@test/cards';
 import { CHURCH_STREET, KORAMANGALA, pickPlace, PLACE_ROUTES } from '@test/places';
 import { renderScreen, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
@@ -118,4 +119,13 @@ test('offline it says so', async () => {
   await wait(2000);
 
   expect(screen.getByText("You're offline")).toBeVisible();
+});
+
+test('the card for a chat holds the cheapest quote on screen, and nothing of the pickup', async () => {
+  const { navigations } = await compare();
+
+  await tap('Auto', 'radio');
+  await tap('Send to a chat');
+
+  expect(navigations[0].params.card).toEqual({ ...RIDE, fare_min: 115, fare_max: 165 });
 });

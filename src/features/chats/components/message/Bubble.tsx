@@ -13,10 +13,20 @@ interface Props {
   children?: ReactNode;
   words: ReactNode;
   stamp: ReactNode;
+  /** Hangs from the bubble's lower edge. */
+  reactions?: ReactNode;
   onMenu?: () => void;
 }
 
-export function Bubble({ isOwn, holdsPicture, children, words, stamp, onMenu }: Props): ReactNode {
+export function Bubble({
+  isOwn,
+  holdsPicture,
+  children,
+  words,
+  stamp,
+  reactions,
+  onMenu,
+}: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -44,6 +54,7 @@ export function Bubble({ isOwn, holdsPicture, children, words, stamp, onMenu }: 
           {stamp}
         </View>
       </Pressable>
+      {reactions}
     </View>
   );
 }

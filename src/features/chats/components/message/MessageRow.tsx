@@ -13,8 +13,11 @@ import { useSummary } from '../../hooks/useSummary';
 import { tickOf } from '../../store/marks';
 import { hasContent } from '../../store/messageActions';
 import { Bubble } from './Bubble';
+import { ForwardedLabel } from './ForwardedLabel';
+import { MessageCard } from './MessageCard';
 import { isPicture, MessageFile } from './MessageFile';
 import { Quote } from './Quote';
+import { Reactions } from './Reactions';
 import { SenderName } from './SenderName';
 import { Stamp } from './Stamp';
 import { SummaryLine } from './SummaryLine';
@@ -26,7 +29,7 @@ interface Props {
 }
 
 export const MessageRow = memo(function MessageRow({ message, showsSender }: Props): ReactNode {
-  const { conversation_id: chatId, reply_to_id, post_id, attachment, body } = message;
+  const { conversation_id: chatId, reply_to_id, post_id, card, attachment, body } = message;
   const { aim } = useConversationControls();
   const isOwn = message.sender_id === useSession().memberId;
   const isWhole = hasContent(message);
@@ -56,10 +59,15 @@ export const MessageRow = memo(function MessageRow({ message, showsSender }: Pro
             isStarred={isStarred}
           />
         }
+        reactions={message.responses && <Reactions key={message.id} message={message} />}
         onMenu={openMenu}
       >
         {showsSender && <SenderName message={message} className="px-2 pb-0.5 pt-1" />}
+        {message.forwarded && <ForwardedLabel />}
         {reply_to_id && <Quote chatId={chatId} messageId={reply_to_id} onLongPress={openMenu} />}
+        {card && (
+          <MessageCard chatId={chatId} card={card} message={message} onLongPress={openMenu} />
+        )}
         {post_id && <SharedPost id={post_id} onLongPress={openMenu} />}
         {attachment && <MessageFile key={attachment.id} file={attachment} onLongPress={openMenu} />}
       </Bubble>

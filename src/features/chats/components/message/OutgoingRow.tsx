@@ -14,6 +14,9 @@ import { useErrorText } from '@shared/i18n/useErrorText';
 import { useChatEngine, useChatState } from '../../hooks/useChatEngine';
 import type { OutgoingMessage } from '../../store/outgoing';
 import { Bubble } from './Bubble';
+import { ForwardedLabel } from './ForwardedLabel';
+import { MessageCard } from './MessageCard';
+import { isPicture, MessageFile } from './MessageFile';
 import { PictureFrame } from './PictureFrame';
 import { Quote } from './Quote';
 import { Stamp } from './Stamp';
@@ -23,8 +26,8 @@ interface Props {
 }
 
 export const OutgoingRow = memo(function OutgoingRow({ outgoing }: Props): ReactNode {
-  const { chatId, content, file, writtenAt, failure } = outgoing;
-  const holdsPicture = Boolean(file?.width);
+  const { chatId, content, file, original, writtenAt, failure } = outgoing;
+  const holdsPicture = Boolean(file?.width) || isPicture(original?.attachment ?? null);
 
   return (
     <View>
@@ -34,7 +37,12 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing }: Props): React
         words={content.body ? <LinkedText>{content.body}</LinkedText> : null}
         stamp={<Stamp time={writtenAt} tick={failure ? 'failed' : 'pending'} />}
       >
+        {original && <ForwardedLabel />}
+        {original?.attachment && (
+          <MessageFile key={original.attachment.id} file={original.attachment} />
+        )}
         {content.reply_to_id && <Quote chatId={chatId} messageId={content.reply_to_id} />}
+        {content.card && <MessageCard chatId={chatId} card={content.card} />}
         {content.post_id && <SharedPost id={content.post_id} />}
         {file && holdsPicture && (
           <PictureFrame of={file}>

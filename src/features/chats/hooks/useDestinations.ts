@@ -1,7 +1,9 @@
 import type { PublicProfile } from '@tapri/contract';
 
-import { useChatList, type Recipient } from '@features/chats';
 import { useCircle } from '@features/friends';
+
+import { useChatList } from './useChatList';
+import type { Recipient } from './useSendTo';
 
 export interface Destination extends Pick<PublicProfile, 'id' | 'display_name'> {
   handle?: string;

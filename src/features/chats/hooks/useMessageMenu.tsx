@@ -8,11 +8,16 @@ import { useDevice } from '@shared/device/useDevice';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
+import { ReactionPicker } from '../components/message/ReactionPicker';
 import { serverNow } from '../store/chatStore';
-import { allowedActions, type MessageAction } from '../store/messageActions';
+import { allowedActions, hasContent, type MessageAction } from '../store/messageActions';
+import { responseOf } from '../store/responses';
 import { useChatEngine } from './useChatEngine';
 import { useConversationControls } from './useConversation';
+import { useJumpOnReturn } from './useJumpOnReturn';
+import { useRespond } from './useRespond';
 import { useSetStar } from './useStars';
+import { summaryOf } from './useSummary';
 
 /** Returns the function that opens a message's action sheet. */
 export function useMessageMenu(message: Message, isStarred: boolean): () => void {
@@ -26,11 +31,18 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
   const toast = useToast();
   const setStar = useSetStar();
   const reportAction = useReportAction();
+  const respond = useRespond(message);
+  const jumpOnReturn = useJumpOnReturn();
   const { id: messageId, conversation_id: conversationId } = message;
 
   function copy(): void {
     clipboard.copy(message.body ?? '');
     toast.show(t('chats.copied'));
+  }
+
+  function splitFare(): void {
+    navigation.navigate('NewSplit', { conversationId, title: summaryOf(t, message).text });
+    jumpOnReturn();
   }
 
   function deletion(scope: 'me' | 'everyone'): MenuAction {
@@ -53,6 +65,16 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
   return () => {
     const choices: Record<MessageAction, MenuAction> = {
       reply: { label: t('chats.reply'), icon: 'reply', onPress: () => aim('reply', message) },
+      forward: {
+        label: t('sharing.forward'),
+        icon: 'shortcut',
+        onPress: () => navigation.navigate('Share', { original: message }),
+      },
+      splitFare: {
+        label: t('sharing.split.startFromRide'),
+        icon: 'currency-rupee',
+        onPress: splitFare,
+      },
       star: {
         label: t(isStarred ? 'chats.unstar' : 'chats.star'),
         icon: 'star',
@@ -76,6 +98,13 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
     haptics.tick();
     dialogs.showMenu({
       title: t('chats.menuTitle'),
+      Header: ({ close }) =>
+        hasContent(message) && (
+          <ReactionPicker
+            current={responseOf(message, memberId).emoji}
+            onPick={emoji => close(() => respond({ emoji }))}
+          />
+        ),
       actions: allowed.map(action => choices[action]),
     });
   };

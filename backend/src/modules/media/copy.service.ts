@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Attachment } from '@tapri/contract';
+
+import type { AsMember } from '../../actor';
+import type { MediaStore } from '../../adapters/mediaStore';
+import { recordUpload, smallKeyOf } from './media.service';
+
+/** Makes a copy that the member owns, and that is purged like an upload if nothing uses it. */
+export async function copyFile(
+  asMember: AsMember,
+  store: MediaStore,
+  file: Attachment,
+): Promise<Attachment> {
+  const id = randomUUID();
+  const copy = { ...file, id, url: file.url.replace(file.id, id) };
+
+  await asMember(me => recordUpload(me, copy));
+  await store.copy(file.id, id);
+  if (file.kind === 'image') await store.copy(smallKeyOf(file.id), smallKeyOf(id));
+
+  return copy;
+}

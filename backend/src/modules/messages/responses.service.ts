@@ -1,0 +1,47 @@
+import { debtOf, type ResponseChange } from '@tapri/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import { difference, intersection, pick } from 'es-toolkit';
+
+import type { Actor } from '../../actor';
+import { NOW } from '../../db/columns';
+import { firstOrNotFound } from '../../db/rows';
+import { Refusal } from '../../errors';
+import { conversations } from '../conversations/conversations.tables';
+import { raiseRevision } from '../conversations/revisions.service';
+import { audienceOf } from './audience';
+import { assertHasContent, lockMessage } from './messages.service';
+import { messageResponses } from './responses.tables';
+
+/** Sets the member's reaction to a message, or says whether they have paid their share of it. */
+export async function respond(me: Actor, { message_id, ...change }: ResponseChange): Promise<void> {
+  const message = await lockMessage(me, message_id);
+  const { conversation_id } = message;
+
+  assertHasContent(message);
+  if (await isBlockedChat(me, conversation_id)) throw new Refusal('member_unavailable');
+  if (change.paid && !debtOf(message, me.id)) throw new Refusal('no_share');
+
+  const { revision } = await raiseRevision(me, conversation_id);
+  const { recipients, blockers, ...response } = await me.db
+    .insert(messageResponses)
+    .values({ ...change, message_id, profile_id: me.id })
+    .onConflictDoUpdate({
+      target: [messageResponses.message_id, messageResponses.profile_id],
+      set: { ...change, responded_at: NOW },
+    })
+    .returning({
+      ...pick(messageResponses, ['profile_id', 'emoji', 'paid']),
+      ...audienceOf(message),
+    })
+    .then(firstOrNotFound);
+
+  const event = { ...response, conversation_id, message_id, revision };
+  me.emit(difference(recipients, blockers), 'message.responded', event);
+  me.emit(intersection(recipients, blockers), 'message.responded', { ...event, emoji: null });
+}
+
+async function isBlockedChat(me: Actor, id: string): Promise<boolean> {
+  const peerIsBlocked = sql`is_blocked_with((array_remove(${conversations.pair}, ${me.id}))[1])`;
+
+  return (await me.db.$count(conversations, and(eq(conversations.id, id), peerIsBlocked))) > 0;
+}

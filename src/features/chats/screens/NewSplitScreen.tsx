@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@shared/components/Avatar';
+import { Button } from '@shared/components/Button';
+import { Footer } from '@shared/components/Footer';
+import { FormField } from '@shared/components/FormField';
+import { Header } from '@shared/components/Header';
+import { Note } from '@shared/components/Note';
+import { RowGroup } from '@shared/components/RowGroup';
+import { ScrollBody } from '@shared/components/ScrollBody';
+import { Section } from '@shared/components/Section';
+import type { ScreenProps } from '@shared/navigation/routes';
+import { useSession } from '@shared/session/useSession';
+
+import { ChatScreenFrame } from '../components/ChatScreenFrame';
+import { CheckRow } from '../components/CheckRow';
+import { useSplitForm } from '../hooks/useSplitForm';
+import { formatPaise } from '../splits';
+import type { Chat } from '../store/chat';
+
+export function NewSplitScreen({ route }: ScreenProps<'NewSplit'>): ReactNode {
+  const { conversationId, title = '' } = route.params;
+
+  return (
+    <ChatScreenFrame chatId={conversationId}>
+      {chat => <SplitForm chat={chat} title={title} />}
+    </ChatScreenFrame>
+  );
+}
+
+function SplitForm({ chat, title }: { chat: Chat; title: string }): ReactNode {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const { control, people, shares, toggle, submit, isBusy } = useSplitForm(chat, title);
+
+  return (
+    <>
+      <Header title={t('sharing.split.start')} />
+
+      <ScrollBody>
+        <FormField
+          control={control}
+          name="amount"
+          label={t('sharing.split.amount')}
+          prefix="₹"
+          inputMode="decimal"
+          autoFocus
+        />
+        <FormField control={control} name="title" label={t('sharing.split.title')} />
+        <FormField
+          control={control}
+          name="upi_id"
+          label={t('sharing.split.upiId')}
+          hint={t('sharing.split.upiIdHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+
+        <Section title={t('sharing.split.people')}>
+          <RowGroup>
+            {people.map(({ profile }) => {
+              const share = shares.find(({ profile_id }) => profile_id === profile.id);
+
+              return (
+                <CheckRow
+                  key={profile.id}
+                  title={profile.id === memberId ? t('chats.you') : profile.display_name}
+                  subtitle={share?.paise ? formatPaise(share.paise) : undefined}
+                  leading={<Avatar of={profile} size="small" />}
+                  isPicked={share !== undefined}
+                  onPress={() => toggle(profile.id)}
+                />
+              );
+            })}
+          </RowGroup>
+        </Section>
+        <Note>{t('sharing.split.noMoneyMoved')}</Note>
+      </ScrollBody>
+
+      <Footer>
+        <Button
+          size="large"
+          label={t('sharing.split.send')}
+          isBusy={isBusy}
+          onPress={() => void submit()}
+        />
+      </Footer>
+    </>
+  );
+}

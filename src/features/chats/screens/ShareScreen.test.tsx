@@ -1,0 +1,48 @@
+import { act, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { anAttachment, BILAL } from '@test/builders';
+import { hold, openGroup } from '@test/chats';
+import { tap, wait } from '@test/render';
+
+async function startForwarding() {
+  const batches = [];
+  const shown = await openGroup((chat, server) => {
+    for (const number of range(5))
+      batches.push(
+        server.addChat([BILAL], { kind: 'group', title: `Batch ${number}`, revision: 1 }),
+      );
+
+    return chat.write(BILAL, 'notes', { attachment: anAttachment() });
+  });
+  await hold('notes');
+  await tap('Forward');
+
+  return { ...shown, batches };
+}
+
+test('a message and its file go to five chats, and a sixth cannot be picked', async () => {
+  const { batches, message } = await startForwarding();
+
+  for (const number of range(5)) await tap(new RegExp(`Batch ${number}`), 'checkbox');
+  await tap(/Goa Plan/, 'checkbox');
+  expect(screen.getByText('Pick up to 5 chats.')).toBeOnTheScreen();
+  await tap('Send to 5 chats');
+
+  const copy = { body: 'notes', attachment: message.attachment, forwarded: true };
+  expect(batches.flatMap(batch => batch.messages)).toMatchObject(Array(5).fill(copy));
+});
+
+test('a forward made offline shows as forwarded, and is sent on reconnect', async () => {
+  const { server, chat } = await startForwarding();
+  server.goDown();
+
+  await tap(/Goa Plan/, 'checkbox');
+  await tap('Send to 1 chat');
+  expect(screen.getByText('Forwarded')).toBeVisible();
+  await act(async () => server.comeBack());
+  await wait();
+
+  expect(chat.messages).toHaveLength(2);
+  expect(screen.getByText('Forwarded')).toBeVisible();
+});

@@ -1,0 +1,106 @@
+import { useMutation } from '@tanstack/react-query';
+import { xorBy } from 'es-toolkit';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@shared/components/Avatar';
+import { Button } from '@shared/components/Button';
+import { EmptyState } from '@shared/components/EmptyState';
+import { Footer } from '@shared/components/Footer';
+import { Header } from '@shared/components/Header';
+import { List } from '@shared/components/List';
+import { Note } from '@shared/components/Note';
+import { QueryView } from '@shared/components/QueryView';
+import { Screen } from '@shared/components/Screen';
+import { SearchField } from '@shared/components/SearchField';
+import { useToast } from '@shared/components/Toast';
+import type { ScreenProps } from '@shared/navigation/routes';
+
+import { CheckRow } from '../components/CheckRow';
+import { useDestinations, type Destination } from '../hooks/useDestinations';
+import { useSendTo } from '../hooks/useSendTo';
+import { toForward } from '../store/outgoing';
+
+const MAX_CHATS = 5;
+
+/** Picks the chats for a clip, a card or a forwarded message. */
+export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactNode {
+  const { original, ...content } = route.params;
+  const { t } = useTranslation();
+  const toast = useToast();
+  const sendTo = useSendTo();
+  const [typed, setTyped] = useState('');
+  const [picked, setPicked] = useState<Destination[]>([]);
+  const destinations = useDestinations(typed);
+  const recipients = picked.map(({ to }) => to);
+
+  const sending = useMutation({
+    mutationFn: () => sendTo(recipients, original ? toForward(original) : { content }),
+    onError: toast.showError,
+  });
+
+  function finish(): void {
+    toast.show(t('sharing.picker.sending', { count: picked.length }));
+    navigation.goBack();
+  }
+
+  function toggle(destination: Destination): void {
+    const next = xorBy(picked, [destination], ({ id }) => id);
+
+    if (next.length > MAX_CHATS) toast.show(t('sharing.picker.limit', { count: MAX_CHATS }));
+    else setPicked(next);
+  }
+
+  function renderRow({ item }: { item: Destination }): ReactElement {
+    return (
+      <CheckRow
+        title={item.display_name}
+        subtitle={item.handle ? `@${item.handle}` : t('sharing.picker.group')}
+        leading={<Avatar of={item} />}
+        isPicked={picked.some(({ id }) => id === item.id)}
+        onPress={() => toggle(item)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <Header title={t(original ? 'sharing.picker.forwardTitle' : 'sharing.picker.title')} />
+      <View className="gap-3 px-4 pb-2">
+        <SearchField label={t('sharing.picker.search')} value={typed} onChangeText={setTyped} />
+        {content.post_id && <Note>{t('sharing.picker.clipNote')}</Note>}
+        {content.card?.kind === 'ride' && <Note>{t('sharing.picker.rideNote')}</Note>}
+      </View>
+
+      <View className="flex-1">
+        <QueryView query={destinations} skeleton="rows">
+          {items => (
+            <List
+              data={items}
+              keyExtractor={item => item.id}
+              renderItem={renderRow}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="group"
+                  title={t('chats.noFriends')}
+                  hint={t('chats.noFriendsHint')}
+                />
+              }
+            />
+          )}
+        </QueryView>
+      </View>
+
+      <Footer>
+        <Button
+          size="large"
+          label={t('sharing.picker.send', { count: picked.length })}
+          disabled={picked.length === 0}
+          isBusy={sending.isPending || sending.isSuccess}
+          onPress={() => sending.mutate(undefined, { onSuccess: finish })}
+        />
+      </Footer>
+    </Screen>
+  );
+}

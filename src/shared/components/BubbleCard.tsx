@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Color } from '../theme/tokens';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  color: Color;
+  title: string;
+  detail: string;
+  children: ReactNode;
+}
+
+/** A ride, a price or a split inside a message's bubble. */
+export function BubbleCard({ icon, color, title, detail, children }: Props): ReactNode {
+  return (
+    <View className="w-[264px] max-w-full gap-2 px-2 pt-2">
+      <View accessible className="flex-row items-center gap-3">
+        <IconBadge icon={icon} color={color} />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="detail" color="secondary">
+            {detail}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+/** It darkens whichever colour of bubble it is on. */
+export function BubbleButton({ label, ...press }: ButtonProps): ReactNode {
+  return (
+    <Touchable {...press} className="min-h-11 justify-center rounded-full bg-ground/40 px-4 py-1">
+      <Text variant="label" color="accent" className="text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

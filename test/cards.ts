@@ -1,0 +1,1 @@
+export * from '../backend/tests/support/cards';

@@ -1,0 +1,67 @@
+import { aFriendOf, twoFriends } from './support/api';
+import { holdMessage } from './support/chats';
+import { expect, test } from './support/fixtures';
+import { pickPlace } from './support/places';
+import { openTab, sendMessage, shown, tap } from './support/steps';
+
+const INDIRANAGAR = { latitude: 12.978, longitude: 77.64 };
+
+async function openGroup(phone) {
+  await openTab(phone, 'Chats');
+  await tap(phone, /Friday night/);
+}
+
+test('a group plans an evening', async ({ phoneOf }) => {
+  const { asha, bilal } = await twoFriends();
+  const chitra = await aFriendOf(asha, 'Chitra Nair');
+  await asha.http.post('/conversations', {
+    kind: 'group',
+    title: 'Friday night',
+    member_ids: [bilal.id, chitra.id],
+  });
+  const [ashaPhone, bilalPhone] = [await phoneOf(asha), await phoneOf(bilal)];
+
+  await test.step('Bilal asks, and Asha reacts', async () => {
+    await openGroup(bilalPhone);
+    await sendMessage(bilalPhone, 'MG Road at 8?');
+    await openGroup(ashaPhone);
+    await holdMessage(ashaPhone, 'MG Road at 8?');
+    await tap(ashaPhone, 'React with 🔥');
+
+    await tap(bilalPhone, '1 reaction: 🔥');
+    await expect(bilalPhone.getByRole('dialog')).toContainText('Asha Rao');
+    await tap(bilalPhone, 'Close');
+  });
+
+  await test.step('Asha sends a ride, and Bilal compares it from where he is', async () => {
+    await tap(ashaPhone, 'Back');
+    await openTab(ashaPhone, 'Home');
+    await tap(ashaPhone, /Rides/);
+    await pickPlace(ashaPhone, /Where from/, 'koramangala', /^Koramangala/);
+    await pickPlace(ashaPhone, /Where to/, 'mg road', /^MG Road Bengaluru/);
+    await tap(ashaPhone, 'Send to a chat');
+    await ashaPhone.getByRole('checkbox', { name: /Friday night/ }).click();
+    await tap(ashaPhone, 'Send to 1 chat');
+
+    await bilalPhone.context().grantPermissions(['geolocation']);
+    await bilalPhone.context().setGeolocation(INDIRANAGAR);
+    await tap(bilalPhone, 'Compare rides');
+    await expect(shown(bilalPhone, /^Near Indiranagar/)).toBeVisible();
+    await expect(shown(bilalPhone, 'Namma Yatri Auto')).toBeVisible();
+    await tap(bilalPhone, 'Back');
+  });
+
+  await test.step('Asha splits the fare, and Bilal marks his share as paid', async () => {
+    await tap(ashaPhone, 'Back');
+    await openGroup(ashaPhone);
+    await holdMessage(ashaPhone, 'To MG Road');
+    await tap(ashaPhone, 'Split the fare');
+    await ashaPhone.getByLabel('Total you paid').fill('250');
+    await ashaPhone.getByLabel('Your UPI ID').fill('asha@okbank');
+    await tap(ashaPhone, 'Send split');
+
+    await expect(shown(bilalPhone, 'Pay ₹83')).toBeVisible();
+    await tap(bilalPhone, 'Mark as paid');
+    await expect(ashaPhone.getByRole('img', { name: 'Paid', exact: true })).toHaveCount(2);
+  });
+});
