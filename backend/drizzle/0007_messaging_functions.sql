@@ -33,14 +33,14 @@ BEGIN
 END $$;
 --> statement-breakpoint
 
--- Who can see one of the acting member's messages now.
+-- Who can see a message in one of the acting member's chats now.
 CREATE FUNCTION viewers_of(message uuid) RETURNS uuid[]
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp
 AS $$
 BEGIN
   RETURN ARRAY(
     SELECT profile_id FROM messages JOIN members USING (conversation_id)
-    WHERE id = message AND sender_id = current_member_id() AND joined_at <= sent_at
+    WHERE id = message AND is_member(messages.conversation_id) AND joined_at <= sent_at
     EXCEPT SELECT profile_id FROM hidden_messages WHERE message_id = message
   );
 END $$;

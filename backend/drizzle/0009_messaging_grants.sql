@@ -1,6 +1,6 @@
 GRANT UPDATE (title) ON conversations TO tapri_member;
 GRANT UPDATE (restart_revision), DELETE ON members TO tapri_member;
-GRANT UPDATE (body, reply_to_id, attachment_id, edited_at, deleted_for_all, revision) ON messages TO tapri_member;
+GRANT UPDATE (body, edited_at, deleted_for_all, revision) ON messages TO tapri_member;
 GRANT SELECT, INSERT ON hidden_messages TO tapri_member;
 GRANT SELECT, INSERT, DELETE ON stars TO tapri_member;
 --> statement-breakpoint

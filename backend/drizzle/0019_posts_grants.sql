@@ -1,5 +1,4 @@
 GRANT SELECT, INSERT, UPDATE (text, edited_at), DELETE ON posts TO tapri_member;
-GRANT UPDATE (post_id) ON messages TO tapri_member;
 GRANT SELECT, INSERT ON post_files, update_views TO tapri_member;
 GRANT SELECT, INSERT, DELETE ON reactions, comments, report_files TO tapri_member;
 GRANT SELECT, INSERT, UPDATE (status, snapshot_text) ON reports TO tapri_member;
@@ -31,9 +30,7 @@ BEGIN
     WHERE id = (SELECT conversation_id FROM messages WHERE id = report.target_id)
     RETURNING * INTO raised;
 
-    UPDATE messages
-    SET deleted_for_all = true, revision = raised.revision,
-      body = NULL, attachment_id = NULL, reply_to_id = NULL, post_id = NULL, edited_at = NULL
+    UPDATE messages SET deleted_for_all = true, revision = raised.revision
     WHERE id = report.target_id;
 
     chat := json_build_object('conversation_id', raised.id, 'revision', raised.revision);

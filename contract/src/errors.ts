@@ -57,6 +57,16 @@ export const ERRORS = {
   },
   message_deleted: { status: 409, message: 'That message has been deleted.' },
   already_sent: { status: 409, message: 'That message was already sent.' },
+  not_forwardable: { status: 400, message: "That message can't be forwarded." },
+  forward_not_editable: { status: 403, message: "A forwarded message can't be edited." },
+
+  invalid_amount: { status: 400, message: 'Enter ₹1 to ₹1,00,000, such as 250 or 249.50.' },
+  invalid_split_title: { status: 400, message: "Say what it's for, in up to 50 characters." },
+  invalid_upi_id: { status: 400, message: 'Enter a UPI ID, such as name@bank.' },
+  nobody_to_split_with: { status: 400, message: 'Pick someone to split it with.' },
+  share_too_small: { status: 400, message: 'Each share must be at least ₹1.' },
+  no_share: { status: 403, message: 'You have no share to pay in that.' },
+  not_in_chat: { status: 409, message: "Someone in this split isn't in the chat." },
 
   not_a_group: { status: 400, message: 'That only works in a group.' },
   admins_only: { status: 403, message: 'Only a group admin can do that.' },

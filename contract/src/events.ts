@@ -6,19 +6,23 @@ import { otherMemberSchema } from './friends';
 import {
   messageDeletionSchema,
   messageEditSchema,
+  messageForwardSchema,
   messageIdSchema,
   messageMarkSchema,
   messageSchema,
   newMessageSchema,
+  responseChangeSchema,
+  responseEventSchema,
 } from './messages';
 import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
+const sentSchema = z.object({ id: idSchema, sent_at: timeSchema });
+
 const clientEvents = {
-  'message.send': {
-    input: newMessageSchema,
-    result: z.object({ id: idSchema, sent_at: timeSchema }),
-  },
+  'message.send': { input: newMessageSchema, result: sentSchema },
+  'message.forward': { input: messageForwardSchema, result: sentSchema },
+  'message.respond': { input: responseChangeSchema, result: emptySchema },
   'message.edit': { input: messageEditSchema, result: messageSchema },
   'message.delete': { input: messageDeletionSchema, result: emptySchema },
   delivered: { input: messageMarkSchema, result: emptySchema },
@@ -30,6 +34,7 @@ const clientEvents = {
 const serverEvents = {
   'message.new': messageSchema,
   'message.updated': messageSchema,
+  'message.responded': responseEventSchema,
   'star.changed': messageIdSchema,
   receipt: receiptSchema,
   'conversation.changed': conversationRevisionSchema,

@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './cards';
 export * from './chats';
 export * from './common';
 export * from './cycles';
@@ -17,6 +18,7 @@ export * from './prices';
 export * from './profiles';
 export * from './reports';
 export * from './rides';
+export * from './splits';
 export * from './tiles';
 export * from './weather';
 export * from './vitals';

@@ -2,7 +2,9 @@ import * as z from 'zod';
 
 import { textSchema, timeSchema } from './common';
 
-export const priceSearchSchema = z.object({ q: textSchema.max(100) });
+export const MAX_PRICE_SEARCH_LENGTH = 100;
+
+export const priceSearchSchema = z.object({ q: textSchema.max(MAX_PRICE_SEARCH_LENGTH) });
 
 export const storeLinkSchema = z.url({ protocol: /^https?$/, normalize: true });
 

@@ -1,7 +1,7 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import { authEn } from '@features/auth';
-import { chatsEn } from '@features/chats';
+import { chatsEn, sharingEn } from '@features/chats';
 import { clipsEn } from '@features/clips';
 import { faithEn } from '@features/faith';
 import { friendsEn } from '@features/friends';
@@ -42,6 +42,7 @@ const en = {
   profile: profileEn,
   rides: ridesEn,
   settings: settingsEn,
+  sharing: sharingEn,
   updates: updatesEn,
   vitals: vitalsEn,
   weather: weatherEn,

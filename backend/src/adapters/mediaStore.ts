@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { link, mkdir, open, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -14,6 +14,8 @@ export interface ByteRange {
 export interface MediaStore {
   write(key: string, bytes: Readable): Promise<void>;
   read(key: string, range?: ByteRange): Promise<Readable>;
+  /** Either key can then be removed without harm to the other. */
+  copy(from: string, to: string): Promise<void>;
   /** Does nothing when there is no such key. */
   remove(key: string): Promise<void>;
 }
@@ -21,16 +23,24 @@ export interface MediaStore {
 export function createFolderStore(folder: string): MediaStore {
   // Keys are random, so their first two characters spread files evenly over subfolders.
   const pathOf = (key: string): string => path.join(folder, key.slice(0, 2), key);
+  const makeFolderFor = (key: string): Promise<unknown> =>
+    mkdir(path.dirname(pathOf(key)), { recursive: true, mode: 0o700 });
 
   return {
     async write(key, bytes) {
-      await mkdir(path.dirname(pathOf(key)), { recursive: true, mode: 0o700 });
+      await makeFolderFor(key);
       await pipeline(bytes, createWriteStream(pathOf(key), { flush: true }));
     },
 
     async read(key, range) {
       const file = await open(pathOf(key));
       return file.createReadStream(range);
+    },
+
+    // Stored bytes never change, so a hard link serves as a copy and takes no space.
+    async copy(from, to) {
+      await makeFolderFor(to);
+      await link(pathOf(from), pathOf(to));
     },
 
     remove: key => rm(pathOf(key), { force: true }),

@@ -7,11 +7,13 @@ import {
   GroupInfoScreen,
   NewChatScreen,
   NewGroupScreen,
+  NewSplitScreen,
   ReadByScreen,
   SendFilesScreen,
+  ShareScreen,
   StarredScreen,
 } from '@features/chats';
-import { ClipScreen, ShareClipScreen } from '@features/clips';
+import { ClipScreen } from '@features/clips';
 import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
@@ -75,7 +77,8 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Visitors" component={VisitorsScreen} />
         <Stack.Screen name="Update" component={UpdateScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Clip" component={ClipScreen} />
-        <Stack.Screen name="ShareClip" component={ShareClipScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="NewSplit" component={NewSplitScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

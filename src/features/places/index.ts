@@ -1,4 +1,4 @@
 export { PlacePicker } from './components/PlacePicker';
 export { placesEn } from './locales/en';
 export { pickedPlaceSchema, type PickedPlace } from './pickedPlace';
-export { usePlaceAt } from './hooks/usePlaces';
+export { useLocateMe, usePlaceAt } from './hooks/usePlaces';

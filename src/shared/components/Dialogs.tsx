@@ -18,6 +18,8 @@ export interface MenuAction {
 
 interface Menu {
   title: string;
+  /** Choices that are not rows, such as emoji. They sit above the rows. */
+  Header?: (props: { close: Close }) => ReactNode;
   actions: MenuAction[];
 }
 
@@ -74,7 +76,10 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactNod
           onHidden={() => choice.current?.()}
         >
           {'actions' in dialog ? (
-            <MenuRows {...dialog} close={close} />
+            <>
+              {dialog.Header && <dialog.Header close={close} />}
+              <MenuRows {...dialog} close={close} />
+            </>
           ) : (
             <Question {...dialog} close={close} />
           )}

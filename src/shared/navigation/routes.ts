@@ -4,7 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Attachment, ReportTarget } from '@tapri/contract';
+import type { Attachment, Card, Message, ReportTarget, RideCard } from '@tapri/contract';
 
 import type { LocalFile } from '../device/media';
 
@@ -40,16 +40,18 @@ export type Routes = {
   Visitors: { postId: string; visits: 'likes' | 'views' };
   Update: { postId: string };
   Clip: { postId: string };
-  ShareClip: { postId: string };
+  /** A clip, a card, or a message to forward. */
+  Share: { post_id?: string; card?: Card; original?: Message };
+  NewSplit: { conversationId: string; title?: string };
   Report: { target: ReportTarget; authorId: string };
   Moderation: undefined;
   Settings: undefined;
   Investing: undefined;
-  Prices: undefined;
+  Prices: { search: string } | undefined;
   Faith: undefined;
   MiniApps: undefined;
   MiniApp: { title: string; url: string };
-  Rides: undefined;
+  Rides: Pick<RideCard, 'drop'> | undefined;
   Weather: undefined;
   Vitals: undefined;
   VitalsSettings: undefined;

@@ -1,4 +1,4 @@
-import type { Attachment, NewReport, Report, ReportTarget } from '@tapri/contract';
+import type { Attachment, Card, NewReport, Report, ReportTarget } from '@tapri/contract';
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import { compact, omit } from 'es-toolkit';
 
@@ -51,15 +51,22 @@ async function snapshotOf(me: Actor, { target_type, target_id }: ReportTarget): 
 }
 
 async function snapshotOfMessage(me: Actor, id: string): Promise<Snapshot> {
-  const { sender_id, body, attachment, post_id, deleted_for_all } = await getMessage(me, id);
+  const { sender_id, body, attachment, post_id, card, deleted_for_all } = await getMessage(me, id);
   if (deleted_for_all) throw new Refusal('message_deleted');
 
   const [shared] = await readPosts(me, compact([post_id]));
   return {
     author_id: sender_id,
-    text: body,
+    text: compact([body, card && wordsOn(card)]).join('\n'),
     media: compact([attachment, ...(shared?.media ?? [])]),
   };
+}
+
+/** Every text on a card that its sender could have chosen. */
+function wordsOn(card: Card): string {
+  if (card.kind === 'ride') return card.drop.name;
+
+  return `${card.title} · ${card.kind === 'price' ? card.store : card.upi_id}`;
 }
 
 function getOwnReportOn(me: Actor, targetId: string): Promise<Report> {

@@ -10,7 +10,7 @@ export interface ChatState {
   outbox: Outgoing[];
   /** How far each running upload has got, from 0 to 1, by the id of its outbox entry. */
   uploads: Record<string, number>;
-  /** Why the server last refused an edit or a deletion, which has now been rolled back. */
+  /** Why the server last refused a change to a message, which has now been rolled back. */
   refusedChange: unknown;
   /** The chat whose screen is on top. */
   openChatId: string | null;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { useSendPost } from '@features/chats';
+import { useSendTo } from '@features/chats';
 import { Caption, ReplyBox } from '@features/posts';
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
@@ -20,10 +20,10 @@ export function SlideFooter({ update, onWriting }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const sendPost = useSendPost();
+  const sendTo = useSendTo();
 
   async function reply(body: string): Promise<void> {
-    await sendPost({ friendId: update.author_id }, { post_id: update.id, body });
+    await sendTo([{ friendId: update.author_id }], { content: { post_id: update.id, body } });
 
     Keyboard.dismiss();
     toast.show(t('updates.replied'));

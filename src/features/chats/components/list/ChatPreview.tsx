@@ -1,5 +1,6 @@
 import type { Message } from '@tapri/contract';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Text } from '@shared/components/Text';
 import { useSession } from '@shared/session/useSession';
@@ -8,7 +9,7 @@ import { firstNameOf } from '@shared/utils/names';
 import { useChat } from '../../hooks/useChat';
 import { useChatState } from '../../hooks/useChatEngine';
 import { useMemberName } from '../../hooks/useMemberName';
-import { useSummary } from '../../hooks/useSummary';
+import { summaryOf, useSummary } from '../../hooks/useSummary';
 import { lastMessageOf, type Chat } from '../../store/chat';
 import { tickOf } from '../../store/marks';
 import { hasContent } from '../../store/messageActions';
@@ -18,13 +19,16 @@ import { TickIcon } from '../message/TickIcon';
 
 /** A chat's newest message in one line. */
 export function ChatPreview({ chatId }: { chatId: string }): ReactNode {
+  const { t } = useTranslation();
   const chat = useChat(chatId);
   const unsent = useChatState(state => unsentMessagesIn(state.outbox, chatId).at(-1));
   const message = chat && lastMessageOf(chat);
 
   if (unsent) {
+    const { text } = summaryOf(t, { ...unsent.content, attachment: unsent.original?.attachment });
+
     return (
-      <SummaryLine text={unsent.content.body || (unsent.file?.name ?? '')}>
+      <SummaryLine text={text || (unsent.file?.name ?? '')}>
         <TickIcon tick={unsent.failure ? 'failed' : 'pending'} />
       </SummaryLine>
     );

@@ -14,7 +14,7 @@ import { PictureFrame } from './PictureFrame';
 
 interface Props {
   file: Attachment;
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 export function isPicture(file: Attachment | null): boolean {
