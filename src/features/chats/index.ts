@@ -1,5 +1,5 @@
 export { ChatsProvider } from './components/ChatsProvider';
-export { useChatList, useUnreadChatCount } from './hooks/useChatList';
+export { useUnreadChatCount } from './hooks/useChatList';
 export { useSendTo } from './hooks/useSendTo';
 export { useServerClock } from './hooks/useServerClock';
 export { useOpenDirectChat } from './hooks/useStartChat';

@@ -2,10 +2,10 @@ import { MAX_GROUP_MEMBERS } from '@tapri/contract';
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { PersonRow } from '@features/friends';
-import { Icon } from '@shared/components/Icon';
+import { Avatar } from '@shared/components/Avatar';
 import { useToast } from '@shared/components/Toast';
 
+import { CheckRow } from '../CheckRow';
 import { FriendList } from '../FriendList';
 
 interface Props {
@@ -28,24 +28,15 @@ export function FriendPicker({ pickedIds, memberIds, onChange }: Props): ReactNo
   return (
     <FriendList
       exceptIds={memberIds}
-      renderFriend={friend => {
-        const isPicked = pickedIds.includes(friend.id);
-
-        return (
-          <PersonRow
-            profile={friend}
-            role="checkbox"
-            aria-checked={isPicked}
-            trailing={
-              <Icon
-                name={isPicked ? 'check-circle' : 'radio-button-unchecked'}
-                color={isPicked ? 'accent' : 'secondary'}
-              />
-            }
-            onPress={() => toggle(friend.id)}
-          />
-        );
-      }}
+      renderFriend={friend => (
+        <CheckRow
+          title={friend.display_name}
+          subtitle={`@${friend.handle}`}
+          leading={<Avatar of={friend} />}
+          isPicked={pickedIds.includes(friend.id)}
+          onPress={() => toggle(friend.id)}
+        />
+      )}
     />
   );
 }
