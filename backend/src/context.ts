@@ -5,6 +5,7 @@ import type { WeatherSource } from './adapters/weather';
 import type { Logger } from './config/logger';
 import type { RateLimits } from './config/rateLimits';
 import type { Database } from './db/database';
+import type { TurnServer } from './modules/calls/ice.service';
 import type { RideProvider } from './modules/rides/provider';
 import type { Realtime } from './socket/realtime';
 
@@ -23,6 +24,8 @@ export interface ServerOptions {
   codeSecret: string;
   /** How many proxies stand in front of the server, and so may say where a request came from. */
   trustedProxies: number;
+  /** Without one, a call connects only where the phones can reach each other directly. */
+  turn?: TurnServer;
 }
 
 /** What the server hands to its modules. */

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { callClientEvents, callServerEvents } from './calls';
 import { conversationRevisionSchema, receiptSchema } from './chats';
 import { emptySchema, idParamsSchema, idSchema, timeSchema } from './common';
 import { otherMemberSchema } from './friends';
@@ -20,6 +21,7 @@ import { presenceSchema } from './presence';
 const sentSchema = z.object({ id: idSchema, sent_at: timeSchema });
 
 const clientEvents = {
+  ...callClientEvents,
   'message.send': { input: newMessageSchema, result: sentSchema },
   'message.forward': { input: messageForwardSchema, result: sentSchema },
   'message.respond': { input: responseChangeSchema, result: emptySchema },
@@ -32,6 +34,7 @@ const clientEvents = {
 };
 
 const serverEvents = {
+  ...callServerEvents,
   'message.new': messageSchema,
   'message.updated': messageSchema,
   'message.responded': responseEventSchema,

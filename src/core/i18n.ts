@@ -1,6 +1,7 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import { authEn } from '@features/auth';
+import { callsEn } from '@features/calls';
 import { chatsEn, sharingEn } from '@features/chats';
 import { clipsEn } from '@features/clips';
 import { faithEn } from '@features/faith';
@@ -11,6 +12,7 @@ import { mediaEn } from '@features/media';
 import { miniAppsEn } from '@features/mini-apps';
 import { moderationEn } from '@features/moderation';
 import { momentsEn } from '@features/moments';
+import { notificationsEn } from '@features/notifications';
 import { placesEn } from '@features/places';
 import { postsEn } from '@features/posts';
 import { pricesEn } from '@features/prices';
@@ -26,6 +28,7 @@ const en = {
   common: commonEn,
   errors: errorsEn,
   auth: authEn,
+  calls: callsEn,
   chats: chatsEn,
   clips: clipsEn,
   faith: faithEn,
@@ -33,6 +36,7 @@ const en = {
   home: homeEn,
   investing: investingEn,
   media: mediaEn,
+  notifications: notificationsEn,
   miniApps: miniAppsEn,
   moderation: moderationEn,
   moments: momentsEn,

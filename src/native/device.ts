@@ -1,17 +1,23 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { getSystemName } from 'react-native-device-info';
 import { uses24HourClock } from 'react-native-localize';
 
 import type { Device } from '@shared/device/types';
+import { createPushChannel } from '@shared/services/pushChannel';
 
+import { createCallAudio } from './callAudio';
+import { calling } from './calling';
 import { contacts } from './contacts';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { createForegroundService } from './foregroundService';
 import { haptics } from './haptics';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
 import { createLocator } from './locator';
 import { watchNetwork } from './network';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
@@ -20,8 +26,10 @@ import { Video } from './Video';
 import { WebView } from './WebView';
 
 export function createNativeDevice(serverUrl: string): Device {
+  const network = watchNetwork(serverUrl);
+
   return {
-    network: watchNetwork(serverUrl),
+    network,
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
     clipboard: { copy: text => Clipboard.setString(text) },
@@ -34,6 +42,11 @@ export function createNativeDevice(serverUrl: string): Device {
     permissions,
     contacts,
     links,
+    calling,
+    callAudio: createCallAudio(),
+    foregroundService: createForegroundService(),
+    notifications,
+    push: createPushChannel({ serverUrl, platform: getSystemName(), network, secureStore }),
     locator: createLocator(),
     PinMap,
     DatePicker,

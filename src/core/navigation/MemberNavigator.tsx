@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { CallFrame, CallScreen, NewCallScreen } from '@features/calls';
 import {
   AddMembersScreen,
   ConversationScreen,
@@ -21,6 +22,7 @@ import { ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { ModerationScreen, ReportScreen } from '@features/moderation';
 import { NewMomentScreen } from '@features/moments';
+import { MemberNotifications, NotificationSettingsScreen } from '@features/notifications';
 import {
   CaptionScreen,
   CommentsScreen,
@@ -51,7 +53,10 @@ export function MemberNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ children }) => <CallFrame>{children}</CallFrame>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NewChat" component={NewChatScreen} />
         <Stack.Screen name="NewGroup" component={NewGroupScreen} />
@@ -67,6 +72,8 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="SendFiles" component={SendFilesScreen} />
         <Stack.Screen name="Starred" component={StarredScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Call" component={CallScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="NewCall" component={NewCallScreen} />
         <Stack.Screen name="Friends" component={FriendsScreen} />
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
@@ -82,6 +89,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="Investing" component={InvestingScreen} />
         <Stack.Screen name="Prices" component={PricesScreen} />
         <Stack.Screen name="Faith" component={FaithScreen} />
@@ -95,6 +103,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Cycle" component={CycleScreen} />
         <Stack.Screen name="Period" component={PeriodScreen} />
       </Stack.Navigator>
+      <MemberNotifications />
     </NavigationContainer>
   );
 }

@@ -83,8 +83,8 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactN
               ListEmptyComponent={
                 <EmptyState
                   icon="group"
-                  title={t('chats.noFriends')}
-                  hint={t('chats.noFriendsHint')}
+                  title={t('friends.noFriends')}
+                  hint={t('friends.noFriendsHint')}
                 />
               }
             />

@@ -2,11 +2,11 @@ import { MAX_GROUP_MEMBERS } from '@tapri/contract';
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import { FriendList } from '@features/friends';
 import { Avatar } from '@shared/components/Avatar';
 import { useToast } from '@shared/components/Toast';
 
 import { CheckRow } from '../CheckRow';
-import { FriendList } from '../FriendList';
 
 interface Props {
   pickedIds: string[];
