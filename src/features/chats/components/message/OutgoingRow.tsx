@@ -39,7 +39,9 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing }: Props): React
       >
         {original && <ForwardedLabel />}
         {original?.attachment && (
-          <MessageFile key={original.attachment.id} file={original.attachment} />
+          <View pointerEvents="none">
+            <MessageFile key={original.attachment.id} file={original.attachment} />
+          </View>
         )}
         {content.reply_to_id && <Quote chatId={chatId} messageId={content.reply_to_id} />}
         {content.card && <MessageCard chatId={chatId} card={content.card} />}
