@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { aChat, aMember, queryAsOwner } from './support/builders';
 import { accept, aGroupOf, aRingingCall, dial, hangUp } from './support/calls';
+import { RIDE } from './support/cards';
 import { openChannel, registerToken } from './support/pushes';
 import { withServer } from './support/server';
 
@@ -58,6 +59,17 @@ describe("a chat's push", () => {
     await ashaPhone.send(chat, 'chai?');
 
     expect(await previewsOn(channel)).toEqual(['hi', 'chai?']);
+  });
+
+  test.each([
+    [true, 'ride'],
+    [false, undefined],
+  ])('with previews set to %s calls a ride card %s', async (show_previews, kind) => {
+    const { chat, ashaPhone, channel } = await aChatWithPushes({ show_previews });
+
+    await ashaPhone.send(chat, null, { card: RIDE });
+
+    expect((await channel.last('chat')).unread[0].card_kind).toBe(kind);
   });
 
   test("is not sent for the member's own message", async () => {

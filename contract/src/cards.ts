@@ -32,6 +32,8 @@ export const cardSchema = z.discriminatedUnion('kind', [
   splitSchema,
 ]);
 
+export const cardKindSchema = z.union(cardSchema.options.map(card => card.shape.kind));
+
 export type RideCard = z.infer<typeof rideCardSchema>;
 export type PriceCard = z.infer<typeof priceCardSchema>;
 export type Card = z.infer<typeof cardSchema>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { callSchema } from './calls';
+import { cardKindSchema } from './cards';
 import { idSchema, timeSchema } from './common';
 
 /** The Socket.IO namespace on which a phone listens for its pushes. */
@@ -23,8 +24,9 @@ export const notificationPreferencesSchema = z.object({
 const unreadMessageSchema = z.object({
   sender_name: z.string(),
   sent_at: timeSchema,
-  /** Null when previews are off, and empty for a file without a caption. */
+  /** Null when previews are off, and empty for a card or a file without a caption. */
   preview: z.string().nullable(),
+  card_kind: cardKindSchema.nullish(),
 });
 
 /** All that a push can carry. */

@@ -1,4 +1,4 @@
-import type { NotificationPreferences, PushPayload } from '@tapri/contract';
+import type { Card, NotificationPreferences, PushPayload } from '@tapri/contract';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
@@ -24,10 +24,10 @@ export async function chatPush(
     conversation_id,
     has_news,
     title: rows[0]?.title ?? null,
-    unread: rows.map(({ sender_name, sent_at, preview }) => ({
+    unread: rows.map(({ sender_name, sent_at, preview, card_kind }) => ({
       sender_name,
       sent_at,
-      preview: preferences.show_previews ? preview : null,
+      ...(preferences.show_previews ? { preview, card_kind } : { preview: null }),
     })),
   };
 }
@@ -49,11 +49,17 @@ interface Unread {
   sender_name: string;
   sent_at: string;
   preview: string;
+  card_kind: Card['kind'] | null;
 }
 
 function findUnread(me: Actor, conversationId: string): Promise<Unread[]> {
   const unread = me.db
-    .select({ sender_id: messages.sender_id, sent_at: messages.sent_at, body: messages.body })
+    .select({
+      sender_id: messages.sender_id,
+      sent_at: messages.sent_at,
+      body: messages.body,
+      card: messages.card,
+    })
     .from(messages)
     .where(isUnread(me))
     .orderBy(desc(messages.sent_at))
@@ -66,6 +72,7 @@ function findUnread(me: Actor, conversationId: string): Promise<Unread[]> {
       sender_name: profiles.display_name,
       sent_at: unread.sent_at,
       preview: sql<string>`left(coalesce(${unread.body}, ''), ${PREVIEW_LENGTH})`,
+      card_kind: sql<Unread['card_kind']>`${unread.card} ->> 'kind'`,
     })
     .from(members)
     .crossJoinLateral(unread)

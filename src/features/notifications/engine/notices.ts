@@ -9,9 +9,12 @@ export function chatNotice(
   { conversation_id, title, unread }: PushOf<'chat'>,
   t: TFunction,
 ): Notice | null {
-  const lines = unread.map(({ sender_name, preview, sent_at }) => ({
+  const lines = unread.map(({ sender_name, preview, card_kind, sent_at }) => ({
     sender: sender_name,
-    text: preview === null ? t('notifications.newMessage') : preview || t('notifications.file'),
+    text:
+      preview === null
+        ? t('notifications.newMessage')
+        : preview || t(`notifications.sent.${card_kind ?? 'file'}`),
     sentAt: Date.parse(sent_at),
   }));
 

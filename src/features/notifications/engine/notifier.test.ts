@@ -55,6 +55,15 @@ describe('messages', () => {
     ]);
   });
 
+  test('say what kind of card was sent', async () => {
+    const { deliver, shown } = await aPocketedPhone();
+    const push = aChatPush(['']);
+
+    await deliver({ ...push, unread: [{ ...push.unread[0], card_kind: 'split' }] });
+
+    expect(shown()).toMatchObject([{ body: 'Split a bill' }]);
+  });
+
   test.each([
     [null, 'New message'],
     ['', 'Sent a file'],
