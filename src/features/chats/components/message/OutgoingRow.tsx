@@ -39,7 +39,7 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing }: Props): React
       >
         {original && <ForwardedLabel />}
         {original?.attachment && (
-          <View pointerEvents="none">
+          <View className="pointer-events-none">
             <MessageFile key={original.attachment.id} file={original.attachment} />
           </View>
         )}
