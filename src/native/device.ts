@@ -13,6 +13,7 @@ import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { createForegroundService } from './foregroundService';
 import { haptics } from './haptics';
+import { info } from './info';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
 import { createLocator } from './locator';
@@ -32,6 +33,7 @@ export function createNativeDevice(serverUrl: string): Device {
     network,
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
+    info,
     clipboard: { copy: text => Clipboard.setString(text) },
     haptics,
     pickers,

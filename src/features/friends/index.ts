@@ -1,9 +1,11 @@
 export { FriendList } from './components/FriendList';
 export { FriendshipButtons } from './components/FriendshipButtons';
 export { PartingRows } from './components/PartingRows';
+export { PeopleList } from './components/PeopleList';
 export { PersonRow } from './components/PersonRow';
 export { useCircle, useLiveFriends, useRelation } from './hooks/useCircle';
 export { useFriendActions } from './hooks/useFriendActions';
+export { useNameOf } from './hooks/useNameOf';
 export { usePublicProfile } from './hooks/usePeople';
 export { friendsEn } from './locales/en';
 export { ContactsScreen } from './screens/ContactsScreen';

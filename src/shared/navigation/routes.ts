@@ -49,6 +49,14 @@ export type Routes = {
   Report: { target: ReportTarget; authorId: string };
   Moderation: undefined;
   Settings: undefined;
+  EditProfile: undefined;
+  Privacy: undefined;
+  BlockedMembers: undefined;
+  Devices: undefined;
+  DownloadData: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  StoredData: undefined;
   NotificationSettings: undefined;
   Investing: undefined;
   Prices: { search: string } | undefined;
