@@ -1,8 +1,10 @@
 import { aChat, aMember, historyOf, itemsOf } from './support/builders';
 import { aSplit, PRICE, RIDE } from './support/cards';
 import { aGroup } from './support/groups';
+import { deleteAccount, exportOf, purgeAfter } from './support/leaving';
 import { report } from './support/posts';
 import { withServer } from './support/server';
+import { columnsHolding } from './support/tables';
 
 withServer();
 
@@ -115,4 +117,38 @@ test("a moderator reads a reported card's words, and hiding erases it", async ()
 
   expect(texts).toEqual(['Auto · asha@okbank']);
   expect(JSON.stringify(await seenBy(bilal))).not.toMatch(/card|responses/);
+});
+
+test("an export holds the member's own cards and responses, and nobody else's", async () => {
+  const { asha, bilal, respond } = await aSentSplit();
+  await respond(asha, { emoji: '🙏' });
+  await respond(bilal, { emoji: '😮' });
+
+  const { json } = await exportOf(asha);
+
+  expect(json('messages.json')[0].card).toEqual(aSplit([asha, bilal]));
+  expect(json('message-responses.json')).toMatchObject([{ emoji: '🙏', paid: false }]);
+});
+
+test('deleting an account erases the UPI ID in its splits', async () => {
+  const { asha, bilal, ashaPhone, chat } = await aChat();
+  await ashaPhone.send(chat, null, { card: aSplit([asha, bilal], { upi_id: 'leaver@okbank' }) });
+  expect(await columnsHolding('leaver@okbank')).toEqual(['messages.card']);
+
+  await deleteAccount(asha);
+  await purgeAfter('1 hour', asha);
+
+  expect(await columnsHolding('leaver@okbank')).toEqual([]);
+});
+
+test("other phones catch up to lose a deleted member's reaction, and keep their paid mark", async () => {
+  const { asha, bilal, group, respond } = await aSentSplit();
+  await respond(bilal, { paid: true, emoji: '🙏' });
+  await deleteAccount(bilal);
+  const [{ revision }] = await itemsOf(asha, '/conversations');
+
+  await purgeAfter('1 hour', bilal);
+
+  const { body } = await asha.http.post('/catch-up').send({ revisions: { [group.id]: revision } });
+  expect(body.changes[0].messages).toMatchObject([{ responses: [{ emoji: null, paid: true }] }]);
 });

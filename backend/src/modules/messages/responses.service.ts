@@ -1,6 +1,6 @@
 import { debtOf, type ResponseChange } from '@tapri/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import { difference, intersection, pick } from 'es-toolkit';
+import { difference, intersection } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { NOW } from '../../db/columns';
@@ -30,7 +30,9 @@ export async function respond(me: Actor, { message_id, ...change }: ResponseChan
       set: { ...change, responded_at: NOW },
     })
     .returning({
-      ...pick(messageResponses, ['profile_id', 'emoji', 'paid']),
+      profile_id: messageResponses.profile_id,
+      emoji: messageResponses.emoji,
+      paid: messageResponses.paid,
       ...audienceOf(message),
     })
     .then(firstOrNotFound);

@@ -1,0 +1,65 @@
+import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
+
+import type { Queries } from '../../db/database';
+import { raiseRevision } from '../conversations/revisions.service';
+import { messages } from './messages.tables';
+import { messageResponses } from './responses.tables';
+
+type Change = (db: Queries, matches: SQL | undefined, revision: number) => Promise<unknown>;
+
+/** A caption stays. */
+export async function takeFilesOutOfMessages(db: Queries, memberId: string): Promise<void> {
+  const holdsTheirFile = and(eq(messages.sender_id, memberId), isNotNull(messages.attachment_id));
+
+  await changeInEachChat(db, and(holdsTheirFile, isNull(messages.body)), erase);
+  await changeInEachChat(db, holdsTheirFile, (transaction, matches, revision) =>
+    transaction.update(messages).set({ attachment_id: null, revision }).where(matches),
+  );
+}
+
+/** A split holds its sender's UPI ID. */
+export function eraseSplits(db: Queries, memberId: string): Promise<void> {
+  const isSplit = sql`${messages.card} ->> 'kind' = 'split'`;
+
+  return changeInEachChat(db, and(eq(messages.sender_id, memberId), isSplit), erase);
+}
+
+/** A paid mark stays, so that a settled share does not look owed again. */
+export function removeMessageReactions(db: Queries, memberId: string): Promise<void> {
+  const { message_id, profile_id, paid } = messageResponses;
+  const respondedTo = db
+    .select({ message_id })
+    .from(messageResponses)
+    .where(eq(profile_id, memberId));
+
+  return changeInEachChat(db, inArray(messages.id, respondedTo), async (transaction, matches) => {
+    const inThisChat = transaction.select({ id: messages.id }).from(messages).where(matches);
+    const isTheirs = and(eq(profile_id, memberId), inArray(message_id, inThisChat));
+
+    await transaction.update(messageResponses).set({ emoji: null }).where(isTheirs);
+    await transaction.delete(messageResponses).where(and(isTheirs, not(paid)));
+  });
+}
+
+const erase: Change = (db, matches, revision) =>
+  db.update(messages).set({ deleted_for_all: true, revision }).where(matches);
+
+/** Changes each chat's matching messages under a new revision, so that other phones follow. */
+async function changeInEachChat(
+  db: Queries,
+  filter: SQL | undefined,
+  change: Change,
+): Promise<void> {
+  const chats = await db
+    .selectDistinct({ id: messages.conversation_id })
+    .from(messages)
+    .where(filter);
+
+  for (const chat of chats) {
+    await db.transaction(async transaction => {
+      const { revision } = await raiseRevision({ db: transaction }, chat.id);
+
+      await change(transaction, and(filter, eq(messages.conversation_id, chat.id)), revision);
+    });
+  }
+}
