@@ -38,6 +38,7 @@ async function fillChats({ asha, chat, ashaPhone, bilalPhone }) {
   ];
 
   await ashaPhone.send(chat, 'my notes', { attachment_id: notes.id });
+  await ashaPhone.ask('message.respond', { message_id: starred.id, emoji: '👍' });
   await asha.http.put(`/stars/${starred.id}`);
   await ashaPhone.ask('message.delete', { message_id: hidden.id, scope: 'me' });
   await upload(asha, Buffer.from('never sent'));

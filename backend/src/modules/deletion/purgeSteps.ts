@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { NOW } from '../../db/columns';
@@ -6,10 +6,14 @@ import type { Queries } from '../../db/database';
 import { blocks } from '../blocks/blocks.tables';
 import { callParticipants, calls } from '../calls/calls.tables';
 import { members } from '../conversations/conversations.tables';
-import { raiseRevision } from '../conversations/revisions.service';
 import { friendships } from '../friends/friends.tables';
 import { attachments } from '../media/media.tables';
-import { hiddenMessages, messages } from '../messages/messages.tables';
+import { hiddenMessages } from '../messages/messages.tables';
+import {
+  eraseSplits,
+  removeMessageReactions,
+  takeFilesOutOfMessages,
+} from '../messages/purge.service';
 import { notificationPreferences } from '../notifications/notifications.tables';
 import { posts } from '../posts/posts.tables';
 import { comments, reactions, updateViews } from '../posts/responses.tables';
@@ -35,6 +39,8 @@ export const PURGE_STEPS: PurgeStep[] = [
   deleteRows(comments.author_id),
   deleteRows(reactions.profile_id),
   deleteRows(updateViews.viewer_id),
+  removeMessageReactions,
+  eraseSplits,
   takeFilesOutOfMessages,
   handFilesToTheFilePurge,
 ];
@@ -50,36 +56,6 @@ async function deleteDirectCalls(db: Queries, memberId: string): Promise<void> {
     .where(eq(callParticipants.profile_id, memberId));
 
   await db.delete(calls).where(and(eq(calls.kind, 'direct'), inArray(calls.id, theirCalls)));
-}
-
-/** A caption stays. The new revision makes other phones erase their copy of the file. */
-async function takeFilesOutOfMessages(db: Queries, memberId: string): Promise<void> {
-  const holdsTheirFile = and(eq(messages.sender_id, memberId), isNotNull(messages.attachment_id));
-  const chats = await db
-    .selectDistinct({ id: messages.conversation_id })
-    .from(messages)
-    .where(holdsTheirFile);
-
-  for (const chat of chats) {
-    await db.transaction(async transaction => {
-      const { revision } = await raiseRevision({ db: transaction }, chat.id);
-
-      await transaction
-        .update(messages)
-        .set({ attachment_id: null, revision })
-        .where(and(holdsTheirFile, eq(messages.conversation_id, chat.id)));
-      await transaction
-        .update(messages)
-        .set({ deleted_for_all: true, reply_to_id: null })
-        .where(
-          and(
-            eq(messages.conversation_id, chat.id),
-            eq(messages.revision, revision),
-            isNull(messages.body),
-          ),
-        );
-    });
-  }
 }
 
 async function handFilesToTheFilePurge(db: Queries, memberId: string): Promise<void> {

@@ -8,6 +8,7 @@ import { conversations, members } from '../conversations/conversations.tables';
 import { listFriendships } from '../friends/friends.service';
 import { cycleLogs, vitalEntries } from '../health/health.tables';
 import { messages } from '../messages/messages.tables';
+import { messageResponses } from '../messages/responses.tables';
 import { reports } from '../moderation/moderation.tables';
 import { readPreferences } from '../notifications/preferences.service';
 import { posts } from '../posts/posts.tables';
@@ -49,9 +50,21 @@ export const EXPORT_PARTS: Record<string, Reader> = {
       messages.reply_to_id,
       messages.attachment_id,
       messages.post_id,
+      messages.card,
+      messages.forwarded,
       messages.notice,
       messages.edited_at,
       messages.deleted_for_all,
+    ],
+  }),
+  'message-responses.json': ownRows({
+    owner: messageResponses.profile_id,
+    order: [messageResponses.responded_at, messageResponses.message_id],
+    columns: [
+      messageResponses.message_id,
+      messageResponses.emoji,
+      messageResponses.paid,
+      messageResponses.responded_at,
     ],
   }),
   'stars.json': ownRows({
