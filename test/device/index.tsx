@@ -5,6 +5,7 @@ import { callStandIns } from './calling';
 import { aLocator, PinMap } from './location';
 import { mediaStandIns } from './media';
 import { notificationStandIns } from './notifications';
+import { aRecorder } from './recorder';
 import { inMemoryStorage } from './storage';
 import { aWebView } from './webView';
 
@@ -20,6 +21,7 @@ export function aDevice() {
     clipboard: { copy: jest.fn() },
     haptics: { tick: jest.fn() },
     ...mediaStandIns(),
+    recorder: aRecorder(),
     ...callStandIns(),
     ...notificationStandIns(),
     secureStore: {
@@ -34,6 +36,7 @@ export function aDevice() {
       open: jest.fn(async () => {}),
       openApp: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
+      onIncoming: jest.fn(() => () => {}),
     },
     locator: aLocator(),
     PinMap,

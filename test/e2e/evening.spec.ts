@@ -1,10 +1,13 @@
 import { aFriendOf, twoFriends } from './support/api';
-import { holdMessage } from './support/chats';
+import { WITH_FAKE_CAMERA } from './support/calls';
+import { holdMessage, recordVoiceNote } from './support/chats';
 import { expect, test } from './support/fixtures';
 import { pickPlace } from './support/places';
 import { openTab, sendMessage, shown, tap } from './support/steps';
 
 const INDIRANAGAR = { latitude: 12.978, longitude: 77.64 };
+
+test.use(WITH_FAKE_CAMERA);
 
 async function openGroup(phone) {
   await openTab(phone, 'Chats');
@@ -31,6 +34,13 @@ test('a group plans an evening', async ({ phoneOf }) => {
     await tap(bilalPhone, '1 reaction: 🔥');
     await expect(bilalPhone.getByRole('dialog')).toContainText('Asha Rao');
     await tap(bilalPhone, 'Close');
+  });
+
+  await test.step('Asha answers with a voice note, and Bilal plays it', async () => {
+    await recordVoiceNote(ashaPhone);
+
+    await tap(bilalPhone, 'Play voice note');
+    await expect(shown(bilalPhone, '0:01')).toBeVisible();
   });
 
   await test.step('Asha sends a ride, and Bilal compares it from where he is', async () => {

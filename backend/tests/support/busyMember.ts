@@ -41,6 +41,11 @@ async function fillChats({ asha, chat, ashaPhone, bilalPhone }) {
   await ashaPhone.ask('message.respond', { message_id: starred.id, emoji: '👍' });
   await asha.http.put(`/stars/${starred.id}`);
   await ashaPhone.ask('message.delete', { message_id: hidden.id, scope: 'me' });
+  await ashaPhone.ask('conversation.arrange', {
+    conversation_id: chat.id,
+    preference: 'pinned',
+    value: true,
+  });
   await upload(asha, Buffer.from('never sent'));
 }
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { CallFrame, CallScreen, NewCallScreen } from '@features/calls';
 import {
   AddMembersScreen,
+  ArchivedScreen,
   ConversationScreen,
   GroupInfoScreen,
   NewChatScreen,
@@ -11,6 +12,7 @@ import {
   NewSplitScreen,
   ReadByScreen,
   SendFilesScreen,
+  SharedFilesScreen,
   ShareScreen,
   StarredScreen,
 } from '@features/chats';
@@ -80,7 +82,13 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="ReadBy" component={ReadByScreen} />
         <Stack.Screen name="SendFiles" component={SendFilesScreen} />
         <Stack.Screen name="Starred" component={StarredScreen} />
-        <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Archived" component={ArchivedScreen} />
+        <Stack.Screen name="SharedFiles" component={SharedFilesScreen} />
+        <Stack.Screen
+          name="Viewer"
+          component={ViewerScreen}
+          options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Call" component={CallScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="NewCall" component={NewCallScreen} />
         <Stack.Screen name="Friends" component={FriendsScreen} />

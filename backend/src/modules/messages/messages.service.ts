@@ -36,7 +36,7 @@ export type MessageRow = typeof messages.$inferSelect;
 
 // The access rules limit both sub-selects to the acting member's own rows.
 const isNotHidden = sql`not exists (select from ${hiddenMessages} where ${eq(hiddenMessages.message_id, messages.id)})`;
-const isWithheld = isBlockedInGroup(messages.sender_id);
+export const isWithheld = isBlockedInGroup(messages.sender_id);
 
 // Under a policy PostgreSQL puts a `case` into an index condition, but not a `coalesce`.
 const readUpTo = sql`case when ${members.last_read_at} is null then '-infinity' else ${members.last_read_at} end`;
@@ -174,7 +174,7 @@ export function lastMessageId(me: Actor): SQL<string | null> {
   return sql`${newest}`;
 }
 
-async function assertVisible(me: Actor, conversationId: string): Promise<void> {
+export async function assertVisible(me: Actor, conversationId: string): Promise<void> {
   const found = await me.db.$count(conversations, eq(conversations.id, conversationId));
 
   if (found === 0) throw new Refusal('not_found');

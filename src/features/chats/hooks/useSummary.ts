@@ -2,6 +2,7 @@ import type { Attachment, Card, Message, NewMessage } from '@tapri/contract';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { formatDuration } from '@features/media';
 import type { IconName } from '@shared/components/Icon';
 import { useSession } from '@shared/session/useSession';
 import { formatRupees } from '@shared/utils/money';
@@ -25,6 +26,13 @@ interface Content extends Pick<NewMessage, 'body' | 'post_id' | 'card'> {
   attachment?: Attachment | null;
 }
 
+export function voiceSummary(t: TFunction, note: { duration_s?: number | null }): Summary {
+  return {
+    text: t('chats.voice.summary', { length: formatDuration(note.duration_s ?? 0) }),
+    icon: 'mic',
+  };
+}
+
 /** A message in a few words, for the chat list, a quote, or a message with nothing to show. */
 export function useSummary(message: Message): Summary {
   const { t } = useTranslation();
@@ -46,6 +54,7 @@ export function summaryOf(t: TFunction, { body, post_id, card, attachment }: Con
   if (card) return summaryOfCard(t, card);
   if (post_id && !body) return { text: t('posts.kinds.clip'), icon: 'play-circle' };
   if (!attachment) return { text: body ?? '' };
+  if (attachment.waveform) return voiceSummary(t, attachment);
 
   const { kind, name } = attachment;
   const label = kind === 'image' || kind === 'video' ? t(`media.kinds.${kind}`) : name;

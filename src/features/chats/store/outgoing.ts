@@ -1,5 +1,6 @@
 import {
   attachmentSchema,
+  chatArrangementSchema,
   isErrorCode,
   messageDeletionSchema,
   messageEditSchema,
@@ -40,6 +41,7 @@ const sendSchema = z.object({
 
 const actionSchema = z.discriminatedUnion('kind', [
   sendSchema,
+  chatArrangementSchema.omit({ conversation_id: true }).extend({ kind: z.literal('arrange') }),
   messageEditSchema.extend({ kind: z.literal('edit') }),
   messageDeletionSchema.extend({ kind: z.literal('delete') }),
   responseChangeSchema.extend({ kind: z.literal('respond') }),
@@ -52,7 +54,7 @@ export type Action = z.infer<typeof actionSchema>;
 export type Outgoing = z.infer<typeof outgoingSchema>;
 export type OutgoingMessage = Extract<Outgoing, { kind: 'send' }>;
 
-type Change = Exclude<Outgoing, OutgoingMessage>;
+type Change = Extract<Outgoing, { message_id: string }>;
 
 export function toForward({ id, body, post_id, card, attachment }: Message): Send {
   return {
@@ -71,7 +73,7 @@ export function unsentMessagesIn(outbox: Outgoing[], chatId: string): OutgoingMe
 /** The chat as it will be once the server has the member's changes that are waiting. */
 export function withWaitingChanges(chat: Chat, outbox: Outgoing[], memberId: string): Chat {
   return outbox
-    .filter(outgoing => outgoing.kind !== 'send')
+    .filter(outgoing => 'message_id' in outgoing)
     .reduce((changed, change) => withChange(changed, change, memberId), chat);
 }
 
