@@ -29,7 +29,7 @@ export function createOutbox(context: EngineContext, catchUp: CatchUpNow): Outbo
     if (outgoing.kind === 'send') return requestSend(outgoing);
 
     if (outgoing.kind === 'arrange') {
-      const { preference, value } = outgoing;
+      const { chatId: conversation_id, preference, value } = outgoing;
       await socket.request('conversation.arrange', { conversation_id, preference, value });
       return false;
     }
