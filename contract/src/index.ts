@@ -1,5 +1,6 @@
 export * from './auth';
 export * from './calls';
+export * from './cards';
 export * from './chats';
 export * from './common';
 export * from './cycles';
@@ -22,6 +23,7 @@ export * from './prices';
 export * from './profiles';
 export * from './reports';
 export * from './rides';
+export * from './splits';
 export * from './tiles';
 export * from './vitals';
 export * from './weather';

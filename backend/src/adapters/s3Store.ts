@@ -46,6 +46,10 @@ export function createS3Store(settings: S3Settings): MediaStore {
       return Body as Readable;
     },
 
+    async copy(from, Key) {
+      await client.copyObject({ Bucket, Key, CopySource: `${Bucket}/${from}` });
+    },
+
     async remove(Key) {
       await client.deleteObject({ Bucket, Key });
     },

@@ -37,6 +37,15 @@ export function testMediaStore(store: () => MediaStore) {
     await expect(store().read(key)).rejects.toHaveProperty('code', 'ENOENT');
   });
 
+  test('a copy outlives its original', async () => {
+    const [key, copy] = [await aKeyHolding(Buffer.from('notes')), randomUUID()];
+
+    await store().copy(key, copy);
+    await store().remove(key);
+
+    expect(await text(await store().read(copy))).toBe('notes');
+  });
+
   test('removing what is not there does nothing', async () => {
     await expect(store().remove(randomUUID())).resolves.toBeUndefined();
   });

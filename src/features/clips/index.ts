@@ -3,4 +3,3 @@ export { clipsEn } from './locales/en';
 export { clipsHi } from './locales/hi';
 export { ClipScreen } from './screens/ClipScreen';
 export { ClipsScreen } from './screens/ClipsScreen';
-export { ShareClipScreen } from './screens/ShareClipScreen';

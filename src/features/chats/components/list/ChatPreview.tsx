@@ -9,7 +9,7 @@ import { firstNameOf } from '@shared/utils/names';
 import { useChat } from '../../hooks/useChat';
 import { useChatState } from '../../hooks/useChatEngine';
 import { useMemberName } from '../../hooks/useMemberName';
-import { useSummary, voiceSummary } from '../../hooks/useSummary';
+import { summaryOf, useSummary, voiceSummary } from '../../hooks/useSummary';
 import { lastMessageOf, type Chat } from '../../store/chat';
 import { tickOf } from '../../store/marks';
 import { hasContent } from '../../store/messageActions';
@@ -36,10 +36,14 @@ export function ChatPreview({ chatId }: { chatId: string }): ReactNode {
   }
 
   if (unsent) {
-    const { content, file } = unsent;
+    const { content, file, original } = unsent;
     const summary = file?.waveform
       ? voiceSummary(t, file)
-      : { text: content.body || (file?.name ?? '') };
+      : summaryOf(t, {
+          ...content,
+          body: content.body || file?.name,
+          attachment: original?.attachment,
+        });
 
     return (
       <SummaryLine {...summary}>
