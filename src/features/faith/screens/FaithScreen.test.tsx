@@ -89,7 +89,7 @@ test('the server is not told the choice', async () => {
     server.received(`GET /${list}`),
   );
 
-  expect(inputs).toEqual([undefined, undefined, undefined]);
+  expect(inputs).toEqual([{ lang: 'en' }, { lang: 'en' }, undefined]);
 });
 
 test('the hub opens offline after a restart', async () => {
