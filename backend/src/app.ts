@@ -46,6 +46,8 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.set('trust proxy', context.trustedProxies);
   app.set('etag', false);
   app.use(helmet(), logRequests(context.logger), ...entryRouters);
+  // This path is kept for an entry's own routes, so the API asks for no token there.
+  app.use('/dev', refuseUnknownRoute);
   app.use(express.json({ limit: MAX_BODY_SIZE }));
 
   // Open to anyone.

@@ -15,6 +15,9 @@ import { createRealtime } from './socket/realtime';
 import { reconnectEveryone } from './socket/reconnect';
 
 const MAX_EVENT_BYTES = 256 * 1024;
+// After a restart every phone reconnects at once, and the default of 511 would turn many away.
+const WAITING_CONNECTIONS = 4096;
+
 // Time for 100 MB over a slow mobile network.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
@@ -55,7 +58,7 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     http,
     io,
     async listen(port, host) {
-      await once(http.listen(port, host), 'listening');
+      await once(http.listen(port, host, WAITING_CONNECTIONS), 'listening');
       return (http.address() as AddressInfo).port;
     },
     async close() {

@@ -82,3 +82,7 @@ describe('over the socket', () => {
     expect(await ashaPhone.send(chat, 'still here')).toHaveProperty('id');
   });
 });
+
+test('a path under /dev that no entry serves is not found, even without a token', async () => {
+  expect((await anonymous().get('/dev/nothing')).status).toBe(404);
+});
