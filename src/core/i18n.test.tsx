@@ -51,6 +51,7 @@ describe('on a phone set to Hindi', () => {
 
     await tap(/आस्था/);
     await tap('हिंदू', 'checkbox');
+    await tap('हो गया');
 
     expect(server.received('GET /verses')).toEqual([{ lang: 'hi' }]);
   });

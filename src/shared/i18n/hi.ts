@@ -78,9 +78,9 @@ export const errorsHi: typeof errorsEn = {
   not_forwardable: 'यह मैसेज फ़ॉरवर्ड नहीं हो सकता।',
   forward_not_editable: 'फ़ॉरवर्ड किया मैसेज एडिट नहीं हो सकता।',
 
-  invalid_amount: '₹1 से ₹1,00,000 तक डालें, जैसे 250 या 249.50।',
-  invalid_split_title: '50 अक्षरों तक में बताएँ कि यह किसका खर्च है।',
-  invalid_upi_id: 'UPI ID डालें, जैसे name@bank।',
+  invalid_amount: '₹1 से ₹1,00,000 तक डालें, जैसे 250 या 249.50',
+  invalid_split_title: '50 अक्षरों तक में बताएँ कि यह किस चीज़ का खर्च है।',
+  invalid_upi_id: 'UPI ID डालें, जैसे name@bank',
   nobody_to_split_with: 'चुनें कि किसके साथ बाँटना है।',
   share_too_small: 'हर हिस्सा कम से कम ₹1 होना चाहिए।',
   no_share: 'इसमें आपको कुछ नहीं देना है।',

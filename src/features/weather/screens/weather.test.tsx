@@ -76,7 +76,9 @@ describe('the Weather screen', () => {
   });
 
   test('follows a phone set to 24 hours', async () => {
-    await showPune({ device: { ...aDevice(), locale: { uses24HourClock: () => true } } });
+    await showPune({
+      device: { ...aDevice(), locale: { language: () => 'en', uses24HourClock: () => true } },
+    });
 
     expect(screen.getByLabelText(/^Thu 15:00, Sunny, 21°/)).toBeVisible();
   });
