@@ -24,13 +24,18 @@ export function usePushRegistration(): void {
     register();
     void notifications.requestPermission();
 
-    return () => {
-      stopRetrying();
+    return stopRetrying;
+  }, [socket, push, notifications]);
 
-      // The screens also unmount when Android destroys them, and pushes must then go on.
-      if (account.store.getState().status !== 'signedIn') notifier.reset();
-    };
-  }, [account, notifier, socket, push, notifications]);
+  // This waits past the unmount, because pushes go on when Android only destroys the screens.
+  useEffect(() => {
+    const stopWaiting = account.store.subscribe(({ status }) => {
+      if (status !== 'signedOut') return;
+
+      stopWaiting();
+      notifier.reset();
+    });
+  }, [account, notifier]);
 
   // Android lets only an app that is in front start a foreground service.
   useEffect(() => {
