@@ -6,10 +6,11 @@ AS $$ SELECT greatest(clock_timestamp(), previous + interval '1 millisecond') $$
 
 -- Sends one message as the draft's sender, under the same policies as any other work of theirs.
 -- Returns { message, attachment, recipients, blockers, is_repeat }, or { refusal } with an error code.
-CREATE FUNCTION send_message(draft messages) RETURNS json
+CREATE FUNCTION send_message(input json) RETURNS json
 LANGUAGE plpgsql SET role = tapri_member
 AS $$
 DECLARE
+  draft messages := json_populate_record(NULL::messages, input);
   sender uuid := draft.sender_id;
   chat conversations;
   message messages;

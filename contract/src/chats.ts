@@ -78,8 +78,6 @@ export const conversationRevisionSchema = z.object({
 export const receiptSchema = z.object({
   ...conversationRevisionSchema.shape,
   ...marksSchema.shape,
-  /** Only on the copy that goes to the reader's own devices. */
-  unread_count: z.int().optional(),
 });
 
 export const catchUpRequestSchema = z.object({

@@ -19,8 +19,8 @@ export function acceptMembers(io: Server, context: Context): void {
   const handlers: EventHandlers = {
     ...messagesEvents(context),
     ...conversationsEvents,
-    ...receiptsEvents,
-    ...presenceEvents,
+    ...receiptsEvents(context),
+    ...presenceEvents(context),
     ...callsEvents(context),
   };
 

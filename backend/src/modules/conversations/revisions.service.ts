@@ -2,10 +2,11 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import type { Actor } from '../../actor';
-import { firstOrNotFound } from '../../db/rows';
+import { firstOrNotFound, isAnyOf } from '../../db/rows';
 import { conversations, members } from './conversations.tables';
 
 interface RaisedRevision {
+  conversation_id: string;
   revision: number;
   active_at: string;
   memberIds: string[];
@@ -31,28 +32,36 @@ export function raiseRevision(
   id: string,
   fields?: PgUpdateSetSource<typeof conversations>,
 ): Promise<RaisedRevision> {
+  return raiseRevisions(me, [id], fields).then(firstOrNotFound);
+}
+
+function raiseRevisions(
+  me: Pick<Actor, 'db'>,
+  ids: string[],
+  fields?: PgUpdateSetSource<typeof conversations>,
+): Promise<RaisedRevision[]> {
   const memberIds = me.db
     .select({ id: members.profile_id })
     .from(members)
-    .where(eq(members.conversation_id, id));
+    .where(eq(members.conversation_id, conversations.id));
 
   return me.db
     .update(conversations)
     .set({ ...fields, revision: sql`${conversations.revision} + 1` })
-    .where(eq(conversations.id, id))
+    .where(isAnyOf(conversations.id, ids))
     .returning({
+      conversation_id: conversations.id,
       revision: conversations.revision,
       active_at: conversations.active_at,
       memberIds: sql<string[]>`array${memberIds}`,
-    })
-    .then(firstOrNotFound);
+    });
 }
 
 /** Phones keep each member's name and avatar with the chat, so a new one is a change to it. */
 export async function announceProfileChange(me: Actor): Promise<void> {
-  for (const conversation_id of await lockChatsWith(me, me.id)) {
-    const { revision, memberIds } = await raiseRevision(me, conversation_id);
+  const raised = await raiseRevisions(me, await lockChatsWith(me, me.id));
 
+  for (const { conversation_id, revision, memberIds } of raised) {
     me.emit(memberIds, 'conversation.changed', { conversation_id, revision });
   }
 }

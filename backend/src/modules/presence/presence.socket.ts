@@ -1,14 +1,45 @@
+import type { EventPayload } from '@tapri/contract';
+
+import type { Context } from '../../context';
+import { prepareHotPath } from '../../db/hotPath';
 import type { EventHandlers } from '../../socket/events';
-import { announceActivity, announceTyping } from './presence.service';
+import { toPresence, type Activity } from './presence.service';
 
-export const presenceEvents: EventHandlers<'presence.ping' | 'typing'> = {
-  async 'presence.ping'(_input, sender) {
-    await sender.asMember(announceActivity);
-    return {};
-  },
+type Typist = EventPayload<'typing'>;
 
-  async typing({ conversation_id }, sender) {
-    await sender.asMember(me => announceTyping(me, conversation_id));
-    return {};
-  },
-};
+interface Heard {
+  recipients: string[];
+}
+
+export function presenceEvents({
+  database,
+  realtime,
+}: Context): EventHandlers<'presence.ping' | 'typing'> {
+  const markActive = prepareHotPath<{ id: string }, Activity & Heard>(
+    database,
+    'mark_active',
+    ({ id }) => id,
+  );
+  const findListeners = prepareHotPath<Typist, Heard>(
+    database,
+    'typing_audience',
+    typist => typist.conversation_id,
+  );
+
+  return {
+    async 'presence.ping'(_input, { id }) {
+      const activity = await markActive({ id });
+
+      realtime.emit(activity.recipients, 'presence', toPresence(activity));
+      return {};
+    },
+
+    async typing({ conversation_id }, sender) {
+      const typist = { conversation_id, profile_id: sender.id };
+      const { recipients } = await findListeners(typist);
+
+      realtime.emit(recipients, 'typing', typist);
+      return {};
+    },
+  };
+}

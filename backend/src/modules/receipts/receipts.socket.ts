@@ -1,14 +1,42 @@
+import type { MessageMark, Receipt } from '@tapri/contract';
+
+import type { Context } from '../../context';
+import { toIsoTime } from '../../db/columns';
+import { prepareHotPath } from '../../db/hotPath';
 import type { EventHandlers } from '../../socket/events';
-import { moveMark } from './receipts.service';
 
-export const receiptsEvents: EventHandlers<'delivered' | 'read'> = {
-  async delivered(target, sender) {
-    await sender.asMember(me => moveMark(me, 'last_delivered_at', target));
-    return {};
-  },
+interface Mark extends MessageMark {
+  profile_id: string;
+  is_read: boolean;
+}
 
-  async read(target, sender) {
-    await sender.asMember(me => moveMark(me, 'last_read_at', target));
+/** Has no receipt when the mark was that far already. */
+interface Moved {
+  receipt?: Receipt;
+  recipients: string[];
+}
+
+export function receiptsEvents({
+  database,
+  realtime,
+}: Context): EventHandlers<'delivered' | 'read'> {
+  const moveMark = prepareHotPath<Mark, Moved>(database, 'move_mark', mark => mark.conversation_id);
+
+  async function report(mark: Mark): Promise<Record<string, never>> {
+    const { receipt, recipients } = await moveMark(mark);
+
+    if (receipt) {
+      realtime.emit(recipients, 'receipt', {
+        ...receipt,
+        last_delivered_at: receipt.last_delivered_at && toIsoTime(receipt.last_delivered_at),
+        last_read_at: receipt.last_read_at && toIsoTime(receipt.last_read_at),
+      });
+    }
     return {};
-  },
-};
+  }
+
+  return {
+    delivered: (target, sender) => report({ ...target, profile_id: sender.id, is_read: false }),
+    read: (target, sender) => report({ ...target, profile_id: sender.id, is_read: true }),
+  };
+}

@@ -1,10 +1,11 @@
-import type { ConversationRevision, ResponseEvent } from '@tapri/contract';
+import type { ConversationRevision, Receipt, ResponseEvent } from '@tapri/contract';
 
 import {
   applyNewMessage,
   applyReceipt,
   applyResponse,
   applyUpdatedMessage,
+  isOwnPartialRead,
 } from '../store/changes';
 import type { Chat } from '../store/chat';
 import { updateChat } from '../store/chatStore';
@@ -38,6 +39,13 @@ export function followLiveEvents(
     else catchUpIfBehind(event);
   }
 
+  function followReceipt(receipt: Receipt): void {
+    const held = store.getState().chats[receipt.conversation_id];
+
+    if (held && isOwnPartialRead(held, receipt, memberId)) catchUpIfBehind(receipt);
+    else applyInOrder(receipt, chat => applyReceipt(chat, receipt, memberId));
+  }
+
   const subscriptions = [
     socket.on('message.new', message =>
       applyInOrder(message, chat => applyNewMessage(chat, message, memberId)),
@@ -46,7 +54,7 @@ export function followLiveEvents(
       applyInOrder(message, chat => applyUpdatedMessage(chat, message, memberId)),
     ),
     socket.on('message.responded', followResponse),
-    socket.on('receipt', receipt => applyInOrder(receipt, chat => applyReceipt(chat, receipt))),
+    socket.on('receipt', followReceipt),
     socket.on('conversation.changed', catchUpIfBehind),
   ];
   for (const unsubscribe of subscriptions) scope.onClose(unsubscribe);

@@ -15,8 +15,17 @@ import { withResponse } from './responses';
 
 type Chats = Record<string, Chat>;
 
-export function applyReceipt(chat: Chat, receipt: Receipt): Chat {
-  const { profile_id, last_delivered_at, last_read_at, unread_count = chat.unread_count } = receipt;
+/** Whether the member has read further, but not to the end. Only the server can count the rest. */
+export function isOwnPartialRead(chat: Chat, receipt: Receipt, memberId: string): boolean {
+  const hasMoved = receipt.last_read_at !== memberOf(chat, memberId)?.last_read_at;
+
+  return receipt.profile_id === memberId && hasMoved && receipt.last_read_at !== chat.active_at;
+}
+
+export function applyReceipt(chat: Chat, receipt: Receipt, memberId: string): Chat {
+  const { profile_id, last_delivered_at, last_read_at } = receipt;
+  const hasReadAll = profile_id === memberId && last_read_at === chat.active_at;
+  const unread_count = hasReadAll ? 0 : chat.unread_count;
 
   const members = chat.members.map(member =>
     member.profile_id === profile_id ? { ...member, last_delivered_at, last_read_at } : member,
