@@ -8,4 +8,5 @@ export { useOpenFile } from './hooks/useOpenFile';
 export { usePickFiles } from './hooks/usePickFiles';
 export { useVoiceRecorder, type VoiceRecorder } from './hooks/useVoiceRecorder';
 export { mediaEn } from './locales/en';
+export { mediaHi } from './locales/hi';
 export { ViewerScreen } from './screens/ViewerScreen';

@@ -53,6 +53,7 @@ export type Routes = {
   Settings: undefined;
   EditProfile: undefined;
   Privacy: undefined;
+  Language: undefined;
   BlockedMembers: undefined;
   Devices: undefined;
   DownloadData: undefined;

@@ -1,10 +1,11 @@
+import { languageQuerySchema } from '@tapri/contract';
 import express, { Router } from 'express';
 import { contentSecurityPolicy } from 'helmet';
 
 import { wholeList } from '../../db/rows';
 import { MINI_APPS_FOLDER } from '../../folders';
 import { refuseUnknownRoute } from '../../middlewares/error.middleware';
-import { MINI_APPS } from './mini-apps.data';
+import { listMiniApps } from './mini-apps.service';
 
 /** The pages load only their own files, and can send nothing anywhere. */
 const pagePolicy = contentSecurityPolicy({
@@ -26,8 +27,10 @@ export function miniAppPagesRouter(): Router {
 export function miniAppsRouter(): Router {
   const router = Router();
 
-  router.get('/mini-apps', (_request, response) => {
-    response.json(wholeList(MINI_APPS));
+  router.get('/mini-apps', (request, response) => {
+    const { lang } = languageQuerySchema.parse(request.query);
+
+    response.json(wholeList(listMiniApps(lang)));
   });
 
   return router;

@@ -10,11 +10,13 @@ import { Note } from '@shared/components/Note';
 import { Text } from '@shared/components/Text';
 import { useDates } from '@shared/i18n/useDates';
 
+import { useReasons } from '../hooks/useReasons';
 import { useSettleCase } from '../hooks/useReports';
 import { EvidenceFile } from './EvidenceFile';
 
 export function CaseCard({ item }: { item: Case }): ReactNode {
   const { t } = useTranslation();
+  const reasons = useReasons();
   const dates = useDates();
   const dialogs = useDialogs();
   const settle = useSettleCase();
@@ -59,7 +61,7 @@ export function CaseCard({ item }: { item: Case }): ReactNode {
           {item.reasons.map(({ reason, count }) => (
             <View key={reason} className="max-w-full rounded-xl bg-danger/15 px-3 py-1">
               <Text variant="badge" color="danger">
-                {reason} · {count}
+                {reasons.get(reason) ?? reason} · {count}
               </Text>
             </View>
           ))}
