@@ -13,7 +13,6 @@ export { Unavailable } from './components/Unavailable';
 export { fitOf } from './fit';
 export { useChooseFiles } from './hooks/useChooseFiles';
 export { useDraft, type Draft } from './hooks/useDraft';
-export { useLeaveWhenSaved } from './hooks/useLeaveWhenSaved';
 export { useLike } from './hooks/useLike';
 export { useLivePosts } from './hooks/useLivePosts';
 export { usePostMenu } from './hooks/usePostMenu';

@@ -23,14 +23,24 @@ export function useDiscardGuard(hasChanges: boolean): void {
 
 /** Guards an editor's changes. The function that it returns closes the screen without asking. */
 export function useEditorExit(hasChanges: boolean): () => void {
+  const [isSaved, setIsSaved] = useState(false);
+
+  useLeaveWhenSaved({ isStarted: hasChanges, isSaved });
+  return () => setIsSaved(true);
+}
+
+interface Work {
+  isStarted: boolean;
+  isSaved: boolean;
+}
+
+/** Closes the screen once its work is saved, and asks before it closes any sooner. */
+export function useLeaveWhenSaved({ isStarted, isSaved }: Work): void {
   const navigation = useAppNavigation();
-  const [isDone, setIsDone] = useState(false);
 
   // Leaving waits for the render in which the guard is down.
-  useDiscardGuard(hasChanges && !isDone);
+  useDiscardGuard(isStarted && !isSaved);
   useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
-
-  return () => setIsDone(true);
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 }

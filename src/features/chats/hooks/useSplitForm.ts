@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { useLeaveWhenSaved } from '@features/posts';
 import { useToast } from '@shared/components/Toast';
+import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import { useSaved } from '@shared/session/useSaved';
 import { useSession } from '@shared/session/useSession';
 

@@ -80,5 +80,5 @@ test('leaving a draft asks first', async () => {
 
   await tap('Back');
 
-  expect(screen.getByText('Discard what you started?')).toBeVisible();
+  expect(screen.getByText('Leave without saving?')).toBeVisible();
 });

@@ -6,11 +6,11 @@ import { useForm, type Control } from 'react-hook-form';
 import { v4 as newId, v5 as derivedId } from 'uuid';
 
 import type { LocalFile } from '@shared/device/media';
+import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import { useSession } from '@shared/session/useSession';
 
 import { postService } from '../services/postService';
 import { FEEDS_KEY } from '../store/postCache';
-import { useLeaveWhenSaved } from './useLeaveWhenSaved';
 import { useUploads } from './useUploads';
 
 export interface Draft {

@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { postTextSchema, type Post, type PostText } from '@tapri/contract';
 import { useForm, type Control } from 'react-hook-form';
 
+import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import { useSubmitFailure } from '@shared/hooks/useSubmitFailure';
 import { useSession } from '@shared/session/useSession';
 
 import { postService } from '../services/postService';
 import { changePost } from '../store/postCache';
-import { useLeaveWhenSaved } from './useLeaveWhenSaved';
 
 interface EditPost {
   control: Control<PostText>;

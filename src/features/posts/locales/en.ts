@@ -21,9 +21,6 @@ export const postsEn = {
   chooseAnother: 'Choose another',
   post: 'Post',
   uploading: 'Uploading',
-  discardTitle: 'Discard what you started?',
-  discardMessage: "It won't be saved.",
-  discard: 'Discard',
 
   more: 'More',
   edit: 'Edit',

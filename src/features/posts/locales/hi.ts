@@ -23,9 +23,6 @@ export const postsHi: typeof postsEn = {
   chooseAnother: 'दूसरा चुनें',
   post: 'पोस्ट करें',
   uploading: 'अपलोड हो रहा है',
-  discardTitle: 'इसे अधूरा छोड़ दें?',
-  discardMessage: 'यह सेव नहीं होगा।',
-  discard: 'छोड़ दें',
 
   more: 'और विकल्प',
   edit: 'एडिट करें',
