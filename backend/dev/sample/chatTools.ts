@@ -80,6 +80,6 @@ function sendFile(
       client_id: randomUUID(),
       attachment_id: stored.id,
     });
-    await asOwner.execute(sql`select send_message(json_populate_record(null::messages, ${draft}))`);
+    await asOwner.execute(sql`select send_message(${draft})`);
   });
 }
