@@ -1,22 +1,17 @@
-const path = require('node:path');
-
+// Relative, because every checkout on a computer shares one Metro cache.
 const ALIASES = {
-  '@config': 'src/config',
-  '@core': 'src/core',
-  '@features': 'src/features',
-  '@native': 'src/native',
-  '@shared': 'src/shared',
-  '@test': 'test',
+  '@config': './src/config',
+  '@core': './src/core',
+  '@features': './src/features',
+  '@native': './src/native',
+  '@shared': './src/shared',
+  '@test': './test',
 };
-
-const alias = Object.fromEntries(
-  Object.entries(ALIASES).map(([name, folder]) => [name, path.join(__dirname, folder)]),
-);
 
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
   plugins: [
-    ['module-resolver', { alias, extensions: ['.ts', '.tsx'] }],
+    ['module-resolver', { alias: ALIASES, cwd: __dirname, extensions: ['.ts', '.tsx'] }],
     [
       'transform-inline-environment-variables',
       { include: ['TAPRI_SERVER_URL', 'TAPRI_GOOGLE_MAPS_KEY'] },

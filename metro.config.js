@@ -3,17 +3,36 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { escapeRegExp } = require('es-toolkit');
 const { withNativeWind } = require('nativewind/metro');
+const z = require('zod');
+
+const { TAPRI_SERVER_URL, TAPRI_GOOGLE_MAPS_KEY } = process.env;
 
 // Tests and uploads make and remove folders in these, which can crash Metro's file watcher.
 const UNWATCHED_FOLDERS = ['backend', 'build', 'test-results'];
 
-const config = mergeConfig(getDefaultConfig(__dirname), {
-  // Babel writes the server's address into the bundle, so a new address needs a new cache.
-  cacheVersion: process.env.TAPRI_SERVER_URL ?? 'dev',
+const defaults = getDefaultConfig(__dirname);
+
+function checkReleaseSettings() {
+  if (!z.url({ protocol: /^https$/ }).safeParse(TAPRI_SERVER_URL).success) {
+    throw new Error('Set TAPRI_SERVER_URL to an https address when you build a release.');
+  }
+}
+
+const config = mergeConfig(defaults, {
+  // Babel writes these settings into the bundle, so a new value needs a new cache.
+  cacheVersion: [TAPRI_SERVER_URL, TAPRI_GOOGLE_MAPS_KEY].join(),
   resolver: {
     blockList: UNWATCHED_FOLDERS.map(
       folder => new RegExp(`^${escapeRegExp(path.join(__dirname, folder))}\\b`),
     ),
+  },
+  transformer: {
+    // Gradle and Xcode both bundle through Metro, so this one check stops either build.
+    getTransformOptions(entries, options, getDependencies) {
+      if (!options.dev) checkReleaseSettings();
+
+      return defaults.transformer.getTransformOptions(entries, options, getDependencies);
+    },
   },
 });
 
