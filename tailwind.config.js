@@ -11,7 +11,6 @@ module.exports = {
       fontSize: fontSizes,
       borderRadius: { card: '16px', bubble: '20px', tail: '4px' },
       scale: { pressed: '0.96' },
-      transitionDuration: { press: '120ms' },
     },
   },
 };
