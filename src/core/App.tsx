@@ -3,6 +3,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
 import { NotifierContext, type Notifier } from '@features/notifications';
+import { useDevice } from '@shared/device/useDevice';
 import { createAccount } from '@shared/session/account';
 import type { Surroundings } from '@shared/session/session';
 import { useAccount } from '@shared/session/useSession';
@@ -31,14 +32,15 @@ export function App({
 function AccountGate(): ReactNode {
   const account = useAccount();
   const state = useStore(account.store);
+  const { splash } = useDevice();
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    account.restore().catch(showBoundary);
+    account.restore().catch(showBoundary).finally(splash.hide);
 
     // On Android the app's process can outlive its screens.
     return () => void account.close();
-  }, [account, showBoundary]);
+  }, [account, showBoundary, splash]);
 
   if (state.status === 'changing') return null;
   if (state.status === 'signedOut') return <WelcomeNavigator />;

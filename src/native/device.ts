@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import BootSplash from 'react-native-bootsplash';
 import { getSystemName } from 'react-native-device-info';
 import { uses24HourClock } from 'react-native-localize';
 
@@ -33,6 +34,7 @@ export function createNativeDevice(serverUrl: string): Device {
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
     clipboard: { copy: text => Clipboard.setString(text) },
+    splash: { hide: () => void BootSplash.hide({ fade: true }) },
     haptics,
     pickers,
     files,

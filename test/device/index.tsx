@@ -17,6 +17,7 @@ export function aDevice() {
     lifecycle: createStore(() => ({ isInFront: true })),
     locale: { uses24HourClock: () => false },
     clipboard: { copy: jest.fn() },
+    splash: { hide: jest.fn() },
     haptics: { tick: jest.fn() },
     ...mediaStandIns(),
     ...callStandIns(),

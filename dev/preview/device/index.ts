@@ -31,6 +31,7 @@ export function createBrowserDevice(): Device {
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock: () => !hour12 },
     clipboard: { copy: text => void navigator.clipboard.writeText(text) },
+    splash: { hide: noop },
     haptics: { tick: () => undefined },
     pickers,
     files,

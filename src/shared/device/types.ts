@@ -66,6 +66,7 @@ export interface Device {
   lifecycle: Live<{ isInFront: boolean }>;
   locale: { uses24HourClock(): boolean };
   clipboard: { copy(text: string): void };
+  splash: { hide(): void };
   haptics: { tick(): void };
   pickers: Pickers;
   files: Files;
