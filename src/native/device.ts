@@ -14,6 +14,7 @@ import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { createForegroundService } from './foregroundService';
 import { haptics } from './haptics';
+import { info } from './info';
 import { watchLifecycle } from './lifecycle';
 import { links } from './links';
 import { createLocator } from './locator';
@@ -33,6 +34,7 @@ export function createNativeDevice(serverUrl: string): Device {
     network,
     lifecycle: watchLifecycle(),
     locale: { uses24HourClock },
+    info,
     clipboard: { copy: text => Clipboard.setString(text) },
     splash: { hide: () => void BootSplash.hide({ fade: true }) },
     haptics,
