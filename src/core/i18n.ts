@@ -8,6 +8,7 @@ import { faithEn } from '@features/faith';
 import { friendsEn } from '@features/friends';
 import { homeEn } from '@features/home';
 import { investingEn } from '@features/investing';
+import { invitesEn } from '@features/invites';
 import { mediaEn } from '@features/media';
 import { miniAppsEn } from '@features/mini-apps';
 import { moderationEn } from '@features/moderation';
@@ -35,6 +36,7 @@ const en = {
   friends: friendsEn,
   home: homeEn,
   investing: investingEn,
+  invites: invitesEn,
   media: mediaEn,
   notifications: notificationsEn,
   miniApps: miniAppsEn,

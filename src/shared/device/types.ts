@@ -7,6 +7,7 @@ import type { DeviceInfo } from './info';
 import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
 import type { Notifications, Push } from './notifications';
+import type { Recorder } from './recorder';
 import type { WebViewProps } from './webView';
 
 /** A value that changes by itself, to read with `useStore` or to subscribe to. */
@@ -50,6 +51,8 @@ export interface Links {
   openApp(app: { url: string; android_package: string | null }): Promise<void>;
   /** Offers some text to other apps. */
   shareText(text: string): Promise<void>;
+  /** Reports the link that launched the app, if one did, and each that opens it later. */
+  onIncoming(listener: (url: string) => void): () => void;
 }
 
 export interface DatePickerProps {
@@ -72,6 +75,7 @@ export interface Device {
   haptics: { tick(): void };
   pickers: Pickers;
   files: Files;
+  recorder: Recorder;
   Video: ComponentType<VideoProps>;
   secureStore: SecureStore;
   storage: CacheStorage;
