@@ -8,8 +8,21 @@ const ALIASES = {
   '@test': './test',
 };
 
+// Metro puts off loading a named import until its first use, but not a default import like these.
+const LAZY_LIBRARIES = [
+  '@react-native-community/datetimepicker',
+  'react-native-contacts',
+  'react-native-incall-manager',
+  'react-native-maps',
+  'react-native-share',
+  'react-native-video',
+];
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  presets: [
+    ['module:@react-native/babel-preset', { lazyImportExportTransform: LAZY_LIBRARIES }],
+    'nativewind/babel',
+  ],
   plugins: [
     ['module-resolver', { alias: ALIASES, cwd: __dirname, extensions: ['.ts', '.tsx'] }],
     [
