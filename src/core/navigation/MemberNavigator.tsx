@@ -56,6 +56,7 @@ import { WeatherScreen } from '@features/weather';
 import { NAVIGATION_THEME, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
+/** Metro loads an import at its first use, so `getComponent` leaves a screen until it opens. */
 export function MemberNavigator(): ReactNode {
   useLiveFriends();
   useLivePosts();
@@ -67,63 +68,67 @@ export function MemberNavigator(): ReactNode {
         layout={({ children }) => <CallFrame>{children}</CallFrame>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="NewChat" component={NewChatScreen} />
-        <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+        <Stack.Screen name="NewChat" getComponent={() => NewChatScreen} />
+        <Stack.Screen name="NewGroup" getComponent={() => NewGroupScreen} />
         {/* A swipe across this screen replies, so only one from its edge goes back. */}
         <Stack.Screen
           name="Conversation"
-          component={ConversationScreen}
+          getComponent={() => ConversationScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
-        <Stack.Screen name="GroupInfo" component={GroupInfoScreen} />
-        <Stack.Screen name="AddMembers" component={AddMembersScreen} />
-        <Stack.Screen name="ReadBy" component={ReadByScreen} />
-        <Stack.Screen name="SendFiles" component={SendFilesScreen} />
-        <Stack.Screen name="Starred" component={StarredScreen} />
-        <Stack.Screen name="Archived" component={ArchivedScreen} />
-        <Stack.Screen name="SharedFiles" component={SharedFilesScreen} />
+        <Stack.Screen name="GroupInfo" getComponent={() => GroupInfoScreen} />
+        <Stack.Screen name="AddMembers" getComponent={() => AddMembersScreen} />
+        <Stack.Screen name="ReadBy" getComponent={() => ReadByScreen} />
+        <Stack.Screen name="SendFiles" getComponent={() => SendFilesScreen} />
+        <Stack.Screen name="Starred" getComponent={() => StarredScreen} />
+        <Stack.Screen name="Archived" getComponent={() => ArchivedScreen} />
+        <Stack.Screen name="SharedFiles" getComponent={() => SharedFilesScreen} />
         <Stack.Screen
           name="Viewer"
-          component={ViewerScreen}
+          getComponent={() => ViewerScreen}
           options={{ animation: 'fade', fullScreenGestureEnabled: false }}
         />
-        <Stack.Screen name="Call" component={CallScreen} options={{ animation: 'fade' }} />
-        <Stack.Screen name="NewCall" component={NewCallScreen} />
-        <Stack.Screen name="Friends" component={FriendsScreen} />
-        <Stack.Screen name="Contacts" component={ContactsScreen} />
-        <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
-        <Stack.Screen name="NewMoment" component={NewMomentScreen} />
-        <Stack.Screen name="Caption" component={CaptionScreen} />
-        <Stack.Screen name="EditPost" component={EditPostScreen} />
-        <Stack.Screen name="Comments" component={CommentsScreen} />
-        <Stack.Screen name="Visitors" component={VisitorsScreen} />
-        <Stack.Screen name="Update" component={UpdateScreen} options={{ animation: 'fade' }} />
-        <Stack.Screen name="Clip" component={ClipScreen} />
-        <Stack.Screen name="ShareClip" component={ShareClipScreen} />
-        <Stack.Screen name="Report" component={ReportScreen} />
-        <Stack.Screen name="Moderation" component={ModerationScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
-        <Stack.Screen name="Devices" component={DevicesScreen} />
-        <Stack.Screen name="DownloadData" component={DownloadDataScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="StoredData" component={StoredDataScreen} />
-        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-        <Stack.Screen name="Investing" component={InvestingScreen} />
-        <Stack.Screen name="Prices" component={PricesScreen} />
-        <Stack.Screen name="Faith" component={FaithScreen} />
-        <Stack.Screen name="MiniApps" component={MiniAppsScreen} />
-        <Stack.Screen name="MiniApp" component={MiniAppScreen} />
-        <Stack.Screen name="Rides" component={RidesScreen} />
-        <Stack.Screen name="Weather" component={WeatherScreen} />
-        <Stack.Screen name="Vitals" component={VitalsScreen} />
-        <Stack.Screen name="VitalsSettings" component={VitalsSettingsScreen} />
-        <Stack.Screen name="CheckIn" component={CheckInScreen} />
-        <Stack.Screen name="Cycle" component={CycleScreen} />
-        <Stack.Screen name="Period" component={PeriodScreen} />
+        <Stack.Screen name="Call" getComponent={() => CallScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="NewCall" getComponent={() => NewCallScreen} />
+        <Stack.Screen name="Friends" getComponent={() => FriendsScreen} />
+        <Stack.Screen name="Contacts" getComponent={() => ContactsScreen} />
+        <Stack.Screen name="MemberProfile" getComponent={() => MemberProfileScreen} />
+        <Stack.Screen name="NewMoment" getComponent={() => NewMomentScreen} />
+        <Stack.Screen name="Caption" getComponent={() => CaptionScreen} />
+        <Stack.Screen name="EditPost" getComponent={() => EditPostScreen} />
+        <Stack.Screen name="Comments" getComponent={() => CommentsScreen} />
+        <Stack.Screen name="Visitors" getComponent={() => VisitorsScreen} />
+        <Stack.Screen
+          name="Update"
+          getComponent={() => UpdateScreen}
+          options={{ animation: 'fade' }}
+        />
+        <Stack.Screen name="Clip" getComponent={() => ClipScreen} />
+        <Stack.Screen name="ShareClip" getComponent={() => ShareClipScreen} />
+        <Stack.Screen name="Report" getComponent={() => ReportScreen} />
+        <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="BlockedMembers" getComponent={() => BlockedMembersScreen} />
+        <Stack.Screen name="Devices" getComponent={() => DevicesScreen} />
+        <Stack.Screen name="DownloadData" getComponent={() => DownloadDataScreen} />
+        <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
+        <Stack.Screen name="StoredData" getComponent={() => StoredDataScreen} />
+        <Stack.Screen name="NotificationSettings" getComponent={() => NotificationSettingsScreen} />
+        <Stack.Screen name="Investing" getComponent={() => InvestingScreen} />
+        <Stack.Screen name="Prices" getComponent={() => PricesScreen} />
+        <Stack.Screen name="Faith" getComponent={() => FaithScreen} />
+        <Stack.Screen name="MiniApps" getComponent={() => MiniAppsScreen} />
+        <Stack.Screen name="MiniApp" getComponent={() => MiniAppScreen} />
+        <Stack.Screen name="Rides" getComponent={() => RidesScreen} />
+        <Stack.Screen name="Weather" getComponent={() => WeatherScreen} />
+        <Stack.Screen name="Vitals" getComponent={() => VitalsScreen} />
+        <Stack.Screen name="VitalsSettings" getComponent={() => VitalsSettingsScreen} />
+        <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
+        <Stack.Screen name="Cycle" getComponent={() => CycleScreen} />
+        <Stack.Screen name="Period" getComponent={() => PeriodScreen} />
       </Stack.Navigator>
       <MemberNotifications />
     </NavigationContainer>

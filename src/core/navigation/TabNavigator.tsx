@@ -34,25 +34,29 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen
         name="Chats"
-        component={ChatsScreen}
+        getComponent={() => ChatsScreen}
         options={tab(t('chats.title'), 'chat-bubble', unreadChats)}
       />
       <Tabs.Screen
         name="Calls"
-        component={CallsScreen}
+        getComponent={() => CallsScreen}
         options={tab(t('calls.title'), 'call', missedCalls)}
       />
       <Tabs.Screen
         name="Moments"
-        component={MomentsScreen}
+        getComponent={() => MomentsScreen}
         options={tab(t('moments.title'), 'auto-awesome')}
       />
       <Tabs.Screen
         name="Clips"
-        component={ClipsScreen}
+        getComponent={() => ClipsScreen}
         options={tab(t('clips.title'), 'play-circle')}
       />
-      <Tabs.Screen name="Home" component={HomeScreen} options={tab(t('home.title'), 'grid-view')} />
+      <Tabs.Screen
+        name="Home"
+        getComponent={() => HomeScreen}
+        options={tab(t('home.title'), 'grid-view')}
+      />
     </Tabs.Navigator>
   );
 }

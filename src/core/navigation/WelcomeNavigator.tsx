@@ -24,8 +24,8 @@ export function WelcomeNavigator({ token }: { token?: string }): ReactNode {
               </Stack.Screen>
             ) : (
               <>
-                <Stack.Screen name="SignIn" component={SignInScreen} />
-                <Stack.Screen name="Code" component={CodeScreen} />
+                <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+                <Stack.Screen name="Code" getComponent={() => CodeScreen} />
               </>
             )}
           </Stack.Navigator>
