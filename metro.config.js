@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const path = require('node:path');
 
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
@@ -11,6 +12,7 @@ const { TAPRI_SERVER_URL, TAPRI_GOOGLE_MAPS_KEY } = process.env;
 const UNWATCHED_FOLDERS = ['backend', 'build', 'test-results'];
 
 const defaults = getDefaultConfig(__dirname);
+const babelConfig = fs.readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8');
 
 function checkReleaseSettings() {
   if (!z.url({ protocol: /^https$/ }).safeParse(TAPRI_SERVER_URL).success) {
@@ -19,8 +21,8 @@ function checkReleaseSettings() {
 }
 
 const config = mergeConfig(defaults, {
-  // Babel writes these settings into the bundle, so a new value needs a new cache.
-  cacheVersion: [TAPRI_SERVER_URL, TAPRI_GOOGLE_MAPS_KEY].join(),
+  // Each of these changes what Babel writes, and Metro's cache would notice none.
+  cacheVersion: [TAPRI_SERVER_URL, TAPRI_GOOGLE_MAPS_KEY, babelConfig].join(),
   resolver: {
     blockList: UNWATCHED_FOLDERS.map(
       folder => new RegExp(`^${escapeRegExp(path.join(__dirname, folder))}\\b`),
