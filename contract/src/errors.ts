@@ -35,6 +35,8 @@ export const ERRORS = {
   not_a_photo: { status: 400, message: "That file isn't a photo we can use." },
   file_too_large: { status: 413, message: 'File too large' },
   upload_failed: { status: 500, message: "The upload didn't finish." },
+  storage_full: { status: 409, message: 'Your files fill your 20 GB. Delete some to send more.' },
+  storage_unavailable: { status: 503, message: "We can't store files right now. Try again later." },
   invalid_range: { status: 416, message: 'The file has no such part.' },
 
   empty_post: { status: 400, message: 'Write something or add a photo.' },
@@ -57,6 +59,16 @@ export const ERRORS = {
   },
   message_deleted: { status: 409, message: 'That message has been deleted.' },
   already_sent: { status: 409, message: 'That message was already sent.' },
+  not_forwardable: { status: 400, message: "That message can't be forwarded." },
+  forward_not_editable: { status: 403, message: "A forwarded message can't be edited." },
+
+  invalid_amount: { status: 400, message: 'Enter ₹1 to ₹1,00,000, such as 250 or 249.50.' },
+  invalid_split_title: { status: 400, message: "Say what it's for, in up to 50 characters." },
+  invalid_upi_id: { status: 400, message: 'Enter a UPI ID, such as name@bank.' },
+  nobody_to_split_with: { status: 400, message: 'Pick someone to split it with.' },
+  share_too_small: { status: 400, message: 'Each share must be at least ₹1.' },
+  no_share: { status: 403, message: 'You have no share to pay in that.' },
+  not_in_chat: { status: 409, message: "Someone in this split isn't in the chat." },
 
   not_a_group: { status: 400, message: 'That only works in a group.' },
   admins_only: { status: 403, message: 'Only a group admin can do that.' },

@@ -7,20 +7,24 @@ import { otherMemberSchema } from './friends';
 import {
   messageDeletionSchema,
   messageEditSchema,
+  messageForwardSchema,
   messageIdSchema,
   messageMarkSchema,
   messageSchema,
   newMessageSchema,
+  responseChangeSchema,
+  responseEventSchema,
 } from './messages';
 import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
+const sentSchema = z.object({ id: idSchema, sent_at: timeSchema });
+
 const clientEvents = {
   ...callClientEvents,
-  'message.send': {
-    input: newMessageSchema,
-    result: z.object({ id: idSchema, sent_at: timeSchema }),
-  },
+  'message.send': { input: newMessageSchema, result: sentSchema },
+  'message.forward': { input: messageForwardSchema, result: sentSchema },
+  'message.respond': { input: responseChangeSchema, result: emptySchema },
   'message.edit': { input: messageEditSchema, result: messageSchema },
   'message.delete': { input: messageDeletionSchema, result: emptySchema },
   delivered: { input: messageMarkSchema, result: emptySchema },
@@ -34,6 +38,7 @@ const serverEvents = {
   ...callServerEvents,
   'message.new': messageSchema,
   'message.updated': messageSchema,
+  'message.responded': responseEventSchema,
   'star.changed': messageIdSchema,
   receipt: receiptSchema,
   'conversation.changed': conversationRevisionSchema,

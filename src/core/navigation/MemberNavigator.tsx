@@ -9,12 +9,14 @@ import {
   GroupInfoScreen,
   NewChatScreen,
   NewGroupScreen,
+  NewSplitScreen,
   ReadByScreen,
   SendFilesScreen,
   SharedFilesScreen,
+  ShareScreen,
   StarredScreen,
 } from '@features/chats';
-import { ClipScreen, ShareClipScreen } from '@features/clips';
+import { ClipScreen } from '@features/clips';
 import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
 import { InvestingScreen } from '@features/investing';
@@ -104,7 +106,8 @@ export function MemberNavigator(): ReactNode {
           options={{ animation: 'fade' }}
         />
         <Stack.Screen name="Clip" getComponent={() => ClipScreen} />
-        <Stack.Screen name="ShareClip" getComponent={() => ShareClipScreen} />
+        <Stack.Screen name="Share" getComponent={() => ShareScreen} />
+        <Stack.Screen name="NewSplit" getComponent={() => NewSplitScreen} />
         <Stack.Screen name="Report" getComponent={() => ReportScreen} />
         <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
