@@ -10,6 +10,7 @@ export * from './faith';
 export * from './friends';
 export * from './investing';
 export * from './invites';
+export * from './languages';
 export * from './leaving';
 export * from './media';
 export * from './messages';

@@ -41,6 +41,7 @@ import {
   DeleteAccountScreen,
   DevicesScreen,
   DownloadDataScreen,
+  LanguageScreen,
   PrivacyScreen,
   SettingsScreen,
   StoredDataScreen,
@@ -112,6 +113,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+        <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
         <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
         <Stack.Screen name="BlockedMembers" getComponent={() => BlockedMembersScreen} />
         <Stack.Screen name="Devices" getComponent={() => DevicesScreen} />

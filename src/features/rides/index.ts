@@ -1,3 +1,4 @@
 export { SharedRide } from './components/SharedRide';
 export { ridesEn } from './locales/en';
+export { ridesHi } from './locales/hi';
 export { RidesScreen } from './screens/RidesScreen';

@@ -1,9 +1,11 @@
 export { settingsEn } from './locales/en';
+export { settingsHi } from './locales/hi';
 export { AboutScreen } from './screens/AboutScreen';
 export { BlockedMembersScreen } from './screens/BlockedMembersScreen';
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 export { DevicesScreen } from './screens/DevicesScreen';
 export { DownloadDataScreen } from './screens/DownloadDataScreen';
+export { LanguageScreen } from './screens/LanguageScreen';
 export { PrivacyScreen } from './screens/PrivacyScreen';
 export { SettingsScreen } from './screens/SettingsScreen';
 export { StoredDataScreen } from './screens/StoredDataScreen';
