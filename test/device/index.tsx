@@ -19,6 +19,7 @@ export function aDevice() {
     locale: { language: () => 'en', uses24HourClock: () => false },
     info: { name: 'Google Pixel 8', appVersion: '1.0 (1)' },
     clipboard: { copy: jest.fn() },
+    splash: { hide: jest.fn() },
     haptics: { tick: jest.fn() },
     ...mediaStandIns(),
     recorder: aRecorder(),

@@ -38,6 +38,7 @@ export function createBrowserDevice(): Device {
     },
     info: { name: 'Browser preview', appVersion: version },
     clipboard: { copy: text => void navigator.clipboard.writeText(text) },
+    splash: { hide: noop },
     haptics: { tick: () => undefined },
     pickers,
     files,

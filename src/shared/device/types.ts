@@ -72,6 +72,7 @@ export interface Device {
   locale: Locale;
   info: DeviceInfo;
   clipboard: { copy(text: string): void };
+  splash: { hide(): void };
   haptics: { tick(): void };
   pickers: Pickers;
   files: Files;
