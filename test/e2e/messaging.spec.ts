@@ -20,7 +20,11 @@ async function ashaWrites(phoneOf, text) {
 async function aLongChat(count) {
   const { asha, bilal } = await twoFriends();
   const chat = await directChatOf(asha, bilal);
-  const messages = await writeAs(asha, chat, range(count).map(number => `line ${number}`));
+  const messages = await writeAs(
+    asha,
+    chat,
+    range(count).map(number => `line ${number}`),
+  );
 
   return { asha, bilal, chat, messages };
 }
@@ -121,7 +125,11 @@ test('the list holds still when an older page and a new message arrive', async (
 
 test('a photo arrives with its caption, at its true shape, and opens', async ({ phoneOf }) => {
   const { ashaPhone, bilalPhone } = await ashaWrites(phoneOf, 'look');
-  const file = { name: 'sunset.jpg', mimeType: 'image/jpeg', buffer: await aPhoto(1200, 600).toBuffer() };
+  const file = {
+    name: 'sunset.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await aPhoto(1200, 600).toBuffer(),
+  };
   ashaPhone.once('filechooser', chooser => chooser.setFiles(file));
 
   await tap(ashaPhone, 'Attach');
@@ -130,9 +138,15 @@ test('a photo arrives with its caption, at its true shape, and opens', async ({ 
   await tap(ashaPhone, 'Send');
 
   await expect(shown(bilalPhone, 'terrace')).toBeVisible();
-  expect(await bilalPhone.getByLabel('Photo').boundingBox()).toMatchObject({ width: 240, height: 120 });
+  expect(await bilalPhone.getByLabel('Photo').boundingBox()).toMatchObject({
+    width: 240,
+    height: 120,
+  });
   await tap(bilalPhone, 'Photo');
-  await expect(bilalPhone.getByLabel('sunset.jpg').locator('img').last()).toHaveJSProperty('naturalWidth', 1200);
+  await expect(bilalPhone.getByLabel('sunset.jpg').locator('img').last()).toHaveJSProperty(
+    'naturalWidth',
+    1200,
+  );
 });
 
 test('a new group reaches its members, with who wrote what', async ({ phoneOf }) => {
@@ -149,5 +163,7 @@ test('a new group reaches its members, with who wrote what', async ({ phoneOf })
   await sendMessage(ashaPhone, 'train or bus?');
 
   await openTab(bilalPhone, 'Chats');
-  await expect(bilalPhone.getByRole('button', { name: /Goa Plan Asha: train or bus/ })).toBeVisible();
+  await expect(
+    bilalPhone.getByRole('button', { name: /Goa Plan Asha: train or bus/ }),
+  ).toBeVisible();
 });

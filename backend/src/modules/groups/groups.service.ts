@@ -119,16 +119,14 @@ async function postNotice(
     active_at: sql`next_sent_at(${conversations.active_at})`,
   });
 
-  await me.db
-    .insert(messages)
-    .values({
-      conversation_id,
-      sender_id: me.id,
-      client_id: randomUUID(),
-      notice,
-      sent_at,
-      revision,
-    });
+  await me.db.insert(messages).values({
+    conversation_id,
+    sender_id: me.id,
+    client_id: randomUUID(),
+    notice,
+    sent_at,
+    revision,
+  });
 
   me.emit(memberIds, 'conversation.changed', { conversation_id, revision });
   return { sent_at, revision };
