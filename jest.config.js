@@ -27,6 +27,8 @@ const UNCOMPILED_BACKEND_PACKAGES = [
 
 module.exports = {
   testTimeout: 120_000,
+  // Each backend test file has a pool of its own, and PostgreSQL allows 100 connections by default.
+  maxWorkers: 3,
   projects: [
     {
       displayName: 'app',
