@@ -9,8 +9,8 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
-import { toIsoTime } from '../../db/columns';
-import { firstOrNotFound, isAnyOf } from '../../db/rows';
+import { readClock } from '../../db/clock';
+import { isAnyOf } from '../../db/rows';
 import { findConversations } from '../conversations/conversations.service';
 import { conversations, members } from '../conversations/conversations.tables';
 import { findMessages, pageOfHistory } from '../messages/messages.service';
@@ -45,7 +45,7 @@ export async function catchUp(me: Actor, held: Revisions): Promise<CatchUp> {
     changes: await describeChanges(me, changed.slice(0, MAX_CHATS_PER_ANSWER), held),
     removed_ids: difference(Object.keys(held), currentIds),
     has_more: changed.length > MAX_CHATS_PER_ANSWER,
-    server_time: await readClock(me),
+    server_time: await readClock(me.db),
   };
 }
 
@@ -105,10 +105,4 @@ async function restart(me: Actor, conversation: Conversation): Promise<ChatChang
   const newest = await pageOfHistory(me, conversation.id, {});
 
   return { conversation, messages: newest.items, hidden_ids: [], restart: true };
-}
-
-async function readClock(me: Actor): Promise<string> {
-  const { rows } = await me.db.execute<{ time: string }>(sql`select clock_timestamp() as time`);
-
-  return toIsoTime(firstOrNotFound(rows).time);
 }
