@@ -60,7 +60,7 @@ export function useAttachMenu(conversationId: string, replyToId: string | undefi
           icon: 'description',
           onPress: () => void pick.documents().then(preview),
         },
-        { label: t('sharing.split.start'), icon: 'currency-rupee', onPress: splitBill },
+        { label: t('chats.split.start'), icon: 'currency-rupee', onPress: splitBill },
       ],
     });
   }

@@ -66,12 +66,12 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
     const choices: Record<MessageAction, MenuAction> = {
       reply: { label: t('chats.reply'), icon: 'reply', onPress: () => aim('reply', message) },
       forward: {
-        label: t('sharing.forward'),
+        label: t('chats.forward'),
         icon: 'shortcut',
         onPress: () => navigation.navigate('Share', { original: message }),
       },
       splitFare: {
-        label: t('sharing.split.startFromRide'),
+        label: t('chats.split.startFromRide'),
         icon: 'currency-rupee',
         onPress: splitFare,
       },

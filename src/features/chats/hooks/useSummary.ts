@@ -36,18 +36,24 @@ export function voiceSummary(t: TFunction, note: { duration_s?: number | null })
 /** A message in a few words, for the chat list, a quote, or a message with nothing to show. */
 export function useSummary(message: Message): Summary {
   const { t } = useTranslation();
-  const { memberId } = useSession();
   const { conversation_id, sender_id, notice } = message;
-  const actor = useMemberName(conversation_id, notice ? sender_id : undefined);
-  const subject = useMemberName(conversation_id, notice?.profile_id);
+  const actor = useMention('actor', conversation_id, notice ? sender_id : undefined);
+  const subject = useMention('subject', conversation_id, notice?.profile_id);
 
-  if (notice) {
-    const name = notice.profile_id === memberId ? t('chats.youAsObject') : subject;
-    return { text: t(`chats.notices.${notice.kind}`, { actor, name, title: notice.title }) };
-  }
+  if (notice)
+    return { text: t(`chats.notices.${notice.kind}`, { actor, subject, title: notice.title }) };
   if (message.deleted_for_all) return { text: t('chats.deleted'), icon: 'block' };
   if (message.withheld) return { text: t('chats.withheld'), icon: 'visibility-off' };
   return summaryOf(t, message);
+}
+
+/** Someone's part in a notice, in the form that the language's grammar gives it. */
+function useMention(part: 'actor' | 'subject', chatId: string, profileId?: string): string {
+  const { t } = useTranslation();
+  const name = useMemberName(chatId, profileId);
+  const isSelf = profileId === useSession().memberId;
+
+  return t(`chats.notices.${part}.${isSelf ? 'you' : 'named'}`, { name });
 }
 
 export function summaryOf(t: TFunction, { body, post_id, card, attachment }: Content): Summary {
@@ -63,10 +69,10 @@ export function summaryOf(t: TFunction, { body, post_id, card, attachment }: Con
 
 function summaryOfCard(t: TFunction, card: Card): Summary {
   if (card.kind === 'ride')
-    return { text: t('sharing.rideTo', { name: card.drop.name }), icon: 'local-taxi' };
+    return { text: t('chats.rideTo', { name: card.drop.name }), icon: 'local-taxi' };
   if (card.kind === 'price')
     return { text: `${formatRupees(card.price_inr)} · ${card.title}`, icon: 'sell' };
 
-  const text = t('sharing.split.summary', { title: card.title, amount: formatTotal(card) });
+  const text = t('chats.split.summary', { title: card.title, amount: formatTotal(card) });
   return { text, icon: 'currency-rupee' };
 }

@@ -36,29 +36,29 @@ function SplitForm({ chat, title }: { chat: Chat; title: string }): ReactNode {
 
   return (
     <>
-      <Header title={t('sharing.split.start')} />
+      <Header title={t('chats.split.start')} />
 
       <ScrollBody>
         <FormField
           control={control}
           name="amount"
-          label={t('sharing.split.amount')}
+          label={t('chats.split.amount')}
           prefix="₹"
           inputMode="decimal"
           autoFocus
         />
-        <FormField control={control} name="title" label={t('sharing.split.title')} />
+        <FormField control={control} name="title" label={t('chats.split.title')} />
         <FormField
           control={control}
           name="upi_id"
-          label={t('sharing.split.upiId')}
-          hint={t('sharing.split.upiIdHint')}
+          label={t('chats.split.upiId')}
+          hint={t('chats.split.upiIdHint')}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
         />
 
-        <Section title={t('sharing.split.people')}>
+        <Section title={t('chats.split.people')}>
           <RowGroup>
             {people.map(({ profile }) => {
               const share = shares.find(({ profile_id }) => profile_id === profile.id);
@@ -76,13 +76,13 @@ function SplitForm({ chat, title }: { chat: Chat; title: string }): ReactNode {
             })}
           </RowGroup>
         </Section>
-        <Note>{t('sharing.split.noMoneyMoved')}</Note>
+        <Note>{t('chats.split.noMoneyMoved')}</Note>
       </ScrollBody>
 
       <Footer>
         <Button
           size="large"
-          label={t('sharing.split.send')}
+          label={t('chats.split.send')}
           isBusy={isBusy}
           onPress={() => void submit()}
         />

@@ -41,14 +41,14 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactN
   });
 
   function finish(): void {
-    toast.show(t('sharing.picker.sending', { count: picked.length }));
+    toast.show(t('chats.picker.sending', { count: picked.length }));
     navigation.goBack();
   }
 
   function toggle(destination: Destination): void {
     const next = xorBy(picked, [destination], ({ id }) => id);
 
-    if (next.length > MAX_CHATS) toast.show(t('sharing.picker.limit', { count: MAX_CHATS }));
+    if (next.length > MAX_CHATS) toast.show(t('chats.picker.limit', { count: MAX_CHATS }));
     else setPicked(next);
   }
 
@@ -56,7 +56,7 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactN
     return (
       <CheckRow
         title={item.display_name}
-        subtitle={item.handle ? `@${item.handle}` : t('sharing.picker.group')}
+        subtitle={item.handle ? `@${item.handle}` : t('chats.picker.group')}
         leading={<Avatar of={item} />}
         isPicked={picked.some(({ id }) => id === item.id)}
         onPress={() => toggle(item)}
@@ -66,11 +66,11 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactN
 
   return (
     <Screen>
-      <Header title={t(original ? 'sharing.picker.forwardTitle' : 'sharing.picker.title')} />
+      <Header title={t(original ? 'chats.picker.forwardTitle' : 'chats.picker.title')} />
       <View className="gap-3 px-4 pb-2">
-        <SearchField label={t('sharing.picker.search')} value={typed} onChangeText={setTyped} />
-        {content.post_id && <Note>{t('sharing.picker.clipNote')}</Note>}
-        {content.card?.kind === 'ride' && <Note>{t('sharing.picker.rideNote')}</Note>}
+        <SearchField label={t('chats.picker.search')} value={typed} onChangeText={setTyped} />
+        {content.post_id && <Note>{t('chats.picker.clipNote')}</Note>}
+        {content.card?.kind === 'ride' && <Note>{t('chats.picker.rideNote')}</Note>}
       </View>
 
       <View className="flex-1">
@@ -95,7 +95,7 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactN
       <Footer>
         <Button
           size="large"
-          label={t('sharing.picker.send', { count: picked.length })}
+          label={t('chats.picker.send', { count: picked.length })}
           disabled={picked.length === 0}
           isBusy={sending.isPending || sending.isSuccess}
           onPress={() => sending.mutate(undefined, { onSuccess: finish })}

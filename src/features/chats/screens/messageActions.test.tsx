@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { aPerson, BILAL, ME } from '@test/builders';
-import { hold } from '@test/chats';
+import { BILAL, ME } from '@test/builders';
+import { CHITRA, hold } from '@test/chats';
+import { aPhoneIn } from '@test/device/locale';
 import { fillIn, renderScreen, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 
@@ -9,19 +10,23 @@ import { ConversationScreen } from './ConversationScreen';
 
 const HOUR = 3_600_000;
 
-async function showChat(arrange, others = BILAL, fields = {}) {
+async function showChat(arrange, { others = BILAL, fields, device } = {}) {
   const server = aServer();
   const chat = server.addChat(others, fields);
   arrange(chat, server);
 
   return {
     chat,
-    ...(await renderScreen(ConversationScreen, { server, params: { conversationId: chat.id } })),
+    ...(await renderScreen(ConversationScreen, {
+      server,
+      device,
+      params: { conversationId: chat.id },
+    })),
   };
 }
 
-const showGroup = arrange =>
-  showChat(arrange, [BILAL, aPerson('Chitra Nair')], { kind: 'group', title: 'Goa' });
+const showGroup = (arrange, device?) =>
+  showChat(arrange, { others: [BILAL, CHITRA], fields: { kind: 'group', title: 'Goa' }, device });
 
 test('Copy puts the text on the clipboard', async () => {
   const { device } = await showChat(chat => chat.write(BILAL, 'gate 3'));
@@ -105,12 +110,17 @@ describe('in a group', () => {
     expect(screen.getAllByText('Bilal Khan')).toHaveLength(1);
   });
 
-  test('a change shows as a line', async () => {
-    await showGroup(chat =>
-      chat.write(BILAL, null, { notice: { kind: 'promoted', profile_id: ME.id } }),
-    );
+  test.each([
+    ['Bilal Khan made you an admin', 'en', BILAL, ME],
+    ['You made Bilal Khan an admin', 'en', ME, BILAL],
+    ['Bilal Khan ने आपको एडमिन बनाया', 'hi', BILAL, ME],
+    ['आपने Bilal Khan को एडमिन बनाया', 'hi', ME, BILAL],
+  ])('a change shows as the line "%s"', async (line, language, actor, subject) => {
+    const notice = { kind: 'promoted', profile_id: subject.id };
 
-    expect(screen.getByText('Bilal Khan made you an admin')).toBeVisible();
+    await showGroup(chat => chat.write(actor, null, { notice }), aPhoneIn(language));
+
+    expect(screen.getByText(line)).toBeVisible();
   });
 
   test('the header says who is typing', async () => {

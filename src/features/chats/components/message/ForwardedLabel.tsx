@@ -9,7 +9,7 @@ export function ForwardedLabel(): ReactNode {
 
   return (
     <View className="px-2 pb-0.5 pt-1">
-      <SummaryLine icon="shortcut" text={t('sharing.forwarded')} />
+      <SummaryLine icon="shortcut" text={t('chats.forwarded')} />
     </View>
   );
 }

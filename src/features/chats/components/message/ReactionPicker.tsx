@@ -28,10 +28,9 @@ export function ReactionPicker({ current, onPick }: Props): ReactNode {
         return (
           <Touchable
             key={emoji}
-            aria-label={t(
-              isCurrent ? 'sharing.reactions.takeBack' : 'sharing.reactions.reactWith',
-              { emoji },
-            )}
+            aria-label={t(isCurrent ? 'chats.reactions.takeBack' : 'chats.reactions.reactWith', {
+              emoji,
+            })}
             className={clsx(
               'min-h-11 min-w-11 items-center justify-center rounded-full border-2 bg-raised',
               isCurrent ? 'border-accent' : 'border-raised',

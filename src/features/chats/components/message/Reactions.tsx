@@ -29,7 +29,7 @@ export function Reactions({ message }: { message: Message }): ReactNode {
   return (
     <>
       <Touchable
-        aria-label={t('sharing.reactions.summary', { count: reactions.length, emojis })}
+        aria-label={t('chats.reactions.summary', { count: reactions.length, emojis })}
         hitSlop={8}
         className="mx-2 -mt-1.5 min-h-7 flex-row items-center gap-1 rounded-full border-2 border-ground bg-highest px-2"
         onPress={() => setSheet('open')}
@@ -41,7 +41,7 @@ export function Reactions({ message }: { message: Message }): ReactNode {
       {/* Removing the last reaction unmounts the sheet, so that waits until it has slid away. */}
       <Sheet
         isOpen={sheet === 'open'}
-        title={t('sharing.reactions.title')}
+        title={t('chats.reactions.title')}
         onClose={() => setSheet('closed')}
         onHidden={() => sheet === 'closedToRemove' && respond({ emoji: null })}
       >
@@ -84,7 +84,7 @@ function ReactionRow({ chatId, reaction, onRemove }: RowProps): ReactNode {
           <Button
             size="small"
             variant="secondary"
-            label={t('sharing.reactions.remove')}
+            label={t('chats.reactions.remove')}
             onPress={onRemove}
           />
         )

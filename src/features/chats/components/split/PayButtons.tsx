@@ -33,7 +33,7 @@ export function PayButtons({ message, split, onLongPress }: Props): ReactNode {
   function pay(paise: number): void {
     links.open(upiLinkFor(split, payeeName, paise)).catch(() => {
       clipboard.copy(split.upi_id);
-      toast.show(t('sharing.split.noUpiApp'));
+      toast.show(t('chats.split.noUpiApp'));
     });
   }
 
@@ -43,13 +43,13 @@ export function PayButtons({ message, split, onLongPress }: Props): ReactNode {
     <>
       {!paid && (
         <Button
-          label={t('sharing.split.pay', { amount: formatPaise(debt.paise) })}
+          label={t('chats.split.pay', { amount: formatPaise(debt.paise) })}
           onPress={() => pay(debt.paise)}
           onLongPress={onLongPress}
         />
       )}
       <BubbleButton
-        label={t(paid ? 'sharing.split.markUnpaid' : 'sharing.split.markPaid')}
+        label={t(paid ? 'chats.split.markUnpaid' : 'chats.split.markPaid')}
         onPress={() => respond({ paid: !paid })}
         onLongPress={onLongPress}
       />

@@ -25,7 +25,7 @@ export function SplitCard({ chatId, split, message, onLongPress }: Props): React
   const { t } = useTranslation();
   const { memberId } = useSession();
   const payeeId = message?.sender_id ?? memberId;
-  const detail = t('sharing.split.ways', {
+  const detail = t('chats.split.ways', {
     count: split.shares.length,
     amount: formatTotal(split),
   });
@@ -41,9 +41,9 @@ export function SplitCard({ chatId, split, message, onLongPress }: Props): React
       ))}
       {message && <PayButtons message={message} split={split} onLongPress={onLongPress} />}
       <View>
-        <Text variant="badge">{t('sharing.split.payTo', { upiId: split.upi_id })}</Text>
+        <Text variant="badge">{t('chats.split.payTo', { upiId: split.upi_id })}</Text>
         <Text variant="caption" color="secondary">
-          {t('sharing.split.noMoneyMoved')}
+          {t('chats.split.noMoneyMoved')}
         </Text>
       </View>
     </BubbleCard>
@@ -66,7 +66,7 @@ function ShareLine({ chatId, share, isPaid }: LineProps): ReactNode {
         name={isPaid ? 'check-circle' : 'schedule'}
         size={18}
         color={isPaid ? 'success' : 'secondary'}
-        label={t(isPaid ? 'sharing.split.paid' : 'sharing.split.unpaid')}
+        label={t(isPaid ? 'chats.split.paid' : 'chats.split.unpaid')}
       />
       <Text variant="detail" numberOfLines={1} className="flex-1">
         {name}
