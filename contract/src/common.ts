@@ -32,6 +32,8 @@ export interface List<Item> {
   next_cursor: string | null;
 }
 
-export function listOf<Item>(item: z.ZodType<Item>): z.ZodType<List<Item>> {
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next_cursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
 }

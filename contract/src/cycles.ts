@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { daySchema, idSchema, textSchema } from './common';
+import { daySchema, idSchema, listOf, textSchema } from './common';
 import { refuseAs } from './errors';
 import { livedDaySchema } from './vitals';
 
@@ -34,6 +34,10 @@ export const cycleLogSchema = z.object({
   start_date: daySchema,
   end_date: daySchema.nullable(),
   symptoms: z.array(z.string()),
+});
+
+export const cycleHistorySchema = listOf(cycleLogSchema).extend({
+  predicted_start: daySchema.nullable(),
 });
 
 export type Period = z.infer<typeof periodSchema>;

@@ -111,7 +111,7 @@ export function isErrorCode(word: unknown): word is ErrorCode {
 }
 
 // A newer server may use a code that this build of the app has not heard of.
-const errorCodeSchema = z.custom<ErrorCode>(isErrorCode).catch('invalid_input');
+const errorCodeSchema = z.string().transform(code => (isErrorCode(code) ? code : 'invalid_input'));
 
 export const failureSchema = z.object({
   error: z.object({

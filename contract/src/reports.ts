@@ -18,6 +18,12 @@ export const newReportSchema = reportTargetSchema.extend({
     .max(MAX_REASON_LENGTH, refuseAs('invalid_reason')),
 });
 
+export const reportSchema = newReportSchema.extend({
+  id: idSchema,
+  reporter_id: idSchema,
+  status: z.enum(['open', 'hidden', 'dismissed']),
+});
+
 /** All the open reports on one target, as a moderator sees them. It names no reporter. */
 export const caseSchema = reportTargetSchema.extend({
   /** The id and time of the first report. */
@@ -33,10 +39,5 @@ export const caseSchema = reportTargetSchema.extend({
 
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 export type NewReport = z.infer<typeof newReportSchema>;
+export type Report = z.infer<typeof reportSchema>;
 export type Case = z.infer<typeof caseSchema>;
-
-export interface Report extends NewReport {
-  id: string;
-  reporter_id: string;
-  status: 'open' | 'hidden' | 'dismissed';
-}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { listOf } from './common';
 import { placeNameSchema, pointSchema } from './places';
 
 export const VEHICLES = ['bike', 'auto', 'cab', 'pool'] as const;
@@ -31,11 +32,7 @@ export const rideQuoteSchema = z.object({
   android_package: z.string().nullable(),
 });
 
-export const rideComparisonSchema = z.object({
-  items: z.array(rideQuoteSchema),
-  next_cursor: z.string().nullable(),
-  distance_km: z.number(),
-});
+export const rideComparisonSchema = listOf(rideQuoteSchema).extend({ distance_km: z.number() });
 
 export type Vehicle = (typeof VEHICLES)[number];
 export type FareBasis = (typeof FARE_BASES)[number];
