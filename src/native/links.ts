@@ -3,6 +3,8 @@ import Share from 'react-native-share';
 
 import type { Links } from '@shared/device/types';
 
+const PLAY_LISTING = 'https://play.google.com/store/apps/details?id=';
+
 async function open(url: string): Promise<void> {
   await Linking.openURL(url);
 }
@@ -11,11 +13,11 @@ export const links: Links = {
   open,
 
   openApp({ url, android_package }) {
-    // iOS hands a site's address to its app when that is installed. On Android the Play Store
-    // launches an installed package, and shows its listing otherwise.
+    // iOS hands a site's address to its app. Android has no link that launches a package, so it
+    // gets the app's Play listing, which offers Open or Install.
     if (Platform.OS === 'ios' || !android_package) return open(url);
 
-    return open(`market://launch?id=${encodeURIComponent(android_package)}`).catch(() => open(url));
+    return open(PLAY_LISTING + encodeURIComponent(android_package));
   },
 
   async shareText(message) {
