@@ -6,7 +6,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import { authEn, authHi } from '@features/auth';
 import { callsEn, callsHi } from '@features/calls';
-import { chatsEn, chatsHi, sharingEn, sharingHi } from '@features/chats';
+import { chatsEn, chatsHi } from '@features/chats';
 import { clipsEn, clipsHi } from '@features/clips';
 import { faithEn, faithHi } from '@features/faith';
 import { friendsEn, friendsHi } from '@features/friends';
@@ -55,7 +55,6 @@ const en = {
   profile: profileEn,
   rides: ridesEn,
   settings: settingsEn,
-  sharing: sharingEn,
   updates: updatesEn,
   vitals: vitalsEn,
   weather: weatherEn,
@@ -84,7 +83,6 @@ const hi: typeof en = {
   profile: profileHi,
   rides: ridesHi,
   settings: settingsHi,
-  sharing: sharingHi,
   updates: updatesHi,
   vitals: vitalsHi,
   weather: weatherHi,

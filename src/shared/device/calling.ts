@@ -71,6 +71,8 @@ export type AudioRoute = 'earpiece' | 'speaker' | 'bluetooth' | 'wired';
 export interface AudioRoutes {
   available: AudioRoute[];
   selected: AudioRoute;
+  /** Android lists no Bluetooth headset until the member lets the app find it. */
+  lacksBluetoothAccess?: boolean;
 }
 
 export interface CallAudio {

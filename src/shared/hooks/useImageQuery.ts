@@ -12,6 +12,11 @@ interface ImageQuery {
   staleTime: number;
 }
 
+/** Matches the queries for every size of a picture. */
+export function imageKeyOf(url: string): QueryKey {
+  return ['image', url];
+}
+
 /**
  * The query for a picture's copy on the phone, to show or to prefetch. The copy is in the app's
  * own folder, not the system's image cache, so that deleting and signing out can erase it.
@@ -21,7 +26,7 @@ export function useImageQuery(): (url: string, size: ImageSize) => ImageQuery {
   const { sourceOf } = useSession();
 
   return (url, size) => ({
-    queryKey: ['image', url, size],
+    queryKey: [...imageKeyOf(url), size],
     queryFn: () =>
       files.download({
         source: sourceOf(size === 'small' ? smallVersionOf(url) : url),

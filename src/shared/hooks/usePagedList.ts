@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type QueryMeta,
+} from '@tanstack/react-query';
 import type { List } from '@tapri/contract';
 
 /** How the query cache holds a paged list. */
@@ -17,7 +22,7 @@ export interface PagedList<Item> {
 export function usePagedList<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor?: string) => Promise<List<Item>>,
-  options?: { gcTime: number },
+  options?: { enabled?: boolean; gcTime?: number; meta?: QueryMeta },
 ): PagedList<Item> {
   const query = useInfiniteQuery({
     ...options,

@@ -27,3 +27,9 @@ export function codeOf(error: unknown): ApiErrorCode {
 export function isTemporary(error: unknown): boolean {
   return ['offline', 'rate_limited', 'internal_error'].includes(codeOf(error));
 }
+
+/** For `catch`, where a record that has gone is an answer and not a failure. */
+export function nullIfNotFound(error: unknown): null {
+  if (codeOf(error) === 'not_found') return null;
+  throw error;
+}
