@@ -1,0 +1,93 @@
+import {
+  codeAttemptSchema,
+  codeRequestSchema,
+  deviceTokenSchema,
+  exportSizeSchema,
+  handleQuerySchema,
+  handleStatusSchema,
+  idParamsSchema,
+  listOf,
+  newProfileSchema,
+  notificationPreferencesSchema,
+  profileChangesSchema,
+  profileSchema,
+  signedInDeviceSchema,
+  signInSchema,
+} from '@tapri/contract';
+
+import type { Route } from '../route';
+
+export const ACCOUNT_ROUTES: Route[] = [
+  {
+    method: 'post',
+    path: '/auth/request',
+    summary: 'Send a sign-in code',
+    isOpen: true,
+    body: codeRequestSchema,
+  },
+  {
+    method: 'post',
+    path: '/auth/verify',
+    summary: 'Exchange a code for a token',
+    isOpen: true,
+    body: codeAttemptSchema,
+    answer: signInSchema,
+  },
+  { method: 'post', path: '/auth/sign-out', summary: 'End this session' },
+  {
+    method: 'get',
+    path: '/sessions',
+    summary: 'List signed-in devices',
+    answer: listOf(signedInDeviceSchema),
+  },
+  { method: 'delete', path: '/sessions/:id', summary: 'Sign a device out', params: idParamsSchema },
+  {
+    method: 'get',
+    path: '/handle-status',
+    summary: 'Whether a handle is free',
+    query: handleQuerySchema,
+    answer: handleStatusSchema,
+  },
+  { method: 'get', path: '/me', summary: 'Read your profile', answer: profileSchema },
+  {
+    method: 'post',
+    path: '/me',
+    summary: 'Create your profile',
+    body: newProfileSchema,
+    answer: profileSchema,
+  },
+  {
+    method: 'patch',
+    path: '/me',
+    summary: 'Change your profile',
+    body: profileChangesSchema,
+    answer: profileSchema,
+  },
+  { method: 'delete', path: '/me', summary: 'Delete your account' },
+  { method: 'get', path: '/me/export', summary: 'Download your data', answer: 'application/zip' },
+  {
+    method: 'get',
+    path: '/me/export/size',
+    summary: 'Measure that download',
+    answer: exportSizeSchema,
+  },
+  {
+    method: 'put',
+    path: '/device-token',
+    summary: 'Register this device for pushes',
+    body: deviceTokenSchema,
+  },
+  {
+    method: 'get',
+    path: '/notification-preferences',
+    summary: 'Read notification preferences',
+    answer: notificationPreferencesSchema,
+  },
+  {
+    method: 'patch',
+    path: '/notification-preferences',
+    summary: 'Change notification preferences',
+    body: notificationPreferencesSchema.partial(),
+    answer: notificationPreferencesSchema,
+  },
+];

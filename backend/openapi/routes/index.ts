@@ -1,0 +1,22 @@
+import type { Route } from '../route';
+import { ACCOUNT_ROUTES } from './accounts';
+import { CALL_ROUTES } from './calls';
+import { CHAT_ROUTES } from './chats';
+import { FILE_ROUTES } from './files';
+import { HEALTH_ROUTES } from './health';
+import { PEOPLE_ROUTES } from './people';
+import { POST_ROUTES } from './posts';
+import { PROBE_ROUTES } from './probes';
+import { TILE_ROUTES } from './tiles';
+
+export const ROUTES_BY_TAG: Record<string, Route[]> = {
+  Accounts: ACCOUNT_ROUTES,
+  People: PEOPLE_ROUTES,
+  Chats: CHAT_ROUTES,
+  Files: FILE_ROUTES,
+  Calls: CALL_ROUTES,
+  Posts: POST_ROUTES,
+  Vitals: HEALTH_ROUTES,
+  Tiles: TILE_ROUTES,
+  Probes: PROBE_ROUTES,
+};
