@@ -11,12 +11,12 @@ interface Props {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the switch, for the thumb and for screen readers. */
+/** A thumb can press anywhere on the row. A screen reader goes to the switch itself. */
 export function SwitchRow({ title, hint, isOn, onChange }: Props): ReactNode {
   return (
     <Pressable
-      role="switch"
-      aria-checked={isOn}
+      accessible={false}
+      tabIndex={-1}
       onPress={() => onChange(!isOn)}
       className="flex-row items-center gap-3 px-4 py-3 active:bg-raised"
     >
@@ -26,13 +26,13 @@ export function SwitchRow({ title, hint, isOn, onChange }: Props): ReactNode {
           {hint}
         </Text>
       </View>
-      <View aria-hidden className="pointer-events-none">
-        <Switch
-          value={isOn}
-          thumbColor={colors.text}
-          trackColor={{ false: colors.highest, true: colors.success }}
-        />
-      </View>
+      <Switch
+        aria-label={title}
+        value={isOn}
+        onValueChange={onChange}
+        thumbColor={colors.text}
+        trackColor={{ false: colors.highest, true: colors.success }}
+      />
     </Pressable>
   );
 }
