@@ -1,4 +1,5 @@
 import {
+  hashKey,
   useMutation,
   useQueryClient,
   type QueryKey,
@@ -25,6 +26,9 @@ export function useOptimisticMutation<Data, Input>({
 
   return useMutation({
     mutationFn,
+    mutationKey: queryKey,
+    // Changes to the same data go one at a time, so the server gets them in the order of the taps.
+    scope: { id: hashKey(queryKey) },
     async onMutate(input) {
       await queryClient.cancelQueries({ queryKey });
 
@@ -36,6 +40,10 @@ export function useOptimisticMutation<Data, Input>({
       queryClient.setQueryData<Data>(queryKey, before);
       toast.showError(error);
     },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
+    // Also after a failure, because the server may have acted and only its answer been lost.
+    onSettled() {
+      const isLast = queryClient.isMutating({ mutationKey: queryKey, exact: true }) === 1;
+      if (isLast) void queryClient.invalidateQueries({ queryKey });
+    },
   });
 }
