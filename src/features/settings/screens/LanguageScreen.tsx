@@ -2,9 +2,9 @@ import { LANGUAGES, type Translated } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceRow } from '@shared/components/ChoiceRow';
 import { Header } from '@shared/components/Header';
 import { Note } from '@shared/components/Note';
-import { RadioRow } from '@shared/components/RadioRow';
 import { RowGroup } from '@shared/components/RowGroup';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
@@ -25,7 +25,8 @@ export function LanguageScreen(): ReactNode {
       <ScrollBody>
         <RowGroup>
           {[null, ...LANGUAGES].map(choice => (
-            <RadioRow
+            <ChoiceRow
+              role="radio"
               key={choice ?? 'phone'}
               title={choice ? NAMES[choice] : t('settings.language.phone')}
               isChosen={choice === chosen}
