@@ -1,8 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@core/App';
 import { createI18n } from '@core/i18n';
+import { NavigationRoot } from '@core/navigation/NavigationRoot';
 import { Stack } from '@core/navigation/stack';
 import { AppProviders } from '@core/providers/AppProviders';
 import { SessionProviders } from '@core/providers/SessionProviders';
@@ -67,11 +67,11 @@ export async function renderScreen(
   render(
     <AppProviders device={device} account={account} i18n={createI18n(device)}>
       <SessionProviders session={session}>
-        <NavigationContainer onUnhandledAction={action => navigations.push(action.payload)}>
+        <NavigationRoot onUnhandledAction={action => navigations.push(action.payload)}>
           <Stack.Navigator>
             <Stack.Screen name="Subject" component={Component} initialParams={params} />
           </Stack.Navigator>
-        </NavigationContainer>
+        </NavigationRoot>
       </SessionProviders>
     </AppProviders>,
   );

@@ -1,4 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { CallFrame, CallScreen, NewCallScreen } from '@features/calls';
@@ -56,7 +55,8 @@ import {
 } from '@features/vitals';
 import { WeatherScreen } from '@features/weather';
 
-import { NAVIGATION_THEME, Stack } from './stack';
+import { NavigationRoot } from './NavigationRoot';
+import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 /** Metro loads an import at its first use, so `getComponent` leaves a screen until it opens. */
@@ -65,7 +65,7 @@ export function MemberNavigator(): ReactNode {
   useLivePosts();
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+    <NavigationRoot>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ children }) => <CallFrame>{children}</CallFrame>}
@@ -136,6 +136,6 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Period" getComponent={() => PeriodScreen} />
       </Stack.Navigator>
       <MemberNotifications />
-    </NavigationContainer>
+    </NavigationRoot>
   );
 }

@@ -1,13 +1,12 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
 import { CodeScreen, SignInScreen } from '@features/auth';
 import { ProfileSetupScreen } from '@features/profile';
-import { DialogsProvider } from '@shared/components/Dialogs';
 import { createQueryClient } from '@shared/session/queryClient';
 
-import { NAVIGATION_THEME, Stack } from './stack';
+import { NavigationRoot } from './NavigationRoot';
+import { Stack } from './stack';
 
 /** The way in: sign in and then, with a token but no profile yet, set one up. */
 export function WelcomeNavigator({ token }: { token?: string }): ReactNode {
@@ -15,22 +14,20 @@ export function WelcomeNavigator({ token }: { token?: string }): ReactNode {
 
   return (
     <QueryClientProvider client={queryClient}>
-      <DialogsProvider>
-        <NavigationContainer theme={NAVIGATION_THEME}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {token ? (
-              <Stack.Screen name="ProfileSetup">
-                {() => <ProfileSetupScreen token={token} />}
-              </Stack.Screen>
-            ) : (
-              <>
-                <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
-                <Stack.Screen name="Code" getComponent={() => CodeScreen} />
-              </>
-            )}
-          </Stack.Navigator>
-        </NavigationContainer>
-      </DialogsProvider>
+      <NavigationRoot>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {token ? (
+            <Stack.Screen name="ProfileSetup">
+              {() => <ProfileSetupScreen token={token} />}
+            </Stack.Screen>
+          ) : (
+            <>
+              <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+              <Stack.Screen name="Code" getComponent={() => CodeScreen} />
+            </>
+          )}
+        </Stack.Navigator>
+      </NavigationRoot>
     </QueryClientProvider>
   );
 }

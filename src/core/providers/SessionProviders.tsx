@@ -5,7 +5,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { CallsProvider } from '@features/calls';
 import { ChatsProvider } from '@features/chats';
 import { HealthProvider } from '@features/vitals';
-import { DialogsProvider } from '@shared/components/Dialogs';
 import { useIsInFront, useIsOnline } from '@shared/device/useDevice';
 import { persistOptionsFor } from '@shared/session/queryClient';
 import type { Session } from '@shared/session/session';
@@ -31,9 +30,7 @@ export function SessionProviders({ session, children }: Props): ReactNode {
       <PersistQueryClientProvider client={session.queryClient} persistOptions={persistOptions}>
         <ChatsProvider>
           <CallsProvider>
-            <HealthProvider>
-              <DialogsProvider>{children}</DialogsProvider>
-            </HealthProvider>
+            <HealthProvider>{children}</HealthProvider>
           </CallsProvider>
         </ChatsProvider>
       </PersistQueryClientProvider>

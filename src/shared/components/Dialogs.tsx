@@ -54,6 +54,7 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactNod
   const [dialogs] = useState((): Dialogs => {
     function open(next: Menu | Confirmation): void {
       Keyboard.dismiss();
+      choice.current = undefined;
       setDialog(next);
       setIsOpen(true);
     }
@@ -61,20 +62,23 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactNod
   });
 
   const close: Close = then => {
+    // The sheet slides away under the thumb, so a double tap's second half lands on another row.
+    if (!isOpen) return;
+
     choice.current = then;
     setIsOpen(false);
   };
+
+  function finish(): void {
+    setIsOpen(false);
+    choice.current?.();
+  }
 
   return (
     <DialogsContext value={dialogs}>
       {children}
       {dialog && (
-        <Sheet
-          isOpen={isOpen}
-          title={dialog.title}
-          onClose={() => close()}
-          onHidden={() => choice.current?.()}
-        >
+        <Sheet isOpen={isOpen} title={dialog.title} onClose={() => close()} onHidden={finish}>
           {'actions' in dialog ? (
             <>
               {dialog.Header && <dialog.Header close={close} />}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsUncovered } from '../navigation/useIsUncovered';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -20,11 +21,15 @@ export interface SheetProps {
 export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isVisible = useIsUncovered(isOpen);
 
   return (
     <Modal
-      isVisible={isOpen}
-      onBackdropPress={onClose}
+      aria-label={title}
+      isVisible={isVisible}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
+      }
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationInTiming={200}

@@ -4,6 +4,7 @@ export const colors = {
   surface: '#26172d',
   raised: '#33213b',
   highest: '#432d4d',
+  scrim: '#000000',
   text: '#f8ecf2',
   secondary: '#c9b6c6',
   accent: '#ffb74a',
