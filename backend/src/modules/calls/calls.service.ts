@@ -2,8 +2,7 @@ import { isRinging, type Call, type CallSwitches, type EventResult } from '@tapr
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { toIsoTime } from '../../db/columns';
-import { firstOrNotFound } from '../../db/rows';
+import { readClock } from '../../db/clock';
 import { Refusal } from '../../errors';
 import { members } from '../conversations/conversations.tables';
 import { callParticipants, calls } from './calls.tables';
@@ -76,11 +75,10 @@ export async function listCallsInProgress(me: Actor): Promise<EventResult<'call.
     .from(calls)
     .where(and(isNull(calls.ended_at), sql`${calls.conversation_id} = any(array${myChats})`));
   const inProgress = await withParticipants(me.db, rows);
-  const clock = await me.db.execute<{ now: string }>(sql`select now()`);
 
   return {
     calls: inProgress.map(call => viewOf(call, me.id)),
-    server_time: toIsoTime(firstOrNotFound(clock.rows).now),
+    server_time: await readClock(me.db),
   };
 }
 
