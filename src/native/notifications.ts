@@ -41,7 +41,7 @@ export const notifications: Notifications = {
   async isAllowed() {
     const { authorizationStatus } = await notifee.getNotificationSettings();
 
-    return authorizationStatus !== AuthorizationStatus.DENIED;
+    return authorizationStatus === AuthorizationStatus.AUTHORIZED;
   },
 
   async show(notice) {

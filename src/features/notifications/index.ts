@@ -1,4 +1,5 @@
 export { MemberNotifications } from './components/MemberNotifications';
+export { NotificationOffers } from './components/NotificationOffers';
 export { startNotifier, type Notifier } from './engine/notifier';
 export { NotifierContext } from './hooks/useNotifier';
 export { notificationsEn } from './locales/en';

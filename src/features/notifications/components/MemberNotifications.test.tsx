@@ -28,8 +28,11 @@ async function anAndroidThatStaysConnected() {
   device.foregroundService.isAvailable = true;
 
   const app = await renderSignedIn({ device });
-  await wait();
-  await tap('Stay connected');
+  await tap('Settings');
+  await tap(/Notifications/);
+  await tap(/Stay connected/, 'switch');
+  await tap('Back');
+  await tap('Back');
   return app;
 }
 

@@ -52,11 +52,15 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
     for (const [id, { call, endsAt }] of rings) {
       const timeLeft = endsAt - Date.now();
 
-      if (timeLeft <= 0) rings.delete(id);
-      if (timeLeft <= 0 || lifecycle.getState().isInFront)
-        await notifications.dismiss({ kind: 'ring', id });
+      if (timeLeft <= 0) await endRing(id);
+      else if (lifecycle.getState().isInFront) await notifications.dismiss({ kind: 'ring', id });
       else await notifications.show(ringNotice(call, timeLeft, t));
     }
+  }
+
+  function endRing(id: string): Promise<void> {
+    rings.delete(id);
+    return notifications.dismiss({ kind: 'ring', id });
   }
 
   async function dismissAll(kind?: NoticeKind): Promise<void> {
@@ -76,8 +80,7 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
           rings.set(push.call.id, { call: push.call, endsAt: Date.now() + push.time_left_ms });
           return refreshRings();
         case 'ring_over':
-          rings.delete(push.call_id);
-          return notifications.dismiss({ kind: 'ring', id: push.call_id });
+          return endRing(push.call_id);
         case 'missed_call':
           return announce(missedCallNotice(push.call, t), push.call.started_at);
         case 'calls_seen':

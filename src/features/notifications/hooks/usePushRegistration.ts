@@ -12,20 +12,17 @@ export function usePushRegistration(): void {
   const account = useAccount();
   const notifier = useNotifier();
   const { socket } = useSession();
-  const { push, notifications } = useDevice();
+  const { push } = useDevice();
   const isInFront = useIsInFront();
-  const staysConnected = useStayConnected().isOn;
+  const [staysConnected] = useStayConnected();
 
   useEffect(() => {
     // Registering fails offline, and is tried again on every connection.
     const register = (): void => void push.registerToken().catch(noop);
-    const stopRetrying = socket.onConnect(register);
 
     register();
-    void notifications.requestPermission();
-
-    return stopRetrying;
-  }, [socket, push, notifications]);
+    return socket.onConnect(register);
+  }, [socket, push]);
 
   // This waits past the unmount, because pushes go on when Android only destroys the screens.
   useEffect(() => {

@@ -17,13 +17,21 @@ export const notificationsEn = {
     title: 'Stay connected',
     hint: 'Get calls and messages when Tapri is closed. Uses a little more battery.',
   },
+  access: {
+    title: 'Turn on notifications',
+    reason: 'Know when a friend messages or calls you.',
+    ask: 'Turn on',
+  },
+  denied: {
+    title: 'Notifications are off',
+    reason: "Allow them in your phone's settings, so that you hear of messages and calls.",
+  },
   offer: {
     title: "Don't miss a call",
-    message:
-      'Tapri can stay connected in the background, so calls and messages reach you when it is closed. It shows a quiet notification and uses a little more battery.',
-    refuse: 'Not now',
+    reason:
+      'Calls and messages can reach you when Tapri is closed. It shows a quiet notification and uses a little more battery.',
   },
-  blocked: "Notifications are turned off for Tapri in your phone's settings.",
+  notNow: 'Not now',
   onlyWhileOpen: 'On this phone, calls and messages reach you only while Tapri is open.',
 
   newMessage: 'New message',

@@ -35,12 +35,11 @@ test('a switch that cannot be saved goes back', async () => {
   expect(screen.getByText("You're offline")).toBeVisible();
 });
 
-test('when the system blocks notifications, it links to settings', async () => {
+test('it offers to turn notifications on while the system has them off', async () => {
   const device = aDevice();
   device.notifications.isAllowed = async () => false;
+
   await renderSettings(device);
 
-  await tap('Open settings');
-
-  expect(device.permissions.openSettings).toHaveBeenCalled();
+  expect(screen.getByRole('button', { name: 'Turn on' })).toBeVisible();
 });

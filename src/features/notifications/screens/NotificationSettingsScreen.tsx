@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@shared/components/Button';
-import { Card } from '@shared/components/Card';
 import { Header } from '@shared/components/Header';
 import { Note } from '@shared/components/Note';
 import { QueryView } from '@shared/components/QueryView';
@@ -11,40 +9,26 @@ import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { Section } from '@shared/components/Section';
 import { SwitchRow } from '@shared/components/SwitchRow';
-import { Text } from '@shared/components/Text';
 import { useDevice } from '@shared/device/useDevice';
 
-import {
-  useChangePreferences,
-  useIsBlockedBySystem,
-  usePreferences,
-  useStayConnected,
-} from '../hooks/usePreferences';
+import { AccessCard } from '../components/AccessCard';
+import { useChangePreferences, usePreferences, useStayConnected } from '../hooks/usePreferences';
 
 const PREFERENCES = ['messages', 'show_previews', 'calls'] as const;
 
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { foregroundService, permissions } = useDevice();
+  const { foregroundService } = useDevice();
   const query = usePreferences();
   const change = useChangePreferences();
-  const stayConnected = useStayConnected();
-  const isBlocked = useIsBlockedBySystem();
+  const [staysConnected, setStaysConnected] = useStayConnected();
 
   return (
     <Screen>
       <Header title={t('notifications.title')} />
 
       <ScrollBody>
-        {isBlocked && (
-          <Card className="items-start gap-3">
-            <Text>{t('notifications.blocked')}</Text>
-            <Button
-              label={t('common.openSettings')}
-              onPress={() => void permissions.openSettings()}
-            />
-          </Card>
-        )}
+        <AccessCard />
 
         <Section title={t('notifications.allPhones')}>
           <QueryView query={query} skeleton="rows">
@@ -70,8 +54,8 @@ export function NotificationSettingsScreen(): ReactNode {
               <SwitchRow
                 title={t('notifications.stayConnected.title')}
                 hint={t('notifications.stayConnected.hint')}
-                isOn={stayConnected.isOn ?? false}
-                onChange={stayConnected.choose}
+                isOn={staysConnected ?? false}
+                onChange={setStaysConnected}
               />
             </RowGroup>
           </Section>
