@@ -59,6 +59,13 @@ test('a message that is one very long word is sent and found', async () => {
   expect(await found(bilal, word.slice(0, 100))).toEqual([word]);
 });
 
+test('a long message is found by its last word', async () => {
+  const body = `${'चाय '.repeat(1000)}Samosa`;
+  const { bilal } = await aChatThatSays(body);
+
+  expect(await found(bilal, 'samosa')).toEqual([body]);
+});
+
 test('a search of over 100 characters is refused', async () => {
   const { status } = await (await aMember()).http.get(`/messages/search?q=${'a'.repeat(101)}`);
 

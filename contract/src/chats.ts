@@ -12,6 +12,8 @@ export const groupMemberSchema = z.object({ id: idSchema, profile_id: idSchema }
 
 const newGroupSchema = groupTitleSchema.extend({
   kind: z.literal('group'),
+  /** Chosen by the phone, so that a repeat gets the first group and makes no second one. */
+  id: idSchema.optional(),
   member_ids: z
     .array(idSchema)
     .min(1)

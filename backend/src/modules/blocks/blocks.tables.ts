@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgPolicy, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { check, index, pgPolicy, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from '../../db/columns';
 import { ME, memberRole } from '../../db/policies';
@@ -19,6 +19,7 @@ export const blocks = pgTable(
   table => [
     primaryKey({ columns: [table.blocker_id, table.blocked_id] }),
     index().on(table.blocked_id),
+    check('blocks_someone_else', sql`${table.blocker_id} <> ${table.blocked_id}`),
     pgPolicy('only the blocker sees, sets and lifts it', {
       to: memberRole,
       using: sql`${table.blocker_id} = ${ME}`,

@@ -130,7 +130,7 @@ export const callParticipants = pgTable(
       to: memberRole,
       withCheck: sql`may_join_call(${call_id}, ${profile_id}) and (${profile_id} = ${ME} or ${state} in ('ringing', 'busy'))`,
     }),
-    pgPolicy('a member answers only for themselves, and the last one out closes the rest', {
+    pgPolicy('a member answers for themselves; the last out closes the rest', {
       for: 'update',
       to: memberRole,
       using: sql`${profile_id} = ${ME} or (${deadline} is not null and is_call_participant(${call_id}))`,

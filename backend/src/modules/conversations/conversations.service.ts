@@ -1,24 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Conversation, List, Member } from '@tapri/contract';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { groupBy, mapValues, omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
 import { firstOrNotFound, isAnyOf, pageOf } from '../../db/rows';
-import { withDeletedPeer } from '../deletion/deletedPeer';
 import { assertFriends } from '../friends/friends.service';
 import { findMessages, lastMessageId, unreadCount } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { conversations, members } from './conversations.tables';
+import { withDeletedPeer } from './deletedPeer';
 import { preferenceFields } from './preferences.service';
 import { chatPreferences } from './preferences.tables';
 
 const PAGE_SIZE = 250;
 const NO_PREFERENCES = { pinned: false, muted: false, archived: false };
+
+const memberFields = omit(getTableColumns(members), ['restart_revision']);
 
 /** Returns the pair's chat, and starts it if they have none. */
 export async function openDirectChat(me: Actor, otherId: string): Promise<Conversation> {
@@ -92,15 +94,14 @@ async function findMembers(
   conversationIds: string[],
 ): Promise<Record<string, Member[]>> {
   const rows = await me.db
-    .select({ member: members, profile: publicProfile })
+    .select({ ...memberFields, profile: publicProfile })
     .from(members)
     .innerJoin(profiles, eq(profiles.id, members.profile_id))
     .where(isAnyOf(members.conversation_id, conversationIds))
     .orderBy(members.joined_at, members.profile_id);
 
   return mapValues(
-    groupBy(rows, row => row.member.conversation_id),
-    group =>
-      group.map(({ member, profile }) => ({ ...omit(member, ['restart_revision']), profile })),
+    groupBy(rows, row => row.conversation_id),
+    group => group.map(row => omit(row, ['conversation_id'])),
   );
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -16,6 +16,12 @@ import { profiles } from '../profiles/profiles.tables';
 
 export const conversationKind = pgEnum('conversation_kind', ['direct', 'group']);
 export const conversationRole = pgEnum('conversation_role', ['admin', 'member']);
+
+function includesMe(conversationId: Column): SQL {
+  return sql`exists (
+    select from ${members}
+    where ${members.conversation_id} = ${conversationId} and ${members.profile_id} = ${ME})`;
+}
 
 export const conversations = pgTable(
   'conversations',
@@ -37,7 +43,7 @@ export const conversations = pgTable(
     pgPolicy('its members see it', {
       for: 'select',
       to: memberRole,
-      using: sql`is_member(${table.id})`,
+      using: includesMe(table.id),
     }),
     pgPolicy('a member starts one in their own name', {
       for: 'insert',
@@ -47,7 +53,7 @@ export const conversations = pgTable(
     pgPolicy('its members change it', {
       for: 'update',
       to: memberRole,
-      using: sql`is_member(${table.id})`,
+      using: includesMe(table.id),
     }),
   ],
 );
@@ -75,7 +81,7 @@ export const members = pgTable(
     pgPolicy('members see each other', {
       for: 'select',
       to: memberRole,
-      using: sql`${profile_id} = ${ME} or is_member(${conversation_id})`,
+      using: sql`${profile_id} = ${ME} or ${conversation_id} in (select conversation_ids())`,
     }),
     pgPolicy('the founder adds friends', {
       for: 'insert',

@@ -20,14 +20,16 @@ import { messages } from '../messages/messages.tables';
 
 export async function createGroup(
   me: Actor,
-  { title, member_ids }: NewGroup,
+  { id: conversation_id = randomUUID(), title, member_ids }: NewGroup,
 ): Promise<Conversation> {
   await assertFriends(me, member_ids);
-  const conversation_id = randomUUID();
 
-  await me.db
+  const inserted = await me.db
     .insert(conversations)
-    .values({ id: conversation_id, kind: 'group', title, created_by: me.id });
+    .values({ id: conversation_id, kind: 'group', title, created_by: me.id })
+    .onConflictDoNothing();
+  if (!inserted.rowCount) return getConversation(me, conversation_id);
+
   await me.db
     .insert(members)
     .values([

@@ -1,7 +1,6 @@
 import {
   MESSAGE_PAGE_SIZE,
   withoutContent,
-  type Attachment,
   type HistoryQuery,
   type List,
   type Message,
@@ -12,6 +11,7 @@ import {
   asc,
   desc,
   eq,
+  getTableColumns,
   gt,
   isNull,
   lt,
@@ -21,6 +21,7 @@ import {
   type Column,
   type SQL,
 } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound, pageOf } from '../../db/rows';
@@ -32,7 +33,7 @@ import { findAttachments } from '../media/media.service';
 import { hiddenMessages, messages } from './messages.tables';
 import { messageResponses } from './responses.tables';
 
-export type MessageRow = typeof messages.$inferSelect;
+const messageFields = omit(getTableColumns(messages), ['words']);
 
 // The access rules limit both sub-selects to the acting member's own rows.
 const isNotHidden = sql`not exists (select from ${hiddenMessages} where ${eq(hiddenMessages.message_id, messages.id)})`;
@@ -61,16 +62,6 @@ function shownResponses(me: Actor): SQL<MessageResponse[] | null> {
     where emoji is not null or paid)`;
 }
 
-export function toMessage(row: MessageRow, attachment: Attachment | null): Message {
-  return {
-    ...row,
-    attachment,
-    withheld: false,
-    card: row.card ?? undefined,
-    forwarded: row.forwarded || undefined,
-  };
-}
-
 export function withhold(message: Message): Message {
   return { ...withoutContent(message), withheld: true };
 }
@@ -88,20 +79,26 @@ export async function findMessages(
   order = desc(messages.sent_at),
 ): Promise<Message[]> {
   const rows = await me.db
-    .select({ message: messages, withheld: isWithheld, responses: shownResponses(me) })
+    .select({ ...messageFields, withheld: isWithheld, responses: shownResponses(me) })
     .from(messages)
     .where(and(filter, isNotHidden))
     .orderBy(order)
     .limit(limit);
   const files = await findAttachments(
     me,
-    rows.flatMap(row => row.message.attachment_id ?? []),
+    rows.flatMap(row => row.attachment_id ?? []),
   );
 
-  return rows.map(({ message, withheld, responses }) => {
-    const whole = toMessage(message, files.get(message.attachment_id) ?? null);
+  return rows.map(row => {
+    const message: Message = {
+      attachment: files.get(row.attachment_id) ?? null,
+      ...row,
+      card: row.card ?? undefined,
+      forwarded: row.forwarded || undefined,
+      responses: row.responses ?? undefined,
+    };
 
-    return withheld ? withhold(whole) : { ...whole, responses: responses ?? undefined };
+    return row.withheld ? withhold(message) : message;
   });
 }
 

@@ -32,6 +32,8 @@ export const messages = pgTable(
       .references(() => profiles.id),
     client_id: uuid().notNull(),
     body: text(),
+    /** The body as a search reads it. Null for a long one, which a search works out again. */
+    words: text().generatedAlwaysAs(sql`indexed_words(body)`),
     reply_to_id: uuid().references((): AnyPgColumn => messages.id),
     attachment_id: uuid().references(() => attachments.id),
     /** No foreign key: it grants nothing, and stays as "unavailable" when the post has gone. */
@@ -47,7 +49,14 @@ export const messages = pgTable(
   },
   table => [
     uniqueIndex().on(table.sender_id, table.client_id),
-    index().on(table.conversation_id, table.sent_at),
+    // The last three columns let a search read a chat without visiting the table.
+    index('messages_history_index').on(
+      table.conversation_id,
+      table.sent_at,
+      table.id,
+      table.sender_id,
+      table.words,
+    ),
     index().on(table.conversation_id, table.revision),
     index()
       .on(table.reply_to_id)
@@ -55,10 +64,6 @@ export const messages = pgTable(
     index()
       .on(table.attachment_id)
       .where(sql`${table.attachment_id} is not null`),
-    // Without a pending list no send pays for the others' entries, and no search reads them all.
-    index('messages_words_index')
-      .using('gin', sql`search_words(${table.conversation_id}, ${table.body})`)
-      .with({ fastupdate: 'off' }),
     pgPolicy('members read from their joining on', {
       for: 'select',
       to: memberRole,

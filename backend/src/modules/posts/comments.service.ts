@@ -12,7 +12,7 @@ import { comments } from './responses.tables';
 
 const PAGE_SIZE = 50;
 
-const commentFields = omit(getTableColumns(comments), ['hidden']);
+const commentFields = omit(getTableColumns(comments), ['hidden', 'client_id']);
 
 export async function listComments(
   me: Actor,

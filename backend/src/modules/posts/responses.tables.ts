@@ -1,5 +1,14 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
-import { boolean, index, pgPolicy, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgPolicy,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from '../../db/columns';
 import { ME, memberRole } from '../../db/policies';
@@ -54,13 +63,14 @@ export const comments = pgTable(
     author_id: uuid()
       .notNull()
       .references(() => profiles.id, CASCADE),
+    client_id: uuid().notNull().defaultRandom(),
     body: text().notNull(),
     hidden: boolean().notNull().default(false),
     created_at: instant().notNull().default(NOW),
   },
-  ({ post_id, author_id, hidden, created_at }) => [
+  ({ post_id, author_id, client_id, hidden, created_at }) => [
     index().on(post_id, created_at),
-    index().on(author_id),
+    uniqueIndex().on(author_id, client_id),
     pgPolicy('seen with the post, except across a block', {
       for: 'select',
       to: memberRole,

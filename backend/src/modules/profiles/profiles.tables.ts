@@ -63,7 +63,7 @@ export const profiles = pgTable(
   ],
 );
 
-export const ownProfileFields = omit(getTableColumns(profiles), ['is_deleted']);
+export const ownProfileFields = omit(getTableColumns(profiles), ['avatar_id', 'is_deleted']);
 
 export const avatarAccess = pgPolicy('whoever sees a profile sees its avatar', {
   for: 'select',

@@ -13,7 +13,7 @@ const BELONGS_ON = {
   documents: and(inArray(attachments.kind, ['audio', 'file']), isNull(attachments.waveform)),
 };
 
-/** PostgreSQL uses no GIN index under a policy, so a function finds the ids and the policy reads them. */
+/** A function finds the ids without asking the policy about every message. The policy then reads them. */
 export async function searchMessages(
   me: Actor,
   typed: string,

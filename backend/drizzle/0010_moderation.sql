@@ -1,15 +1,3 @@
-GRANT SELECT, INSERT, UPDATE (text, edited_at), DELETE ON posts TO tapri_member;
-GRANT SELECT, INSERT ON post_files, update_views TO tapri_member;
-GRANT SELECT, INSERT, DELETE ON reactions, comments, report_files TO tapri_member;
-GRANT SELECT, INSERT, UPDATE (status, snapshot_text) ON reports TO tapri_member;
---> statement-breakpoint
-
-CREATE TRIGGER release_post_file AFTER DELETE ON post_files
-FOR EACH ROW EXECUTE FUNCTION release_attachment('attachment_id');
-CREATE TRIGGER release_report_file AFTER DELETE ON report_files
-FOR EACH ROW EXECUTE FUNCTION release_attachment('attachment_id');
---> statement-breakpoint
-
 -- A moderator may not read what was reported, only its snapshot, so this hides it for them. It
 -- returns where the target showed and who may have it on screen.
 CREATE FUNCTION hide_reported(report_id uuid, OUT audience uuid[], OUT post_id uuid, OUT chat json)

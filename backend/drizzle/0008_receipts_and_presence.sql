@@ -35,7 +35,7 @@ BEGIN
   UPDATE conversations SET revision = revision + 1 WHERE id = chat RETURNING revision INTO raised;
 
   RETURN json_build_object(
-    'recipients', ARRAY(SELECT profile_id FROM members WHERE conversation_id = chat),
+    'recipients', member_ids(chat),
     'receipt', json_build_object(
       'conversation_id', chat, 'revision', raised, 'profile_id', me,
       'last_delivered_at', marks.last_delivered_at, 'last_read_at', marks.last_read_at));
@@ -72,6 +72,5 @@ BEGIN
   PERFORM set_config('tapri.member_id', me::text, true);
 
   RETURN json_build_object('recipients', ARRAY(
-    SELECT profile_id FROM members
-    WHERE conversation_id = chat AND profile_id <> me AND NOT is_blocked_with(profile_id)));
+    SELECT id FROM unnest(member_ids(chat)) id WHERE id <> me AND NOT is_blocked_with(id)));
 END $$;

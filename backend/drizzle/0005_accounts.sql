@@ -1,14 +1,18 @@
--- Every member sees every profile's row, so the private columns are withheld by grant.
-REVOKE SELECT ON profiles FROM tapri_member;
-GRANT SELECT (id, handle, display_name, avatar_id, avatar_url, last_seen, show_last_seen, is_deleted)
-  ON profiles TO tapri_member;
---> statement-breakpoint
-
 CREATE FUNCTION own_profile() RETURNS SETOF profiles
 LANGUAGE plpgsql STABLE SECURITY DEFINER ROWS 1 SET search_path = public, pg_temp
 AS $$
 BEGIN
   RETURN QUERY SELECT * FROM profiles WHERE id = current_member_id();
+END $$;
+--> statement-breakpoint
+
+CREATE FUNCTION findable_profile_ids(numbers text[]) RETURNS SETOF uuid
+LANGUAGE plpgsql STABLE SECURITY DEFINER ROWS 100 SET search_path = public, pg_temp
+AS $$
+BEGIN
+  RETURN QUERY
+    SELECT id FROM accounts JOIN profiles USING (id)
+    WHERE identifier = ANY (numbers) AND findable_by_number;
 END $$;
 --> statement-breakpoint
 
