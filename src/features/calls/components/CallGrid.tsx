@@ -11,6 +11,7 @@ import { firstNameOf } from '@shared/utils/names';
 import type { CurrentCall } from '../store/callState';
 import { faceOf, peopleIn } from '../store/selectors';
 import { Tile } from './Tile';
+import { Tint } from './Tint';
 
 type Size = ComponentProps<typeof Tile>['size'];
 
@@ -79,10 +80,11 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
   }
 
   if (current.media === 'video') return ownTile('large');
+  if (!current.call) return <View className="flex-1 rounded-card bg-surface" />;
 
   return (
-    <View className="flex-1 items-center justify-center rounded-card bg-surface">
-      {current.call && <Avatar of={faceOf(current.call)} size="large" />}
-    </View>
+    <Tint of={faceOf(current.call)}>
+      <Avatar of={faceOf(current.call)} size="large" />
+    </Tint>
   );
 }

@@ -14,11 +14,11 @@ import { CallGrid } from './CallGrid';
 
 export function OngoingCall({ current }: { current: CurrentCall }): ReactNode {
   return (
-    <View className="flex-1 gap-3">
+    <>
       <CallHeader current={current} />
       <CallGrid current={current} />
       <CallControls current={current} />
-    </View>
+    </>
   );
 }
 
@@ -28,7 +28,7 @@ function CallHeader({ current }: { current: CurrentCall }): ReactNode {
   const status = useCallStatus(current);
 
   return (
-    <View className="-ml-3 flex-row items-center pr-8 pt-3">
+    <View className="-ml-3 flex-row items-center pr-8">
       <IconButton
         icon="expand-more"
         label={t('calls.minimise')}

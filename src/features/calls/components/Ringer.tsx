@@ -16,7 +16,7 @@ export function Ringer({ call }: { call: Call }): ReactNode {
   return (
     <>
       <CallPortrait call={call} line={describeRing(call, t)} />
-      <View className="flex-row pb-12">
+      <View className="flex-row py-6">
         <RoundButton
           isLarge
           icon="call-end"

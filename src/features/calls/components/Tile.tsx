@@ -8,10 +8,8 @@ import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import type { CallStream } from '@shared/device/calling';
 import { useDevice } from '@shared/device/useDevice';
-import { tintFor } from '@shared/theme/tints';
-import { colors } from '@shared/theme/tokens';
 
-const FAINT = '3d';
+import { Tint } from './Tint';
 
 interface Props {
   profile: CallParticipant['profile'];
@@ -36,14 +34,9 @@ export function Tile({
   const { Video } = useDevice().calling;
 
   return (
-    <View className="flex-1 overflow-hidden rounded-card bg-ground">
-      <View
-        className="flex-1 items-center justify-center"
-        style={{ backgroundColor: colors[tintFor(profile.id)] + FAINT }}
-      >
-        <Avatar of={profile} size={size} />
-        {video && <Video stream={video} isMirrored={isMirrored} isOnTop={size === 'small'} />}
-      </View>
+    <Tint of={profile}>
+      <Avatar of={profile} size={size} />
+      {video && <Video stream={video} isMirrored={isMirrored} isOnTop={size === 'small'} />}
       <View className="absolute inset-x-2 bottom-2 flex-row">
         <View className="shrink flex-row items-center gap-1 rounded-full bg-ground/80 px-2.5 py-1">
           {isMuted && <Icon name="mic-off" size={14} label={t('calls.muted')} />}
@@ -52,6 +45,6 @@ export function Tile({
           </Text>
         </View>
       </View>
-    </View>
+    </Tint>
   );
 }

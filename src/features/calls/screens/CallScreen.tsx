@@ -27,7 +27,7 @@ export function CallScreen({ navigation }: ScreenProps<'Call'>): ReactNode {
 
   return (
     <Screen>
-      <View className="flex-1 px-4" style={{ paddingBottom }}>
+      <View className="flex-1 gap-3 px-4 pt-3" style={{ paddingBottom }}>
         {ring ? <Ringer call={ring} /> : current && <CurrentCall current={current} />}
       </View>
     </Screen>
