@@ -8,6 +8,7 @@ import { Icon } from '@shared/components/Icon';
 import { ListRow } from '@shared/components/ListRow';
 import { Text } from '@shared/components/Text';
 import { useDates } from '@shared/i18n/useDates';
+import { useNameText } from '@shared/i18n/useNameText';
 
 import { useEnterCall } from '../hooks/useEnterCall';
 import { describeDuration } from '../locales/describe';
@@ -20,6 +21,7 @@ const MISSED_ARROWS = { incoming: 'call-missed', outgoing: 'call-missed-outgoing
 export function CallRow({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();
   const enter = useEnterCall();
+  const nameText = useNameText();
   const time = useDates().time(call.started_at);
 
   const { conversation_id, media, direction, status } = call;
@@ -32,7 +34,7 @@ export function CallRow({ call }: { call: Call }): ReactNode {
 
   return (
     <ListRow
-      title={face.display_name}
+      title={nameText(face.display_name)}
       titleColor={isMissed && direction === 'incoming' ? 'danger' : 'text'}
       leading={<Avatar of={face} />}
       subtitle={

@@ -1,14 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Call, CallFilter } from '@tapri/contract';
 import { useEffect } from 'react';
 
 import { useIsInFront } from '@shared/device/useDevice';
+import { usePagedList, type PagedList } from '@shared/hooks/usePagedList';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useRefetchOn } from '@shared/session/useRefetchOn';
 import { useSession } from '@shared/session/useSession';
@@ -18,17 +14,12 @@ import { callService } from '../services/callService';
 const HISTORY_KEY = ['calls', 'history'];
 const UNSEEN_KEY = ['calls', 'unseen'];
 
-export function useCallHistory(filter: CallFilter): UseInfiniteQueryResult<Call[]> {
+export function useCallHistory(filter: CallFilter): PagedList<Call> {
   const { api } = useSession();
   useRefetchOn('call.updated', HISTORY_KEY);
 
-  return useInfiniteQuery({
+  return usePagedList([...HISTORY_KEY, filter], cursor => callService.list(api, filter, cursor), {
     ...KEPT_OFFLINE,
-    queryKey: [...HISTORY_KEY, filter],
-    queryFn: ({ pageParam }) => callService.list(api, filter, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.next_cursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
     // A call updates at every mute, so the list waits until it is on screen again.
     enabled: useIsFocused(),
   });

@@ -16,8 +16,10 @@ export function useEnterCall(): CallEngine['enter'] {
 
   return target => {
     const ongoing = ongoingCallOf(engine.store.getState());
+    // The second tap of a double tap finds a call that the server has not started yet.
+    const isStarting = ongoing?.call === null;
 
-    if (ongoing?.call?.conversation_id === target.conversation_id) {
+    if (isStarting || ongoing?.call?.conversation_id === target.conversation_id) {
       navigation.navigate('Call', undefined, { pop: true });
     } else if (ongoing || !isOnline) {
       toast.showError(new ApiError(ongoing ? 'already_in_call' : 'offline'));

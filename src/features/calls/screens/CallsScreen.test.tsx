@@ -1,7 +1,9 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { ERRORS } from '@tapri/contract';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { aConversation, aFriendship, BILAL, ME } from '@test/builders';
-import { renderScreen, renderSignedIn, tap } from '@test/render';
+import { renderScreen, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 import { aCall, loopCallsBetween } from '@test/server/calls';
 
@@ -45,12 +47,23 @@ test.each([
 });
 
 test('tapping an entry calls again in the same way', async () => {
-  const { conversation_id, ...call } = aCall({ status: 'missed', media: 'video' });
-  const { server } = await renderHistory({ ...call, conversation_id });
+  const call = aCall({ status: 'missed', media: 'video' });
+  const { server } = await renderHistory(call);
 
   await tap(/Bilal Khan/);
 
-  expect(server.socket.sent('call.start')).toEqual([{ conversation_id, media: 'video' }]);
+  expect(server.socket.sent('call.start')).toEqual([
+    { conversation_id: call.conversation_id, media: 'video' },
+  ]);
+});
+
+test('a double tap is not taken for a second call', async () => {
+  await renderHistory(aCall({ status: 'missed' }));
+
+  fireEvent.press(screen.getByText('Bilal Khan'));
+  await tap(/Bilal Khan/);
+
+  expect(screen.queryByText(ERRORS.already_in_call.message)).toBeNull();
 });
 
 test('offline, a call does not start', async () => {
@@ -108,4 +121,21 @@ test('New call rings a friend in their direct chat', async () => {
   await tap('Audio call');
 
   expect(server.socket.sent('call.start')).toEqual([{ conversation_id: chat.id, media: 'audio' }]);
+});
+
+test('a slow New call rings nobody once the member has gone back', async () => {
+  const server = aCallServer({
+    'GET /calls': aList(),
+    'GET /friendships': aList([aFriendship(BILAL)]),
+    'POST /conversations': () => delay(5000).then(() => aConversation([ME, BILAL])),
+  });
+  await renderSignedIn({ server });
+  await tap('Calls', 'tab');
+  await tap('New call');
+  await tap('Audio call');
+
+  await tap('Back');
+  await wait(5000);
+
+  expect(server.socket.sent('call.start')).toEqual([]);
 });
