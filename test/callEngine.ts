@@ -16,7 +16,7 @@ export { settle };
 export function aCallPhone({ person, server }) {
   const device = aDevice();
   const session = openSession({ device, server }, { token: 'token' }, person);
-  const engine = createCallEngine(session, device, 'Call in progress');
+  const engine = createCallEngine(session, device, key => key);
   const current = () => engine.store.getState().current;
   const ring = () => ringOf(engine.store.getState());
 

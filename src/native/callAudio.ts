@@ -1,12 +1,14 @@
-import { RING_SECONDS } from '@tapri/contract';
+import { RING_SECONDS, type CallMedia } from '@tapri/contract';
 import { invert, range } from 'es-toolkit';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import { PERMISSIONS, request } from 'react-native-permissions';
+import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import * as z from 'zod';
 import { createStore } from 'zustand';
 
 import type { AudioRoutes, CallAudio } from '@shared/device/calling';
+
+const { BLUETOOTH_CONNECT } = PERMISSIONS.ANDROID;
 
 const ANDROID_DEVICES = {
   earpiece: 'EARPIECE',
@@ -32,6 +34,7 @@ export function createCallAudio(): CallAudio {
     available: ['earpiece', 'speaker'],
     selected: 'earpiece',
   }));
+  let sessionMedia: CallMedia | null = null;
 
   DeviceEventEmitter.addListener('onAudioDeviceChanged', (devices: AndroidDevices) =>
     routes.setState({
@@ -39,6 +42,10 @@ export function createCallAudio(): CallAudio {
       selected: routeSchema.catch('earpiece').parse(devices.selectedAudioDevice),
     }),
   );
+
+  async function checkBluetoothAccess(): Promise<void> {
+    routes.setState({ lacksBluetoothAccess: (await check(BLUETOOTH_CONNECT)) === RESULTS.DENIED });
+  }
 
   return {
     routes,
@@ -51,15 +58,28 @@ export function createCallAudio(): CallAudio {
     },
 
     async askForHeadsets() {
-      if (Platform.OS === 'android') await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+      if ((await request(BLUETOOTH_CONNECT)) !== RESULTS.GRANTED) return;
+
+      routes.setState({ lacksBluetoothAccess: false });
+      if (!sessionMedia) return;
+
+      // The library looks at the permission only when a session starts.
+      InCallManager.stop();
+      InCallManager.start({ media: sessionMedia });
     },
 
     startSession(media) {
+      sessionMedia = media;
       routes.setState({ selected: media === 'video' ? 'speaker' : 'earpiece' });
       InCallManager.start({ media });
+
+      if (Platform.OS === 'android') void checkBluetoothAccess();
     },
 
-    stopSession: () => InCallManager.stop(),
+    stopSession() {
+      sessionMedia = null;
+      InCallManager.stop();
+    },
 
     setRingtone(isOn) {
       if (isOn) InCallManager.startRingtone('_DEFAULT_', VIBRATION, 'default', RING_SECONDS);

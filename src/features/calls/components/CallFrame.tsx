@@ -16,15 +16,16 @@ export function CallFrame({ children }: { children: ReactNode }): ReactNode {
   const ring = useRing();
   const current = useCallState(state => state.current);
   const isInCall = useCallState(state => ongoingCallOf(state) !== null);
+  const isNavigatorReady = useCurrentRoute(route => route !== undefined);
   const isOnScreen = useCurrentRoute(route => route?.name === 'Call');
 
   const ringId = ring?.id;
   useEffect(() => {
-    if (!ringId && !isInCall) return;
+    if (!isNavigatorReady || (!ringId && !isInCall)) return;
 
     Keyboard.dismiss();
     navigation.navigate('Call', undefined, { pop: true });
-  }, [navigation, ringId, isInCall]);
+  }, [navigation, isNavigatorReady, ringId, isInCall]);
 
   const bar = ring ? <RingBar call={ring} /> : current && <CurrentCallBar current={current} />;
   const hasBar = bar !== null && !isOnScreen;

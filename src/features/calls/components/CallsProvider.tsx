@@ -12,10 +12,10 @@ import { ongoingCallOf } from '../store/selectors';
 
 /** Runs the call engine for the session. Signing out unmounts it, which hangs up. */
 export function CallsProvider({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const { i18n } = useTranslation();
   const session = useSession();
   const device = useDevice();
-  const [engine] = useState(() => createCallEngine(session, device, t('calls.ongoing')));
+  const [engine] = useState(() => createCallEngine(session, device, i18n.t));
   const isInCall = useStore(engine.store, state => ongoingCallOf(state) !== null);
 
   useEffect(() => engine.start(), [engine]);

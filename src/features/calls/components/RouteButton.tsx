@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useDialogs } from '@shared/components/Dialogs';
+import { useDialogs, type MenuAction } from '@shared/components/Dialogs';
 import { useDevice } from '@shared/device/useDevice';
 
+import { useAskForBluetooth } from '../hooks/useAskForBluetooth';
 import { RoundButton } from './RoundButton';
 
 const ICONS = {
@@ -19,17 +20,25 @@ export function RouteButton(): ReactNode {
   const { t } = useTranslation();
   const dialogs = useDialogs();
   const { callAudio } = useDevice();
-  const { available, selected } = useStore(callAudio.routes);
+  const askForBluetooth = useAskForBluetooth();
+  const { available, selected, lacksBluetoothAccess } = useStore(callAudio.routes);
   const caption = t(`calls.routes.${selected}`);
 
   function pickRoute(): void {
+    const routes = available.map((route): MenuAction => ({
+      label: t(`calls.routes.${route}`),
+      icon: route === selected ? 'check' : ICONS[route],
+      onPress: () => callAudio.chooseRoute(route),
+    }));
+    const findHeadset: MenuAction = {
+      label: t('calls.routes.bluetooth'),
+      icon: ICONS.bluetooth,
+      onPress: askForBluetooth,
+    };
+
     dialogs.showMenu({
       title: t('calls.audioRoute'),
-      actions: available.map(route => ({
-        label: t(`calls.routes.${route}`),
-        icon: route === selected ? 'check' : ICONS[route],
-        onPress: () => callAudio.chooseRoute(route),
-      })),
+      actions: lacksBluetoothAccess ? [...routes, findHeadset] : routes,
     });
   }
 

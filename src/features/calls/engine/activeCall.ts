@@ -21,7 +21,7 @@ export type Finish = (ending?: Ending) => void;
 
 /** Starts a new call or joins one. All that the call takes is tied to the context's scope. */
 export function enterCall(context: CallContext, target: NewCall | Call): Finish {
-  const { memberId, api, socket, device, dispatch, scope } = context;
+  const { memberId, api, socket, device, dispatch, scope, t } = context;
   const { conversation_id, media } = target;
   const existing = 'id' in target ? target : null;
   let isOver = false;
@@ -31,7 +31,7 @@ export function enterCall(context: CallContext, target: NewCall | Call): Finish 
 
     isOver = true;
     scope.close();
-    if (existing && !mayRingAgain(ending)) dispatch({ type: 'silenced', callId: existing.id });
+    if (existing && !mayRingAgain(ending)) dispatch({ type: 'declined', callId: existing.id });
     dispatch(ending ? { type: 'ended', ending } : { type: 'closed' });
   };
 
@@ -42,7 +42,6 @@ export function enterCall(context: CallContext, target: NewCall | Call): Finish 
       const isGranted = await device.permissions.request(permission);
       if (!isGranted) return finish({ reason: 'denied', permission });
     }
-    await device.callAudio.askForHeadsets();
     if (isOver) return;
 
     const [stream, iceServers] = await Promise.all([capture(), callService.iceServers(api)]);
@@ -69,7 +68,7 @@ export function enterCall(context: CallContext, target: NewCall | Call): Finish 
   async function capture(): Promise<CallStream> {
     device.callAudio.startSession(media);
     scope.onClose(device.callAudio.stopSession);
-    scope.onClose(device.foregroundService.hold(media, context.ongoingTitle));
+    scope.onClose(device.foregroundService.hold(media, t('calls.ongoing')));
 
     const stream = await device.calling.openStream(media === 'video' && cameraRequest(true));
     scope.onClose(() => device.calling.closeStream(stream));

@@ -1,5 +1,6 @@
 import type { Call, NewCall } from '@tapri/contract';
 import { noop } from 'es-toolkit';
+import type { TFunction } from 'i18next';
 import { createStore } from 'zustand';
 
 import type { Device } from '@shared/device/types';
@@ -28,15 +29,11 @@ export interface CallEngine {
   start(): () => void;
 }
 
-export function createCallEngine(
-  session: Session,
-  device: Device,
-  ongoingTitle: string,
-): CallEngine {
+export function createCallEngine(session: Session, device: Device, t: TFunction): CallEngine {
   const store = createStore(() => NO_CALLS);
   const dispatch: CallContext['dispatch'] = event =>
     store.setState(state => reduceCalls(state, event));
-  const parts = { ...session, device, store, dispatch, ongoingTitle };
+  const parts = { ...session, device, store, dispatch, t };
   let finish: Finish = noop;
 
   function dismiss(): void {
@@ -46,6 +43,7 @@ export function createCallEngine(
   return {
     store,
     dismiss,
+    decline: callId => dispatch({ type: 'declined', callId }),
     hangUp: () => finish(),
     setSwitches: switches => dispatch({ type: 'switched', switches }),
 
@@ -53,11 +51,6 @@ export function createCallEngine(
       if (ongoingCallOf(store.getState())) return;
 
       finish = enterCall({ ...parts, scope: createScope() }, target);
-    },
-
-    decline(callId) {
-      dispatch({ type: 'silenced', callId });
-      session.socket.notify('call.decline', { call_id: callId });
     },
 
     start() {

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { StoreApi } from 'zustand';
 
 import type { Device } from '@shared/device/types';
@@ -13,8 +14,7 @@ export interface CallContext extends Pick<Session, 'memberId' | 'api' | 'socket'
   dispatch(event: CallEvent): void;
   /** The engine's own scope, or for the parts of one call, that call's. */
   scope: Scope;
-  /** What the foreground service's notification says during a call. */
-  ongoingTitle: string;
+  t: TFunction;
 }
 
 /** Calls `listener` with a part of the state, now and whenever it changes, until the scope closes. */

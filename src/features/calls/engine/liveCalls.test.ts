@@ -22,6 +22,30 @@ test('a ring stops when another device answers', async () => {
   expect([bilal.ring(), bilal.device.inUse()]).toEqual([null, []]);
 });
 
+test('a decline made without a connection reaches the caller once there is one', async () => {
+  const { asha, bilal } = await somePhones(2);
+  await asha.dial();
+  bilal.server.goDown();
+
+  bilal.engine.decline(bilal.ring().id);
+  bilal.server.comeBack();
+  await settle();
+
+  expect(asha.phase()).toBe('declined');
+});
+
+test('hanging up before an answer has gone through declines the call', async () => {
+  const { asha, bilal } = await somePhones(2);
+  bilal.server.routes['GET /calls/ice-servers'] = () => new Promise(() => {});
+  await asha.dial();
+  await bilal.accept();
+
+  bilal.engine.hangUp();
+  await settle();
+
+  expect(asha.phase()).toBe('declined');
+});
+
 test('a ring stops after 45 seconds without word from the server', async () => {
   const { asha, bilal } = await somePhones(2);
   await asha.dial();

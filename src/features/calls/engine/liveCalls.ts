@@ -2,7 +2,7 @@ import { isRinging, RING_SECONDS, ringTimeLeft, type Call } from '@tapri/contrac
 import { difference, noop } from 'es-toolkit';
 
 import { callService } from '../services/callService';
-import { ongoingCallOf, ringOf } from '../store/selectors';
+import { ongoingCallOf, ringOf, unheardDeclineOf } from '../store/selectors';
 import { watch, type CallContext } from './context';
 
 /** Keeps the store's calls equal to the server's, across gaps in the connection. */
@@ -20,12 +20,12 @@ export function followCalls(context: CallContext): void {
 
   /** A ring stops at its deadline without word from the server, and a late one never starts. */
   function limitRing(call: Call): void {
-    const silence = (): void => dispatch({ type: 'silenced', callId: call.id });
+    const expire = (): void => dispatch({ type: 'expired', callId: call.id });
     const timeLeft =
       clockOffset === null ? RING_SECONDS * 1000 : ringTimeLeft(call, Date.now() + clockOffset);
-    if (timeLeft <= 0) return silence();
+    if (timeLeft <= 0) return expire();
 
-    scope.schedule(`ring ${call.id}`, timeLeft, silence);
+    scope.schedule(`ring ${call.id}`, timeLeft, expire);
     if (!call.has_rung) callService.reportRinging(api, call.id).catch(noop);
   }
 
@@ -49,6 +49,11 @@ export function followCalls(context: CallContext): void {
   scope.onClose(device.push.onIncoming(push => push.kind === 'ring' && hear(push.call)));
   scope.onClose(socket.onConnect(trySync));
   trySync();
+
+  // Each copy of a declined call that still rings is declined again, so a lost decline is mended.
+  watch(context, unheardDeclineOf, call => {
+    if (call) socket.notify('call.decline', { call_id: call.id });
+  });
 
   // A request that timed out here may still have taken a seat on the server.
   watch(

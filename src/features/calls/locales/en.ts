@@ -48,6 +48,13 @@ export const callsEn = {
   audioRoute: 'Audio output',
   audioRouteIs: 'Audio output: {{route}}',
   routes: { earpiece: 'Earpiece', speaker: 'Speaker', bluetooth: 'Bluetooth', wired: 'Wired' },
+  bluetooth: {
+    title: 'Use a Bluetooth headset',
+    reason:
+      'Your phone will ask to let Tapri find nearby devices. Tapri uses that only to send calls to your headset.',
+    continue: 'Continue',
+    denied: 'Allow "Nearby devices" for Tapri in settings, and then choose Bluetooth again.',
+  },
 
   denied: {
     microphone: {

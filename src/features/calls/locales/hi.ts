@@ -50,6 +50,12 @@ export const callsHi: typeof callsEn = {
   audioRoute: 'ऑडियो आउटपुट',
   audioRouteIs: 'ऑडियो आउटपुट: {{route}}',
   routes: { earpiece: 'ईयरपीस', speaker: 'स्पीकर', bluetooth: 'ब्लूटूथ', wired: 'ईयरफ़ोन' },
+  bluetooth: {
+    title: 'ब्लूटूथ हेडसेट से बात करें',
+    reason: 'फ़ोन आस-पास के डिवाइस ढूँढने की अनुमति माँगेगा। Tapri इससे सिर्फ़ कॉल को आपके हेडसेट तक पहुँचाता है।',
+    continue: 'आगे बढ़ें',
+    denied: 'सेटिंग में Tapri को "आस-पास के डिवाइस" की अनुमति दें, फिर दोबारा ब्लूटूथ चुनें।',
+  },
 
   denied: {
     microphone: {

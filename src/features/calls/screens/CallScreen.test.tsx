@@ -42,6 +42,15 @@ test('the ringer says who is calling', async () => {
   expect(screen.getByText('Incoming video call')).toBeVisible();
 });
 
+test('opening the app during a ring shows the ringer', async () => {
+  const [mine, his] = linesFor(ME, BILAL);
+  await aCallPhone(his).dial();
+
+  await renderSignedIn({ server: mine.server });
+
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeVisible();
+});
+
 test('Decline tells the caller and closes the ringer', async () => {
   const { bilal } = await aRingingApp();
 
@@ -99,6 +108,49 @@ test('the route picker offers a headset that is connected', async () => {
   await wait();
 
   expect(device.callAudio.routes.getState().selected).toBe('bluetooth');
+});
+
+describe('choosing Bluetooth without its permission', () => {
+  async function chooseBluetooth({ allows }) {
+    const { device } = await aRingingApp();
+    const { routes } = device.callAudio;
+    routes.setState({ lacksBluetoothAccess: true });
+    device.callAudio.askForHeadsets = jest.fn(async () =>
+      routes.setState({ lacksBluetoothAccess: !allows }),
+    );
+
+    await tap('Accept');
+    await tap('Audio output: Earpiece');
+    await tap('Bluetooth');
+    await wait();
+    return device;
+  }
+
+  test("gives the reason before the system's prompt", async () => {
+    const device = await chooseBluetooth({ allows: true });
+
+    expect(screen.getByText(/only to send calls to your headset/)).toBeVisible();
+    expect(device.callAudio.askForHeadsets).not.toHaveBeenCalled();
+  });
+
+  test('says no more once it is granted', async () => {
+    const device = await chooseBluetooth({ allows: true });
+
+    await tap('Continue');
+
+    expect(device.callAudio.askForHeadsets).toHaveBeenCalled();
+    expect(screen.queryByText('Open settings')).toBeNull();
+  });
+
+  test('links to settings after a denial', async () => {
+    const device = await chooseBluetooth({ allows: false });
+    await tap('Continue');
+    await wait();
+
+    await tap('Open settings');
+
+    expect(device.permissions.openSettings).toHaveBeenCalled();
+  });
 });
 
 test('a call shrinks to a bar and goes on', async () => {

@@ -36,15 +36,15 @@ export interface CurrentCall extends Switches {
 export interface CallState {
   /** The newest copy of each call that the phone has heard of. */
   calls: Record<string, Call>;
-  /** Calls that must not ring here again. */
-  silencedIds: string[];
+  /** By id, the calls that must not ring here again, and why. */
+  silenced: Record<string, 'declined' | 'expired'>;
   current: CurrentCall | null;
 }
 
 export type CallEvent =
   | { type: 'heard'; call: Call }
   | { type: 'forgotten'; callIds: string[] }
-  | { type: 'silenced'; callId: string }
+  | { type: 'declined' | 'expired'; callId: string }
   | { type: 'opened'; media: CallMedia; call: Call | null }
   | { type: 'closed' }
   | CurrentCallEvent;
@@ -57,7 +57,7 @@ type CurrentCallEvent =
   | { type: 'unlinked'; profileId: string }
   | { type: 'ended'; ending: Ending };
 
-export const NO_CALLS: CallState = { calls: {}, silencedIds: [], current: null };
+export const NO_CALLS: CallState = { calls: {}, silenced: {}, current: null };
 
 export function reduceCalls(state: CallState, event: CallEvent): CallState {
   const { calls, current } = state;
@@ -74,8 +74,9 @@ export function reduceCalls(state: CallState, event: CallEvent): CallState {
     }
     case 'forgotten':
       return { ...state, calls: omit(calls, event.callIds) };
-    case 'silenced':
-      return { ...state, silencedIds: [...state.silencedIds, event.callId] };
+    case 'declined':
+    case 'expired':
+      return { ...state, silenced: { ...state.silenced, [event.callId]: event.type } };
     case 'opened':
       return { ...state, current: entering(event.media, event.call) };
     case 'closed':

@@ -13,10 +13,15 @@ export function ongoingCallOf({ current }: CallState): CurrentCall | null {
 export function ringOf(state: CallState): Call | null {
   if (ongoingCallOf(state)) return null;
 
-  const quietIds = [...state.silencedIds, state.current?.call?.id];
+  const quietIds = [...Object.keys(state.silenced), state.current?.call?.id];
   return (
     Object.values(state.calls).find(call => isRinging(call) && !quietIds.includes(call.id)) ?? null
   );
+}
+
+/** A call that the member has declined, and that the server still rings. */
+export function unheardDeclineOf({ calls, silenced }: CallState): Call | undefined {
+  return Object.values(calls).find(call => isRinging(call) && silenced[call.id] === 'declined');
 }
 
 export function callInProgressIn({ calls }: CallState, conversationId: string): Call | undefined {
