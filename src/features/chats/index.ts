@@ -6,8 +6,6 @@ export { useServerClock } from './hooks/useServerClock';
 export { useOpenDirectChat } from './hooks/useStartChat';
 export { chatsEn } from './locales/en';
 export { chatsHi } from './locales/hi';
-export { sharingEn } from './locales/sharingEn';
-export { sharingHi } from './locales/sharingHi';
 export { AddMembersScreen } from './screens/AddMembersScreen';
 export { ArchivedScreen } from './screens/ArchivedScreen';
 export { ChatsScreen } from './screens/ChatsScreen';

@@ -1,8 +1,8 @@
-import { difference, sortBy } from 'es-toolkit';
+import { noop, sortBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { chatSchema, withOnlyNewest } from '../store/chat';
-import { changedChats } from '../store/chatStore';
+import { changedChats, removedChatIds } from '../store/chatStore';
 import { outgoingSchema } from '../store/outgoing';
 import type { EngineContext } from './context';
 
@@ -30,19 +30,34 @@ export async function restoreCache({ store, storage }: EngineContext): Promise<v
 
 /** A chat is saved whole with its revision, so a write that fails only leaves it behind. */
 export function keepCacheCurrent({ store, storage, scope }: EngineContext): void {
-  const stopSaving = store.subscribe((state, before) => {
-    if (state.chats === before.chats) return;
-    const removedIds = difference(Object.keys(before.chats), Object.keys(state.chats));
+  const unsavedIds = new Set<string>();
+  let isSaving = false;
 
-    void Promise.allSettled([
-      ...changedChats(state, before).map(chat =>
-        storage.write(CHAT_PREFIX + chat.id, withOnlyNewest(chat, SAVED_MESSAGES_PER_CHAT)),
-      ),
-      ...removedIds.map(id => storage.remove(CHAT_PREFIX + id)),
-      ...(state.clockOffset === before.clockOffset
-        ? []
-        : [storage.write(CLOCK_KEY, state.clockOffset)]),
-    ]);
+  function save(id: string): Promise<void> {
+    const chat = store.getState().chats[id];
+
+    return chat
+      ? storage.write(CHAT_PREFIX + id, withOnlyNewest(chat, SAVED_MESSAGES_PER_CHAT))
+      : storage.remove(CHAT_PREFIX + id);
+  }
+
+  // One write at a time, so a burst of changes shares a few and the outbox never queues behind many.
+  async function saveAll(): Promise<void> {
+    isSaving = true;
+    for (const id of unsavedIds) {
+      unsavedIds.delete(id);
+      await save(id).catch(noop);
+    }
+    isSaving = false;
+  }
+
+  const stopSaving = store.subscribe((state, before) => {
+    for (const { id } of changedChats(state, before)) unsavedIds.add(id);
+    for (const id of removedChatIds(state, before)) unsavedIds.add(id);
+    if (!isSaving) void saveAll();
+
+    if (state.clockOffset !== before.clockOffset)
+      storage.write(CLOCK_KEY, state.clockOffset).catch(noop);
   });
 
   scope.onClose(stopSaving);

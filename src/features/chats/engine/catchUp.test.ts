@@ -38,6 +38,22 @@ test('a gap in the events is filled', async () => {
   expect(phone.shown()).toEqual(['lost', 'heard']);
 });
 
+test('an event that the running catch-up covers starts no other', async () => {
+  const phone = await anEngine();
+  const { routes } = phone.server;
+  const answer = routes['POST /catch-up'];
+  routes['POST /catch-up'] = jest.fn(answer).mockImplementationOnce(input => {
+    phone.chat.write(BILAL, 'meanwhile');
+    return answer(input);
+  });
+
+  writeUnheard(phone, 'lost');
+  phone.chat.write(BILAL, 'heard');
+  await settle();
+
+  expect(routes['POST /catch-up']).toHaveBeenCalledTimes(1);
+});
+
 test('returning to the foreground brings what was missed', async () => {
   const phone = await anEngine();
   phone.device.lifecycle.setState({ isInFront: false });

@@ -4,10 +4,15 @@ import { chatService } from '../services/chatService';
 import { applyCatchUp } from '../store/changes';
 import { RETRY_DELAY_MS, type EngineContext } from './context';
 
-/** Fetches whatever had changed by the time of the call, and says whether that worked. */
-export type CatchUpNow = () => Promise<boolean>;
+/** Each call resolves with whether it worked. */
+export interface CatchUp {
+  /** Fetches whatever had changed by the time of the call. */
+  now: () => Promise<boolean>;
+  /** Fetches nothing if what is awaited is here, or comes with the answer that is on its way. */
+  unless: (hasArrived: () => boolean) => Promise<boolean>;
+}
 
-export function createCatchUp({ store, api, socket, scope }: EngineContext): CatchUpNow {
+export function createCatchUp({ store, api, socket, scope }: EngineContext): CatchUp {
   let latest = Promise.resolve(true);
   let isWaiting = false;
 
@@ -32,18 +37,24 @@ export function createCatchUp({ store, api, socket, scope }: EngineContext): Cat
       return true;
     } catch (error) {
       store.setState({ catchUpError: error });
-      if (socket.isConnected()) scope.schedule('catch-up', RETRY_DELAY_MS, () => void catchUp());
+      if (socket.isConnected()) scope.schedule('catch-up', RETRY_DELAY_MS, () => void now());
       return false;
     }
   }
 
   // One runs at a time. Calls that come meanwhile share the next run.
-  function catchUp(): Promise<boolean> {
+  function now(): Promise<boolean> {
     if (!isWaiting) latest = latest.then(run);
     isWaiting = true;
 
     return latest;
   }
 
-  return catchUp;
+  async function unless(hasArrived: () => boolean): Promise<boolean> {
+    if (!hasArrived()) await latest;
+
+    return hasArrived() || now();
+  }
+
+  return { now, unless };
 }

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { anAttachment, BILAL, ME } from '@test/builders';
 import { anEngine, settle } from '@test/chatEngine';
 
@@ -53,4 +55,41 @@ test("a deleted message's file is erased from the phone", async () => {
   chat.change(chat.write(BILAL, null, { attachment }), DELETED);
 
   expect(device.files.forgetDownloads).toHaveBeenCalledWith(attachment.id);
+});
+
+test('a file is erased also when its message is too old to have been saved', async () => {
+  const phone = await anEngine();
+  const attachment = anAttachment();
+  const message = phone.chat.write(BILAL, null, { attachment });
+  for (const number of range(100)) phone.chat.write(BILAL, String(number));
+  await phone.kill();
+  await anEngine(phone);
+
+  phone.chat.change(message, DELETED);
+
+  expect(phone.device.files.forgetDownloads).toHaveBeenCalledWith(attachment.id);
+});
+
+test.each([
+  { kind: 'edit', body: 'fixed' },
+  { kind: 'delete', scope: 'everyone' },
+  { kind: 'respond', emoji: '👍' },
+])('a change of kind $kind whose event arrives needs no catch-up', async change => {
+  const { engine, server, chat } = await anEngine();
+
+  engine.outbox.add(chat.id, { ...change, message_id: chat.write(ME, 'typo').id });
+  await settle();
+
+  expect(server.received('POST /catch-up')).toHaveLength(1);
+});
+
+test('an edit whose event is lost is fetched', async () => {
+  const { engine, server, chat, shown } = await anEngine();
+  const { id } = chat.write(ME, 'typo');
+  jest.spyOn(server.socket, 'push').mockImplementationOnce(() => {});
+
+  engine.outbox.add(chat.id, { kind: 'edit', message_id: id, body: 'fixed' });
+  await settle();
+
+  expect(shown()).toEqual(['fixed']);
 });

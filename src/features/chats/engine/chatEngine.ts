@@ -8,7 +8,7 @@ import { chatService } from '../services/chatService';
 import { memberOf } from '../store/chat';
 import { createChatStore, updateChat, type ChatStore } from '../store/chatStore';
 import { keepCacheCurrent, restoreCache } from './cache';
-import { createCatchUp, type CatchUpNow } from './catchUp';
+import { createCatchUp, type CatchUp } from './catchUp';
 import type { EngineContext } from './context';
 import { forgetLostFiles } from './downloads';
 import { createHistory, type History } from './history';
@@ -22,7 +22,7 @@ import { followTyping } from './typing';
 export interface ChatEngine {
   store: ChatStore;
   outbox: Pick<Outbox, 'add' | 'retry' | 'discard'>;
-  catchUp: CatchUpNow;
+  catchUp: CatchUp['now'];
   history: History;
   /** Resolves with the chat's id. A direct chat that the phone holds needs no network. */
   findOrStart(fields: NewConversation): Promise<string>;
@@ -46,7 +46,7 @@ export function createChatEngine(session: Session, { lifecycle, files }: Device)
 
   /** The one path for launch, reconnect and return to the foreground. */
   function resume(): void {
-    void catchUp();
+    void catchUp.now();
     outbox.flush();
   }
 
@@ -58,15 +58,17 @@ export function createChatEngine(session: Session, { lifecycle, files }: Device)
       fields.kind === 'direct' && directChats.find(chat => memberOf(chat, fields.member_ids[0]));
     if (held) return held.id;
 
-    const started = await chatService.start(session.api, fields);
-    await catchUp();
-    return started.id;
+    const { id } = await chatService.start(session.api, fields);
+    const isHeld = await catchUp.unless(() => id in store.getState().chats);
+    if (!isHeld) throw store.getState().catchUpError;
+
+    return id;
   }
 
   return {
     store,
     outbox,
-    catchUp,
+    catchUp: catchUp.now,
     history: createHistory(context),
     findOrStart,
     saveDraft: (chatId, draft) => updateChat(store, chatId, chat => ({ ...chat, draft })),

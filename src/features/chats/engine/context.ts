@@ -7,7 +7,10 @@ import type { ChatStore } from '../store/chatStore';
 export const RETRY_DELAY_MS = 3000;
 
 /** What each part of the chat engine works with. */
-export interface EngineContext extends Pick<Session, 'memberId' | 'api' | 'socket' | 'storage'> {
+export interface EngineContext extends Pick<
+  Session,
+  'memberId' | 'api' | 'socket' | 'storage' | 'queryClient'
+> {
   store: ChatStore;
   lifecycle: Device['lifecycle'];
   files: Device['files'];

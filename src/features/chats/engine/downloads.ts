@@ -1,13 +1,20 @@
+import { attachmentIdOf } from '@tapri/contract';
+import { difference } from 'es-toolkit';
+
+import { imageKeyOf } from '@shared/hooks/useImageQuery';
+
 import type { Chat } from '../store/chat';
 import type { EngineContext } from './context';
 
 /** Erases the phone's copy of a file when its message is deleted or its chat goes. */
-export function forgetLostFiles({ store, files, scope }: EngineContext): void {
-  function forget(before: Chat, after: Chat | undefined): void {
-    if (before.messages === after?.messages) return;
+export function forgetLostFiles({ store, files, queryClient, scope }: EngineContext): void {
+  function forget({ fileUrls }: Chat, after: Chat | undefined): void {
+    if (fileUrls === after?.fileUrls) return;
 
-    for (const { id, attachment } of Object.values(before.messages)) {
-      if (attachment && !after?.messages[id]?.attachment) void files.forgetDownloads(attachment.id);
+    for (const url of difference(Object.values(fileUrls), Object.values(after?.fileUrls ?? {}))) {
+      void files
+        .forgetDownloads(attachmentIdOf(url))
+        .then(() => queryClient.resetQueries({ queryKey: imageKeyOf(url) }));
     }
   }
 

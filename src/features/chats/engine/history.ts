@@ -8,28 +8,29 @@ import {
   withShownSpan,
   type Chat,
   type Span,
+  type Transcript,
 } from '../store/chat';
 import { updateChat } from '../store/chatStore';
 import type { EngineContext } from './context';
 
 /** Fetches the parts of a chat's past that the phone does not hold. */
 export interface History {
-  loadOlder(chat: Chat): Promise<void>;
-  loadNewer(chat: Chat): Promise<void>;
+  loadOlder(chat: Transcript): Promise<void>;
+  loadNewer(chat: Transcript): Promise<void>;
   /** Fetches one message, such as a quoted one, without putting it in the timeline. */
-  loadMessage(chat: Chat, messageId: string): Promise<Message>;
+  loadMessage(chat: Transcript, messageId: string): Promise<Message>;
   /** Brings a message into the timeline with a page on each side, however far back it is. */
-  showAround(chat: Chat, messageId: string): Promise<void>;
-  showNewest(chat: Chat): void;
+  showAround(chat: Transcript, messageId: string): Promise<void>;
+  showNewest(chat: Transcript): void;
 }
 
 export function createHistory({ store, api }: EngineContext): History {
   /** What was fetched before a restart may have missed a change, so it is dropped. */
-  function apply(asked: Chat, update: (chat: Chat) => Chat): void {
+  function apply(asked: Transcript, update: (chat: Chat) => Chat): void {
     updateChat(store, asked.id, chat => (chat.startedAt === asked.startedAt ? update(chat) : chat));
   }
 
-  async function extend(asked: Chat, end: keyof Span): Promise<void> {
+  async function extend(asked: Transcript, end: keyof Span): Promise<void> {
     const edge = shownSpanOf(asked)[end];
     if (!edge) return;
 
@@ -49,18 +50,18 @@ export function createHistory({ store, api }: EngineContext): History {
     });
   }
 
-  async function loadMessage(asked: Chat, messageId: string): Promise<Message> {
+  async function loadMessage(asked: Transcript, messageId: string): Promise<Message> {
     const message = asked.messages[messageId] ?? (await chatService.message(api, messageId));
 
     apply(asked, chat => withMessages(chat, [message]));
     return message;
   }
 
-  function showNewest(asked: Chat): void {
+  function showNewest(asked: Transcript): void {
     apply(asked, chat => (chat.excerpt ? { ...chat, excerpt: null } : chat));
   }
 
-  async function showAround(asked: Chat, messageId: string): Promise<void> {
+  async function showAround(asked: Transcript, messageId: string): Promise<void> {
     if (timelineOf(asked).some(message => message.id === messageId)) return;
 
     const { sent_at } = await loadMessage(asked, messageId);

@@ -5,21 +5,21 @@ import {
   applyReceipt,
   applyResponse,
   applyUpdatedMessage,
-  isOwnPartialRead,
+  needsServerCount,
 } from '../store/changes';
 import type { Chat } from '../store/chat';
 import { updateChat } from '../store/chatStore';
-import type { CatchUpNow } from './catchUp';
+import type { CatchUp } from './catchUp';
 import type { EngineContext } from './context';
 
 export function followLiveEvents(
   { store, socket, scope, memberId }: EngineContext,
-  catchUp: CatchUpNow,
+  catchUp: CatchUp,
 ): void {
   function catchUpIfBehind({ conversation_id, revision }: ConversationRevision): void {
-    const chat = store.getState().chats[conversation_id];
-
-    if (!chat || chat.revision < revision) void catchUp();
+    void catchUp.unless(
+      () => (store.getState().chats[conversation_id]?.revision ?? -1) >= revision,
+    );
   }
 
   /** Applies an event only if it is the very next one. After a gap, catch-up fetches the lot. */
@@ -42,7 +42,7 @@ export function followLiveEvents(
   function followReceipt(receipt: Receipt): void {
     const held = store.getState().chats[receipt.conversation_id];
 
-    if (held && isOwnPartialRead(held, receipt, memberId)) catchUpIfBehind(receipt);
+    if (held && needsServerCount(held, receipt, memberId)) catchUpIfBehind(receipt);
     else applyInOrder(receipt, chat => applyReceipt(chat, receipt, memberId));
   }
 

@@ -104,3 +104,16 @@ test('a message that cannot be saved is marked failed', async () => {
 
   expect(state().outbox).toMatchObject([{ failure: 'internal_error' }]);
 });
+
+test('what waits in a chat goes when the member loses that chat', async () => {
+  const { engine, server, chat, send, state } = await anEngine();
+  onNextSend(server, refuse('not_found'));
+  send('too late');
+  await settle();
+  const answer = server.routes['POST /catch-up']({ revisions: { [chat.id]: 0 } });
+  server.routes['POST /catch-up'] = { ...answer, removed_ids: [chat.id] };
+
+  await engine.catchUp();
+
+  expect(state().outbox).toEqual([]);
+});

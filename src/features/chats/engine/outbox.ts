@@ -2,11 +2,12 @@ import { v4 as randomUuid } from 'uuid';
 
 import { ApiError, codeOf, isTemporary } from '@shared/services/apiError';
 
-import { serverNow } from '../store/chatStore';
-import type { Action, Outgoing, OutgoingMessage } from '../store/outgoing';
-import type { CatchUpNow } from './catchUp';
+import { removedChatIds, serverNow } from '../store/chatStore';
+import { holdsResultOf, type Action, type Outgoing, type OutgoingMessage } from '../store/outgoing';
+import type { CatchUp } from './catchUp';
 import { RETRY_DELAY_MS, type EngineContext } from './context';
 import { createOutboxEntries } from './outboxEntries';
+import { request } from './requests';
 import { createUploads } from './uploads';
 
 /** Messages, and changes to them, on their way to the server. Each is safe to send twice. */
@@ -18,42 +19,11 @@ export interface Outbox {
   flush(): void;
 }
 
-export function createOutbox(context: EngineContext, catchUp: CatchUpNow): Outbox {
-  const { store, socket, scope } = context;
+export function createOutbox(context: EngineContext, catchUp: CatchUp): Outbox {
+  const { store, socket, scope, memberId } = context;
   const entries = createOutboxEntries(context);
   const uploads = createUploads(context);
   const busyChatIds = new Set<string>();
-
-  /** Says whether the result has already come back into the phone's copy of the chat. */
-  async function request(outgoing: Outgoing): Promise<boolean> {
-    if (outgoing.kind === 'send') return requestSend(outgoing);
-
-    if (outgoing.kind === 'arrange') {
-      const { chatId: conversation_id, preference, value } = outgoing;
-      await socket.request('conversation.arrange', { conversation_id, preference, value });
-      return false;
-    }
-
-    const { message_id } = outgoing;
-    if (outgoing.kind === 'edit') {
-      await socket.request('message.edit', { message_id, body: outgoing.body });
-    } else if (outgoing.kind === 'respond') {
-      const { emoji, paid } = outgoing;
-      await socket.request('message.respond', { message_id, emoji, paid });
-    } else {
-      await socket.request('message.delete', { message_id, scope: outgoing.scope });
-    }
-    return false;
-  }
-
-  async function requestSend({ id, chatId, content, original }: OutgoingMessage): Promise<boolean> {
-    const address = { conversation_id: chatId, client_id: id };
-    const sent = original
-      ? await socket.request('message.forward', { ...address, message_id: original.message_id })
-      : await socket.request('message.send', { ...content, ...address });
-
-    return store.getState().chats[chatId]?.messages[sent.id] !== undefined;
-  }
 
   async function advance(outgoing: Outgoing): Promise<void> {
     if (outgoing.kind === 'send' && outgoing.file && !outgoing.content.attachment_id) {
@@ -61,8 +31,12 @@ export function createOutbox(context: EngineContext, catchUp: CatchUpNow): Outbo
       return entries.update({ ...outgoing, content: { ...outgoing.content, attachment_id } });
     }
 
+    await request(socket, outgoing);
+
     // An entry stays on screen until its stored result is here to take its place.
-    const hasArrived = (await request(outgoing)) || (await catchUp());
+    const hasArrived = await catchUp.unless(() =>
+      holdsResultOf(outgoing, store.getState().chats[outgoing.chatId], memberId),
+    );
     if (!hasArrived) throw new ApiError('offline');
     entries.remove(outgoing);
   }
@@ -120,6 +94,20 @@ export function createOutbox(context: EngineContext, catchUp: CatchUpNow): Outbo
     flush();
   }
 
+  function discard(outgoing: Outgoing): void {
+    entries.remove(outgoing);
+    uploads.cancel(outgoing.id);
+  }
+
+  // No screen could show what waits in a chat that has gone, so it goes too.
+  scope.onClose(
+    store.subscribe((state, before) => {
+      const removedIds = removedChatIds(state, before);
+
+      state.outbox.filter(({ chatId }) => removedIds.includes(chatId)).forEach(discard);
+    }),
+  );
+
   return {
     add: (chatId, action) => enqueue(randomUuid(), chatId, action),
     retry({ id, chatId, content, file, original }) {
@@ -131,10 +119,7 @@ export function createOutbox(context: EngineContext, catchUp: CatchUpNow): Outbo
         original,
       });
     },
-    discard(outgoing) {
-      entries.remove(outgoing);
-      uploads.cancel(outgoing.id);
-    },
+    discard,
     flush,
   };
 }

@@ -1,4 +1,4 @@
-import { BILAL } from '@test/builders';
+import { BILAL, ME } from '@test/builders';
 import { anEngine, settle } from '@test/chatEngine';
 
 async function withTheChatOpen() {
@@ -59,4 +59,23 @@ test('what was read offline is reported later, and nothing after it', async () =
   await settle();
 
   expect(reported(server).read).toEqual([seen.id]);
+});
+
+test('messages that come during one report share the next', async () => {
+  const { server, chat } = await withTheChatOpen();
+
+  const [first, , last] = ['1', '2', '3'].map(body => chat.write(BILAL, body));
+  await settle();
+
+  expect(reported(server).read).toEqual([first.id, last.id]);
+});
+
+test('what another device leaves unread is counted on the phone', async () => {
+  const { server, chat, state } = await anEngine();
+  const [{ sent_at }] = ['1', '2', '3'].map(body => chat.write(BILAL, body));
+  const marks = { profile_id: ME.id, last_delivered_at: sent_at, last_read_at: sent_at };
+
+  server.socket.push('receipt', { conversation_id: chat.id, revision: 4, ...marks });
+
+  expect(state().chats[chat.id].unread_count).toBe(2);
 });

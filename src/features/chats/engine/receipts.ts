@@ -11,18 +11,29 @@ import { RETRY_DELAY_MS, type EngineContext } from './context';
 export function reportReceipts({ store, socket, lifecycle, scope, memberId }: EngineContext): void {
   /** The message last reported, by event and chat. */
   const reported = new Map<string, string>();
+  /** A mark covers all before it, so messages that come during one report share the next. */
+  const unanswered = new Set<string>();
 
-  function send(event: 'delivered' | 'read', conversation_id: string, message_id: string): void {
-    const key = `${event}:${conversation_id}`;
-    if (reported.get(key) === message_id || !socket.isConnected()) return;
+  async function send(
+    event: 'delivered' | 'read',
+    chatId: string,
+    message_id: string,
+  ): Promise<void> {
+    const key = `${event}:${chatId}`;
+    if (reported.get(key) === message_id || unanswered.has(key) || !socket.isConnected()) return;
 
+    unanswered.add(key);
+    try {
+      await socket.request(event, { conversation_id: chatId, message_id });
+    } catch (error) {
+      if (isTemporary(error)) return scope.schedule('receipts', RETRY_DELAY_MS, reportAll);
+    } finally {
+      unanswered.delete(key);
+    }
     reported.set(key, message_id);
-    socket.request(event, { conversation_id, message_id }).catch((error: unknown) => {
-      if (!isTemporary(error)) return;
 
-      reported.delete(key);
-      scope.schedule('receipts', RETRY_DELAY_MS, reportAll);
-    });
+    const chat = store.getState().chats[chatId];
+    if (chat) report(chat);
   }
 
   function report(chat: Chat): void {
@@ -41,8 +52,10 @@ export function reportReceipts({ store, socket, lifecycle, scope, memberId }: En
       }));
     }
 
-    if (chat.seen && !reaches(marks.last_read_at, chat.seen)) send('read', chat.id, chat.seen.id);
-    if (!isSeen && !reaches(marks.last_delivered_at, newest)) send('delivered', chat.id, newest.id);
+    if (chat.seen && !reaches(marks.last_read_at, chat.seen))
+      void send('read', chat.id, chat.seen.id);
+    if (!isSeen && !reaches(marks.last_delivered_at, newest))
+      void send('delivered', chat.id, newest.id);
   }
 
   function reportAll(): void {

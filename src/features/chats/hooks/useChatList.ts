@@ -15,7 +15,9 @@ interface ChatList {
 export function useChatList(view?: ChatView): ChatList {
   const { memberId } = useSession();
   const { catchUp } = useChatEngine();
-  const chats = useChatState(state => (view ? chatsIn(view, state, memberId) : listedChats(state)));
+  // A selector that made the list would sort it again at each upload step and presence ping.
+  const held = useChatState(({ chats, outbox }) => ({ chats, outbox }));
+  const chats = view ? chatsIn(view, held, memberId) : listedChats(held);
   const hasCaughtUpOnce = useChatState(state => state.clockOffset !== null);
   const error = useChatState(state => state.catchUpError);
 

@@ -5,6 +5,7 @@ import { useRefetchOn } from '@shared/session/useRefetchOn';
 import { useSession } from '@shared/session/useSession';
 
 import { searchService } from '../services/searchService';
+import { starService } from '../services/starService';
 
 const FOUND_KEY = ['found-messages'];
 
@@ -20,6 +21,13 @@ export function useSharedFiles(chatId: string, shelf: Shelf): PagedList<Message>
   return useFoundMessages([shelf, chatId], cursor =>
     searchService.files(api, chatId, { shelf, cursor }),
   );
+}
+
+export function useStarredMessages(): PagedList<Message> {
+  const { api } = useSession();
+
+  useRefetchOn('star.changed', FOUND_KEY);
+  return useFoundMessages(['starred'], cursor => starService.list(api, cursor));
 }
 
 function useFoundMessages(

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { shownSpanOf, type Chat } from '../store/chat';
+import { shownSpanOf, type Transcript } from '../store/chat';
 import { useChatEngine } from './useChatEngine';
 
 const ROWS_THAT_FILL_A_SCREEN = 20;
@@ -23,7 +23,10 @@ function usePaging(hasMore: boolean, loadPage: () => Promise<void>, isWanted = f
   return { hasMore, hasFailed: isError, load: () => canLoad && mutate() };
 }
 
-export function useHistoryPaging(chat: Chat, rowCount: number): { older: Paging; newer: Paging } {
+export function useHistoryPaging(
+  chat: Transcript,
+  rowCount: number,
+): { older: Paging; newer: Paging } {
   const { history } = useChatEngine();
   const { from, to } = shownSpanOf(chat);
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@shared/components/Avatar';
 import { Button } from '@shared/components/Button';
+import { ChoiceRow } from '@shared/components/ChoiceRow';
 import { Footer } from '@shared/components/Footer';
 import { FormField } from '@shared/components/FormField';
 import { Header } from '@shared/components/Header';
@@ -14,7 +15,6 @@ import type { ScreenProps } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
 import { ChatScreenFrame } from '../components/ChatScreenFrame';
-import { CheckRow } from '../components/CheckRow';
 import { useSplitForm } from '../hooks/useSplitForm';
 import { formatPaise } from '../splits';
 import type { Chat } from '../store/chat';
@@ -64,12 +64,13 @@ function SplitForm({ chat, title }: { chat: Chat; title: string }): ReactNode {
               const share = shares.find(({ profile_id }) => profile_id === profile.id);
 
               return (
-                <CheckRow
+                <ChoiceRow
+                  role="checkbox"
                   key={profile.id}
                   title={profile.id === memberId ? t('chats.you') : profile.display_name}
                   subtitle={share?.paise ? formatPaise(share.paise) : undefined}
                   leading={<Avatar of={profile} size="small" />}
-                  isPicked={share !== undefined}
+                  isChosen={share !== undefined}
                   onPress={() => toggle(profile.id)}
                 />
               );

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Avatar } from '@shared/components/Avatar';
 import { Button } from '@shared/components/Button';
+import { ChoiceRow } from '@shared/components/ChoiceRow';
 import { EmptyState } from '@shared/components/EmptyState';
 import { Footer } from '@shared/components/Footer';
 import { Header } from '@shared/components/Header';
@@ -17,7 +18,6 @@ import { SearchField } from '@shared/components/SearchField';
 import { useToast } from '@shared/components/Toast';
 import type { ScreenProps } from '@shared/navigation/routes';
 
-import { CheckRow } from '../components/CheckRow';
 import { useDestinations, type Destination } from '../hooks/useDestinations';
 import { useSendTo } from '../hooks/useSendTo';
 import { toForward } from '../store/outgoing';
@@ -54,11 +54,12 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactN
 
   function renderRow({ item }: { item: Destination }): ReactElement {
     return (
-      <CheckRow
+      <ChoiceRow
+        role="checkbox"
         title={item.display_name}
         subtitle={item.handle ? `@${item.handle}` : t('chats.picker.group')}
         leading={<Avatar of={item} />}
-        isPicked={picked.some(({ id }) => id === item.id)}
+        isChosen={picked.some(({ id }) => id === item.id)}
         onPress={() => toggle(item)}
       />
     );

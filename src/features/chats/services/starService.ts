@@ -3,7 +3,7 @@ import { idSchema, listOf, messageSchema, type List, type Message } from '@tapri
 import type { Api } from '@shared/services/api';
 
 export const starService = {
-  async list(api: Api, cursor: string | null): Promise<List<Message>> {
+  async list(api: Api, cursor?: string): Promise<List<Message>> {
     const response = await api.get('/stars', { params: { cursor } });
     return listOf(messageSchema).parse(response.data);
   },

@@ -9,28 +9,40 @@ import {
 } from '@tapri/contract';
 import { omit } from 'es-toolkit';
 
-import { memberOf, withHidden, withMessages, type Chat } from './chat';
+import { memberOf, messagesIn, withHidden, withMessages, type Chat } from './chat';
 import { reaches } from './marks';
+import { hasContent } from './messageActions';
 import { withResponse } from './responses';
 
 type Chats = Record<string, Chat>;
 
-/** Whether the member has read further, but not to the end. Only the server can count the rest. */
-export function isOwnPartialRead(chat: Chat, receipt: Receipt, memberId: string): boolean {
-  const hasMoved = receipt.last_read_at !== memberOf(chat, memberId)?.last_read_at;
+function isOwnRead(chat: Chat, { profile_id, last_read_at }: Receipt, memberId: string): boolean {
+  return profile_id === memberId && last_read_at !== memberOf(chat, memberId)?.last_read_at;
+}
 
-  return receipt.profile_id === memberId && hasMoved && receipt.last_read_at !== chat.active_at;
+/** The phone can count what a receipt leaves unread only if it holds all of it, as it then was. */
+export function needsServerCount(chat: Chat, receipt: Receipt, memberId: string): boolean {
+  if (!isOwnRead(chat, receipt, memberId)) return false;
+
+  const from = receipt.last_read_at;
+  const lacksSome = (from ?? '') < (chat.completeFrom ?? '');
+  const rest = messagesIn(chat, { from, to: null });
+
+  return lacksSome || rest.some(message => message.revision > receipt.revision);
 }
 
 export function applyReceipt(chat: Chat, receipt: Receipt, memberId: string): Chat {
   const { profile_id, last_delivered_at, last_read_at } = receipt;
-  const hasReadAll = profile_id === memberId && last_read_at === chat.active_at;
-  const unread_count = hasReadAll ? 0 : chat.unread_count;
-
   const members = chat.members.map(member =>
     member.profile_id === profile_id ? { ...member, last_delivered_at, last_read_at } : member,
   );
-  return { ...chat, members, unread_count };
+  if (!isOwnRead(chat, receipt, memberId)) return { ...chat, members };
+
+  const marked = { ...chat, members };
+  const unread = messagesIn(chat, { from: last_read_at, to: null }).filter(message =>
+    isUnread(marked, message, memberId),
+  );
+  return { ...marked, unread_count: unread.length };
 }
 
 export function applyNewMessage(chat: Chat, message: Message, memberId: string): Chat {
@@ -40,7 +52,8 @@ export function applyNewMessage(chat: Chat, message: Message, memberId: string):
 }
 
 export function applyUpdatedMessage(chat: Chat, message: Message, memberId: string): Chat {
-  const stopsCounting = message.deleted_for_all && isUnread(chat, message, memberId);
+  const stopsCounting =
+    message.deleted_for_all && isUnread(chat, { ...message, deleted_for_all: false }, memberId);
 
   return withMessages({ ...chat, unread_count: chat.unread_count - (stopsCounting ? 1 : 0) }, [
     message,
@@ -55,10 +68,11 @@ export function applyResponse(
   return withMessages(chat, [{ ...withResponse(message, { profile_id, emoji, paid }), revision }]);
 }
 
+/** Follows the server's `isUnread`. */
 function isUnread(chat: Chat, message: Message, memberId: string): boolean {
   const isRead = reaches(memberOf(chat, memberId)?.last_read_at, message);
 
-  return message.sender_id !== memberId && !message.withheld && !isRead;
+  return message.sender_id !== memberId && !message.notice && hasContent(message) && !isRead;
 }
 
 /** `asked` holds the revisions that the request carried. */
@@ -95,6 +109,7 @@ function startAfresh(
     messages: {},
     order: [],
     hiddenIds: [],
+    fileUrls: {},
     completeFrom: endOfFullPage?.sent_at ?? null,
     excerpt: null,
     startedAt: conversation.revision,

@@ -5,7 +5,8 @@ import {
   type Member,
   type Message,
 } from '@tapri/contract';
-import { difference, omit, pick, sortBy } from 'es-toolkit';
+import { difference, omit, pick } from 'es-toolkit';
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import * as z from 'zod';
 
 /** A conversation as the phone holds it, exact as of its `revision`. */
@@ -16,6 +17,8 @@ export const chatSchema = conversationSchema.omit({ last_message: true }).extend
   order: z.array(z.string()),
   /** Deleted for this member. A page that was already on its way must not bring them back. */
   hiddenIds: z.array(z.string()),
+  /** Each message's file. It outlasts the saved messages, so that a deletion finds the download. */
+  fileUrls: z.record(z.string(), z.string()),
   /** Every message from this time on is held. Null when the whole history is. */
   completeFrom: timeSchema.nullable(),
   /** An earlier unbroken run, around a message that was jumped to. */
@@ -28,6 +31,23 @@ export const chatSchema = conversationSchema.omit({ last_message: true }).extend
 });
 
 export type Chat = z.infer<typeof chatSchema>;
+
+const TRANSCRIPT_FIELDS = [
+  'id',
+  'kind',
+  'messages',
+  'order',
+  'completeFrom',
+  'excerpt',
+  'startedAt',
+] as const;
+
+/** What the list of messages is drawn from. A receipt or a draft changes none of it. */
+export type Transcript = Pick<Chat, (typeof TRANSCRIPT_FIELDS)[number]>;
+
+export function transcriptOf(chat: Chat): Transcript {
+  return pick(chat, TRANSCRIPT_FIELDS);
+}
 
 /** The times between which no message is missing. Null is the start or the end of the chat. */
 export interface Span {
@@ -43,23 +63,46 @@ export function withMessages(chat: Chat, incoming: Message[]): Chat {
   );
   if (fresh.length === 0) return chat;
 
-  const messages = { ...chat.messages };
-  for (const message of fresh) messages[message.id] = message;
+  const updated = {
+    ...chat,
+    messages: { ...chat.messages },
+    order: [...chat.order],
+    fileUrls: { ...chat.fileUrls },
+  };
+  for (const message of fresh) {
+    const { id, sent_at, attachment } = message;
 
-  const order = sortBy(Object.values(messages), ['sent_at']).map(message => message.id);
-  return { ...chat, messages, order };
+    if (!updated.messages[id]) updated.order.splice(placeOf(updated, sent_at), 0, id);
+    updated.messages[id] = message;
+
+    if (attachment) updated.fileUrls[id] = attachment.url;
+    else delete updated.fileUrls[id];
+  }
+
+  return updated;
+}
+
+/** How many held messages were sent before a time. */
+function placeOf({ order, messages }: Transcript, time: string | null): number {
+  if (time === null) return 0;
+
+  // The search also passes `time` itself through the callback.
+  return sortedIndexBy(order, time, id => messages[id]?.sent_at ?? time);
 }
 
 export function withHidden(chat: Chat, ids: string[]): Chat {
+  if (ids.length === 0) return chat;
+
   return {
     ...chat,
     messages: omit(chat.messages, ids),
+    fileUrls: omit(chat.fileUrls, ids),
     order: difference(chat.order, ids),
     hiddenIds: [...chat.hiddenIds, ...ids],
   };
 }
 
-export function shownSpanOf(chat: Chat): Span {
+export function shownSpanOf(chat: Transcript): Span {
   return chat.excerpt ?? { from: chat.completeFrom, to: null };
 }
 
@@ -72,17 +115,24 @@ export function withShownSpan(chat: Chat, { from, to }: Span): Chat {
     : { ...chat, excerpt: null, completeFrom: from };
 }
 
-/** The unbroken run of messages that the conversation screen shows. */
-export function timelineOf(chat: Chat): Message[] {
-  const { from, to } = shownSpanOf(chat);
-
+export function messagesIn(chat: Transcript, { from, to }: Span): Message[] {
   return chat.order
+    .slice(placeOf(chat, from))
     .flatMap(id => chat.messages[id] ?? [])
-    .filter(({ sent_at }) => sent_at >= (from ?? sent_at) && sent_at <= (to ?? sent_at));
+    .filter(({ sent_at }) => to === null || sent_at <= to);
+}
+
+/** The unbroken run of messages that the conversation screen shows. */
+export function timelineOf(chat: Transcript): Message[] {
+  return messagesIn(chat, shownSpanOf(chat));
+}
+
+function messageAt({ messages, order }: Chat, place: number): Message | undefined {
+  return messages[order.at(place) ?? ''];
 }
 
 export function lastMessageOf(chat: Chat): Message | undefined {
-  return chat.messages[chat.order.at(-1) ?? ''];
+  return messageAt(chat, -1);
 }
 
 export function memberOf(chat: Chat | undefined, profileId: string): Member | undefined {
@@ -91,14 +141,14 @@ export function memberOf(chat: Chat | undefined, profileId: string): Member | un
 
 /** The newest messages, and those that they quote. */
 export function withOnlyNewest(chat: Chat, count: number): Chat {
-  const timeline = timelineOf({ ...chat, excerpt: null });
-  const newest = timeline.slice(-count);
+  const timelineLength = chat.order.length - placeOf(chat, chat.completeFrom);
+  const oldestKept = timelineLength > count ? messageAt(chat, -count) : undefined;
+  const completeFrom = oldestKept?.sent_at ?? chat.completeFrom;
+
+  const newest = messagesIn(chat, { from: completeFrom, to: null });
   const keptIds = new Set(newest.flatMap(message => [message.id, message.reply_to_id]));
   keptIds.add(chat.order.at(-1) ?? null);
-
   const order = chat.order.filter(id => keptIds.has(id));
-  const completeFrom =
-    newest[0] && newest.length < timeline.length ? newest[0].sent_at : chat.completeFrom;
 
   return {
     ...chat,

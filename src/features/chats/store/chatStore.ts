@@ -52,6 +52,12 @@ export function changedChats(state: ChatState, before: ChatState): Chat[] {
   return Object.values(state.chats).filter(chat => chat !== before.chats[chat.id]);
 }
 
+export function removedChatIds(state: ChatState, before: ChatState): string[] {
+  if (state.chats === before.chats) return [];
+
+  return Object.keys(before.chats).filter(id => !state.chats[id]);
+}
+
 export function serverNow({ clockOffset }: ChatState): number {
   return Date.now() + (clockOffset ?? 0);
 }

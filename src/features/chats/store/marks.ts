@@ -34,7 +34,7 @@ export function newestIncoming(chat: Chat, memberId: string): Message | undefine
 
 /** A badge clears when the chat is seen here, without waiting for the server to hear of it. */
 export function unreadCountOf(chat: Chat, memberId: string): number {
-  const newest = newestIncoming(chat, memberId);
+  const newest = chat.unread_count > 0 && newestIncoming(chat, memberId);
 
   return newest && reaches(chat.seen?.sent_at, newest) ? 0 : chat.unread_count;
 }

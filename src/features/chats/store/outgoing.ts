@@ -12,6 +12,7 @@ import {
   type ErrorCode,
   type Message,
 } from '@tapri/contract';
+import { isEqual } from 'es-toolkit';
 import * as z from 'zod';
 
 import { localFileSchema } from '@shared/device/media';
@@ -68,6 +69,25 @@ export function unsentMessagesIn(outbox: Outgoing[], chatId: string): OutgoingMe
   return outbox
     .filter(outgoing => outgoing.chatId === chatId)
     .filter(outgoing => outgoing.kind === 'send');
+}
+
+/** Whether the phone's copy of a chat already shows what an entry asks for. */
+export function holdsResultOf(
+  outgoing: Outgoing,
+  chat: Chat | undefined,
+  memberId: string,
+): boolean {
+  if (!chat) return false;
+  if (outgoing.kind === 'arrange') return chat.preferences[outgoing.preference] === outgoing.value;
+  if (outgoing.kind === 'send')
+    return chat.order.findLast(id => chat.messages[id]?.client_id === outgoing.id) !== undefined;
+
+  const message = chat.messages[outgoing.message_id];
+  if (!message) return chat.hiddenIds.includes(outgoing.message_id);
+  if (outgoing.kind === 'edit') return message.body === outgoing.body;
+  if (outgoing.kind === 'delete') return outgoing.scope === 'everyone' && message.deleted_for_all;
+
+  return isEqual(message.responses, afterChange(message, outgoing, memberId).responses);
 }
 
 /** The chat as it will be once the server has the member's changes that are waiting. */

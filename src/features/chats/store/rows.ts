@@ -2,7 +2,7 @@ import type { Message } from '@tapri/contract';
 import { endOfDay } from 'date-fns/endOfDay';
 import { uniqBy } from 'es-toolkit';
 
-import { shownSpanOf, timelineOf, type Chat } from './chat';
+import { shownSpanOf, timelineOf, type Transcript } from './chat';
 import type { OutgoingMessage } from './outgoing';
 
 /** One line of a conversation. A message keeps its key from the outbox into history. */
@@ -20,7 +20,7 @@ interface Viewer {
 }
 
 export function toRows(
-  chat: Chat,
+  chat: Transcript,
   unsent: OutgoingMessage[],
   { memberId, firstUnreadId }: Viewer,
 ): Row[] {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,8 @@ import { shadows } from '@shared/theme/tokens';
 import { useChatEngine } from '../../hooks/useChatEngine';
 import { useConversationControls, type Anchor } from '../../hooks/useConversation';
 import { useHistoryPaging } from '../../hooks/useHistoryPaging';
-import type { Chat } from '../../store/chat';
+import type { Transcript } from '../../store/chat';
+import type { ChatState } from '../../store/chatStore';
 import { unsentMessagesIn } from '../../store/outgoing';
 import type { Row } from '../../store/rows';
 import { ConversationRow } from './ConversationRow';
@@ -20,16 +21,20 @@ const NEAR_THE_END = 0.2;
 const ROOM_ABOVE_ANCHOR = { viewOffset: -120 };
 
 interface Props {
-  chat: Chat;
+  transcript: Transcript;
   rows: Row[];
   anchor: Anchor | null;
 }
 
 /** Opens at the anchor, else at the unread divider, else at the end. Mount it anew to jump. */
-export function MessageList({ chat, rows, anchor }: Props): ReactNode {
+export const MessageList = memo(function MessageList({
+  transcript,
+  rows,
+  anchor,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { jumpToNewest } = useConversationControls();
-  const { older, newer } = useHistoryPaging(chat, rows.length);
+  const { older, newer } = useHistoryPaging(transcript, rows.length);
   const list = useRef<FlashListRef<Row>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const isAway = isScrolledBack || newer.hasMore;
@@ -40,7 +45,7 @@ export function MessageList({ chat, rows, anchor }: Props): ReactNode {
     rows.findIndex(anchor ? isAnchored : row => row.kind === 'unread'),
   );
 
-  useOnSend(chat.id, () => isAway && jumpToNewest());
+  useOnSend(transcript.id, () => isAway && jumpToNewest());
 
   function trackPosition(): void {
     const lastVisible = list.current?.computeVisibleIndices().endIndex ?? rows.length;
@@ -86,19 +91,17 @@ export function MessageList({ chat, rows, anchor }: Props): ReactNode {
       )}
     </View>
   );
-}
+});
 
 function useOnSend(chatId: string, listener: () => void): void {
   const { store } = useChatEngine();
   const onSend = useEffectEvent(listener);
 
   useEffect(() => {
+    const countUnsent = ({ outbox }: ChatState): number => unsentMessagesIn(outbox, chatId).length;
+
     return store.subscribe((state, before) => {
-      if (
-        unsentMessagesIn(state.outbox, chatId).length >
-        unsentMessagesIn(before.outbox, chatId).length
-      )
-        onSend();
+      if (countUnsent(state) > countUnsent(before)) onSend();
     });
   }, [store, chatId]);
 }

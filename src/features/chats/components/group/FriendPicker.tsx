@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 
 import { FriendList } from '@features/friends';
 import { Avatar } from '@shared/components/Avatar';
+import { ChoiceRow } from '@shared/components/ChoiceRow';
 import { useToast } from '@shared/components/Toast';
-
-import { CheckRow } from '../CheckRow';
 
 interface Props {
   pickedIds: string[];
@@ -29,11 +28,12 @@ export function FriendPicker({ pickedIds, memberIds, onChange }: Props): ReactNo
     <FriendList
       exceptIds={memberIds}
       renderFriend={friend => (
-        <CheckRow
+        <ChoiceRow
+          role="checkbox"
           title={friend.display_name}
           subtitle={`@${friend.handle}`}
           leading={<Avatar of={friend} />}
-          isPicked={pickedIds.includes(friend.id)}
+          isChosen={pickedIds.includes(friend.id)}
           onPress={() => toggle(friend.id)}
         />
       )}

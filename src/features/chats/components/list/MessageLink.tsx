@@ -8,6 +8,7 @@ import { useDates } from '@shared/i18n/useDates';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { firstNameOf } from '@shared/utils/names';
 
+import { useChatState } from '../../hooks/useChatEngine';
 import { useChatFace } from '../../hooks/useChatFace';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSummary } from '../../hooks/useSummary';
@@ -15,7 +16,13 @@ import type { Chat } from '../../store/chat';
 import { SummaryLine } from '../message/SummaryLine';
 
 /** A message away from its chat, which leads to its place there. */
-export function MessageLink({ chat, message }: { chat: Chat; message: Message }): ReactNode {
+export function MessageLink({ message }: { message: Message }): ReactNode {
+  const chat = useChatState(state => state.chats[message.conversation_id]);
+
+  return chat && <LinkRow chat={chat} message={message} />;
+}
+
+function LinkRow({ chat, message }: { chat: Chat; message: Message }): ReactNode {
   const navigation = useAppNavigation();
   const dates = useDates();
   const { avatar } = useChatFace(chat);

@@ -1,4 +1,3 @@
-import type { Message } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,7 +29,9 @@ export function SearchResults({ typed }: { typed: string }): ReactNode {
   return (
     <PagedListView
       list={messages}
-      renderItem={({ item }) => <Hit message={item} typed={asked} />}
+      renderItem={({ item }) => (
+        <MessageLink message={{ ...item, body: fromFirstMatch(item.body ?? '', asked) }} />
+      )}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <>
@@ -49,19 +50,6 @@ export function SearchResults({ typed }: { typed: string }): ReactNode {
         />
       }
     />
-  );
-}
-
-function Hit({ message, typed }: { message: Message; typed: string }): ReactNode {
-  const chat = useChatState(state => state.chats[message.conversation_id]);
-
-  return (
-    chat && (
-      <MessageLink
-        chat={chat}
-        message={{ ...message, body: fromFirstMatch(message.body ?? '', typed) }}
-      />
-    )
   );
 }
 
