@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
@@ -7,8 +7,9 @@ import { Pool } from 'pg';
 import { describeError, type Logger } from '../config/logger';
 import { MIGRATIONS_FOLDER } from '../folders';
 import { memberRole } from './policies';
-import { pooledDrizzle } from './pooledDrizzle';
+import { preparingDrizzle } from './preparingDrizzle';
 import { withSetupLock } from './setupLock';
+import { transactionsOn } from './transactions';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -35,12 +36,14 @@ export interface Database {
 /** Connects, brings the schema up to date, and checks that the access rules are in force. */
 export async function openDatabase(url: string, logger: Logger): Promise<Database> {
   const pool = createPool(url, logger);
-  const owner = pooledDrizzle(pool);
+  const owner: Queries = drizzle(pool);
+  owner.transaction = transactionsOn(pool, connection => drizzle(connection));
+  const memberTransaction = transactionsOn(pool, preparingDrizzle);
 
   const database: Database = {
     asOwner: owner,
     asMember: (memberId, work, config) =>
-      owner.transaction(async db => {
+      memberTransaction(async db => {
         await db.execute(sql`
           select set_config('role', ${memberRole.name}, true),
                  set_config('tapri.member_id', ${memberId}, true)`);
