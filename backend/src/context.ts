@@ -8,6 +8,7 @@ import type { WeatherSource } from './adapters/weather';
 import type { Logger } from './config/logger';
 import type { RateLimits } from './config/rateLimits';
 import type { Database } from './db/database';
+import type { Session } from './modules/auth/sessions.service';
 import type { TurnServer } from './modules/calls/ice.service';
 import type { RideProvider } from './modules/rides/provider';
 import type { Realtime } from './socket/realtime';
@@ -37,4 +38,6 @@ export interface Context extends Omit<ServerOptions, 'rateLimits'> {
   /** Each counts across all server processes. */
   rateLimits: Record<keyof RateLimits, RateLimiterAbstract>;
   realtime: Realtime;
+  /** Finds a token's session, and refuses a token that has none. */
+  authenticate: (token: unknown) => Promise<Session>;
 }

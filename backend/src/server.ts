@@ -8,6 +8,7 @@ import { Server as SocketServer } from 'socket.io';
 
 import { createApp } from './app';
 import type { Context, ServerOptions } from './context';
+import { prepareAuthenticate } from './modules/auth/sessions.service';
 import { watchCallDeadlines } from './modules/calls/deadlines.service';
 import { withPushes } from './modules/notifications/notifications.socket';
 import { acceptMembers } from './socket/gateway';
@@ -42,6 +43,7 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
   const context: Context = {
     ...options,
     rateLimits: mapValues(options.rateLimits, (limit, name) => cluster.createLimiter(limit, name)),
+    authenticate: prepareAuthenticate(options.database),
     realtime: withPushes(createRealtime(io), io, options),
   };
   const http = createHttpServer(

@@ -3,7 +3,7 @@ import type { RequestHandler } from 'express';
 import { actAs, type AsMember } from '../actor';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
-import { findSession, type Session } from '../modules/auth/sessions.service';
+import type { Session } from '../modules/auth/sessions.service';
 
 declare module 'express-serve-static-core' {
   interface Request {
@@ -12,11 +12,10 @@ declare module 'express-serve-static-core' {
   }
 }
 
-export function requireSession({ database, realtime }: Context): RequestHandler {
+export function requireSession({ authenticate, database, realtime }: Context): RequestHandler {
   return async (request, response, next) => {
     const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-    const session = token && (await findSession(database, token));
-    if (!session) throw new Refusal('unauthorized');
+    const session = await authenticate(token);
 
     request.session = session;
     request.asMember = actAs(session.account_id, database, realtime);

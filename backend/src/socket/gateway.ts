@@ -2,7 +2,7 @@ import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import type { Context } from '../context';
 import { Refusal, toFailure } from '../errors';
-import { findSession, type Session } from '../modules/auth/sessions.service';
+import type { Session } from '../modules/auth/sessions.service';
 import { callsEvents } from '../modules/calls/calls.socket';
 import { conversationsEvents } from '../modules/conversations/conversations.socket';
 import { messagesEvents } from '../modules/messages/messages.socket';
@@ -24,17 +24,15 @@ export function acceptMembers(io: Server, context: Context): void {
     ...callsEvents(context),
   };
 
-  async function authenticate(socket: MemberSocket): Promise<void> {
-    const token: unknown = socket.handshake.auth.token;
-    const session = typeof token === 'string' && (await findSession(context.database, token));
+  async function admit(socket: MemberSocket): Promise<void> {
+    const session = await context.authenticate(socket.handshake.auth.token);
 
-    if (!session) throw new Refusal('unauthorized');
     if (!session.has_profile) throw new Refusal('profile_required');
     socket.data = session;
   }
 
   io.use((socket: MemberSocket, next) => {
-    authenticate(socket).then(
+    admit(socket).then(
       () => next(),
       (error: unknown) => {
         const failure = toFailure(error, context.logger);
@@ -53,6 +51,6 @@ export function acceptMembers(io: Server, context: Context): void {
     serveEvents(socket, socket.data, { context, handlers, limiter });
 
     // A sign-out during the handshake finds no socket in the session's room to close.
-    authenticate(socket).catch(() => socket.conn.close());
+    admit(socket).catch(() => socket.conn.close());
   });
 }

@@ -5,7 +5,9 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { inGroups } from '../../db/inGroups';
 import { firstOrNotFound } from '../../db/rows';
+import { Refusal } from '../../errors';
 import { ownProfileFields, profiles } from '../profiles/profiles.tables';
 import { accounts, sessions } from './auth.tables';
 
@@ -42,20 +44,34 @@ export async function startSession(
   return { token, profile: profile ?? null };
 }
 
-export async function findSession({ asOwner }: Database, token: string): Promise<Session | null> {
-  const [session] = await asOwner
+export function prepareAuthenticate({ asOwner }: Database): (token: unknown) => Promise<Session> {
+  const query = asOwner
     .select({
-      id: sessions.id,
-      account_id: sessions.account_id,
-      has_profile: sql<boolean>`${profiles.id} is not null`,
+      hash: sessions.token_hash,
+      session: {
+        id: sessions.id,
+        account_id: sessions.account_id,
+        has_profile: sql<boolean>`${profiles.id} is not null`,
+      },
     })
     .from(sessions)
     .leftJoin(profiles, eq(profiles.id, sessions.account_id))
-    .where(eq(sessions.token_hash, hashToken(token)))
-    .prepare('find_session')
-    .execute();
+    // The sub-select hides how many there are, so that one plan serves every group.
+    .where(sql`${sessions.token_hash} = any((select ${sql.placeholder('hashes')}::text[])::text[])`)
+    .prepare('find_sessions');
 
-  return session ?? null;
+  const findSession = inGroups(async (hashes: string[]) => {
+    const rows = await query.execute({ hashes });
+
+    return hashes.map(hash => rows.find(row => row.hash === hash)?.session);
+  });
+
+  return async token => {
+    const session = typeof token === 'string' && (await findSession(hashToken(token)));
+    if (!session) throw new Refusal('unauthorized');
+
+    return session;
+  };
 }
 
 export async function endSession({ database, realtime }: Context, id: string): Promise<void> {

@@ -1,19 +1,13 @@
-import {
-  MESSAGE_PAGE_SIZE,
-  type CatchUp,
-  type ChatChange,
-  type Conversation,
-  type Revisions,
-} from '@tapri/contract';
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
-import { difference } from 'es-toolkit';
+import { MESSAGE_PAGE_SIZE, type CatchUp, type ChatChange, type Revisions } from '@tapri/contract';
+import { and, desc, eq, gt, sql, type Column, type SQL } from 'drizzle-orm';
+import { difference, groupBy, keyBy } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { readClock } from '../../db/clock';
 import { isAnyOf } from '../../db/rows';
 import { findConversations } from '../conversations/conversations.service';
 import { conversations, members } from '../conversations/conversations.tables';
-import { findMessages, pageOfHistory } from '../messages/messages.service';
+import { findMessages, isNotHidden } from '../messages/messages.service';
 import { hiddenMessages, messages } from '../messages/messages.tables';
 
 // Keeps one answer small enough for a slow network. The phone asks again while `has_more`.
@@ -23,6 +17,12 @@ interface Position {
   id: string;
   revision: number;
   restart_revision: number;
+}
+
+/** What a phone's copy of one chat lacks. */
+interface Gap extends Pick<ChatChange, 'hidden_ids' | 'restart'> {
+  id: string;
+  messageIds: string[];
 }
 
 /** What changed after the revisions that a phone holds, most recently active chats first. */
@@ -56,53 +56,71 @@ async function describeChanges(
 ): Promise<ChatChange[]> {
   if (changed.length === 0) return [];
 
-  const ids = changed.map(({ id }) => id);
-  const spoiledIds = changed
-    .filter(position => isSpoiled(position, held[position.id] ?? 0))
-    .map(({ id }) => id);
+  const gaps = await findGaps(me, changed, held);
+  const chatIds = gaps.map(gap => gap.id);
+  const messageIds = gaps.flatMap(gap => gap.messageIds);
 
-  const changes: ChatChange[] = [];
-  for (const conversation of await findConversations(me, isAnyOf(conversations.id, ids))) {
-    changes.push(
-      spoiledIds.includes(conversation.id)
-        ? await restart(me, conversation)
-        : await changeSince(me, conversation, held[conversation.id] ?? 0),
+  const chats = await findConversations(me, isAnyOf(conversations.id, chatIds));
+  const found = await findMessages(me, isAnyOf(messages.id, messageIds), messageIds.length);
+  const chatOf = keyBy(chats, chat => chat.id);
+  const messagesOf = groupBy(found, message => message.conversation_id);
+
+  return gaps.flatMap(({ id, hidden_ids, restart }) => {
+    const conversation = chatOf[id];
+
+    return conversation
+      ? { conversation, messages: messagesOf[id] ?? [], hidden_ids, restart }
+      : [];
+  });
+}
+
+/** A copy that is spoiled, or over a page behind, starts again from the newest page. */
+async function findGaps(me: Actor, changed: Position[], held: Revisions): Promise<Gap[]> {
+  const copies = changed.map(({ id }) => ({ id, revision: held[id] ?? 0 }));
+  const spoiledIds = changed
+    .filter(chat => isSpoiled(chat, held[chat.id] ?? 0))
+    .map(({ id }) => id);
+  const copy = { id: sql<string>`copy.id`, revision: sql`copy.revision` };
+
+  const hiddenSince = me.db
+    .select({ id: hiddenMessages.message_id })
+    .from(hiddenMessages)
+    .where(
+      and(eq(hiddenMessages.conversation_id, copy.id), gt(hiddenMessages.revision, copy.revision)),
     );
+
+  function latestBy(order: Column, count: number, filter?: SQL): SQL<string[]> {
+    const latest = me.db
+      .select({ id: messages.id })
+      .from(messages)
+      .where(and(eq(messages.conversation_id, copy.id), isNotHidden, filter))
+      .orderBy(desc(order))
+      .limit(count);
+
+    return sql`to_json(array${latest})`;
   }
-  return changes;
+
+  const rows = await me.db
+    .select({
+      id: copy.id,
+      hiddenIds: sql<string[]>`array${hiddenSince}`,
+      changedIds: latestBy(
+        messages.revision,
+        MESSAGE_PAGE_SIZE + 1,
+        gt(messages.revision, copy.revision),
+      ),
+      newestIds: latestBy(messages.sent_at, MESSAGE_PAGE_SIZE),
+    })
+    .from(sql`json_to_recordset(${JSON.stringify(copies)}) as copy (id uuid, revision integer)`);
+
+  return rows.map(({ id, hiddenIds, changedIds, newestIds }) =>
+    spoiledIds.includes(id) || changedIds.length > MESSAGE_PAGE_SIZE
+      ? { id, messageIds: newestIds, hidden_ids: [], restart: true }
+      : { id, messageIds: changedIds, hidden_ids: hiddenIds, restart: false },
+  );
 }
 
 /** The phone's copy predates a rejoin or a block, or is ahead of a restored backup. */
 function isSpoiled({ revision, restart_revision }: Position, held: number): boolean {
   return held < restart_revision || held > revision;
-}
-
-async function changeSince(
-  me: Actor,
-  conversation: Conversation,
-  held: number,
-): Promise<ChatChange> {
-  const isChanged = and(eq(messages.conversation_id, conversation.id), gt(messages.revision, held));
-  const changed = await findMessages(me, isChanged, MESSAGE_PAGE_SIZE + 1, desc(messages.revision));
-  if (changed.length > MESSAGE_PAGE_SIZE) return restart(me, conversation);
-
-  const hidden = await me.db
-    .select({ id: hiddenMessages.message_id })
-    .from(hiddenMessages)
-    .where(
-      and(eq(hiddenMessages.conversation_id, conversation.id), gt(hiddenMessages.revision, held)),
-    );
-
-  return {
-    conversation,
-    messages: changed,
-    hidden_ids: hidden.map(({ id }) => id),
-    restart: false,
-  };
-}
-
-async function restart(me: Actor, conversation: Conversation): Promise<ChatChange> {
-  const newest = await pageOfHistory(me, conversation.id, {});
-
-  return { conversation, messages: newest.items, hidden_ids: [], restart: true };
 }

@@ -61,7 +61,7 @@ export async function listConversations(me: Actor, cursor?: Cursor): Promise<Lis
 export async function findConversations(me: Actor, filter?: SQL): Promise<Conversation[]> {
   const rows = await me.db
     .select({
-      conversation: conversations,
+      ...getTableColumns(conversations),
       preferences: preferenceFields,
       unread_count: unreadCount(me),
       lastMessageId: lastMessageId(me),
@@ -73,19 +73,25 @@ export async function findConversations(me: Actor, filter?: SQL): Promise<Conver
     .orderBy(desc(conversations.active_at), desc(conversations.id))
     .limit(PAGE_SIZE + 1);
 
-  const ids = rows.map(row => row.conversation.id);
+  const ids = rows.map(row => row.id);
   const membersOf = await findMembers(me, ids);
 
   const lastMessageIds = rows.flatMap(row => row.lastMessageId ?? []);
   const lastMessages = await findMessages(me, isAnyOf(messages.id, lastMessageIds), ids.length);
   const lastMessageOf = new Map(lastMessages.map(message => [message.conversation_id, message]));
 
-  return rows.map(({ conversation, preferences, unread_count }) => ({
-    ...omit(conversation, ['pair']),
-    members: withDeletedPeer(conversation, membersOf[conversation.id] ?? []),
-    last_message: lastMessageOf.get(conversation.id) ?? null,
-    unread_count,
-    preferences: preferences ?? NO_PREFERENCES,
+  return rows.map(row => ({
+    id: row.id,
+    kind: row.kind,
+    title: row.title,
+    created_by: row.created_by,
+    created_at: row.created_at,
+    active_at: row.active_at,
+    revision: row.revision,
+    members: withDeletedPeer(row, membersOf[row.id] ?? []),
+    last_message: lastMessageOf.get(row.id) ?? null,
+    unread_count: row.unread_count,
+    preferences: row.preferences ?? NO_PREFERENCES,
   }));
 }
 

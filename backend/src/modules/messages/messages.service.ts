@@ -36,7 +36,7 @@ import { messageResponses } from './responses.tables';
 const messageFields = omit(getTableColumns(messages), ['words']);
 
 // The access rules limit both sub-selects to the acting member's own rows.
-const isNotHidden = sql`not exists (select from ${hiddenMessages} where ${eq(hiddenMessages.message_id, messages.id)})`;
+export const isNotHidden = sql`not exists (select from ${hiddenMessages} where ${eq(hiddenMessages.message_id, messages.id)})`;
 export const isWithheld = isBlockedInGroup(messages.sender_id);
 
 // Under a policy PostgreSQL puts a `case` into an index condition, but not a `coalesce`.
