@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@shared/components/Button';
+import { ChoiceRow } from '@shared/components/ChoiceRow';
 import { Footer } from '@shared/components/Footer';
 import { Note } from '@shared/components/Note';
-import { RadioRow } from '@shared/components/RadioRow';
 import { RowGroup } from '@shared/components/RowGroup';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { Text } from '@shared/components/Text';
@@ -28,7 +28,8 @@ export function ReasonForm({ question, isSending, onSend }: Props): ReactNode {
         <Text variant="strong">{question}</Text>
         <RowGroup>
           {[...reasons].map(([reason, label]) => (
-            <RadioRow
+            <ChoiceRow
+              role="radio"
               key={reason}
               title={label}
               isChosen={reason === chosen}

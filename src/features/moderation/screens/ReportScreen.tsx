@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { usePublicProfile } from '@features/friends';
 import { Button } from '@shared/components/Button';
-import { EmptyState } from '@shared/components/EmptyState';
+import { Card } from '@shared/components/Card';
 import { Footer } from '@shared/components/Footer';
 import { Header } from '@shared/components/Header';
+import { IconBadge } from '@shared/components/IconBadge';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
+import { Text } from '@shared/components/Text';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { BlockOffer } from '../components/BlockOffer';
@@ -27,11 +30,15 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
       {report.isSuccess ? (
         <>
           <ScrollBody>
-            <EmptyState
-              icon="check"
-              title={t('moderation.thanks')}
-              hint={t('moderation.thanksHint')}
-            />
+            <Card className="flex-row items-center gap-3">
+              <IconBadge icon="check" color="success" size={52} />
+              <View className="flex-1">
+                <Text role="alert" variant="title">
+                  {t('moderation.thanks')}
+                </Text>
+                <Text color="secondary">{t('moderation.thanksHint')}</Text>
+              </View>
+            </Card>
             {author && <BlockOffer profile={author} />}
           </ScrollBody>
           <Footer>
