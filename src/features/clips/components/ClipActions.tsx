@@ -19,7 +19,7 @@ export function ClipActions({ clip }: { clip: Post }): ReactNode {
   const { id: postId, liked } = clip;
 
   return (
-    <View className="items-center gap-1 rounded-full bg-ground/40 pb-1 pt-2">
+    <View className="items-center gap-1 rounded-full bg-ground/60 pb-1 pt-2">
       <Action
         icon={liked ? 'favorite' : 'favorite-border'}
         color={liked ? 'pink' : 'text'}

@@ -15,7 +15,8 @@ interface Props {
 
 /** Only the clip in view plays, and only it and its two neighbours have a player. */
 export function ClipPager({ clips, isMuted, onNearEnd }: Props): ReactNode {
-  const { height } = useSafeAreaFrame();
+  // A page is as tall as the screen, less the bar of a call that has been put away.
+  const [height, setHeight] = useState(useSafeAreaFrame().height);
   const [page, setPage] = useState(0);
   const current = clamp(page, 0, clips.length - 1);
 
@@ -27,6 +28,7 @@ export function ClipPager({ clips, isMuted, onNearEnd }: Props): ReactNode {
       data={clips}
       keyExtractor={clip => clip.id}
       getItemLayout={(_clips, index) => ({ index, length: height, offset: index * height })}
+      onLayout={event => setHeight(event.nativeEvent.layout.height || height)}
       pagingEnabled
       showsVerticalScrollIndicator={false}
       initialNumToRender={2}

@@ -19,6 +19,14 @@ async function openClips() {
   return app;
 }
 
+function ClipsInCall() {
+  return (
+    <PlayersAllowedContext value={false}>
+      <ClipsScreen />
+    </PlayersAllowedContext>
+  );
+}
+
 async function swipeTo(page) {
   const { width, height } = initialWindowMetrics.frame;
   const pager = screen.getAllByText('Sunrise')[0];
@@ -84,16 +92,17 @@ describe('the sound stops when the member', () => {
   });
 
   test('is in a call', async () => {
-    const InCall = () => (
-      <PlayersAllowedContext value={false}>
-        <ClipsScreen />
-      </PlayersAllowedContext>
-    );
-
-    await renderScreen(InCall, { server: aServerWithPosts(CLIPS) });
+    await renderScreen(ClipsInCall, { server: aServerWithPosts(CLIPS) });
 
     expect(players()).toEqual([]);
   });
+});
+
+test('during a call, a clip says why it does not play instead of loading', async () => {
+  await renderScreen(ClipsInCall, { server: aServerWithPosts([CLIPS[0]]) });
+
+  expect(screen.getByText("You're in a call")).toBeVisible();
+  expect(screen.queryByLabelText('Loading')).toBeNull();
 });
 
 test('a clip shared to a group offline is sent on reconnect', async () => {

@@ -1,8 +1,10 @@
 import type { Attachment } from '@tapri/contract';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Player } from '@features/media';
+import { Player, usePlayersAllowed } from '@features/media';
+import { EmptyState } from '@shared/components/EmptyState';
 import { ErrorState } from '@shared/components/ErrorState';
 import type { VideoProps } from '@shared/device/media';
 import { useIsOnline } from '@shared/device/useDevice';
@@ -25,7 +27,9 @@ export interface PostVideoProps extends Pick<
 
 /** A full-screen video, with a spinner until it has loaded and Retry if it fails. */
 export function PostVideo({ file, onProgress, children, ...player }: PostVideoProps): ReactNode {
+  const { t } = useTranslation();
   const { sourceOf } = useSession();
+  const mayPlay = usePlayersAllowed();
   const isOnline = useIsOnline();
   const [state, setState] = useState<'loading' | 'ready' | 'failed'>('loading');
 
@@ -42,9 +46,14 @@ export function PostVideo({ file, onProgress, children, ...player }: PostVideoPr
           onError={() => setState('failed')}
         />
       )}
-      {state === 'loading' && <ActivityIndicator size="large" color={colors.accent} />}
+      {mayPlay && state === 'loading' && (
+        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
+      )}
+      {!mayPlay && (
+        <EmptyState icon="call" title={t('posts.inCall')} hint={t('posts.inCallHint')} />
+      )}
       {children}
-      {state === 'failed' && (
+      {mayPlay && state === 'failed' && (
         <ErrorState
           error={isOnline ? null : new ApiError('offline')}
           onRetry={() => setState('loading')}

@@ -59,6 +59,8 @@ export const postsEn = {
 
   play: 'Play',
   pause: 'Pause',
+  inCall: "You're in a call",
+  inCallHint: 'Videos play once it ends.',
   unavailable: 'This post is unavailable',
   unavailableHint: "It's gone, or it isn't shared with you.",
 };

@@ -65,6 +65,8 @@ export const postsHi: typeof postsEn = {
 
   play: 'चलाएँ',
   pause: 'रोकें',
+  inCall: 'आप कॉल पर हैं',
+  inCallHint: 'वीडियो कॉल के बाद चलेंगे।',
   unavailable: 'यह पोस्ट उपलब्ध नहीं है',
   unavailableHint: 'यह हट चुकी है, या आपके साथ शेयर नहीं की गई।',
 };

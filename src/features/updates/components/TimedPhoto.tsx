@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { fitOf, type PostVideoProps } from '@features/posts';
@@ -21,6 +22,7 @@ export function TimedPhoto({
   onEnd,
   children,
 }: PostVideoProps): ReactNode {
+  const { t } = useTranslation();
   const imageQuery = useImageQuery();
   const image = useQuery(imageQuery(file.url, 'small'));
   const isFocused = useIsFocused();
@@ -47,7 +49,9 @@ export function TimedPhoto({
     <View className="absolute inset-0 justify-center">
       <RemoteImage url={file.url} fit={fitOf(file)} />
       <RemoteImage url={file.url} fit={fitOf(file)} size="full" />
-      {image.isPending && <ActivityIndicator size="large" color={colors.accent} />}
+      {image.isPending && (
+        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
+      )}
       {children}
       {image.isError && <ErrorState error={image.error} onRetry={() => void image.refetch()} />}
     </View>
