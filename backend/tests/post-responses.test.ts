@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { aFriendOf, itemsOf } from './support/builders';
 import { aPost, comment } from './support/posts';
 import { withServer } from './support/server';
@@ -32,6 +34,16 @@ test('comments list newest first, with their authors', async () => {
     { body: 'Nandi Hills', author: { id: asha.id } },
     { body: 'कहाँ है ये?', author: { id: bilal.id } },
   ]);
+});
+
+test('commenting twice with one client id makes one comment', async () => {
+  const { bilal, path } = await aPost();
+  const draft = { body: 'Once', client_id: randomUUID() };
+  await bilal.http.post(`${path}/comments`).send(draft);
+
+  const repeat = await bilal.http.post(`${path}/comments`).send(draft);
+
+  expect(await itemsOf(bilal, `${path}/comments`)).toEqual([repeat.body]);
 });
 
 test('the author hears of a comment at once', async () => {

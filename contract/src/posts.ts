@@ -53,7 +53,11 @@ export const postSchema = z.object({
 /** Someone who liked or viewed a post, and when. */
 export const postVisitorSchema = publicProfileSchema.extend({ at: timeSchema });
 
-export const newCommentSchema = z.object({ body: writingSchema.min(1, refuseAs('empty_message')) });
+export const newCommentSchema = z.object({
+  body: writingSchema.min(1, refuseAs('empty_message')),
+  /** A repeat with the same id gets the first comment back, and makes no second one. */
+  client_id: idSchema.optional(),
+});
 
 export const commentSchema = z.object({
   id: idSchema,
@@ -70,6 +74,7 @@ export type PostText = z.infer<typeof postTextSchema>;
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 export type Post = z.infer<typeof postSchema>;
 export type PostVisitor = z.infer<typeof postVisitorSchema>;
+export type NewComment = z.infer<typeof newCommentSchema>;
 export type Comment = z.infer<typeof commentSchema>;
 
 /** Why a file cannot be in a post of this kind, or null if it can. */

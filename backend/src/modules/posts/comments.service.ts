@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Comment, List } from '@tapri/contract';
 import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
@@ -32,17 +34,22 @@ export function getComment(me: Actor, id: string): Promise<Comment> {
   return readComments(me, eq(comments.id, id)).then(firstOrNotFound);
 }
 
-export async function addComment(me: Actor, post_id: string, body: string): Promise<Comment> {
+export async function addComment(
+  me: Actor,
+  post_id: string,
+  body: string,
+  client_id: string = randomUUID(),
+): Promise<Comment> {
   const post = await findPost(me, post_id);
 
-  const { id } = await me.db
+  const { rowCount } = await me.db
     .insert(comments)
-    .values({ post_id, author_id: me.id, body })
-    .returning()
-    .then(firstOrNotFound);
+    .values({ post_id, author_id: me.id, client_id, body })
+    .onConflictDoNothing();
+  if (rowCount) me.emit([post.author_id], 'post.changed', { id: post_id });
 
-  me.emit([post.author_id], 'post.changed', { id: post_id });
-  return getComment(me, id);
+  const isThisOne = and(eq(comments.author_id, me.id), eq(comments.client_id, client_id));
+  return readComments(me, isThisOne).then(firstOrNotFound);
 }
 
 export async function deleteComment(me: Actor, id: string): Promise<void> {

@@ -51,9 +51,9 @@ export function responsesRouter({ rateLimits }: Context): Router {
 
   router.post('/posts/:id/comments', limitComments, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const { body } = newCommentSchema.parse(request.body);
+    const { body, client_id } = newCommentSchema.parse(request.body);
 
-    response.json(await request.asMember(me => addComment(me, id, body)));
+    response.json(await request.asMember(me => addComment(me, id, body, client_id)));
   });
 
   router.delete('/comments/:id', async (request, response) => {

@@ -12,6 +12,13 @@ async function openFeed(posts, answers?) {
   return app;
 }
 
+async function deletePost() {
+  await tap('More');
+  await tap('Delete');
+  await wait();
+  await tap('Delete');
+}
+
 test('the feed loads only the small version of a photo', async () => {
   const { device } = await openFeed([aPost()]);
 
@@ -46,6 +53,17 @@ test('a like that fails is taken back', async () => {
   expect(screen.getByText("You're offline")).toBeVisible();
 });
 
+test('a like whose answer was lost stays', async () => {
+  const post = aPost();
+  const { server } = await openFeed([post]);
+  server.routes[`PUT /posts/${post.id}/like`] = aRefusal('internal_error');
+  server.routes[`GET /posts/${post.id}`] = { ...post, liked: true, like_count: 1 };
+
+  await tap('Like');
+
+  expect(screen.getByText('1 like')).toBeVisible();
+});
+
 test('an edit shows in the feed', async () => {
   const post = aPost({ author: ME });
   await openFeed([post], { [`PATCH /posts/${post.id}`]: changes => ({ ...post, ...changes }) });
@@ -62,13 +80,19 @@ test('a post comes back when deleting it fails', async () => {
   const { server } = await openFeed([aPost({ author: ME })]);
   server.goDown();
 
-  await tap('More');
-  await tap('Delete');
-  await wait();
-  await tap('Delete');
+  await deletePost();
 
   expect(screen.getByText('Sunrise')).toBeVisible();
   expect(screen.getByText("You're offline")).toBeVisible();
+});
+
+test('deleting a post that the server has already deleted removes it', async () => {
+  const post = aPost({ author: ME });
+  await openFeed([post], { [`DELETE /posts/${post.id}`]: aRefusal('not_found') });
+
+  await deletePost();
+
+  expect(screen.getByText('No Moments yet')).toBeVisible();
 });
 
 test('a hidden post leaves the open feed, and its photo leaves the phone', async () => {

@@ -1,17 +1,36 @@
 import { screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
+import { pull, range } from 'es-toolkit';
 
 import { anAttachment } from '@test/builders';
 import { aLocalPhoto } from '@test/device/media';
-import { aServerWithPosts } from '@test/posts';
+import { aPost, aServerWithPosts } from '@test/posts';
 import { fillIn, renderSignedIn, tap } from '@test/render';
 import { aRefusal } from '@test/server';
+
+function aPostOf({ text, media_ids, client_id }) {
+  return aPost({ text, client_id, media: media_ids.map(id => anAttachment({ id })) });
+}
+
+/** The server keeps its posts in the list that this returns, and its first answer is lost. */
+function loseFirstAnswer({ routes, received }) {
+  const posts = [];
+
+  routes['POST /posts'] = draft => {
+    const post = posts.find(one => one.client_id === draft.client_id) ?? aPostOf(draft);
+    if (!posts.includes(post)) posts.push(post);
+    routes[`DELETE /posts/${post.id}`] = () => pull(posts, [post]);
+
+    return received('POST /posts').length === 1 ? aRefusal('internal_error') : post;
+  };
+
+  return posts;
+}
 
 async function aDraftWith(photoCount, answers = {}) {
   const { server, device } = await renderSignedIn({
     server: aServerWithPosts([], {
       'POST /media': () => anAttachment(),
-      'POST /posts': {},
+      'POST /posts': aPostOf,
       ...answers,
     }),
   });
@@ -57,14 +76,24 @@ test('Retry after a failed upload sends only what is missing', async () => {
   ]);
 });
 
-test('Retry after a lost answer repeats the client id', async () => {
-  const server = await aDraftWith(1, { 'POST /posts': aRefusal('internal_error') });
+test('Retry after a lost answer makes no second post', async () => {
+  const posts = loseFirstAnswer(await aDraftWith(1));
   await tap('Post');
+  const [first] = posts;
 
   await tap('Retry');
 
-  const [first, second] = server.received('POST /posts');
-  expect(second.client_id).toBe(first.client_id);
+  expect(posts).toEqual([first]);
+});
+
+test('a draft that is changed after a lost answer replaces the first post', async () => {
+  const posts = loseFirstAnswer(await aDraftWith(1));
+  await tap('Post');
+
+  await fillIn("What's happening?", 'Coffee time');
+  await tap('Retry');
+
+  expect(posts).toMatchObject([{ text: 'Coffee time' }]);
 });
 
 test('posting closes the composer', async () => {

@@ -27,7 +27,9 @@ export function ReplyBox({ label, onSend, onFocus }: Props): ReactNode {
 
   const send = form.handleSubmit(async ({ body }) => {
     await onSend(body);
-    form.setValue('body', '');
+
+    const typedMeanwhile = form.getValues('body').replace(body, '');
+    form.setValue('body', typedMeanwhile.trimStart());
   });
 
   return (

@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { postTextSchema, type PostKind, type PostText } from '@tapri/contract';
+import { postTextSchema, type NewPost, type PostKind, type PostText } from '@tapri/contract';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { v4 as newId, v5 as derivedId } from 'uuid';
+import { v4 as newId } from 'uuid';
 
 import type { LocalFile } from '@shared/device/media';
 import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
+import type { Api } from '@shared/services/api';
 import { useSession } from '@shared/session/useSession';
 
 import { postService } from '../services/postService';
@@ -36,11 +38,9 @@ export function useDraft(kind: PostKind, initialFiles: LocalFile[] = []): Draft 
 
   const posting = useMutation({
     async mutationFn({ text }: PostText) {
-      const content = { kind, text, media_ids: await uploads.send(files) };
+      const media_ids = await uploads.send(files);
 
-      // A retry repeats the id, so a lost answer makes no second post. A changed draft gets a new one.
-      const client_id = derivedId(JSON.stringify(content), draftId);
-      await postService.create(api, { ...content, client_id });
+      await publish(api, { kind, text, media_ids, client_id: draftId });
     },
     onSuccess: () => void queryClient.resetQueries({ queryKey: [...FEEDS_KEY, kind] }),
   });
@@ -63,4 +63,14 @@ export function useDraft(kind: PostKind, initialFiles: LocalFile[] = []): Draft 
     error: posting.error,
     post: () => void form.handleSubmit(fields => posting.mutate(fields))(),
   };
+}
+
+/** A try whose answer was lost may have made the post. If the draft has changed, it is replaced. */
+async function publish(api: Api, draft: NewPost): Promise<void> {
+  const post = await postService.create(api, draft);
+  const fileIds = post.media.map(file => file.id);
+  if ((post.text ?? '') === draft.text && isEqual(fileIds, draft.media_ids)) return;
+
+  await postService.delete(api, post.id);
+  await postService.create(api, draft);
 }

@@ -6,6 +6,7 @@ import { useSession } from '@shared/session/useSession';
 
 import { postService } from '../services/postService';
 import { changePost } from '../store/postCache';
+import { useSyncPost } from './useSyncPost';
 
 interface Like {
   id: string;
@@ -14,6 +15,7 @@ interface Like {
 
 export function useLike(post: Post): (liked: boolean) => void {
   const { api, queryClient } = useSession();
+  const syncPost = useSyncPost();
   const toast = useToast();
 
   function show({ id, liked }: Like): void {
@@ -32,6 +34,8 @@ export function useLike(post: Post): (liked: boolean) => void {
     onError(error, { id, liked }) {
       show({ id, liked: !liked });
       toast.showError(error);
+      // After a lost answer, or several taps, only the server knows how it ended.
+      syncPost(id);
     },
   });
 

@@ -1,6 +1,7 @@
-import { commentSchema, listOf, type Comment, type List } from '@tapri/contract';
+import { commentSchema, listOf, type Comment, type List, type NewComment } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
+import { nullIfNotFound } from '@shared/services/apiError';
 
 export const commentService = {
   async list(api: Api, postId: string, cursor?: string): Promise<List<Comment>> {
@@ -8,11 +9,12 @@ export const commentService = {
     return listOf(commentSchema).parse(response.data);
   },
 
-  async add(api: Api, postId: string, body: string): Promise<void> {
-    await api.post(`/posts/${postId}/comments`, { body });
+  async add(api: Api, postId: string, draft: NewComment): Promise<Comment> {
+    const response = await api.post(`/posts/${postId}/comments`, draft);
+    return commentSchema.parse(response.data);
   },
 
   async delete(api: Api, id: string): Promise<void> {
-    await api.delete(`/comments/${id}`);
+    await api.delete(`/comments/${id}`).catch(nullIfNotFound);
   },
 };

@@ -11,7 +11,7 @@ import {
 } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
-import { codeOf } from '@shared/services/apiError';
+import { nullIfNotFound } from '@shared/services/apiError';
 
 export type Visits = 'likes' | 'views';
 
@@ -23,16 +23,13 @@ export const postService = {
 
   /** Null when the post has gone, or is not for this member. */
   async find(api: Api, id: string): Promise<Post | null> {
-    try {
-      return postSchema.parse((await api.get(`/posts/${id}`)).data);
-    } catch (error) {
-      if (codeOf(error) === 'not_found') return null;
-      throw error;
-    }
+    const response = await api.get(`/posts/${id}`).catch(nullIfNotFound);
+    return response && postSchema.parse(response.data);
   },
 
-  async create(api: Api, draft: NewPost): Promise<void> {
-    await api.post('/posts', draft);
+  async create(api: Api, draft: NewPost): Promise<Post> {
+    const response = await api.post('/posts', draft);
+    return postSchema.parse(response.data);
   },
 
   async edit(api: Api, id: string, changes: PostText): Promise<Post> {
@@ -41,7 +38,7 @@ export const postService = {
   },
 
   async delete(api: Api, id: string): Promise<void> {
-    await api.delete(`/posts/${id}`);
+    await api.delete(`/posts/${id}`).catch(nullIfNotFound);
   },
 
   async setLiked(api: Api, id: string, isLiked: boolean): Promise<void> {
