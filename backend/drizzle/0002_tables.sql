@@ -477,13 +477,9 @@ CREATE POLICY "a member answers for themselves; the last out closes the rest" ON
 CREATE POLICY "its chat sees it in progress, and its participants for good" ON "calls" AS PERMISSIVE FOR SELECT TO "tapri_member" USING (is_call_participant("calls"."id") or ("calls"."ended_at" is null and is_member("calls"."conversation_id")));--> statement-breakpoint
 CREATE POLICY "a member calls their own chat" ON "calls" AS PERMISSIVE FOR INSERT TO "tapri_member" WITH CHECK ("calls"."started_by" = (select current_member_id()) and is_member("calls"."conversation_id"));--> statement-breakpoint
 CREATE POLICY "it changes only while in progress" ON "calls" AS PERMISSIVE FOR UPDATE TO "tapri_member" USING ("calls"."ended_at" is null and is_member("calls"."conversation_id")) WITH CHECK (is_call_participant("calls"."id"));--> statement-breakpoint
-CREATE POLICY "its members see it" ON "conversations" AS PERMISSIVE FOR SELECT TO "tapri_member" USING (exists (
-    select from "members"
-    where "members"."conversation_id" = "conversations"."id" and "members"."profile_id" = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "its members see it" ON "conversations" AS PERMISSIVE FOR SELECT TO "tapri_member" USING ((select current_member_id()) = any("conversations"."pair") or is_member("conversations"."id"));--> statement-breakpoint
 CREATE POLICY "a member starts one in their own name" ON "conversations" AS PERMISSIVE FOR INSERT TO "tapri_member" WITH CHECK ("conversations"."created_by" = (select current_member_id()));--> statement-breakpoint
-CREATE POLICY "its members change it" ON "conversations" AS PERMISSIVE FOR UPDATE TO "tapri_member" USING (exists (
-    select from "members"
-    where "members"."conversation_id" = "conversations"."id" and "members"."profile_id" = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "its members change it" ON "conversations" AS PERMISSIVE FOR UPDATE TO "tapri_member" USING ((select current_member_id()) = any("conversations"."pair") or is_member("conversations"."id"));--> statement-breakpoint
 CREATE POLICY "members see each other" ON "members" AS PERMISSIVE FOR SELECT TO "tapri_member" USING ("members"."profile_id" = (select current_member_id()) or "members"."conversation_id" in (select conversation_ids()));--> statement-breakpoint
 CREATE POLICY "the founder adds friends" ON "members" AS PERMISSIVE FOR INSERT TO "tapri_member" WITH CHECK (is_founding("members"."conversation_id") and ("members"."profile_id" = (select current_member_id()) or "members"."profile_id" in (select friend_ids())));--> statement-breakpoint
 CREATE POLICY "an admin adds friends" ON "members" AS PERMISSIVE FOR INSERT TO "tapri_member" WITH CHECK (is_admin("members"."conversation_id") and "members"."profile_id" in (select friend_ids()));--> statement-breakpoint

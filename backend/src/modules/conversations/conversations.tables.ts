@@ -17,10 +17,9 @@ import { profiles } from '../profiles/profiles.tables';
 export const conversationKind = pgEnum('conversation_kind', ['direct', 'group']);
 export const conversationRole = pgEnum('conversation_role', ['admin', 'member']);
 
-function includesMe(conversationId: Column): SQL {
-  return sql`exists (
-    select from ${members}
-    where ${members.conversation_id} = ${conversationId} and ${members.profile_id} = ${ME})`;
+/** Nobody joins or leaves a direct chat, so its own row answers without a lookup. */
+function includesMe({ id, pair }: { id: Column; pair: Column }): SQL {
+  return sql`${ME} = any(${pair}) or is_member(${id})`;
 }
 
 export const conversations = pgTable(
@@ -43,7 +42,7 @@ export const conversations = pgTable(
     pgPolicy('its members see it', {
       for: 'select',
       to: memberRole,
-      using: includesMe(table.id),
+      using: includesMe(table),
     }),
     pgPolicy('a member starts one in their own name', {
       for: 'insert',
@@ -53,7 +52,7 @@ export const conversations = pgTable(
     pgPolicy('its members change it', {
       for: 'update',
       to: memberRole,
-      using: includesMe(table.id),
+      using: includesMe(table),
     }),
   ],
 );
