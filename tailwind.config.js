@@ -10,7 +10,6 @@ module.exports = {
       fontFamily: fonts,
       fontSize: fontSizes,
       borderRadius: { card: '16px', bubble: '20px', tail: '4px' },
-      scale: { pressed: '0.96' },
     },
   },
 };
