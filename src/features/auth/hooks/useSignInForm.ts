@@ -31,5 +31,10 @@ export function useSignInForm(): SignInForm {
     navigation.navigate('Code', { identifier });
   }
 
-  return { form, submit: () => void form.handleSubmit(requestCode)().catch(showFailure) };
+  function submit(): void {
+    // The keyboard's key stays live while the button is busy, and a second code voids the first.
+    if (!form.formState.isSubmitting) form.handleSubmit(requestCode)().catch(showFailure);
+  }
+
+  return { form, submit };
 }

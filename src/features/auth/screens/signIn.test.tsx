@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ME } from '@test/builders';
 import { fillIn, renderApp, tap, wait } from '@test/render';
@@ -41,6 +41,18 @@ test('offline, the screen says so and keeps the number', async () => {
 
   expect(screen.getByText("You're offline")).toBeVisible();
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('98765 43210');
+});
+
+test("the keyboard's key asks for no second code while the first is on its way", async () => {
+  const server = aServer({ 'POST /auth/request': () => new Promise(() => {}) });
+  await renderApp({ server });
+  await fillIn('Phone number', '98765 43210');
+  await tap('Send code');
+
+  fireEvent(screen.getByLabelText('Phone number'), 'submitEditing');
+  await wait();
+
+  expect(server.received('POST /auth/request')).toHaveLength(1);
 });
 
 test('a returning member goes to Home', async () => {
