@@ -1,7 +1,7 @@
+export { CircleList } from './components/CircleList';
 export { FriendList } from './components/FriendList';
 export { FriendshipButtons } from './components/FriendshipButtons';
 export { PartingRows } from './components/PartingRows';
-export { PeopleList } from './components/PeopleList';
 export { PersonRow } from './components/PersonRow';
 export { useCircle, useLiveFriends, useRelation } from './hooks/useCircle';
 export { useFriendActions } from './hooks/useFriendActions';

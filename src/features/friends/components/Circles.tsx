@@ -3,19 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipRow } from '@shared/components/Chip';
-import { EmptyState } from '@shared/components/EmptyState';
-import { QueryView } from '@shared/components/QueryView';
 
 import { useCircle } from '../hooks/useCircle';
 import { CIRCLES, type Circle } from '../store/relations';
-import { PeopleList } from './PeopleList';
+import { CircleList } from './CircleList';
 
 /** The people that the member knows, a list at a time. It opens on requests if any are waiting. */
 export function Circles({ opensOn }: { opensOn?: Circle }): ReactNode {
   const { t } = useTranslation();
   const waiting = useCircle('received').data?.length ?? 0;
   const [circle, setCircle] = useState<Circle>(opensOn ?? (waiting > 0 ? 'received' : 'friend'));
-  const query = useCircle(circle);
 
   function labelOf(option: Circle): string {
     if (option === 'received' && waiting > 0)
@@ -29,20 +26,7 @@ export function Circles({ opensOn }: { opensOn?: Circle }): ReactNode {
       <View className="px-4 pb-1">
         <ChipRow options={CIRCLES} selected={circle} labelOf={labelOf} onSelect={setCircle} />
       </View>
-      <QueryView query={query} skeleton="rows">
-        {people => (
-          <PeopleList
-            people={people}
-            empty={
-              <EmptyState
-                icon="group"
-                title={t(`friends.lists.${circle}.empty`)}
-                hint={t(`friends.lists.${circle}.hint`)}
-              />
-            }
-          />
-        )}
-      </QueryView>
+      <CircleList key={circle} circle={circle} />
     </>
   );
 }

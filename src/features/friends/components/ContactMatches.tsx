@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@shared/components/Button';
 import { EmptyState } from '@shared/components/EmptyState';
-import { ErrorState } from '@shared/components/ErrorState';
 import { PermissionDenied } from '@shared/components/PermissionDenied';
 import { ScrollBody } from '@shared/components/ScrollBody';
-import { Skeleton } from '@shared/components/Skeleton';
 
 import { useContactMatch } from '../hooks/usePeople';
 import { PeopleList } from './PeopleList';
@@ -15,9 +13,6 @@ export function ContactMatches(): ReactNode {
   const { t } = useTranslation();
   const match = useContactMatch();
   const check = (): void => match.mutate();
-
-  if (match.isPending) return <Skeleton shape="rows" />;
-  if (match.isError) return <ErrorState error={match.error} onRetry={check} />;
 
   if (match.isIdle) {
     return (
@@ -47,7 +42,7 @@ export function ContactMatches(): ReactNode {
 
   return (
     <PeopleList
-      people={match.data}
+      query={{ data: match.data, error: match.error, refetch: check }}
       empty={
         <EmptyState
           icon="contacts"

@@ -24,9 +24,15 @@ export function FriendList({ exceptIds = [], header, renderFriend }: Props): Rea
   const navigation = useAppNavigation();
   const query = useCircle('friend');
   const [typed, setTyped] = useState('');
+  const search = typed.trim().toLowerCase();
 
   function matches({ display_name, handle }: PublicProfile): boolean {
-    return `${display_name} @${handle}`.toLowerCase().includes(typed.trim().toLowerCase());
+    return `${display_name} @${handle}`.toLowerCase().includes(search);
+  }
+
+  function whyEmpty(friends: PublicProfile[]): 'noFriends' | 'noSuchFriend' | 'allFriendsHere' {
+    if (friends.length === 0) return 'noFriends';
+    return search ? 'noSuchFriend' : 'allFriendsHere';
   }
 
   return (
@@ -38,13 +44,13 @@ export function FriendList({ exceptIds = [], header, renderFriend }: Props): Rea
         {friends => (
           <List
             data={friends.filter(friend => matches(friend) && !exceptIds.includes(friend.id))}
-            ListHeaderComponent={friends.length > 0 ? header : null}
+            ListHeaderComponent={friends.length > 0 && !search ? header : null}
             keyExtractor={friend => friend.id}
             renderItem={({ item }) => renderFriend(item)}
             ListEmptyComponent={
               <EmptyState
                 icon="group"
-                title={t('friends.noFriends')}
+                title={t(`friends.${whyEmpty(friends)}`)}
                 hint={t('friends.noFriendsHint')}
                 action={{
                   label: t('friends.findFriends'),

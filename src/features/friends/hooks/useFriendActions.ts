@@ -7,6 +7,8 @@ import { friendService } from '../services/friendService';
 import { withoutPerson, type Circle, type Relation } from '../store/relations';
 import { RELATIONS_KEY } from './useCircle';
 
+const DOUBLE_TAP_MS = 300;
+
 interface Move {
   /** Where the person ends up; null for nowhere. */
   to: Circle | null;
@@ -22,9 +24,9 @@ interface FriendActions {
 }
 
 export function useFriendActions(profile: PublicProfile): FriendActions {
-  const { api } = useSession();
+  const { api, queryClient } = useSession();
 
-  const { mutate: move } = useOptimisticMutation<Relation[], Move>({
+  const { mutate } = useOptimisticMutation<Relation[], Move>({
     queryKey: RELATIONS_KEY,
     mutationFn: ({ send }) => send(),
     predict(relations, { to }) {
@@ -32,6 +34,13 @@ export function useFriendActions(profile: PublicProfile): FriendActions {
       return to ? [...others, { kind: to, profile }] : others;
     },
   });
+
+  // A row goes at once, so a double tap's second half lands on the next person's button.
+  function move(next: Move): void {
+    const last = queryClient.getMutationCache().findAll({ mutationKey: RELATIONS_KEY }).at(-1);
+
+    if (!last || Math.abs(Date.now() - last.state.submittedAt) >= DOUBLE_TAP_MS) mutate(next);
+  }
 
   return {
     request: () => move({ to: 'sent', send: () => friendService.request(api, profile.id) }),

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { DELETED_NAME } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
-import { codeOf } from '@shared/services/apiError';
+import { nullIfNotFound } from '@shared/services/apiError';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useSession } from '@shared/session/useSession';
 
@@ -20,10 +20,7 @@ export function useNameOf(profileId: string | undefined): string | undefined {
 }
 
 async function fetchName(api: Api, profileId: string): Promise<string> {
-  try {
-    return (await peopleService.get(api, profileId)).display_name;
-  } catch (error) {
-    if (codeOf(error) === 'not_found') return DELETED_NAME;
-    throw error;
-  }
+  const profile = await peopleService.get(api, profileId).catch(nullIfNotFound);
+
+  return profile?.display_name ?? DELETED_NAME;
 }

@@ -6,6 +6,8 @@ export const friendsEn = {
   searchFriends: 'Search friends',
   noFriends: 'No friends to show',
   noFriendsHint: 'Add someone by their handle or from your contacts.',
+  noSuchFriend: 'No friend by that name',
+  allFriendsHere: 'All your friends are here',
   findFriends: 'Find friends',
   lists: {
     friend: {

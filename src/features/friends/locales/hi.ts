@@ -8,6 +8,8 @@ export const friendsHi: typeof friendsEn = {
   searchFriends: 'दोस्तों में खोजें',
   noFriends: 'कोई दोस्त नहीं मिला',
   noFriendsHint: 'किसी को हैंडल से या अपने कॉन्टैक्ट से जोड़ें।',
+  noSuchFriend: 'इस नाम का कोई दोस्त नहीं',
+  allFriendsHere: 'आपके सभी दोस्त यहाँ हैं',
   findFriends: 'दोस्त ढूँढें',
   lists: {
     friend: {

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { aFriendship, BILAL } from '@test/builders';
-import { fillIn, renderScreen, tap } from '@test/render';
+import { aFriendship, aPerson, BILAL } from '@test/builders';
+import { fillIn, renderScreen, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
 import { FriendsScreen } from './FriendsScreen';
@@ -44,4 +44,19 @@ test('a waiting request can be declined', async () => {
   await tap('Decline');
 
   expect(server.received(`DELETE /friendships/${request.id}`)).toHaveLength(1);
+});
+
+test('a double tap on Accept does not accept the next person too', async () => {
+  const requests = [BILAL, aPerson('Chitra Nair')].map(person => aFriendship(person, 'pending'));
+  const server = aServer({
+    'GET /friendships': aList(requests),
+    [`POST /friendships/${requests[0].id}/accept`]: () => new Promise(() => {}),
+  });
+  await renderScreen(FriendsScreen, { server, params: { list: 'received' } });
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Accept' })[0]);
+  await wait(100);
+  await tap('Accept');
+
+  expect(screen.getByText('Chitra Nair')).toBeVisible();
 });
