@@ -1,7 +1,7 @@
 import type { CallMedia, IceCandidate, IceServer, SessionDescription } from '@tapri/contract';
 import type { ComponentType } from 'react';
 
-import type { Live } from './types';
+import type { Live } from './live';
 
 // The first four interfaces are the part of the WebRTC standard that the call engine uses.
 

@@ -1,18 +1,15 @@
 import type { ComponentType } from 'react';
-import type { StoreApi } from 'zustand';
 
 import type { CallAudio, Calling } from './calling';
 import type { ForegroundService } from './foregroundService';
 import type { DeviceInfo } from './info';
+import type { Live } from './live';
 import type { Locale } from './locale';
 import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, VideoProps } from './media';
 import type { Notifications, Push } from './notifications';
 import type { Recorder } from './recorder';
 import type { WebViewProps } from './webView';
-
-/** A value that changes by itself, to read with `useStore` or to subscribe to. */
-export type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 export interface NetworkState {
   isOnline: boolean;
