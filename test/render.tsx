@@ -25,6 +25,13 @@ export async function tap(name: string | RegExp, role = 'button') {
   await wait();
 }
 
+export async function flip(name: string | RegExp) {
+  const control = screen.getByRole('switch', { name });
+
+  fireEvent(control, 'valueChange', !control.props.value);
+  await wait();
+}
+
 export async function fillIn(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await wait();

@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { CallsProvider } from '@features/calls';
 import { ChatsProvider } from '@features/chats';
 import { HealthProvider } from '@features/vitals';
-import { useIsInFront, useIsOnline } from '@shared/device/useDevice';
+import { useDevice, useIsInFront, useIsOnline } from '@shared/device/useDevice';
 import { persistOptionsFor } from '@shared/session/queryClient';
 import type { Session } from '@shared/session/session';
 import { SessionContext } from '@shared/session/useSession';
@@ -17,9 +17,10 @@ interface Props {
 
 /** What a signed-in member's screens need. */
 export function SessionProviders({ session, children }: Props): ReactNode {
+  const { info } = useDevice();
   const isOnline = useIsOnline();
   const isInFront = useIsInFront();
-  const [persistOptions] = useState(() => persistOptionsFor(session.storage));
+  const [persistOptions] = useState(() => persistOptionsFor(session.storage, info.appVersion));
 
   // React Query refetches what is stale when the network or the app comes back.
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);

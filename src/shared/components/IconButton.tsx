@@ -35,6 +35,7 @@ export function IconButton({
     <Touchable
       {...props}
       aria-label={label}
+      accessibilityValue={count > 0 ? { text: String(count) } : undefined}
       className={clsx(
         'items-center justify-center rounded-full',
         VARIANTS[variant].container,

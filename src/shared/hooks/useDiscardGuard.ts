@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,10 +37,13 @@ interface Work {
 /** Closes the screen once its work is saved, and asks before it closes any sooner. */
 export function useLeaveWhenSaved({ isStarted, isSaved }: Work): void {
   const navigation = useAppNavigation();
+  const isOnTop = useIsFocused();
 
-  // Leaving waits for the render in which the guard is down.
   useDiscardGuard(isStarted && !isSaved);
+
+  // Leaving waits for the render in which the guard is down. Going back closes whichever screen
+  // is on top, so it also waits out a call.
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved && isOnTop) navigation.goBack();
+  }, [isSaved, isOnTop, navigation]);
 }

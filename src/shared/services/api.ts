@@ -4,7 +4,7 @@ import { ApiError, refusalIn } from './apiError';
 import { headersFor, type Credentials } from './credentials';
 import type { Server } from './server';
 
-const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 15_000;
 
 export type Api = AxiosInstance;
 

@@ -32,9 +32,12 @@ export function createQueryClient(): QueryClient {
 
 export function persistOptionsFor(
   storage: AccountStorage,
+  appVersion: string,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     maxAge: Infinity,
+    // Saved queries are not parsed again, so another version's may have the wrong shape.
+    buster: appVersion,
     dehydrateOptions: {
       shouldDehydrateQuery: query =>
         query.meta?.isKeptOffline === true && query.state.data !== undefined,

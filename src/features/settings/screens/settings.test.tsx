@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { BILAL, ME } from '@test/builders';
-import { renderScreen, renderSignedIn, tap } from '@test/render';
-import { aList, aServer } from '@test/server';
+import { flip, renderScreen, renderSignedIn, tap } from '@test/render';
+import { aList, aRefusal, aServer } from '@test/server';
 
 import { AboutScreen } from './AboutScreen';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
@@ -16,7 +16,7 @@ describe.each([
   test('changes that setting alone', async () => {
     const { server } = await renderScreen(PrivacyScreen, { server: aServer({ 'PATCH /me': ME }) });
 
-    await tap(name, 'switch');
+    await flip(name);
 
     expect(server.received('PATCH /me')).toEqual([{ [field]: false }]);
   });
@@ -25,11 +25,33 @@ describe.each([
     const { server } = await renderScreen(PrivacyScreen);
     server.goDown();
 
-    await tap(name, 'switch');
+    await flip(name);
 
     expect(screen.getByRole('switch', { name })).toBeChecked();
     expect(screen.getByText("You're offline")).toBeVisible();
   });
+});
+
+test('a switch shows what the server saved when only the answer was lost', async () => {
+  const { server } = await renderScreen(PrivacyScreen);
+  server.routes['PATCH /me'] = changes => {
+    server.routes['GET /me'] = { ...ME, ...changes };
+    return aRefusal('internal_error');
+  };
+
+  await flip('Show my last seen');
+
+  expect(screen.getByRole('switch', { name: 'Show my last seen' })).not.toBeChecked();
+});
+
+test('a second change waits for the first, so that they cannot arrive swapped', async () => {
+  const server = aServer({ 'PATCH /me': () => new Promise(() => {}) });
+  await renderScreen(PrivacyScreen, { server });
+
+  await flip('Show my last seen');
+  await flip('Show my last seen');
+
+  expect(server.received('PATCH /me')).toEqual([{ show_last_seen: false }]);
 });
 
 test('a blocked member can be unblocked', async () => {
