@@ -5,7 +5,7 @@ import { pointQuerySchema } from '@tapri/contract';
 import { parse } from 'csv-parse/sync';
 import * as z from 'zod';
 
-import type { ListedPlace } from '../../src/modules/places/names';
+import { spellingOf, type ListedPlace } from '../../src/modules/places/names';
 
 const FOLDER = path.join(__dirname, 'landmarks');
 const SHARE_OF_CITY_SIZE = 0.02;
@@ -20,7 +20,8 @@ const rowsSchema = z.array(
  */
 export function readLandmarks(towns: ListedPlace[]): ListedPlace[] {
   return readdirSync(FOLDER).flatMap(file => {
-    const city = towns.find(town => town.name === path.basename(file, '.csv'));
+    const spelling = spellingOf(path.basename(file, '.csv'));
+    const city = towns.find(town => spellingOf(town.name) === spelling);
     if (!city) throw new Error(`${file} is not named after a listed town.`);
 
     const rows = parse(readFileSync(path.join(FOLDER, file)), {
