@@ -10,10 +10,11 @@ import { isNumber, wordsOf } from './words';
 const MAX_PRODUCTS = 20;
 const SHORTEST_PART = 3;
 const FILLER_WORDS = ['and', 'for', 'in', 'of', 'the', 'with'];
+const SHOPPING_TALK = /\b(best|buy|cheap|cheapest|online|prices?|in india)\b/gi;
 
 /** The best matching products, each with one offer a store, cheapest first. */
 export async function searchPrices(me: Actor, search: string): Promise<PriceResult[]> {
-  const words = without(wordsOf(search), ...FILLER_WORDS);
+  const words = without(wordsOf(search.replace(SHOPPING_TALK, ' ')), ...FILLER_WORDS);
   if (words.length === 0) return [];
 
   const productIds = await findProducts(me, words);
@@ -70,14 +71,20 @@ async function findProducts(me: Actor, words: string[]): Promise<string[]> {
 
 /** The word as a plural or singular, joined to a neighbour ("ear buds"), and split ("powerbank"). */
 function otherForms(word: string, before = '', after = ''): string[] {
-  const joined = [before + word, word + after];
+  const joined = [before + word, word + after]
+    .filter(pair => pair !== word)
+    .flatMap(pair => [pair, pluralOrSingular(pair)]);
   if (word.length < SHORTEST_PART) return joined;
 
   const split = range(SHORTEST_PART, word.length - SHORTEST_PART + 1).map(
     cut => `${word.slice(0, cut)} & ${word.slice(cut)}`,
   );
 
-  return [word.endsWith('s') ? word.slice(0, -1) : `${word}s`, ...joined, ...split];
+  return [pluralOrSingular(word), ...joined, ...split];
+}
+
+function pluralOrSingular(word: string): string {
+  return word.endsWith('s') ? word.slice(0, -1) : `${word}s`;
 }
 
 // `wordsOf` leaves only letters and numbers, so nothing that a member types is tsquery syntax.
