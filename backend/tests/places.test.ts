@@ -39,10 +39,15 @@ test.each([
   ['an old name', 'Gurgaon', 'Gurugram'],
   ["a city's old name", 'bangalore airport', 'Kempegowda International Airport'],
   ['Devanagari', 'मुंबई', 'Mumbai'],
+  ['Devanagari for an English-only name', 'चांदनी चौक', 'Chandni Chowk'],
+  ['Devanagari with a nukta', 'गाज़ियाबाद', 'Ghaziabad'],
+  ['English words in Devanagari', 'दिल्ली एयरपोर्ट', 'Indira Gandhi International Airport'],
   ['a missing letter', 'hydrabad', 'Hyderabad'],
   ['two wrong letters', 'marathalli', 'Marathahalli'],
   ['swapped letters', 'pnue', 'Pune'],
   ['a whole address', 'Koramangala, Bengaluru, Karnataka 560034, India', 'Koramangala'],
+  ['a flat number', 'Flat 302, HSR Layout', 'HSR Layout'],
+  ['a direction', 'near Powai lake', 'Powai'],
   ['more detail than the list has', 'Jayanagar 4th Block', 'Jayanagar'],
 ])('search forgives %s: "%s" finds %s', async (_what, text, name) => {
   expect((await search(text))[0].name).toBe(name);

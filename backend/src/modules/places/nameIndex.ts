@@ -1,7 +1,7 @@
 import { dropWhile, range, uniqBy } from 'es-toolkit';
 import MiniSearch, { type Query } from 'minisearch';
 
-import { spellingOf, wordsOf, type ListedPlace } from './names';
+import type { ListedPlace } from './names';
 
 const FIELDS = ['names', 'address'];
 const MAX_TYPOS = 2;
@@ -9,7 +9,8 @@ const MAX_WORDS = 6;
 const MAX_WORDS_WHEN_SHORTENED = 3;
 const ENOUGH_MATCHES = 5;
 
-// The end of a pasted address.
+// The start and the end of a pasted address.
+const DOOR_OR_DIRECTION = /\d|^(flat|house|plot|no|near|opp|opposite|behind)$/;
 const PIN_CODE_OR_COUNTRY = /\b\d{6}\b|,\s*india\b/gi;
 
 export interface Match {
@@ -20,18 +21,26 @@ export interface Match {
 }
 
 /** The search reads its text more loosely step by step, and stops when it has enough. */
-export function indexByName(places: ListedPlace[]): (text: string) => Match[] {
-  const towns = new Map(
-    places.filter(place => place.name === place.city).map(town => [addressOf(town), town]),
+export function indexByName(
+  places: ListedPlace[],
+  wordsOf: (name: string) => string[],
+): (text: string) => Match[] {
+  const addresses = new Map(
+    places
+      .filter(place => place.name === place.city)
+      .map(town => [addressOf(town), [addressOf(town), ...town.aliases].flatMap(wordsOf).join()]),
   );
-  const entries = places.map(place => ({ place, spellings: namesOf(place).map(spellingOf) }));
-  const index = new MiniSearch({ fields: FIELDS, tokenize: wordsOf });
+  const entries = places.map(place => ({
+    place,
+    spellings: namesOf(place).map(name => wordsOf(name).join('')),
+  }));
+  const index = new MiniSearch({ fields: FIELDS });
 
   index.addAll(
     entries.map(({ place, spellings }, id) => ({
       id,
-      names: [...namesOf(place), ...spellings].join(),
-      address: [addressOf(place), ...(towns.get(addressOf(place))?.aliases ?? [])].join(),
+      names: [...namesOf(place).flatMap(wordsOf), ...spellings].join(),
+      address: addresses.get(addressOf(place)),
     })),
   );
 
@@ -111,9 +120,9 @@ function withSwap(word: string): Query {
   );
 }
 
-/** "Koramangala 6th Block" is not listed, and Koramangala is. A house number tells nothing. */
+/** "Koramangala 6th Block" is not listed, and Koramangala is. */
 function withFewerWords(words: string[], count: number): Query {
-  const named = dropWhile(words, word => /\d/.test(word));
+  const named = dropWhile(words, word => DOOR_OR_DIRECTION.test(word));
 
   return anyOf([named.slice(0, count)]);
 }

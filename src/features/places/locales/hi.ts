@@ -2,7 +2,7 @@ import type { placesEn } from './en';
 
 export const placesHi: typeof placesEn = {
   search: 'जगह खोजें',
-  searchHint: 'भारत के किसी इलाके, स्टेशन, कैंपस, मॉल या शहर का नाम अंग्रेज़ी में लिखें।',
+  searchHint: 'भारत के किसी इलाके, स्टेशन, कैंपस, मॉल या शहर का नाम लिखें।',
   noMatch: 'ऐसी कोई जगह नहीं मिली',
   noMatchHint: 'नाम अंग्रेज़ी में लिखें, या आसपास का इलाका या शहर खोजें।',
   recent: 'हाल की जगहें',
