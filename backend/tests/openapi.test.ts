@@ -34,6 +34,6 @@ describe('the answer has the documented shape', () => {
   test.each(readsWithoutInput)('at $path', async ({ path, answer }) => {
     const { body } = await asha.http.get(path);
 
-    expect(body).toMatchObject(answer.parse(body));
+    expect(body).toEqual(answer.parse(body));
   });
 });
