@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages ship JSX, Flow or only ES modules, so Babel has to compile them.
 const UNCOMPILED_APP_PACKAGES = [
   '@?react-native',
@@ -28,7 +30,10 @@ const UNCOMPILED_BACKEND_PACKAGES = [
 module.exports = {
   testTimeout: 120_000,
   // Each backend test file has a pool of its own, and PostgreSQL allows 100 connections by default.
-  maxWorkers: 3,
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A rate limiter's timers keep each finished backend file in memory. A worker that has grown to
+  // gigabytes also takes longer to exit than Jest allows.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       displayName: 'app',

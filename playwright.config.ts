@@ -7,7 +7,7 @@ export default defineConfig({
   globalSetup: './test/e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '75%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

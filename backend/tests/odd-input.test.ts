@@ -77,16 +77,9 @@ test.each(ROUTES)('$method $path answers any input without a 500', async route =
   const property = fc.asyncProperty(fc.gen(), async pick => {
     // Each request shows more of the schemas that the route parses with.
     const schemas = SCHEMAS.filter(schema => schema.parse.mock.calls.length > 0);
+    const input = pick(() => oddInputFor(schemas, ids));
 
-    expect(
-      (
-        await call(
-          asha.http,
-          route,
-          pick(() => oddInputFor(schemas, ids)),
-        )
-      ).status,
-    ).not.toBe(500);
+    expect((await call(asha.http, route, input)).status).not.toBe(500);
   });
 
   await fc.assert(property, RUNS);

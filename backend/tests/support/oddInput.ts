@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import fc from 'fast-check';
 
 const TEXTS = ['', ' ', 'pune', '\0', '\ud800', '%', '\\', '\'"', ':*&|!(', 'नोट्स 📚', '__proto__'];
@@ -40,10 +40,19 @@ const junk = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
 );
 
+function keepValid(schema, values) {
+  return values.filter(value => schema.safeParse(value).success);
+}
+
+// Checking the oversized values is slow, so each schema does it once.
+const oddValuesFor = memoize(schema =>
+  keepValid(schema, [...VALUES, ...OVERSIZED, ...(schema.options ?? schema.values ?? [])]),
+);
+
 /** Odd values that a schema lets through, and that therefore reach a service and the database. */
-function acceptedBy(schema, values) {
+function acceptedBy(schema, references) {
   const { type, shape, options, element, items, innerType, keyType, valueType } = schema.def;
-  const inner = part => acceptedBy(part, values);
+  const inner = part => acceptedBy(part, references);
 
   if (type === 'object') return fc.record(mapValues(shape, inner));
   if (type === 'union') return fc.oneof(...options.map(inner));
@@ -53,8 +62,7 @@ function acceptedBy(schema, values) {
   if (innerType)
     return fc.option(inner(innerType), { freq: 3, nil: type === 'nullable' ? null : undefined });
 
-  const candidates = [...values, ...(schema.options ?? schema.values ?? [])];
-  const accepted = candidates.filter(value => schema.safeParse(value).success);
+  const accepted = [...oddValuesFor(schema), ...keepValid(schema, references)];
   return accepted.length > 0 ? fc.constantFrom(...accepted) : junk;
 }
 
@@ -62,9 +70,7 @@ function acceptedBy(schema, values) {
 export function oddInputFor(schemas, ids: string[]) {
   const cursors = TIMES.map(time => `${time}_${ids[0]}`);
   const valid = fc
-    .tuple(
-      ...schemas.map(schema => acceptedBy(schema, [...VALUES, ...OVERSIZED, ...ids, ...cursors])),
-    )
+    .tuple(...schemas.map(schema => acceptedBy(schema, [...ids, ...cursors])))
     .map(parts => Object.assign({}, ...parts));
   const spoiled = valid.chain(input =>
     fc
