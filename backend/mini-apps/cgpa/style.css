@@ -1,6 +1,8 @@
 .hero {
   position: sticky;
-  top: 8px;
+  top: 0;
+  /* Hides what scrolls behind its top corners. */
+  box-shadow: 0 -24px var(--ground);
 }
 
 .remove {

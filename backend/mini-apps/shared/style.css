@@ -109,7 +109,12 @@ button {
   font-size: 1rem;
 }
 
+:is(input, select):focus-visible {
+  outline-offset: -2px;
+}
+
 input:invalid {
+  outline-offset: -2px;
   outline: 2px solid var(--danger);
 }
 

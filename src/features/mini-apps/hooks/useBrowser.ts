@@ -50,6 +50,7 @@ export function useBrowser({ title, url }: Routes['MiniApp']): Browser {
       title: t('miniApps.leave', { title }),
       message,
       confirmLabel: t('miniApps.openLink'),
+      variant: 'primary',
       onConfirm: () => void links.open(link).catch(toast.showError),
     });
   }

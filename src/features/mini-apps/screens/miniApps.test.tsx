@@ -39,13 +39,19 @@ test('the bar shows whose page it is', async () => {
   expect(screen.getByText('quiz.example')).toBeVisible();
 });
 
-test('progress shows until the page has loaded', async () => {
+test('a loading page shows its progress', async () => {
   await openQuiz();
 
   await fromPage('onProgress', 0.4);
+
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+});
+
+test('a loaded page shows no progress', async () => {
+  await openQuiz();
 
   await fromPage('onProgress', 1);
+
   expect(screen.queryByRole('progressbar')).toBeNull();
 });
 
