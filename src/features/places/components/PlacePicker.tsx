@@ -7,6 +7,7 @@ import { Header } from '@shared/components/Header';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { SearchField } from '@shared/components/SearchField';
+import { useIsUncovered } from '@shared/navigation/useIsUncovered';
 
 import { useRecentPlaces } from '../hooks/useRecentPlaces';
 import type { PickedPlace } from '../pickedPlace';
@@ -26,6 +27,7 @@ interface Props {
 export function PlacePicker({ title, near, onPick, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const recent = useRecentPlaces();
+  const isUncovered = useIsUncovered(true);
   const [typed, setTyped] = useState('');
   const [isOnMap, setIsOnMap] = useState(false);
 
@@ -41,6 +43,8 @@ export function PlacePicker({ title, near, onPick, onClose }: Props): ReactNode 
 
   return (
     <Modal
+      visible={isUncovered}
+      aria-label={title}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
