@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Note } from '@shared/components/Note';
 import { QueryView } from '@shared/components/QueryView';
+import { useToday } from '@shared/hooks/useToday';
+import { fromDay } from '@shared/utils/days';
 
 import { upcoming, verseFor } from '../calendar';
 import { useFaith } from '../hooks/useFaith';
-import { useToday } from '../hooks/useToday';
 import { DevotionalList } from './DevotionalList';
 import { FestivalList } from './FestivalList';
 import { VerseCard } from './VerseCard';
@@ -15,7 +16,7 @@ import { VerseCard } from './VerseCard';
 export function FaithHub({ traditions }: { traditions: Tradition[] }): ReactNode {
   const { t } = useTranslation();
   const query = useFaith();
-  const today = useToday();
+  const today = fromDay(useToday());
   const verse = verseFor(today, query.data?.verses ?? [], traditions);
 
   return (

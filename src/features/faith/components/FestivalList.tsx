@@ -38,7 +38,7 @@ export function FestivalList({
             variant="quiet"
             size="small"
             className="-mb-2"
-            label={t(showsAll ? 'faith.showFewer' : 'faith.showMore')}
+            label={t(showsAll ? 'faith.showFewer' : 'common.showMore')}
             onPress={() => setShowsAll(!showsAll)}
           />
         )}

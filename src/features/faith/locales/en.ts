@@ -23,7 +23,6 @@ export const faithEn = {
   inDays_one: 'tomorrow',
   inDays_other: 'in {{count}} days',
   expected: 'expected',
-  showMore: 'Show more',
   showFewer: 'Show fewer',
   noFestivals: "We don't have the next dates yet.",
 

@@ -24,7 +24,6 @@ export const faithHi: typeof faithEn = {
   inDays_one: 'कल',
   inDays_other: '{{count}} दिन में',
   expected: 'संभावित',
-  showMore: 'और देखें',
   showFewer: 'कम देखें',
   noFestivals: 'अगली तारीखें अभी हमारे पास नहीं हैं।',
 

@@ -7,7 +7,6 @@ import { Card } from '@shared/components/Card';
 import { Header } from '@shared/components/Header';
 import { IconBadge } from '@shared/components/IconBadge';
 import { IconButton } from '@shared/components/IconButton';
-import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { Sheet } from '@shared/components/Sheet';
@@ -15,16 +14,15 @@ import { Text } from '@shared/components/Text';
 
 import { FaithHub } from '../components/FaithHub';
 import { TraditionPicker } from '../components/TraditionPicker';
-import { useSaveTraditions, useTraditions } from '../hooks/useTraditions';
+import { useTraditions } from '../hooks/useTraditions';
 
 export function FaithScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useTraditions();
-  const save = useSaveTraditions();
+  const [traditions, save] = useTraditions();
   const [isChoosing, setIsChoosing] = useState(false);
 
-  function finishChoosing(traditions: Tradition[]): void {
-    save(traditions);
+  function finishChoosing(picked: Tradition[]): void {
+    save(picked);
     setIsChoosing(false);
   }
 
@@ -35,24 +33,19 @@ export function FaithScreen(): ReactNode {
       </Header>
 
       <ScrollBody>
-        <QueryView query={query} skeleton="cards">
-          {traditions =>
-            traditions.length > 0 ? (
-              <FaithHub traditions={traditions} />
-            ) : (
-              <Card className="gap-3">
-                <IconBadge icon="auto-awesome" color="violet" size={56} />
-                <Text variant="title">{t('faith.welcome')}</Text>
-                <TraditionPicker saved={traditions} onDone={save} />
-              </Card>
-            )
-          }
-        </QueryView>
+        {traditions && traditions.length > 0 && <FaithHub traditions={traditions} />}
+        {traditions?.length === 0 && (
+          <Card className="gap-3">
+            <IconBadge icon="auto-awesome" color="violet" size={56} />
+            <Text variant="title">{t('faith.welcome')}</Text>
+            <TraditionPicker saved={traditions} onDone={save} />
+          </Card>
+        )}
       </ScrollBody>
 
       <Sheet isOpen={isChoosing} title={t('faith.choose')} onClose={() => setIsChoosing(false)}>
         <View className="px-4 pb-4">
-          <TraditionPicker saved={query.data ?? []} onDone={finishChoosing} />
+          <TraditionPicker saved={traditions ?? []} onDone={finishChoosing} />
         </View>
       </Sheet>
     </Screen>

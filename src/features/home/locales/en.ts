@@ -16,7 +16,7 @@ export const homeEn = {
     Vitals: 'Daily check-in',
     Investing: 'Stocks, funds and crypto',
     Prices: 'Find it for less',
-    Faith: 'Verses and festivals',
+    Faith: "Today's verse",
     MiniApps: 'Small, handy tools',
     Rides: 'Compare fares',
     Weather: 'The next 48 hours',

@@ -18,7 +18,7 @@ export const homeHi: typeof homeEn = {
     Vitals: 'रोज़ का चेक-इन',
     Investing: 'स्टॉक, फ़ंड और क्रिप्टो',
     Prices: 'सस्ता कहाँ मिलेगा',
-    Faith: 'वचन और त्योहार',
+    Faith: 'आज का वचन',
     MiniApps: 'छोटे, काम के टूल',
     Rides: 'किराए की तुलना',
     Weather: 'अगले 48 घंटे',

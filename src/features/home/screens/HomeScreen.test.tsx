@@ -18,6 +18,15 @@ function showHome(tiles) {
   return renderScreen(HomeScreen, { server: aServer({ 'GET /tiles': aList(tiles) }) });
 }
 
+test('the date moves on at midnight', async () => {
+  jest.setSystemTime(new Date(2027, 0, 7, 23, 59, 50));
+  await showHome([INVESTING]);
+
+  await wait(15_000);
+
+  expect(screen.getByText('Friday, 8 January')).toBeVisible();
+});
+
 test('a tile opens its screen', async () => {
   const { navigations } = await showHome([INVESTING]);
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationOffers } from '@features/notifications';
 import { WeatherCard } from '@features/weather';
 import { Avatar } from '@shared/components/Avatar';
 import { TabHeader } from '@shared/components/Header';
@@ -8,9 +9,11 @@ import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { Touchable } from '@shared/components/Touchable';
+import { useToday } from '@shared/hooks/useToday';
 import { useDates } from '@shared/i18n/useDates';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { useOwnProfile } from '@shared/session/useSession';
+import { fromDay } from '@shared/utils/days';
 import { firstNameOf } from '@shared/utils/names';
 
 import { TileGrid } from '../components/TileGrid';
@@ -22,11 +25,12 @@ export function HomeScreen(): ReactNode {
   const dates = useDates();
   const profile = useOwnProfile();
   const query = useTiles();
+  const today = useToday();
 
   return (
     <Screen>
       <TabHeader
-        kicker={dates.weekdayAndDate(new Date())}
+        kicker={dates.weekdayAndDate(fromDay(today))}
         title={t('home.greeting', { name: firstNameOf(profile.display_name) })}
       >
         <Touchable
@@ -39,6 +43,7 @@ export function HomeScreen(): ReactNode {
       </TabHeader>
 
       <ScrollBody>
+        <NotificationOffers />
         <WeatherCard />
         <QueryView query={query} skeleton="cards">
           {tiles => <TileGrid tiles={tiles} />}

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import { periodSchema, type CycleLog, type Period } from '@tapri/contract';
 import { useForm, type Control } from 'react-hook-form';
 import * as z from 'zod';
@@ -23,7 +24,7 @@ const periodFieldsSchema = z.preprocess(
 
 interface PeriodForm {
   control: PeriodControl;
-  isSaving: boolean;
+  isBusy: boolean;
   submit: () => void;
   remove: (id: string) => void;
 }
@@ -39,15 +40,21 @@ export function usePeriodForm(day: string, log: CycleLog | undefined): PeriodFor
   const showFailure = useSubmitFailure(form);
   const close = useEditorExit(form.formState.isDirty);
 
-  function finishAfter(work: Promise<void>): Promise<void> {
-    return work.then(close, showFailure);
-  }
+  const saving = useMutation({
+    mutationFn: (period: Period) => engine.savePeriod(period, log?.id),
+    onSuccess: close,
+    onError: showFailure,
+  });
+  const deletion = useMutation({
+    mutationFn: (id: string) => engine.deletePeriod(id),
+    onSuccess: close,
+    onError: showFailure,
+  });
 
   return {
     control: form.control,
-    isSaving: form.formState.isSubmitting,
-    submit: () =>
-      void form.handleSubmit(period => finishAfter(engine.savePeriod(period, log?.id)))(),
-    remove: id => void finishAfter(engine.deletePeriod(id)),
+    isBusy: saving.isPending || deletion.isPending,
+    submit: () => void form.handleSubmit(period => saving.mutate(period))(),
+    remove: deletion.mutate,
   };
 }

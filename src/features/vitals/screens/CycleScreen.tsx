@@ -8,13 +8,13 @@ import { Note } from '@shared/components/Note';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
+import { useToday } from '@shared/hooks/useToday';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { CycleCalendar } from '../components/cycle/CycleCalendar';
 import { PeriodHistory } from '../components/cycle/PeriodHistory';
 import { Prediction } from '../components/cycle/Prediction';
 import { useFreshHealth } from '../hooks/useHealth';
-import { useToday } from '../hooks/useToday';
 
 export function CycleScreen({ navigation }: ScreenProps<'Cycle'>): ReactNode {
   const { t } = useTranslation();

@@ -8,13 +8,13 @@ import { Header } from '@shared/components/Header';
 import { IconButton } from '@shared/components/IconButton';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
+import { useToday } from '@shared/hooks/useToday';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { PeriodDates } from '../components/cycle/PeriodDates';
 import { SymptomsField } from '../components/cycle/SymptomsField';
 import { useHealth } from '../hooks/useHealth';
 import { usePeriodForm } from '../hooks/usePeriodForm';
-import { useToday } from '../hooks/useToday';
 import { logCovering } from '../store/cycleDays';
 
 /** Edits the period that covers the given day, and otherwise logs a new one. */
@@ -25,7 +25,7 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>): ReactNode {
   const today = useToday();
   const day = route.params?.day;
   const [log] = useState(() => (day ? logCovering(cycleLogs, day, today) : undefined));
-  const { control, isSaving, submit, remove } = usePeriodForm(day ?? today, log);
+  const { control, isBusy, submit, remove } = usePeriodForm(day ?? today, log);
 
   function askToDelete(id: string): void {
     dialogs.confirm({
@@ -43,6 +43,7 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>): ReactNode {
           <IconButton
             icon="delete"
             label={t('vitals.period.delete')}
+            disabled={isBusy}
             onPress={() => askToDelete(log.id)}
           />
         )}
@@ -54,7 +55,7 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>): ReactNode {
       </ScrollBody>
 
       <Footer>
-        <Button size="large" label={t('vitals.save')} isBusy={isSaving} onPress={submit} />
+        <Button size="large" label={t('vitals.save')} isBusy={isBusy} onPress={submit} />
       </Footer>
     </Screen>
   );

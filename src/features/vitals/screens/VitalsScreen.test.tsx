@@ -93,6 +93,16 @@ describe('the check-in', () => {
     expect(screen.getByLabelText('Sleep, Yesterday: 7.5 h')).toBeVisible();
   });
 
+  test('keeps what was typed just before midnight', async () => {
+    jest.setSystemTime(new Date(2027, 0, 7, 23, 59, 50));
+    await openVitals();
+    await fillIn('Water', '9');
+
+    await wait(15_000);
+
+    expect(screen.getByLabelText('Water')).toHaveDisplayValue('9');
+  });
+
   test('says when it is only on the phone', async () => {
     const { server } = await openVitals();
     server.goDown();

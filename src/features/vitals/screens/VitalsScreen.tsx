@@ -10,6 +10,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { Text } from '@shared/components/Text';
+import { useToday } from '@shared/hooks/useToday';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useOwnProfile } from '@shared/session/useSession';
 
@@ -18,7 +19,6 @@ import { CheckInCard } from '../components/check-in/CheckInCard';
 import { MissedDayButton } from '../components/check-in/MissedDayButton';
 import { CycleCard } from '../components/cycle/CycleCard';
 import { useFreshHealth } from '../hooks/useHealth';
-import { useToday } from '../hooks/useToday';
 
 export function VitalsScreen({ navigation }: ScreenProps<'Vitals'>): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function VitalsScreen({ navigation }: ScreenProps<'Vitals'>): ReactNode {
       </Header>
 
       <ScrollBody>
-        <CheckInCard key={today} day={today} title={t('vitals.checkIn.today')} />
+        <CheckInCard day={today} title={t('vitals.checkIn.today')} />
 
         <QueryView query={query} skeleton="cards">
           {health => (

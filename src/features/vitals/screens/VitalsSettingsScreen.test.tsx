@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderScreen, tap, wait } from '@test/render';
+import { flip, renderScreen, tap } from '@test/render';
 import { aHealthServer } from '@test/server/health';
 
 import { VitalsSettingsScreen } from './VitalsSettingsScreen';
@@ -14,15 +14,10 @@ async function openSettings(cycle_tracking = true) {
   return server;
 }
 
-async function flipTracking() {
-  fireEvent.press(screen.getByRole('switch', { name: /Cycle tracking/ }));
-  await wait();
-}
-
 test('the switch opts in to cycle tracking', async () => {
   const { health } = await openSettings(false);
 
-  await flipTracking();
+  await flip(/Cycle tracking/);
 
   expect(health.profile.cycle_tracking).toBe(true);
 });
@@ -33,7 +28,7 @@ test.each([
 ])('"%s" does what it says', async (choice, logs) => {
   const { health } = await openSettings();
 
-  await flipTracking();
+  await flip(/Cycle tracking/);
   await tap(choice);
 
   expect(health).toMatchObject({ profile: { cycle_tracking: false }, logs });

@@ -1,9 +1,9 @@
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { useDevice } from '@shared/device/useDevice';
-import { toDay } from '@shared/utils/days';
-import { createScope } from '@shared/utils/scope';
+import { useDevice } from '../device/useDevice';
+import { toDay } from '../utils/days';
+import { createScope } from '../utils/scope';
 
 /** The phone's date. It moves on at midnight, also when that passed in the background. */
 export function useToday(): string {
