@@ -61,6 +61,15 @@ test.each([
   expect(body.error.code).toBe('period_overlaps');
 });
 
+test('a period that is sent again gets its first log', async () => {
+  const asha = await aCycleTracker();
+  const { body: first } = await logPeriod(asha, { symptoms: ['cramps'] }).expect(200);
+
+  const { body: second } = await logPeriod(asha, { symptoms: ['cramps'] });
+
+  expect(second).toEqual(first);
+});
+
 test('of overlapping periods sent at once, one is kept', async () => {
   const asha = await aCycleTracker();
   const starts = ['2025-03-10', '2025-03-11', '2025-03-12', '2025-03-13'];

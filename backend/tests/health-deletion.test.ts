@@ -1,3 +1,4 @@
+import { profileSchema } from '@tapri/contract';
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 
@@ -20,7 +21,7 @@ async function rowCountsOf({ id }) {
 test('deleting health data removes every row of the member', async () => {
   const { asha } = await aMemberWithHealthData();
 
-  await asha.http.delete('/health-data').expect(204);
+  await asha.http.delete('/health-data').expect(200);
 
   expect(await rowCountsOf(asha)).toEqual({ vitals: 0, cycles: 0 });
 });
@@ -28,7 +29,7 @@ test('deleting health data removes every row of the member', async () => {
 test("it leaves other members' rows", async () => {
   const { asha } = await aMemberWithHealthData();
 
-  await (await aMember()).http.delete('/health-data').expect(204);
+  await (await aMember()).http.delete('/health-data').expect(200);
 
   expect(await rowCountsOf(asha)).toEqual({ vitals: 1, cycles: 1 });
 });
@@ -71,8 +72,7 @@ test('a check-in made before the deletion is refused after it', async () => {
 
 test('a check-in made after the deletion is kept', async () => {
   const asha = await aMember();
-  await asha.http.delete('/health-data');
-  const { health_cleared_at } = (await asha.http.get('/me')).body;
+  const { health_cleared_at } = profileSchema.parse((await asha.http.delete('/health-data')).body);
 
   await checkIn(asha, { health_cleared_at });
 

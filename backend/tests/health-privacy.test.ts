@@ -102,7 +102,7 @@ describe('a marker symptom, put through every health route,', () => {
     const failsInDatabase = { start_date: '2020-01-01', symptoms: [MARKER] };
 
     return Promise.all([
-      logPeriod(asha, { symptoms: [MARKER] }).expect(409),
+      logPeriod(asha, { symptoms: [MARKER, 'acne'] }).expect(409),
       logPeriod(await aMember(), { symptoms: [MARKER] }).expect(403),
       logPeriod(asha, { start_date: MARKER, symptoms: [MARKER.repeat(9)] }).expect(400),
       logPeriod(asha, { symptoms: [MARKER.repeat(30_000)] }).expect(413),
@@ -131,9 +131,10 @@ describe('a marker symptom, put through every health route,', () => {
     refusals = await sendFailingRequests(asha, log);
     holders = await columnsHolding(MARKER);
 
-    for (const path of [`/cycles/${log.id}`, '/health-data/cycles', '/health-data']) {
+    for (const path of [`/cycles/${log.id}`, '/health-data/cycles']) {
       await asha.http.delete(path).send(log).expect(204);
     }
+    await asha.http.delete('/health-data').send(log).expect(200);
     await phone.received('health.cleared');
     await channel.received('friend_request');
   });

@@ -21,6 +21,7 @@ export function aHealthServer({ checkIns = {}, periods = [], cycle_tracking = fa
     Object.assign(health, { checkIns: {}, logs: [] });
     profile.health_cleared_at = new Date().toISOString();
     server.socket.push('health.cleared', {});
+    return profile;
   }
 
   function addLog(period) {

@@ -1,5 +1,6 @@
 import type { CycleLog, Period } from '@tapri/contract';
 import { and, desc, eq, gte, lte, ne, sql } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound } from '../../db/rows';
@@ -15,8 +16,14 @@ export function listCycleLogs(me: Actor): Promise<CycleLog[]> {
     .orderBy(desc(cycleLogs.start_date));
 }
 
+/** A repeat, as after a lost answer, gets the first log. */
 export async function addCycleLog(me: Actor, period: Period): Promise<CycleLog> {
-  await assertMayLog(me, period);
+  await lockWhileTracking(me);
+
+  const repeated = (await listCycleLogs(me)).find(log => isEqual(log, { ...log, ...period }));
+  if (repeated) return repeated;
+
+  await assertNoOverlap(me, period);
 
   return me.db
     .insert(cycleLogs)
@@ -29,7 +36,8 @@ export async function changeCycleLog(me: Actor, id: string, period: Period): Pro
   const isThisLog = eq(cycleLogs.id, id);
 
   await me.db.select().from(cycleLogs).where(isThisLog).then(firstOrNotFound);
-  await assertMayLog(me, period, id);
+  await lockWhileTracking(me);
+  await assertNoOverlap(me, period, id);
 
   return me.db.update(cycleLogs).set(period).where(isThisLog).returning().then(firstOrNotFound);
 }
@@ -38,10 +46,12 @@ export async function deleteCycleLog(me: Actor, id: string): Promise<void> {
   await me.db.delete(cycleLogs).where(eq(cycleLogs.id, id)).returning().then(firstOrNotFound);
 }
 
-async function assertMayLog(me: Actor, period: Period, replacedId?: string): Promise<void> {
+async function lockWhileTracking(me: Actor): Promise<void> {
   const { cycle_tracking } = await lockHealthSettings(me);
   if (!cycle_tracking) throw new Refusal('cycle_tracking_off');
+}
 
+async function assertNoOverlap(me: Actor, period: Period, replacedId?: string): Promise<void> {
   // A period without an end takes up only its first day, so a forgotten end blocks nothing.
   const overlaps = and(
     eq(cycleLogs.profile_id, me.id),

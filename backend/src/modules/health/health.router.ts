@@ -61,8 +61,7 @@ export function healthRouter(): Router {
   });
 
   router.delete('/health-data', async (request, response) => {
-    await request.asMember(deleteHealthData);
-    response.sendStatus(204);
+    response.json(await request.asMember(deleteHealthData));
   });
 
   return router;

@@ -22,7 +22,8 @@ export async function lockHealthSettings(me: Actor): Promise<HealthSettings> {
   return getOwnProfile(me);
 }
 
-export async function deleteHealthData(me: Actor): Promise<void> {
+/** Gives the profile, whose new `health_cleared_at` the next check-in has to carry. */
+export async function deleteHealthData(me: Actor): Promise<Profile> {
   // First, because it waits for any write under way, whose row the deletes then see.
   await me.db.update(profiles).set({ health_cleared_at: NOW }).where(eq(profiles.id, me.id));
 
@@ -30,6 +31,7 @@ export async function deleteHealthData(me: Actor): Promise<void> {
   await deleteAllCycleLogs(me);
 
   me.emit([me.id], 'health.cleared', {});
+  return getOwnProfile(me);
 }
 
 export async function deleteAllCycleLogs(me: Actor): Promise<void> {

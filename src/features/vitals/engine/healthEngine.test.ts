@@ -117,6 +117,31 @@ test('a check-in made after deleting everything is kept', async () => {
   expect(server.health.checkIns).toEqual({ [DAY]: CHECK_IN });
 });
 
+test('a check-in is kept when the connection broke just after deleting everything', async () => {
+  const { server, engine } = await launch();
+  answerSlowly(server, 'DELETE /health-data');
+  void engine.deleteEverything();
+  await settle();
+  server.goDown();
+  await settle(1000);
+
+  await engine.saveCheckIn(DAY, CHECK_IN);
+  server.comeBack();
+  await settle();
+
+  expect(server.health.checkIns).toEqual({ [DAY]: CHECK_IN });
+});
+
+test('deleting a period that the server no longer has takes it off the phone', async () => {
+  const { server, engine, onDisk } = await withADownloadedCopy();
+  const [{ id }] = server.health.logs;
+  server.routes[`DELETE /cycles/${id}`] = aRefusal('not_found');
+
+  await engine.deletePeriod(id);
+
+  expect(await onDisk()).not.toContain('cramps');
+});
+
 describe('a deletion on another phone', () => {
   test("erases this phone's copy", async () => {
     const { server, onDisk } = await withADownloadedCopy();

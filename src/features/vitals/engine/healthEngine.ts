@@ -96,14 +96,10 @@ export function createHealthEngine(session: Session): HealthEngine {
         await copy.change({ cycleLogs: [] });
       }),
 
-    async deleteEverything() {
-      await inTurn(async () => {
-        await healthService.deleteEverything(api);
-        await copy.change({ ...emptyHealth(store.getState().clearedAt), isDownloaded: true });
-      });
-
-      // Brings the deletion's time, which the next check-in has to carry.
-      await flush();
-    },
+    deleteEverything: () =>
+      inTurn(async () => {
+        const clearedAt = await healthService.deleteEverything(api);
+        await copy.change({ ...emptyHealth(clearedAt), isDownloaded: true });
+      }),
   };
 }

@@ -10,6 +10,7 @@ import {
 } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
+import { codeOf } from '@shared/services/apiError';
 
 export const healthService = {
   async clearedAt(api: Api): Promise<string | null> {
@@ -40,15 +41,20 @@ export const healthService = {
     return cycleLogSchema.parse(response.data);
   },
 
+  /** A log that is gone already, as after a lost answer, counts as deleted. */
   async deletePeriod(api: Api, id: string): Promise<void> {
-    await api.delete(`/cycles/${id}`);
+    await api.delete(`/cycles/${id}`).catch((error: unknown) => {
+      if (codeOf(error) !== 'not_found') throw error;
+    });
   },
 
   async deleteAllPeriods(api: Api): Promise<void> {
     await api.delete('/health-data/cycles');
   },
 
-  async deleteEverything(api: Api): Promise<void> {
-    await api.delete('/health-data');
+  /** Gives the time of the deletion. */
+  async deleteEverything(api: Api): Promise<string | null> {
+    const response = await api.delete('/health-data');
+    return profileSchema.parse(response.data).health_cleared_at;
   },
 };
