@@ -9,17 +9,20 @@ import { colors } from '../theme/tokens';
 import { Button } from './Button';
 import { List } from './List';
 import { QueryView } from './QueryView';
+import type { SkeletonShape } from './Skeleton';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
   ref?: Ref<FlashListRef<Item>>;
   list: PagedList<Item>;
   empty: ReactNode;
+  skeleton?: SkeletonShape;
 }
 
 /** A paged list with pull to refresh. Its header stays while it loads, fails or is empty. */
 export function PagedListView<Item extends { id: string }>({
   list,
   empty,
+  skeleton = 'rows',
   ...props
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +44,7 @@ export function PagedListView<Item extends { id: string }>({
         />
       }
       ListEmptyComponent={
-        <QueryView query={list} skeleton="rows">
+        <QueryView query={list} skeleton={skeleton}>
           {() => empty}
         </QueryView>
       }

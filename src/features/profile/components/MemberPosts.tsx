@@ -26,6 +26,7 @@ export function MemberPosts({ profileId, children }: Props): ReactNode {
   return (
     <PagedListView
       list={posts}
+      skeleton="posts"
       renderItem={({ item }) => <Row post={item} />}
       ListHeaderComponent={
         <View className="gap-4 px-4 pb-3 pt-1">
