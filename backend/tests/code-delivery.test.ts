@@ -12,12 +12,17 @@ import { captureLogs } from './support/logs';
 import { withServer } from './support/server';
 
 const UNREACHABLE_NUMBER = '+919800000000';
+const UNKNOWN_ADDRESS = 'nobody@example.com';
+const { logger, logText } = captureLogs();
 const mails = [];
 const texts = [];
 
 const smtp = new SMTPServer({
   disabledCommands: ['STARTTLS', 'AUTH'],
   disableReverseLookup: true,
+  onRcptTo({ address }, _session, done) {
+    done(address === UNKNOWN_ADDRESS ? new Error(`<${address}> is unknown`) : undefined);
+  },
   async onData(stream, { envelope }, done) {
     mails.push({ to: envelope.rcptTo[0].address, source: await text(stream) });
     done();
@@ -31,7 +36,7 @@ const gateway = http.createServer(async (request, response) => {
   response.writeHead(sms.to === UNREACHABLE_NUMBER ? 503 : 202).end();
 });
 
-const adapters = { logger: captureLogs().logger };
+const adapters = { logger };
 
 beforeAll(async () => {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
@@ -62,6 +67,12 @@ test('a code that arrives by SMTP signs its reader in', async () => {
   const answer = await verifyCode(to, /(\d{6}) is your Tapri code/.exec(source)[1]);
 
   expect(answer.body).toHaveProperty('token');
+});
+
+test('an address that the mail server refuses stays out of the log', async () => {
+  await askForCode(UNKNOWN_ADDRESS).expect(502);
+
+  expect(logText()).not.toContain(UNKNOWN_ADDRESS);
 });
 
 test("a text goes to the operator's gateway with its token", async () => {

@@ -19,7 +19,12 @@ export function createSmtpMail({ url, from }: { url: string; from: string }): Ma
 
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from }).catch(hideAnswerText);
     },
   };
+}
+
+/** A mail server's refusal quotes the member's address, which must not reach the log. */
+function hideAnswerText(error: Error & { responseCode?: number }): never {
+  throw error.responseCode ? new Error(`The mail server answered ${error.responseCode}`) : error;
 }
