@@ -52,6 +52,15 @@ test('asking twice changes nothing', async () => {
   expect(await ask(asha, bilal)).toEqual(request);
 });
 
+test('the person asked twice hears of it once', async () => {
+  const { asha, bilal } = await aRequest();
+  const phone = await bilal.connect();
+
+  await ask(asha, bilal);
+
+  expect(await phone.received('friendship.changed')).toEqual([]);
+});
+
 test('two requests that cross become one friendship', async () => {
   const [asha, bilal] = [await aMember(), await aMember()];
 

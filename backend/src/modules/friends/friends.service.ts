@@ -27,13 +27,16 @@ export async function requestFriendship(me: Actor, otherId: string): Promise<Fri
   await assertAnotherMember(me, otherId);
   await assertNotBlocked(me, otherId);
 
-  await me.db
+  const asked = await me.db
     .insert(friendships)
     .values({ requester_id: me.id, addressee_id: otherId })
     .onConflictDoNothing();
-  await me.db.update(friendships).set({ status: 'accepted' }).where(eq(requester_id, otherId));
+  const accepted = await me.db
+    .update(friendships)
+    .set({ status: 'accepted' })
+    .where(eq(requester_id, otherId));
 
-  announceChange(me, otherId);
+  if (asked.rowCount || accepted.rowCount) announceChange(me, otherId);
   return firstOrNotFound(await listFriendships(me, eq(profiles.id, otherId)));
 }
 
