@@ -4,9 +4,10 @@ import { startJobs } from '../src/jobs';
 import { purgeUnusedFiles } from '../src/modules/media/media.jobs';
 import { aMember, queryAsOwner } from './support/builders';
 import { aPhoto, download, upload } from './support/files';
+import { captureLogs } from './support/logs';
 import { server, withServer } from './support/server';
 
-withServer();
+withServer({ logger: captureLogs().logger });
 
 async function aPhotoUploaded(hoursAgo) {
   const asha = await aMember();
@@ -45,6 +46,18 @@ test('a file in use stays', async () => {
   await purgeUnusedFiles(server);
 
   expect((await download(asha, file.url)).status).toBe(200);
+});
+
+test('a file that cannot be removed does not hold up the others', async () => {
+  for (const { age } of [await aPhotoUploaded(25), await aPhotoUploaded(25)]) await age();
+  jest.spyOn(server.mediaStore, 'remove').mockRejectedValueOnce(new Error('EACCES'));
+
+  await purgeUnusedFiles(server);
+
+  const left = await queryAsOwner(
+    sql`delete from attachments where purge_at <= now() returning id`,
+  );
+  expect(left).toHaveLength(1);
 });
 
 test('the job queue runs the purge', async () => {

@@ -1,5 +1,6 @@
 import { eq, lte } from 'drizzle-orm';
 
+import { describeError } from '../../config/logger';
 import type { ServerOptions } from '../../context';
 import { NOW } from '../../db/columns';
 import type { Database, Queries } from '../../db/database';
@@ -9,14 +10,17 @@ import { attachments } from './media.tables';
 
 const isDue = lte(attachments.purge_at, NOW);
 
-export async function purgeUnusedFiles({ database, mediaStore }: ServerOptions): Promise<void> {
+export async function purgeUnusedFiles(options: ServerOptions): Promise<void> {
+  const { database, mediaStore, logger } = options;
   const due = await database.asOwner.select({ id: attachments.id }).from(attachments).where(isDue);
 
   for (const { id } of due) {
     // The row goes for good only after the bytes have, so an interrupted purge is run again.
-    await database.asOwner.transaction(async db => {
-      if (await deleteUnlessUsed(db, id)) await removeBytes(mediaStore, id);
-    });
+    await database.asOwner
+      .transaction(async db => {
+        if (await deleteUnlessUsed(db, id)) await removeBytes(mediaStore, id);
+      })
+      .catch((error: unknown) => logger.error('file purge failed', describeError(error)));
   }
 }
 
