@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { tiles } from '../modules/tiles/tiles.tables';
+import { parseName } from './arguments';
 import type { WithOwner } from './withOwner';
 
 type TileRow = typeof tiles.$inferSelect;
@@ -35,7 +36,7 @@ export function tilesCommand(withOwner: WithOwner): Command {
   command
     .command('add <id>')
     .description('add a tile')
-    .requiredOption('--title <title>', 'what the tile says')
+    .requiredOption('--title <title>', 'what the tile says', parseName)
     .requiredOption('--route <route>', "a screen's name, or a mini-app's https address", parseRoute)
     .option('--icon <name>', 'a Material icon', 'apps')
     .option('--order <number>', 'lower comes first', parseOrder, 100)
