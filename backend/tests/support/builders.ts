@@ -25,6 +25,12 @@ export function verifyCode(identifier: string, code: string) {
   return anonymous().post('/auth/verify').send({ identifier, code });
 }
 
+export async function signIn(identifier: string) {
+  const { body } = await verifyCode(identifier, await requestCode(identifier));
+
+  return body;
+}
+
 /** Signed in, and still without a profile. */
 export async function aNewcomer() {
   const { token } = await startSession(server.database, aPhoneNumber());
