@@ -1,14 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import {
-  aChat,
-  aMember,
-  historyOf,
-  itemsOf,
-  requestCode,
-  twoFriends,
-  verifyCode,
-} from './support/builders';
+import { aChat, aMember, historyOf, itemsOf, signIn, twoFriends } from './support/builders';
 import { anActiveCall, anotherPhoneOf, dial, updateAfter } from './support/calls';
 import { httpWith } from './support/clients';
 import { download } from './support/files';
@@ -81,12 +73,19 @@ describe('as soon as an account is deleted', () => {
     ]);
   });
 
-  test('its friends are told, and lose it from their list', async () => {
-    const { asha, bilal, bilalPhone } = await aChat();
+  test('its friends are told', async () => {
+    const { asha, bilalPhone } = await aChat();
 
     await deleteAccount(asha);
 
     expect(await bilalPhone.received('friendship.changed')).toEqual([{ profile_id: asha.id }]);
+  });
+
+  test('its friends lose it from their list', async () => {
+    const { asha, bilal } = await twoFriends();
+
+    await deleteAccount(asha);
+
     expect(await itemsOf(bilal, '/friendships')).toEqual([]);
   });
 
@@ -162,8 +161,8 @@ describe('in a direct chat with a deleted member', () => {
   });
 
   test('the same number and handle sign up again as a stranger', async () => {
-    const { body: signIn } = await verifyCode(asha.identifier, await requestCode(asha.identifier));
-    const stranger = { http: httpWith(signIn.token) };
+    const { token } = await signIn(asha.identifier);
+    const stranger = { http: httpWith(token) };
     const fields = { display_name: 'Asha', handle: asha.handle, birth_date: asha.birth_date };
 
     const { body: profile } = await stranger.http.post('/me').send(fields).expect(200);

@@ -1,6 +1,13 @@
 import { sql } from 'drizzle-orm';
 
-import { aMember, aPhoneNumber, queryAsOwner, requestCode, verifyCode } from './support/builders';
+import {
+  aMember,
+  aPhoneNumber,
+  queryAsOwner,
+  requestCode,
+  signIn,
+  verifyCode,
+} from './support/builders';
 import { anonymous, connectWith, httpWith } from './support/clients';
 import { withServer } from './support/server';
 
@@ -12,11 +19,6 @@ function otherThan(code) {
 
 function guessWrong(identifier, code, times) {
   return Promise.all(Array.from({ length: times }, () => verifyCode(identifier, otherThan(code))));
-}
-
-async function signIn(identifier) {
-  const { body } = await verifyCode(identifier, await requestCode(identifier));
-  return body;
 }
 
 describe('signing in', () => {
@@ -133,10 +135,18 @@ describe('wrong codes', () => {
     expect((await verifyCode(number, code)).body.error.code).toBe('identifier_locked');
   });
 
-  test('a new code resets neither the count nor the lock', async () => {
+  test('a new code does not reset the count', async () => {
     const number = aPhoneNumber();
-    await guessWrong(number, await requestCode(number), 3);
-    await guessWrong(number, await requestCode(number), 2);
+    await guessWrong(number, await requestCode(number), 4);
+
+    const [fifth] = await guessWrong(number, await requestCode(number), 1);
+
+    expect(fifth.body.error.code).toBe('identifier_locked');
+  });
+
+  test('a new code does not lift the lock', async () => {
+    const number = aPhoneNumber();
+    await guessWrong(number, await requestCode(number), 5);
 
     expect((await signIn(number)).error.code).toBe('identifier_locked');
   });

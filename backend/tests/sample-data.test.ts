@@ -1,16 +1,15 @@
 import { loadSampleDataOnce } from '../dev/sample';
 import { TEST_LOGINS } from '../dev/testLogins';
-import { itemsOf, requestCode, verifyCode } from './support/builders';
+import { itemsOf, signIn } from './support/builders';
 import { httpWith } from './support/clients';
 import { server, withServer } from './support/server';
 
 withServer({ prepare: loadSampleDataOnce });
 
 async function signInAsAarav() {
-  const { identifier } = TEST_LOGINS.aarav;
-  const { body } = await verifyCode(identifier, await requestCode(identifier));
+  const { token } = await signIn(TEST_LOGINS.aarav.identifier);
 
-  return { http: httpWith(body.token) };
+  return { http: httpWith(token) };
 }
 
 test.each(['/conversations', '/posts?kind=moment', '/posts?kind=clip', '/prices?q=earbuds'])(

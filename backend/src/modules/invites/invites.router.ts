@@ -7,10 +7,7 @@ export function invitePageRouter(): Router {
     const { data: id } = idSchema.safeParse(request.params.id);
 
     if (id) response.send(invitePage(id));
-    else
-      response
-        .status(404)
-        .send(page('This link is incomplete', '<p>Ask your friend to send it again.</p>'));
+    else response.status(404).send(damagedLinkPage());
   });
 }
 
@@ -20,6 +17,10 @@ function invitePage(profileId: string): string {
     `<a href="${appLinkTo(profileId)}">Open in Tapri</a>
     <p class="hint">New here? Install Tapri, then open this link again.</p>`,
   );
+}
+
+function damagedLinkPage(): string {
+  return page('This link is incomplete', '<p>Ask your friend to send it again.</p>');
 }
 
 function page(title: string, content: string): string {
