@@ -1,9 +1,9 @@
 export { DirectChatRows } from './components/ChatActionRows';
 export { ChatsProvider } from './components/ChatsProvider';
-export { useUnreadChatCount } from './hooks/useChatList';
-export { useSendTo } from './hooks/useSendTo';
+export { useUnreadChatCount } from './hooks/list/useChatList';
+export { useSendTo } from './hooks/composer/useSendTo';
 export { useServerClock } from './hooks/useServerClock';
-export { useOpenDirectChat } from './hooks/useStartChat';
+export { useOpenDirectChat } from './hooks/list/useStartChat';
 export { chatsEn } from './locales/en';
 export { chatsHi } from './locales/hi';
 export { AddMembersScreen } from './screens/AddMembersScreen';

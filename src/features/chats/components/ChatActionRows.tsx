@@ -4,8 +4,8 @@ import { Icon } from '@shared/components/Icon';
 import { ListRow } from '@shared/components/ListRow';
 import { RowGroup } from '@shared/components/RowGroup';
 
-import { useChatActions } from '../hooks/useChatActions';
-import { useChatList } from '../hooks/useChatList';
+import { useChatActions } from '../hooks/list/useChatActions';
+import { useChatList } from '../hooks/list/useChatList';
 import { memberOf, type Chat } from '../store/chat';
 
 export function ChatActionRows({ chat }: { chat: Chat }): ReactNode {

@@ -18,7 +18,7 @@ export function ChatScreenFrame({ chatId, children }: Props): ReactNode {
   const { t } = useTranslation();
   const chat = useChat(chatId);
 
-  if (chat) return <Screen key={chat.id}>{children(chat)}</Screen>;
+  if (chat) return <Screen>{children(chat)}</Screen>;
 
   return (
     <Screen>

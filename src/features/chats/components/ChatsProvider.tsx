@@ -7,8 +7,8 @@ import { useRefetchOn } from '@shared/session/useRefetchOn';
 import { useSession } from '@shared/session/useSession';
 
 import { createChatEngine, type ChatEngine } from '../engine/chatEngine';
+import { STARS_KEY } from '../hooks/message/useStars';
 import { ChatEngineContext } from '../hooks/useChatEngine';
-import { STARS_KEY } from '../hooks/useStars';
 
 /** Runs the chat engine for the session, and shows its children once the saved chats are in. */
 export function ChatsProvider({ children }: { children: ReactNode }): ReactNode {

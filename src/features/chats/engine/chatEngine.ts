@@ -6,7 +6,7 @@ import { createScope } from '@shared/utils/scope';
 
 import { chatService } from '../services/chatService';
 import { memberOf } from '../store/chat';
-import { createChatStore, updateChat, type ChatStore } from '../store/chatStore';
+import { createChatStore, throttled, updateChat, type ChatStore } from '../store/chatStore';
 import { keepCacheCurrent, restoreCache } from './cache';
 import { createCatchUp, type CatchUp } from './catchUp';
 import type { EngineContext } from './context';
@@ -18,9 +18,13 @@ import { followPresence } from './presence';
 import { reportReceipts } from './receipts';
 import { followTyping } from './typing';
 
+const RENDER_INTERVAL_MS = 50;
+
 /** Keeps the phone's chats equal to the server's. Screens read its store and call its methods. */
 export interface ChatEngine {
   store: ChatStore;
+  /** What screens subscribe to, so that a burst of messages shares a few renders. */
+  screenStore: ChatStore;
   outbox: Pick<Outbox, 'add' | 'retry' | 'discard'>;
   catchUp: CatchUp['now'];
   history: History;
@@ -67,6 +71,7 @@ export function createChatEngine(session: Session, { lifecycle, files }: Device)
 
   return {
     store,
+    screenStore: throttled(store, RENDER_INTERVAL_MS),
     outbox,
     catchUp: catchUp.now,
     history: createHistory(context),

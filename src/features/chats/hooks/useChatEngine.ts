@@ -15,5 +15,5 @@ export function useChatEngine(): ChatEngine {
 
 /** Renders again only when the selection, or one of its own entries, changes. */
 export function useChatState<Selected>(select: (state: ChatState) => Selected): Selected {
-  return useStore(useChatEngine().store, useShallow(select));
+  return useStore(useChatEngine().screenStore, useShallow(select));
 }

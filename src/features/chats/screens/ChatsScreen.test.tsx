@@ -1,10 +1,51 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { BILAL, ME } from '@test/builders';
-import { renderScreen, tap } from '@test/render';
-import { aServer } from '@test/server';
+import { ApiError } from '@shared/services/apiError';
+import { aPerson, BILAL, ME } from '@test/builders';
+import { fillIn, renderScreen, renderSignedIn, tap, wait } from '@test/render';
+import { aList, aServer } from '@test/server';
 
 import { ChatsScreen } from './ChatsScreen';
+
+const ZOYA = aPerson('ज़ोया');
+
+/** Newest first: Bilal's chat, which is unread, then the group, then Zoya's chat. */
+function aServerWithChats() {
+  const server = aServer({ 'GET /messages/search': aList() });
+  const withZoya = server.addChat(ZOYA);
+
+  withZoya.write(ME, 'ok');
+  jest.advanceTimersByTime(1000);
+  server.addChat([BILAL, ZOYA], { kind: 'group', title: 'Goa Plan' }).write(ME, 'bus');
+  jest.advanceTimersByTime(1000);
+  const unread = server
+    .addChat(BILAL)
+    .write(BILAL, 'I was thinking that after the lab we could all get chai');
+
+  return { server, withZoya, unread };
+}
+
+async function onTheList() {
+  const chats = aServerWithChats();
+
+  return { ...chats, ...(await renderScreen(ChatsScreen, chats)) };
+}
+
+async function inTheApp() {
+  await renderSignedIn(aServerWithChats());
+  await tap(/Chats/, 'tab');
+}
+
+function listedNames() {
+  return screen.queryAllByText(/^(Bilal Khan|Goa Plan|ज़ोया)$/).map(name => name.props.children);
+}
+
+async function choose(action, name) {
+  fireEvent(screen.getByText(name), 'longPress');
+  await wait();
+  await tap(action);
+  await wait();
+}
 
 test('with no chats the screen offers to start one', async () => {
   const { navigations } = await renderScreen(ChatsScreen);
@@ -25,4 +66,120 @@ test('a chat that is read on another device loses its badge', async () => {
   act(() => server.socket.push('receipt', { conversation_id, revision: 2, ...marks }));
 
   expect(badge).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['Unread', ['Bilal Khan']],
+  ['Groups', ['Goa Plan']],
+])('the %s filter leaves %s', async (filter, names) => {
+  await onTheList();
+
+  await tap(filter, 'radio');
+
+  expect(listedNames()).toEqual(names);
+});
+
+test('a pin made offline shows at once', async () => {
+  const { server } = await onTheList();
+  server.goDown();
+
+  await choose('Pin chat', ZOYA.display_name);
+
+  expect(screen.getByLabelText('Pinned')).toBeVisible();
+});
+
+test('a pin made offline reaches the server later', async () => {
+  const { server, withZoya } = await onTheList();
+  server.goDown();
+  await choose('Pin chat', ZOYA.display_name);
+
+  server.comeBack();
+  await wait();
+
+  expect(withZoya.conversation.preferences.pinned).toBe(true);
+});
+
+test('a refused change is rolled back', async () => {
+  const { server } = await onTheList();
+  server.socket.handlers['conversation.arrange'] = () => Promise.reject(new ApiError('not_found'));
+
+  await choose('Archive chat', 'Goa Plan');
+
+  expect(listedNames()).toContain('Goa Plan');
+});
+
+test('an archived chat leaves the list', async () => {
+  await onTheList();
+
+  await choose('Archive chat', 'Goa Plan');
+
+  expect(listedNames()).not.toContain('Goa Plan');
+});
+
+test('an archived chat is found under Archived', async () => {
+  await inTheApp();
+  await choose('Archive chat', 'Goa Plan');
+
+  await tap('Archived');
+
+  expect(listedNames()).toEqual(['Goa Plan']);
+});
+
+test("a muted chat keeps its own count and leaves the tab's", async () => {
+  await inTheApp();
+  const tabBadge = screen.getByLabelText('1');
+
+  await choose('Mute chat', 'Bilal Khan');
+
+  expect(screen.getByLabelText('1 unread')).toBeVisible();
+  expect(tabBadge).not.toBeOnTheScreen();
+});
+
+test('a draft shows in place of the last message', async () => {
+  await inTheApp();
+  await tap(/Goa Plan/);
+
+  await fillIn('Message', 'or train');
+  await tap('Back');
+
+  expect(screen.getByRole('button', { name: /Goa Plan/ })).toHaveTextContent(/Draft:or train/);
+});
+
+describe('search', () => {
+  test.each([
+    ['PLA', ['Goa Plan']],
+    ['khan bil', ['Bilal Khan']],
+    ['जो', ['ज़ोया']],
+    ['lan', []],
+  ])('"%s" finds the chats %s, also offline', async (typed, names) => {
+    const { server } = await onTheList();
+    server.goDown();
+
+    await fillIn('Search chats and messages', typed);
+
+    expect(listedNames()).toEqual(names);
+  });
+
+  test('a found message shows from near the match, and leads to its place', async () => {
+    const { server, unread, navigations } = await onTheList();
+    server.routes['GET /messages/search'] = ({ q }) => aList(q === 'chai' ? [unread] : []);
+
+    await fillIn('Search chats and messages', 'chai');
+    await tap(/…we could all get chai/);
+
+    expect(navigations).toMatchObject([{ name: 'Conversation', params: { messageId: unread.id } }]);
+  });
+
+  test('a found message that is then deleted goes', async () => {
+    const { server, withZoya } = await onTheList();
+    server.routes['GET /messages/search'] = () =>
+      aList(withZoya.messages.filter(({ body }) => body));
+    await fillIn('Search chats and messages', 'ok');
+    const result = screen.getByText('You: ok');
+
+    withZoya.change(withZoya.messages[0], { body: null, deleted_for_all: true });
+    await wait();
+
+    expect(result).not.toBeOnTheScreen();
+  });
 });

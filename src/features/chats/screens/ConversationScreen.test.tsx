@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@shared/services/apiError';
 import { BILAL } from '@test/builders';
+import { CHITRA, hold } from '@test/chats';
 import { fillIn, renderScreen, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
@@ -67,6 +68,32 @@ test('typed text is still there after a restart', async () => {
   await show(device);
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('half a thought');
+});
+
+test('leaving the app saves the draft at once', async () => {
+  const { chat, show } = aChatWithBilal();
+  const { device } = await show();
+  await fillIn('Message', 'half a thought');
+
+  act(() => device.lifecycle.setState({ isInFront: false }));
+  await wait(0);
+
+  expect(await device.storage.getItem(`chat:${chat.id}`)).toContain('half a thought');
+});
+
+test('a reply does not follow the screen to another chat', async () => {
+  const { server, chat } = aChatWithBilal();
+  const other = server.addChat(CHITRA);
+  chat.write(BILAL, 'secret');
+  const Watched = jest.fn(ConversationScreen);
+  await renderScreen(Watched, { server, params: { conversationId: chat.id } });
+  await hold('secret');
+  await tap('Reply');
+
+  act(() => Watched.mock.lastCall[0].navigation.setParams({ conversationId: other.id }));
+  await wait();
+
+  expect(screen.queryAllByText('secret')).toEqual([]);
 });
 
 test('a blocked person has Unblock in place of the composer', async () => {

@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
 
-import type { ScreenProps } from '@shared/navigation/routes';
+import type { Routes, ScreenProps } from '@shared/navigation/routes';
 
 import { ChatScreenFrame } from '../components/ChatScreenFrame';
 import { ConversationBody } from '../components/conversation/ConversationBody';
 import { ConversationFooter } from '../components/conversation/ConversationFooter';
 import { ConversationHeader } from '../components/conversation/ConversationHeader';
 import { VoicePlayback } from '../components/voice/VoicePlayback';
-import { ConversationContext, useConversation } from '../hooks/useConversation';
-import { useOpenChat } from '../hooks/useOpenChat';
+import { ConversationContext, useConversation } from '../hooks/conversation/useConversation';
+import { useOpenChat } from '../hooks/conversation/useOpenChat';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
-  const { conversationId, messageId } = route.params;
+  // A notification can send this screen to another chat, which must inherit nothing.
+  return <Conversation key={route.params.conversationId} {...route.params} />;
+}
+
+function Conversation({ conversationId, messageId }: Routes['Conversation']): ReactNode {
   const { target, anchor, controls } = useConversation(conversationId, messageId);
 
   useOpenChat(conversationId);

@@ -9,7 +9,7 @@ import { ListRow } from '@shared/components/ListRow';
 import { Screen } from '@shared/components/Screen';
 import type { ScreenProps } from '@shared/navigation/routes';
 
-import { useOpenDirectChat } from '../hooks/useStartChat';
+import { useOpenDirectChat } from '../hooks/list/useStartChat';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactNode {
   const { t } = useTranslation();

@@ -4,16 +4,18 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { v4 as randomUuid } from 'uuid';
 
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
 import { FormField } from '@shared/components/FormField';
 import { Header } from '@shared/components/Header';
 import { Screen } from '@shared/components/Screen';
+import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
 import { useSession } from '@shared/session/useSession';
 
 import { FriendPicker } from '../components/group/FriendPicker';
-import { useStartChat } from '../hooks/useStartChat';
+import { useStartChat } from '../hooks/list/useStartChat';
 
 export function NewGroupScreen(): ReactNode {
   const { t } = useTranslation();
@@ -22,8 +24,13 @@ export function NewGroupScreen(): ReactNode {
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const form = useForm({ resolver: zodResolver(groupTitleSchema), defaultValues: { title: '' } });
 
+  // A second try, after an answer that was lost, then finds the first group.
+  const [id] = useState(() => randomUuid());
+
+  useDiscardGuard((form.formState.isDirty || pickedIds.length > 0) && !isStarting);
+
   const create = form.handleSubmit(({ title }) =>
-    start({ kind: 'group', title, member_ids: pickedIds }),
+    start({ kind: 'group', id, title, member_ids: pickedIds }),
   );
 
   return (

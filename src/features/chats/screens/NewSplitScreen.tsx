@@ -15,9 +15,9 @@ import type { ScreenProps } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
 import { ChatScreenFrame } from '../components/ChatScreenFrame';
-import { useSplitForm } from '../hooks/useSplitForm';
-import { formatPaise } from '../splits';
+import { useSplitForm } from '../hooks/composer/useSplitForm';
 import type { Chat } from '../store/chat';
+import { formatPaise } from '../store/splits';
 
 export function NewSplitScreen({ route }: ScreenProps<'NewSplit'>): ReactNode {
   const { conversationId, title = '' } = route.params;

@@ -8,16 +8,19 @@ import { Header } from '@shared/components/Header';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import type { LocalFile } from '@shared/device/media';
+import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { ComposerBar } from '../components/composer/ComposerBar';
-import { useSendFiles } from '../hooks/useSendFiles';
+import { useSendFiles } from '../hooks/composer/useSendFiles';
 
 export function SendFilesScreen({ route }: ScreenProps<'SendFiles'>): ReactNode {
   const { t } = useTranslation();
   const { files } = route.params;
   const send = useSendFiles(route.params);
   const [caption, setCaption] = useState('');
+
+  useLeaveWhenSaved({ isStarted: caption.trim() !== '', isSaved: send.isSuccess });
 
   return (
     <Screen>
@@ -37,7 +40,11 @@ export function SendFilesScreen({ route }: ScreenProps<'SendFiles'>): ReactNode 
           label={t('chats.caption')}
           value={caption}
           onChangeText={setCaption}
-          button={{ icon: 'send', label: t('chats.send'), isBusy: send.isPending }}
+          button={{
+            icon: 'send',
+            label: t('chats.send'),
+            isBusy: send.isPending || send.isSuccess,
+          }}
           onSubmit={send.mutate}
         />
       </Footer>

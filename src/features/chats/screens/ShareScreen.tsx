@@ -18,8 +18,8 @@ import { SearchField } from '@shared/components/SearchField';
 import { useToast } from '@shared/components/Toast';
 import type { ScreenProps } from '@shared/navigation/routes';
 
-import { useDestinations, type Destination } from '../hooks/useDestinations';
-import { useSendTo } from '../hooks/useSendTo';
+import { useDestinations, type Destination } from '../hooks/composer/useDestinations';
+import { useSendTo } from '../hooks/composer/useSendTo';
 import { toForward } from '../store/outgoing';
 
 const MAX_CHATS = 5;

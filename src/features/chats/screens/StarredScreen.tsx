@@ -7,7 +7,7 @@ import { PagedListView } from '@shared/components/PagedListView';
 import { Screen } from '@shared/components/Screen';
 
 import { MessageLink } from '../components/list/MessageLink';
-import { useStarredMessages } from '../hooks/useFoundMessages';
+import { useStarredMessages } from '../hooks/list/useFoundMessages';
 
 export function StarredScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import type { Presence } from '@tapri/contract';
+import { throttle } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Chat } from './chat';
@@ -36,6 +37,14 @@ export function createChatStore(): ChatStore {
     presence: {},
     typing: {},
   }));
+}
+
+/** The same store, but its listeners hear of a burst of changes only once in each interval. */
+export function throttled(store: ChatStore, intervalMs: number): ChatStore {
+  const echo = createStore(store.getState);
+  store.subscribe(throttle(() => echo.setState(store.getState()), intervalMs));
+
+  return { ...store, subscribe: echo.subscribe };
 }
 
 export function updateChat(store: ChatStore, id: string, update: (chat: Chat) => Chat): void {

@@ -4,11 +4,12 @@ import type { TextInput } from 'react-native';
 
 import { useVoiceRecorder } from '@features/media';
 import { IconButton } from '@shared/components/IconButton';
+import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
 
-import { useAttachMenu } from '../../hooks/useAttachMenu';
+import { useAttachMenu } from '../../hooks/composer/useAttachMenu';
+import { useDraft } from '../../hooks/composer/useDraft';
+import { useConversationControls } from '../../hooks/conversation/useConversation';
 import { useChatEngine } from '../../hooks/useChatEngine';
-import { useConversationControls } from '../../hooks/useConversation';
-import { useDraft } from '../../hooks/useDraft';
 import { ComposerBar } from './ComposerBar';
 import { RecordButton } from './RecordButton';
 import { RecordingPill } from './RecordingPill';
@@ -28,6 +29,7 @@ export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: st
   });
   const isWriting = recorder.phase === 'idle';
 
+  useDiscardGuard(!isWriting);
   useEffect(() => {
     if (replyToId) input.current?.focus();
   }, [replyToId]);
@@ -48,7 +50,8 @@ export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: st
         isWriting && <IconButton icon="add" label={t('chats.attach')} onPress={attach.open} />
       }
       trailing={
-        isWriting && (
+        isWriting &&
+        text === '' && (
           <IconButton icon="photo-camera" label={t('chats.camera')} onPress={attach.takePhoto} />
         )
       }

@@ -2,8 +2,10 @@ import type { Message } from '@tapri/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
+
+import { useConversationControls } from '../../hooks/conversation/useConversation';
 import { useChatEngine } from '../../hooks/useChatEngine';
-import { useConversationControls } from '../../hooks/useConversation';
 import { ComposerBar } from './ComposerBar';
 
 export function Editor({ message }: { message: Message }): ReactNode {
@@ -11,6 +13,8 @@ export function Editor({ message }: { message: Message }): ReactNode {
   const { outbox } = useChatEngine();
   const { clearTarget } = useConversationControls();
   const [text, setText] = useState(message.body ?? '');
+
+  useDiscardGuard(text !== message.body);
 
   function save(body: string): void {
     if (body !== message.body)

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
 import { IconButton } from '@shared/components/IconButton';
 
-import { useConversationControls, type Target } from '../../hooks/useConversation';
+import { useConversationControls, type Target } from '../../hooks/conversation/useConversation';
 import { Quote } from '../message/Quote';
 
 /** Shows which message is being replied to or edited. */

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,8 +6,8 @@ import { EmptyState } from '@shared/components/EmptyState';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { useSession } from '@shared/session/useSession';
 
+import type { Anchor } from '../../hooks/conversation/useConversation';
 import { useChatState } from '../../hooks/useChatEngine';
-import type { Anchor } from '../../hooks/useConversation';
 import { transcriptOf, type Chat } from '../../store/chat';
 import { firstUnreadOf } from '../../store/marks';
 import { unsentMessagesIn } from '../../store/outgoing';
@@ -19,17 +19,14 @@ interface Props {
   anchor: Anchor | null;
 }
 
-export function ConversationBody({ chat, anchor: latestAnchor }: Props): ReactNode {
+export function ConversationBody({ chat, anchor }: Props): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useSession();
+  const transcript = useShallow(transcriptOf)(chat);
+  const unsent = useChatState(state => unsentMessagesIn(state.outbox, chat.id));
 
   // Opening the chat reads it, so the divider's place is taken once, before that.
   const [firstUnreadId] = useState(() => firstUnreadOf(chat, memberId)?.id);
-
-  // Deferred, so that a burst of messages shares a few renders and never holds up typing.
-  const transcript = useDeferredValue(useShallow(transcriptOf)(chat));
-  const unsent = useDeferredValue(useChatState(state => unsentMessagesIn(state.outbox, chat.id)));
-  const anchor = useDeferredValue(latestAnchor);
 
   const rows = useMemo(
     () => toRows(transcript, unsent, { memberId, firstUnreadId }),

@@ -6,8 +6,8 @@ import { FriendshipButtons, useRelation } from '@features/friends';
 import { Footer } from '@shared/components/Footer';
 import { Text } from '@shared/components/Text';
 
+import type { Target } from '../../hooks/conversation/useConversation';
 import { useChatFace } from '../../hooks/useChatFace';
-import type { Target } from '../../hooks/useConversation';
 import type { Chat } from '../../store/chat';
 import { Composer } from '../composer/Composer';
 import { Editor } from '../composer/Editor';

@@ -13,7 +13,7 @@ import { Text } from '@shared/components/Text';
 import { useDates } from '@shared/i18n/useDates';
 import { colors } from '@shared/theme/tokens';
 
-import { useSummary } from '../../hooks/useSummary';
+import { useSummary } from '../../hooks/message/useSummary';
 import type { Row } from '../../store/rows';
 import { MessageRow } from '../message/MessageRow';
 import { OutgoingRow } from '../message/OutgoingRow';

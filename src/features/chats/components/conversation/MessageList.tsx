@@ -1,14 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { IconButton } from '@shared/components/IconButton';
 import { shadows } from '@shared/theme/tokens';
 
+import { useConversationControls, type Anchor } from '../../hooks/conversation/useConversation';
+import { useHistoryPaging } from '../../hooks/conversation/useHistoryPaging';
 import { useChatEngine } from '../../hooks/useChatEngine';
-import { useConversationControls, type Anchor } from '../../hooks/useConversation';
-import { useHistoryPaging } from '../../hooks/useHistoryPaging';
 import type { Transcript } from '../../store/chat';
 import type { ChatState } from '../../store/chatStore';
 import { unsentMessagesIn } from '../../store/outgoing';
@@ -36,6 +36,7 @@ export const MessageList = memo(function MessageList({
   const { jumpToNewest } = useConversationControls();
   const { older, newer } = useHistoryPaging(transcript, rows.length);
   const list = useRef<FlashListRef<Row>>(null);
+  const height = useRef(0);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const isAway = isScrolledBack || newer.hasMore;
 
@@ -53,8 +54,14 @@ export const MessageList = memo(function MessageList({
     setIsScrolledBack(lastVisible < rows.length - 1);
   }
 
+  // The keyboard and a growing composer take room from below, where the newest message is.
+  function stayAtEnd({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < height.current && !isAway) list.current?.scrollToEnd({ animated: false });
+    height.current = layout.height;
+  }
+
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={stayAtEnd}>
       <FlashList
         ref={list}
         data={rows}

@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@shared/components/Button';
 import { colors } from '@shared/theme/tokens';
 
-import type { Paging } from '../../hooks/useHistoryPaging';
+import type { Paging } from '../../hooks/conversation/useHistoryPaging';
 
 /** Keeps its height when it is empty, so that the last page does not shift the list. */
 export function PagingStatus({ hasMore, hasFailed, load }: Paging): ReactNode {

@@ -6,8 +6,8 @@ import { EmptyState } from '@shared/components/EmptyState';
 import { PagedListView } from '@shared/components/PagedListView';
 import { useAppNavigation } from '@shared/navigation/routes';
 
-import { useSharedFiles } from '../../hooks/useFoundMessages';
-import { MessageFile } from '../message/MessageFile';
+import { useSharedFiles } from '../../hooks/list/useFoundMessages';
+import { MessageFile } from './MessageFile';
 import { PictureTile } from './PictureTile';
 
 const LOOKS = {

@@ -5,9 +5,10 @@ import { View } from 'react-native';
 
 import { formatDuration } from '@features/media';
 import { Icon } from '@shared/components/Icon';
-import { RemoteImage } from '@shared/components/RemoteImage';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+
+import { Photo } from './Photo';
 
 /** A video shows no frame here, because a grid holds more of them than a phone has decoders. */
 export function PictureTile({
@@ -27,7 +28,7 @@ export function PictureTile({
     >
       <View className="flex-1 items-center justify-center gap-1 overflow-hidden rounded-xl bg-raised">
         {file.kind === 'image' ? (
-          <RemoteImage url={file.url} />
+          <Photo url={file.url} />
         ) : (
           <>
             <Icon name="play-circle" size={32} color="accent" />

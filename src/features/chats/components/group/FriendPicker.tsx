@@ -1,5 +1,5 @@
 import { MAX_GROUP_MEMBERS } from '@tapri/contract';
-import { xor } from 'es-toolkit';
+import { union, xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { FriendList } from '@features/friends';
@@ -20,7 +20,7 @@ export function FriendPicker({ pickedIds, memberIds, onChange }: Props): ReactNo
   function toggle(id: string): void {
     const ids = xor(pickedIds, [id]);
 
-    if (memberIds.length + ids.length > MAX_GROUP_MEMBERS) toast.showError('group_full');
+    if (union(memberIds, ids).length > MAX_GROUP_MEMBERS) toast.showError('group_full');
     else onChange(ids);
   }
 

@@ -9,6 +9,7 @@ import { Avatar } from '@shared/components/Avatar';
 import { Button } from '@shared/components/Button';
 import { FormField } from '@shared/components/FormField';
 import { Text } from '@shared/components/Text';
+import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
 
 import { useChatFace } from '../../hooks/useChatFace';
 import { useGroupChange } from '../../hooks/useGroupChange';
@@ -48,6 +49,8 @@ function RenameForm({ group, onDone }: { group: Chat; onDone: () => void }): Rea
     resolver: zodResolver(groupTitleSchema),
     defaultValues: { title: group.title ?? '' },
   });
+
+  useDiscardGuard(form.formState.isDirty);
 
   const save = form.handleSubmit(({ title }) =>
     change.mutate(api => groupService.rename(api, group.id, title), { onSuccess: onDone }),

@@ -8,7 +8,7 @@ import { ListRow } from '@shared/components/ListRow';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
-import { useChatList } from '../../hooks/useChatList';
+import { useChatList } from '../../hooks/list/useChatList';
 import { unreadCountOf } from '../../store/marks';
 
 /** The way to the archived chats, while there are any. */

@@ -6,7 +6,7 @@ import { List } from '@shared/components/List';
 import { QueryView } from '@shared/components/QueryView';
 import { useAppNavigation } from '@shared/navigation/routes';
 
-import { useChatList } from '../../hooks/useChatList';
+import { useChatList } from '../../hooks/list/useChatList';
 import type { ChatView } from '../../store/chatList';
 import { ChatRow } from './ChatRow';
 

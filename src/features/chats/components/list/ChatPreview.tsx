@@ -6,10 +6,10 @@ import { Text } from '@shared/components/Text';
 import { useSession } from '@shared/session/useSession';
 import { firstNameOf } from '@shared/utils/names';
 
+import { summaryOfUnsent, useSummary } from '../../hooks/message/useSummary';
 import { useChat } from '../../hooks/useChat';
 import { useChatState } from '../../hooks/useChatEngine';
 import { useMemberName } from '../../hooks/useMemberName';
-import { summaryOf, useSummary, voiceSummary } from '../../hooks/useSummary';
 import { lastMessageOf, type Chat } from '../../store/chat';
 import { tickOf } from '../../store/marks';
 import { hasContent } from '../../store/messageActions';
@@ -36,17 +36,8 @@ export function ChatPreview({ chatId }: { chatId: string }): ReactNode {
   }
 
   if (unsent) {
-    const { content, file, original } = unsent;
-    const summary = file?.waveform
-      ? voiceSummary(t, file)
-      : summaryOf(t, {
-          ...content,
-          body: content.body || file?.name,
-          attachment: original?.attachment,
-        });
-
     return (
-      <SummaryLine {...summary}>
+      <SummaryLine {...summaryOfUnsent(t, unsent)}>
         <TickIcon tick={unsent.failure ? 'failed' : 'pending'} />
       </SummaryLine>
     );

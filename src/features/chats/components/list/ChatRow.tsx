@@ -12,7 +12,7 @@ import { useDates } from '@shared/i18n/useDates';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
-import { useChatActions } from '../../hooks/useChatActions';
+import { useChatActions } from '../../hooks/list/useChatActions';
 import { useChatState } from '../../hooks/useChatEngine';
 import { useChatFace } from '../../hooks/useChatFace';
 import type { Chat } from '../../store/chat';

@@ -8,10 +8,10 @@ import { useDates } from '@shared/i18n/useDates';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { firstNameOf } from '@shared/utils/names';
 
+import { useSummary } from '../../hooks/message/useSummary';
 import { useChatState } from '../../hooks/useChatEngine';
 import { useChatFace } from '../../hooks/useChatFace';
 import { useMemberName } from '../../hooks/useMemberName';
-import { useSummary } from '../../hooks/useSummary';
 import type { Chat } from '../../store/chat';
 import { SummaryLine } from '../message/SummaryLine';
 

@@ -7,8 +7,8 @@ import { Text } from '@shared/components/Text';
 import { useDebounced } from '@shared/hooks/useDebounced';
 import { useSession } from '@shared/session/useSession';
 
+import { useMessageSearch } from '../../hooks/list/useFoundMessages';
 import { useChatState } from '../../hooks/useChatEngine';
-import { useMessageSearch } from '../../hooks/useFoundMessages';
 import { chatsNamed } from '../../store/chatList';
 import { fromFirstMatch } from '../../store/words';
 import { ChatRow } from './ChatRow';

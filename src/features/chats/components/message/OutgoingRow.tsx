@@ -13,14 +13,14 @@ import { useErrorText } from '@shared/i18n/useErrorText';
 
 import { useChatEngine, useChatState } from '../../hooks/useChatEngine';
 import type { OutgoingMessage } from '../../store/outgoing';
+import { MessageCard } from '../cards/MessageCard';
+import { isPicture, MessageFile } from '../files/MessageFile';
+import { PictureFrame } from '../files/PictureFrame';
+import { UnsentFile } from '../files/UnsentFile';
 import { Bubble } from './Bubble';
 import { ForwardedLabel } from './ForwardedLabel';
-import { MessageCard } from './MessageCard';
-import { isPicture, MessageFile } from './MessageFile';
-import { PictureFrame } from './PictureFrame';
 import { Quote } from './Quote';
 import { Stamp } from './Stamp';
-import { UnsentFile } from './UnsentFile';
 
 interface Props {
   outgoing: OutgoingMessage;

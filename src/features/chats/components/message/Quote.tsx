@@ -7,9 +7,9 @@ import { Touchable } from '@shared/components/Touchable';
 import { tintFor } from '@shared/theme/tints';
 import { colors, type Color } from '@shared/theme/tokens';
 
-import { useConversationControls } from '../../hooks/useConversation';
-import { useQuoted } from '../../hooks/useQuoted';
-import { useSummary } from '../../hooks/useSummary';
+import { useConversationControls } from '../../hooks/conversation/useConversation';
+import { useQuoted } from '../../hooks/message/useQuoted';
+import { useSummary } from '../../hooks/message/useSummary';
 import { SenderName } from './SenderName';
 import { SummaryLine } from './SummaryLine';
 

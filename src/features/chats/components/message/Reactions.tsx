@@ -10,8 +10,8 @@ import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useSession } from '@shared/session/useSession';
 
+import { useRespond } from '../../hooks/message/useRespond';
 import { useMemberName } from '../../hooks/useMemberName';
-import { useRespond } from '../../hooks/useRespond';
 
 const MAX_ON_PILL = 4;
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 
-import type { Summary } from '../../hooks/useSummary';
+import type { Summary } from '../../hooks/message/useSummary';
 
 interface Props extends Summary {
   lines?: number;

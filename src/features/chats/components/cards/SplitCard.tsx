@@ -1,0 +1,77 @@
+import type { Message, Share, Split } from '@tapri/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BubbleCard } from '@shared/components/BubbleCard';
+import { Icon } from '@shared/components/Icon';
+import { Text } from '@shared/components/Text';
+import { useSession } from '@shared/session/useSession';
+
+import { useMemberName } from '../../hooks/useMemberName';
+import { responseOf } from '../../store/responses';
+import { formatPaise, formatTotal } from '../../store/splits';
+import { PayButtons } from './PayButtons';
+
+interface Props {
+  chatId: string;
+  split: Split;
+  /** Missing while the split is in the outbox. */
+  message?: Message;
+  onLongPress?: () => void;
+}
+
+export function SplitCard({ chatId, split, message, onLongPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const payeeId = message?.sender_id ?? memberId;
+  const detail = t('chats.split.ways', {
+    count: split.shares.length,
+    amount: formatTotal(split),
+  });
+
+  function isPaid({ profile_id }: Share): boolean {
+    return profile_id === payeeId || responseOf(message ?? {}, profile_id).paid;
+  }
+
+  return (
+    <BubbleCard icon="currency-rupee" color="success" title={split.title} detail={detail}>
+      {split.shares.map(share => (
+        <ShareLine key={share.profile_id} chatId={chatId} share={share} isPaid={isPaid(share)} />
+      ))}
+      {message && <PayButtons message={message} split={split} onLongPress={onLongPress} />}
+      <View>
+        <Text variant="badge">{t('chats.split.payTo', { upiId: split.upi_id })}</Text>
+        <Text variant="caption" color="secondary">
+          {t('chats.split.noMoneyMoved')}
+        </Text>
+      </View>
+    </BubbleCard>
+  );
+}
+
+interface LineProps {
+  chatId: string;
+  share: Share;
+  isPaid: boolean;
+}
+
+function ShareLine({ chatId, share, isPaid }: LineProps): ReactNode {
+  const { t } = useTranslation();
+  const name = useMemberName(chatId, share.profile_id);
+
+  return (
+    <View accessible className="flex-row items-center gap-2">
+      <Icon
+        name={isPaid ? 'check-circle' : 'schedule'}
+        size={18}
+        color={isPaid ? 'success' : 'secondary'}
+        label={t(isPaid ? 'chats.split.paid' : 'chats.split.unpaid')}
+      />
+      <Text variant="detail" numberOfLines={1} className="flex-1">
+        {name}
+      </Text>
+      <Text variant="label">{formatPaise(share.paise)}</Text>
+    </View>
+  );
+}

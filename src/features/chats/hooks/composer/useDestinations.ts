@@ -1,0 +1,34 @@
+import type { PublicProfile } from '@tapri/contract';
+
+import { useCircle } from '@features/friends';
+
+import { useChatList } from '../list/useChatList';
+import type { Recipient } from './useSendTo';
+
+export interface Destination extends Pick<PublicProfile, 'id' | 'display_name'> {
+  handle?: string;
+  to: Recipient;
+}
+
+interface Destinations {
+  data: Destination[] | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** The member's groups and friends that match a search. */
+export function useDestinations(typed: string): Destinations {
+  const { data: chats = [] } = useChatList();
+  const { data: friends, error, refetch } = useCircle('friend');
+
+  const groups = chats
+    .filter(chat => chat.kind === 'group')
+    .map(({ id, title }): Destination => ({ id, display_name: title ?? '', to: { chatId: id } }));
+  const people = friends?.map(friend => ({ ...friend, to: { friendId: friend.id } }));
+
+  function matches({ display_name, handle = '' }: Destination): boolean {
+    return `${display_name} @${handle}`.toLowerCase().includes(typed.trim().toLowerCase());
+  }
+
+  return { data: people && [...groups, ...people].filter(matches), error, refetch };
+}

@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { shownSpanOf, type Transcript } from '../../store/chat';
+import { useChatEngine } from '../useChatEngine';
+
+const ROWS_THAT_FILL_A_SCREEN = 20;
+
+export interface Paging {
+  hasMore: boolean;
+  hasFailed: boolean;
+  load: () => void;
+}
+
+function usePaging(hasMore: boolean, loadPage: () => Promise<void>, isWanted = false): Paging {
+  const { mutate, isPending, isError } = useMutation({ mutationFn: loadPage });
+  const canLoad = hasMore && !isPending;
+
+  useEffect(() => {
+    if (isWanted && canLoad && !isError) mutate();
+  }, [isWanted, canLoad, isError, mutate]);
+
+  return { hasMore, hasFailed: isError, load: () => canLoad && mutate() };
+}
+
+export function useHistoryPaging(
+  chat: Transcript,
+  rowCount: number,
+): { older: Paging; newer: Paging } {
+  const { history } = useChatEngine();
+  const { from, to } = shownSpanOf(chat);
+
+  return {
+    // A list too short to scroll never reports reaching its start again.
+    older: usePaging(
+      from !== null,
+      () => history.loadOlder(chat),
+      rowCount < ROWS_THAT_FILL_A_SCREEN,
+    ),
+    newer: usePaging(to !== null, () => history.loadNewer(chat)),
+  };
+}

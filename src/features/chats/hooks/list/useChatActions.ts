@@ -1,0 +1,45 @@
+import type { ChatPreferences } from '@tapri/contract';
+import { useTranslation } from 'react-i18next';
+
+import type { MenuAction } from '@shared/components/Dialogs';
+import { useAppNavigation } from '@shared/navigation/routes';
+
+import type { Chat } from '../../store/chat';
+import { preferencesOf } from '../../store/chatList';
+import { useChatEngine, useChatState } from '../useChatEngine';
+
+const ICONS = {
+  pinned: { set: 'push-pin', unset: 'push-pin' },
+  muted: { set: 'notifications-off', unset: 'notifications' },
+  archived: { set: 'archive', unset: 'unarchive' },
+} as const;
+
+/** What a member can do with a whole chat, for its menu in the list and for its details. */
+export function useChatActions(chat: Chat): MenuAction[] {
+  const { t } = useTranslation();
+  const { outbox } = useChatEngine();
+  const navigation = useAppNavigation();
+  const preferences = useChatState(state => preferencesOf(state, chat));
+
+  function toggle(preference: keyof ChatPreferences): MenuAction {
+    const value = !preferences[preference];
+    const verb = value ? 'set' : 'unset';
+
+    return {
+      label: t(`chats.preferences.${preference}.${verb}`),
+      icon: ICONS[preference][verb],
+      onPress: () => outbox.add(chat.id, { kind: 'arrange', preference, value }),
+    };
+  }
+
+  return [
+    {
+      label: t('chats.files.title'),
+      icon: 'perm-media',
+      onPress: () => navigation.navigate('SharedFiles', { conversationId: chat.id }),
+    },
+    toggle('pinned'),
+    toggle('muted'),
+    toggle('archived'),
+  ];
+}

@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import type { NewConversation } from '@tapri/contract';
+
+import { useToast } from '@shared/components/Toast';
+import { useAppNavigation } from '@shared/navigation/routes';
+
+import { useChatEngine } from '../useChatEngine';
+
+/** Opens a new or existing chat, so that Back leads to the list of chats. */
+export function useStartChat(): { start: (fields: NewConversation) => void; isStarting: boolean } {
+  const engine = useChatEngine();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: (fields: NewConversation) => engine.findOrStart(fields),
+    onError: toast.showError,
+    onSuccess(conversationId) {
+      navigation.popTo('Tabs', { screen: 'Chats' });
+      navigation.navigate('Conversation', { conversationId });
+    },
+  });
+
+  return { start: mutate, isStarting: isPending };
+}
+
+export function useOpenDirectChat(): { open: (profileId: string) => void; isOpening: boolean } {
+  const { start, isStarting } = useStartChat();
+
+  return { open: id => start({ kind: 'direct', member_ids: [id] }), isOpening: isStarting };
+}
