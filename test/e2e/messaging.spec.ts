@@ -123,6 +123,18 @@ test('the list holds still when an older page and a new message arrive', async (
   await expect.poll(() => shown(phone, 'line 105').boundingBox()).toEqual(before);
 });
 
+test('the newest message stays in view when the list loses height', async ({ phoneOf }) => {
+  const { asha, bilal } = await aLongChat(40);
+  const phone = await phoneOf(asha);
+  await startChatWith(phone, bilal);
+  await swipeRight(phone, 'line 38');
+  await phone.getByLabel('Cancel reply').waitFor();
+
+  await phone.setViewportSize({ width: 390, height: 500 });
+
+  await expect(shown(phone, 'line 39')).toBeInViewport();
+});
+
 test('a photo arrives with its caption, at its true shape, and opens', async ({ phoneOf }) => {
   const { ashaPhone, bilalPhone } = await ashaWrites(phoneOf, 'look');
   const file = {

@@ -1,4 +1,4 @@
-import { noop, sortBy } from 'es-toolkit';
+import { noop, sortBy, throttle } from 'es-toolkit';
 import * as z from 'zod';
 
 import { chatSchema, withOnlyNewest } from '../store/chat';
@@ -13,6 +13,7 @@ const CLOCK_KEY = 'clockOffset';
 // Android cannot read back a value over about 2 MB. This many of the longest messages fit, with
 // those that they quote.
 const SAVED_MESSAGES_PER_CHAT = 60;
+const SAVE_INTERVAL_MS = 500;
 
 export async function restoreCache({ store, storage }: EngineContext): Promise<void> {
   const [chats, outbox, clockOffset] = await Promise.all([
@@ -29,36 +30,29 @@ export async function restoreCache({ store, storage }: EngineContext): Promise<v
 }
 
 /** A chat is saved whole with its revision, so a write that fails only leaves it behind. */
-export function keepCacheCurrent({ store, storage, scope }: EngineContext): void {
-  const unsavedIds = new Set<string>();
-  let isSaving = false;
+export function keepCacheCurrent({ store, storage, lifecycle, scope }: EngineContext): void {
+  let saved = store.getState();
 
-  function save(id: string): Promise<void> {
-    const chat = store.getState().chats[id];
+  function saveChanges(): void {
+    const state = store.getState();
 
-    return chat
-      ? storage.write(CHAT_PREFIX + id, withOnlyNewest(chat, SAVED_MESSAGES_PER_CHAT))
-      : storage.remove(CHAT_PREFIX + id);
-  }
-
-  // One write at a time, so a burst of changes shares a few and the outbox never queues behind many.
-  async function saveAll(): Promise<void> {
-    isSaving = true;
-    for (const id of unsavedIds) {
-      unsavedIds.delete(id);
-      await save(id).catch(noop);
-    }
-    isSaving = false;
-  }
-
-  const stopSaving = store.subscribe((state, before) => {
-    for (const { id } of changedChats(state, before)) unsavedIds.add(id);
-    for (const id of removedChatIds(state, before)) unsavedIds.add(id);
-    if (!isSaving) void saveAll();
-
-    if (state.clockOffset !== before.clockOffset)
+    for (const chat of changedChats(state, saved))
+      storage
+        .write(CHAT_PREFIX + chat.id, withOnlyNewest(chat, SAVED_MESSAGES_PER_CHAT))
+        .catch(noop);
+    for (const id of removedChatIds(state, saved)) storage.remove(CHAT_PREFIX + id).catch(noop);
+    if (state.clockOffset !== saved.clockOffset)
       storage.write(CLOCK_KEY, state.clockOffset).catch(noop);
-  });
 
-  scope.onClose(stopSaving);
+    saved = state;
+  }
+
+  // A burst shares a few writes. Nothing waits in the background, where Android stops timers.
+  const saveSoon = throttle(saveChanges, SAVE_INTERVAL_MS);
+
+  scope.onClose(
+    store.subscribe(() => (lifecycle.getState().isInFront ? saveSoon() : saveChanges())),
+  );
+  scope.onClose(lifecycle.subscribe(saveSoon.flush));
+  scope.onClose(saveSoon.flush);
 }

@@ -41,9 +41,11 @@ test('an unread message that is deleted stops counting', async () => {
 
 test('a deleted message leaves no text in the saved copy', async () => {
   const { device, chat } = await anEngine();
+  const message = chat.write(BILAL, 'secret');
+  await settle(1000);
 
-  chat.change(chat.write(BILAL, 'secret'), DELETED);
-  await settle();
+  chat.change(message, DELETED);
+  await settle(1000);
 
   expect(await device.storage.getItem(`chat:${chat.id}`)).not.toContain('secret');
 });
