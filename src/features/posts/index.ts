@@ -1,6 +1,7 @@
 export { AuthorLine } from './components/AuthorLine';
 export { Caption } from './components/Caption';
 export { DraftFrame } from './components/DraftFrame';
+export { Hitch } from './components/Hitch';
 export { LikeSurface } from './components/LikeSurface';
 export { NewPostsPill } from './components/NewPostsPill';
 export { Overlay } from './components/Overlay';

@@ -13,6 +13,9 @@ import { faceOf, peopleIn } from '../store/selectors';
 import { Tile } from './Tile';
 import { Tint } from './Tint';
 
+// Five others and the member make three rows.
+const ROOMY_UP_TO = 5;
+
 type Size = ComponentProps<typeof Tile>['size'];
 
 /** One other person fills the screen. More share it in two columns. */
@@ -21,7 +24,7 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
   const me = useOwnProfile();
   const others = peopleIn(current.call).filter(({ profile }) => profile.id !== me.id);
 
-  function ownTile(size: Size): ReactNode {
+  function ownTile(size: Size, { isOnTop = false } = {}): ReactNode {
     return (
       <Tile
         key={me.id}
@@ -30,6 +33,7 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
         isMuted={current.isMuted}
         video={current.isCameraOn ? current.stream : null}
         isMirrored={current.isFrontCamera}
+        isOnTop={isOnTop}
         size={size}
       />
     );
@@ -48,6 +52,7 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
         profile={profile}
         caption={isConnected ? name : `${name} · ${trouble}`}
         isMuted={is_muted}
+        isAway={!isConnected}
         video={isConnected && is_camera_on ? stream : null}
         size={size}
       />
@@ -55,7 +60,8 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
   }
 
   if (others.length > 1) {
-    const tiles = [...others.map(other => tileOf(other, 'medium')), ownTile('medium')];
+    const size = others.length > ROOMY_UP_TO ? 'small' : 'medium';
+    const tiles = [...others.map(other => tileOf(other, size)), ownTile(size)];
 
     return (
       <View className="flex-1 gap-2">
@@ -73,7 +79,9 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
       <View className="flex-1">
         {tileOf(others[0], 'large')}
         {current.media === 'video' && (
-          <View className="absolute right-2 top-2 h-36 w-24">{ownTile('small')}</View>
+          <View className="absolute right-2 top-2 h-36 w-24">
+            {ownTile('small', { isOnTop: true })}
+          </View>
         )}
       </View>
     );

@@ -18,7 +18,10 @@ interface Props {
   /** Covers the avatar from its first frame on. */
   video?: CallStream | null;
   isMirrored?: boolean;
-  /** A small tile lies over a large one. */
+  /** For a tile that lies over another. */
+  isOnTop?: boolean;
+  /** Marks someone who is not connected, also where the caption is cut short. */
+  isAway?: boolean;
   size: 'small' | 'medium' | 'large';
 }
 
@@ -28,6 +31,8 @@ export function Tile({
   isMuted,
   video,
   isMirrored = false,
+  isOnTop = false,
+  isAway = false,
   size,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -35,10 +40,13 @@ export function Tile({
 
   return (
     <Tint of={profile}>
-      <Avatar of={profile} size={size} />
-      {video && <Video stream={video} isMirrored={isMirrored} isOnTop={size === 'small'} />}
+      <View className="pb-7">
+        <Avatar of={profile} size={size} />
+      </View>
+      {video && <Video stream={video} isMirrored={isMirrored} isOnTop={isOnTop} />}
       <View className="absolute inset-x-2 bottom-2 flex-row">
         <View className="shrink flex-row items-center gap-1 rounded-full bg-ground/80 px-2.5 py-1">
+          {isAway && <Icon name="sync" size={14} color="accent" />}
           {isMuted && <Icon name="mic-off" size={14} label={t('calls.muted')} />}
           <Text variant="badge" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
             {caption}

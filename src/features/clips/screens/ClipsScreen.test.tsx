@@ -101,7 +101,7 @@ describe('the sound stops when the member', () => {
 test('during a call, a clip says why it does not play instead of loading', async () => {
   await renderScreen(ClipsInCall, { server: aServerWithPosts([CLIPS[0]]) });
 
-  expect(screen.getByText("You're in a call")).toBeVisible();
+  expect(screen.getByText('Videos play once your call ends')).toBeVisible();
   expect(screen.queryByLabelText('Loading')).toBeNull();
 });
 

@@ -10,12 +10,14 @@ import { QueryView } from '@shared/components/QueryView';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import { ClipPager } from '../components/ClipPager';
+import { ClipSkeleton } from '../components/ClipSkeleton';
 import { MuteButton } from '../components/MuteButton';
 
 export function ClipsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const feed = useFeed('clip');
+  const isLoading = !feed.data && !feed.error;
   const [isMuted, setIsMuted] = useState(false);
   const { record, browse } = useChooseFiles('clip', ([file]) =>
     navigation.navigate('Caption', { kind: 'clip', file }),
@@ -38,18 +40,22 @@ export function ClipsScreen(): ReactNode {
         </TabHeader>
 
         <View pointerEvents="box-none" className="flex-1">
-          <QueryView query={feed} skeleton="rows">
-            {clips =>
-              clips.length === 0 && (
-                <EmptyState
-                  icon="play-circle"
-                  title={t('clips.empty')}
-                  hint={t('clips.emptyHint')}
-                  action={{ label: t('clips.record'), onPress: record }}
-                />
-              )
-            }
-          </QueryView>
+          {isLoading ? (
+            <ClipSkeleton />
+          ) : (
+            <QueryView query={feed} skeleton="rows">
+              {clips =>
+                clips.length === 0 && (
+                  <EmptyState
+                    icon="play-circle"
+                    title={t('clips.empty')}
+                    hint={t('clips.emptyHint')}
+                    action={{ label: t('clips.record'), onPress: record }}
+                  />
+                )
+              }
+            </QueryView>
+          )}
           <NewPostsPill kind="clip" />
         </View>
       </Overlay>

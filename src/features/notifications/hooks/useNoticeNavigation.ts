@@ -1,8 +1,10 @@
 import type { Route } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useCallEngine, useCallState, useRing } from '@features/calls';
+import type { NoticeSubject } from '@shared/device/notifications';
 import { useIsInFront } from '@shared/device/useDevice';
 import { useAppNavigation, type Routes } from '@shared/navigation/routes';
 import { useCurrentRoute } from '@shared/navigation/useCurrentRoute';
@@ -49,15 +51,21 @@ export function useFollowPresses(): void {
       calls.enter(ring);
     }
 
-    const options = { pop: true };
-    if (press.kind === 'chat')
-      navigation.navigate('Conversation', { conversationId: press.id }, options);
-    if (press.kind === 'missed_call') navigation.navigate('Tabs', { screen: 'Calls' }, options);
-    if (press.kind === 'friend_request')
-      navigation.navigate('Friends', { list: 'received' }, options);
-
+    openScreenOf(press, navigation);
     store.setState({ press: null });
   }, [store, navigation, calls, ring, isInFront, press]);
+}
+
+/** The ringer opens by itself. */
+function openScreenOf(
+  { kind, id }: NoticeSubject,
+  navigation: NativeStackNavigationProp<Routes>,
+): void {
+  const options = { pop: true };
+
+  if (kind === 'chat') navigation.navigate('Conversation', { conversationId: id }, options);
+  if (kind === 'missed_call') navigation.navigate('Tabs', { screen: 'Calls' }, options);
+  if (kind === 'friend_request') navigation.navigate('Friends', { list: 'received' }, options);
 }
 
 function chatIdOf(route: Route<string> | undefined): string | null {

@@ -31,7 +31,7 @@ export function NotificationSettingsScreen(): ReactNode {
         <AccessCard />
 
         <Section title={t('notifications.allPhones')}>
-          <QueryView query={query} skeleton="rows">
+          <QueryView query={query} skeleton="cards">
             {preferences => (
               <RowGroup>
                 {PREFERENCES.map(name => (

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Player, usePlayersAllowed } from '@features/media';
-import { EmptyState } from '@shared/components/EmptyState';
-import { ErrorState } from '@shared/components/ErrorState';
 import type { VideoProps } from '@shared/device/media';
 import { useIsOnline } from '@shared/device/useDevice';
-import { ApiError } from '@shared/services/apiError';
 import { useSession } from '@shared/session/useSession';
 import { colors } from '@shared/theme/tokens';
 
 import { fitOf } from '../fit';
+import { Hitch } from './Hitch';
 
 export interface PostVideoProps extends Pick<
   VideoProps,
@@ -49,13 +47,11 @@ export function PostVideo({ file, onProgress, children, ...player }: PostVideoPr
       {mayPlay && state === 'loading' && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
       )}
-      {!mayPlay && (
-        <EmptyState icon="call" title={t('posts.inCall')} hint={t('posts.inCallHint')} />
-      )}
+      {!mayPlay && <Hitch text={t('posts.inCall')} />}
       {children}
       {mayPlay && state === 'failed' && (
-        <ErrorState
-          error={isOnline ? null : new ApiError('offline')}
+        <Hitch
+          text={isOnline ? t('common.failed') : t('errors.offline')}
           onRetry={() => setState('loading')}
         />
       )}

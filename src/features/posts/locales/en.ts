@@ -59,8 +59,7 @@ export const postsEn = {
 
   play: 'Play',
   pause: 'Pause',
-  inCall: "You're in a call",
-  inCallHint: 'Videos play once it ends.',
+  inCall: 'Videos play once your call ends',
   unavailable: 'This post is unavailable',
   unavailableHint: "It's gone, or it isn't shared with you.",
 };

@@ -65,8 +65,7 @@ export const postsHi: typeof postsEn = {
 
   play: 'चलाएँ',
   pause: 'रोकें',
-  inCall: 'आप कॉल पर हैं',
-  inCallHint: 'वीडियो कॉल के बाद चलेंगे।',
+  inCall: 'कॉल खत्म होने पर वीडियो चलेंगे',
   unavailable: 'यह पोस्ट उपलब्ध नहीं है',
   unavailableHint: 'यह हट चुकी है, या आपके साथ शेयर नहीं की गई।',
 };

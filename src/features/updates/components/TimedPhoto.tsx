@@ -4,11 +4,11 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { fitOf, type PostVideoProps } from '@features/posts';
-import { ErrorState } from '@shared/components/ErrorState';
+import { fitOf, Hitch, type PostVideoProps } from '@features/posts';
 import { RemoteImage } from '@shared/components/RemoteImage';
 import { useIsInFront } from '@shared/device/useDevice';
 import { useImageQuery } from '@shared/hooks/useImageQuery';
+import { useErrorText } from '@shared/i18n/useErrorText';
 import { colors } from '@shared/theme/tokens';
 
 const PHOTO_MS = 5000;
@@ -23,6 +23,7 @@ export function TimedPhoto({
   children,
 }: PostVideoProps): ReactNode {
   const { t } = useTranslation();
+  const errorText = useErrorText();
   const imageQuery = useImageQuery();
   const image = useQuery(imageQuery(file.url, 'small'));
   const isFocused = useIsFocused();
@@ -53,7 +54,9 @@ export function TimedPhoto({
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
       )}
       {children}
-      {image.isError && <ErrorState error={image.error} onRetry={() => void image.refetch()} />}
+      {image.isError && (
+        <Hitch text={errorText(image.error)} onRetry={() => void image.refetch()} />
+      )}
     </View>
   );
 }

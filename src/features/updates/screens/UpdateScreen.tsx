@@ -1,6 +1,7 @@
 import type { Post } from '@tapri/contract';
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Unavailable } from '@features/posts';
 import { Header } from '@shared/components/Header';
@@ -14,6 +15,7 @@ import { useRings } from '../hooks/useRings';
 import { placeOf, type Ring } from '../store/rings';
 
 export function UpdateScreen({ route, navigation }: ScreenProps<'Update'>): ReactNode {
+  const { t } = useTranslation();
   const { postId } = route.params;
   const rings = useRings();
 
@@ -22,12 +24,13 @@ export function UpdateScreen({ route, navigation }: ScreenProps<'Update'>): Reac
     else navigation.goBack();
   }
 
-  if (rings.data && placeOf(rings.data, postId))
+  if (rings.data && placeOf(rings.data, postId)) {
     return <Slides rings={rings.data} postId={postId} onMove={move} />;
+  }
 
   return (
     <Screen>
-      <Header />
+      <Header title={t('posts.kinds.update')} />
       <QueryView query={rings} skeleton="rows">
         {() => !rings.isFetching && <Unavailable />}
       </QueryView>
