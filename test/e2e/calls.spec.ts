@@ -1,3 +1,4 @@
+import { runSql } from '../../backend/dev/runSql';
 import { aFriendOf, twoFriends } from './support/api';
 import { expectMediaFrom, watchingPeers, WITH_FAKE_CAMERA } from './support/calls';
 import { expect, test } from './support/fixtures';
@@ -6,7 +7,6 @@ import { openTab, sendMessage, shown, startChatWith, tap } from './support/steps
 test.use(WITH_FAKE_CAMERA);
 
 test('a call that rings for 45 seconds shows as missed in both Calls tabs', async ({ phoneOf }) => {
-  test.slow();
   const { asha, bilal } = await twoFriends();
   const [ashaPhone, bilalPhone] = [await phoneOf(asha), await phoneOf(bilal)];
   await startChatWith(ashaPhone, bilal);
@@ -14,7 +14,12 @@ test('a call that rings for 45 seconds shows as missed in both Calls tabs', asyn
   await tap(ashaPhone, 'Audio call');
   await expect(shown(bilalPhone, 'Incoming audio call')).toBeVisible();
   await expect(shown(ashaPhone, 'Ringing…')).toBeVisible();
-  await expect(shown(ashaPhone, 'No answer')).toBeVisible({ timeout: 60_000 });
+  await runSql(
+    process.env.JOURNEY_DATABASE_URL,
+    "update call_participants set deadline = deadline - interval '45 seconds' where profile_id = $1",
+    [bilal.id],
+  );
+  await expect(shown(ashaPhone, 'No answer')).toBeVisible();
 
   await tap(ashaPhone, 'Back');
   for (const phone of [ashaPhone, bilalPhone]) {
