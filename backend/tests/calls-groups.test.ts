@@ -12,6 +12,7 @@ import {
 import { withServer } from './support/server';
 
 withServer();
+afterEach(() => jest.restoreAllMocks());
 
 async function aCallOfThree() {
   const group = await aGroupOf(3);
@@ -19,6 +20,14 @@ async function aCallOfThree() {
   for (const phone of group.phones.slice(1)) await accept(phone, call);
 
   return { ...group, call };
+}
+
+/** Time passes, in which the server hears only from these phones. */
+async function hearOnlyFrom(phones, call, seconds) {
+  jest.spyOn(performance, 'now').mockReturnValue(performance.now() + seconds * 1000);
+
+  for (const phone of phones) await phone.ask('call.ping', {});
+  await ageCall(call, seconds);
 }
 
 test('a group call rings on after one refusal', async () => {
@@ -65,6 +74,14 @@ test('when one of three loses the network for good, the call goes on without the
 
   expect(people.map(person => stateOf(person, update))).toEqual(['joined', 'joined', 'left']);
   expect(update.status).toBe('active');
+});
+
+test('someone whose connection goes silent has left, though it never closed', async () => {
+  const { people, phones, call } = await aCallOfThree();
+
+  const update = await updateAfter(phones[0], () => hearOnlyFrom(phones.slice(0, 2), call, 34));
+
+  expect(people.map(person => stateOf(person, update))).toEqual(['joined', 'joined', 'left']);
 });
 
 test('someone who is removed from the group is dropped from its call', async () => {

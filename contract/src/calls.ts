@@ -6,6 +6,7 @@ import { publicProfileSchema } from './profiles';
 export const MAX_CALL_SIZE = 8;
 export const RING_SECONDS = 45;
 export const CALL_AWAY_SECONDS = 30;
+export const CALL_PING_SECONDS = 3;
 
 const MAX_DESCRIPTION_LENGTH = 65_536;
 const MAX_CANDIDATE_LENGTH = 1024;
@@ -77,6 +78,7 @@ export const callClientEvents = {
   'call.decline': { input: callIdSchema, result: callSchema },
   'call.end': { input: callIdSchema, result: callSchema },
   'call.switches': { input: switchesSchema, result: callSchema },
+  'call.ping': { input: emptySchema, result: emptySchema },
   'call.sync': {
     /** The call that this device is in, if any. */
     input: z.object({ call_id: idSchema.nullable() }),

@@ -1,5 +1,5 @@
 import type { EventPayload, ServerEvent } from '@tapri/contract';
-import type { Server } from 'socket.io';
+import type { Server, Socket } from 'socket.io';
 
 export interface Realtime {
   /** Sends an event to every connected device of the given members. */
@@ -9,12 +9,21 @@ export interface Realtime {
     payload: EventPayload<Event>,
   ) => void;
   disconnectSession(sessionId: string): void;
-  /** Whether a session has a socket on this server process. */
-  isConnectedHere(sessionId: string): boolean;
+  /** How long a session's sockets on this server process have been silent. Infinity with none. */
+  secondsSinceHeard(sessionId: string): number;
 }
 
 /** Each socket is in two rooms, named by the ids of its member and its session. */
 export function createRealtime(io: Server): Realtime {
+  const heardAt = new WeakMap<Socket, number>();
+
+  io.on('connection', socket => {
+    const hear = (): void => void heardAt.set(socket, performance.now());
+
+    hear();
+    socket.conn.on('packet', hear);
+  });
+
   return {
     emit(memberIds, event, payload) {
       // Socket.IO reads an empty list of rooms as "everyone".
@@ -23,6 +32,13 @@ export function createRealtime(io: Server): Realtime {
     disconnectSession(sessionId) {
       io.in(sessionId).disconnectSockets(true);
     },
-    isConnectedHere: sessionId => io.sockets.adapter.rooms.has(sessionId),
+    secondsSinceHeard(sessionId) {
+      const { adapter, sockets } = io.sockets;
+      const times = [...(adapter.rooms.get(sessionId) ?? [])]
+        .flatMap(id => sockets.get(id) ?? [])
+        .flatMap(socket => heardAt.get(socket) ?? []);
+
+      return (performance.now() - Math.max(...times)) / 1000;
+    },
   };
 }

@@ -27,6 +27,8 @@ export function callsEvents({ realtime }: Context): EventHandlers<keyof typeof c
       asMember(me => leaveCall(me, sessionId, call_id)),
     'call.switches': (switches, { sessionId, asMember }) =>
       asMember(me => setSwitches(me, sessionId, switches)),
+    // Being heard is all that it is for.
+    'call.ping': () => Promise.resolve({}),
     'call.sync': ({ call_id }, { sessionId, asMember }) =>
       asMember(me => syncCalls(me, sessionId, call_id)),
     'call.offer': relay('call.offer'),

@@ -1,4 +1,4 @@
-import { CALL_AWAY_SECONDS } from '@tapri/contract';
+import { CALL_AWAY_SECONDS, CALL_PING_SECONDS } from '@tapri/contract';
 import { and, eq, isNotNull, lt, or, sql } from 'drizzle-orm';
 
 import { describeError } from '../../config/logger';
@@ -11,7 +11,8 @@ import { callParticipants, calls } from './calls.tables';
 import { dropParticipants, lockCall, secondsFromNow, settleCall } from './changes.service';
 
 const CHECK_EVERY_MS = 1000;
-const RENEW_EVERY_SECONDS = 3;
+// A connection may have lasted until just before its next ping.
+const SEAT_SECONDS = CALL_AWAY_SECONDS + CALL_PING_SECONDS;
 
 const { call_id, profile_id, session_id, state, deadline } = callParticipants;
 
@@ -53,7 +54,7 @@ async function enforceDeadlines(context: Context): Promise<void> {
   if (due.length === 0) return;
 
   const sessionIds = due.flatMap(seat => seat.session_id ?? []);
-  await renewSeats(context, sessionIds.filter(context.realtime.isConnectedHere));
+  await renewSeats(context, sessionIds);
 
   const overdue = await asOwner
     .selectDistinct({ call_id })
@@ -62,19 +63,26 @@ async function enforceDeadlines(context: Context): Promise<void> {
   for (const call of overdue) await dropTheGone(context, call.call_id);
 }
 
-/** Each server process vouches for the devices that are connected to it. */
-async function renewSeats({ database }: Context, sessionIds: string[]): Promise<void> {
+/** Each server process renews the seats of its own devices, from when it last heard each. */
+async function renewSeats({ database, realtime }: Context, sessionIds: string[]): Promise<void> {
+  const heard = sessionIds
+    .map(id => ({ id, seconds_left: SEAT_SECONDS - realtime.secondsSinceHeard(id) }))
+    .filter(seat => seat.seconds_left > 0);
+  const heardIds = heard.map(seat => seat.id);
+  const renewed = sql`now() + make_interval(secs => heard.seconds_left)`;
+
   // A seat that is being changed waits for the next check, so this cannot deadlock with a hang-up.
   const free = database.asOwner
     .select({ session_id })
     .from(callParticipants)
-    .where(isAnyOf(session_id, sessionIds))
+    .where(isAnyOf(session_id, heardIds))
     .for('no key update', { skipLocked: true });
 
   await database.asOwner
     .update(callParticipants)
-    .set({ deadline: secondsFromNow(CALL_AWAY_SECONDS + RENEW_EVERY_SECONDS) })
-    .where(sql`${session_id} in ${free}`);
+    .set({ deadline: sql`greatest(${deadline}, ${renewed})` })
+    .from(sql`json_to_recordset(${JSON.stringify(heard)}) as heard (id uuid, seconds_left float)`)
+    .where(sql`${session_id} = heard.id and ${session_id} in ${free}`);
 }
 
 async function dropTheGone({ database, realtime }: Context, callId: string): Promise<void> {

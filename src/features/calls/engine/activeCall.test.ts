@@ -7,6 +7,16 @@ test('a call holds the capture, the audio session and the foreground service', a
   expect(asha.device.inUse().sort()).toEqual(['audio session', 'capture', 'service for video']);
 });
 
+test('a phone pings every three seconds for as long as it is in a call', async () => {
+  const { asha } = await aCallOf(2);
+
+  await settle(10_000);
+  asha.engine.hangUp();
+  await settle(10_000);
+
+  expect(asha.server.socket.sent('call.ping')).toHaveLength(3);
+});
+
 describe('everything is freed when', () => {
   test.each([
     ['the member hangs up', ({ asha }) => asha.engine.hangUp()],

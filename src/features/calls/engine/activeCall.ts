@@ -1,4 +1,10 @@
-import { CALL_AWAY_SECONDS, RING_SECONDS, type Call, type NewCall } from '@tapri/contract';
+import {
+  CALL_AWAY_SECONDS,
+  CALL_PING_SECONDS,
+  RING_SECONDS,
+  type Call,
+  type NewCall,
+} from '@tapri/contract';
 
 import type { CallStream } from '@shared/device/calling';
 import { ApiError, isTemporary } from '@shared/services/apiError';
@@ -61,6 +67,7 @@ export function enterCall(context: CallContext, target: NewCall | Call): Finish 
     watch(context, state => state.calls[call.id], followServer);
     if (isOver) return;
 
+    keepPinging();
     keepMesh(context, { call, stream, iceServers });
     watch(context, state => state.current && phaseOf(state.current), followPhase);
   }
@@ -73,6 +80,13 @@ export function enterCall(context: CallContext, target: NewCall | Call): Finish 
     const stream = await device.calling.openStream(media === 'video' && cameraRequest(true));
     scope.onClose(() => device.calling.closeStream(stream));
     return stream;
+  }
+
+  /** The server counts time away from when it last heard this phone. */
+  function keepPinging(): void {
+    const timer = setInterval(() => socket.notify('call.ping', {}), CALL_PING_SECONDS * 1000);
+
+    scope.onClose(() => clearInterval(timer));
   }
 
   function followServer(call: Call | undefined): void {
