@@ -1,12 +1,16 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 
 import * as z from 'zod';
 
 const ENV_FILE = path.join(__dirname, '../../.env');
 
-if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+// `process.loadEnvFile` would miss the copy of `process.env` that Jest gives a test file.
+if (existsSync(ENV_FILE)) {
+  Object.assign(process.env, { ...parseEnv(readFileSync(ENV_FILE, 'utf8')), ...process.env });
+}
 
 /** The settings of everything that runs on a developer's machine. `.env.example` lists them. */
 export const devSettings = z
