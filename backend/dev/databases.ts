@@ -15,7 +15,7 @@ export interface ScratchDatabase {
 }
 
 export async function createDatabaseUnlessExists(url: string): Promise<void> {
-  const name = decodeURIComponent(new URL(url).pathname.slice(1));
+  const name = decodeURIComponent(parseAddress(url).pathname.slice(1));
 
   await onServerOf(url, async client => {
     const found = await client.query('select from pg_database where datname = $1', [name]);
@@ -35,7 +35,8 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
     url,
     mediaFolder,
     async drop() {
-      await onServerOf(url, client => client.query(`drop database ${name} with (force)`));
+      // Not `with (force)`, which only a superuser may use while autovacuum is at work.
+      await onServerOf(url, client => client.query(`drop database ${name}`));
       await rm(mediaFolder, { recursive: true, force: true });
     },
   };
@@ -55,8 +56,19 @@ async function onServerOf(url: string, work: (client: Client) => Promise<unknown
 }
 
 function withDatabase(url: string, name: string): string {
-  const address = new URL(url);
+  const address = parseAddress(url);
   address.pathname = `/${name}`;
 
   return address.href;
+}
+
+/** A bare `#`, `/` or `?` in the password ends the host early, and leaves no database name. */
+function parseAddress(url: string): URL {
+  const address = URL.parse(url);
+  if (address && /^\/[^/@]+$/.test(address.pathname)) return address;
+
+  throw new Error(
+    'DATABASE_URL must look like postgres://you:password@localhost:5432/tapri. ' +
+      'In the password, write # as %23, / as %2F and ? as %3F.',
+  );
 }
