@@ -35,11 +35,12 @@ export const pushSchema = z.discriminatedUnion('kind', [
     kind: z.literal('chat'),
     conversation_id: idSchema,
     title: z.string().nullable(),
-    /** False after a read, an edit or a deletion, which only correct what is showing. */
+    /** False after an edit or a deletion, which only correct what is showing. */
     has_news: z.boolean(),
     /** The chat's last few unread messages as they are now, oldest first. */
     unread: z.array(unreadMessageSchema),
   }),
+  z.object({ kind: z.literal('chat_read'), conversation_id: idSchema, last_read_at: timeSchema }),
   z.object({ kind: z.literal('ring'), call: callSchema, time_left_ms: z.int().positive() }),
   z.object({ kind: z.literal('ring_over'), call_id: idSchema }),
   z.object({ kind: z.literal('missed_call'), call: callSchema }),

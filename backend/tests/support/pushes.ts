@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { PUSH_CHANNEL } from '@tapri/contract';
+import { PUSH_CHANNEL, pushSchema } from '@tapri/contract';
 import { io } from 'socket.io-client';
 
 import { aMember } from './builders';
@@ -23,7 +23,7 @@ export async function openChannel(member, token?, { url } = server) {
   });
   const pushes = [];
 
-  socket.on('push', push => pushes.push(push));
+  socket.on('push', push => pushes.push(pushSchema.parse(push)));
   await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
 
   /** Every push of a kind so far. Pushes keep their order, so a fresh friend request marks the end. */

@@ -8,7 +8,7 @@ import { Refusal } from '../../errors';
 import type { Realtime } from '../../socket/realtime';
 import { reconnectEveryone } from '../../socket/reconnect';
 import { PUSH_TRIGGERS, pushesSince, type Pushes } from './pushes.service';
-import { findDevice, type RegisteredDevice } from './tokens.service';
+import { prepareFindDevice, type RegisteredDevice } from './tokens.service';
 
 interface Listener extends RegisteredDevice {
   /** Settles once all that is queued for this channel has been sent. */
@@ -27,6 +27,7 @@ export function withPushes(
   { database, logger, cluster }: ServerOptions,
 ): Realtime {
   const channels = io.of(PUSH_CHANNEL);
+  const findDevice = prepareFindDevice(database);
 
   /** One at a time, so that a notification's removal never overtakes it. */
   function send(channel: Channel, pushes: Pushes): void {
@@ -39,7 +40,7 @@ export function withPushes(
   }
 
   channels.use((channel: Channel, next) => {
-    findDevice(database, channel.handshake.auth.token).then(
+    findDevice(channel.handshake.auth.token).then(
       device => {
         channel.data = { ...device, sent: Promise.resolve() };
         next();
@@ -55,7 +56,7 @@ export function withPushes(
     send(channel, me => pushesSince(me, registered_at));
 
     // A sign-out during the handshake finds no channel in the session's room to close.
-    findDevice(database, channel.handshake.auth.token).catch(() => channel.conn.close());
+    findDevice(channel.handshake.auth.token).catch(() => channel.conn.close());
   });
 
   function pushHere<Event extends ServerEvent>(

@@ -1,8 +1,11 @@
 import type { NotificationPreferences } from '@tapri/contract';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound } from '../../db/rows';
 import { notificationPreferences } from './notifications.tables';
+
+const DEFAULTS = { messages: true, calls: true, show_previews: true };
 
 const { profile_id, messages, calls, show_previews } = notificationPreferences;
 const preferences = { messages, calls, show_previews };
@@ -10,7 +13,12 @@ const preferences = { messages, calls, show_previews };
 export async function readPreferences(me: Actor): Promise<NotificationPreferences> {
   const [saved] = await me.db.select(preferences).from(notificationPreferences);
 
-  return saved ?? { messages: true, calls: true, show_previews: true };
+  return saved ?? DEFAULTS;
+}
+
+/** One of the member's preferences, as a condition inside another query. */
+export function prefers(name: keyof NotificationPreferences): SQL {
+  return sql`coalesce((select ${preferences[name]} from ${notificationPreferences}), ${DEFAULTS[name]})`;
 }
 
 export function changePreferences(

@@ -13,7 +13,7 @@ import { listUnseenCalls } from '../calls/history.service';
 import { listFriendships } from '../friends/friends.service';
 import { friendships } from '../friends/friends.tables';
 import { readPreferences } from './preferences.service';
-import { chatPush, chatsActiveSince } from './unread.service';
+import { chatPush, chatPushesSince } from './unread.service';
 
 /** Pushes that are ready, or a query for them that runs under the recipient's own access rules. */
 export type Pushes = PushPayload[] | ((me: Actor) => Promise<PushPayload[]>);
@@ -29,13 +29,15 @@ export const PUSH_TRIGGERS: Triggers = {
       ? []
       : describeChat({ conversation_id, has_news: true }),
   'message.updated': refreshChat,
-  receipt: (receipt, memberId) => (receipt.profile_id === memberId ? refreshChat(receipt) : []),
+  receipt: ({ conversation_id, profile_id, last_read_at }, memberId) =>
+    profile_id === memberId && last_read_at
+      ? [{ kind: 'chat_read', conversation_id, last_read_at }]
+      : [],
   'conversation.changed': refreshChat,
 
-  'call.ring': () => rings,
+  'call.ring': () => ifCallsAreOn(rings),
   'call.updated': call => (isRinging(call) ? [] : [{ kind: 'ring_over', call_id: call.id }]),
-  'call.missed': call => async me =>
-    (await readPreferences(me)).calls ? [{ kind: 'missed_call', call }] : [],
+  'call.missed': call => ifCallsAreOn([{ kind: 'missed_call', call }]),
   'calls.seen': () => [{ kind: 'calls_seen' }],
 
   'friendship.changed': ({ profile_id }) => refreshFriendRequest(profile_id),
@@ -44,19 +46,21 @@ export const PUSH_TRIGGERS: Triggers = {
 /** What a channel may have missed while it was closed. */
 export async function pushesSince(me: Actor, since: string): Promise<PushPayload[]> {
   const preferences = await readPreferences(me);
-  const pushes = [
-    ...(await rings(me)),
+
+  return [
+    ...(preferences.calls ? await rings(me) : []),
+    ...(preferences.calls ? await missedCalls(me, since) : []),
     ...(await friendRequests(me, gt(friendships.created_at, since))),
+    ...(await chatPushesSince(me, since)),
   ];
+}
 
-  const missed = preferences.calls ? await listUnseenCalls(me, since) : [];
-  for (const call of missed) pushes.push({ kind: 'missed_call', call });
+function ifCallsAreOn(pushes: Pushes): Pushes {
+  return async me => {
+    if (!(await readPreferences(me)).calls) return [];
 
-  for (const conversation_id of await chatsActiveSince(me, since)) {
-    pushes.push(await chatPush(me, { conversation_id, has_news: true }, preferences));
-  }
-
-  return pushes;
+    return Array.isArray(pushes) ? pushes : pushes(me);
+  };
 }
 
 function refreshChat({ conversation_id }: { conversation_id: string }): Pushes {
@@ -64,7 +68,7 @@ function refreshChat({ conversation_id }: { conversation_id: string }): Pushes {
 }
 
 function describeChat(chat: { conversation_id: string; has_news: boolean }): Pushes {
-  return async me => [await chatPush(me, chat, await readPreferences(me))];
+  return async me => [await chatPush(me, chat)];
 }
 
 function refreshFriendRequest(profile_id: string): Pushes {
@@ -75,9 +79,11 @@ function refreshFriendRequest(profile_id: string): Pushes {
   };
 }
 
-async function rings(me: Actor): Promise<PushPayload[]> {
-  if (!(await readPreferences(me)).calls) return [];
+async function missedCalls(me: Actor, since: string): Promise<PushPayload[]> {
+  return (await listUnseenCalls(me, since)).map(call => ({ kind: 'missed_call', call }));
+}
 
+async function rings(me: Actor): Promise<PushPayload[]> {
   const { calls, server_time } = await listCallsInProgress(me);
 
   return calls

@@ -1,8 +1,9 @@
 import type { DeviceToken } from '@tapri/contract';
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 
 import { NOW } from '../../db/columns';
 import type { Database } from '../../db/database';
+import { inGroups } from '../../db/inGroups';
 import { violates } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { hashToken, type Session } from '../auth/sessions.service';
@@ -29,14 +30,23 @@ export async function registerDevice(
     });
 }
 
-export async function findDevice({ asOwner }: Database, token: unknown): Promise<RegisteredDevice> {
-  if (typeof token !== 'string') throw new Refusal('unauthorized');
+/** After a restart every phone asks at once, so those that have to wait share a query. */
+export function prepareFindDevice({
+  asOwner,
+}: Database): (token: unknown) => Promise<RegisteredDevice> {
+  const findByHash = inGroups(async (hashes: string[]) => {
+    const rows = await asOwner
+      .select()
+      .from(deviceTokens)
+      .where(inArray(deviceTokens.token, hashes));
 
-  const [device] = await asOwner
-    .select()
-    .from(deviceTokens)
-    .where(eq(deviceTokens.token, hashToken(token)));
-  if (!device) throw new Refusal('unauthorized');
+    return hashes.map(hash => rows.find(row => row.token === hash));
+  });
 
-  return device;
+  return async token => {
+    const device = typeof token === 'string' && (await findByHash(hashToken(token)));
+    if (!device) throw new Refusal('unauthorized');
+
+    return device;
+  };
 }

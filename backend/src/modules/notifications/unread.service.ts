@@ -1,85 +1,91 @@
-import type { Card, NotificationPreferences, PushPayload } from '@tapri/contract';
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import type { Card, PushOf } from '@tapri/contract';
+import { and, desc, eq, gt, notExists, sql, type SQL } from 'drizzle-orm';
+import { compact, uniqBy } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { conversations, members } from '../conversations/conversations.tables';
-import { isMuted } from '../conversations/preferences.service';
+import { chatPreferences } from '../conversations/preferences.tables';
 import { isUnread } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
 import { profiles } from '../profiles/profiles.tables';
+import { prefers } from './preferences.service';
+
+type ChatPush = PushOf<'chat'>;
 
 const MESSAGES_SHOWN = 6;
 const PREVIEW_LENGTH = 200;
 const CHATS_CAUGHT_UP = 40;
 
+const { conversation_id } = members;
+
 /** What a chat's notification should show now. With nothing unread, the phone removes it. */
 export async function chatPush(
   me: Actor,
-  { conversation_id, has_news }: { conversation_id: string; has_news: boolean },
-  preferences: NotificationPreferences,
-): Promise<PushPayload> {
-  const isWanted = preferences.messages && !(await isMuted(me, conversation_id));
-  const rows = isWanted ? await findUnread(me, conversation_id) : [];
+  chat: Pick<ChatPush, 'conversation_id' | 'has_news'>,
+): Promise<ChatPush> {
+  const [found] = await findUnread(me, eq(conversation_id, chat.conversation_id));
 
-  return {
-    kind: 'chat',
-    conversation_id,
-    has_news,
-    title: rows[0]?.title ?? null,
-    unread: rows.map(({ sender_name, sent_at, preview, card_kind }) => ({
-      sender_name,
-      sent_at,
-      ...(preferences.show_previews ? { preview, card_kind } : { preview: null }),
-    })),
-  };
+  return { kind: 'chat', ...chat, title: found?.title ?? null, unread: found?.unread ?? [] };
 }
 
-export async function chatsActiveSince(me: Actor, since: string): Promise<string[]> {
-  const chats = await me.db
-    .select({ id: conversations.id })
+export async function chatPushesSince(me: Actor, since: string): Promise<ChatPush[]> {
+  const active = me.db
+    .select({ conversation_id })
     .from(members)
-    .innerJoin(conversations, eq(conversations.id, members.conversation_id))
+    .innerJoin(conversations, eq(conversations.id, conversation_id))
     .where(and(eq(members.profile_id, me.id), gt(conversations.active_at, since)))
     .orderBy(desc(conversations.active_at))
     .limit(CHATS_CAUGHT_UP);
+  const chats = await findUnread(me, sql`${conversation_id} = any(array${active})`);
 
-  return chats.map(chat => chat.id);
+  return chats.map(chat => ({ kind: 'chat', ...chat, has_news: true }));
 }
 
-interface Unread {
-  title: string | null;
-  sender_name: string;
-  sent_at: string;
-  preview: string;
-  card_kind: Card['kind'] | null;
-}
+/** One query, however many chats there are. */
+async function findUnread(
+  me: Actor,
+  whichChats: SQL,
+): Promise<Pick<ChatPush, 'conversation_id' | 'title' | 'unread'>[]> {
+  const mute = me.db
+    .select({ muted: chatPreferences.muted })
+    .from(chatPreferences)
+    .where(and(eq(chatPreferences.conversation_id, conversation_id), chatPreferences.muted));
+  const preview = sql`left(coalesce(${messages.body}, ''), ${PREVIEW_LENGTH})`;
 
-function findUnread(me: Actor, conversationId: string): Promise<Unread[]> {
   const unread = me.db
     .select({
-      sender_id: messages.sender_id,
+      sender_name: profiles.display_name,
       sent_at: messages.sent_at,
-      body: messages.body,
-      card: messages.card,
+      preview: ifPreviewsAreOn<string>(preview).as('preview'),
+      card_kind: ifPreviewsAreOn<Card['kind']>(sql`${messages.card} ->> 'kind'`).as('card_kind'),
     })
     .from(messages)
-    .where(isUnread(me))
+    .innerJoin(profiles, eq(profiles.id, messages.sender_id))
+    .where(and(isUnread(me), prefers('messages'), notExists(mute)))
     .orderBy(desc(messages.sent_at))
     .limit(MESSAGES_SHOWN)
     .as('unread');
+  const { sender_name, sent_at, card_kind } = unread;
 
-  return me.db
+  const rows = await me.db
     .select({
+      id: conversation_id,
       title: conversations.title,
-      sender_name: profiles.display_name,
-      sent_at: unread.sent_at,
-      preview: sql<string>`left(coalesce(${unread.body}, ''), ${PREVIEW_LENGTH})`,
-      card_kind: sql<Unread['card_kind']>`${unread.card} ->> 'kind'`,
+      message: { sender_name, sent_at, card_kind, preview: unread.preview },
     })
     .from(members)
-    .crossJoinLateral(unread)
-    .innerJoin(conversations, eq(conversations.id, members.conversation_id))
-    .innerJoin(profiles, eq(profiles.id, unread.sender_id))
-    .where(and(eq(members.conversation_id, conversationId), eq(members.profile_id, me.id)))
-    .orderBy(unread.sent_at);
+    .innerJoin(conversations, eq(conversations.id, conversation_id))
+    .leftJoinLateral(unread, sql`true`)
+    .where(and(eq(members.profile_id, me.id), whichChats))
+    .orderBy(sent_at);
+
+  return uniqBy(rows, row => row.id).map(({ id, title }) => ({
+    conversation_id: id,
+    title,
+    unread: compact(rows.filter(row => row.id === id).map(row => row.message)),
+  }));
+}
+
+function ifPreviewsAreOn<Value>(value: SQL): SQL<Value | null> {
+  return sql`case when ${prefers('show_previews')} then ${value} end`;
 }

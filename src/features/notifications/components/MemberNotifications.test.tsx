@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { aFriendship, BILAL, LONG_AGO, ME } from '@test/builders';
 import { aCallPhone } from '@test/callEngine';
 import { aDevice } from '@test/device';
-import { renderSignedIn, tap, wait } from '@test/render';
+import { flip, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 import { aCall, loopCallsBetween } from '@test/server/calls';
 
@@ -30,7 +30,7 @@ async function anAndroidThatStaysConnected() {
   const app = await renderSignedIn({ device });
   await tap('Settings');
   await tap(/Notifications/);
-  await tap(/Stay connected/, 'switch');
+  await flip(/Stay connected/);
   await tap('Back');
   await tap('Back');
   return app;

@@ -38,6 +38,15 @@ function aChatPush(previews, fields = {}) {
   return { kind: 'chat', conversation_id: 'chat', title: null, has_news: true, unread, ...fields };
 }
 
+/** The first `count` messages of `aChatPush` have been read. */
+function aReadPush(count) {
+  return {
+    kind: 'chat_read',
+    conversation_id: 'chat',
+    last_read_at: new Date(count).toISOString(),
+  };
+}
+
 function aRingPush() {
   return { kind: 'ring', call: aCall(), time_left_ms: 40_000 };
 }
@@ -98,6 +107,24 @@ describe('messages', () => {
     await deliver(aChatPush(['hi']));
 
     await deliver(aChatPush([]));
+
+    expect(shown()).toEqual([]);
+  });
+
+  test('lose the lines that are read on another device', async () => {
+    const { deliver, shown } = await aPocketedPhone();
+    await deliver(aChatPush(['hi', 'chai?']));
+
+    await deliver(aReadPush(1));
+
+    expect(shown()).toMatchObject([{ isQuiet: true, thread: { lines: [{ text: 'chai?' }] } }]);
+  });
+
+  test('go once all are read on another device', async () => {
+    const { deliver, shown } = await aPocketedPhone();
+    await deliver(aChatPush(['hi', 'chai?']));
+
+    await deliver(aReadPush(2));
 
     expect(shown()).toEqual([]);
   });

@@ -17,6 +17,8 @@ export interface Presenter {
 
 export function createPresenter({ notifications, lifecycle }: Device, t: TFunction): Presenter {
   const rings = new Map<string, { call: Call; endsAt: number }>();
+  /** The newest push of each chat. */
+  const chats = new Map<string, PushOf<'chat'>>();
   /** By subject, what the member was last shown, and the time of its newest news. */
   const announced = new Map<string, { notice: Notice; newsAt: string }>();
 
@@ -44,8 +46,23 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
     const news = push.has_news ? push.unread.at(-1) : undefined;
     const isBeingRead = push.conversation_id === chatOnScreen;
 
+    chats.set(push.conversation_id, push);
     if (notice && !isBeingRead) return announce(notice, news?.sent_at);
     return notifications.dismiss({ kind: 'chat', id: push.conversation_id });
+  }
+
+  async function dropReadLines(
+    { conversation_id, last_read_at }: PushOf<'chat_read'>,
+    chatOnScreen: string | null,
+  ): Promise<void> {
+    const chat = chats.get(conversation_id);
+    // The lines of a notification from before this launch are not known, so all of it goes.
+    if (!chat) return notifications.dismiss({ kind: 'chat', id: conversation_id });
+
+    const unread = chat.unread.filter(({ sent_at }) => sent_at > last_read_at);
+    if (unread.length === chat.unread.length) return;
+
+    await presentChat({ ...chat, unread, has_news: false }, chatOnScreen);
   }
 
   async function refreshRings(): Promise<void> {
@@ -76,6 +93,8 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
       switch (push.kind) {
         case 'chat':
           return presentChat(push, chatOnScreen);
+        case 'chat_read':
+          return dropReadLines(push, chatOnScreen);
         case 'ring':
           rings.set(push.call.id, { call: push.call, endsAt: Date.now() + push.time_left_ms });
           return refreshRings();
@@ -94,6 +113,7 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
 
     clear() {
       rings.clear();
+      chats.clear();
       announced.clear();
       return dismissAll();
     },

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { aDevice } from '@test/device';
-import { renderScreen, tap } from '@test/render';
+import { flip, renderScreen } from '@test/render';
 import { aServer } from '@test/server';
 
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
@@ -19,7 +19,7 @@ function renderSettings(device = aDevice()) {
 test('a switch saves its own preference', async () => {
   const { server } = await renderSettings();
 
-  await tap(/Show previews/, 'switch');
+  await flip(/Show previews/);
 
   expect(server.received('PATCH /notification-preferences')).toEqual([{ show_previews: false }]);
   expect(screen.getByRole('switch', { name: /Show previews/ })).not.toBeChecked();
@@ -29,7 +29,7 @@ test('a switch that cannot be saved goes back', async () => {
   const { server } = await renderSettings();
   server.goDown();
 
-  await tap(/Show previews/, 'switch');
+  await flip(/Show previews/);
 
   expect(screen.getByRole('switch', { name: /Show previews/ })).toBeChecked();
   expect(screen.getByText("You're offline")).toBeVisible();
