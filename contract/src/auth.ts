@@ -22,6 +22,13 @@ export function isEmail(identifier: string): boolean {
   return identifier.includes('@');
 }
 
+/** A phone number in the groups that people read it in. An email address stays as it is. */
+export function formatIdentifier(identifier: string): string {
+  const phone = parsePhoneNumberFromString(identifier, { extract: false });
+
+  return phone?.formatInternational() ?? identifier;
+}
+
 function toEmail(typed: string): string | null {
   const email = typed.trim().toLowerCase();
 
