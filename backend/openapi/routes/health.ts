@@ -4,6 +4,7 @@ import {
   idParamsSchema,
   listOf,
   periodSchema,
+  profileSchema,
   sentCheckInSchema,
   vitalEntrySchema,
   vitalsDaySchema,
@@ -51,5 +52,10 @@ export const HEALTH_ROUTES: Route[] = [
   },
   { method: 'delete', path: '/cycles/:id', summary: 'Delete a period', params: idParamsSchema },
   { method: 'delete', path: '/health-data/cycles', summary: 'Delete every period' },
-  { method: 'delete', path: '/health-data', summary: 'Delete all health data' },
+  {
+    method: 'delete',
+    path: '/health-data',
+    summary: 'Delete all health data',
+    answer: profileSchema,
+  },
 ];
