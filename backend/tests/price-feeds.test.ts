@@ -1,3 +1,4 @@
+import { daysAgo } from '../dev/health';
 import { pricesCommand } from '../src/cli/prices.command';
 import { runCommand } from './support/cli';
 import { aFeed, importFeed, LINK, searchFor } from './support/feeds';
@@ -100,6 +101,16 @@ test('a sale that has ended does not set the price', async () => {
   );
 
   expect(await phonePrices()).toEqual([900]);
+});
+
+test('a sale that ends on a date lasts through that day', async () => {
+  await importFeed(
+    'Bazaar',
+    'title,link,price,sale_price,sale_price_effective_date\n' +
+      `Phone,${LINK},900,700,2020-01-01/${daysAgo(0)}\n`,
+  );
+
+  expect(await phonePrices()).toEqual([700]);
 });
 
 test('an offer that is out of stock is left out', async () => {

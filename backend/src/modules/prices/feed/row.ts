@@ -21,6 +21,7 @@ const priceSchema = z
   .pipe(z.number(NOT_A_PRICE).min(1, 'is under ₹1').max(MAX_RUPEES, 'is over ₹10 crore'));
 
 const momentSchema = z.coerce.date<string>(NOT_A_PERIOD);
+const LAST_DAY_WITHOUT_TIME = /\d{4}-\d\d-\d\d$/;
 
 /** The columns of a Google Merchant feed that Price Scout reads. An empty cell is left out. */
 export const feedRowSchema = z.object({
@@ -38,7 +39,7 @@ export const feedRowSchema = z.object({
   sale_price_effective_date: z
     .string()
     .regex(/^\d{4}-[^/]+\/ ?\d{4}-[^/]+$/, NOT_A_PERIOD)
-    .transform(period => period.split(/ ?\/ ?/))
+    .transform(period => period.replace(LAST_DAY_WITHOUT_TIME, '$&T23:59:59Z').split(/ ?\/ ?/))
     .pipe(z.tuple([momentSchema, momentSchema]))
     .optional(),
   availability: z
