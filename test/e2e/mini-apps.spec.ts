@@ -1,3 +1,6 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { MINI_APPS } from '../../backend/src/modules/mini-apps/mini-apps.data';
 import { aMember } from './support/api';
 import { expect, test } from './support/fixtures';
 import { tap } from './support/steps';
@@ -38,3 +41,13 @@ test('the focus timer goes to a break when its round is over', async ({ phoneOf 
 
   await expect(page.getByRole('heading')).toHaveText('Take a break');
 });
+
+for (const { title, url } of MINI_APPS) {
+  test(`${title.en} breaks no accessibility rule`, async ({ page }) => {
+    await page.goto(process.env.VITE_SERVER_URL + url.en);
+
+    const { violations } = await new AxeBuilder({ page }).analyze();
+
+    expect(violations).toEqual([]);
+  });
+}

@@ -21,6 +21,18 @@ test('with one provider failing, the other quotes list by their lowest fare', as
   await expect(shown(phone, /^Ola/)).toHaveCount(0);
 });
 
+test('a pin can be used when its name never arrives', async ({ phoneOf }) => {
+  const phone = await phoneOf(await aMember('Asha Rao'));
+  await phone.route(/places\/nearest/, () => {});
+  await tap(phone, /Rides/);
+  await tap(phone, /Where from/);
+
+  await tap(phone, 'Pick on the map');
+  await tap(phone, 'Use this spot');
+
+  await expect(phone.getByRole('button', { name: 'Pickup Pinned spot' })).toBeVisible();
+});
+
 test('the weather of a chosen city shows on Home, and stays there offline', async ({ phoneOf }) => {
   const phone = await phoneOf(await aMember('Asha Rao'));
   await tap(phone, /Choose a city/);
