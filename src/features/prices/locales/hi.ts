@@ -6,7 +6,7 @@ export const pricesHi: typeof pricesEn = {
   start: 'क्या खरीदना है?',
   startHint: 'प्रोडक्ट का नाम अंग्रेज़ी में लिखें और देखें कि किस स्टोर पर सस्ता है।',
   empty: 'इसके दाम अभी नहीं मिले',
-  emptyHint: 'कम शब्द लिखें, या नीचे किसी स्टोर पर खोजें।',
+  emptyHint: 'अंग्रेज़ी में और कम शब्दों में लिखें, या नीचे किसी स्टोर पर खोजें।',
   stores_one: '{{count}} स्टोर',
   stores_other: '{{count}} स्टोर',
   less: '{{amount}} कम',

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
+import type { Loadable } from '@shared/components/QueryView';
 import { useProvided } from '@shared/hooks/useProvided';
 
 import type { HealthEngine } from '../engine/healthEngine';
@@ -17,14 +18,8 @@ export function useHealth(): HealthState {
   return useStore(useHealthEngine().store);
 }
 
-interface HealthQuery {
-  data: HealthState | undefined;
-  error: unknown;
-  refetch: () => unknown;
-}
-
 /** React Query decides when to refresh. The data stays in the one copy that a deletion erases. */
-export function useFreshHealth(): HealthQuery {
+export function useFreshHealth(): Loadable<HealthState> {
   const engine = useHealthEngine();
   const health = useHealth();
   const { error, refetch } = useQuery({

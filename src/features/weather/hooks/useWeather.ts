@@ -3,6 +3,7 @@ import { outlookAt, type Weather } from '@tapri/contract';
 import { isEqual } from 'es-toolkit';
 
 import { pickedPlaceSchema, usePlaceAt, type PickedPlace } from '@features/places';
+import type { Loadable } from '@shared/components/QueryView';
 import { useDevice } from '@shared/device/useDevice';
 import { ApiError } from '@shared/services/apiError';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
@@ -18,12 +19,6 @@ const REFRESH_MS = 10 * MINUTE_MS;
 export interface Report extends Weather {
   place: PickedPlace;
   minutesOld: number;
-}
-
-interface ReportQuery {
-  data: Report | undefined;
-  error: unknown;
-  refetch: () => unknown;
 }
 
 /** The place whose weather the member follows: undefined while it is read, null if none. */
@@ -43,7 +38,7 @@ export function useWeatherPlace(): [PickedPlace | null | undefined, (place: Pick
 }
 
 /** The forecast from this hour on. It never asks for a permission. */
-export function useReport(chosen: PickedPlace): ReportQuery {
+export function useReport(chosen: PickedPlace): Loadable<Report> {
   const { api } = useSession();
   const { locator } = useDevice();
   const placeAt = usePlaceAt();
