@@ -104,6 +104,17 @@ test('a quote leads far back, and one tap leads to the latest again', async ({ p
   await expect(shown(phone, 'remember?')).toBeInViewport();
 });
 
+test('sending from far back leads to what was sent', async ({ phoneOf }) => {
+  const { asha, bilal } = await aLongChat(45);
+  const phone = await phoneOf(bilal);
+  await startChatWith(phone, asha);
+  await phone.getByLabel('Jump to latest').waitFor();
+
+  await sendMessage(phone, 'catching up');
+
+  await expect(shown(phone, 'catching up')).toBeInViewport();
+});
+
 test('the list holds still when an older page and a new message arrive', async ({ phoneOf }) => {
   const { asha, bilal, chat } = await aLongChat(150);
   const phone = await phoneOf(asha);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
 import { Header } from '@shared/components/Header';
+import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { ChatScreenFrame } from '../components/ChatScreenFrame';
@@ -11,16 +12,16 @@ import { FriendPicker } from '../components/group/FriendPicker';
 import { useGroupChange } from '../hooks/useGroupChange';
 import { groupService } from '../services/groupService';
 
-export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'>): ReactNode {
+export function AddMembersScreen({ route }: ScreenProps<'AddMembers'>): ReactNode {
   const { conversationId } = route.params;
   const { t } = useTranslation();
   const change = useGroupChange();
   const [pickedIds, setPickedIds] = useState<string[]>([]);
 
+  useLeaveWhenSaved({ isStarted: false, isSaved: change.isSuccess });
+
   function add(): void {
-    change.mutate(api => groupService.add(api, conversationId, pickedIds), {
-      onSuccess: () => navigation.goBack(),
-    });
+    change.mutate(api => groupService.add(api, conversationId, pickedIds));
   }
 
   return (

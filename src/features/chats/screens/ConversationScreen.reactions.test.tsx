@@ -11,6 +11,7 @@ const openQuestion = () => openGroup(chat => chat.write(BILAL, 'chai?'));
 async function reactWith(emoji) {
   await hold('chai?');
   await tap(`React with ${emoji}`);
+  await wait();
 }
 
 test('a reaction made offline shows at once', async () => {

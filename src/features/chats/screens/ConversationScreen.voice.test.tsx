@@ -1,9 +1,9 @@
 import { WAVEFORM_BARS } from '@tapri/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { anAttachment, BILAL } from '@test/builders';
-import { openGroup } from '@test/chats';
-import { renderScreen, tap, wait } from '@test/render';
+import { anAttachment, BILAL, ME } from '@test/builders';
+import { hold, openGroup } from '@test/chats';
+import { fillIn, renderScreen, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 
 import { WAVEFORM_WIDTH } from '../components/voice/Waveform';
@@ -71,6 +71,17 @@ describe('recording', () => {
     expect(sent()).toHaveLength(1);
   });
 
+  test('the second tap of a double tap on Send records nothing', async () => {
+    const { device } = await inAChatWith();
+    await fillIn('Message', 'hi');
+    await wait();
+
+    fireEvent.press(screen.getByLabelText('Send'));
+    await holdFor(50);
+
+    expect(device.recorder.isOn).toBe(false);
+  });
+
   test('less than a second is not sent', async () => {
     const { sent } = await inAChatWith();
 
@@ -101,6 +112,18 @@ describe('recording', () => {
     await tap('Back');
 
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('a note waits, stopped, while a message is edited', async () => {
+    await openGroup(chat => chat.write(ME, 'typo'));
+    await holdFor(50);
+    await thumb('responderRelease');
+
+    await hold('typo');
+    await tap('Edit');
+    await tap('Cancel edit');
+
+    expect(screen.getByText('Stopped')).toBeVisible();
   });
 
   test('closing the chat stops the microphone', async () => {

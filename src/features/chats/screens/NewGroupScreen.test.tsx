@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { aFriendship, BILAL } from '@test/builders';
-import { fillIn, renderSignedIn, tap } from '@test/render';
+import { fillIn, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
 async function fillInGroup() {
@@ -47,6 +48,17 @@ test('the form stays if the new group cannot be fetched', async () => {
   await tap('Create with 1 friend');
 
   expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Goa Plan');
+});
+
+test('a slow answer opens nothing once the member has left', async () => {
+  const { create } = await fillInGroup();
+  create.mockImplementationOnce(fields => delay(5000).then(() => create(fields)));
+  await tap('Create with 1 friend');
+
+  await tap('Back');
+  await wait(5000);
+
+  expect(screen.getByRole('heading', { name: 'New chat' })).toBeVisible();
 });
 
 test('Back asks before it drops what was filled in', async () => {

@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES } from '@tapri/contract';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { anAttachment, BILAL } from '@test/builders';
 import { aLocalPhoto } from '@test/device/media';
@@ -51,6 +51,16 @@ test("a photo queued offline sends from the app's own copy, not the picker's", a
 
   expect(phone.device.files.toForm.mock.calls).toMatchObject([[{ uri: 'kept://sunset.jpg' }]]);
   expect(phone.chat.messages[0].attachment_id).toBe(UPLOADED.id);
+});
+
+test('a double tap on Send sends one photo', async () => {
+  const phone = await inTheChat();
+  await pickFromGallery(phone);
+
+  fireEvent.press(screen.getByLabelText('Send'));
+  await tap('Send');
+
+  expect(phone.server.socket.sent('message.send')).toHaveLength(1);
 });
 
 test('Back asks before it drops a caption', async () => {

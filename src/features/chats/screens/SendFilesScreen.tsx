@@ -17,10 +17,10 @@ import { useSendFiles } from '../hooks/composer/useSendFiles';
 export function SendFilesScreen({ route }: ScreenProps<'SendFiles'>): ReactNode {
   const { t } = useTranslation();
   const { files } = route.params;
-  const send = useSendFiles(route.params);
+  const { send, phase } = useSendFiles(route.params);
   const [caption, setCaption] = useState('');
 
-  useLeaveWhenSaved({ isStarted: caption.trim() !== '', isSaved: send.isSuccess });
+  useLeaveWhenSaved({ isStarted: caption.trim() !== '', isSaved: phase === 'queued' });
 
   return (
     <Screen>
@@ -43,9 +43,9 @@ export function SendFilesScreen({ route }: ScreenProps<'SendFiles'>): ReactNode 
           button={{
             icon: 'send',
             label: t('chats.send'),
-            isBusy: send.isPending || send.isSuccess,
+            isBusy: phase !== 'idle',
           }}
-          onSubmit={send.mutate}
+          onSubmit={send}
         />
       </Footer>
     </Screen>

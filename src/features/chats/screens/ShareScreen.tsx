@@ -16,6 +16,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { SearchField } from '@shared/components/SearchField';
 import { useToast } from '@shared/components/Toast';
+import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { useDestinations, type Destination } from '../hooks/composer/useDestinations';
@@ -25,7 +26,7 @@ import { toForward } from '../store/outgoing';
 const MAX_CHATS = 5;
 
 /** Picks the chats for a clip, a card or a forwarded message. */
-export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactNode {
+export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
   const { original, ...content } = route.params;
   const { t } = useTranslation();
   const toast = useToast();
@@ -37,13 +38,10 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactN
 
   const sending = useMutation({
     mutationFn: () => sendTo(recipients, original ? toForward(original) : { content }),
+    onSuccess: () => toast.show(t('chats.picker.sending', { count: picked.length })),
     onError: toast.showError,
   });
-
-  function finish(): void {
-    toast.show(t('chats.picker.sending', { count: picked.length }));
-    navigation.goBack();
-  }
+  useLeaveWhenSaved({ isStarted: false, isSaved: sending.isSuccess });
 
   function toggle(destination: Destination): void {
     const next = xorBy(picked, [destination], ({ id }) => id);
@@ -84,7 +82,7 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactN
               ListEmptyComponent={
                 <EmptyState
                   icon="group"
-                  title={t('friends.noFriends')}
+                  title={t(typed.trim() ? 'friends.noSuchFriend' : 'friends.noFriends')}
                   hint={t('friends.noFriendsHint')}
                 />
               }
@@ -99,7 +97,7 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactN
           label={t('chats.picker.send', { count: picked.length })}
           disabled={picked.length === 0}
           isBusy={sending.isPending || sending.isSuccess}
-          onPress={() => sending.mutate(undefined, { onSuccess: finish })}
+          onPress={() => sending.mutate()}
         />
       </Footer>
     </Screen>

@@ -22,8 +22,14 @@ export interface VoiceRecorder {
   discard: () => void;
 }
 
-/** `onSend` gets a file that the phone keeps until it is discarded. */
-export function useVoiceRecorder(onSend: (note: LocalFile) => void): VoiceRecorder {
+interface Options {
+  /** The microphone is never on while its controls are out of sight. */
+  isHidden: boolean;
+  /** Gets a file that the phone keeps until it is discarded. */
+  onSend: (note: LocalFile) => void;
+}
+
+export function useVoiceRecorder({ isHidden, onSend }: Options): VoiceRecorder {
   const { t } = useTranslation();
   const { recorder, files, haptics } = useDevice();
   const toast = useToast();
@@ -86,7 +92,7 @@ export function useVoiceRecorder(onSend: (note: LocalFile) => void): VoiceRecord
     await files.discard(note);
   }
 
-  const mustStop = isInCall || !isFocused || !isInFront || seconds >= MAX_SECONDS;
+  const mustStop = isHidden || isInCall || !isFocused || !isInFront || seconds >= MAX_SECONDS;
   if (phase === 'recording' && mustStop) setPhase('stopped');
 
   useEffect(() => {

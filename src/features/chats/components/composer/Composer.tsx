@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 
 import { useVoiceRecorder } from '@features/media';
 import { IconButton } from '@shared/components/IconButton';
+import { useDebounced } from '@shared/hooks/useDebounced';
 import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
 
 import { useAttachMenu } from '../../hooks/composer/useAttachMenu';
@@ -14,7 +15,13 @@ import { ComposerBar } from './ComposerBar';
 import { RecordButton } from './RecordButton';
 import { RecordingPill } from './RecordingPill';
 
-export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: string }): ReactNode {
+interface Props {
+  chatId: string;
+  replyToId?: string;
+  isHidden: boolean;
+}
+
+export function Composer({ chatId, replyToId, isHidden }: Props): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useChatEngine();
   const { clearTarget } = useConversationControls();
@@ -22,10 +29,15 @@ export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: st
   const [text, type] = useDraft(chatId);
   const input = useRef<TextInput>(null);
   const [isMicHeld, setIsMicHeld] = useState(false);
+  // The mic takes the place of Send, where the second tap of a double tap must not start it.
+  const isMicReady = useDebounced(text.trim() === '');
 
-  const recorder = useVoiceRecorder(file => {
-    outbox.add(chatId, { kind: 'send', content: { reply_to_id: replyToId }, file });
-    clearTarget();
+  const recorder = useVoiceRecorder({
+    isHidden,
+    onSend(file) {
+      outbox.add(chatId, { kind: 'send', content: { reply_to_id: replyToId }, file });
+      clearTarget();
+    },
   });
   const isWriting = recorder.phase === 'idle';
 
@@ -39,6 +51,8 @@ export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: st
     type('');
     clearTarget();
   }
+
+  if (isHidden) return null;
 
   return (
     <ComposerBar
@@ -57,7 +71,12 @@ export function Composer({ chatId, replyToId }: { chatId: string; replyToId?: st
       }
       button={{ icon: 'send', label: t('chats.send') }}
       idleButton={
-        <RecordButton recorder={recorder} isHeld={isMicHeld} onHeldChange={setIsMicHeld} />
+        <RecordButton
+          recorder={recorder}
+          isReady={isMicReady}
+          isHeld={isMicHeld}
+          onHeldChange={setIsMicHeld}
+        />
       }
       cover={!isWriting && <RecordingPill recorder={recorder} isHeld={isMicHeld} />}
       onSubmit={send}

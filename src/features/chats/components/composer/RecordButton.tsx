@@ -12,12 +12,13 @@ const CANCEL_DISTANCE = 96;
 
 interface Props {
   recorder: VoiceRecorder;
+  isReady: boolean;
   isHeld: boolean;
   onHeldChange: (isHeld: boolean) => void;
 }
 
 /** Hold to record, slide left to cancel, and lift to send. After a tap it records by itself. */
-export function RecordButton({ recorder, isHeld, onHeldChange }: Props): ReactNode {
+export function RecordButton({ recorder, isReady, isHeld, onHeldChange }: Props): ReactNode {
   const { t } = useTranslation();
   const touchedDown = useRef({ x: 0, at: 0 });
   const hasNote = recorder.phase !== 'idle';
@@ -57,7 +58,7 @@ export function RecordButton({ recorder, isHeld, onHeldChange }: Props): ReactNo
       aria-label={t('chats.voice.record')}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={recorder.start}
-      onStartShouldSetResponder={() => true}
+      onStartShouldSetResponder={() => isReady}
       onResponderTerminationRequest={() => false}
       onResponderGrant={hold}
       onResponderMove={slide}

@@ -51,11 +51,9 @@ export function ConversationFooter({
   return (
     <Footer>
       {target && <TargetBar chatId={chat.id} target={target} />}
-      {edited ? (
-        <Editor key={edited.id} message={edited} />
-      ) : (
-        <Composer chatId={chat.id} replyToId={replyToId} />
-      )}
+      {edited && <Editor key={edited.id} message={edited} />}
+      {/* It stays mounted under an edit, so that a voice note in the making is not lost. */}
+      <Composer chatId={chat.id} replyToId={replyToId} isHidden={edited !== undefined} />
     </Footer>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
@@ -46,7 +46,7 @@ export const MessageList = memo(function MessageList({
     rows.findIndex(anchor ? isAnchored : row => row.kind === 'unread'),
   );
 
-  useOnSend(transcript.id, () => isAway && jumpToNewest());
+  useJumpOnSend(transcript.id, isAway);
 
   function trackPosition(): void {
     const lastVisible = list.current?.computeVisibleIndices().endIndex ?? rows.length;
@@ -100,15 +100,15 @@ export const MessageList = memo(function MessageList({
   );
 });
 
-function useOnSend(chatId: string, listener: () => void): void {
+function useJumpOnSend(chatId: string, isAway: boolean): void {
   const { store } = useChatEngine();
-  const onSend = useEffectEvent(listener);
+  const { jumpToNewest } = useConversationControls();
 
   useEffect(() => {
     const countUnsent = ({ outbox }: ChatState): number => unsentMessagesIn(outbox, chatId).length;
 
     return store.subscribe((state, before) => {
-      if (countUnsent(state) > countUnsent(before)) onSend();
+      if (isAway && countUnsent(state) > countUnsent(before)) jumpToNewest();
     });
-  }, [store, chatId]);
+  }, [store, chatId, isAway, jumpToNewest]);
 }

@@ -15,13 +15,16 @@ export function useStartChat(): { start: (fields: NewConversation) => void; isSt
   const { mutate, isPending } = useMutation({
     mutationFn: (fields: NewConversation) => engine.findOrStart(fields),
     onError: toast.showError,
-    onSuccess(conversationId) {
-      navigation.popTo('Tabs', { screen: 'Chats' });
-      navigation.navigate('Conversation', { conversationId });
-    },
   });
 
-  return { start: mutate, isStarting: isPending };
+  function show(conversationId: string): void {
+    if (!navigation.isFocused()) return;
+
+    navigation.popTo('Tabs', { screen: 'Chats' });
+    navigation.navigate('Conversation', { conversationId });
+  }
+
+  return { start: fields => mutate(fields, { onSuccess: show }), isStarting: isPending };
 }
 
 export function useOpenDirectChat(): { open: (profileId: string) => void; isOpening: boolean } {
