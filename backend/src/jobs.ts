@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
 import { withSetupLock } from './db/setupLock';
+import { purgeAbandonedSignIns } from './modules/auth/auth.jobs';
 import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
 import { purgeOldUpdates } from './modules/posts/posts.jobs';
@@ -18,6 +19,7 @@ const JOBS: Record<string, Job> = {
   'purge-deleted-accounts': { cron: '* * * * *', run: purgeDeletedAccounts },
   'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
   'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },
+  'purge-abandoned-sign-ins': { cron: '30 * * * *', run: purgeAbandonedSignIns },
   'purge-old-updates': { cron: '0 * * * *', run: purgeOldUpdates },
 };
 

@@ -4,7 +4,7 @@ import type { PostKind } from '@tapri/contract';
 import { eq, sql } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 
-import type { Actor } from '../../src/actor';
+import { actAs, type Actor } from '../../src/actor';
 import type { MediaStore } from '../../src/adapters/mediaStore';
 import type { ServerOptions } from '../../src/context';
 import { recordUpload, storeFile } from '../../src/modules/media/media.service';
@@ -97,7 +97,7 @@ async function loadPost(
   const { kind, text, fans = [], comments = [], reports = [] } = sample;
 
   function as<Result>(handle: SampleHandle, work: (me: Actor) => Promise<Result>): Promise<Result> {
-    return database.asMember(people[handle], db => work({ id: people[handle], db, emit: noop }));
+    return actAs(people[handle], database, { emit: noop })(work);
   }
 
   const { id } = await as(sample.by, async me =>

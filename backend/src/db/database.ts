@@ -6,12 +6,14 @@ import { Pool } from 'pg';
 
 import { describeError, type Logger } from '../config/logger';
 import { MIGRATIONS_FOLDER } from '../folders';
+import { lendConnections } from './lendConnections';
 import { memberRole } from './policies';
-import { preparingDrizzle } from './preparingDrizzle';
+import { preparingDrizzle, type BuildOnce } from './preparingDrizzle';
 import { withSetupLock } from './setupLock';
-import { transactionsOn } from './transactions';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+// A connection's prepared statements go with it, so a quiet spell should not close it.
+const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
@@ -27,7 +29,7 @@ export interface Database {
   /** Runs `work` in one transaction in which the access rules bind the given member. */
   asMember<Result>(
     memberId: string,
-    work: (db: Queries) => Promise<Result>,
+    work: (db: Queries, buildOnce: BuildOnce) => Promise<Result>,
     config?: PgTransactionConfig,
   ): Promise<Result>;
   close(): Promise<void>;
@@ -36,19 +38,23 @@ export interface Database {
 /** Connects, brings the schema up to date, and checks that the access rules are in force. */
 export async function openDatabase(url: string, logger: Logger): Promise<Database> {
   const pool = createPool(url, logger);
+  const lendToOwner = lendConnections(pool, connection => drizzle(connection));
+  const lendToMember = lendConnections(pool, preparingDrizzle);
+
   const owner: Queries = drizzle(pool);
-  owner.transaction = transactionsOn(pool, connection => drizzle(connection));
-  const memberTransaction = transactionsOn(pool, preparingDrizzle);
+  owner.transaction = (work, config) => lendToOwner(db => db.transaction(work, config));
 
   const database: Database = {
     asOwner: owner,
     asMember: (memberId, work, config) =>
-      memberTransaction(async db => {
-        await db.execute(sql`
-          select set_config('role', ${memberRole.name}, true),
-                 set_config('tapri.member_id', ${memberId}, true)`);
-        return work(db);
-      }, config),
+      lendToMember(({ db, buildOnce }) =>
+        db.transaction(async transaction => {
+          await transaction.execute(sql`
+            select set_config('role', ${memberRole.name}, true),
+                   set_config('tapri.member_id', ${memberId}, true)`);
+          return work(transaction, buildOnce);
+        }, config),
+      ),
     close: () => pool.end(),
   };
 
@@ -62,6 +68,7 @@ function createPool(url: string, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Policies inflate a plan's estimated cost until compiling it takes longer than running it.
     options: '-c jit=off',
   });

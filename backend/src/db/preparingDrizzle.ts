@@ -1,14 +1,21 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { memoize } from 'es-toolkit';
 import type { PoolClient, QueryConfig, QueryResult } from 'pg';
 
 // PostgreSQL holds a plan for each, for as long as the connection lasts.
 const MAX_STATEMENTS = 300;
 
+/** For a query that runs all day and is slow to build. `build` must be a module's own function. */
+export type BuildOnce = <Query>(build: (db: NodePgDatabase) => Query) => Query;
+
 /**
  * Gives each statement a name, so that the connection keeps it prepared. Under the policies,
  * planning a query takes longer than running it.
  */
-export function preparingDrizzle(connection: PoolClient): NodePgDatabase {
+export function preparingDrizzle(connection: PoolClient): {
+  db: NodePgDatabase;
+  buildOnce: BuildOnce;
+} {
   const names = new Map<string, string>();
 
   function query(statement: QueryConfig, values: unknown[]): Promise<QueryResult> {
@@ -19,5 +26,8 @@ export function preparingDrizzle(connection: PoolClient): NodePgDatabase {
     return connection.query({ ...statement, name: names.get(statement.text) }, values);
   }
 
-  return drizzle({ client: { query } as PoolClient });
+  const db = drizzle({ client: { query } as PoolClient });
+  const build: BuildOnce = buildQuery => buildQuery(db);
+
+  return { db, buildOnce: memoize(build) };
 }

@@ -1,5 +1,4 @@
 import type { ChatArrangement } from '@tapri/contract';
-import { and, eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
@@ -25,10 +24,4 @@ export async function arrangeChat(
     });
 
   me.emit([me.id], 'conversation.changed', { conversation_id, revision });
-}
-
-export async function isMuted(me: Actor, conversationId: string): Promise<boolean> {
-  const mutesIt = and(eq(chatPreferences.conversation_id, conversationId), chatPreferences.muted);
-
-  return (await me.db.$count(chatPreferences, mutesIt)) > 0;
 }

@@ -24,6 +24,7 @@ import {
 import { omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
+import { ME } from '../../db/policies';
 import { firstOrNotFound, pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { blocks } from '../blocks/blocks.tables';
@@ -142,21 +143,19 @@ export async function pageOfHistory(
 }
 
 /** Relates `messages` to the member's own rows of `members`. */
-export function isUnread(me: Actor): SQL | undefined {
-  return and(
-    eq(messages.conversation_id, members.conversation_id),
-    gt(messages.sent_at, readUpTo),
-    ne(messages.sender_id, me.id),
-    isNull(messages.notice),
-    not(messages.deleted_for_all),
-    not(isWithheld),
-    isNotHidden,
-  );
-}
+export const isUnread = and(
+  eq(messages.conversation_id, members.conversation_id),
+  gt(messages.sent_at, readUpTo),
+  ne(messages.sender_id, ME),
+  isNull(messages.notice),
+  not(messages.deleted_for_all),
+  not(isWithheld),
+  isNotHidden,
+);
 
 /** A column for a query over the member's own rows of `members`. */
 export function unreadCount(me: Actor): SQL<number> {
-  return me.db.$count(messages, isUnread(me));
+  return me.db.$count(messages, isUnread);
 }
 
 /** Another such column. */

@@ -1,8 +1,11 @@
 import type { Card, PushOf } from '@tapri/contract';
 import { and, desc, eq, gt, notExists, sql, type SQL } from 'drizzle-orm';
-import { compact, uniqBy } from 'es-toolkit';
+import type { PgPreparedQuery, PreparedQueryConfig } from 'drizzle-orm/pg-core';
+import { groupBy } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
+import type { Queries } from '../../db/database';
+import { ME } from '../../db/policies';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
 import { isUnread } from '../messages/messages.service';
@@ -11,6 +14,14 @@ import { profiles } from '../profiles/profiles.tables';
 import { prefers } from './preferences.service';
 
 type ChatPush = PushOf<'chat'>;
+type Chat = Pick<ChatPush, 'conversation_id' | 'has_news'>;
+
+/** A chat with nothing unread has one row, without a message. */
+interface UnreadRow extends Pick<ChatPush, 'conversation_id' | 'title'> {
+  message: ChatPush['unread'][number] | null;
+}
+
+type UnreadQuery = PgPreparedQuery<PreparedQueryConfig & { execute: UnreadRow[] }>;
 
 const MESSAGES_SHOWN = 6;
 const PREVIEW_LENGTH = 200;
@@ -19,40 +30,50 @@ const CHATS_CAUGHT_UP = 40;
 const { conversation_id } = members;
 
 /** What a chat's notification should show now. With nothing unread, the phone removes it. */
-export async function chatPush(
-  me: Actor,
-  chat: Pick<ChatPush, 'conversation_id' | 'has_news'>,
-): Promise<ChatPush> {
-  const [found] = await findUnread(me, eq(conversation_id, chat.conversation_id));
+export async function chatPush(me: Actor, chat: Chat): Promise<ChatPush> {
+  const rows = await me.buildOnce(unreadInChat).execute({ chat: chat.conversation_id });
 
-  return { kind: 'chat', ...chat, title: found?.title ?? null, unread: found?.unread ?? [] };
+  return toPush(chat, rows);
 }
 
 export async function chatPushesSince(me: Actor, since: string): Promise<ChatPush[]> {
-  const active = me.db
+  const rows = await me.buildOnce(unreadInActiveChats).execute({ since });
+
+  return Object.entries(groupBy(rows, row => row.conversation_id)).map(([id, itsRows]) =>
+    toPush({ conversation_id: id, has_news: true }, itsRows),
+  );
+}
+
+function toPush(chat: Chat, rows: UnreadRow[]): ChatPush {
+  const unread = rows.flatMap(row => row.message ?? []);
+
+  return { kind: 'chat', ...chat, title: rows[0]?.title ?? null, unread };
+}
+
+function unreadInChat(db: Queries): UnreadQuery {
+  return unreadIn(db, eq(conversation_id, sql.placeholder('chat')));
+}
+
+function unreadInActiveChats(db: Queries): UnreadQuery {
+  const active = db
     .select({ conversation_id })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, conversation_id))
-    .where(and(eq(members.profile_id, me.id), gt(conversations.active_at, since)))
+    .where(and(eq(members.profile_id, ME), gt(conversations.active_at, sql.placeholder('since'))))
     .orderBy(desc(conversations.active_at))
     .limit(CHATS_CAUGHT_UP);
-  const chats = await findUnread(me, sql`${conversation_id} = any(array${active})`);
 
-  return chats.map(chat => ({ kind: 'chat', ...chat, has_news: true }));
+  return unreadIn(db, sql`${conversation_id} = any(array${active})`);
 }
 
-/** One query, however many chats there are. */
-async function findUnread(
-  me: Actor,
-  whichChats: SQL,
-): Promise<Pick<ChatPush, 'conversation_id' | 'title' | 'unread'>[]> {
-  const mute = me.db
+function unreadIn(db: Queries, whichChats: SQL): UnreadQuery {
+  const mute = db
     .select({ muted: chatPreferences.muted })
     .from(chatPreferences)
     .where(and(eq(chatPreferences.conversation_id, conversation_id), chatPreferences.muted));
   const preview = sql`left(coalesce(${messages.body}, ''), ${PREVIEW_LENGTH})`;
 
-  const unread = me.db
+  const unread = db
     .select({
       sender_name: profiles.display_name,
       sent_at: messages.sent_at,
@@ -61,29 +82,24 @@ async function findUnread(
     })
     .from(messages)
     .innerJoin(profiles, eq(profiles.id, messages.sender_id))
-    .where(and(isUnread(me), prefers('messages'), notExists(mute)))
+    .where(and(isUnread, prefers('messages'), notExists(mute)))
     .orderBy(desc(messages.sent_at))
     .limit(MESSAGES_SHOWN)
     .as('unread');
   const { sender_name, sent_at, card_kind } = unread;
 
-  const rows = await me.db
+  return db
     .select({
-      id: conversation_id,
+      conversation_id,
       title: conversations.title,
       message: { sender_name, sent_at, card_kind, preview: unread.preview },
     })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, conversation_id))
     .leftJoinLateral(unread, sql`true`)
-    .where(and(eq(members.profile_id, me.id), whichChats))
-    .orderBy(sent_at);
-
-  return uniqBy(rows, row => row.id).map(({ id, title }) => ({
-    conversation_id: id,
-    title,
-    unread: compact(rows.filter(row => row.id === id).map(row => row.message)),
-  }));
+    .where(and(eq(members.profile_id, ME), whichChats))
+    .orderBy(sent_at)
+    .prepare('unread');
 }
 
 function ifPreviewsAreOn<Value>(value: SQL): SQL<Value | null> {
