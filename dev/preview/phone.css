@@ -72,6 +72,12 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone breaks a word that is wider than its line. */
+:where([dir='auto']) {
+  max-width: 100%;
+  min-width: 0;
+}
+
 #shade {
   width: calc(100% - 32px);
   margin-top: 8px;

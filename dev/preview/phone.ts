@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { AppRegistry } from 'react-native';
 
 import { APP_NAME, registerApp } from '@core/registerApp';
@@ -6,6 +7,9 @@ import { serverAt } from '@shared/services/server';
 import { createFakePush } from '../fakePush';
 import { createBrowserDevice } from './device';
 import { SERVER_URL } from './serverUrl';
+
+// A phone's fonts are in the app. A browser would wait for a first use, which may come offline.
+for (const font of document.fonts) font.load().catch(noop);
 
 const device = createBrowserDevice();
 const push = createFakePush(device.push);

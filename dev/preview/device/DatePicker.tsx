@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '@shared/components/Button';
 import { Sheet } from '@shared/components/Sheet';
@@ -20,6 +21,7 @@ export function DatePicker({
   onPick,
   onDismiss,
 }: DatePickerProps): ReactNode {
+  const { t } = useTranslation();
   const [picked, setPicked] = useState(day);
 
   return (
@@ -32,7 +34,12 @@ export function DatePicker({
         onChange={event => setPicked(event.target.value)}
         style={INPUT_STYLE}
       />
-      <Button label="Done" disabled={!picked} onPress={() => onPick(picked)} className="mx-4" />
+      <Button
+        label={t('common.done')}
+        disabled={!picked}
+        onPress={() => onPick(picked)}
+        className="mx-4"
+      />
     </Sheet>
   );
 }

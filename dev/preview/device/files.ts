@@ -16,9 +16,10 @@ export async function fetchToBlob({
       signal,
       onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
     })
-    .catch((error: { status?: number }) =>
-      Promise.reject(new ApiError(error.status ? 'not_found' : 'offline')),
-    );
+    .catch(({ status }: { status?: number }) => {
+      if (!status) throw new ApiError('offline');
+      throw new ApiError(status === 404 ? 'not_found' : 'internal_error');
+    });
 
   return URL.createObjectURL(response.data);
 }
