@@ -1,3 +1,4 @@
+import { formatIdentifier } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,20 +30,22 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
         <Text role="heading" variant="display">
           {t('auth.codeTitle')}
         </Text>
-        <Text color="secondary">{t('auth.codeSentTo', { identifier })}</Text>
+        <Text color="secondary">
+          {t('auth.codeSentTo', { identifier: formatIdentifier(identifier) })}
+        </Text>
         <CodeBoxes code={entry.code} onChange={entry.enter} />
         {entry.error && (
           <Text role="alert" variant="detail" color="danger">
             {errorText(entry.error)}
           </Text>
         )}
-        <Button
-          variant="quiet"
-          label={secondsLeft > 0 ? t('auth.resendIn', { seconds: secondsLeft }) : t('auth.resend')}
-          disabled={secondsLeft > 0}
-          isBusy={isSending}
-          onPress={resend}
-        />
+        {secondsLeft > 0 ? (
+          <Text variant="detail" color="secondary" className="py-3 text-center">
+            {t('auth.resendIn', { seconds: secondsLeft })}
+          </Text>
+        ) : (
+          <Button variant="quiet" label={t('auth.resend')} isBusy={isSending} onPress={resend} />
+        )}
       </ScrollBody>
 
       <Footer>
