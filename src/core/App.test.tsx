@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { aFriendship, aPerson, BILAL, ME } from '@test/builders';
+import { aPerson, BILAL, ME } from '@test/builders';
 import { aDevice } from '@test/device';
 import { fillIn, renderApp, renderSignedIn, tap, wait } from '@test/render';
-import { aList, aRefusal, aServer } from '@test/server';
+import { aRefusal, aServer } from '@test/server';
 import { aCall } from '@test/server/calls';
 
 async function withAChat() {
@@ -64,20 +64,6 @@ test('an open sheet makes way for an incoming call', async () => {
 
   expect(screen.getByRole('button', { name: 'Accept' })).toBeVisible();
   expect(screen.queryByText('Sign out of Tapri?')).toBeNull();
-});
-
-test('a profile that was seen earlier is hidden once its account has gone', async () => {
-  const route = `GET /profiles/${BILAL.id}`;
-  const server = aServer({ [route]: BILAL, 'GET /friendships': aList([aFriendship(BILAL)]) });
-  await renderSignedIn({ server });
-  await tap(/Chats/, 'tab');
-  for (const step of ['Friends', /Bilal Khan/, 'Back']) await tap(step);
-  server.routes[route] = aRefusal('not_found');
-  await wait(60_000);
-
-  await tap(/Bilal Khan/);
-
-  expect(screen.queryByRole('heading', { name: 'Bilal Khan' })).toBeNull();
 });
 
 describe('signing out while offline', () => {

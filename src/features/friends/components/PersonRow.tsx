@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { Avatar } from '@shared/components/Avatar';
 import { ListRow } from '@shared/components/ListRow';
+import { Text } from '@shared/components/Text';
 
 interface Props extends Partial<ComponentProps<typeof ListRow>> {
   profile: PublicProfile;
@@ -12,7 +13,11 @@ export function PersonRow({ profile, ...row }: Props): ReactNode {
   return (
     <ListRow
       title={profile.display_name}
-      subtitle={`@${profile.handle}`}
+      subtitle={
+        <Text variant="detail" color="secondary" numberOfLines={1}>
+          @{profile.handle}
+        </Text>
+      }
       leading={<Avatar of={profile} />}
       {...row}
     />

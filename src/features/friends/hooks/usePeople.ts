@@ -13,13 +13,21 @@ import { useDebounced } from '@shared/hooks/useDebounced';
 import { useSession } from '@shared/session/useSession';
 
 import { peopleService } from '../services/peopleService';
+import type { Relation } from '../store/relations';
+import { RELATIONS_KEY } from './useCircle';
 
 export function usePublicProfile(profileId: string | undefined): UseQueryResult<PublicProfile> {
-  const { api } = useSession();
+  const { api, queryClient } = useSession();
 
   return useQuery({
     queryKey: ['people', profileId],
     queryFn: profileId ? () => peopleService.get(api, profileId) : skipToken,
+    // A friend is already on the phone, and so shows at once and offline.
+    initialData: () =>
+      queryClient
+        .getQueryData<Relation[]>(RELATIONS_KEY)
+        ?.find(({ profile }) => profile.id === profileId)?.profile,
+    initialDataUpdatedAt: 0,
   });
 }
 

@@ -35,7 +35,7 @@ export const friendsEn = {
   add: 'Add friend',
   accept: 'Accept',
   decline: 'Decline',
-  withdraw: 'Cancel request',
+  withdraw: 'Withdraw',
   unfriend: 'Unfriend',
   unfriendTitle: 'Unfriend {{name}}?',
   unfriendMessage: "Your chat stays, and you won't see each other online.",

@@ -17,7 +17,7 @@ async function addBilal(answer) {
 test('a request shows as sent before the server answers', async () => {
   await addBilal(() => new Promise(() => {}));
 
-  expect(screen.getByText('Cancel request')).toBeVisible();
+  expect(screen.getByText('Withdraw')).toBeVisible();
 });
 
 test('a refused request rolls back with a toast', async () => {

@@ -1,6 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
 import { aFriendship, BILAL } from '@test/builders';
-import { renderScreen, tap } from '@test/render';
-import { aList, aServer } from '@test/server';
+import { renderScreen, renderSignedIn, tap } from '@test/render';
+import { aList, aRefusal, aServer } from '@test/server';
 
 import { MemberProfileScreen } from './MemberProfileScreen';
 
@@ -35,5 +37,34 @@ describe.each([
     await tap('Cancel');
 
     expect(server.received(route)).toEqual([]);
+  });
+});
+
+describe('opened from the list of friends, a profile', () => {
+  async function showFriends() {
+    const server = aServer({ 'GET /friendships': aList([friendship]) });
+    await renderSignedIn({ server });
+    await tap(/Chats/, 'tab');
+    await tap('Friends');
+
+    return server;
+  }
+
+  test('shows offline', async () => {
+    const server = await showFriends();
+    server.goDown();
+
+    await tap(/Bilal Khan/);
+
+    expect(screen.getByRole('heading', { name: 'Bilal Khan' })).toBeVisible();
+  });
+
+  test('is hidden once its account has gone', async () => {
+    const server = await showFriends();
+    server.routes[`GET /profiles/${BILAL.id}`] = aRefusal('not_found');
+
+    await tap(/Bilal Khan/);
+
+    expect(screen.queryByRole('heading', { name: 'Bilal Khan' })).toBeNull();
   });
 });
