@@ -36,7 +36,7 @@ interface ChipRowProps<Option> {
   onSelect: (option: Option) => void;
 }
 
-/** A choice of one among a few. It scrolls sideways when the chips do not fit. */
+/** A choice of one among a few. It scrolls from edge to edge when the chips do not fit. */
 export function ChipRow<Option extends string | number>({
   options,
   selected,
@@ -44,12 +44,12 @@ export function ChipRow<Option extends string | number>({
   onSelect,
 }: ChipRowProps<Option>): ReactNode {
   return (
-    <View role="radiogroup">
+    <View role="radiogroup" className="-mx-4">
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2"
+        contentContainerClassName="gap-2 px-4"
       >
         {options.map(option => (
           <Chip

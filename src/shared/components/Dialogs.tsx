@@ -98,6 +98,7 @@ function MenuRows({ actions, close }: Menu & { close: Close }): ReactNode {
     <ListRow
       key={label}
       title={label}
+      titleLines={2}
       titleColor={isDestructive ? 'danger' : 'text'}
       leading={<Icon name={icon} color={isDestructive ? 'danger' : 'secondary'} />}
       onPress={() => close(onPress)}

@@ -7,6 +7,7 @@ import { Text } from './Text';
 interface Props extends Omit<PressableProps, 'children' | 'style'> {
   title: string;
   titleColor?: Color;
+  titleLines?: number;
   subtitle?: ReactNode;
   leading?: ReactNode;
   /** Part of the row, such as a time or a chevron. */
@@ -18,6 +19,7 @@ interface Props extends Omit<PressableProps, 'children' | 'style'> {
 export function ListRow({
   title,
   titleColor,
+  titleLines = 1,
   subtitle,
   leading,
   trailing,
@@ -28,7 +30,7 @@ export function ListRow({
     <View className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" color={titleColor} numberOfLines={1}>
+        <Text variant="strong" color={titleColor} numberOfLines={titleLines}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (

@@ -8,7 +8,7 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   const paddingBottom = useBottomSpace();
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
       <View className="grow gap-4 px-4 pt-1" style={{ paddingBottom }}>
         {children}
       </View>

@@ -44,7 +44,7 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View className="flex-row items-center py-2 pl-4 pr-2">
-            <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+            <Text role="heading" variant="title" numberOfLines={3} className="flex-1 py-2">
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

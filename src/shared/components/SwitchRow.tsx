@@ -14,13 +14,14 @@ interface Props {
 /** A thumb can press anywhere on the row. A screen reader goes to the switch itself. */
 export function SwitchRow({ title, hint, isOn, onChange }: Props): ReactNode {
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => onChange(!isOn)}
-      className="flex-row items-center gap-3 px-4 py-3 active:bg-raised"
-    >
-      <View className="flex-1 gap-0.5">
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onChange(!isOn)}
+        className="absolute inset-0 active:bg-raised"
+      />
+      <View className="pointer-events-none flex-1 gap-0.5">
         <Text variant="strong">{title}</Text>
         <Text variant="detail" color="secondary">
           {hint}
@@ -33,6 +34,6 @@ export function SwitchRow({ title, hint, isOn, onChange }: Props): ReactNode {
         thumbColor={colors.text}
         trackColor={{ false: colors.highest, true: colors.success }}
       />
-    </Pressable>
+    </View>
   );
 }

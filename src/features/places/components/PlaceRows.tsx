@@ -18,6 +18,7 @@ export function PlaceRows({ places, icon, onPick }: Props): ReactNode {
     <RowGroup>
       {places.map(place => (
         <ListRow
+          titleLines={2}
           key={keyOf(place)}
           title={place.name}
           subtitle={place.region}

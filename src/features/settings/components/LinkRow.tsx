@@ -17,6 +17,7 @@ export function LinkRow({ icon, color, ...row }: Props): ReactNode {
   return (
     <ListRow
       {...row}
+      titleLines={2}
       leading={<IconBadge icon={icon} color={color} size={36} />}
       trailing={<Icon name="chevron-right" color="secondary" />}
     />
