@@ -1,3 +1,5 @@
+import { createHmac } from 'node:crypto';
+
 import { sql } from 'drizzle-orm';
 
 import {
@@ -9,7 +11,7 @@ import {
   verifyCode,
 } from './support/builders';
 import { anonymous, connectWith, httpWith } from './support/clients';
-import { withServer } from './support/server';
+import { server, withServer } from './support/server';
 
 withServer();
 
@@ -67,15 +69,16 @@ describe('signing in', () => {
 });
 
 describe('a code', () => {
-  test('is stored only as a hash', async () => {
+  test("is stored only as a hash under the server's secret", async () => {
     const number = aPhoneNumber();
-    await requestCode(number);
+    const code = await requestCode(number);
+    const hash = createHmac('sha256', server.codeSecret).update(`${number}:${code}`).digest('hex');
 
     const [stored] = await queryAsOwner(
       sql`select * from sign_in_codes where identifier = ${number}`,
     );
 
-    expect(stored.code_hash).toMatch(/^[0-9a-f]{64}$/);
+    expect(stored.code_hash).toBe(hash);
   });
 
   test('works once', async () => {

@@ -31,6 +31,16 @@ export async function signIn(identifier: string) {
   return body;
 }
 
+/** Runs SQL under an account's identity, as a service that forgot its `where` would. */
+export function queryAs(accountId: string, statement: SQL) {
+  return server.database
+    .asMember(accountId, db => db.execute(statement))
+    .then(
+      result => result.rows,
+      error => Promise.reject(error.cause),
+    );
+}
+
 /** Signed in, and still without a profile. */
 export async function aNewcomer() {
   const { token } = await startSession(server.database, aPhoneNumber());
@@ -49,14 +59,7 @@ export async function aMember(fields = {}) {
     token,
     http: httpWith(token),
     connect: () => connectWith(token),
-    /** Runs SQL under this member's identity, as a service that forgot its `where` would. */
-    query: (statement: SQL) =>
-      server.database
-        .asMember(profile.id, db => db.execute(statement))
-        .then(
-          result => result.rows,
-          error => Promise.reject(error.cause),
-        ),
+    query: (statement: SQL) => queryAs(profile.id, statement),
   };
 }
 
