@@ -1,3 +1,4 @@
+import { CLEARED_AT_HEADER } from '@tapri/contract';
 import cors from 'cors';
 import { mapValues } from 'es-toolkit';
 import { Router } from 'express';
@@ -60,7 +61,9 @@ export async function startDevServer(
   };
   await prepare?.(options);
 
-  const allowPreview = Router().use(cors({ origin: PREVIEW_ORIGIN, maxAge: 600 }));
+  const allowPreview = Router().use(
+    cors({ origin: PREVIEW_ORIGIN, maxAge: 600, exposedHeaders: CLEARED_AT_HEADER }),
+  );
   const server = createServer(options, [
     allowPreview,
     allowFramedMiniApps(),

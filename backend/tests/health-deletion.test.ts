@@ -1,4 +1,4 @@
-import { profileSchema } from '@tapri/contract';
+import { CLEARED_AT_HEADER } from '@tapri/contract';
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 
@@ -21,7 +21,7 @@ async function rowCountsOf({ id }) {
 test('deleting health data removes every row of the member', async () => {
   const { asha } = await aMemberWithHealthData();
 
-  await asha.http.delete('/health-data').expect(200);
+  await asha.http.delete('/health-data').expect(204);
 
   expect(await rowCountsOf(asha)).toEqual({ vitals: 0, cycles: 0 });
 });
@@ -29,7 +29,7 @@ test('deleting health data removes every row of the member', async () => {
 test("it leaves other members' rows", async () => {
   const { asha } = await aMemberWithHealthData();
 
-  await (await aMember()).http.delete('/health-data').expect(200);
+  await (await aMember()).http.delete('/health-data').expect(204);
 
   expect(await rowCountsOf(asha)).toEqual({ vitals: 1, cycles: 1 });
 });
@@ -72,7 +72,7 @@ test('a check-in made before the deletion is refused after it', async () => {
 
 test('a check-in made after the deletion is kept', async () => {
   const asha = await aMember();
-  const { health_cleared_at } = profileSchema.parse((await asha.http.delete('/health-data')).body);
+  const health_cleared_at = (await asha.http.delete('/health-data')).get(CLEARED_AT_HEADER);
 
   await checkIn(asha, { health_cleared_at });
 

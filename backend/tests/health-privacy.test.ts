@@ -131,10 +131,9 @@ describe('a marker symptom, put through every health route,', () => {
     refusals = await sendFailingRequests(asha, log);
     holders = await columnsHolding(MARKER);
 
-    for (const path of [`/cycles/${log.id}`, '/health-data/cycles']) {
+    for (const path of [`/cycles/${log.id}`, '/health-data/cycles', '/health-data']) {
       await asha.http.delete(path).send(log).expect(204);
     }
-    await asha.http.delete('/health-data').send(log).expect(200);
     await phone.received('health.cleared');
     await channel.received('friend_request');
   });

@@ -66,3 +66,6 @@ export type CheckIn = z.infer<typeof checkInSchema>;
 export type SentCheckIn = z.infer<typeof sentCheckInSchema>;
 export type VitalsRange = z.infer<typeof vitalsRangeSchema>;
 export type VitalEntry = z.infer<typeof vitalEntrySchema>;
+
+/** On the answer to `DELETE /health-data`: the new `health_cleared_at`. */
+export const CLEARED_AT_HEADER = 'health-cleared-at';

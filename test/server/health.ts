@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { CLEARED_AT_HEADER } from '@tapri/contract';
+
 import { DAYS_KEPT, daysUpTo } from '@features/vitals/store/days';
 import { toDay } from '@shared/utils/days';
 
@@ -21,7 +23,7 @@ export function aHealthServer({ checkIns = {}, periods = [], cycle_tracking = fa
     Object.assign(health, { checkIns: {}, logs: [] });
     profile.health_cleared_at = new Date().toISOString();
     server.socket.push('health.cleared', {});
-    return profile;
+    return { headers: { [CLEARED_AT_HEADER]: profile.health_cleared_at } };
   }
 
   function addLog(period) {

@@ -45,7 +45,7 @@ export function aServer(answers = {}) {
     const data = typeof answer === 'function' ? await answer(input) : answer;
     if (data?.error) throw new AxiosError('Refused', undefined, config, undefined, { data });
 
-    return { data, status: 200, headers: {}, config };
+    return { data, status: 200, headers: data?.headers ?? {}, config };
   }
 
   return {

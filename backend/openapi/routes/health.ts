@@ -1,10 +1,10 @@
 import {
+  CLEARED_AT_HEADER,
   cycleHistorySchema,
   cycleLogSchema,
   idParamsSchema,
   listOf,
   periodSchema,
-  profileSchema,
   sentCheckInSchema,
   vitalEntrySchema,
   vitalsDaySchema,
@@ -55,7 +55,6 @@ export const HEALTH_ROUTES: Route[] = [
   {
     method: 'delete',
     path: '/health-data',
-    summary: 'Delete all health data',
-    answer: profileSchema,
+    summary: `Delete all health data. The ${CLEARED_AT_HEADER} header gives the time`,
   },
 ];

@@ -1,4 +1,5 @@
 import {
+  CLEARED_AT_HEADER,
   idParamsSchema,
   periodSchema,
   predictNextStart,
@@ -61,7 +62,7 @@ export function healthRouter(): Router {
   });
 
   router.delete('/health-data', async (request, response) => {
-    response.json(await request.asMember(deleteHealthData));
+    response.set(CLEARED_AT_HEADER, await request.asMember(deleteHealthData)).sendStatus(204);
   });
 
   return router;

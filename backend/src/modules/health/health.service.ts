@@ -2,7 +2,7 @@ import type { Profile } from '@tapri/contract';
 import { eq } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { NOW } from '../../db/columns';
+import { readClock } from '../../db/clock';
 import { firstOrNotFound } from '../../db/rows';
 import { getOwnProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
@@ -22,16 +22,18 @@ export async function lockHealthSettings(me: Actor): Promise<HealthSettings> {
   return getOwnProfile(me);
 }
 
-/** Gives the profile, whose new `health_cleared_at` the next check-in has to carry. */
-export async function deleteHealthData(me: Actor): Promise<Profile> {
+/** Gives the new `health_cleared_at`, which the next check-in has to carry. */
+export async function deleteHealthData(me: Actor): Promise<string> {
+  const health_cleared_at = await readClock(me.db);
+
   // First, because it waits for any write under way, whose row the deletes then see.
-  await me.db.update(profiles).set({ health_cleared_at: NOW }).where(eq(profiles.id, me.id));
+  await me.db.update(profiles).set({ health_cleared_at }).where(eq(profiles.id, me.id));
 
   await me.db.delete(vitalEntries).where(eq(vitalEntries.profile_id, me.id));
   await deleteAllCycleLogs(me);
 
   me.emit([me.id], 'health.cleared', {});
-  return getOwnProfile(me);
+  return health_cleared_at;
 }
 
 export async function deleteAllCycleLogs(me: Actor): Promise<void> {

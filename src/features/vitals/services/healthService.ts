@@ -1,7 +1,9 @@
 import {
+  CLEARED_AT_HEADER,
   cycleLogSchema,
   listOf,
   profileSchema,
+  timeSchema,
   vitalEntrySchema,
   type CycleLog,
   type Period,
@@ -53,8 +55,8 @@ export const healthService = {
   },
 
   /** Gives the time of the deletion. */
-  async deleteEverything(api: Api): Promise<string | null> {
+  async deleteEverything(api: Api): Promise<string> {
     const response = await api.delete('/health-data');
-    return profileSchema.parse(response.data).health_cleared_at;
+    return timeSchema.parse(response.headers[CLEARED_AT_HEADER]);
   },
 };
