@@ -19,6 +19,7 @@ export function ModerationScreen(): ReactNode {
 
       <PagedListView
         list={cases}
+        skeleton="posts"
         renderItem={({ item }) => <CaseCard item={item} />}
         empty={
           <EmptyState

@@ -32,6 +32,7 @@ export function MomentsScreen(): ReactNode {
       <View className="flex-1">
         <PagedListView
           list={{ ...moments, refetch }}
+          skeleton="posts"
           ListHeaderComponent={RingRow}
           renderItem={({ item }) => <MomentCard post={item} />}
           // New posts come into view at the top, and keep out of the way further down.

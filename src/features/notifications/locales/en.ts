@@ -19,7 +19,7 @@ export const notificationsEn = {
   },
   access: {
     title: 'Turn on notifications',
-    reason: 'Know when a friend messages or calls you.',
+    reason: 'Know when a friend messages or calls.',
     ask: 'Turn on',
   },
   denied: {
