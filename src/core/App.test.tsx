@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { aPerson, BILAL, ME } from '@test/builders';
+import { aFriendship, aPerson, BILAL, ME } from '@test/builders';
 import { aDevice } from '@test/device';
 import { fillIn, renderApp, renderSignedIn, tap, wait } from '@test/render';
-import { aRefusal, aServer } from '@test/server';
+import { aList, aRefusal, aServer } from '@test/server';
 import { aCall } from '@test/server/calls';
 
 async function withAChat() {
@@ -11,6 +11,11 @@ async function withAChat() {
   server.addChat(BILAL).write(BILAL, 'chai at 5?');
 
   return renderSignedIn({ server });
+}
+
+async function openFriends() {
+  await tap(/Chats/, 'tab');
+  await tap('Friends');
 }
 
 async function signOut() {
@@ -29,6 +34,24 @@ test('the app opens offline with its chats', async () => {
   await tap(/Chats/, 'tab');
 
   expect(screen.getByText('chai at 5?')).toBeVisible();
+});
+
+test.each([
+  ['the same version', 'keeps', '1.0 (1)', 1],
+  ['a new version', 'drops', '1.1 (2)', 0],
+])('a restart in %s %s the saved queries', async (_version, _outcome, appVersion, shown) => {
+  const server = aServer({ 'GET /friendships': aList([aFriendship(BILAL)]) });
+  const { device } = await renderSignedIn({ server });
+  await openFriends();
+  await wait(2000);
+  screen.unmount();
+  server.goDown();
+  device.info.appVersion = appVersion;
+
+  await renderApp({ device, server });
+  await openFriends();
+
+  expect(screen.queryAllByText('Bilal Khan')).toHaveLength(shown);
 });
 
 test("the socket closes with the app's screens", async () => {
@@ -82,6 +105,15 @@ describe('signing out while offline', () => {
 
     expect(await device.storage.getAllKeys()).toEqual([]);
     expect(await device.secureStore.readToken()).toBeNull();
+  });
+
+  test('erases the downloaded pictures and files', async () => {
+    const { device, server } = await withAChat();
+    server.goDown();
+
+    await signOut();
+
+    expect(device.files.eraseAll).toHaveBeenCalledTimes(1);
   });
 
   test("shows the next member nothing of the last one's", async () => {

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ME } from '@test/builders';
-import { fillIn, renderSignedIn, tap } from '@test/render';
+import { fillIn, renderSignedIn, tap, wait } from '@test/render';
 import { aRefusal, aServer } from '@test/server';
+import { aCall } from '@test/server/calls';
 
 async function openEditor(answers = {}) {
   const server = aServer({ 'PATCH /me': changes => ({ ...ME, ...changes }), ...answers });
@@ -57,4 +58,16 @@ test('going back with a change asks first', async () => {
   await tap('Back');
 
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('a save that ends during a ring leaves the ringer on screen', async () => {
+  const slowly = () => new Promise(resolve => setTimeout(resolve, 5000, ME));
+  const server = await openEditor({ 'PATCH /me': slowly });
+  await fillIn('Display name', 'Asha R');
+  await tap('Save');
+
+  act(() => server.socket.push('call.ring', aCall()));
+  await wait(5000);
+
+  expect(screen.getByRole('button', { name: 'Decline' })).toBeVisible();
 });
