@@ -34,6 +34,7 @@ module.exports = {
   // A rate limiter's timers keep each finished backend file in memory. A worker that has grown to
   // gigabytes also takes longer to exit than Jest allows.
   workerIdleMemoryLimit: '800MB',
+  testSequencer: '<rootDir>/test/sequencer.js',
   projects: [
     {
       displayName: 'app',
