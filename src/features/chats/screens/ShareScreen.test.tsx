@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { anAttachment, BILAL } from '@test/builders';
@@ -51,6 +51,16 @@ test('a message and its file go to each chat that is picked', async () => {
 
   const copy = { body: 'notes', attachment: message.attachment, forwarded: true };
   expect(batches.flatMap(batch => batch.messages)).toMatchObject(Array(5).fill(copy));
+});
+
+test('a double tap forwards once', async () => {
+  const { server } = await startForwarding();
+  await tap(/Goa Plan/, 'checkbox');
+
+  fireEvent.press(screen.getByText('Send to 1 chat'));
+  await tap('Send to 1 chat');
+
+  expect(server.socket.sent('message.forward')).toHaveLength(1);
 });
 
 test('a forward made offline shows as forwarded', async () => {

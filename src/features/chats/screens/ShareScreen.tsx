@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { xorBy } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,15 +32,24 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
   const sendTo = useSendTo();
   const [typed, setTyped] = useState('');
   const [picked, setPicked] = useState<Destination[]>([]);
+  const [phase, setPhase] = useState<'picking' | 'sending' | 'sent'>('picking');
   const destinations = useDestinations(typed);
   const recipients = picked.map(({ to }) => to);
 
-  const sending = useMutation({
-    mutationFn: () => sendTo(recipients, original ? toForward(original) : { content }),
-    onSuccess: () => toast.show(t('chats.picker.sending', { count: picked.length })),
-    onError: toast.showError,
-  });
-  useLeaveWhenSaved({ isStarted: false, isSaved: sending.isSuccess });
+  useLeaveWhenSaved({ isStarted: false, isSaved: phase === 'sent' });
+
+  async function send(): Promise<void> {
+    setPhase('sending');
+
+    try {
+      await sendTo(recipients, original ? toForward(original) : { content });
+      toast.show(t('chats.picker.sending', { count: picked.length }));
+      setPhase('sent');
+    } catch (error) {
+      toast.showError(error);
+      setPhase('picking');
+    }
+  }
 
   function toggle(destination: Destination): void {
     const next = xorBy(picked, [destination], ({ id }) => id);
@@ -96,8 +104,8 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
           size="large"
           label={t('chats.picker.send', { count: picked.length })}
           disabled={picked.length === 0}
-          isBusy={sending.isPending || sending.isSuccess}
-          onPress={() => sending.mutate()}
+          isBusy={phase !== 'picking'}
+          onPress={() => void send()}
         />
       </Footer>
     </Screen>

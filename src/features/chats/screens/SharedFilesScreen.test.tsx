@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { aMessage, anAttachment, BILAL } from '@test/builders';
-import { renderScreen, tap } from '@test/render';
+import { renderScreen, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { SharedFilesScreen } from './SharedFilesScreen';
@@ -33,6 +33,21 @@ test('a document is offered to other apps', async () => {
   await tap(/notes.pdf/);
 
   expect(device.files.share).toHaveBeenCalledWith(expect.objectContaining({ name: 'notes.pdf' }));
+});
+
+test('a photo that was seen only here is erased when its message is deleted', async () => {
+  const server = aServer();
+  const chat = server.addChat(BILAL);
+  const attachment = anAttachment();
+  const message = aMessage({ conversation_id: chat.id, attachment });
+  server.routes[`GET /conversations/${chat.id}/files`] = aList([message]);
+  const params = { conversationId: chat.id };
+  const { device } = await renderScreen(SharedFilesScreen, { server, params });
+
+  act(() => chat.change(message, { attachment: null, deleted_for_all: true }));
+  await wait();
+
+  expect(device.files.forgetDownloads).toHaveBeenCalledWith(attachment.id);
 });
 
 test('a chat without photos says so', async () => {

@@ -63,23 +63,25 @@ export function withMessages(chat: Chat, incoming: Message[]): Chat {
   );
   if (fresh.length === 0) return chat;
 
-  const updated = {
-    ...chat,
-    messages: { ...chat.messages },
-    order: [...chat.order],
-    fileUrls: { ...chat.fileUrls },
-  };
+  const updated = { ...chat, messages: { ...chat.messages }, order: [...chat.order] };
   for (const message of fresh) {
-    const { id, sent_at, attachment } = message;
+    const { id, sent_at } = message;
 
     if (!updated.messages[id]) updated.order.splice(placeOf(updated, sent_at), 0, id);
     updated.messages[id] = message;
-
-    if (attachment) updated.fileUrls[id] = attachment.url;
-    else delete updated.fileUrls[id];
   }
 
-  return updated;
+  return withFilesOf(updated, fresh);
+}
+
+export function withFilesOf(chat: Chat, messages: Message[]): Chat {
+  const fileUrls = { ...chat.fileUrls };
+
+  for (const { id, attachment } of messages) {
+    if (attachment) fileUrls[id] = attachment.url;
+    else delete fileUrls[id];
+  }
+  return { ...chat, fileUrls };
 }
 
 /** How many held messages were sent before a time. */

@@ -25,8 +25,7 @@ export function VoicePlayback({ chat, children }: { chat: Chat; children: ReactN
   const [player] = useState(createRef<VideoHandle>);
   const [playback] = useState(() => createPlayback(seconds => player.current?.seek(seconds)));
   const note = useStore(playback, state => state.note);
-  const isInChat =
-    note && Object.values(chat.messages).some(({ attachment }) => attachment?.id === note.id);
+  const isInChat = note && Object.values(chat.fileUrls).includes(note.url);
 
   return (
     <PlaybackContext value={playback}>

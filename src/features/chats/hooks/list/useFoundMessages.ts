@@ -6,6 +6,9 @@ import { useSession } from '@shared/session/useSession';
 
 import { searchService } from '../../services/searchService';
 import { starService } from '../../services/starService';
+import { withFilesOf } from '../../store/chat';
+import { updateChat } from '../../store/chatStore';
+import { useChatEngine } from '../useChatEngine';
 
 const FOUND_KEY = ['found-messages'];
 
@@ -17,10 +20,14 @@ export function useMessageSearch(typed: string): PagedList<Message> {
 
 export function useSharedFiles(chatId: string, shelf: Shelf): PagedList<Message> {
   const { api } = useSession();
+  const { store } = useChatEngine();
 
-  return useFoundMessages([shelf, chatId], cursor =>
-    searchService.files(api, chatId, { shelf, cursor }),
-  );
+  return useFoundMessages([shelf, chatId], async cursor => {
+    const page = await searchService.files(api, chatId, { shelf, cursor });
+
+    updateChat(store, chatId, chat => withFilesOf(chat, page.items));
+    return page;
+  });
 }
 
 export function useStarredMessages(): PagedList<Message> {
