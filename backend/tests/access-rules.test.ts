@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { sql } from 'drizzle-orm';
 
-import { aChat, aMember, queryAsOwner } from './support/builders';
+import { aChat, aMember, queryAs, queryAsOwner } from './support/builders';
 import { withServer } from './support/server';
 
 withServer();
@@ -78,6 +80,14 @@ describe('the database refuses a member who tries to', () => {
     const promoting = asha.query(sql`update profiles set role = 'moderator'`);
 
     await expect(promoting).rejects.toThrow('permission denied');
+  });
+
+  test('start out as a moderator', async () => {
+    const profile = sql`
+      insert into profiles (id, handle, display_name, birth_date, role)
+      values (current_member_id(), 'asha', 'Asha', '2004-06-15', 'moderator')`;
+
+    await expect(queryAs(randomUUID(), profile)).rejects.toThrow('row-level security');
   });
 
   test("join somebody else's chat", async () => {
