@@ -14,11 +14,10 @@ export function NewPostsPill({ kind }: { kind: PostKind }): ReactNode {
   return (
     areWaiting && (
       <Button
-        size="small"
         icon="arrow-upward"
         label={t('posts.newPosts')}
         onPress={show}
-        className="absolute top-2 self-center"
+        className="absolute top-2 self-center border-4 border-ground"
       />
     )
   );

@@ -29,13 +29,20 @@ test('a photo gives way to the next after five seconds', async () => {
   expect(screen.getByText('Second')).toBeVisible();
 });
 
-test('taps go on and back', async () => {
+test('a tap on the right goes on', async () => {
   await watchTwo();
 
   await tap('Next');
+
   expect(screen.getByLabelText('Update 2 of 2')).toBeVisible();
+});
+
+test('a tap on the left goes back', async () => {
+  await watchTwo();
+  await tap('Next');
 
   await tap('Previous');
+
   expect(screen.getByLabelText('Update 1 of 2')).toBeVisible();
 });
 
