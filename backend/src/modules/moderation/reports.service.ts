@@ -16,7 +16,11 @@ interface Snapshot {
   media: Attachment[];
 }
 
-const reportFields = omit(getTableColumns(reports), ['snapshot_text']);
+const reportFields = omit(getTableColumns(reports), [
+  'snapshot_text',
+  'target_author_id',
+  'created_at',
+]);
 
 /** Reporting a thing again changes nothing, unless its words have changed since. */
 export async function fileReport(me: Actor, report: NewReport): Promise<Report> {
