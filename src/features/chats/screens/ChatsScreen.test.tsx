@@ -135,6 +135,15 @@ test("a muted chat keeps its own count and leaves the tab's", async () => {
   expect(tabBadge).not.toBeOnTheScreen();
 });
 
+test('a last message that is deleted for everyone loses its text in the list', async () => {
+  const { withZoya } = await onTheList();
+
+  act(() => withZoya.change(withZoya.messages[0], { body: null, deleted_for_all: true }));
+  await wait();
+
+  expect(screen.getByText('This message was deleted')).toBeVisible();
+});
+
 test('a draft shows in place of the last message', async () => {
   await inTheApp();
   await tap(/Goa Plan/);
