@@ -101,3 +101,12 @@ textarea {
   text-align: left;
   white-space: pre-line;
 }
+
+/* A phone's pager stops at each screenful. A browser has to be shown the pages. */
+[data-testid='page'] {
+  scroll-snap-align: start;
+}
+
+div:has([data-testid='page']) {
+  scroll-snap-align: none;
+}

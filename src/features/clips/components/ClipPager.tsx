@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import type { Post } from '@tapri/contract';
 import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ClipPage } from './ClipPage';
@@ -24,30 +25,33 @@ export function ClipPager({ clips, isMuted, onNearEnd }: Props): ReactNode {
   const neighbours = useIsFocused() ? 1 : 0;
 
   return (
-    <FlatList
-      data={clips}
-      keyExtractor={clip => clip.id}
-      getItemLayout={(_clips, index) => ({ index, length: height, offset: index * height })}
+    <View
+      className="flex-1"
       onLayout={event => setHeight(event.nativeEvent.layout.height || height)}
-      pagingEnabled
-      showsVerticalScrollIndicator={false}
-      initialNumToRender={2}
-      windowSize={5}
-      maintainVisibleContentPosition={current > 0 ? { minIndexForVisible: 0 } : undefined}
-      scrollEventThrottle={50}
-      onScroll={event => setPage(Math.round(event.nativeEvent.contentOffset.y / height))}
-      onEndReached={onNearEnd}
-      onEndReachedThreshold={3}
-      renderItem={({ item, index }) => (
-        <View style={{ height }}>
-          <ClipPage
-            clip={item}
-            isCurrent={index === current}
-            hasPlayer={Math.abs(index - current) <= neighbours}
-            isMuted={isMuted}
-          />
-        </View>
-      )}
-    />
+    >
+      <FlashList
+        data={clips}
+        keyExtractor={clip => clip.id}
+        pagingEnabled
+        showsVerticalScrollIndicator={false}
+        drawDistance={2 * height}
+        maintainVisibleContentPosition={{ disabled: current === 0 }}
+        scrollEventThrottle={50}
+        onScroll={event => setPage(Math.round(event.nativeEvent.contentOffset.y / height))}
+        onEndReached={onNearEnd}
+        onEndReachedThreshold={3}
+        renderItem={({ item, index }) => (
+          <View testID="page" style={{ height }}>
+            <ClipPage
+              key={item.id}
+              clip={item}
+              isCurrent={index === current}
+              hasPlayer={Math.abs(index - current) <= neighbours}
+              isMuted={isMuted}
+            />
+          </View>
+        )}
+      />
+    </View>
   );
 }
