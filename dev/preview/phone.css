@@ -78,6 +78,12 @@ textarea {
   min-width: 0;
 }
 
+/* A covered screen keeps its size, as on a phone. A list of no height would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #shade {
   width: calc(100% - 32px);
   margin-top: 8px;
