@@ -186,7 +186,7 @@ describe('search', () => {
     await fillIn('Search chats and messages', 'ok');
     const result = screen.getByText('You: ok');
 
-    withZoya.change(withZoya.messages[0], { body: null, deleted_for_all: true });
+    act(() => withZoya.change(withZoya.messages[0], { body: null, deleted_for_all: true }));
     await wait();
 
     expect(result).not.toBeOnTheScreen();

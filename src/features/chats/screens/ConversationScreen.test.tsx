@@ -85,12 +85,13 @@ test('a reply does not follow the screen to another chat', async () => {
   const { server, chat } = aChatWithBilal();
   const other = server.addChat(CHITRA);
   chat.write(BILAL, 'secret');
-  const Watched = jest.fn(ConversationScreen);
+  const rendered = jest.fn(ConversationScreen);
+  const Watched = props => rendered(props);
   await renderScreen(Watched, { server, params: { conversationId: chat.id } });
   await hold('secret');
   await tap('Reply');
 
-  act(() => Watched.mock.lastCall[0].navigation.setParams({ conversationId: other.id }));
+  act(() => rendered.mock.lastCall[0].navigation.setParams({ conversationId: other.id }));
   await wait();
 
   expect(screen.queryAllByText('secret')).toEqual([]);
