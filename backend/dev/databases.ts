@@ -8,6 +8,10 @@ import { Client, escapeIdentifier } from 'pg';
 import { reasonOf } from '../src/exit';
 import { devSettings } from './settings';
 
+const CLOSE_OWN_CONNECTIONS = `
+  select pg_terminate_backend(pid) from pg_stat_activity
+  where datname = $1 and usename = current_user`;
+
 export interface ScratchDatabase {
   url: string;
   mediaFolder: string;
@@ -36,7 +40,10 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
     mediaFolder,
     async drop() {
       // Not `with (force)`, which only a superuser may use while autovacuum is at work.
-      await onServerOf(url, client => client.query(`drop database ${name}`));
+      await onServerOf(url, async client => {
+        await client.query(CLOSE_OWN_CONNECTIONS, [name]);
+        await client.query(`drop database ${name}`);
+      });
       await rm(mediaFolder, { recursive: true, force: true });
     },
   };

@@ -89,6 +89,9 @@ export async function startScratchServer(overrides?: DevOverrides): Promise<DevS
   const server = await startDevServer(scratch.url, {
     mediaStore: createFolderStore(scratch.mediaFolder),
     ...overrides,
+  }).catch(async (error: unknown) => {
+    await scratch.drop();
+    throw error;
   });
 
   return { ...server, stop: () => server.stop().finally(() => scratch.drop()) };
