@@ -14,6 +14,7 @@ export function aPost({ author = BILAL, kind = 'moment', ...fields } = {}) {
     text: 'Sunrise',
     media_urls: [file.url],
     media: [file],
+    hidden: false,
     created_at: new Date().toISOString(),
     edited_at: null,
     expires_at: null,

@@ -39,6 +39,7 @@ export const postSchema = z.object({
   text: z.string().nullable(),
   media_urls: z.array(z.string()),
   media: z.array(attachmentSchema),
+  hidden: z.boolean(),
   created_at: timeSchema,
   edited_at: timeSchema.nullable(),
   expires_at: timeSchema.nullable(),

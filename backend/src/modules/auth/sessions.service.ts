@@ -3,11 +3,11 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { SignIn } from '@tapri/contract';
 import { eq, sql } from 'drizzle-orm';
 
-import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { inGroups } from '../../db/inGroups';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
+import type { Realtime } from '../../socket/realtime';
 import { ownProfileFields, profiles } from '../profiles/profiles.tables';
 import { accounts, sessions } from './auth.tables';
 
@@ -74,7 +74,10 @@ export function prepareAuthenticate({ asOwner }: Database): (token: unknown) => 
   };
 }
 
-export async function endSession({ database, realtime }: Context, id: string): Promise<void> {
+export async function endSession(
+  { database, realtime }: { database: Database; realtime: Realtime },
+  id: string,
+): Promise<void> {
   await database.asOwner.delete(sessions).where(eq(sessions.id, id));
 
   realtime.disconnectSession(id);
