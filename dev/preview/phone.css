@@ -72,9 +72,10 @@ textarea {
   field-sizing: content;
 }
 
-/* A phone breaks a word that is wider than its line. */
+/* On a phone, text shrinks only when told to, and a word that is wider than its line breaks. */
 :where([dir='auto']) {
-  max-width: 100%;
+  flex-shrink: 0;
+  max-width: stretch;
   min-width: 0;
 }
 
