@@ -4,7 +4,7 @@ import { App } from '@core/App';
 import { createI18n } from '@core/i18n';
 import { NavigationRoot } from '@core/navigation/NavigationRoot';
 import { Stack } from '@core/navigation/stack';
-import { AppProviders } from '@core/providers/AppProviders';
+import { PhoneProviders } from '@core/providers/PhoneProviders';
 import { SessionProviders } from '@core/providers/SessionProviders';
 import { startNotifier } from '@features/notifications';
 import { createAccount } from '@shared/session/account';
@@ -64,7 +64,7 @@ export async function renderSignedIn({ device = aDevice(), server = aServer() } 
 }
 
 /** Shows one screen to `ME`. `navigations` lists where it then tries to go. */
-export async function renderScreen(
+export async function renderAlone(
   Component,
   { params, device = aDevice(), server = aServer() } = {},
 ) {
@@ -72,7 +72,7 @@ export async function renderScreen(
   const navigations = [];
 
   render(
-    <AppProviders device={device} account={account} i18n={createI18n(device)}>
+    <PhoneProviders device={device} account={account} i18n={createI18n(device)}>
       <SessionProviders session={session}>
         <NavigationRoot onUnhandledAction={action => navigations.push(action.payload)}>
           <Stack.Navigator>
@@ -80,7 +80,7 @@ export async function renderScreen(
           </Stack.Navigator>
         </NavigationRoot>
       </SessionProviders>
-    </AppProviders>,
+    </PhoneProviders>,
   );
   await wait();
 

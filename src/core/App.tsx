@@ -12,7 +12,7 @@ import { useAccount } from '@shared/session/useSession';
 
 import { MemberNavigator } from './navigation/MemberNavigator';
 import { WelcomeNavigator } from './navigation/WelcomeNavigator';
-import { AppProviders } from './providers/AppProviders';
+import { PhoneProviders } from './providers/PhoneProviders';
 import { SessionProviders } from './providers/SessionProviders';
 
 export function App({
@@ -30,11 +30,11 @@ export function App({
   );
 
   return (
-    <AppProviders device={device} account={account} i18n={i18n}>
+    <PhoneProviders device={device} account={account} i18n={i18n}>
       <NotifierContext value={notifier}>
         <AccountGate />
       </NotifierContext>
-    </AppProviders>
+    </PhoneProviders>
   );
 }
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { BILAL, ME } from '@test/builders';
 import { aDevice } from '@test/device';
-import { fillIn, renderApp, renderScreen, renderSignedIn, tap, wait } from '@test/render';
+import { fillIn, renderApp, renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { InviteButton } from './components/InviteButton';
@@ -34,7 +34,7 @@ async function openWhileRunning(link) {
 }
 
 test("the member's link is offered to other apps", async () => {
-  const { device } = await renderScreen(InviteButton);
+  const { device } = await renderAlone(InviteButton);
 
   await tap('Share my invite link');
 

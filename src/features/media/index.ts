@@ -6,7 +6,7 @@ export { formatBytes, formatDuration } from './formats';
 export { useLocalCopy } from './hooks/useLocalCopy';
 export { useOpenFile } from './hooks/useOpenFile';
 export { usePickFiles } from './hooks/usePickFiles';
-export { useVoiceRecorder, type VoiceRecorder } from './hooks/useVoiceRecorder';
+export { useVoiceNoteRecorder, type VoiceRecorder } from './hooks/useVoiceNoteRecorder';
 export { mediaEn } from './locales/en';
 export { mediaHi } from './locales/hi';
 export { ViewerScreen } from './screens/ViewerScreen';

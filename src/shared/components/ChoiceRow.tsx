@@ -17,5 +17,5 @@ export function ChoiceRow({ isChosen, ...row }: Props): ReactNode {
     <Icon name="radio-button-unchecked" color="secondary" />
   );
 
-  return <ListRow {...row} aria-checked={isChosen} trailing={mark} />;
+  return <ListRow titleLines={2} {...row} aria-checked={isChosen} trailing={mark} />;
 }

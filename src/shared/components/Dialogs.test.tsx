@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderScreen, tap } from '@test/render';
+import { renderAlone, tap } from '@test/render';
 
 import { Button } from './Button';
 import { useDialogs } from './Dialogs';
@@ -12,7 +12,7 @@ test('a second tap on a closing menu does not change the choice', async () => {
     icon: 'star',
     onPress: () => chosen.push(label),
   }));
-  await renderScreen(function Subject() {
+  await renderAlone(function Subject() {
     const dialogs = useDialogs();
     return <Button label="More" onPress={() => dialogs.showMenu({ title: 'Menu', actions })} />;
   });

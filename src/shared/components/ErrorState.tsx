@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { useErrorText } from '../i18n/useErrorText';
 import { codeOf } from '../services/apiError';
@@ -10,28 +11,20 @@ interface Props {
   onRetry: () => void;
 }
 
+/** It scrolls where it is short of room, so that Retry can always be reached. */
 export function ErrorState({ error, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const retry = { label: t('common.retry'), onPress: onRetry };
-
-  if (codeOf(error) === 'offline') {
-    return (
-      <EmptyState
-        icon="cloud-off"
-        title={errorText(error)}
-        hint={t('common.offlineHint')}
-        action={retry}
-      />
-    );
-  }
+  const isOffline = codeOf(error) === 'offline';
 
   return (
-    <EmptyState
-      icon="error-outline"
-      title={t('common.failed')}
-      hint={errorText(error)}
-      action={retry}
-    />
+    <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
+      <EmptyState
+        icon={isOffline ? 'cloud-off' : 'error-outline'}
+        title={isOffline ? errorText(error) : t('common.failed')}
+        hint={isOffline ? t('common.offlineHint') : errorText(error)}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </ScrollView>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflineBanner } from './OfflineBanner';
+import { OfflineStrip } from './OfflineStrip';
 
 interface Props {
   /** Drawn behind everything, the status bar included. */
@@ -22,7 +22,7 @@ export function Screen({ backdrop, children }: Props): ReactNode {
         behavior="padding"
         style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
       >
-        <OfflineBanner />
+        <OfflineStrip />
         {children}
       </KeyboardAvoidingView>
     </View>

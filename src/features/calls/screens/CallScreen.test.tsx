@@ -4,7 +4,7 @@ import { Player } from '@features/media';
 import { ApiError } from '@shared/services/apiError';
 import { aPerson, BILAL, ME } from '@test/builders';
 import { aCallPhone } from '@test/callEngine';
-import { renderScreen, renderSignedIn, tap, wait } from '@test/render';
+import { renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 import { loopCallsBetween } from '@test/server/calls';
 
@@ -208,7 +208,7 @@ test('a call unmounts every player', async () => {
       <CallButtons conversationId="the chat" />
     </>
   );
-  await renderScreen(Subject, { server: linesFor(ME, BILAL)[0].server });
+  await renderAlone(Subject, { server: linesFor(ME, BILAL)[0].server });
   expect(screen.getByTestId('video')).toBeVisible();
 
   await tap('Audio call');
@@ -220,7 +220,7 @@ test("a group's call in progress can be joined from its chat", async () => {
   const [mine, his] = linesFor(ME, BILAL, aPerson('Chitra Nair'));
   const bilal = aCallPhone(his);
   await bilal.dial('audio', 'the group');
-  await renderScreen(() => <CallButtons conversationId="the group" />, { server: mine.server });
+  await renderAlone(() => <CallButtons conversationId="the group" />, { server: mine.server });
 
   await tap('Join');
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 
 import { aConversation, aFriendship, BILAL, ME } from '@test/builders';
-import { renderScreen, renderSignedIn, tap, wait } from '@test/render';
+import { renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 import { aCall, loopCallsBetween } from '@test/server/calls';
 
@@ -23,7 +23,7 @@ function aCallServer(answers) {
 }
 
 function renderHistory(...calls) {
-  return renderScreen(CallsScreen, { server: aCallServer({ 'GET /calls': aList(calls) }) });
+  return renderAlone(CallsScreen, { server: aCallServer({ 'GET /calls': aList(calls) }) });
 }
 
 test('with no calls, it says how to start one', async () => {
@@ -88,7 +88,7 @@ test('the end of the list loads the next page', async () => {
   const first = { items: [aCall({ status: 'missed' })], next_cursor: 'next' };
   const second = aList([aCall({ status: 'declined', started_at: AT_SIX })]);
 
-  await renderScreen(CallsScreen, {
+  await renderAlone(CallsScreen, {
     server: aServer({ 'GET /calls': ({ cursor }) => (cursor ? second : first) }),
   });
 
@@ -116,7 +116,7 @@ test('New call rings a friend in their direct chat', async () => {
     'GET /friendships': aList([aFriendship(BILAL)]),
     'POST /conversations': chat,
   });
-  await renderScreen(NewCallScreen, { server });
+  await renderAlone(NewCallScreen, { server });
 
   await tap('Audio call');
 

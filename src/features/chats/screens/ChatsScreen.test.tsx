@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@shared/services/apiError';
 import { aPerson, BILAL, ME } from '@test/builders';
-import { fillIn, renderScreen, renderSignedIn, tap, wait } from '@test/render';
+import { fillIn, renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { ChatsScreen } from './ChatsScreen';
@@ -28,7 +28,7 @@ function aServerWithChats() {
 async function onTheList() {
   const chats = aServerWithChats();
 
-  return { ...chats, ...(await renderScreen(ChatsScreen, chats)) };
+  return { ...chats, ...(await renderAlone(ChatsScreen, chats)) };
 }
 
 async function inTheApp() {
@@ -48,7 +48,7 @@ async function choose(action, name) {
 }
 
 test('with no chats the screen offers to start one', async () => {
-  const { navigations } = await renderScreen(ChatsScreen);
+  const { navigations } = await renderAlone(ChatsScreen);
 
   await tap('Start a chat');
 
@@ -59,7 +59,7 @@ test('with no chats the screen offers to start one', async () => {
 test('a chat that is read on another device loses its badge', async () => {
   const server = aServer();
   const { conversation_id, sent_at } = server.addChat(BILAL).write(BILAL, 'hi');
-  await renderScreen(ChatsScreen, { server });
+  await renderAlone(ChatsScreen, { server });
   const badge = screen.getByLabelText('1 unread');
   const marks = { profile_id: ME.id, last_delivered_at: sent_at, last_read_at: sent_at };
 

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BILAL, ME } from '@test/builders';
 import { CHITRA, hold, openGroup } from '@test/chats';
 import { aPhoneIn } from '@test/device/locale';
-import { fillIn, renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 
 import { ConversationScreen } from './ConversationScreen';
@@ -17,7 +17,7 @@ async function showChat(arrange, { others = BILAL, fields, device } = {}) {
 
   return {
     chat,
-    ...(await renderScreen(ConversationScreen, {
+    ...(await renderAlone(ConversationScreen, {
       server,
       device,
       params: { conversationId: chat.id },

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { ApiError } from '@shared/services/apiError';
 import { BILAL } from '@test/builders';
 import { CHITRA, hold } from '@test/chats';
-import { fillIn, renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { ConversationScreen } from './ConversationScreen';
@@ -12,7 +12,7 @@ function aChatWithBilal(answers = {}) {
   const server = aServer(answers);
   const chat = server.addChat(BILAL);
   const show = (device?) =>
-    renderScreen(ConversationScreen, { server, device, params: { conversationId: chat.id } });
+    renderAlone(ConversationScreen, { server, device, params: { conversationId: chat.id } });
 
   return { server, chat, show };
 }
@@ -87,7 +87,7 @@ test('a reply does not follow the screen to another chat', async () => {
   chat.write(BILAL, 'secret');
   const rendered = jest.fn(ConversationScreen);
   const Watched = props => rendered(props);
-  await renderScreen(Watched, { server, params: { conversationId: chat.id } });
+  await renderAlone(Watched, { server, params: { conversationId: chat.id } });
   await hold('secret');
   await tap('Reply');
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { anAttachment, BILAL, ME } from '@test/builders';
 import { hold, openGroup } from '@test/chats';
-import { fillIn, renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 
 import { WAVEFORM_WIDTH } from '../components/voice/Waveform';
@@ -17,7 +17,7 @@ async function inAChatWith(...notes) {
   const server = aServer({ 'POST /media': aVoiceNote() });
   const chat = server.addChat(BILAL);
   const messages = notes.map(attachment => chat.write(BILAL, null, { attachment }));
-  const { device } = await renderScreen(ConversationScreen, {
+  const { device } = await renderAlone(ConversationScreen, {
     server,
     params: { conversationId: chat.id },
   });

@@ -34,6 +34,16 @@ async function forwardOffline() {
   return shown;
 }
 
+test('a phone that goes offline before it has shown its friends still offers chats', async () => {
+  const { server } = await openGroup(chat => chat.write(BILAL, 'notes'));
+  server.goDown();
+
+  await hold('notes');
+  await tap('Forward');
+
+  expect(screen.getByRole('checkbox', { name: /Goa Plan/ })).toBeOnTheScreen();
+});
+
 test('a sixth chat cannot be picked', async () => {
   await startForwarding();
   await pickFive();

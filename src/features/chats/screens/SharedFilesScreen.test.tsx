@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { aMessage, anAttachment, BILAL } from '@test/builders';
-import { renderScreen, tap, wait } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { SharedFilesScreen } from './SharedFilesScreen';
@@ -12,7 +12,7 @@ function showShelves(shelves) {
   server.routes[`GET /conversations/${id}/files`] = ({ shelf }) =>
     aList(shelves[shelf]?.map(attachment => aMessage({ attachment })));
 
-  return renderScreen(SharedFilesScreen, { server, params: { conversationId: id } });
+  return renderAlone(SharedFilesScreen, { server, params: { conversationId: id } });
 }
 
 test('a photo opens in the viewer among the others', async () => {
@@ -42,7 +42,7 @@ test('a photo that was seen only here is erased when its message is deleted', as
   const message = aMessage({ conversation_id: chat.id, attachment });
   server.routes[`GET /conversations/${chat.id}/files`] = aList([message]);
   const params = { conversationId: chat.id };
-  const { device } = await renderScreen(SharedFilesScreen, { server, params });
+  const { device } = await renderAlone(SharedFilesScreen, { server, params });
 
   act(() => chat.change(message, { attachment: null, deleted_for_all: true }));
   await wait();

@@ -6,7 +6,7 @@ import { PlayersAllowedContext } from '@features/media';
 import { BILAL } from '@test/builders';
 import { aLocalPhoto } from '@test/device/media';
 import { aPost, aServerWithPosts } from '@test/posts';
-import { renderScreen, renderSignedIn, tap, wait } from '@test/render';
+import { renderAlone, renderSignedIn, tap, wait } from '@test/render';
 
 import { ClipsScreen } from './ClipsScreen';
 
@@ -92,14 +92,14 @@ describe('the sound stops when the member', () => {
   });
 
   test('is in a call', async () => {
-    await renderScreen(ClipsInCall, { server: aServerWithPosts(CLIPS) });
+    await renderAlone(ClipsInCall, { server: aServerWithPosts(CLIPS) });
 
     expect(players()).toEqual([]);
   });
 });
 
 test('during a call, a clip says why it does not play instead of loading', async () => {
-  await renderScreen(ClipsInCall, { server: aServerWithPosts([CLIPS[0]]) });
+  await renderAlone(ClipsInCall, { server: aServerWithPosts([CLIPS[0]]) });
 
   expect(screen.getByText('Videos play once your call ends')).toBeVisible();
   expect(screen.queryByLabelText('Loading')).toBeNull();

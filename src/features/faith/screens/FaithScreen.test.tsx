@@ -3,7 +3,7 @@ import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import { aDevice } from '@test/device';
-import { renderScreen, tap, wait } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { FaithScreen } from './FaithScreen';
@@ -38,7 +38,7 @@ function openFaith(device = aDevice()) {
     'GET /devotionals': aList(DEVOTIONALS),
   });
 
-  return renderScreen(FaithScreen, { device, server });
+  return renderAlone(FaithScreen, { device, server });
 }
 
 async function follow(tradition: string, device?) {
@@ -98,7 +98,7 @@ test('the hub opens offline after a restart', async () => {
   screen.unmount();
   server.goDown();
 
-  await renderScreen(FaithScreen, { device, server });
+  await renderAlone(FaithScreen, { device, server });
 
   expect(screen.getByText('Win over your own mind.')).toBeVisible();
 });

@@ -1,6 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { usePrefetchQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { PublicProfile } from '@tapri/contract';
 
+import type { Api } from '@shared/services/api';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useRefetchOn } from '@shared/session/useRefetchOn';
 import { useSession } from '@shared/session/useSession';
@@ -12,6 +13,15 @@ export const RELATIONS_KEY = ['relations'];
 
 type AnyRelation = Relation | { kind: 'self' | 'stranger'; friendshipId?: undefined };
 
+async function fetchRelations(api: Api): Promise<Relation[]> {
+  const [friendships, blocked] = await Promise.all([
+    friendService.list(api),
+    friendService.listBlocked(api),
+  ]);
+
+  return toRelations(friendships, blocked);
+}
+
 function useRelations<Selected>(
   select: (relations: Relation[]) => Selected,
 ): UseQueryResult<Selected> {
@@ -20,13 +30,7 @@ function useRelations<Selected>(
   return useQuery({
     ...KEPT_OFFLINE,
     queryKey: RELATIONS_KEY,
-    async queryFn() {
-      const [friendships, blocked] = await Promise.all([
-        friendService.list(api),
-        friendService.listBlocked(api),
-      ]);
-      return toRelations(friendships, blocked);
-    },
+    queryFn: () => fetchRelations(api),
     select,
   });
 }
@@ -48,6 +52,14 @@ export function useRelation(profileId: string | undefined): AnyRelation | undefi
   }).data;
 }
 
+/** Fetches the member's friends at once, so that there are people to pick from offline. */
 export function useLiveFriends(): void {
+  const { api } = useSession();
+
+  usePrefetchQuery({
+    ...KEPT_OFFLINE,
+    queryKey: RELATIONS_KEY,
+    queryFn: () => fetchRelations(api),
+  });
   useRefetchOn('friendship.changed', RELATIONS_KEY);
 }

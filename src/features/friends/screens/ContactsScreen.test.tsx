@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { BILAL } from '@test/builders';
-import { renderScreen, tap } from '@test/render';
+import { renderAlone, tap } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { ContactsScreen } from './ContactsScreen';
 
 async function checkContacts(numbers) {
   const server = aServer({ 'POST /contacts/match': aList([BILAL]) });
-  const { device } = await renderScreen(ContactsScreen, { server });
+  const { device } = await renderAlone(ContactsScreen, { server });
 
   device.contacts.readPhoneNumbers.mockResolvedValue(numbers);
   await tap('Check my contacts');
@@ -16,7 +16,7 @@ async function checkContacts(numbers) {
 }
 
 test('nothing is asked for before the member agrees', async () => {
-  const { device } = await renderScreen(ContactsScreen);
+  const { device } = await renderAlone(ContactsScreen);
 
   expect(device.permissions.request).not.toHaveBeenCalledWith('contacts');
 });
@@ -34,7 +34,7 @@ test('the people found are listed', async () => {
 });
 
 test('without the permission the screen leads to settings, and reads nothing', async () => {
-  const { device } = await renderScreen(ContactsScreen);
+  const { device } = await renderAlone(ContactsScreen);
   device.permissions.request.mockResolvedValue(false);
 
   await tap('Check my contacts');

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { aFriendship, aPerson, BILAL } from '@test/builders';
-import { fillIn, renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
 import { FriendsScreen } from './FriendsScreen';
@@ -9,7 +9,7 @@ import { FriendsScreen } from './FriendsScreen';
 async function addBilal(answer) {
   const server = aServer({ 'GET /profiles': aList([BILAL]), 'POST /friendships': answer });
 
-  await renderScreen(FriendsScreen, { server });
+  await renderAlone(FriendsScreen, { server });
   await fillIn('Search by handle', 'bil');
   await tap('Add friend');
 }
@@ -28,7 +28,7 @@ test('a refused request rolls back with a toast', async () => {
 });
 
 test('a search that matches nobody says what to do', async () => {
-  await renderScreen(FriendsScreen, { server: aServer({ 'GET /profiles': aList() }) });
+  await renderAlone(FriendsScreen, { server: aServer({ 'GET /profiles': aList() }) });
 
   await fillIn('Search by handle', 'nobody');
 
@@ -38,7 +38,7 @@ test('a search that matches nobody says what to do', async () => {
 test('a waiting request can be declined', async () => {
   const request = aFriendship(BILAL, 'pending');
   const server = aServer({ 'GET /friendships': aList([request]) });
-  await renderScreen(FriendsScreen, { server });
+  await renderAlone(FriendsScreen, { server });
 
   await tap('Requests · 1', 'radio');
   await tap('Decline');
@@ -52,7 +52,7 @@ test('a double tap on Accept does not accept the next person too', async () => {
     'GET /friendships': aList(requests),
     [`POST /friendships/${requests[0].id}/accept`]: () => new Promise(() => {}),
   });
-  await renderScreen(FriendsScreen, { server, params: { list: 'received' } });
+  await renderAlone(FriendsScreen, { server, params: { list: 'received' } });
 
   fireEvent.press(screen.getAllByRole('button', { name: 'Accept' })[0]);
   await wait(100);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderScreen, tap, wait } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { HomeScreen } from './HomeScreen';
@@ -15,7 +15,7 @@ const INVESTING = {
 };
 
 function showHome(tiles) {
-  return renderScreen(HomeScreen, { server: aServer({ 'GET /tiles': aList(tiles) }) });
+  return renderAlone(HomeScreen, { server: aServer({ 'GET /tiles': aList(tiles) }) });
 }
 
 test('the date moves on at midnight', async () => {
@@ -47,7 +47,7 @@ test('the tiles show offline after a restart', async () => {
   screen.unmount();
   server.goDown();
 
-  await renderScreen(HomeScreen, { device, server });
+  await renderAlone(HomeScreen, { device, server });
 
   expect(screen.getByText('Investing')).toBeVisible();
 });

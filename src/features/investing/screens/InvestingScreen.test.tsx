@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderScreen, tap, wait } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
 import { InvestingScreen } from './InvestingScreen';
@@ -14,7 +14,7 @@ const GROWW = {
 };
 
 test('a card opens its app', async () => {
-  const { device } = await renderScreen(InvestingScreen, {
+  const { device } = await renderAlone(InvestingScreen, {
     server: aServer({ [ROUTE]: aList([GROWW]) }),
   });
 
@@ -25,7 +25,7 @@ test('a card opens its app', async () => {
 
 test('a list that failed loads on Retry', async () => {
   const server = aServer({ [ROUTE]: aRefusal('internal_error') });
-  await renderScreen(InvestingScreen, { server });
+  await renderAlone(InvestingScreen, { server });
   await wait(2000);
   server.routes[ROUTE] = aList([GROWW]);
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ApiError } from '@shared/services/apiError';
 import { anAttachment, BILAL } from '@test/builders';
 import { aDevice } from '@test/device';
-import { renderScreen, tap, wait } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 
 import { ViewerScreen } from './ViewerScreen';
@@ -14,7 +14,7 @@ const params = { files: [PHOTO], index: 0 };
 test('a photo that fails to load shows after Retry', async () => {
   const device = aDevice();
   device.files.download.mockRejectedValue(new ApiError('not_found'));
-  await renderScreen(ViewerScreen, { device, params });
+  await renderAlone(ViewerScreen, { device, params });
   device.files.download.mockResolvedValue('downloaded://sunset.jpg');
 
   await tap('Retry');
@@ -26,7 +26,7 @@ test('a photo that is deleted for everyone leaves the open viewer', async () => 
   const server = aServer();
   const chat = server.addChat(BILAL);
   const message = chat.write(BILAL, null, { attachment: PHOTO });
-  const { device } = await renderScreen(ViewerScreen, { server, params });
+  const { device } = await renderAlone(ViewerScreen, { server, params });
   const photo = screen.getByRole('img', { name: 'sunset.jpg' });
   device.files.download.mockRejectedValue(new ApiError('not_found'));
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderScreen, tap, wait } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { MiniAppScreen } from './MiniAppScreen';
@@ -9,7 +9,7 @@ import { MiniAppsScreen } from './MiniAppsScreen';
 const QUIZ = { title: 'Quiz', url: 'https://quiz.example/start' };
 
 function openQuiz() {
-  return renderScreen(MiniAppScreen, { params: QUIZ });
+  return renderAlone(MiniAppScreen, { params: QUIZ });
 }
 
 /** Does what the web view would, and returns the app's answer. */
@@ -26,7 +26,7 @@ test.each([
 ])('the directory opens %s at its whole address', async (url, address) => {
   const app = { id: 'quiz', title: 'Quiz', description: 'Ten questions', icon: 'unheard-of', url };
   const server = aServer({ 'GET /mini-apps': aList([app]) });
-  const { navigations } = await renderScreen(MiniAppsScreen, { server });
+  const { navigations } = await renderAlone(MiniAppsScreen, { server });
 
   await tap(/Quiz/);
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { ME } from '@test/builders';
-import { renderScreen } from '@test/render';
+import { renderAlone } from '@test/render';
 import { aServer } from '@test/server';
 
 import { ModerationRow } from './ModerationRow';
 
 test('a moderator is shown the way to the queue', async () => {
-  await renderScreen(ModerationRow, {
+  await renderAlone(ModerationRow, {
     server: aServer({ 'GET /me': { ...ME, role: 'moderator' } }),
   });
 
@@ -15,7 +15,7 @@ test('a moderator is shown the way to the queue', async () => {
 });
 
 test('a member is not', async () => {
-  await renderScreen(ModerationRow);
+  await renderAlone(ModerationRow);
 
   expect(screen.queryByText('Moderation queue')).toBeNull();
 });

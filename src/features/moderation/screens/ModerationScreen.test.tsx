@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { BILAL, LONG_AGO } from '@test/builders';
-import { renderScreen, tap } from '@test/render';
+import { renderAlone, tap } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { ModerationScreen } from './ModerationScreen';
@@ -27,7 +27,7 @@ function openQueue() {
     [`POST /reports/${CASE.id}/dismiss`]: () => cases.pop(),
   });
 
-  return renderScreen(ModerationScreen, { server });
+  return renderAlone(ModerationScreen, { server });
 }
 
 test('Dismiss takes a case off the queue', async () => {

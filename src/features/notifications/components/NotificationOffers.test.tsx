@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { aDevice } from '@test/device';
-import { renderScreen, tap, wait } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 
 import { NotificationOffers } from './NotificationOffers';
 
@@ -14,7 +14,7 @@ async function aNewPhone({ allows }) {
   device.notifications.isAllowed = isAllowed;
   device.notifications.requestPermission = jest.fn(async () => isAllowed.mockResolvedValue(allows));
 
-  await renderScreen(NotificationOffers, { device });
+  await renderAlone(NotificationOffers, { device });
   return device;
 }
 
@@ -59,7 +59,7 @@ test('"Not now" holds after a restart', async () => {
   await tap('Not now');
 
   screen.unmount();
-  await renderScreen(NotificationOffers, { device });
+  await renderAlone(NotificationOffers, { device });
 
   expect(screen.queryByRole('button')).toBeNull();
 });

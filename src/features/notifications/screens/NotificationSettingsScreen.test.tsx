@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { aDevice } from '@test/device';
-import { flip, renderScreen } from '@test/render';
+import { flip, renderAlone } from '@test/render';
 import { aServer } from '@test/server';
 
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
@@ -13,7 +13,7 @@ function renderSettings(device = aDevice()) {
     'PATCH /notification-preferences': changes => Object.assign(preferences, changes),
   });
 
-  return renderScreen(NotificationSettingsScreen, { device, server });
+  return renderAlone(NotificationSettingsScreen, { device, server });
 }
 
 test('a switch saves its own preference', async () => {

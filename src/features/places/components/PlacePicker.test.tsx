@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { aDevice } from '@test/device';
 import { KORAMANGALA, PLACE_ROUTES } from '@test/places';
-import { fillIn, renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 
 import { PlacePicker } from './PlacePicker';
@@ -11,7 +11,7 @@ async function showPicker({ device = aDevice(), near = undefined } = {}) {
   const onPick = jest.fn();
   const server = aServer(PLACE_ROUTES);
 
-  await renderScreen(
+  await renderAlone(
     () => <PlacePicker title="Pickup" near={near} onPick={onPick} onClose={() => {}} />,
     { device, server },
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflineBanner } from '@shared/components/OfflineBanner';
+import { OfflineStrip } from '@shared/components/OfflineStrip';
 
 /** What `Screen` is to other screens, for controls over a video: taps between them go through. */
 export function Overlay({ children }: { children: ReactNode }): ReactNode {
@@ -15,7 +15,7 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, { paddingTop: top, left, right }]}
     >
-      <OfflineBanner />
+      <OfflineStrip />
       {children}
     </KeyboardAvoidingView>
   );

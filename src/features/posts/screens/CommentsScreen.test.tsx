@@ -3,7 +3,7 @@ import { delay } from 'es-toolkit';
 
 import { aPerson, BILAL, ME } from '@test/builders';
 import { aComment, aPost, aServerWithPosts } from '@test/posts';
-import { fillIn, renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aList, aRefusal } from '@test/server';
 
 import { useLivePosts } from '../hooks/useLivePosts';
@@ -24,7 +24,7 @@ async function openComments(author = BILAL) {
     [`POST /posts/${post.id}/comments`]: addComment,
   });
 
-  await renderScreen(LiveComments, { params: { postId: post.id }, server });
+  await renderAlone(LiveComments, { params: { postId: post.id }, server });
   await wait();
   return { post, server, addComment };
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
 
-import { fillIn, renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { PricesScreen } from './PricesScreen';
@@ -22,7 +22,7 @@ function anOffer(store: string, price_inr: number, fields = {}) {
 }
 
 async function searchAmong(offers, words = 'phone') {
-  const shown = await renderScreen(PricesScreen, {
+  const shown = await renderAlone(PricesScreen, {
     server: aServer({ 'GET /prices': aList(offers), 'GET /prices/stores': aList([MEESHO]) }),
   });
   await fillIn('Search for a product', words);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { aFriendship, BILAL } from '@test/builders';
-import { renderScreen, renderSignedIn, tap } from '@test/render';
+import { renderAlone, renderSignedIn, tap } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
 import { MemberProfileScreen } from './MemberProfileScreen';
@@ -14,7 +14,7 @@ function showFriend() {
     'GET /friendships': aList([friendship]),
   });
 
-  return renderScreen(MemberProfileScreen, { server, params: { profileId: BILAL.id } });
+  return renderAlone(MemberProfileScreen, { server, params: { profileId: BILAL.id } });
 }
 
 describe.each([

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { RIDE } from '@test/cards';
 import { CHURCH_STREET, KORAMANGALA, pickPlace, PLACE_ROUTES } from '@test/places';
-import { renderScreen, tap, wait } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
 import { RidesScreen } from './RidesScreen';
@@ -33,7 +33,7 @@ const AUTO = {
 const COMPARISON = { ...aList([BIKE, AUTO]), distance_km: 6.6 };
 
 async function compare(answer = COMPARISON) {
-  const shown = await renderScreen(RidesScreen, {
+  const shown = await renderAlone(RidesScreen, {
     server: aServer({ ...PLACE_ROUTES, [ROUTE]: answer }),
   });
   await pickPlace(/Where from/, KORAMANGALA);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@shared/services/apiError';
-import { renderScreen, tap } from '@test/render';
+import { renderAlone, tap } from '@test/render';
 import { aServer } from '@test/server';
 
 import { DownloadDataScreen } from './DownloadDataScreen';
@@ -9,7 +9,7 @@ import { DownloadDataScreen } from './DownloadDataScreen';
 async function showScreen() {
   const server = aServer({ 'GET /me/export/size': { file_count: 2, size_bytes: 4096 } });
 
-  return (await renderScreen(DownloadDataScreen, { server })).device.files;
+  return (await renderAlone(DownloadDataScreen, { server })).device.files;
 }
 
 function stopHalfway({ onProgress, signal }) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { BILAL, ME } from '@test/builders';
-import { flip, renderScreen, renderSignedIn, tap } from '@test/render';
+import { flip, renderAlone, renderSignedIn, tap } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
 import { AboutScreen } from './AboutScreen';
@@ -14,7 +14,7 @@ describe.each([
   [/Find me by my number/, 'findable_by_number'],
 ])('the switch %s', (name, field) => {
   test('changes that setting alone', async () => {
-    const { server } = await renderScreen(PrivacyScreen, { server: aServer({ 'PATCH /me': ME }) });
+    const { server } = await renderAlone(PrivacyScreen, { server: aServer({ 'PATCH /me': ME }) });
 
     await flip(name);
 
@@ -22,7 +22,7 @@ describe.each([
   });
 
   test('goes back, with the reason, when it cannot be saved', async () => {
-    const { server } = await renderScreen(PrivacyScreen);
+    const { server } = await renderAlone(PrivacyScreen);
     server.goDown();
 
     await flip(name);
@@ -33,7 +33,7 @@ describe.each([
 });
 
 test('a switch shows what the server saved when only the answer was lost', async () => {
-  const { server } = await renderScreen(PrivacyScreen);
+  const { server } = await renderAlone(PrivacyScreen);
   server.routes['PATCH /me'] = changes => {
     server.routes['GET /me'] = { ...ME, ...changes };
     return aRefusal('internal_error');
@@ -46,7 +46,7 @@ test('a switch shows what the server saved when only the answer was lost', async
 
 test('a second change waits for the first, so that they cannot arrive swapped', async () => {
   const server = aServer({ 'PATCH /me': () => new Promise(() => {}) });
-  await renderScreen(PrivacyScreen, { server });
+  await renderAlone(PrivacyScreen, { server });
 
   await flip('Show my last seen');
   await flip('Show my last seen');
@@ -56,7 +56,7 @@ test('a second change waits for the first, so that they cannot arrive swapped', 
 
 test('a blocked member can be unblocked', async () => {
   const server = aServer({ 'GET /blocks': aList([BILAL]) });
-  await renderScreen(BlockedMembersScreen, { server });
+  await renderAlone(BlockedMembersScreen, { server });
 
   await tap('Unblock');
 
@@ -69,7 +69,7 @@ describe('among the signed-in devices', () => {
   const there = { id: BILAL.id, device_name: 'Redmi Note 13', created_at, is_current: false };
 
   function showDevices() {
-    return renderScreen(DevicesScreen, {
+    return renderAlone(DevicesScreen, {
       server: aServer({ 'GET /sessions': aList([here, there]) }),
     });
   }
@@ -94,7 +94,7 @@ describe('among the signed-in devices', () => {
 });
 
 test("About shows the app's version", async () => {
-  const { device } = await renderScreen(AboutScreen);
+  const { device } = await renderAlone(AboutScreen);
 
   expect(screen.getByText(`Version ${device.info.appVersion}`)).toBeVisible();
 });

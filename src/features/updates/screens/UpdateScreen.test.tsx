@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { BILAL, ME } from '@test/builders';
 import { aPost, aServerWithPosts } from '@test/posts';
-import { fillIn, renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
 
 import { UpdateScreen } from './UpdateScreen';
 
@@ -12,7 +12,7 @@ async function watchTwo(fields = {}) {
   );
   const server = aServerWithPosts([second, first]);
   const chat = server.addChat(BILAL);
-  const app = await renderScreen(UpdateScreen, {
+  const app = await renderAlone(UpdateScreen, {
     params: { postId: first.id },
     server,
   });

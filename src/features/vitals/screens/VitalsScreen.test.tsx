@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { fillIn, renderScreen, tap, wait } from '@test/render';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aRefusal } from '@test/server';
 import { aHealthServer, answerSlowly, CHECK_IN } from '@test/server/health';
 
@@ -17,7 +17,7 @@ const HISTORY = {
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 7, 12)));
 
 function openVitals(health = {}) {
-  return renderScreen(VitalsScreen, { server: aHealthServer(health) });
+  return renderAlone(VitalsScreen, { server: aHealthServer(health) });
 }
 
 async function pickScalesAndSave() {
@@ -74,7 +74,7 @@ describe('the check-in', () => {
   test('keeps what was typed while the day was still loading', async () => {
     const server = aHealthServer({ checkIns: { [TODAY]: CHECK_IN } });
     answerSlowly(server, 'GET /vitals');
-    await renderScreen(VitalsScreen, { server });
+    await renderAlone(VitalsScreen, { server });
 
     await fillIn('Water', '9');
     await wait(1000);
@@ -145,7 +145,7 @@ describe('a missed day', () => {
 
   test('is saved under its own date', async () => {
     const server = aHealthServer();
-    await renderScreen(CheckInScreen, { server, params: { day: '2027-01-05' } });
+    await renderAlone(CheckInScreen, { server, params: { day: '2027-01-05' } });
 
     await pickScalesAndSave();
 
@@ -188,7 +188,7 @@ describe('the charts', () => {
     screen.unmount();
     server.goDown();
 
-    await renderScreen(VitalsScreen, { device, server });
+    await renderAlone(VitalsScreen, { device, server });
 
     expect(screen.getByText('7 h on average')).toBeVisible();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { flip, renderScreen, tap } from '@test/render';
+import { flip, renderAlone, tap } from '@test/render';
 import { aHealthServer } from '@test/server/health';
 
 import { VitalsSettingsScreen } from './VitalsSettingsScreen';
@@ -9,7 +9,7 @@ const PERIOD = { start_date: '2025-03-10' };
 
 async function openSettings(cycle_tracking = true) {
   const server = aHealthServer({ cycle_tracking, periods: [PERIOD] });
-  await renderScreen(VitalsSettingsScreen, { server });
+  await renderAlone(VitalsSettingsScreen, { server });
 
   return server;
 }

@@ -68,6 +68,7 @@ export function VitalsSettingsScreen({ navigation }: ScreenProps<'VitalsSettings
           <ListRow
             title={t('vitals.settings.deleteAll')}
             titleColor="danger"
+            titleLines={2}
             leading={<Icon name="delete-forever" color="danger" />}
             trailing={deletion.isPending && <ActivityIndicator color={colors.danger} />}
             disabled={deletion.isPending}

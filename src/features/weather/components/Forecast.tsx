@@ -7,14 +7,14 @@ import { Note } from '@shared/components/Note';
 import { QueryView } from '@shared/components/QueryView';
 import { Section } from '@shared/components/Section';
 
-import { useReport } from '../hooks/useWeather';
+import { useWeatherReport } from '../hooks/useWeather';
 import { CurrentWeather } from './CurrentWeather';
 import { HourChart } from './HourChart';
 import { Readings } from './Readings';
 
 export function Forecast({ place }: { place: PickedPlace }): ReactNode {
   const { t } = useTranslation();
-  const query = useReport(place);
+  const query = useWeatherReport(place);
   const [selectedTime, setSelectedTime] = useState<string>();
 
   return (

@@ -10,7 +10,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { useErrorText } from '@shared/i18n/useErrorText';
 import { useAppNavigation } from '@shared/navigation/routes';
 
-import { useReport, useWeatherPlace, type Report } from '../hooks/useWeather';
+import { useWeatherReport, useWeatherPlace, type Report } from '../hooks/useWeather';
 import { useWeatherWords } from '../hooks/useWeatherWords';
 import { CurrentWeather } from './CurrentWeather';
 import { SkyIcon } from './SkyIcon';
@@ -38,7 +38,7 @@ export function WeatherCard(): ReactNode {
 function Glance({ place }: { place: PickedPlace }): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { data: report, error } = useReport(place);
+  const { data: report, error } = useWeatherReport(place);
 
   if (!report && error)
     return <Notice icon="cloud-off" title={place.name} text={errorText(error)} />;

@@ -38,7 +38,7 @@ export function useWeatherPlace(): [PickedPlace | null | undefined, (place: Pick
 }
 
 /** The forecast from this hour on. It never asks for a permission. */
-export function useReport(chosen: PickedPlace): Loadable<Report> {
+export function useWeatherReport(chosen: PickedPlace): Loadable<Report> {
   const { api } = useSession();
   const { locator } = useDevice();
   const placeAt = usePlaceAt();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { aDevice } from '@test/device';
 import { KORAMANGALA, pickPlace, PLACE_ROUTES, PUNE } from '@test/places';
-import { renderScreen, tap, wait } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 import { aRefusal, aServer } from '@test/server';
 
 import { WeatherCard } from '../components/WeatherCard';
@@ -37,7 +37,7 @@ beforeEach(() => jest.setSystemTime(TWO_PM_IN_PUNE));
 function show(Component, { device = aDevice(), weather = WEATHER } = {}) {
   const server = aServer({ ...PLACE_ROUTES, 'GET /weather': weather });
 
-  return renderScreen(Component, { device, server });
+  return renderAlone(Component, { device, server });
 }
 
 async function showPune(options?) {
@@ -52,7 +52,7 @@ async function restartAfter(hours: number, Component, { device, server }) {
   screen.unmount();
   jest.setSystemTime(TWO_PM_IN_PUNE + hours * HOUR_MS);
 
-  await renderScreen(Component, { device, server });
+  await renderAlone(Component, { device, server });
   await wait(2000);
 }
 

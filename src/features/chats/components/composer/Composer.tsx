@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { useVoiceRecorder } from '@features/media';
+import { useVoiceNoteRecorder } from '@features/media';
 import { IconButton } from '@shared/components/IconButton';
 import { useDebounced } from '@shared/hooks/useDebounced';
 import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
@@ -32,7 +32,7 @@ export function Composer({ chatId, replyToId, isHidden }: Props): ReactNode {
   // The mic takes the place of Send, where the second tap of a double tap must not start it.
   const isMicReady = useDebounced(text.trim() === '');
 
-  const recorder = useVoiceRecorder({
+  const recorder = useVoiceNoteRecorder({
     isHidden,
     onSend(file) {
       outbox.add(chatId, { kind: 'send', content: { reply_to_id: replyToId }, file });

@@ -1,6 +1,7 @@
 import type { PublicProfile } from '@tapri/contract';
 
 import { useCircle } from '@features/friends';
+import type { Loadable } from '@shared/components/QueryView';
 
 import { useChatList } from '../list/useChatList';
 import type { Recipient } from './useSendTo';
@@ -10,14 +11,8 @@ export interface Destination extends Pick<PublicProfile, 'id' | 'display_name'> 
   to: Recipient;
 }
 
-interface Destinations {
-  data: Destination[] | undefined;
-  error: unknown;
-  refetch: () => unknown;
-}
-
 /** The member's groups and friends that match a search. */
-export function useDestinations(typed: string): Destinations {
+export function useDestinations(typed: string): Loadable<Destination[]> {
   const { data: chats = [] } = useChatList();
   const { data: friends, error, refetch } = useCircle('friend');
 

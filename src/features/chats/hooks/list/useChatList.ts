@@ -1,18 +1,15 @@
+import type { Loadable } from '@shared/components/QueryView';
 import { useSession } from '@shared/session/useSession';
 
 import type { Chat } from '../../store/chat';
 import { chatsIn, listedChats, preferencesOf, type ChatView } from '../../store/chatList';
 import { useChatEngine, useChatState } from '../useChatEngine';
 
-interface ChatList {
-  /** Undefined until this phone knows whether the member has any chats. */
-  data: Chat[] | undefined;
-  error: unknown;
-  refetch: () => unknown;
-}
-
-/** Without a view it gives every chat, archived or not. */
-export function useChatList(view?: ChatView): ChatList {
+/**
+ * Without a view it gives every chat, archived or not. It has no data until this phone knows
+ * whether the member has any chats.
+ */
+export function useChatList(view?: ChatView): Loadable<Chat[]> {
   const { memberId } = useSession();
   const { catchUp } = useChatEngine();
   // A selector that made the list would sort it again at each upload step and presence ping.

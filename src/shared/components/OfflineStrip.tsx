@@ -6,7 +6,7 @@ import { useIsOnline } from '../device/useDevice';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineStrip(): ReactNode {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
 

@@ -29,7 +29,7 @@ interface Options {
   onSend: (note: LocalFile) => void;
 }
 
-export function useVoiceRecorder({ isHidden, onSend }: Options): VoiceRecorder {
+export function useVoiceNoteRecorder({ isHidden, onSend }: Options): VoiceRecorder {
   const { t } = useTranslation();
   const { recorder, files, haptics } = useDevice();
   const toast = useToast();

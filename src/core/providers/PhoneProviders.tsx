@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** What every screen needs, signed in or not. */
-export function AppProviders({ device, account, i18n, children }: Props): ReactNode {
+export function PhoneProviders({ device, account, i18n, children }: Props): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
       <StatusBar barStyle="light-content" />
