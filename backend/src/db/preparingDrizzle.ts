@@ -1,9 +1,12 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgPreparedQuery, PreparedQueryConfig } from 'drizzle-orm/pg-core';
 import { memoize } from 'es-toolkit';
 import type { PoolClient, QueryConfig, QueryResult } from 'pg';
 
 // PostgreSQL holds a plan for each, for as long as the connection lasts.
 const MAX_STATEMENTS = 300;
+
+export type Prepared<Row> = PgPreparedQuery<PreparedQueryConfig & { execute: Row[] }>;
 
 /** For a query that runs all day and is slow to build. `build` must be a module's own function. */
 export type BuildOnce = <Query>(build: (db: NodePgDatabase) => Query) => Query;

@@ -7,7 +7,7 @@ import { readClock } from '../../db/clock';
 import { isAnyOf } from '../../db/rows';
 import { findConversations } from '../conversations/conversations.service';
 import { conversations, members } from '../conversations/conversations.tables';
-import { findMessages, isNotHidden } from '../messages/messages.service';
+import { findMessagesById, isNotHidden } from '../messages/messages.service';
 import { hiddenMessages, messages } from '../messages/messages.tables';
 
 // Keeps one answer small enough for a slow network. The phone asks again while `has_more`.
@@ -61,7 +61,7 @@ async function describeChanges(
   const messageIds = gaps.flatMap(gap => gap.messageIds);
 
   const chats = await findConversations(me, isAnyOf(conversations.id, chatIds));
-  const found = await findMessages(me, isAnyOf(messages.id, messageIds), messageIds.length);
+  const found = await findMessagesById(me, messageIds);
   const chatOf = keyBy(chats, chat => chat.id);
   const messagesOf = groupBy(found, message => message.conversation_id);
 

@@ -8,8 +8,7 @@ import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
 import { firstOrNotFound, isAnyOf, pageOf } from '../../db/rows';
 import { assertFriends } from '../friends/friends.service';
-import { findMessages, lastMessageId, unreadCount } from '../messages/messages.service';
-import { messages } from '../messages/messages.tables';
+import { findMessagesById, lastMessageId, unreadCount } from '../messages/messages.service';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { conversations, members } from './conversations.tables';
@@ -77,7 +76,7 @@ export async function findConversations(me: Actor, filter?: SQL): Promise<Conver
   const membersOf = await findMembers(me, ids);
 
   const lastMessageIds = rows.flatMap(row => row.lastMessageId ?? []);
-  const lastMessages = await findMessages(me, isAnyOf(messages.id, lastMessageIds), ids.length);
+  const lastMessages = await findMessagesById(me, lastMessageIds);
   const lastMessageOf = new Map(lastMessages.map(message => [message.conversation_id, message]));
 
   return rows.map(row => ({

@@ -19,12 +19,15 @@ import {
   not,
   sql,
   type Column,
+  type Placeholder,
   type SQL,
 } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
+import type { Queries } from '../../db/database';
 import { ME } from '../../db/policies';
+import type { Prepared } from '../../db/preparingDrizzle';
 import { firstOrNotFound, pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { blocks } from '../blocks/blocks.tables';
@@ -33,6 +36,13 @@ import { lockConversation } from '../conversations/revisions.service';
 import { findAttachments } from '../media/media.service';
 import { hiddenMessages, messages } from './messages.tables';
 import { messageResponses } from './responses.tables';
+
+type MessageRow = Omit<typeof messages.$inferSelect, 'words'> & {
+  withheld: boolean;
+  responses: MessageResponse[] | null;
+};
+
+const NEWEST_FIRST = desc(messages.sent_at);
 
 const messageFields = omit(getTableColumns(messages), ['words']);
 
@@ -50,10 +60,10 @@ function isBlockedInGroup(person: Column): SQL<boolean> {
 }
 
 /** A column for a query over `messages`. A block withholds a reaction, but not a payment. */
-function shownResponses(me: Actor): SQL<MessageResponse[] | null> {
+function shownResponses(db: Queries): SQL<MessageResponse[] | null> {
   const { message_id, profile_id, emoji, paid } = messageResponses;
   const shownEmoji = sql`case when not ${isBlockedInGroup(profile_id)} then ${emoji} end`;
-  const responses = me.db
+  const responses = db
     .select({ profile_id, emoji: shownEmoji.as('emoji'), paid })
     .from(messageResponses)
     .where(eq(message_id, messages.id));
@@ -72,19 +82,42 @@ export function assertHasContent({ deleted_for_all, withheld }: Message): void {
   if (withheld) throw new Refusal('member_unavailable');
 }
 
-/** Messages as this member sees them, newest first unless told otherwise. */
-export async function findMessages(
-  me: Actor,
+function messagesWhere(
+  db: Queries,
   filter: SQL | undefined,
-  limit: number,
-  order = desc(messages.sent_at),
-): Promise<Message[]> {
-  const rows = await me.db
-    .select({ ...messageFields, withheld: isWithheld, responses: shownResponses(me) })
+  limit: number | Placeholder,
+  order = NEWEST_FIRST,
+): Prepared<MessageRow> {
+  return db
+    .select({ ...messageFields, withheld: isWithheld, responses: shownResponses(db) })
     .from(messages)
     .where(and(filter, isNotHidden))
     .orderBy(order)
-    .limit(limit);
+    .limit(limit)
+    .prepare('messages');
+}
+
+function withIds(db: Queries): Prepared<MessageRow> {
+  const hasId = sql`${messages.id} = any(${sql.placeholder('ids')})`;
+
+  return messagesWhere(db, hasId, sql.placeholder('count'));
+}
+
+const isInSpan = and(
+  eq(messages.conversation_id, sql.placeholder('chat')),
+  gt(messages.sent_at, sql.placeholder('after')),
+  lt(messages.sent_at, sql.placeholder('before')),
+);
+
+function newestInSpan(db: Queries): Prepared<MessageRow> {
+  return messagesWhere(db, isInSpan, MESSAGE_PAGE_SIZE + 1);
+}
+
+function oldestInSpan(db: Queries): Prepared<MessageRow> {
+  return messagesWhere(db, isInSpan, MESSAGE_PAGE_SIZE + 1, asc(messages.sent_at));
+}
+
+async function toMessages(me: Actor, rows: MessageRow[]): Promise<Message[]> {
   const files = await findAttachments(
     me,
     rows.flatMap(row => row.attachment_id ?? []),
@@ -103,8 +136,22 @@ export async function findMessages(
   });
 }
 
+/** Messages as this member sees them, newest first unless told otherwise. */
+export async function findMessages(
+  me: Actor,
+  filter: SQL | undefined,
+  limit: number,
+  order?: SQL,
+): Promise<Message[]> {
+  return toMessages(me, await messagesWhere(me.db, filter, limit, order).execute());
+}
+
+export async function findMessagesById(me: Actor, ids: string[]): Promise<Message[]> {
+  return toMessages(me, await me.buildOnce(withIds).execute({ ids, count: ids.length }));
+}
+
 export function getMessage(me: Actor, id: string): Promise<Message> {
-  return findMessages(me, eq(messages.id, id), 1).then(firstOrNotFound);
+  return findMessagesById(me, [id]).then(firstOrNotFound);
 }
 
 export async function conversationIdOf(me: Actor, messageId: string): Promise<string> {
@@ -130,13 +177,9 @@ export async function pageOfHistory(
   conversationId: string,
   { cursor, after }: HistoryQuery,
 ): Promise<List<Message>> {
-  const filter = and(
-    eq(messages.conversation_id, conversationId),
-    cursor ? lt(messages.sent_at, cursor) : undefined,
-    after ? gt(messages.sent_at, after) : undefined,
-  );
-  const order = after ? asc(messages.sent_at) : desc(messages.sent_at);
-  const rows = await findMessages(me, filter, MESSAGE_PAGE_SIZE + 1, order);
+  const span = { chat: conversationId, after: after ?? '-infinity', before: cursor ?? 'infinity' };
+  const query = me.buildOnce(after ? oldestInSpan : newestInSpan);
+  const rows = await toMessages(me, await query.execute(span));
 
   if (rows.length === 0) await assertVisible(me, conversationId);
   return pageOf(rows, MESSAGE_PAGE_SIZE, last => last.sent_at);

@@ -1,11 +1,11 @@
 import type { Card, PushOf } from '@tapri/contract';
 import { and, desc, eq, gt, notExists, sql, type SQL } from 'drizzle-orm';
-import type { PgPreparedQuery, PreparedQueryConfig } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import type { Queries } from '../../db/database';
 import { ME } from '../../db/policies';
+import type { Prepared } from '../../db/preparingDrizzle';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
 import { isUnread } from '../messages/messages.service';
@@ -20,8 +20,6 @@ type Chat = Pick<ChatPush, 'conversation_id' | 'has_news'>;
 interface UnreadRow extends Pick<ChatPush, 'conversation_id' | 'title'> {
   message: ChatPush['unread'][number] | null;
 }
-
-type UnreadQuery = PgPreparedQuery<PreparedQueryConfig & { execute: UnreadRow[] }>;
 
 const MESSAGES_SHOWN = 6;
 const PREVIEW_LENGTH = 200;
@@ -50,11 +48,11 @@ function toPush(chat: Chat, rows: UnreadRow[]): ChatPush {
   return { kind: 'chat', ...chat, title: rows[0]?.title ?? null, unread };
 }
 
-function unreadInChat(db: Queries): UnreadQuery {
+function unreadInChat(db: Queries): Prepared<UnreadRow> {
   return unreadIn(db, eq(conversation_id, sql.placeholder('chat')));
 }
 
-function unreadInActiveChats(db: Queries): UnreadQuery {
+function unreadInActiveChats(db: Queries): Prepared<UnreadRow> {
   const active = db
     .select({ conversation_id })
     .from(members)
@@ -66,7 +64,7 @@ function unreadInActiveChats(db: Queries): UnreadQuery {
   return unreadIn(db, sql`${conversation_id} = any(array${active})`);
 }
 
-function unreadIn(db: Queries, whichChats: SQL): UnreadQuery {
+function unreadIn(db: Queries, whichChats: SQL): Prepared<UnreadRow> {
   const mute = db
     .select({ muted: chatPreferences.muted })
     .from(chatPreferences)
