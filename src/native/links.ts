@@ -1,9 +1,10 @@
-import { Linking, Platform } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 import Share from 'react-native-share';
 
 import type { Links } from '@shared/device/types';
 
-const PLAY_LISTING = 'https://play.google.com/store/apps/details?id=';
+/** `AppLauncherModule.kt`, on Android only. */
+const appLauncher = NativeModules.AppLauncher as { launch(packageName: string): Promise<boolean> };
 
 async function open(url: string): Promise<void> {
   await Linking.openURL(url);
@@ -12,12 +13,12 @@ async function open(url: string): Promise<void> {
 export const links: Links = {
   open,
 
-  openApp({ url, android_package }) {
-    // iOS hands a site's address to its app. Android has no link that launches a package, so it
-    // gets the app's Play listing, which offers Open or Install.
+  async openApp({ url, android_package }) {
+    // iOS hands a site's address to its app when that is installed.
     if (Platform.OS === 'ios' || !android_package) return open(url);
 
-    return open(PLAY_LISTING + encodeURIComponent(android_package));
+    const isInstalled = await appLauncher.launch(android_package);
+    if (!isInstalled) await open(url);
   },
 
   async shareText(message) {
