@@ -12,7 +12,7 @@ import {
 } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
-import { codeOf } from '@shared/services/apiError';
+import { nullIfNotFound } from '@shared/services/apiError';
 
 export const healthService = {
   async clearedAt(api: Api): Promise<string | null> {
@@ -45,9 +45,7 @@ export const healthService = {
 
   /** A log that is gone already, as after a lost answer, counts as deleted. */
   async deletePeriod(api: Api, id: string): Promise<void> {
-    await api.delete(`/cycles/${id}`).catch((error: unknown) => {
-      if (codeOf(error) !== 'not_found') throw error;
-    });
+    await api.delete(`/cycles/${id}`).catch(nullIfNotFound);
   },
 
   async deleteAllPeriods(api: Api): Promise<void> {
