@@ -2,21 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import { createCallEngine } from '@features/calls/engine/callEngine';
 import { phaseOf, ringOf } from '@features/calls/store/selectors';
-import { openSession } from '@shared/session/session';
 
 import { aPerson } from './builders';
 import { settle } from './chatEngine';
 import { aDevice } from './device';
 import { aServer } from './server';
 import { loopCallsBetween } from './server/calls';
+import { aSession } from './session';
 
 export { settle };
 
 /** One person's running call engine, with no screen. */
-export function aCallPhone({ person, server }) {
+export async function aCallPhone({ person, server }) {
   const device = aDevice();
-  const session = openSession({ device, server }, { token: 'token' }, person);
-  const engine = createCallEngine(session, device, key => key);
+  const session = await aSession({ device, server }, [createCallEngine], person);
+  const engine = session.engineOf(createCallEngine);
   const current = () => engine.store.getState().current;
   const ring = () => ringOf(engine.store.getState());
 
@@ -33,7 +33,7 @@ export function aCallPhone({ person, server }) {
     current,
     ring,
     enter,
-    signOut: engine.start(),
+    signOut: session.close,
     phase: () => current()?.ending?.reason ?? phaseOf(current()),
     dial: (media = 'audio', conversation_id = randomUUID()) => enter({ conversation_id, media }),
     accept: () => enter(ring()),
@@ -47,7 +47,7 @@ export async function somePhones(count: number) {
     server: aServer(),
   }));
   const loopback = loopCallsBetween(lines);
-  const phones = lines.map(aCallPhone);
+  const phones = await Promise.all(lines.map(aCallPhone));
   await settle();
 
   return { loopback, phones, asha: phones[0], bilal: phones[1] };

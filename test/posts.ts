@@ -8,6 +8,7 @@ export function aPost({ author = BILAL, kind = 'moment', ...fields } = {}) {
 
   return {
     id: randomUUID(),
+    client_id: randomUUID(),
     author_id: author.id,
     author,
     kind,
@@ -30,6 +31,7 @@ export function aPost({ author = BILAL, kind = 'moment', ...fields } = {}) {
 export function aComment(post, author) {
   return {
     id: randomUUID(),
+    client_id: randomUUID(),
     post_id: post.id,
     author_id: author.id,
     author,

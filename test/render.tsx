@@ -1,13 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@core/App';
-import { createI18n } from '@core/i18n';
 import { NavigationRoot } from '@core/navigation/NavigationRoot';
 import { Stack } from '@core/navigation/stack';
 import { PhoneProviders } from '@core/providers/PhoneProviders';
 import { SessionProviders } from '@core/providers/SessionProviders';
-import { startNotifier } from '@features/notifications';
-import { createAccount } from '@shared/session/account';
+import { startApp } from '@core/startApp';
+import { createSavedAccount } from '@shared/session/savedAccount';
+import { createLog } from '@shared/storage/log';
 
 import { ME } from './builders';
 import { aDevice } from './device';
@@ -37,28 +37,40 @@ export async function fillIn(label: string, text: string) {
   await wait();
 }
 
-/** Launches the whole app on a device, in whatever state that device was left. */
-export async function renderApp({ device = aDevice(), server = aServer() } = {}) {
-  const i18n = createI18n(device);
-  const notifier = startNotifier({ device, server }, i18n);
+export { createI18n as anI18n } from '@core/i18n';
 
-  render(<App device={device} server={server} i18n={i18n} notifier={notifier} />);
-  await wait();
+const appsByDevice = new WeakMap();
 
-  return { device, server };
+/** Ends the app's process on a device. What it had saved stays. */
+export async function killApp(device) {
+  await act(async () => appsByDevice.get(device)?.account.close());
 }
 
-async function signIn(device, server) {
-  const account = createAccount({ device, server });
-  await account.signIn({ token: 'token', profile: ME });
+async function launch(device, server) {
+  await killApp(device);
+  appsByDevice.set(device, startApp({ device, server }));
 
-  return { account, session: account.store.getState().session };
+  return appsByDevice.get(device);
+}
+
+/** Launches the whole app on a device, in whatever state that device was left. */
+export async function renderApp({ device = aDevice(), server = aServer() } = {}) {
+  const app = await launch(device, server);
+
+  render(<App {...app} />);
+  await wait();
+  return { device, server, app };
+}
+
+function saveSignIn(device) {
+  const log = createLog(device.storage);
+
+  return createSavedAccount({ device, log }).write({ token: 'token', profile: ME });
 }
 
 /** Launches the whole app with `ME` signed in. */
 export async function renderSignedIn({ device = aDevice(), server = aServer() } = {}) {
-  const { session } = await signIn(device, server);
-  await session.close();
+  await saveSignIn(device);
 
   return renderApp({ device, server });
 }
@@ -68,12 +80,14 @@ export async function renderAlone(
   Component,
   { params, device = aDevice(), server = aServer() } = {},
 ) {
-  const { account, session } = await signIn(device, server);
+  await saveSignIn(device);
+  const { account, i18n } = await launch(device, server);
+  await account.restore();
   const navigations = [];
 
   render(
-    <PhoneProviders device={device} account={account} i18n={createI18n(device)}>
-      <SessionProviders session={session}>
+    <PhoneProviders device={device} account={account} i18n={i18n}>
+      <SessionProviders session={account.store.getState().session}>
         <NavigationRoot onUnhandledAction={action => navigations.push(action.payload)}>
           <Stack.Navigator>
             <Stack.Screen name="Subject" component={Component} initialParams={params} />

@@ -8,7 +8,7 @@ import { loadSampleDataOnce } from './sample';
 import { devSettings } from './settings';
 
 async function main(): Promise<void> {
-  const { DATABASE_URL, HOST, PORT } = devSettings;
+  const { DATABASE_URL, HOST, PORT, MIN_APP_VERSION } = devSettings;
   const inbox = createInbox(({ to, text }) => console.log(`To ${to}: ${text}`));
 
   await assertPortFree(PORT, 'PORT');
@@ -18,6 +18,7 @@ async function main(): Promise<void> {
     host: HOST,
     port: PORT,
     inbox,
+    minAppVersion: MIN_APP_VERSION,
     prepare: loadSampleDataOnce,
   });
   await startJobs(DATABASE_URL, server);

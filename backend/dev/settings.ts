@@ -3,7 +3,10 @@ import { userInfo } from 'node:os';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
 
+import { pickBy } from 'es-toolkit';
 import * as z from 'zod';
+
+import { appVersionSchema } from '../src/config/settings';
 
 const ENV_FILE = path.join(__dirname, '../../.env');
 
@@ -19,7 +22,8 @@ export const devSettings = z
     MEDIA_DIR: z.string().default(path.join(__dirname, '../.media')),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().default(4000),
+    MIN_APP_VERSION: appVersionSchema.optional(),
     METRO_PORT: z.coerce.number().default(8081),
     PREVIEW_PORT: z.coerce.number().default(5173),
   })
-  .parse(process.env);
+  .parse(pickBy(process.env, Boolean));

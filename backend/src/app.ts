@@ -2,6 +2,7 @@ import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 
 import type { Context } from './context';
+import { refuseOldApps } from './middlewares/appVersion.middleware';
 import { requireProfile, requireSession } from './middlewares/auth.middleware';
 import { answerErrors, refuseUnknownRoute } from './middlewares/error.middleware';
 import { logRequests } from './middlewares/log.middleware';
@@ -48,7 +49,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(helmet(), logRequests(context.logger), ...entryRouters);
   // This path is kept for an entry's own routes, so the API asks for no token there.
   app.use('/dev', refuseUnknownRoute);
-  app.use(express.json({ limit: MAX_BODY_SIZE }));
+  app.use(refuseOldApps(context), express.json({ limit: MAX_BODY_SIZE }));
 
   // Open to anyone.
   app.use(probesRouter(context));
@@ -76,7 +77,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(searchRouter());
   app.use(messagesRouter());
   app.use(starsRouter());
-  app.use(catchUpRouter());
+  app.use(catchUpRouter(context));
   app.use(callsRouter(context));
   app.use(notificationsRouter(context));
   app.use(postsRouter(context));

@@ -29,6 +29,8 @@ export interface ServerOptions {
   codeSecret: string;
   /** How many proxies stand in front of the server, and so may say where a request came from. */
   trustedProxies: number;
+  /** An app that names an older version is told to update. */
+  minAppVersion?: string;
   /** Without one, a call connects only where the phones can reach each other directly. */
   turn?: TurnServer;
 }

@@ -6,7 +6,7 @@ import { withSetupLock } from './db/setupLock';
 import { purgeAbandonedSignIns } from './modules/auth/auth.jobs';
 import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
-import { purgeOldUpdates } from './modules/posts/posts.jobs';
+import { purgeOldUpdates, purgeOldWithdrawals } from './modules/posts/posts.jobs';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
 
 interface Job {
@@ -21,6 +21,7 @@ const JOBS: Record<string, Job> = {
   'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },
   'purge-abandoned-sign-ins': { cron: '30 * * * *', run: purgeAbandonedSignIns },
   'purge-old-updates': { cron: '0 * * * *', run: purgeOldUpdates },
+  'purge-old-withdrawals': { cron: '15 22 * * *', run: purgeOldWithdrawals },
 };
 
 /** Starts the job queue. However many servers run, each scheduled run happens on one. */

@@ -63,6 +63,7 @@ async function connect(settings: Settings): Promise<ServerOptions> {
     rateLimits: RATE_LIMITS,
     codeSecret: settings.CODE_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
+    minAppVersion: settings.MIN_APP_VERSION,
     turn: TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET } : undefined,
   };
 }

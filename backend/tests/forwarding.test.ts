@@ -114,3 +114,18 @@ test('a forward cannot be edited', async () => {
 
   expect(answer.error.code).toBe('forward_not_editable');
 });
+
+test('a forward carries the words that the forwarder saw, not a later edit', async () => {
+  const { chat, ashaPhone, bilalPhone } = await aChat();
+  const { id: message_id } = await ashaPhone.send(chat, 'as seen');
+  await ashaPhone.ask('message.edit', { message_id, body: 'edited since' });
+
+  const address = { conversation_id: chat.id, client_id: randomUUID() };
+  const { message } = await bilalPhone.ask('message.forward', {
+    ...address,
+    message_id,
+    body: 'as seen',
+  });
+
+  expect(message.body).toBe('as seen');
+});

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { aChat, aFriendOf, aMember, itemsOf, startChat } from './support/builders';
+import { RIDE } from './support/cards';
 import { aGroup } from './support/groups';
 import { withServer } from './support/server';
 
@@ -31,6 +32,10 @@ test.each([
   [' street  church ', 'Church Street at 8?'],
   ['cafe', 'Café Coffee Day'],
   ['600', 'only ₹600!'],
+  ['1250', 'only ₹1,250'],
+  ['wi-fi', 'the wifi is down'],
+  ['wi-fi', 'the wi fi is down'],
+  ['हूं', 'मैं ठीक हूँ'],
   ['goa', '🌴Goa🌴'],
   ["let's", 'let’s go'],
   ['wikipedia', 'https://en.wikipedia.org/wiki/Dangal'],
@@ -64,6 +69,23 @@ test('a long message is found by its last word', async () => {
   const { bilal } = await aChatThatSays(body);
 
   expect(await found(bilal, 'samosa')).toEqual([body]);
+});
+
+test('a card is found by its title', async () => {
+  const { bilal, chat, ashaPhone } = await aChat();
+  await ashaPhone.send(chat, 'this one', { card: RIDE });
+
+  expect(await found(bilal, RIDE.drop.name)).toEqual(['this one']);
+});
+
+test('a file is found by its name', async () => {
+  const { asha, bilal, chat, ashaPhone } = await aChat();
+  const { body: file } = await asha.http
+    .post('/media')
+    .attach('file', Buffer.from('notes'), 'DBMS unit 3 notes.pdf');
+  await ashaPhone.send(chat, 'here', { attachment_id: file.id });
+
+  expect(await found(bilal, 'dbms')).toEqual(['here']);
 });
 
 test('a search of over 100 characters is refused', async () => {

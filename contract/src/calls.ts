@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { emptySchema, idSchema, timeSchema } from './common';
+import { readableItemsOf } from './newerServer';
 import { publicProfileSchema } from './profiles';
 
 export const MAX_CALL_SIZE = 8;
@@ -82,7 +83,7 @@ export const callClientEvents = {
   'call.sync': {
     /** The call that this device is in, if any. */
     input: z.object({ call_id: idSchema.nullable() }),
-    result: z.object({ calls: z.array(callSchema), server_time: timeSchema }),
+    result: z.object({ calls: readableItemsOf(callSchema), server_time: timeSchema }),
   },
   'call.offer': { input: sentSignal.extend(negotiationSchema.shape), result: emptySchema },
   'call.answer': { input: sentSignal.extend(negotiationSchema.shape), result: emptySchema },

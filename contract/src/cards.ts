@@ -32,8 +32,30 @@ export const cardSchema = z.discriminatedUnion('kind', [
   splitSchema,
 ]);
 
-export const cardKindSchema = z.union(cardSchema.options.map(card => card.shape.kind));
-
 export type RideCard = z.infer<typeof rideCardSchema>;
 export type PriceCard = z.infer<typeof priceCardSchema>;
 export type Card = z.infer<typeof cardSchema>;
+export type CardOf<Kind extends Card['kind']> = { [Each in Card as Each['kind']]: Each }[Kind];
+
+interface CardRules<Ruled> {
+  /** What a search finds it by. */
+  titleOf(card: Ruled): string;
+  /** False for a card that means something only in its own chat. */
+  isForwardable: boolean;
+}
+
+export const CARD_RULES: { [Kind in Card['kind']]: CardRules<CardOf<Kind>> } = {
+  ride: { titleOf: card => card.drop.name, isForwardable: true },
+  price: { titleOf: card => card.title, isForwardable: true },
+  split: { titleOf: card => card.title, isForwardable: false },
+};
+
+export function titleOfCard<Kind extends Card['kind']>(
+  card: CardOf<Kind> & { kind: Kind },
+): string {
+  return CARD_RULES[card.kind].titleOf(card);
+}
+
+export function isCardKind(word: string): word is Card['kind'] {
+  return Object.hasOwn(CARD_RULES, word);
+}

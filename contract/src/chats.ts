@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, textSchema, timeSchema } from './common';
+import { growingEnum, idSchema, textSchema, timeSchema } from './common';
 import { refuseAs } from './errors';
 import { messageSchema, revisionSchema } from './messages';
 import { nameSchema, publicProfileSchema } from './profiles';
@@ -32,7 +32,7 @@ const marksSchema = z.object({
 });
 
 const memberSchema = marksSchema.extend({
-  role: z.enum(['admin', 'member']),
+  role: growingEnum(['admin'], 'member'),
   joined_at: timeSchema,
   profile: publicProfileSchema,
 });
@@ -87,13 +87,15 @@ export const catchUpRequestSchema = z.object({
   revisions: z.record(idSchema, revisionSchema),
 });
 
-const chatChangeSchema = z.object({
+export const chatChangeSchema = z.object({
   conversation: conversationSchema,
   messages: z.array(messageSchema),
   /** Messages that the member has deleted for themselves. */
   hidden_ids: z.array(idSchema),
   /** Too much changed: `messages` is the newest page, and replaces what the phone holds. */
   restart: z.boolean(),
+  /** With `restart`: what the phone holds is only behind, so it may keep that and ask what changed. */
+  has_gap: z.boolean(),
 });
 
 export const catchUpSchema = z.object({
@@ -101,6 +103,14 @@ export const catchUpSchema = z.object({
   removed_ids: z.array(idSchema),
   has_more: z.boolean(),
   server_time: timeSchema,
+  /** Changes when the database is restored. Revisions of two epochs cannot be compared. */
+  epoch: z.string(),
+});
+
+/** The messages from before `cursor` that changed after the revision `since`. */
+export const changesQuerySchema = z.object({
+  since: z.coerce.number().pipe(revisionSchema),
+  cursor: timeSchema,
 });
 
 export type NewConversation = z.infer<typeof newConversationSchema>;
@@ -115,4 +125,5 @@ export type ConversationRevision = z.infer<typeof conversationRevisionSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type Revisions = z.infer<typeof catchUpRequestSchema>['revisions'];
 export type ChatChange = z.infer<typeof chatChangeSchema>;
+export type ChangesQuery = z.infer<typeof changesQuerySchema>;
 export type CatchUp = z.infer<typeof catchUpSchema>;

@@ -24,8 +24,16 @@ export const textSchema = z
     refuseAs('invalid_characters'),
   );
 
+/** One of some words, to which a newer server may add. An unknown one is read as the last. */
+export function growingEnum<const Word extends string>(known: Word[], last: Word): z.ZodType<Word> {
+  const words = [...known, last];
+
+  return z.enum(words).catch(last).meta({ type: 'string', enum: words });
+}
+
 export const emptySchema = z.object({});
 export const idParamsSchema = z.object({ id: idSchema });
+export const clientIdSchema = z.object({ client_id: idSchema });
 
 export interface List<Item> {
   items: Item[];

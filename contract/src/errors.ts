@@ -8,6 +8,7 @@ export const ERRORS = {
   unauthorized: { status: 401, message: 'Sign in to continue.' },
   not_found: { status: 404, message: "We couldn't find that." },
   request_too_large: { status: 413, message: 'The request is too large.' },
+  update_required: { status: 426, message: 'Update Tapri to continue.' },
   rate_limited: { status: 429, message: "That's a lot at once. Try again in a while." },
   internal_error: { status: 500, message: 'Something went wrong. Try again.' },
 
@@ -36,6 +37,7 @@ export const ERRORS = {
   file_too_large: { status: 413, message: 'File too large' },
   upload_failed: { status: 500, message: "The upload didn't finish." },
   storage_full: { status: 409, message: 'Your files fill your 20 GB. Delete some to send more.' },
+  not_saved: { status: 507, message: "That couldn't be saved. Free some space on your phone." },
   storage_unavailable: { status: 503, message: "We can't store files right now. Try again later." },
   invalid_range: { status: 416, message: 'The file has no such part.' },
 
@@ -47,6 +49,7 @@ export const ERRORS = {
   not_a_photo_or_video: { status: 400, message: "That file isn't a photo or video we can use." },
   update_too_long: { status: 400, message: 'An Update can be up to 30 seconds long.' },
   clip_too_long: { status: 400, message: 'A clip can be up to 60 seconds long.' },
+  withdrawn: { status: 409, message: 'That was cancelled before it arrived.' },
   invalid_reason: { status: 400, message: 'Give a reason of up to 500 characters.' },
 
   empty_message: { status: 400, message: 'Write something first.' },

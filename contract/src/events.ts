@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { callClientEvents, callServerEvents } from './calls';
 import { chatArrangementSchema, conversationRevisionSchema, receiptSchema } from './chats';
-import { emptySchema, idParamsSchema, idSchema, timeSchema } from './common';
+import { clientIdSchema, emptySchema, idParamsSchema, idSchema } from './common';
 import { otherMemberSchema } from './friends';
 import {
   messageDeletionSchema,
@@ -10,23 +10,25 @@ import {
   messageForwardSchema,
   messageIdSchema,
   messageMarkSchema,
-  messageSchema,
   newMessageSchema,
   responseChangeSchema,
   responseEventSchema,
+  sentMessageSchema,
 } from './messages';
+import { heardMessageSchema } from './newerServer';
 import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
-const sentSchema = z.object({ id: idSchema, sent_at: timeSchema });
+const sentSchema = sentMessageSchema.extend({ message: heardMessageSchema.optional() });
 
 const clientEvents = {
   ...callClientEvents,
   'message.send': { input: newMessageSchema, result: sentSchema },
   'message.forward': { input: messageForwardSchema, result: sentSchema },
-  'message.respond': { input: responseChangeSchema, result: emptySchema },
-  'message.edit': { input: messageEditSchema, result: messageSchema },
+  'message.respond': { input: responseChangeSchema, result: heardMessageSchema },
+  'message.edit': { input: messageEditSchema, result: heardMessageSchema },
   'message.delete': { input: messageDeletionSchema, result: emptySchema },
+  'message.withdraw': { input: clientIdSchema, result: emptySchema },
   delivered: { input: messageMarkSchema, result: emptySchema },
   read: { input: messageMarkSchema, result: emptySchema },
   typing: { input: z.object({ conversation_id: idSchema }), result: emptySchema },
@@ -36,9 +38,9 @@ const clientEvents = {
 
 const serverEvents = {
   ...callServerEvents,
-  'message.new': messageSchema,
-  'message.updated': messageSchema,
-  'message.responded': responseEventSchema,
+  'message.new': heardMessageSchema,
+  'message.updated': heardMessageSchema,
+  'message.responded': responseEventSchema.loose(),
   'star.changed': messageIdSchema,
   receipt: receiptSchema,
   'conversation.changed': conversationRevisionSchema,

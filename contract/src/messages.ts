@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { cardSchema } from './cards';
+import { CARD_RULES, cardSchema, titleOfCard, type Card } from './cards';
 import { idSchema, textSchema, timeSchema } from './common';
 import { refuseAs } from './errors';
-import { attachmentSchema } from './media';
+import { attachmentSchema, type Attachment } from './media';
 import type { Share } from './splits';
 
 export const MESSAGE_PAGE_SIZE = 50;
@@ -58,10 +58,12 @@ export const messageMarkSchema = messageIdSchema.extend({ conversation_id: idSch
 export const messageForwardSchema = messageIdSchema.extend({
   conversation_id: idSchema,
   client_id: idSchema,
+  /** The words as the forwarder saw them, which the original's author may have edited since. */
+  body: captionSchema.nullish(),
 });
 
 /** What one member has put on a message: a reaction and, on a split, that their share is paid. */
-const responseSchema = z.object({
+export const responseSchema = z.object({
   profile_id: idSchema,
   emoji: z.string().nullable(),
   paid: z.boolean(),
@@ -76,6 +78,8 @@ export const responseChangeSchema = messageIdSchema.extend({
 export const responseEventSchema = responseSchema.extend({
   conversation_id: idSchema,
   message_id: idSchema,
+  /** The message's, by which a phone finds the page that holds it. */
+  sent_at: timeSchema,
   revision: revisionSchema,
 });
 
@@ -115,6 +119,14 @@ export const messageSchema = z.object({
   revision: revisionSchema,
 });
 
+export const sentMessageSchema = z.object({
+  id: idSchema,
+  sent_at: timeSchema,
+  /** As it is stored now. A repeat has none if the sender has since deleted it for themselves. */
+  message: messageSchema.optional(),
+});
+
+export type SentMessage = z.infer<typeof sentMessageSchema>;
 export type NewMessage = z.infer<typeof newMessageSchema>;
 export type MessageEdit = z.infer<typeof messageEditSchema>;
 export type MessageMark = z.infer<typeof messageMarkSchema>;
@@ -125,7 +137,28 @@ export type ResponseChange = z.infer<typeof responseChangeSchema>;
 export type ResponseEvent = z.infer<typeof responseEventSchema>;
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 export type Notice = z.infer<typeof noticeSchema>;
-export type Message = z.infer<typeof messageSchema>;
+
+export interface Message extends z.infer<typeof messageSchema> {
+  /** Only on a phone: content of a kind that its build does not know. */
+  unreadable?: unknown;
+}
+
+export interface SearchedContent {
+  body?: string | null;
+  card?: Card | null;
+  attachment?: Pick<Attachment, 'name' | 'waveform'> | null;
+}
+
+/** A voice note's name is the recorder's, and means nothing to anyone. */
+export function searchTextOf({ body, card, attachment }: SearchedContent): string {
+  const fileName = attachment?.waveform ? null : attachment?.name;
+
+  return [body, card && titleOfCard(card), fileName].join('\n');
+}
+
+export function isForwardable({ notice, card }: Message): boolean {
+  return !notice && (!card || CARD_RULES[card.kind].isForwardable);
+}
 
 /** What is left of a deleted or withheld message. Its twin in SQL is `erase_message`. */
 export function withoutContent(message: Message): Message {
@@ -140,6 +173,7 @@ export function withoutContent(message: Message): Message {
     forwarded: undefined,
     responses: undefined,
     edited_at: null,
+    unreadable: undefined,
   };
 }
 

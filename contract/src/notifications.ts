@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import { callSchema } from './calls';
-import { cardKindSchema } from './cards';
 import { idSchema, timeSchema } from './common';
 
 /** The Socket.IO namespace on which a phone listens for its pushes. */
@@ -26,7 +25,7 @@ const unreadMessageSchema = z.object({
   sent_at: timeSchema,
   /** Null when previews are off, and empty for a card or a file without a caption. */
   preview: z.string().nullable(),
-  card_kind: cardKindSchema.nullish(),
+  card_kind: z.string().nullish(),
 });
 
 /** All that a push can carry. */

@@ -33,6 +33,7 @@ export const postEventSchema = z.object({ id: idSchema, kind: postKindSchema });
 
 export const postSchema = z.object({
   id: idSchema,
+  client_id: idSchema,
   author_id: idSchema,
   author: publicProfileSchema,
   kind: postKindSchema,
@@ -62,6 +63,7 @@ export const newCommentSchema = z.object({
 
 export const commentSchema = z.object({
   id: idSchema,
+  client_id: idSchema,
   post_id: idSchema,
   author_id: idSchema,
   author: publicProfileSchema,

@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
 
-import { daySchema, idSchema, textSchema, timeSchema } from './common';
+import { daySchema, growingEnum, idSchema, textSchema, timeSchema } from './common';
 import { refuseAs } from './errors';
 
 const MIN_AGE = 13;
@@ -71,7 +71,7 @@ export const publicProfileSchema = z.object({
 
 export const profileSchema = publicProfileSchema.extend({
   birth_date: daySchema,
-  role: z.enum(['member', 'moderator']),
+  role: growingEnum(['moderator'], 'member'),
   show_last_seen: z.boolean(),
   findable_by_number: z.boolean(),
   cycle_tracking: z.boolean(),

@@ -44,6 +44,11 @@ export const checkInSchema = z.object({
 export const sentCheckInSchema = checkInSchema.extend({
   /** The profile's value when the check-in was made. A deletion since then refuses it. */
   health_cleared_at: timeSchema.nullable().optional(),
+  /** Measures that hold only the form's starting value, which never replaces a stored one. */
+  untouched: z
+    .array(z.enum(MEASURES))
+    .max(MEASURES.length - 1)
+    .optional(),
 });
 
 export const vitalsDaySchema = z.object({ day: livedDaySchema });

@@ -1,20 +1,14 @@
 import * as z from 'zod';
 
-import { timeSchema } from './common';
+import { growingEnum, timeSchema } from './common';
 
 const HOUR_MS = 3_600_000;
 const HOURS_AHEAD = 48;
 
-const conditionSchema = z.enum([
-  'clear',
-  'partly_cloudy',
-  'cloudy',
-  'fog',
-  'drizzle',
-  'rain',
-  'snow',
-  'storm',
-]);
+const conditionSchema = growingEnum(
+  ['clear', 'partly_cloudy', 'cloudy', 'fog', 'drizzle', 'rain', 'snow', 'storm'],
+  'unknown',
+);
 
 /** A reading that the source's weather model lacks is null. */
 const weatherHourSchema = z.object({

@@ -1,16 +1,32 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createHealthEngine } from '@features/vitals';
+import { ApiError } from '@shared/services/apiError';
 import { aFriendship, aPerson, BILAL, ME } from '@test/builders';
 import { aDevice } from '@test/device';
-import { fillIn, renderApp, renderSignedIn, tap, wait } from '@test/render';
+import { fillIn, killApp, renderApp, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 import { aCall } from '@test/server/calls';
+import { CHECK_IN } from '@test/server/health';
 
 async function withAChat() {
   const server = aServer();
   server.addChat(BILAL).write(BILAL, 'chai at 5?');
 
   return renderSignedIn({ server });
+}
+
+async function withAWaitingMessage() {
+  const phone = await withAChat();
+
+  phone.server.goDown();
+  await tap(/Chats/, 'tab');
+  await tap(/Bilal Khan/);
+  await fillIn('Message', 'waiting');
+  await tap('Send');
+  await fillIn('Message', 'a draft');
+  await tap('Back');
+  return phone;
 }
 
 async function openFriends() {
@@ -54,12 +70,53 @@ test.each([
   expect(screen.queryAllByText('Bilal Khan')).toHaveLength(shown);
 });
 
-test("the socket closes with the app's screens", async () => {
-  const { server } = await withAChat();
+test("a waiting message is still sent after the app's screens are destroyed", async () => {
+  const { server } = await withAWaitingMessage();
 
   screen.unmount();
+  server.comeBack();
+  await wait();
 
-  expect(server.socket.isConnected()).toBe(false);
+  expect(server.socket.sent('message.send')).toMatchObject([{ body: 'waiting' }]);
+});
+
+test.each([
+  ['cannot be read', '{broken'],
+  ['lacks a field', JSON.stringify({ profile: { ...ME, role: undefined, birth_date: undefined } })],
+])('nothing is lost when the saved account %s', async (_how, saved) => {
+  const { device, server } = await withAWaitingMessage();
+  await killApp(device);
+  await device.storage.setItem('account', saved);
+  server.comeBack();
+
+  await renderApp({ device, server });
+
+  expect(server.socket.sent('message.send')).toMatchObject([{ body: 'waiting' }]);
+});
+
+test('an app that is too old asks to be updated, and keeps its outbox for afterwards', async () => {
+  const { device, server } = await withAWaitingMessage();
+  const serving = { ...server.routes };
+  const send = jest.spyOn(server.socket.handlers, 'message.send');
+  send.mockRejectedValue(new ApiError('offline'));
+  server.routes['POST /catch-up'] = aRefusal('update_required');
+  server.comeBack();
+  await wait();
+  expect(screen.getByText('Time to update Tapri')).toBeVisible();
+
+  send.mockClear();
+  Object.assign(server.routes, serving);
+  await renderApp({ device, server });
+
+  expect(send).toHaveBeenCalledWith(expect.objectContaining({ body: 'waiting' }));
+});
+
+test('every request names the version of the app', async () => {
+  const { server } = await withAChat();
+
+  expect(new Set(server.requests.map(({ headers }) => headers['App-Version']))).toEqual(
+    new Set(['1.0 (1)']),
+  );
 });
 
 test('a token left in the keychain by an earlier install is cleared', async () => {
@@ -91,20 +148,37 @@ test('an open sheet makes way for an incoming call', async () => {
 
 describe('signing out while offline', () => {
   test('leaves no chat, draft, waiting message or token on the phone', async () => {
-    const { device, server } = await withAChat();
-    server.goDown();
-    await tap(/Chats/, 'tab');
-    await tap(/Bilal Khan/);
-    await fillIn('Message', 'waiting');
-    await tap('Send');
-    await fillIn('Message', 'a draft');
-    await tap('Back');
+    const { device } = await withAWaitingMessage();
 
     await signOut();
     await wait(5000);
 
     expect(await device.storage.getAllKeys()).toEqual([]);
     expect(await device.secureStore.readToken()).toBeNull();
+  });
+
+  test('tells the server once it can, also after a restart', async () => {
+    const { device, server } = await withAWaitingMessage();
+    await signOut();
+    screen.unmount();
+
+    server.comeBack();
+    await renderApp({ device, server });
+
+    expect(server.received('POST /auth/sign-out')).toHaveLength(1);
+    expect(await device.farewellStore.readToken()).toBeNull();
+  });
+
+  test('first names whatever waits', async () => {
+    const { app } = await withAWaitingMessage();
+    const health = app.account.store.getState().session.engineOf(createHealthEngine);
+    await health.saveCheckIn('2027-01-07', CHECK_IN);
+
+    await tap('Home', 'tab');
+    await tap('Settings');
+    await tap('Sign out');
+
+    expect(screen.getByText(/1 message, 1 check-in, 1 draft/)).toBeVisible();
   });
 
   test('erases the downloaded pictures and files', async () => {

@@ -2,18 +2,22 @@ import type { Language } from '@tapri/contract';
 import { enUS as datesEn } from 'date-fns/locale/en-US';
 import { hi as datesHi } from 'date-fns/locale/hi';
 import { setDefaultOptions } from 'date-fns/setDefaultOptions';
+import { mapValues } from 'es-toolkit';
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import { authEn, authHi } from '@features/auth';
 import { callsEn, callsHi } from '@features/calls';
-import { chatsEn, chatsHi } from '@features/chats';
+import { chatListEn, chatListHi } from '@features/chat-list';
 import { clipsEn, clipsHi } from '@features/clips';
+import { conversationEn, conversationHi } from '@features/conversation';
 import { faithEn, faithHi } from '@features/faith';
 import { friendsEn, friendsHi } from '@features/friends';
+import { groupsEn, groupsHi } from '@features/groups';
 import { homeEn, homeHi } from '@features/home';
 import { investingEn, investingHi } from '@features/investing';
 import { invitesEn, invitesHi } from '@features/invites';
 import { mediaEn, mediaHi } from '@features/media';
+import { messagesEn, messagesHi } from '@features/messages';
 import { miniAppsEn, miniAppsHi } from '@features/mini-apps';
 import { moderationEn, moderationHi } from '@features/moderation';
 import { momentsEn, momentsHi } from '@features/moments';
@@ -24,27 +28,39 @@ import { pricesEn, pricesHi } from '@features/prices';
 import { profileEn, profileHi } from '@features/profile';
 import { ridesEn, ridesHi } from '@features/rides';
 import { settingsEn, settingsHi } from '@features/settings';
+import { sharingEn, sharingHi } from '@features/sharing';
 import { updatesEn, updatesHi } from '@features/updates';
 import { vitalsEn, vitalsHi } from '@features/vitals';
 import { weatherEn, weatherHi } from '@features/weather';
 import type { Device } from '@shared/device/types';
 import { commonEn, errorsEn } from '@shared/i18n/en';
 import { commonHi, errorsHi } from '@shared/i18n/hi';
-import { refreshLanguage } from '@shared/i18n/language';
+
+import { CARD_KINDS } from './cards';
+
+type CardWords = { [Kind in keyof typeof CARD_KINDS]: (typeof CARD_KINDS)[Kind]['words']['en'] };
+
+function cardWordsIn(language: Language): CardWords {
+  return mapValues(CARD_KINDS, kind => kind.words[language]) as CardWords;
+}
 
 const en = {
   common: commonEn,
   errors: errorsEn,
   auth: authEn,
   calls: callsEn,
-  chats: chatsEn,
+  cards: cardWordsIn('en'),
+  chatList: chatListEn,
   clips: clipsEn,
+  conversation: conversationEn,
   faith: faithEn,
   friends: friendsEn,
+  groups: groupsEn,
   home: homeEn,
   investing: investingEn,
   invites: invitesEn,
   media: mediaEn,
+  messages: messagesEn,
   notifications: notificationsEn,
   miniApps: miniAppsEn,
   moderation: moderationEn,
@@ -55,6 +71,7 @@ const en = {
   profile: profileEn,
   rides: ridesEn,
   settings: settingsEn,
+  sharing: sharingEn,
   updates: updatesEn,
   vitals: vitalsEn,
   weather: weatherEn,
@@ -65,14 +82,18 @@ const hi: typeof en = {
   errors: errorsHi,
   auth: authHi,
   calls: callsHi,
-  chats: chatsHi,
+  cards: cardWordsIn('hi'),
+  chatList: chatListHi,
   clips: clipsHi,
+  conversation: conversationHi,
   faith: faithHi,
   friends: friendsHi,
+  groups: groupsHi,
   home: homeHi,
   investing: investingHi,
   invites: invitesHi,
   media: mediaHi,
+  messages: messagesHi,
   notifications: notificationsHi,
   miniApps: miniAppsHi,
   moderation: moderationHi,
@@ -83,6 +104,7 @@ const hi: typeof en = {
   profile: profileHi,
   rides: ridesHi,
   settings: settingsHi,
+  sharing: sharingHi,
   updates: updatesHi,
   vitals: vitalsHi,
   weather: weatherHi,
@@ -111,10 +133,6 @@ export function createI18n(device: Device): I18n {
     // React Native draws text as text, so there is no markup to escape.
     interpolation: { escapeValue: false },
   });
-
-  void refreshLanguage(i18n, device);
-  // The phone's language can change while the app is away.
-  device.lifecycle.subscribe(() => void refreshLanguage(i18n, device));
 
   return i18n;
 }

@@ -24,12 +24,13 @@ import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
 import { recorder } from './recorder';
-import { secureStore } from './secureStore';
+import { createSecureStore } from './secureStore';
 import { Video } from './Video';
 import { WebView } from './WebView';
 
 export function createNativeDevice(serverUrl: string): Device {
   const network = watchNetwork(serverUrl);
+  const secureStore = createSecureStore('app.tapri.session');
 
   return {
     network,
@@ -44,7 +45,9 @@ export function createNativeDevice(serverUrl: string): Device {
     recorder,
     Video,
     secureStore,
+    farewellStore: createSecureStore('app.tapri.farewell'),
     storage: createAsyncStorage('tapri'),
+    historyStorage: createAsyncStorage('tapri-history'),
     permissions,
     contacts,
     links,
@@ -52,7 +55,7 @@ export function createNativeDevice(serverUrl: string): Device {
     callAudio: createCallAudio(),
     foregroundService: createForegroundService(),
     notifications,
-    push: createPushChannel({ serverUrl, platform: getSystemName(), network, secureStore }),
+    push: createPushChannel({ serverUrl, platform: getSystemName(), network, secureStore, info }),
     locator: createLocator(),
     PinMap,
     DatePicker,

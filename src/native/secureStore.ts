@@ -7,23 +7,24 @@ import {
 
 import type { SecureStore } from '@shared/device/types';
 
-const service = 'app.tapri.session';
+/** One entry in the keychain, which `service` names. */
+export function createSecureStore(service: string): SecureStore {
+  return {
+    async readToken() {
+      const entry = await getGenericPassword({ service });
 
-export const secureStore: SecureStore = {
-  async readToken() {
-    const entry = await getGenericPassword({ service });
+      return entry ? entry.password : null;
+    },
 
-    return entry ? entry.password : null;
-  },
+    async saveToken(token) {
+      // Readable while the phone is locked, and never copied to another phone by a backup.
+      const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
 
-  async saveToken(token) {
-    // Readable while the phone is locked, and never copied to another phone by a backup.
-    const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+      await setGenericPassword('session', token, { service, accessible });
+    },
 
-    await setGenericPassword('session', token, { service, accessible });
-  },
-
-  async clear() {
-    await resetGenericPassword({ service });
-  },
-};
+    async clear() {
+      await resetGenericPassword({ service });
+    },
+  };
+}

@@ -6,13 +6,11 @@ import { aLocator, PinMap } from './location';
 import { mediaStandIns } from './media';
 import { notificationStandIns } from './notifications';
 import { aRecorder } from './recorder';
-import { inMemoryStorage } from './storage';
+import { inMemoryKeychain, inMemoryStorage } from './storage';
 import { aWebView } from './webView';
 
 /** A phone that lives in memory. Reuse one across renders to restart the app on it. */
 export function aDevice() {
-  let token = null;
-
   return {
     network: createStore(() => ({ isOnline: true, kind: 'wifi' })),
     lifecycle: createStore(() => ({ isInFront: true })),
@@ -25,12 +23,10 @@ export function aDevice() {
     recorder: aRecorder(),
     ...callStandIns(),
     ...notificationStandIns(),
-    secureStore: {
-      readToken: async () => token,
-      saveToken: async value => void (token = value),
-      clear: async () => void (token = null),
-    },
+    secureStore: inMemoryKeychain(),
+    farewellStore: inMemoryKeychain(),
     storage: inMemoryStorage(),
+    historyStorage: inMemoryStorage(),
     permissions: { request: jest.fn(async () => true), openSettings: jest.fn(async () => {}) },
     contacts: { readPhoneNumbers: jest.fn(async () => []) },
     links: {

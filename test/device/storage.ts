@@ -1,3 +1,20 @@
+export function inMemoryKeychain() {
+  let token = null;
+
+  return {
+    readToken: async () => token,
+    saveToken: async value => void (token = value),
+    clear: async () => void (token = null),
+  };
+}
+
+/** All that a store holds, as one text. */
+export async function contentsOf(store) {
+  const keys = await store.getAllKeys();
+
+  return (await Promise.all(keys.map(store.getItem))).join('\n');
+}
+
 export function inMemoryStorage() {
   const saved = new Map();
 

@@ -14,7 +14,7 @@ async function openGroup(phone) {
   await tap(phone, /Friday night/);
 }
 
-test('a group plans an evening', async ({ phoneOf }) => {
+async function twoPhonesInAGroup(phoneOf) {
   const { asha, bilal } = await twoFriends();
   const chitra = await aFriendOf(asha, 'Chitra Nair');
   await asha.http.post('/conversations', {
@@ -24,54 +24,66 @@ test('a group plans an evening', async ({ phoneOf }) => {
   });
   const [ashaPhone, bilalPhone] = [await phoneOf(asha), await phoneOf(bilal)];
 
-  await test.step('Bilal asks, and Asha reacts', async () => {
-    await openGroup(bilalPhone);
-    await sendMessage(bilalPhone, 'MG Road at 8?');
-    await openGroup(ashaPhone);
-    await holdMessage(ashaPhone, 'MG Road at 8?');
-    await tap(ashaPhone, 'React with 🔥');
+  await Promise.all([ashaPhone, bilalPhone].map(openGroup));
+  return { ashaPhone, bilalPhone };
+}
 
-    await tap(bilalPhone, '1 reaction: 🔥');
-    await expect(bilalPhone.getByRole('dialog')).toContainText('Asha Rao');
-    await tap(bilalPhone, 'Close');
-  });
+async function sendRide(phone) {
+  await tap(phone, 'Back');
+  await openTab(phone, 'Home');
+  await tap(phone, /Rides/);
+  await pickPlace(phone, /Where from/, 'koramangala', /^Koramangala/);
+  await pickPlace(phone, /Where to/, 'mg road', /^MG Road Bengaluru/);
+  await tap(phone, 'Send to a chat');
+  await phone.getByRole('checkbox', { name: /Friday night/ }).click();
+  await tap(phone, 'Send to 1 chat');
+}
 
-  await test.step('Asha answers with a voice note, and Bilal plays it', async () => {
-    await recordVoiceNote(ashaPhone);
+test('Bilal asks, and Asha reacts', async ({ phoneOf }) => {
+  const { ashaPhone, bilalPhone } = await twoPhonesInAGroup(phoneOf);
 
-    await tap(bilalPhone, 'Play voice note');
-    await expect(shown(bilalPhone, '0:01')).toBeVisible();
-  });
+  await sendMessage(bilalPhone, 'MG Road at 8?');
+  await holdMessage(ashaPhone, 'MG Road at 8?');
+  await tap(ashaPhone, 'React with 🔥');
 
-  await test.step('Asha sends a ride, and Bilal compares it from where he is', async () => {
-    await tap(ashaPhone, 'Back');
-    await openTab(ashaPhone, 'Home');
-    await tap(ashaPhone, /Rides/);
-    await pickPlace(ashaPhone, /Where from/, 'koramangala', /^Koramangala/);
-    await pickPlace(ashaPhone, /Where to/, 'mg road', /^MG Road Bengaluru/);
-    await tap(ashaPhone, 'Send to a chat');
-    await ashaPhone.getByRole('checkbox', { name: /Friday night/ }).click();
-    await tap(ashaPhone, 'Send to 1 chat');
+  await tap(bilalPhone, '1 reaction: 🔥');
+  await expect(bilalPhone.getByRole('dialog')).toContainText('Asha Rao');
+});
 
-    await bilalPhone.context().grantPermissions(['geolocation']);
-    await bilalPhone.context().setGeolocation(INDIRANAGAR);
-    await tap(bilalPhone, 'Compare rides');
-    await expect(shown(bilalPhone, /^Near Indiranagar/)).toBeVisible();
-    await expect(shown(bilalPhone, 'Namma Yatri Auto')).toBeVisible();
-    await tap(bilalPhone, 'Back');
-  });
+test('Asha answers with a voice note, and Bilal plays it', async ({ phoneOf }) => {
+  const { ashaPhone, bilalPhone } = await twoPhonesInAGroup(phoneOf);
 
-  await test.step('Asha splits the fare, and Bilal marks his share as paid', async () => {
-    await tap(ashaPhone, 'Back');
-    await openGroup(ashaPhone);
-    await holdMessage(ashaPhone, 'To MG Road');
-    await tap(ashaPhone, 'Split the fare');
-    await ashaPhone.getByLabel('Total you paid').fill('250');
-    await ashaPhone.getByLabel('Your UPI ID').fill('asha@okbank');
-    await tap(ashaPhone, 'Send split');
+  await recordVoiceNote(ashaPhone);
 
-    await expect(shown(bilalPhone, 'Pay ₹83')).toBeVisible();
-    await tap(bilalPhone, 'Mark as paid');
-    await expect(ashaPhone.getByRole('img', { name: 'Paid', exact: true })).toHaveCount(2);
-  });
+  await tap(bilalPhone, 'Play voice note');
+  await expect(shown(bilalPhone, '0:01')).toBeVisible();
+});
+
+test('Asha sends a ride, and Bilal compares it from where he is', async ({ phoneOf }) => {
+  const { ashaPhone, bilalPhone } = await twoPhonesInAGroup(phoneOf);
+
+  await sendRide(ashaPhone);
+
+  await bilalPhone.context().grantPermissions(['geolocation']);
+  await bilalPhone.context().setGeolocation(INDIRANAGAR);
+  await tap(bilalPhone, 'Compare rides');
+  await expect(shown(bilalPhone, /^Near Indiranagar/)).toBeVisible();
+  await expect(shown(bilalPhone, 'Namma Yatri Auto')).toBeVisible();
+});
+
+test('Asha splits the fare, and Bilal marks his share as paid', async ({ phoneOf }) => {
+  const { ashaPhone, bilalPhone } = await twoPhonesInAGroup(phoneOf);
+
+  await sendRide(ashaPhone);
+  await tap(ashaPhone, 'Back');
+  await openGroup(ashaPhone);
+  await holdMessage(ashaPhone, 'To MG Road');
+  await tap(ashaPhone, 'Split the fare');
+  await ashaPhone.getByLabel('Total you paid').fill('250');
+  await ashaPhone.getByLabel('Your UPI ID').fill('asha@okbank');
+  await tap(ashaPhone, 'Send split');
+
+  await expect(shown(bilalPhone, 'Pay ₹83')).toBeVisible();
+  await tap(bilalPhone, 'Mark as paid');
+  await expect(ashaPhone.getByRole('img', { name: 'Paid', exact: true })).toHaveCount(2);
 });

@@ -1,6 +1,6 @@
 import { MESSAGE_PAGE_SIZE, withoutContent } from '@tapri/contract';
 
-import { responseOf, withResponse } from '@features/chats/store/responses';
+import { responseOf, withResponse } from '@features/messages/store/responses';
 import { ApiError } from '@shared/services/apiError';
 
 import { aConversation, aMessage, ME } from '../builders';
@@ -11,6 +11,8 @@ function pageOf(messages) {
   return { items, next_cursor: messages.length > items.length ? items.at(-1).sent_at : null };
 }
 
+const sent = message => ({ id: message.id, sent_at: message.sent_at, message });
+
 /** One chat on the server. Its `messages` run newest first. */
 function createChat(conversation, routes, socket) {
   const messages = [];
@@ -19,11 +21,14 @@ function createChat(conversation, routes, socket) {
     after
       ? pageOf(messages.filter(message => message.sent_at > after).reverse())
       : pageOf(messages.filter(message => message.sent_at < cursor));
+  routes[`GET /conversations/${conversation.id}/changes`] = ({ since, cursor }) =>
+    pageOf(messages.filter(message => message.revision > since && message.sent_at < cursor));
 
   return {
     id: conversation.id,
     conversation,
     messages,
+    hiddenIds: [],
 
     /** Stores a message from `sender`, and announces it. */
     write(sender, body, fields = {}) {
@@ -46,8 +51,11 @@ function createChat(conversation, routes, socket) {
     },
 
     change(message, fields) {
+      if (fields.deleted_for_all && message.sender_id !== ME.id)
+        conversation.unread_count = Math.max(conversation.unread_count - 1, 0);
       Object.assign(message, fields, { revision: ++conversation.revision });
       socket.push('message.updated', { ...message });
+      return message;
     },
 
     /** Sets `member`'s reaction or paid mark on a message. */
@@ -60,15 +68,17 @@ function createChat(conversation, routes, socket) {
         ...response,
         conversation_id: conversation.id,
         message_id: message.id,
+        sent_at: message.sent_at,
         revision,
       });
     },
   };
 }
 
-/** Just enough of the chat backend for the app to talk to. Returns the way to add a chat. */
+/** Just enough of the chat backend for the app to talk to. */
 export function serveChats(routes, socket) {
   const chats = [];
+  let epoch = 1;
 
   const chatOf = ({ conversation_id }) => chats.find(({ id }) => id === conversation_id);
 
@@ -80,18 +90,26 @@ export function serveChats(routes, socket) {
   }
 
   const change = (message, fields) => chatOf(message).change(message, fields);
+  const erase = message => change(message, { ...withoutContent(message), deleted_for_all: true });
 
   routes['POST /catch-up'] = ({ revisions }) => ({
     changes: chats
       .filter(({ id, conversation }) => conversation.revision !== revisions[id])
-      .map(({ id, conversation, messages }) => {
+      .map(({ id, conversation, messages, hiddenIds }) => {
         const changed = messages.filter(message => message.revision > (revisions[id] ?? 0));
-        const { items, next_cursor } = pageOf(changed);
+        const has_gap = changed.length > MESSAGE_PAGE_SIZE;
 
-        return { conversation, messages: items, hidden_ids: [], restart: next_cursor !== null };
+        return {
+          conversation: { ...conversation, last_message: messages[0] ?? null },
+          messages: has_gap ? pageOf(messages).items : changed,
+          hidden_ids: hiddenIds,
+          restart: has_gap,
+          has_gap,
+        };
       }),
     removed_ids: [],
     has_more: false,
+    epoch: String(epoch),
     server_time: new Date().toISOString(),
   });
 
@@ -105,34 +123,54 @@ export function serveChats(routes, socket) {
     const chat = chats.find(({ id }) => id === conversation_id);
     const earlier = chat.messages.find(message => message.client_id === fields.client_id);
 
-    return earlier ?? chat.write(ME, body || null, JSON.parse(JSON.stringify(fields)));
+    return sent(earlier ?? chat.write(ME, body || null, JSON.parse(JSON.stringify(fields))));
   };
-  socket.handlers['message.forward'] = ({ message_id, ...address }) => {
-    const { body, attachment, post_id, card } = find(message_id);
+  socket.handlers['message.forward'] = ({ message_id, body, ...address }) => {
+    const { attachment, post_id, card } = find(message_id);
 
-    return chatOf(address).write(ME, body, {
-      ...address,
-      attachment,
-      post_id,
-      card,
-      forwarded: true,
-    });
+    return sent(
+      chatOf(address).write(ME, body, {
+        ...address,
+        attachment,
+        post_id,
+        card,
+        forwarded: true,
+      }),
+    );
   };
   socket.handlers['message.respond'] = ({ message_id, ...fields }) => {
     const message = find(message_id);
 
     chatOf(message).respond(ME, message, JSON.parse(JSON.stringify(fields)));
+    return message;
   };
   socket.handlers['message.edit'] = ({ message_id, body }) =>
     change(find(message_id), { body, edited_at: new Date().toISOString() });
-  socket.handlers['message.delete'] = ({ message_id }) => {
+  socket.handlers['message.delete'] = ({ message_id, scope }) => {
     const message = find(message_id);
+    const chat = chatOf(message);
+    if (scope === 'everyone') return erase(message);
 
-    change(message, { ...withoutContent(message), deleted_for_all: true });
+    chat.messages.splice(chat.messages.indexOf(message), 1);
+    chat.hiddenIds.push(message_id);
+    chat.conversation.revision++;
+  };
+  socket.handlers['message.withdraw'] = ({ client_id }) => {
+    const message = chats.flatMap(chat => chat.messages).find(each => each.client_id === client_id);
+
+    if (message) erase(message);
   };
 
-  return (others, fields = {}) => {
-    chats.push(createChat(aConversation([ME, others].flat(), fields), routes, socket));
-    return chats.at(-1);
+  return {
+    addChat(others, fields = {}) {
+      chats.push(createChat(aConversation([ME, others].flat(), fields), routes, socket));
+      return chats.at(-1);
+    },
+    /** Puts a chat back to when it had this many messages. */
+    restoreBackup({ conversation, messages }, count) {
+      epoch++;
+      messages.splice(0, messages.length - count);
+      conversation.revision = count;
+    },
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { CLEARED_AT_HEADER } from '@tapri/contract';
+import { pick } from 'es-toolkit';
 
 import { DAYS_KEPT, daysUpTo } from '@features/vitals/store/days';
 import { toDay } from '@shared/utils/days';
@@ -49,11 +50,11 @@ export function aHealthServer({ checkIns = {}, periods = [], cycle_tracking = fa
   });
 
   for (const day of daysUpTo(toDay(new Date()), DAYS_KEPT)) {
-    server.routes[`PUT /vitals/${day}`] = ({ health_cleared_at, ...checkIn }) => {
+    server.routes[`PUT /vitals/${day}`] = ({ health_cleared_at, untouched, ...checkIn }) => {
       if (health_cleared_at !== profile.health_cleared_at) return aRefusal('health_data_cleared');
 
-      health.checkIns[day] = checkIn;
-      return aRow({ day, ...checkIn });
+      health.checkIns[day] = { ...checkIn, ...pick(health.checkIns[day] ?? {}, untouched) };
+      return aRow({ day, ...health.checkIns[day] });
     };
   }
   periods.forEach(addLog);

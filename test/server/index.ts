@@ -14,7 +14,8 @@ export function aRefusal(code, fields?) {
 }
 
 /**
- * A backend that lives in memory. Each of `answers` is keyed like `GET /tiles`, and is a body or
+ * A backend that lives in memory. Each of `answers` is keyed like `GET /tiles` or `PUT /stars/*`,
+ * and is a body or
  * a function from the request's body or query to one.
  */
 export function aServer(answers = {}) {
@@ -28,9 +29,11 @@ export function aServer(answers = {}) {
     'GET /blocks': aList(),
     'GET /presence': aList(),
     'GET /calls/unseen': { count: 0 },
+    'GET /stars': aList(),
+    'POST /auth/sign-out': {},
     'GET /stars/ids': aList(),
   };
-  const addChat = serveChats(routes, socket);
+  const { addChat, restoreBackup } = serveChats(routes, socket);
   Object.assign(routes, answers);
 
   async function httpAdapter(config) {
@@ -39,9 +42,9 @@ export function aServer(answers = {}) {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const input =
       typeof config.data === 'string' ? JSON.parse(config.data) : (config.data ?? config.params);
-    requests.push({ route, input });
+    requests.push({ route, input, headers: config.headers });
 
-    const answer = routes[route] ?? aRefusal('not_found');
+    const answer = routes[route] ?? routes[route.replace(/[^/]+$/, '*')] ?? aRefusal('not_found');
     const data = typeof answer === 'function' ? await answer(input) : answer;
     if (data?.error) throw new AxiosError('Refused', undefined, config, undefined, { data });
 
@@ -54,8 +57,10 @@ export function aServer(answers = {}) {
     createSocket: () => socket,
 
     routes,
+    requests,
     socket,
     addChat,
+    restoreBackup,
     /** What the app has sent to one route. */
     received: name => requests.filter(({ route }) => route === name).map(({ input }) => input),
     goDown() {

@@ -25,7 +25,7 @@ export function inMemorySocket(link: { isUp: boolean }) {
       if (!isConnected) throw new ApiError('offline');
 
       sent.push({ event, input });
-      return handlers[event]?.(input) ?? {};
+      return JSON.parse(JSON.stringify((await handlers[event]?.(input)) ?? {}));
     },
     notify: (event, input) => isConnected && sent.push({ event, input }),
     on: listen,

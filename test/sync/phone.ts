@@ -1,11 +1,39 @@
 import { createStore } from 'zustand';
 
-import { createChatEngine } from '@features/chats/engine/chatEngine';
+import { createMessageEngine } from '@features/messages/engine/messageEngine';
+import { messagesIn } from '@features/messages/store/pages';
+import { createPostEngine } from '@features/posts/engine/postEngine';
 import { ApiError } from '@shared/services/apiError';
 import { serverAt } from '@shared/services/server';
-import { openSession } from '@shared/session/session';
 
-import { inMemoryStorage } from '../device/storage';
+import { inMemoryKeychain, inMemoryStorage } from '../device/storage';
+import { aSession } from '../session';
+
+/** As much of a device as the engines need. */
+export function aBareDevice() {
+  return {
+    storage: inMemoryStorage(),
+    historyStorage: inMemoryStorage(),
+    secureStore: inMemoryKeychain(),
+    farewellStore: inMemoryKeychain(),
+    info: { appVersion: '1.0' },
+    files: { forgetDownloads: async () => {} },
+    network: createStore(() => ({ isOnline: true })),
+    lifecycle: createStore(() => ({ isInFront: true })),
+  };
+}
+
+/** Resolves once the outbox is empty. */
+export function untilSent({ outbox }) {
+  return new Promise(resolve => {
+    function check({ entries }) {
+      if (entries.length === 0) resolve(unsubscribe());
+    }
+
+    const unsubscribe = outbox.store.subscribe(check);
+    check(outbox.store.getState());
+  });
+}
 
 /** The real socket, except that it can be told to lose its next acknowledgement or event. */
 function withFaults(socket, faults) {
@@ -22,13 +50,26 @@ function withFaults(socket, faults) {
   };
 }
 
-/** A member's phone: the real session and chat engine, talking to a real server. */
+/** A store whose next write of a kind of key, such as `page`, can be told to fail. */
+function aFaultyStorage(faults) {
+  const storage = inMemoryStorage();
+
+  return {
+    ...storage,
+    async setItem(key, value) {
+      if (faults.delete(key.split(':')[0])) throw new Error('The disk is full.');
+      await storage.setItem(key, value);
+    },
+  };
+}
+
+/** A member's phone: the real session and engines, talking to a real server. */
 export async function aPhone(url: string, member) {
   const faults = new Set();
   const device = {
-    storage: inMemoryStorage(),
-    network: createStore(() => ({ isOnline: true })),
-    lifecycle: createStore(() => ({ isInFront: true })),
+    ...aBareDevice(),
+    storage: aFaultyStorage(faults),
+    historyStorage: aFaultyStorage(faults),
   };
   const server = {
     url,
@@ -40,25 +81,30 @@ export async function aPhone(url: string, member) {
     faults,
     /** Every message typed on this phone, in order. */
     typed: [],
+    /** The words of each post that was made here and not cancelled, by its client id. */
+    posted: new Map(),
+    /** The scrolls and jumps that nothing has waited for. */
+    pending: [],
     state: () => phone.engine.store.getState(),
+    heldIn: chatId => messagesIn(phone.state().histories[chatId]?.pages ?? []),
+    openChat(chatId) {
+      phone.closeChat?.();
+      phone.closeChat = phone.engine.history.open(chatId);
+    },
     async launch() {
-      phone.session = openSession({ device, server }, { token: member.token }, member);
-      phone.engine = createChatEngine(phone.session, device);
-      await phone.engine.start();
+      const engines = [createMessageEngine, createPostEngine];
+
+      phone.session = await aSession({ device, server }, engines, member);
+      phone.engine = phone.session.engineOf(createMessageEngine);
+      phone.closeChat = null;
+      phone.session.api.interceptors.response.use(response =>
+        faults.delete(response.config.url) ? Promise.reject(new ApiError('offline')) : response,
+      );
     },
-    async kill() {
-      phone.engine.stop();
-      await phone.session.close();
-    },
-    until: condition =>
-      new Promise(resolve => {
-        const check = () => condition(phone.state()) && resolve();
-        phone.engine.store.subscribe(check);
-        check();
-      }),
+    kill: () => phone.session.close(),
   };
 
   await phone.launch();
-  await phone.engine.catchUp();
+  await phone.engine.catchUp.run();
   return phone;
 }

@@ -1,6 +1,7 @@
 import {
   catchUpRequestSchema,
   catchUpSchema,
+  changesQuerySchema,
   conversationSchema,
   groupMemberSchema,
   groupTitleSchema,
@@ -39,6 +40,14 @@ export const CHAT_ROUTES: Route[] = [
     summary: 'Fetch what changed after the given revisions',
     body: catchUpRequestSchema,
     answer: catchUpSchema,
+  },
+  {
+    method: 'get',
+    path: '/conversations/:id/changes',
+    summary: 'List the older messages that changed after a revision',
+    params: idParamsSchema,
+    query: changesQuerySchema,
+    answer: listOf(messageSchema),
   },
   {
     method: 'patch',

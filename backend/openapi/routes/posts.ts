@@ -1,5 +1,6 @@
 import {
   caseSchema,
+  clientIdSchema,
   commentSchema,
   feedQuerySchema,
   idParamsSchema,
@@ -17,6 +18,12 @@ import { cursorQuerySchema } from '../../src/db/cursor';
 import type { Route } from '../route';
 
 export const POST_ROUTES: Route[] = [
+  {
+    method: 'put',
+    path: '/withdrawals/:client_id',
+    summary: 'Cancel a post or a comment, whether or not it has arrived',
+    params: clientIdSchema,
+  },
   {
     method: 'get',
     path: '/posts',

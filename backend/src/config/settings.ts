@@ -1,5 +1,6 @@
 import { pickBy } from 'es-toolkit';
 import { Client } from 'pg';
+import { coerce } from 'semver';
 import * as z from 'zod';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]', '::1'];
@@ -26,6 +27,12 @@ function isSecureDatabase(url: string): boolean {
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 const secretSchema = z.string().min(32, 'must have at least 32 characters');
+
+export const appVersionSchema = z
+  .string()
+  .trim()
+  .regex(/^v?\d{1,9}(\.\d{1,9}){0,2}$/, 'must look like 1.2.0')
+  .transform(version => coerce(version, { loose: true })?.version);
 
 const turnUrlsSchema = z
   .string()
@@ -56,6 +63,7 @@ const serverSchema = databaseSchema
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
     REDIS_URL: secureUrlSchema('redis').optional(),
+    MIN_APP_VERSION: appVersionSchema.optional(),
     CODE_SECRET: secretSchema,
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),

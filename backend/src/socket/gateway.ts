@@ -1,5 +1,6 @@
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
+import { assertAppIsServed } from '../appVersion';
 import type { Context } from '../context';
 import { Refusal, toFailure } from '../errors';
 import type { Session } from '../modules/auth/sessions.service';
@@ -25,6 +26,7 @@ export function acceptMembers(io: Server, context: Context): void {
   };
 
   async function admit(socket: MemberSocket): Promise<void> {
+    assertAppIsServed(context, socket.handshake.auth.app_version);
     const session = await context.authenticate(socket.handshake.auth.token);
 
     if (!session.has_profile) throw new Refusal('profile_required');

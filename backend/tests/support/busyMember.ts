@@ -65,6 +65,7 @@ async function fillPosts({ asha, bilal }) {
 
     await comment(reader, moment);
     await reader.http.put(`/posts/${moment.id}/like`);
+    await reader.http.put(`/withdrawals/${moment.client_id}`);
     await reader.http.put(`/posts/${update.id}/view`);
     await report(reader, 'post', moment);
   }

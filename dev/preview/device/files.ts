@@ -1,7 +1,16 @@
 import axios from 'axios';
+import { clear, del, get, set } from 'idb-keyval';
 
 import type { Download, Files } from '@shared/device/media';
 import { ApiError } from '@shared/services/apiError';
+
+import { roomyStoreNamed } from './storage';
+
+const keptFiles = roomyStoreNamed('files');
+
+async function blobAt(uri: string): Promise<Blob> {
+  return (await get<Blob>(uri, keptFiles)) ?? (await fetch(uri)).blob();
+}
 
 /** A browser sends no header for a picture or a video, so each is fetched to a blob first. */
 export async function fetchToBlob({
@@ -24,18 +33,24 @@ export async function fetchToBlob({
   return URL.createObjectURL(response.data);
 }
 
-/** Files are blobs, which last until the tab reloads. */
+/** Files are blobs. A kept one can still be sent after the tab reloads, though no longer shown. */
 export const files: Files = {
-  keep: async file => file,
-  discard: async () => undefined,
+  async keep(file) {
+    const blob = await blobAt(file.uri);
+    const uri = URL.createObjectURL(blob);
+
+    await set(uri, blob, keptFiles);
+    return { ...file, uri };
+  },
+  discard: file => del(file.uri, keptFiles),
   download: fetchToBlob,
   forgetDownloads: async () => undefined,
-  eraseAll: async () => undefined,
+  eraseAll: () => clear(keptFiles),
 
   async toForm({ uri }) {
     const form = new FormData();
 
-    form.append('file', await (await fetch(uri)).blob());
+    form.append('file', await blobAt(uri));
     return form;
   },
 

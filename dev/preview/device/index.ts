@@ -16,7 +16,7 @@ import { pickers } from './pickers';
 import { PinMap } from './PinMap';
 import { recorder } from './recorder';
 import { watchLifecycle, watchNetwork } from './status';
-import { secureStore, storage } from './storage';
+import { historyStorage, secureStoreAt, storage } from './storage';
 import { Video } from './Video';
 import { WebView } from './WebView';
 
@@ -28,6 +28,8 @@ async function open(url: string): Promise<void> {
 export function createBrowserDevice(): Device {
   const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   const network = watchNetwork();
+  const secureStore = secureStoreAt('keychain');
+  const info = { name: 'Browser preview', appVersion: version };
 
   return {
     network,
@@ -36,7 +38,7 @@ export function createBrowserDevice(): Device {
       language: () => (navigator.language.startsWith('hi') ? 'hi' : 'en'),
       uses24HourClock: () => !hour12,
     },
-    info: { name: 'Browser preview', appVersion: version },
+    info,
     clipboard: { copy: text => void navigator.clipboard.writeText(text) },
     splash: { hide: noop },
     haptics: { tick: () => undefined },
@@ -45,7 +47,9 @@ export function createBrowserDevice(): Device {
     recorder,
     Video,
     secureStore,
+    farewellStore: secureStoreAt('keychain-farewell'),
     storage,
+    historyStorage,
     permissions: { request: async () => true, openSettings: async () => undefined },
     contacts: {
       readPhoneNumbers: async () => Object.values(TEST_LOGINS).map(login => login.identifier),
@@ -54,7 +58,13 @@ export function createBrowserDevice(): Device {
     callAudio: createCallAudio(),
     foregroundService: { isAvailable: false, hold: () => noop },
     notifications: createShade(),
-    push: createPushChannel({ serverUrl: SERVER_URL, platform: 'browser', network, secureStore }),
+    push: createPushChannel({
+      serverUrl: SERVER_URL,
+      platform: 'browser',
+      network,
+      secureStore,
+      info,
+    }),
     links: {
       open,
       openApp: app => open(app.url),

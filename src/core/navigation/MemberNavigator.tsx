@@ -1,36 +1,24 @@
 import type { ReactNode } from 'react';
 
 import { CallFrame, CallScreen, NewCallScreen } from '@features/calls';
+import { ArchivedScreen, NewChatScreen, StarredScreen } from '@features/chat-list';
+import { ClipScreen } from '@features/clips';
 import {
-  AddMembersScreen,
-  ArchivedScreen,
   ConversationScreen,
-  GroupInfoScreen,
-  NewChatScreen,
-  NewGroupScreen,
-  NewSplitScreen,
-  ReadByScreen,
+  NewCardScreen,
   SendFilesScreen,
   SharedFilesScreen,
-  ShareScreen,
-  StarredScreen,
-} from '@features/chats';
-import { ClipScreen } from '@features/clips';
+} from '@features/conversation';
 import { FaithScreen } from '@features/faith';
-import { ContactsScreen, FriendsScreen, useLiveFriends } from '@features/friends';
+import { ContactsScreen, FriendsScreen } from '@features/friends';
+import { AddMembersScreen, GroupInfoScreen, NewGroupScreen, ReadByScreen } from '@features/groups';
 import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { ModerationScreen, ReportScreen } from '@features/moderation';
 import { NewMomentScreen } from '@features/moments';
 import { MemberNotifications, NotificationSettingsScreen } from '@features/notifications';
-import {
-  CaptionScreen,
-  CommentsScreen,
-  EditPostScreen,
-  useLivePosts,
-  VisitorsScreen,
-} from '@features/posts';
+import { CaptionScreen, CommentsScreen, EditPostScreen, VisitorsScreen } from '@features/posts';
 import { PricesScreen } from '@features/prices';
 import { EditProfileScreen, MemberProfileScreen } from '@features/profile';
 import { RidesScreen } from '@features/rides';
@@ -45,6 +33,7 @@ import {
   SettingsScreen,
   StoredDataScreen,
 } from '@features/settings';
+import { ShareScreen } from '@features/sharing';
 import { UpdateScreen } from '@features/updates';
 import {
   CheckInScreen,
@@ -61,9 +50,6 @@ import { TabNavigator } from './TabNavigator';
 
 /** Metro loads an import at its first use, so `getComponent` leaves a screen until it opens. */
 export function MemberNavigator(): ReactNode {
-  useLiveFriends();
-  useLivePosts();
-
   return (
     <NavigationRoot>
       <Stack.Navigator
@@ -108,7 +94,7 @@ export function MemberNavigator(): ReactNode {
         />
         <Stack.Screen name="Clip" getComponent={() => ClipScreen} />
         <Stack.Screen name="Share" getComponent={() => ShareScreen} />
-        <Stack.Screen name="NewSplit" getComponent={() => NewSplitScreen} />
+        <Stack.Screen name="NewCard" getComponent={() => NewCardScreen} />
         <Stack.Screen name="Report" getComponent={() => ReportScreen} />
         <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />

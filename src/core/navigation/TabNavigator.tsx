@@ -6,10 +6,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CallsScreen, useUnseenCallCount } from '@features/calls';
-import { ChatsScreen, useUnreadChatCount } from '@features/chats';
+import { ChatsScreen } from '@features/chat-list';
 import { ClipsScreen } from '@features/clips';
 import { HomeScreen } from '@features/home';
 import { useOpenInvites } from '@features/invites';
+import { useUnreadChatCount } from '@features/messages';
 import { MomentsScreen } from '@features/moments';
 import { Icon, type IconName } from '@shared/components/Icon';
 import type { TabRoutes } from '@shared/navigation/routes';
@@ -35,7 +36,7 @@ export function TabNavigator(): ReactNode {
       <Tabs.Screen
         name="Chats"
         getComponent={() => ChatsScreen}
-        options={tab(t('chats.title'), 'chat-bubble', unreadChats)}
+        options={tab(t('chatList.title'), 'chat-bubble', unreadChats)}
       />
       <Tabs.Screen
         name="Calls"

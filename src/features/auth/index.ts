@@ -2,3 +2,4 @@ export { authEn } from './locales/en';
 export { authHi } from './locales/hi';
 export { CodeScreen } from './screens/CodeScreen';
 export { SignInScreen } from './screens/SignInScreen';
+export { UpdateRequiredScreen } from './screens/UpdateRequiredScreen';

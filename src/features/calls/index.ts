@@ -1,8 +1,9 @@
 export { CallButtons } from './components/CallButtons';
 export { CallFrame } from './components/CallFrame';
-export { CallsProvider } from './components/CallsProvider';
+export { QuietDuringCalls } from './components/QuietDuringCalls';
+export { createCallEngine } from './engine/callEngine';
 export { useCallEngine, useCallState, useRing } from './hooks/useCallEngine';
-export { useUnseenCallCount } from './hooks/useCallHistory';
+export { CALL_HISTORY_KEY, UNSEEN_CALLS_KEY, useUnseenCallCount } from './hooks/useCallHistory';
 export { describeRing } from './locales/describe';
 export { callsEn } from './locales/en';
 export { callsHi } from './locales/hi';

@@ -1,4 +1,4 @@
-export { SharedPrice } from './components/SharedPrice';
+export { priceCard } from './card';
 export { pricesEn } from './locales/en';
 export { pricesHi } from './locales/hi';
 export { PricesScreen } from './screens/PricesScreen';

@@ -1,4 +1,4 @@
-export { SharedRide } from './components/SharedRide';
+export { rideCard } from './card';
 export { ridesEn } from './locales/en';
 export { ridesHi } from './locales/hi';
 export { RidesScreen } from './screens/RidesScreen';

@@ -1,4 +1,4 @@
-export { HealthProvider } from './components/HealthProvider';
+export { createHealthEngine } from './engine/healthEngine';
 export { vitalsEn } from './locales/en';
 export { vitalsHi } from './locales/hi';
 export { CheckInScreen } from './screens/CheckInScreen';

@@ -23,7 +23,7 @@ export interface SecureStore {
   clear(): Promise<void>;
 }
 
-export interface CacheStorage {
+export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
@@ -76,7 +76,10 @@ export interface Device {
   recorder: Recorder;
   Video: ComponentType<VideoProps>;
   secureStore: SecureStore;
-  storage: CacheStorage;
+  /** Holds the token of a member who has signed out, until the server has been told. */
+  farewellStore: SecureStore;
+  storage: KeyValueStore;
+  historyStorage: KeyValueStore;
   permissions: Permissions;
   contacts: Contacts;
   links: Links;

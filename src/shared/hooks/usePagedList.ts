@@ -1,6 +1,7 @@
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type QueryMeta,
 } from '@tanstack/react-query';
@@ -18,6 +19,25 @@ export interface PagedList<Item> {
   isFetching: boolean;
 }
 
+interface PagedQuery<Item> {
+  queryKey: QueryKey;
+  queryFn: (page: { pageParam: string | null }) => Promise<List<Item>>;
+  initialPageParam: string | null;
+  getNextPageParam: (page: List<Item>) => string | null;
+}
+
+export function pagedQuery<Item>(
+  queryKey: QueryKey,
+  fetchPage: (cursor?: string) => Promise<List<Item>>,
+): PagedQuery<Item> {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: page => page.next_cursor,
+  };
+}
+
 /** A list that the server gives a page at a time, read as one array. */
 export function usePagedList<Item>(
   queryKey: QueryKey,
@@ -26,10 +46,7 @@ export function usePagedList<Item>(
 ): PagedList<Item> {
   const query = useInfiniteQuery({
     ...options,
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.next_cursor,
+    ...pagedQuery(queryKey, fetchPage),
     select: itemsIn<Item>,
     refetchOnMount: 'always',
   });
@@ -60,4 +77,26 @@ export function withChanged<Item extends { id: string }>(
   }));
 
   return { ...data, pages };
+}
+
+/** Puts a new item at the top of a cached list. A list that has not loaded yet is fetched instead. */
+export async function putFirst<Item extends { id: string }>(
+  cache: QueryClient,
+  queryKey: QueryKey,
+  item: Item,
+): Promise<void> {
+  const list = { queryKey, exact: true };
+  // An answer that is on its way may be from before the item.
+  const wasFetching = cache.isFetching(list) > 0;
+  await cache.cancelQueries(list);
+
+  const held = cache.setQueryData<Pages<Item>>(queryKey, data => {
+    if (!data) return undefined;
+
+    const pages = withChanged(data, item.id, () => null).pages.map((page, index) =>
+      index === 0 ? { ...page, items: [item, ...page.items] } : page,
+    );
+    return { ...data, pages };
+  });
+  if (wasFetching || !held) void cache.invalidateQueries(list);
 }

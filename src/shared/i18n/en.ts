@@ -6,6 +6,7 @@ export const commonEn = {
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
+  delete: 'Delete',
   deletedUser: DELETED_NAME,
   discard: {
     title: 'Leave without saving?',

@@ -5,6 +5,7 @@ export const commonHi: typeof commonEn = {
   cancel: 'रद्द करें',
   clear: 'मिटाएँ',
   close: 'बंद करें',
+  delete: 'डिलीट करें',
   deletedUser: 'पूर्व सदस्य',
   discard: { title: 'बिना सेव किए जाएँ?', message: 'आपके बदलाव अभी सेव नहीं हुए हैं।', confirm: 'छोड़ दें' },
   done: 'हो गया',
@@ -27,6 +28,7 @@ export const errorsHi: typeof errorsEn = {
   unauthorized: 'आगे बढ़ने के लिए साइन इन करें।',
   not_found: 'यह हमें नहीं मिला।',
   request_too_large: 'रिक्वेस्ट बहुत बड़ी है।',
+  update_required: 'आगे बढ़ने के लिए Tapri अपडेट करें।',
   rate_limited: 'एक साथ बहुत ज़्यादा हो गया। थोड़ी देर बाद कोशिश करें।',
   internal_error: 'कुछ गड़बड़ हो गई। फिर कोशिश करें।',
 
@@ -55,6 +57,7 @@ export const errorsHi: typeof errorsEn = {
   file_too_large: 'फ़ाइल बहुत बड़ी है',
   upload_failed: 'अपलोड पूरा नहीं हुआ।',
   storage_full: 'आपकी 20 GB जगह भर गई है। और भेजने के लिए कुछ फ़ाइलें डिलीट करें।',
+  not_saved: 'यह सेव नहीं हो पाया। फ़ोन में थोड़ी जगह खाली करें।',
   storage_unavailable: 'अभी फ़ाइलें सेव नहीं हो पा रहीं। बाद में कोशिश करें।',
   invalid_range: 'फ़ाइल में ऐसा कोई हिस्सा नहीं है।',
 
@@ -66,6 +69,7 @@ export const errorsHi: typeof errorsEn = {
   not_a_photo_or_video: 'यह फ़ाइल फ़ोटो या वीडियो के तौर पर नहीं चलेगी।',
   update_too_long: 'अपडेट 30 सेकंड तक का हो सकता है।',
   clip_too_long: 'क्लिप 60 सेकंड तक की हो सकती है।',
+  withdrawn: 'यह पहुँचने से पहले ही रद्द कर दिया गया।',
   invalid_reason: '500 अक्षरों तक में वजह बताएँ।',
 
   empty_message: 'पहले कुछ लिखें।',

@@ -27,8 +27,8 @@ export type Routes = {
   Conversation: { conversationId: string; messageId?: string };
   GroupInfo: { conversationId: string };
   AddMembers: { conversationId: string };
-  ReadBy: { conversationId: string; messageId: string };
-  SendFiles: { conversationId: string; files: LocalFile[]; replyToId?: string };
+  ReadBy: { message: Message };
+  SendFiles: { conversationId: string; files: LocalFile[] };
   Starred: undefined;
   Archived: undefined;
   SharedFiles: { conversationId: string };
@@ -40,14 +40,15 @@ export type Routes = {
   MemberProfile: { profileId: string };
   NewMoment: undefined;
   Caption: { kind: 'update' | 'clip'; file: LocalFile };
-  EditPost: { postId: string };
+  /** A post that is stored, or one that still waits in the outbox. */
+  EditPost: { postId: string } | { entryId: string };
   Comments: { postId: string };
   Visitors: { postId: string; visits: 'likes' | 'views' };
   Update: { postId: string };
   Clip: { postId: string };
   /** A clip, a card, or a message to forward. */
   Share: { post_id?: string; card?: Card; original?: Message };
-  NewSplit: { conversationId: string; title?: string };
+  NewCard: { kind: Card['kind']; conversationId: string; source?: Card };
   Report: { target: ReportTarget; authorId: string };
   Moderation: undefined;
   Settings: undefined;

@@ -1,6 +1,6 @@
 import axios, { type AxiosError, type AxiosInstance } from 'axios';
 
-import { ApiError, refusalIn } from './apiError';
+import { ApiError, reasonOf, refusalIn } from './apiError';
 import { headersFor, type Credentials } from './credentials';
 import type { Server } from './server';
 
@@ -9,12 +9,12 @@ const TIMEOUT_MS = 15_000;
 export type Api = AxiosInstance;
 
 /** The one HTTP client. Whatever goes wrong, it rejects with an `ApiError`. */
-export function createApi(server: Server, credentials?: Credentials): Api {
+export function createApi(server: Server, credentials: Credentials): Api {
   const api = axios.create({
     baseURL: server.url,
     adapter: server.httpAdapter,
     timeout: TIMEOUT_MS,
-    headers: credentials && headersFor(credentials),
+    headers: headersFor(credentials),
   });
 
   api.interceptors.response.use(undefined, ({ response }: AxiosError) => {
@@ -24,7 +24,7 @@ export function createApi(server: Server, credentials?: Credentials): Api {
     const error =
       refusalIn(response.data) ??
       new ApiError(response.status === 413 ? 'file_too_large' : 'internal_error');
-    if (error.code === 'unauthorized') credentials?.onRejected();
+    credentials.onRefused?.(reasonOf(error));
     throw error;
   });
 

@@ -23,9 +23,16 @@ export function codeOf(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }
 
+/** A refusal's most telling code, which is its first field's if it names one. */
+export function reasonOf(error: unknown): ErrorCode {
+  const [reason = codeOf(error)] = error instanceof ApiError ? Object.values(error.fields) : [];
+
+  return reason === 'offline' ? 'internal_error' : reason;
+}
+
 /** Whether the same request could succeed later. */
 export function isTemporary(error: unknown): boolean {
-  return ['offline', 'rate_limited', 'internal_error'].includes(codeOf(error));
+  return ['offline', 'rate_limited', 'internal_error', 'update_required'].includes(codeOf(error));
 }
 
 /** For `catch`, where a record that has gone is an answer and not a failure. */

@@ -1,9 +1,14 @@
+import { APP_VERSION_HEADER, type ErrorCode } from '@tapri/contract';
+
+/** Who is calling the server. */
 export interface Credentials {
-  token: string;
-  /** Called when the server no longer accepts the token. */
-  onRejected: () => void;
+  /** Missing before sign-in. */
+  token?: string;
+  appVersion: string;
+  /** Hears each refusal, among them those of the token and of this version of the app. */
+  onRefused?: (code: ErrorCode) => void;
 }
 
-export function headersFor({ token }: Credentials): Record<string, string> {
-  return { Authorization: `Bearer ${token}` };
+export function headersFor({ token, appVersion }: Credentials): Record<string, string> {
+  return { [APP_VERSION_HEADER]: appVersion, ...(token && { Authorization: `Bearer ${token}` }) };
 }

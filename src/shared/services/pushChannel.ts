@@ -7,13 +7,13 @@ import type { Device } from '../device/types';
 import { backgroundApi } from './backgroundApi';
 import { serverAt } from './server';
 
-interface Options extends Pick<Device, 'network' | 'secureStore'> {
+interface Options extends Pick<Device, 'network' | 'secureStore' | 'info'> {
   serverUrl: string;
   platform: string;
 }
 
 /** Push over a connection to our own server. It outlives the screens, but not the process. */
-export function createPushChannel({ serverUrl, platform, network, secureStore }: Options): Push {
+export function createPushChannel({ serverUrl, platform, network, ...device }: Options): Push {
   const channel = io(serverUrl + PUSH_CHANNEL, {
     transports: ['websocket'],
     autoConnect: false,
@@ -23,7 +23,7 @@ export function createPushChannel({ serverUrl, platform, network, secureStore }:
 
   async function register(): Promise<string> {
     const token = randomUuid();
-    const api = await backgroundApi(serverAt(serverUrl), secureStore);
+    const api = await backgroundApi(serverAt(serverUrl), device);
 
     await api.put('/device-token', { token, platform });
     return token;

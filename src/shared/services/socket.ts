@@ -9,7 +9,7 @@ import {
 } from '@tapri/contract';
 import { io } from 'socket.io-client';
 
-import { ApiError, refusalIn } from './apiError';
+import { ApiError, reasonOf, refusalIn } from './apiError';
 import type { Credentials } from './credentials';
 
 const ACK_TIMEOUT_MS = 10_000;
@@ -35,10 +35,10 @@ export interface Socket {
   onConnect(listener: () => void): Unsubscribe;
 }
 
-export function createSocket(url: string, { token, onRejected }: Credentials): Socket {
+export function createSocket(url: string, credentials: Credentials): Socket {
   const socket = io(url, {
     transports: ['websocket'],
-    auth: { token },
+    auth: { token: credentials.token, app_version: credentials.appVersion },
     autoConnect: false,
     forceNew: true,
   });
@@ -48,7 +48,7 @@ export function createSocket(url: string, { token, onRejected }: Credentials): S
     if (reason === 'io server disconnect') socket.connect();
   });
   socket.on('connect_error', error => {
-    if ('data' in error && refusalIn(error.data)?.code === 'unauthorized') onRejected();
+    if ('data' in error) credentials.onRefused?.(reasonOf(refusalIn(error.data)));
   });
 
   function listen(event: string, listener: (payload: unknown) => void): Unsubscribe {

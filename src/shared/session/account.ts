@@ -1,17 +1,19 @@
-import { profileSchema, type SignIn } from '@tapri/contract';
-import * as z from 'zod';
+import { profileSchema, type ErrorCode, type Profile, type SignIn } from '@tapri/contract';
 import { createStore, type StoreApi } from 'zustand';
 
 import { createApi, type Api } from '../services/api';
+import { codeOf } from '../services/apiError';
 import type { Credentials } from '../services/credentials';
-import { createAccountStorage } from './accountStorage';
-import { openSession, type Session, type Surroundings } from './session';
-
-const STORAGE_KEY = 'account';
-const savedAccountSchema = z.object({ profile: profileSchema.nullable() });
+import { createTurns } from '../utils/turns';
+import { prepareFarewell } from './farewell';
+import { createSavedAccount } from './savedAccount';
+import { openSession, type Session, type SessionPlan } from './session';
 
 export type AccountState =
   | { status: 'changing' }
+  | { status: 'failed'; error: unknown }
+  /** The server no longer serves this version of the app. All that is saved stays. */
+  | { status: 'outdated' }
   | { status: 'signedOut' }
   | { status: 'needsProfile'; token: string }
   | { status: 'signedIn'; token: string; session: Session };
@@ -21,6 +23,7 @@ export interface Account {
   store: StoreApi<AccountState>;
   /** A client for the steps before there is a session. It carries the token once there is one. */
   api(): Api;
+  /** Opens what the phone has saved. A failure shows in the state. */
   restore(): Promise<void>;
   /** Closes the session and keeps what is saved, for `restore` to open again. */
   close(): Promise<void>;
@@ -28,77 +31,90 @@ export interface Account {
   signOut(): Promise<void>;
 }
 
-export function createAccount(surroundings: Surroundings): Account {
-  const { device, server } = surroundings;
+export function createAccount(plan: SessionPlan): Account {
+  const { device, server, log } = plan;
   const store = createStore<AccountState>(() => ({ status: 'changing' }));
-  const storage = createAccountStorage(device.storage);
+  const saved = createSavedAccount(plan);
+  const sayFarewell = prepareFarewell(plan);
+  const inTurn = createTurns();
+  let currentToken: string | undefined;
 
-  function currentToken(): string | null {
-    const state = store.getState();
-    return 'token' in state ? state.token : null;
-  }
-
-  function credentialsFor(token: string): Credentials {
+  function credentialsFor(token: string | undefined): Credentials {
     // A late refusal of an earlier token must not sign out whoever is here now.
-    return { token, onRejected: () => token === currentToken() && void forget() };
+    const onRefused = (code: ErrorCode): void =>
+      void inTurn(async () => {
+        if (code === 'unauthorized' && token && token === currentToken) await forget();
+        if (code === 'update_required') await leaveSession({ status: 'outdated' });
+      });
+
+    return { token, appVersion: device.info.appVersion, onRefused };
   }
 
-  function api(): Api {
-    const token = currentToken();
-    return createApi(server, token ? credentialsFor(token) : undefined);
+  const api = (): Api => createApi(server, credentialsFor(currentToken));
+
+  async function enter({ token, profile }: SignIn): Promise<void> {
+    currentToken = token;
+    if (!profile) return leaveSession({ status: 'needsProfile', token });
+
+    const session = await openSession(plan, credentialsFor(token), profile);
+    await leaveSession({ status: 'signedIn', token, session });
   }
 
-  function enter({ token, profile }: SignIn): void {
-    if (!profile) return store.setState({ status: 'needsProfile', token }, true);
-
-    const session = openSession(surroundings, credentialsFor(token), profile);
-    store.setState({ status: 'signedIn', token, session }, true);
-  }
-
-  async function close(): Promise<void> {
+  async function leaveSession(next: AccountState): Promise<void> {
     const state = store.getState();
-    store.setState({ status: 'changing' }, true);
+    store.setState(next, true);
 
     if (state.status === 'signedIn') await state.session.close();
   }
 
   async function forget(): Promise<void> {
-    await close();
-    await Promise.allSettled([
-      device.secureStore.clear(),
-      device.storage.clear(),
-      device.files.eraseAll(),
-    ]);
+    currentToken = undefined;
+    await leaveSession({ status: 'changing' });
+    await saved.erase();
 
     store.setState({ status: 'signedOut' }, true);
+  }
+
+  async function signIn(member: SignIn): Promise<void> {
+    await saved.write(member);
+    await enter(member);
+  }
+
+  async function fetchProfile(): Promise<Profile | null> {
+    try {
+      return profileSchema.parse((await api().get('/me')).data);
+    } catch (error) {
+      if (codeOf(error) === 'profile_required') return null;
+      throw error;
+    }
+  }
+
+  async function restore(): Promise<void> {
+    if (store.getState().status === 'signedIn') return;
+
+    const { token, profile } = (await saved.read()) ?? {};
+    currentToken = token;
+
+    if (!token) store.setState({ status: 'signedOut' }, true);
+    else if (profile === undefined) await signIn({ token, profile: await fetchProfile() });
+    else await enter({ token, profile });
+  }
+
+  function showFailure(error: unknown): void {
+    log.record('opening the account', error);
+    store.setState({ status: 'failed', error }, true);
   }
 
   return {
     store,
     api,
-    close,
-
-    async restore() {
-      const token = await device.secureStore.readToken();
-      const saved = await storage.read(STORAGE_KEY, savedAccountSchema);
-
-      // On iOS the keychain outlives the app, so a token alone is left from an earlier install.
-      if (token && saved) enter({ token, profile: saved.profile });
-      else await forget();
-    },
-
-    async signIn({ token, profile }) {
-      await device.secureStore.saveToken(token);
-      await storage.write(STORAGE_KEY, { profile });
-      enter({ token, profile });
-    },
-
-    async signOut() {
-      // The phone forgets the account whether or not the server can be told.
-      api()
-        .post('/auth/sign-out')
-        .catch(() => undefined);
-      await forget();
-    },
+    restore: () => inTurn(() => restore().catch(showFailure)),
+    close: () => inTurn(() => leaveSession({ status: 'changing' })),
+    signIn: member => inTurn(() => signIn(member)),
+    signOut: () =>
+      inTurn(async () => {
+        if (currentToken) await sayFarewell(currentToken);
+        await forget();
+      }),
   };
 }

@@ -1,24 +1,15 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
-} from '@tanstack/react-query-persist-client';
-import { throttle } from 'es-toolkit';
-import * as z from 'zod';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 
 import { isTemporary } from '../services/apiError';
-import type { AccountStorage } from './accountStorage';
+import type { Connection } from './connection';
 
-const STORAGE_KEY = 'queries';
-const SAVE_INTERVAL_MS = 1000;
-
-/** Spread into a query's options to keep its data on the phone for offline use. */
+/** Spread into a query's options to keep its data, or a list's first page, for offline use. */
 export const KEPT_OFFLINE = { meta: { isKeptOffline: true }, gcTime: Infinity };
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // A request fails when offline instead of waiting. Whatever must wait has an outbox.
+      // A request fails when offline instead of waiting. Whatever must wait goes in the outbox.
       queries: {
         networkMode: 'always',
         refetchOnReconnect: true,
@@ -30,26 +21,14 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function persistOptionsFor(
-  storage: AccountStorage,
-  appVersion: string,
-): Omit<PersistQueryClientOptions, 'queryClient'> {
-  return {
-    maxAge: Infinity,
-    // Saved queries are not parsed again, so another version's may have the wrong shape.
-    buster: appVersion,
-    dehydrateOptions: {
-      shouldDehydrateQuery: query =>
-        query.meta?.isKeptOffline === true && query.state.data !== undefined,
-    },
-    persister: {
-      persistClient: throttle(
-        (client: PersistedClient) => void storage.write(STORAGE_KEY, client),
-        SAVE_INTERVAL_MS,
-      ),
-      restoreClient: async () =>
-        (await storage.read(STORAGE_KEY, z.custom<PersistedClient>())) ?? undefined,
-      removeClient: () => storage.remove(STORAGE_KEY),
-    },
-  };
+/** React Query refetches what is stale when the network or the app comes back. */
+export function followDevice({ device: { network, lifecycle }, scope }: Connection): void {
+  function report(): void {
+    onlineManager.setOnline(network.getState().isOnline);
+    focusManager.setFocused(lifecycle.getState().isInFront);
+  }
+
+  report();
+  scope.onClose(network.subscribe(report));
+  scope.onClose(lifecycle.subscribe(report));
 }

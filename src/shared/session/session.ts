@@ -1,68 +1,85 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Profile } from '@tapri/contract';
 
-import type { FileSource } from '../device/media';
-import type { Device } from '../device/types';
-import { createApi, type Api } from '../services/api';
-import { headersFor, type Credentials } from '../services/credentials';
-import type { Server } from '../services/server';
-import type { Socket } from '../services/socket';
-import { createAccountStorage, type AccountStorage } from './accountStorage';
-import { createQueryClient } from './queryClient';
+import { createOutbox, type Outbox } from '../outbox/outbox';
+import type { Credentials } from '../services/credentials';
+import { createDrafts, type Drafts } from '../storage/drafts';
+import { createConnection, stayConnected, type Connection, type Process } from './connection';
+import { keepQueries } from './keptQueries';
+import { createQueryClient, followDevice } from './queryClient';
 
-/** What an entry hands to the app. */
-export interface Surroundings {
-  device: Device;
-  server: Server;
+/** A feature's work that goes on with or without a screen. It ends with the session's scope. */
+export interface Engine {
+  /** Reads what it has saved. Every engine is restored before any starts. */
+  restore?(): Promise<void>;
+  start?(): void;
+  /** Writes what it has not saved yet. */
+  close?(): Promise<void>;
 }
 
+export type CreateEngine<Made extends Engine = Engine> = (session: Session) => Made;
+
 /** Everything that belongs to one signed-in member. Built at sign-in and dropped at sign-out. */
-export interface Session {
+export interface Session extends Connection {
   memberId: string;
   profileAtSignIn: Profile;
-  api: Api;
-  socket: Socket;
-  storage: AccountStorage;
   queryClient: QueryClient;
-  /** Authorises a path on the server, for what fetches by itself, such as a player. */
-  sourceOf(path: string): FileSource;
+  outbox: Outbox;
+  drafts: Drafts;
+  /** The session's one engine from this factory. */
+  engineOf<Made extends Engine>(create: CreateEngine<Made>): Made;
   close(): Promise<void>;
 }
 
-export function openSession(
-  { device, server }: Surroundings,
+export interface SessionPlan extends Process {
+  engines: CreateEngine[];
+}
+
+/** Resolves once all that was saved is in, and the engines are running. */
+export async function openSession(
+  plan: SessionPlan,
   credentials: Credentials,
   profile: Profile,
-): Session {
-  const socket = server.createSocket(credentials);
-  const storage = createAccountStorage(device.storage);
-  const queryClient = createQueryClient();
-  const headers = headersFor(credentials);
+): Promise<Session> {
+  const connection = createConnection(plan, credentials);
+  const { storage, scope, clock, log } = connection;
+  const made = new Map<CreateEngine, Engine>();
 
-  // Android stops timers in the background, so the socket's own backoff is not enough.
-  const stopWatching = [
-    device.network.subscribe((network, before) => {
-      if (network.isOnline !== before.isOnline || network.kind !== before.kind) socket.reconnect();
-    }),
-    device.lifecycle.subscribe(({ isInFront }) => {
-      if (isInFront && !socket.isConnected()) socket.reconnect();
-    }),
-  ];
-  socket.reconnect();
-
-  return {
+  const session: Session = {
+    ...connection,
     memberId: profile.id,
     profileAtSignIn: profile,
-    api: createApi(server, credentials),
-    socket,
-    storage,
-    queryClient,
-    sourceOf: path => ({ uri: server.url + path, headers }),
+    queryClient: createQueryClient(),
+    outbox: createOutbox(connection),
+    drafts: createDrafts(storage, log),
+
+    engineOf<Made extends Engine>(create: CreateEngine<Made>) {
+      if (!made.has(create)) made.set(create, create(session));
+      return made.get(create) as Made;
+    },
+
     async close() {
-      for (const stop of stopWatching) stop();
-      socket.close();
+      scope.close();
+      await Promise.all(engines.map(async engine => engine.close?.()));
       await storage.close();
-      queryClient.clear();
+      // Last, so that an engine can still say goodbye, as a call does by hanging up.
+      connection.socket.close();
+      session.queryClient.clear();
     },
   };
+  const engines = plan.engines.map(session.engineOf);
+  const parts = [clock, session.drafts, session.outbox, ...engines];
+
+  await Promise.all([
+    keepQueries(connection, session.queryClient),
+    ...parts.map(async part => part.restore?.()),
+  ]);
+
+  followDevice(connection);
+  for (const engine of engines) engine.start?.();
+  session.onResume(session.outbox.flush);
+  session.outbox.flush();
+  stayConnected(connection);
+
+  return session;
 }

@@ -2,11 +2,12 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type * as z from 'zod';
 
 import { useToast } from '../components/Toast';
+import type { ChoiceKey } from '../storage/keys';
 import { useSession } from './useSession';
 
 /** State that stays on this phone until sign-out: undefined while it is read, null if unset. */
 export function useSaved<Value>(
-  key: string,
+  key: ChoiceKey,
   schema: z.ZodType<Value>,
 ): [Value | null | undefined, (value: Value) => void] {
   const { storage } = useSession();

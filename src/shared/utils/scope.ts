@@ -1,25 +1,35 @@
-/** Owns an engine's subscriptions and timers, so that one call ends them all. */
+/** Owns subscriptions and timers, so that one call ends them all. */
 export interface Scope {
   onClose(cleanUp: () => void): void;
-  /** Runs `task` after a delay, in place of any task still waiting under the same name. */
-  schedule(name: string, delayMs: number, task: () => void): void;
+  /** Runs `task` after a delay, in place of any task still waiting under the same key. */
+  schedule(key: unknown, delayMs: number, task: () => void): void;
+  cancel(key: unknown): void;
+  isClosed(): boolean;
   close(): void;
 }
 
 export function createScope(): Scope {
   const cleanUps: (() => void)[] = [];
-  const timers = new Map<string, ReturnType<typeof setTimeout>>();
+  const timers = new Map<unknown, ReturnType<typeof setTimeout>>();
   let isClosed = false;
 
+  function cancel(key: unknown): void {
+    clearTimeout(timers.get(key));
+    timers.delete(key);
+  }
+
   return {
+    cancel,
+    isClosed: () => isClosed,
+
     onClose(cleanUp) {
       if (isClosed) cleanUp();
       else cleanUps.push(cleanUp);
     },
 
-    schedule(name, delayMs, task) {
-      clearTimeout(timers.get(name));
-      if (!isClosed) timers.set(name, setTimeout(task, delayMs));
+    schedule(key, delayMs, task) {
+      cancel(key);
+      if (!isClosed) timers.set(key, setTimeout(task, delayMs));
     },
 
     close() {

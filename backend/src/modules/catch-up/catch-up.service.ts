@@ -1,13 +1,26 @@
-import { MESSAGE_PAGE_SIZE, type CatchUp, type ChatChange, type Revisions } from '@tapri/contract';
-import { and, desc, eq, gt, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  MESSAGE_PAGE_SIZE,
+  type CatchUp,
+  type ChangesQuery,
+  type ChatChange,
+  type List,
+  type Message,
+  type Revisions,
+} from '@tapri/contract';
+import { and, desc, eq, gt, lt, sql, type Column, type SQL } from 'drizzle-orm';
 import { difference, groupBy, keyBy } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { readClock } from '../../db/clock';
-import { isAnyOf } from '../../db/rows';
+import { isAnyOf, pageOf } from '../../db/rows';
 import { findConversations } from '../conversations/conversations.service';
 import { conversations, members } from '../conversations/conversations.tables';
-import { findMessagesById, isNotHidden } from '../messages/messages.service';
+import {
+  assertVisible,
+  findMessages,
+  findMessagesById,
+  isNotHidden,
+} from '../messages/messages.service';
 import { hiddenMessages, messages } from '../messages/messages.tables';
 
 // Keeps one answer small enough for a slow network. The phone asks again while `has_more`.
@@ -20,13 +33,13 @@ interface Position {
 }
 
 /** What a phone's copy of one chat lacks. */
-interface Gap extends Pick<ChatChange, 'hidden_ids' | 'restart'> {
+interface Gap extends Pick<ChatChange, 'hidden_ids' | 'restart' | 'has_gap'> {
   id: string;
   messageIds: string[];
 }
 
 /** What changed after the revisions that a phone holds, most recently active chats first. */
-export async function catchUp(me: Actor, held: Revisions): Promise<CatchUp> {
+export async function catchUp(me: Actor, held: Revisions): Promise<Omit<CatchUp, 'epoch'>> {
   const current: Position[] = await me.db
     .select({
       id: conversations.id,
@@ -49,6 +62,23 @@ export async function catchUp(me: Actor, held: Revisions): Promise<CatchUp> {
   };
 }
 
+/** What a phone that was far behind needs, to keep the history that it holds. */
+export async function listChangedMessages(
+  me: Actor,
+  conversationId: string,
+  { since, cursor }: ChangesQuery,
+): Promise<List<Message>> {
+  const hasChanged = and(
+    eq(messages.conversation_id, conversationId),
+    gt(messages.revision, since),
+    lt(messages.sent_at, cursor),
+  );
+  const rows = await findMessages(me, hasChanged, MESSAGE_PAGE_SIZE + 1);
+
+  if (rows.length === 0) await assertVisible(me, conversationId);
+  return pageOf(rows, MESSAGE_PAGE_SIZE, last => last.sent_at);
+}
+
 async function describeChanges(
   me: Actor,
   changed: Position[],
@@ -65,11 +95,11 @@ async function describeChanges(
   const chatOf = keyBy(chats, chat => chat.id);
   const messagesOf = groupBy(found, message => message.conversation_id);
 
-  return gaps.flatMap(({ id, hidden_ids, restart }) => {
+  return gaps.flatMap(({ id, hidden_ids, restart, has_gap }) => {
     const conversation = chatOf[id];
 
     return conversation
-      ? { conversation, messages: messagesOf[id] ?? [], hidden_ids, restart }
+      ? { conversation, messages: messagesOf[id] ?? [], hidden_ids, restart, has_gap }
       : [];
   });
 }
@@ -113,11 +143,14 @@ async function findGaps(me: Actor, changed: Position[], held: Revisions): Promis
     })
     .from(sql`json_to_recordset(${JSON.stringify(copies)}) as copy (id uuid, revision integer)`);
 
-  return rows.map(({ id, hiddenIds, changedIds, newestIds }) =>
-    spoiledIds.includes(id) || changedIds.length > MESSAGE_PAGE_SIZE
-      ? { id, messageIds: newestIds, hidden_ids: [], restart: true }
-      : { id, messageIds: changedIds, hidden_ids: hiddenIds, restart: false },
-  );
+  return rows.map(({ id, hiddenIds, changedIds, newestIds }) => {
+    if (spoiledIds.includes(id))
+      return { id, messageIds: newestIds, hidden_ids: [], restart: true, has_gap: false };
+
+    const has_gap = changedIds.length > MESSAGE_PAGE_SIZE;
+    const messageIds = has_gap ? newestIds : changedIds;
+    return { id, messageIds, hidden_ids: hiddenIds, restart: has_gap, has_gap };
+  });
 }
 
 /** The phone's copy predates a rejoin or a block, or is ahead of a restored backup. */

@@ -17,6 +17,7 @@ import {
 import { notificationPreferences } from '../notifications/notifications.tables';
 import { posts } from '../posts/posts.tables';
 import { comments, reactions, updateViews } from '../posts/responses.tables';
+import { withdrawals } from '../posts/withdrawals.tables';
 import { stars } from '../stars/stars.tables';
 
 /** Removes one kind of a deleted member's data. It must be safe to run twice. */
@@ -39,6 +40,7 @@ export const PURGE_STEPS: PurgeStep[] = [
   deleteRows(comments.author_id),
   deleteRows(reactions.profile_id),
   deleteRows(updateViews.viewer_id),
+  deleteRows(withdrawals.profile_id),
   removeMessageReactions,
   eraseSplits,
   takeFilesOutOfMessages,

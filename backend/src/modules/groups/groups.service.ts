@@ -126,6 +126,7 @@ async function postNotice(
     sender_id: me.id,
     client_id: randomUUID(),
     notice,
+    words: '',
     sent_at,
     revision,
   });

@@ -1,5 +1,6 @@
 import type { List, SentCheckIn, VitalEntry, VitalsRange } from '@tapri/contract';
 import { and, eq, gt, gte, lte } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound, pageOf } from '../../db/rows';
@@ -33,17 +34,19 @@ export async function listVitals(
 export async function saveCheckIn(
   me: Actor,
   day: string,
-  { health_cleared_at, ...checkIn }: SentCheckIn,
+  { health_cleared_at, untouched = [], ...checkIn }: SentCheckIn,
 ): Promise<VitalEntry> {
   const settings = await lockHealthSettings(me);
-  if (health_cleared_at !== undefined && health_cleared_at !== settings.health_cleared_at) {
-    throw new Refusal('health_data_cleared');
-  }
+  const wasClearedSince = (settings.health_cleared_at ?? '') > (health_cleared_at ?? '');
+  if (health_cleared_at !== undefined && wasClearedSince) throw new Refusal('health_data_cleared');
 
   return me.db
     .insert(vitalEntries)
     .values({ ...checkIn, profile_id: me.id, day })
-    .onConflictDoUpdate({ target: [vitalEntries.profile_id, vitalEntries.day], set: checkIn })
+    .onConflictDoUpdate({
+      target: [vitalEntries.profile_id, vitalEntries.day],
+      set: omit(checkIn, untouched),
+    })
     .returning()
     .then(firstOrNotFound);
 }

@@ -13,8 +13,9 @@ import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { raiseRevision } from '../conversations/revisions.service';
 import { audienceOf, emitMessage } from './audience';
-import { conversationIdOf, getMessage, lockMessage } from './messages.service';
+import { conversationIdOf, findSentId, getMessage, lockMessage } from './messages.service';
 import { hiddenMessages, messages } from './messages.tables';
+import { wordColumnsOf } from './words.service';
 
 export async function editMessage(me: Actor, { message_id, body }: MessageEdit): Promise<Message> {
   const message = await lockOwnMessage(me, message_id);
@@ -25,7 +26,11 @@ export async function editMessage(me: Actor, { message_id, body }: MessageEdit):
   if (!(await wasSentWithin(me, message, EDIT_WINDOW_MINUTES)))
     throw new Refusal('edit_window_closed');
 
-  return changeMessage(me, message, { body, edited_at: NOW });
+  return changeMessage(me, message, {
+    body,
+    edited_at: NOW,
+    ...wordColumnsOf({ ...message, body }),
+  });
 }
 
 export async function deleteForEveryone(me: Actor, messageId: string): Promise<void> {
@@ -37,6 +42,13 @@ export async function deleteForEveryone(me: Actor, messageId: string): Promise<v
 
   // The `erase_message` trigger takes the content.
   await changeMessage(me, message, { deleted_for_all: true });
+}
+
+/** For a message that was deleted while pending, and that may have arrived all the same. */
+export async function withdrawMessage(me: Actor, clientId: string): Promise<void> {
+  const id = await findSentId(me, clientId);
+
+  if (id) await deleteForEveryone(me, id);
 }
 
 export async function deleteForMe(me: Actor, message_id: string): Promise<void> {

@@ -37,14 +37,14 @@ import { findAttachments } from '../media/media.service';
 import { hiddenMessages, messages } from './messages.tables';
 import { messageResponses } from './responses.tables';
 
-type MessageRow = Omit<typeof messages.$inferSelect, 'words'> & {
+type MessageRow = Omit<typeof messages.$inferSelect, 'words' | 'long_words'> & {
   withheld: boolean;
   responses: MessageResponse[] | null;
 };
 
 const NEWEST_FIRST = desc(messages.sent_at);
 
-const messageFields = omit(getTableColumns(messages), ['words']);
+const messageFields = omit(getTableColumns(messages), ['words', 'long_words']);
 
 // The access rules limit both sub-selects to the acting member's own rows.
 export const isNotHidden = sql`not exists (select from ${hiddenMessages} where ${eq(hiddenMessages.message_id, messages.id)})`;
@@ -152,6 +152,16 @@ export async function findMessagesById(me: Actor, ids: string[]): Promise<Messag
 
 export function getMessage(me: Actor, id: string): Promise<Message> {
   return findMessagesById(me, [id]).then(firstOrNotFound);
+}
+
+/** The id of the message that the member sent under a client id, if they did. */
+export async function findSentId(me: Actor, clientId: string): Promise<string | undefined> {
+  const [sent] = await me.db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(eq(messages.sender_id, me.id), eq(messages.client_id, clientId)));
+
+  return sent?.id;
 }
 
 export async function conversationIdOf(me: Actor, messageId: string): Promise<string> {

@@ -1,35 +1,25 @@
 import type { Context } from '../../context';
 import type { EventHandlers } from '../../socket/events';
-import { deleteForEveryone, deleteForMe, editMessage } from './edits.service';
+import { deleteForEveryone, deleteForMe, editMessage, withdrawMessage } from './edits.service';
 import { draftForward } from './forward.service';
 import { respond } from './responses.service';
 import { prepareSend } from './send.service';
 
-export function messagesEvents(
-  context: Context,
-): EventHandlers<
-  'message.send' | 'message.forward' | 'message.respond' | 'message.edit' | 'message.delete'
-> {
+type MessageEvent = `message.${'send' | 'forward' | 'respond' | 'edit' | 'delete' | 'withdraw'}`;
+
+export function messagesEvents(context: Context): EventHandlers<MessageEvent> {
   const send = prepareSend(context);
 
   return {
-    async 'message.send'(draft, sender) {
-      const { id, sent_at } = await send({ ...draft, sender_id: sender.id });
+    'message.send': (draft, { id, asMember }) => send({ ...draft, sender_id: id }, asMember),
 
-      return { id, sent_at };
+    async 'message.forward'(forward, { id, asMember }) {
+      const draft = await draftForward(asMember, context.mediaStore, forward);
+
+      return send({ ...draft, sender_id: id }, asMember);
     },
 
-    async 'message.forward'(forward, sender) {
-      const draft = await draftForward(sender.asMember, context.mediaStore, forward);
-      const { id, sent_at } = await send({ ...draft, sender_id: sender.id });
-
-      return { id, sent_at };
-    },
-
-    async 'message.respond'(change, sender) {
-      await sender.asMember(me => respond(me, change));
-      return {};
-    },
+    'message.respond': (change, sender) => sender.asMember(me => respond(me, change)),
 
     'message.edit': (edit, sender) => sender.asMember(me => editMessage(me, edit)),
 
@@ -37,6 +27,11 @@ export function messagesEvents(
       const remove = scope === 'everyone' ? deleteForEveryone : deleteForMe;
 
       await sender.asMember(me => remove(me, message_id));
+      return {};
+    },
+
+    async 'message.withdraw'({ client_id }, sender) {
+      await sender.asMember(me => withdrawMessage(me, client_id));
       return {};
     },
   };

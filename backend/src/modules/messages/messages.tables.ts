@@ -32,8 +32,9 @@ export const messages = pgTable(
       .references(() => profiles.id),
     client_id: uuid().notNull(),
     body: text(),
-    /** The body as a search reads it. Null for a long one, which a search works out again. */
-    words: text().generatedAlwaysAs(sql`indexed_words(body)`),
+    /** What a search finds it by. Too many for an index entry go in `long_words` instead. */
+    words: text(),
+    long_words: text(),
     reply_to_id: uuid().references((): AnyPgColumn => messages.id),
     attachment_id: uuid().references(() => attachments.id),
     /** No foreign key: it grants nothing, and stays as "unavailable" when the post has gone. */
@@ -58,6 +59,9 @@ export const messages = pgTable(
       table.words,
     ),
     index().on(table.conversation_id, table.revision),
+    index('messages_without_words_index')
+      .on(table.id)
+      .where(sql`${table.words} is null and ${table.long_words} is null`),
     index()
       .on(table.reply_to_id)
       .where(sql`${table.reply_to_id} is not null`),

@@ -4,6 +4,7 @@ import type { Queries } from '../../db/database';
 import { raiseRevision } from '../conversations/revisions.service';
 import { messages } from './messages.tables';
 import { messageResponses } from './responses.tables';
+import { fillInWords } from './words.service';
 
 type Change = (db: Queries, matches: SQL | undefined, revision: number) => Promise<unknown>;
 
@@ -13,8 +14,13 @@ export async function takeFilesOutOfMessages(db: Queries, memberId: string): Pro
 
   await changeInEachChat(db, and(holdsTheirFile, isNull(messages.body)), erase);
   await changeInEachChat(db, holdsTheirFile, (transaction, matches, revision) =>
-    transaction.update(messages).set({ attachment_id: null, revision }).where(matches),
+    transaction
+      .update(messages)
+      .set({ attachment_id: null, words: null, long_words: null, revision })
+      .where(matches),
   );
+  // The words held the file's name.
+  await fillInWords(db);
 }
 
 /** A split holds its sender's UPI ID. */

@@ -1,4 +1,4 @@
-import { debtOf, type ResponseChange } from '@tapri/contract';
+import { debtOf, type Message, type ResponseChange } from '@tapri/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { difference, intersection } from 'es-toolkit';
 
@@ -9,13 +9,16 @@ import { Refusal } from '../../errors';
 import { conversations } from '../conversations/conversations.tables';
 import { raiseRevision } from '../conversations/revisions.service';
 import { audienceOf } from './audience';
-import { assertHasContent, lockMessage } from './messages.service';
+import { assertHasContent, getMessage, lockMessage } from './messages.service';
 import { messageResponses } from './responses.tables';
 
 /** Sets the member's reaction to a message, or says whether they have paid their share of it. */
-export async function respond(me: Actor, { message_id, ...change }: ResponseChange): Promise<void> {
+export async function respond(
+  me: Actor,
+  { message_id, ...change }: ResponseChange,
+): Promise<Message> {
   const message = await lockMessage(me, message_id);
-  const { conversation_id } = message;
+  const { conversation_id, sent_at } = message;
 
   assertHasContent(message);
   if (await isBlockedChat(me, conversation_id)) throw new Refusal('member_unavailable');
@@ -37,9 +40,10 @@ export async function respond(me: Actor, { message_id, ...change }: ResponseChan
     })
     .then(firstOrNotFound);
 
-  const event = { ...response, conversation_id, message_id, revision };
+  const event = { ...response, conversation_id, message_id, sent_at, revision };
   me.emit(difference(recipients, blockers), 'message.responded', event);
   me.emit(intersection(recipients, blockers), 'message.responded', { ...event, emoji: null });
+  return getMessage(me, message_id);
 }
 
 async function isBlockedChat(me: Actor, id: string): Promise<boolean> {

@@ -1,56 +1,71 @@
-import type { Message, NewMessage } from '@tapri/contract';
+import type { Attachment, Message, NewMessage, SentMessage } from '@tapri/contract';
 
+import type { AsMember } from '../../actor';
 import type { Context } from '../../context';
 import { toIsoTime } from '../../db/columns';
 import { prepareHotPath } from '../../db/hotPath';
+import { findAttachments } from '../media/media.service';
 import { emitMessage, type Audience } from './audience';
+import { findMessagesById } from './messages.service';
+import { wordColumnsOf } from './words.service';
 
 export type Draft = NewMessage & Pick<Message, 'sender_id' | 'forwarded'>;
 
-type Acknowledgement = Pick<Message, 'id' | 'sent_at'>;
+type Send = (draft: Draft, asMember: AsMember) => Promise<SentMessage>;
 
-interface Sent extends Audience, Pick<Message, 'id' | 'sent_at' | 'revision' | 'attachment'> {
+interface Stored extends Audience, Pick<Message, 'id' | 'sent_at' | 'revision' | 'attachment'> {
   /** For a client id that was sent before, the chat that it went to. */
   repeated_in?: string;
 }
 
 /** The rules of sending are in the SQL function `send_message`, and nowhere else. */
-export function prepareSend({
-  database,
-  realtime,
-}: Context): (draft: Draft) => Promise<Acknowledgement> {
-  const send = prepareHotPath<Draft, Sent>(
+export function prepareSend({ database, realtime }: Context): Send {
+  const store = prepareHotPath<Draft, Stored>(
     database,
     'send_message',
     draft => draft.conversation_id,
   );
 
-  return async draft => {
-    const sent = await send(draft);
-    const message = toNewMessage(draft, sent);
+  return async (draft, asMember) => {
+    const attachment = await fileOf(draft, asMember);
+    const stored = await store({ ...draft, ...wordColumnsOf({ ...draft, attachment }) });
+    const message = toNewMessage(draft, stored);
+    const { id, sent_at } = message;
 
-    if (sent.repeated_in) {
-      // The first try may have been stored without anyone hearing of it.
-      const change = { conversation_id: sent.repeated_in, revision: sent.revision };
-      realtime.emit(sent.recipients, 'conversation.changed', change);
-    } else {
-      emitMessage(realtime.emit, 'message.new', message, sent);
+    if (!stored.repeated_in) {
+      emitMessage(realtime.emit, 'message.new', message, stored);
+      return { id, sent_at, message };
     }
 
-    return { id: message.id, sent_at: message.sent_at };
+    // The first try may have been stored without anyone hearing of it.
+    const change = { conversation_id: stored.repeated_in, revision: stored.revision };
+    realtime.emit(stored.recipients, 'conversation.changed', change);
+
+    const [firstTry] = await asMember(me => findMessagesById(me, [id]));
+    return { id, sent_at, message: firstTry };
   };
 }
 
-function toNewMessage(draft: Draft, sent: Sent): Message {
+async function fileOf(
+  { attachment_id }: Draft,
+  asMember: AsMember,
+): Promise<Attachment | undefined> {
+  if (!attachment_id) return undefined;
+
+  const files = await asMember(me => findAttachments(me, [attachment_id]));
+  return files.get(attachment_id);
+}
+
+function toNewMessage(draft: Draft, stored: Stored): Message {
   return {
-    id: sent.id,
+    id: stored.id,
     conversation_id: draft.conversation_id,
     sender_id: draft.sender_id,
     client_id: draft.client_id,
     body: draft.body || null,
     reply_to_id: draft.reply_to_id ?? null,
     attachment_id: draft.attachment_id ?? null,
-    attachment: sent.attachment,
+    attachment: stored.attachment,
     post_id: draft.post_id ?? null,
     card: draft.card ?? undefined,
     forwarded: draft.forwarded,
@@ -58,7 +73,7 @@ function toNewMessage(draft: Draft, sent: Sent): Message {
     edited_at: null,
     deleted_for_all: false,
     withheld: false,
-    sent_at: toIsoTime(sent.sent_at),
-    revision: sent.revision,
+    sent_at: toIsoTime(stored.sent_at),
+    revision: stored.revision,
   };
 }

@@ -11,10 +11,11 @@ import { publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { findPost } from './feed.service';
 import { comments } from './responses.tables';
+import { assertNotWithdrawn } from './withdrawals.service';
 
 const PAGE_SIZE = 50;
 
-const commentFields = omit(getTableColumns(comments), ['hidden', 'client_id']);
+const commentFields = omit(getTableColumns(comments), ['hidden']);
 
 export async function listComments(
   me: Actor,
@@ -41,6 +42,7 @@ export async function addComment(
   client_id: string = randomUUID(),
 ): Promise<Comment> {
   const post = await findPost(me, post_id);
+  await assertNotWithdrawn(me, client_id);
 
   const { rowCount } = await me.db
     .insert(comments)
@@ -48,8 +50,17 @@ export async function addComment(
     .onConflictDoNothing();
   if (rowCount) me.emit([post.author_id], 'post.changed', { id: post_id });
 
-  const isThisOne = and(eq(comments.author_id, me.id), eq(comments.client_id, client_id));
-  return readComments(me, isThisOne).then(firstOrNotFound);
+  return readComments(me, isSentAs(me, client_id)).then(firstOrNotFound);
+}
+
+export async function deleteCommentSentAs(me: Actor, clientId: string): Promise<void> {
+  const [sent] = await readComments(me, isSentAs(me, clientId));
+
+  if (sent) await deleteComment(me, sent.id);
+}
+
+function isSentAs(me: Actor, clientId: string): SQL | undefined {
+  return and(eq(comments.author_id, me.id), eq(comments.client_id, clientId));
 }
 
 export async function deleteComment(me: Actor, id: string): Promise<void> {

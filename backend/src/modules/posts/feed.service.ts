@@ -1,6 +1,5 @@
 import type { FeedQuery, List, Post } from '@tapri/contract';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
@@ -23,7 +22,6 @@ interface Search {
 // The rings are sorted on the phone, so a whole day of Updates comes at once.
 const PAGE_SIZES = { moment: 20, clip: 20, update: 500 };
 
-const postFields = omit(getTableColumns(posts), ['client_id']);
 const NEWEST_FIRST = [desc(posts.created_at), desc(posts.id)];
 
 /** Works author by author through the index, so strangers' posts cost nothing. */
@@ -91,7 +89,7 @@ export async function readPosts(me: Actor, ids: string[]): Promise<Post[]> {
 
   const rows = await me.db
     .select({
-      ...postFields,
+      ...getTableColumns(posts),
       author: publicProfile,
       like_count: me.db.$count(reactions, itsLikes),
       comment_count: me.db.$count(comments, eq(comments.post_id, posts.id)),

@@ -1,11 +1,19 @@
-import { feedQuerySchema, idParamsSchema, newPostSchema, postTextSchema } from '@tapri/contract';
+import {
+  clientIdSchema,
+  feedQuerySchema,
+  idParamsSchema,
+  newPostSchema,
+  postTextSchema,
+} from '@tapri/contract';
 import { Router } from 'express';
 
 import type { Context } from '../../context';
 import { cursorQuerySchema } from '../../db/cursor';
 import { limitPerMember } from '../../middlewares/rateLimit.middleware';
+import { deleteCommentSentAs } from './comments.service';
 import { getPost, listFeed } from './feed.service';
-import { createPost, deletePost, editPost } from './posts.service';
+import { createPost, deletePost, deletePostSentAs, editPost } from './posts.service';
+import { recordWithdrawal } from './withdrawals.service';
 
 export function postsRouter({ rateLimits }: Context): Router {
   const router = Router();
@@ -40,6 +48,17 @@ export function postsRouter({ rateLimits }: Context): Router {
     const { id } = idParamsSchema.parse(request.params);
 
     await request.asMember(me => deletePost(me, id));
+    response.sendStatus(204);
+  });
+
+  router.put('/withdrawals/:client_id', async (request, response) => {
+    const { client_id } = clientIdSchema.parse(request.params);
+
+    await request.asMember(async me => {
+      await recordWithdrawal(me, client_id);
+      await deletePostSentAs(me, client_id);
+      await deleteCommentSentAs(me, client_id);
+    });
     response.sendStatus(204);
   });
 

@@ -10,11 +10,17 @@ import { Refusal } from '../../errors';
 import { getOwnAttachment } from '../media/media.service';
 import { getPost } from './feed.service';
 import { postFiles, posts } from './posts.tables';
+import { assertNotWithdrawn } from './withdrawals.service';
 
 const UPDATE_LIFE_MINUTES = 24 * 60;
 
 export async function createPost(me: Actor, draft: NewPost): Promise<Post> {
   const { kind, text, client_id = randomUUID() } = draft;
+  await assertNotWithdrawn(me, client_id);
+
+  const sentId = await findSentId(me, client_id);
+  if (sentId) return getPost(me, sentId);
+
   const files = await checkedFilesOf(me, draft);
   if (!text && files.length === 0) throw new Refusal('empty_post');
 
@@ -30,7 +36,8 @@ export async function createPost(me: Actor, draft: NewPost): Promise<Post> {
     })
     .onConflictDoNothing()
     .returning({ id: posts.id, kind: posts.kind });
-  if (!created) return getPostByClientId(me, client_id);
+  // The first try made a post that has expired or been hidden since.
+  if (!created) throw new Refusal('already_sent');
 
   for (const [position, file] of files.entries()) {
     await me.db.insert(postFiles).values({ post_id: created.id, position, attachment_id: file.id });
@@ -59,6 +66,12 @@ export async function deletePost(me: Actor, id: string): Promise<void> {
   me.emit(await audienceOf(me), 'post.changed', { id });
 }
 
+export async function deletePostSentAs(me: Actor, clientId: string): Promise<void> {
+  const id = await findSentId(me, clientId);
+
+  if (id) await deletePost(me, id);
+}
+
 async function checkedFilesOf(me: Actor, { kind, media_ids }: NewPost): Promise<Attachment[]> {
   if (kind !== 'moment' && media_ids.length !== 1) throw new Refusal('one_file_needed');
 
@@ -74,14 +87,13 @@ async function checkedFilesOf(me: Actor, { kind, media_ids }: NewPost): Promise<
   return files;
 }
 
-async function getPostByClientId(me: Actor, clientId: string): Promise<Post> {
-  const { id } = await me.db
+async function findSentId(me: Actor, clientId: string): Promise<string | undefined> {
+  const [sent] = await me.db
     .select({ id: posts.id })
     .from(posts)
-    .where(and(eq(posts.author_id, me.id), eq(posts.client_id, clientId)))
-    .then(firstOrNotFound);
+    .where(and(eq(posts.author_id, me.id), eq(posts.client_id, clientId)));
 
-  return getPost(me, id);
+  return sent?.id;
 }
 
 async function audienceOf(me: Actor): Promise<string[]> {

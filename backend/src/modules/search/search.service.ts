@@ -1,4 +1,10 @@
-import { MESSAGE_PAGE_SIZE, type List, type Message, type SharedFilesQuery } from '@tapri/contract';
+import {
+  MESSAGE_PAGE_SIZE,
+  readingsOf,
+  type List,
+  type Message,
+  type SharedFilesQuery,
+} from '@tapri/contract';
 import { and, eq, exists, inArray, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
@@ -21,7 +27,9 @@ export async function searchMessages(
 ): Promise<List<Message>> {
   const [time = null, id = null] = cursor ?? [];
   const limit = MESSAGE_PAGE_SIZE + 1;
-  const isFound = sql`${messages.id} = any(array(select search_message_ids(${typed}, ${time}, ${id}, ${limit})))`;
+  const { joined, apart } = readingsOf(typed);
+  const isFound = sql`${messages.id} = any(array(
+    select search_message_ids(${sql.param(joined)}, ${sql.param(apart)}, ${time}, ${id}, ${limit})))`;
   const rows = await findMessages(
     me,
     isFound,

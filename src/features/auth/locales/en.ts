@@ -20,4 +20,9 @@ export const authEn = {
   resend: 'Send a new code',
   resendIn: 'Send a new code in {{seconds}} s',
   resent: 'A new code is on its way.',
+  update: {
+    title: 'Time to update Tapri',
+    hint: "This version is too old to connect. Anything you haven't sent yet is kept, and goes after the update.",
+    open: 'Update',
+  },
 };

@@ -1,10 +1,8 @@
 import type { Call, NewCall } from '@tapri/contract';
 import { noop } from 'es-toolkit';
-import type { TFunction } from 'i18next';
 import { createStore } from 'zustand';
 
-import type { Device } from '@shared/device/types';
-import type { Session } from '@shared/session/session';
+import type { Engine, Session } from '@shared/session/session';
 import { createScope } from '@shared/utils/scope';
 
 import { NO_CALLS, reduceCalls, type Ending, type Switches } from '../store/callState';
@@ -16,7 +14,7 @@ import { followCalls, playRingtone } from './liveCalls';
 const LAST_WORD_MS = 2500;
 
 /** Runs a member's calls. Screens read its store and call its methods. */
-export interface CallEngine {
+export interface CallEngine extends Engine {
   store: CallContext['store'];
   /** Starts a call, accepts a ring or joins a call in progress. Does nothing during another call. */
   enter(target: NewCall | Call): void;
@@ -25,15 +23,13 @@ export interface CallEngine {
   /** Closes a call that is over, and its last word with it. */
   dismiss(): void;
   setSwitches(switches: Partial<Switches>): void;
-  /** Returns the function that stops it, and hangs up. */
-  start(): () => void;
 }
 
-export function createCallEngine(session: Session, device: Device, t: TFunction): CallEngine {
+export function createCallEngine(session: Session): CallEngine {
   const store = createStore(() => NO_CALLS);
   const dispatch: CallContext['dispatch'] = event =>
     store.setState(state => reduceCalls(state, event));
-  const parts = { ...session, device, store, dispatch, t };
+  const context = { ...session, store, dispatch };
   let finish: Finish = noop;
 
   function dismiss(): void {
@@ -50,12 +46,11 @@ export function createCallEngine(session: Session, device: Device, t: TFunction)
     enter(target) {
       if (ongoingCallOf(store.getState())) return;
 
-      finish = enterCall({ ...parts, scope: createScope() }, target);
+      finish = enterCall({ ...context, scope: createScope() }, target);
     },
 
     start() {
-      const scope = createScope();
-      const context = { ...parts, scope };
+      const { scope } = session;
 
       // The explanation of a missing permission stays until the member closes it.
       function dismissSoon(ending?: Ending | null): void {
@@ -65,9 +60,8 @@ export function createCallEngine(session: Session, device: Device, t: TFunction)
       followCalls(context);
       playRingtone(context);
       watch(context, state => state.current?.ending, dismissSoon);
+      // Signing out hangs up.
       scope.onClose(() => finish());
-
-      return scope.close;
     },
   };
 }

@@ -1,20 +1,19 @@
-import type { TFunction } from 'i18next';
 import type { StoreApi } from 'zustand';
 
-import type { Device } from '@shared/device/types';
 import type { Session } from '@shared/session/session';
 import type { Scope } from '@shared/utils/scope';
 
 import type { CallEvent, CallState } from '../store/callState';
 
 /** What each part of the call engine works with. */
-export interface CallContext extends Pick<Session, 'memberId' | 'api' | 'socket'> {
-  device: Device;
+export interface CallContext extends Pick<
+  Session,
+  'memberId' | 'api' | 'socket' | 'device' | 'log' | 't'
+> {
   store: StoreApi<CallState>;
   dispatch(event: CallEvent): void;
-  /** The engine's own scope, or for the parts of one call, that call's. */
+  /** The session's scope, or for the parts of one call, that call's. */
   scope: Scope;
-  t: TFunction;
 }
 
 /** Calls `listener` with a part of the state, now and whenever it changes, until the scope closes. */

@@ -1,5 +1,5 @@
 import { isRinging, RING_SECONDS, ringTimeLeft, type Call } from '@tapri/contract';
-import { difference, noop } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 
 import { callService } from '../services/callService';
 import { ongoingCallOf, ringOf, unheardDeclineOf } from '../store/selectors';
@@ -7,7 +7,7 @@ import { watch, type CallContext } from './context';
 
 /** Keeps the store's calls equal to the server's, across gaps in the connection. */
 export function followCalls(context: CallContext): void {
-  const { api, socket, device, store, dispatch, scope } = context;
+  const { api, socket, device, store, dispatch, scope, log } = context;
 
   // How far the server's clock is ahead of the phone's, once that is known.
   let clockOffset: number | null = null;
@@ -26,7 +26,8 @@ export function followCalls(context: CallContext): void {
     if (timeLeft <= 0) return expire();
 
     scope.schedule(`ring ${call.id}`, timeLeft, expire);
-    if (!call.has_rung) callService.reportRinging(api, call.id).catch(noop);
+    if (!call.has_rung)
+      callService.reportRinging(api, call.id).catch(log.failureOf('reporting a ring'));
   }
 
   async function sync(): Promise<void> {
@@ -42,13 +43,12 @@ export function followCalls(context: CallContext): void {
   }
 
   // A sync fails when the connection does, and the next connection makes another.
-  const trySync = (): void => void sync().catch(noop);
+  const trySync = (): void => void sync().catch(log.failureOf('syncing calls'));
 
   scope.onClose(socket.on('call.ring', hear));
   scope.onClose(socket.on('call.updated', hear));
   scope.onClose(device.push.onIncoming(push => push.kind === 'ring' && hear(push.call)));
   scope.onClose(socket.onConnect(trySync));
-  trySync();
 
   // Each copy of a declined call that still rings is declined again, so a lost decline is mended.
   watch(context, unheardDeclineOf, call => {

@@ -5,7 +5,7 @@ import type {
   Negotiation,
   SessionDescription,
 } from '@tapri/contract';
-import { isEqual, noop } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
 import type { CallStream } from '@shared/device/calling';
 import { createScope } from '@shared/utils/scope';
@@ -33,7 +33,7 @@ export interface Peer {
 
 /** The connection to one other person. Only one of the two ever offers, so offers never cross. */
 export function openPeer(
-  { device, socket, dispatch }: CallContext,
+  { device, socket, dispatch, log }: CallContext,
   { call, stream, iceServers }: MediaSetup,
   { profileId, isOfferer }: { profileId: string; isOfferer: boolean },
 ): Peer {
@@ -65,7 +65,9 @@ export function openPeer(
 
   /** Steps run in order, so a candidate waits for its description. The retry mends a failed one. */
   function inTurn(step: () => Promise<void>): void {
-    steps = steps.then(() => (isClosed ? undefined : step())).catch(noop);
+    steps = steps
+      .then(() => (isClosed ? undefined : step()))
+      .catch(log.failureOf('connecting a call'));
   }
 
   /** Each wait is twice the last, so that a slow link is not restarted before it can connect. */

@@ -1,17 +1,14 @@
 import type { Call } from '@tapri/contract';
-import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import { useProvided } from '@shared/hooks/useProvided';
+import { useSession } from '@shared/session/useSession';
 
-import type { CallEngine } from '../engine/callEngine';
+import { createCallEngine, type CallEngine } from '../engine/callEngine';
 import type { CallState } from '../store/callState';
 import { ringOf } from '../store/selectors';
 
-export const CallEngineContext = createContext<CallEngine | null>(null);
-
 export function useCallEngine(): CallEngine {
-  return useProvided(CallEngineContext);
+  return useSession().engineOf(createCallEngine);
 }
 
 export function useCallState<Selected>(select: (state: CallState) => Selected): Selected {

@@ -6,32 +6,34 @@ import { useEffect } from 'react';
 import { useIsInFront } from '@shared/device/useDevice';
 import { usePagedList, type PagedList } from '@shared/hooks/usePagedList';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
-import { useRefetchOn } from '@shared/session/useRefetchOn';
 import { useSession } from '@shared/session/useSession';
 
 import { callService } from '../services/callService';
 
-const HISTORY_KEY = ['calls', 'history'];
-const UNSEEN_KEY = ['calls', 'unseen'];
+export const CALL_HISTORY_KEY = ['calls', 'history'];
+export const UNSEEN_CALLS_KEY = ['calls', 'unseen'];
 
 export function useCallHistory(filter: CallFilter): PagedList<Call> {
   const { api } = useSession();
-  useRefetchOn('call.updated', HISTORY_KEY);
 
-  return usePagedList([...HISTORY_KEY, filter], cursor => callService.list(api, filter, cursor), {
-    ...KEPT_OFFLINE,
-    // A call updates at every mute, so the list waits until it is on screen again.
-    enabled: useIsFocused(),
-  });
+  return usePagedList(
+    [...CALL_HISTORY_KEY, filter],
+    cursor => callService.list(api, filter, cursor),
+    {
+      ...KEPT_OFFLINE,
+      // A call updates at every mute, so the list waits until it is on screen again.
+      enabled: useIsFocused(),
+    },
+  );
 }
 
 /** Missed calls since the member last looked at the Calls tab, on any of their devices. */
 export function useUnseenCallCount(): number {
   const { api } = useSession();
-  useRefetchOn('call.missed', UNSEEN_KEY);
-  useRefetchOn('calls.seen', UNSEEN_KEY);
 
-  return useQuery({ queryKey: UNSEEN_KEY, queryFn: () => callService.countUnseen(api) }).data ?? 0;
+  return (
+    useQuery({ queryKey: UNSEEN_CALLS_KEY, queryFn: () => callService.countUnseen(api) }).data ?? 0
+  );
 }
 
 export function useMarkCallsSeen(): void {
@@ -42,7 +44,7 @@ export function useMarkCallsSeen(): void {
 
   const { mutate: markSeen } = useMutation({
     mutationFn: () => callService.markSeen(api),
-    onSuccess: () => queryClient.setQueryData(UNSEEN_KEY, 0),
+    onSuccess: () => queryClient.setQueryData(UNSEEN_CALLS_KEY, 0),
   });
 
   useEffect(() => {

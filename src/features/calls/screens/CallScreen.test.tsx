@@ -20,7 +20,7 @@ function linesFor(...people) {
 /** The whole app, with Bilal calling. */
 async function aRingingApp(media = 'video') {
   const [mine, his] = linesFor(ME, BILAL);
-  const bilal = aCallPhone(his);
+  const bilal = await aCallPhone(his);
   const app = await renderSignedIn({ server: mine.server });
 
   await act(() => bilal.dial(media));
@@ -44,7 +44,7 @@ test('the ringer says who is calling', async () => {
 
 test('opening the app during a ring shows the ringer', async () => {
   const [mine, his] = linesFor(ME, BILAL);
-  await aCallPhone(his).dial();
+  await (await aCallPhone(his)).dial();
 
   await renderSignedIn({ server: mine.server });
 
@@ -218,7 +218,7 @@ test('a call unmounts every player', async () => {
 
 test("a group's call in progress can be joined from its chat", async () => {
   const [mine, his] = linesFor(ME, BILAL, aPerson('Chitra Nair'));
-  const bilal = aCallPhone(his);
+  const bilal = await aCallPhone(his);
   await bilal.dial('audio', 'the group');
   await renderAlone(() => <CallButtons conversationId="the group" />, { server: mine.server });
 

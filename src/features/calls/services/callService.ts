@@ -1,8 +1,7 @@
 import {
   callSchema,
-  conversationSchema,
+  heardConversationSchema,
   iceServerSchema,
-  listOf,
   unseenCallsSchema,
   type Call,
   type CallFilter,
@@ -11,11 +10,12 @@ import {
 } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
+import { readList } from '@shared/services/lists';
 
 export const callService = {
   async list(api: Api, filter: CallFilter, cursor?: string): Promise<List<Call>> {
     const response = await api.get('/calls', { params: { filter, cursor } });
-    return listOf(callSchema).parse(response.data);
+    return readList(callSchema, response.data);
   },
 
   async countUnseen(api: Api): Promise<number> {
@@ -29,7 +29,7 @@ export const callService = {
 
   async iceServers(api: Api): Promise<IceServer[]> {
     const response = await api.get('/calls/ice-servers');
-    return listOf(iceServerSchema).parse(response.data).items;
+    return readList(iceServerSchema, response.data).items;
   },
 
   async reportRinging(api: Api, callId: string): Promise<void> {
@@ -43,6 +43,6 @@ export const callService = {
   /** A call belongs to a chat, so calling a friend for the first time starts one. */
   async chatIdWith(api: Api, friendId: string): Promise<string> {
     const response = await api.post('/conversations', { kind: 'direct', member_ids: [friendId] });
-    return conversationSchema.parse(response.data).id;
+    return heardConversationSchema.parse(response.data).id;
   },
 };

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NewPostsPill, Overlay, useChooseFiles, useFeed } from '@features/posts';
+import { NewPostsPill, Overlay, useChooseFiles, useFeed, WaitingPosts } from '@features/posts';
 import { EmptyState } from '@shared/components/EmptyState';
 import { TabHeader } from '@shared/components/Header';
 import { IconButton } from '@shared/components/IconButton';
@@ -38,6 +38,7 @@ export function ClipsScreen(): ReactNode {
             onPress={record}
           />
         </TabHeader>
+        <WaitingPosts kinds={['clip']} />
 
         <View pointerEvents="box-none" className="flex-1">
           {isLoading ? (

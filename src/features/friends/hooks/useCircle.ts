@@ -1,9 +1,8 @@
-import { usePrefetchQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import type { PublicProfile } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
-import { useRefetchOn } from '@shared/session/useRefetchOn';
 import { useSession } from '@shared/session/useSession';
 
 import { friendService } from '../services/friendService';
@@ -22,17 +21,16 @@ async function fetchRelations(api: Api): Promise<Relation[]> {
   return toRelations(friendships, blocked);
 }
 
+export function relationsQuery(api: Api): FetchQueryOptions<Relation[]> {
+  return { ...KEPT_OFFLINE, queryKey: RELATIONS_KEY, queryFn: () => fetchRelations(api) };
+}
+
 function useRelations<Selected>(
   select: (relations: Relation[]) => Selected,
 ): UseQueryResult<Selected> {
   const { api } = useSession();
 
-  return useQuery({
-    ...KEPT_OFFLINE,
-    queryKey: RELATIONS_KEY,
-    queryFn: () => fetchRelations(api),
-    select,
-  });
+  return useQuery({ ...relationsQuery(api), select });
 }
 
 export function useCircle(circle: Circle): UseQueryResult<PublicProfile[]> {
@@ -50,16 +48,4 @@ export function useRelation(profileId: string | undefined): AnyRelation | undefi
 
     return relations.find(({ profile }) => profile.id === profileId) ?? { kind: 'stranger' };
   }).data;
-}
-
-/** Fetches the member's friends at once, so that there are people to pick from offline. */
-export function useLiveFriends(): void {
-  const { api } = useSession();
-
-  usePrefetchQuery({
-    ...KEPT_OFFLINE,
-    queryKey: RELATIONS_KEY,
-    queryFn: () => fetchRelations(api),
-  });
-  useRefetchOn('friendship.changed', RELATIONS_KEY);
 }

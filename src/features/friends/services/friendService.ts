@@ -1,22 +1,22 @@
 import {
   friendshipSchema,
-  listOf,
   publicProfileSchema,
   type Friendship,
   type PublicProfile,
 } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
+import { readList } from '@shared/services/lists';
 
 export const friendService = {
   async list(api: Api): Promise<Friendship[]> {
     const response = await api.get('/friendships');
-    return listOf(friendshipSchema).parse(response.data).items;
+    return readList(friendshipSchema, response.data).items;
   },
 
   async listBlocked(api: Api): Promise<PublicProfile[]> {
     const response = await api.get('/blocks');
-    return listOf(publicProfileSchema).parse(response.data).items;
+    return readList(publicProfileSchema, response.data).items;
   },
 
   async request(api: Api, profile_id: string): Promise<void> {

@@ -1,5 +1,4 @@
 import {
-  listOf,
   MAX_NUMBERS_PER_MATCH,
   publicProfileSchema,
   toPhoneNumber,
@@ -8,8 +7,7 @@ import {
 import { chunk, compact, uniq } from 'es-toolkit';
 
 import type { Api } from '@shared/services/api';
-
-const peopleSchema = listOf(publicProfileSchema);
+import { readList } from '@shared/services/lists';
 
 export const peopleService = {
   async get(api: Api, profileId: string): Promise<PublicProfile> {
@@ -19,7 +17,7 @@ export const peopleService = {
 
   async search(api: Api, q: string): Promise<PublicProfile[]> {
     const response = await api.get('/profiles', { params: { q } });
-    return peopleSchema.parse(response.data).items;
+    return readList(publicProfileSchema, response.data).items;
   },
 
   async matchNumbers(api: Api, typedNumbers: string[]): Promise<PublicProfile[]> {
@@ -28,6 +26,6 @@ export const peopleService = {
       batches.map(numbers => api.post('/contacts/match', { numbers })),
     );
 
-    return responses.flatMap(response => peopleSchema.parse(response.data).items);
+    return responses.flatMap(response => readList(publicProfileSchema, response.data).items);
   },
 };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@shared/components/Toast';
 import type { LocalFile } from '@shared/device/media';
 import { useDevice, useIsInFront } from '@shared/device/useDevice';
+import { useSession } from '@shared/session/useSession';
 
 import { PlayersAllowedContext } from '../components/Player';
 import { microphone } from '../store/microphone';
@@ -32,6 +33,7 @@ interface Options {
 export function useVoiceNoteRecorder({ isHidden, onSend }: Options): VoiceRecorder {
   const { t } = useTranslation();
   const { recorder, files, haptics } = useDevice();
+  const { log } = useSession();
   const toast = useToast();
   const askFor = useAskFor();
   const isInCall = !use(PlayersAllowedContext);
@@ -76,7 +78,7 @@ export function useVoiceNoteRecorder({ isHidden, onSend }: Options): VoiceRecord
     // Android fails to stop a recording that holds no sound yet, and nobody wanted this one.
     close()
       .then(note => note && files.discard(note))
-      .catch(() => undefined);
+      .catch(log.failureOf('discarding a recording'));
   }
 
   async function send(): Promise<void> {

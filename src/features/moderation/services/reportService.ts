@@ -1,6 +1,7 @@
-import { caseSchema, listOf, type Case, type List, type NewReport } from '@tapri/contract';
+import { caseSchema, type Case, type List, type NewReport } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
+import { readList } from '@shared/services/lists';
 
 export interface Ruling {
   caseId: string;
@@ -14,7 +15,7 @@ export const reportService = {
 
   async listCases(api: Api, cursor?: string): Promise<List<Case>> {
     const response = await api.get('/reports', { params: { cursor } });
-    return listOf(caseSchema).parse(response.data);
+    return readList(caseSchema, response.data);
   },
 
   async settle(api: Api, { caseId, verdict }: Ruling): Promise<void> {

@@ -26,13 +26,6 @@ export function DraftPhotos({ draft }: { draft: Draft }): ReactNode {
         {files.map(file => (
           <Cell key={file.uri}>
             <LocalPreview file={file} />
-            {file === draft.unfitFile && (
-              <View className="absolute inset-x-0 bottom-0 items-center bg-danger p-1">
-                <Text variant="badge" color="on-accent">
-                  {t('moments.unfit')}
-                </Text>
-              </View>
-            )}
             <Touchable
               aria-label={t('moments.removePhoto', { name: file.name })}
               disabled={isPosting}

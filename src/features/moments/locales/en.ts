@@ -7,6 +7,5 @@ export const momentsEn = {
   addPhotos: 'Add photos',
   photoCount: 'Photos · {{count}} of {{most}}',
   removePhoto: 'Remove {{name}}',
-  unfit: "Can't use this",
   photo: 'Photo {{number}} of {{count}}',
 };

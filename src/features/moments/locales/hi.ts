@@ -9,6 +9,5 @@ export const momentsHi: typeof momentsEn = {
   addPhotos: 'फ़ोटो जोड़ें',
   photoCount: 'फ़ोटो · {{most}} में से {{count}}',
   removePhoto: '{{name}} हटाएँ',
-  unfit: 'यह नहीं चलेगी',
   photo: '{{count}} में से फ़ोटो {{number}}',
 };

@@ -43,14 +43,28 @@ test('a single tap opens a photo in the viewer', async () => {
   expect(screen.getByLabelText('Zoom')).toBeVisible();
 });
 
-test('a like that fails is taken back', async () => {
-  const { server } = await openFeed([aPost({ like_count: 2 })]);
+test('a like made offline shows at once, and is sent on reconnect', async () => {
+  const post = aPost({ like_count: 2 });
+  const { server } = await openFeed([post]);
   server.goDown();
+
+  await tap('Like');
+  expect(screen.getByText('3 likes')).toBeVisible();
+  server.comeBack();
+  await wait();
+
+  expect(server.received(`PUT /posts/${post.id}/like`)).toHaveLength(1);
+});
+
+test('a like that is refused is taken back', async () => {
+  const post = aPost({ like_count: 2 });
+  const { server } = await openFeed([post]);
+  server.routes[`PUT /posts/${post.id}/like`] = aRefusal('not_found');
 
   await tap('Like');
 
   expect(screen.getByText('2 likes')).toBeVisible();
-  expect(screen.getByText("You're offline")).toBeVisible();
+  expect(screen.getByText("We couldn't find that.")).toBeVisible();
 });
 
 test('a like whose answer was lost stays', async () => {

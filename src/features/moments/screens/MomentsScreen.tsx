@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NewPostsPill, useFeed } from '@features/posts';
+import { NewPostsPill, useFeed, WaitingPosts } from '@features/posts';
 import { RingRow } from '@features/updates';
 import { EmptyState } from '@shared/components/EmptyState';
 import { TabHeader } from '@shared/components/Header';
@@ -33,7 +33,7 @@ export function MomentsScreen(): ReactNode {
         <PagedListView
           list={{ ...moments, refetch }}
           skeleton="posts"
-          ListHeaderComponent={RingRow}
+          ListHeaderComponent={FeedHeader}
           renderItem={({ item }) => <MomentCard post={item} />}
           // New posts come into view at the top, and keep out of the way further down.
           maintainVisibleContentPosition={{ disabled: isAtTop }}
@@ -50,5 +50,14 @@ export function MomentsScreen(): ReactNode {
         <NewPostsPill kind="moment" />
       </View>
     </Screen>
+  );
+}
+
+function FeedHeader(): ReactNode {
+  return (
+    <>
+      <RingRow />
+      <WaitingPosts kinds={['moment', 'update']} />
+    </>
   );
 }

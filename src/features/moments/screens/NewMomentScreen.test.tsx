@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { pull, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import { anAttachment } from '@test/builders';
 import { aLocalPhoto } from '@test/device/media';
 import { aPost, aServerWithPosts } from '@test/posts';
-import { fillIn, renderSignedIn, tap } from '@test/render';
+import { fillIn, renderApp, renderSignedIn, tap, wait } from '@test/render';
 import { aRefusal } from '@test/server';
 
 function aPostOf({ text, media_ids, client_id }) {
@@ -12,18 +12,26 @@ function aPostOf({ text, media_ids, client_id }) {
 }
 
 /** The server keeps its posts in the list that this returns, and its first answer is lost. */
-function loseFirstAnswer({ routes, received }) {
+function loseFirstAnswer(server) {
   const posts = [];
 
-  routes['POST /posts'] = draft => {
-    const post = posts.find(one => one.client_id === draft.client_id) ?? aPostOf(draft);
-    if (!posts.includes(post)) posts.push(post);
-    routes[`DELETE /posts/${post.id}`] = () => pull(posts, [post]);
+  server.routes['POST /posts'] = draft => {
+    const sent = posts.find(post => post.client_id === draft.client_id);
+    if (sent) return sent;
 
-    return received('POST /posts').length === 1 ? aRefusal('internal_error') : post;
+    posts.push(aPostOf(draft));
+    server.goDown();
+    return aRefusal('internal_error');
   };
+  server.routes['PATCH /posts/*'] = changes => Object.assign(posts[0], changes);
+  server.routes['PUT /withdrawals/*'] = () => void posts.pop();
 
   return posts;
+}
+
+async function reconnect(server) {
+  server.comeBack();
+  await wait();
 }
 
 async function aDraftWith(photoCount, answers = {}) {
@@ -44,7 +52,7 @@ async function aDraftWith(photoCount, answers = {}) {
   await tap('Add photos');
   await tap('Gallery');
 
-  return server;
+  return { server, device };
 }
 
 test('an eleventh photo is refused, and the other ten stay', async () => {
@@ -54,19 +62,31 @@ test('an eleventh photo is refused, and the other ten stay', async () => {
   expect(screen.getByText('Photos · 10 of 10')).toBeVisible();
 });
 
-test('a file that is not a photo is pointed out, and the draft stays', async () => {
-  await aDraftWith(1, { 'POST /media': anAttachment({ kind: 'file' }) });
+test('a post that is refused stays in the feed with the reason', async () => {
+  await aDraftWith(1, { 'POST /posts': aRefusal('not_a_photo') });
 
   await tap('Post');
 
-  expect(screen.getByText("Can't use this")).toBeVisible();
-  expect(screen.getByDisplayValue('Chai time')).toBeVisible();
+  expect(screen.getByText("That file isn't a photo we can use.")).toBeVisible();
+  expect(screen.getByText('Chai time')).toBeVisible();
+});
+
+test('a Moment posted offline is posted once after a restart', async () => {
+  const { server, device } = await aDraftWith(1);
+  server.goDown();
+  await tap('Post');
+  screen.unmount();
+
+  await renderApp({ server, device });
+  await reconnect(server);
+
+  expect(server.received('POST /posts')).toMatchObject([{ text: 'Chai time' }]);
 });
 
 test('Retry after a failed upload sends only what is missing', async () => {
   const [first, second] = [anAttachment(), anAttachment()];
   const uploads = [first, aRefusal('internal_error'), second];
-  const server = await aDraftWith(2, { 'POST /media': () => uploads.shift() });
+  const { server } = await aDraftWith(2, { 'POST /media': () => uploads.shift() });
   await tap('Post');
 
   await tap('Retry');
@@ -76,24 +96,51 @@ test('Retry after a failed upload sends only what is missing', async () => {
   ]);
 });
 
-test('Retry after a lost answer makes no second post', async () => {
-  const posts = loseFirstAnswer(await aDraftWith(1));
+test('a lost answer makes no second post', async () => {
+  const { server } = await aDraftWith(1);
+  const posts = loseFirstAnswer(server);
   await tap('Post');
-  const [first] = posts;
 
-  await tap('Retry');
+  await reconnect(server);
 
-  expect(posts).toEqual([first]);
+  expect([posts.length, screen.getAllByText('Chai time').length]).toEqual([1, 1]);
 });
 
-test('a draft that is changed after a lost answer replaces the first post', async () => {
-  const posts = loseFirstAnswer(await aDraftWith(1));
+test('a post that is cancelled after a lost answer is taken down', async () => {
+  const { server } = await aDraftWith(1);
+  const posts = loseFirstAnswer(server);
   await tap('Post');
 
-  await fillIn("What's happening?", 'Coffee time');
-  await tap('Retry');
+  await tap('Cancel');
+  await tap('Discard');
+  await reconnect(server);
 
-  expect(posts).toMatchObject([{ text: 'Coffee time' }]);
+  expect(posts).toEqual([]);
+});
+
+test('cancelling does not wait behind a slow post', async () => {
+  const { server } = await aDraftWith(1, { 'POST /posts': () => new Promise(() => {}) });
+  await tap('Post');
+
+  await tap('Cancel');
+  await tap('Discard');
+
+  const [{ client_id }] = server.received('POST /posts');
+  expect(server.received(`PUT /withdrawals/${client_id}`)).toHaveLength(1);
+});
+
+test('a typo that is fixed after a lost answer edits the same post', async () => {
+  const { server } = await aDraftWith(1);
+  const posts = loseFirstAnswer(server);
+  await tap('Post');
+  const [{ id }] = posts;
+
+  await tap('Edit');
+  await fillIn('Text', 'Coffee time');
+  await tap('Save');
+  await reconnect(server);
+
+  expect(posts).toMatchObject([{ id, text: 'Coffee time' }]);
 });
 
 test('posting closes the composer', async () => {

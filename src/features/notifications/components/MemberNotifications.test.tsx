@@ -64,7 +64,7 @@ describe('from a cold start', () => {
   test('Accept joins the call', async () => {
     const [mine, his] = [ME, BILAL].map(person => ({ person, server: aServer() }));
     loopCallsBetween([mine, his]);
-    const bilal = aCallPhone(his);
+    const bilal = await aCallPhone(his);
     await bilal.dial();
 
     await launchBy(['ring', bilal.current().call.id, 'accept'], mine.server);

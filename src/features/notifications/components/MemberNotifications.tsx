@@ -5,11 +5,11 @@ import {
   useReportAnsweredCall,
   useReportChatOnScreen,
 } from '../hooks/useNoticeNavigation';
-import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useStayConnectedService } from '../hooks/useStayConnectedService';
 
 /** Ties the notifier to the signed-in member and their screens. It sits beside the navigator. */
 export function MemberNotifications(): ReactNode {
-  usePushRegistration();
+  useStayConnectedService();
   useReportChatOnScreen();
   useReportAnsweredCall();
   useFollowPresses();

@@ -1,4 +1,4 @@
-import type { Call, PushOf } from '@tapri/contract';
+import { isCardKind, type Call, type PushOf } from '@tapri/contract';
 import type { TFunction } from 'i18next';
 
 import { describeRing, faceOf } from '@features/calls';
@@ -12,9 +12,7 @@ export function chatNotice(
   const lines = unread.map(({ sender_name, preview, card_kind, sent_at }) => ({
     sender: sender_name,
     text:
-      preview === null
-        ? t('notifications.newMessage')
-        : preview || t(`notifications.sent.${card_kind ?? 'file'}`),
+      preview === null ? t('notifications.newMessage') : preview || describeWordless(card_kind, t),
     sentAt: Date.parse(sent_at),
   }));
 
@@ -28,6 +26,12 @@ export function chatNotice(
     body: title === null ? newest.text : `${newest.sender}: ${newest.text}`,
     thread: { isGroup: title !== null, lines },
   };
+}
+
+function describeWordless(cardKind: string | null | undefined, t: TFunction): string {
+  if (!cardKind) return t('notifications.sentFile');
+
+  return isCardKind(cardKind) ? t(`cards.${cardKind}.sent`) : t('notifications.newMessage');
 }
 
 export function ringNotice(call: Call, durationMs: number, t: TFunction): Notice {

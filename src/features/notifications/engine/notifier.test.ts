@@ -1,24 +1,19 @@
-import { createInstance } from 'i18next';
-
-import { callsEn } from '@features/calls';
+import { createLog } from '@shared/storage/log';
 import { settle } from '@test/chatEngine';
 import { aDevice } from '@test/device';
+import { anI18n } from '@test/render';
 import { aServer } from '@test/server';
 import { aCall } from '@test/server/calls';
 
-import { notificationsEn } from '../locales/en';
 import { startNotifier } from './notifier';
 
 /** A signed-in phone whose app is in the background, with no screen at all. */
 async function aPocketedPhone() {
   const [device, server] = [aDevice(), aServer()];
-  const translation = { calls: callsEn, notifications: notificationsEn };
-  const i18n = createInstance();
 
-  await i18n.init({ lng: 'en', resources: { en: { translation } } });
   await device.secureStore.saveToken('token');
   device.lifecycle.setState({ isInFront: false });
-  startNotifier({ device, server }, i18n);
+  startNotifier({ device, server, log: createLog(device.storage) }, anI18n(device));
 
   function deliver(push) {
     device.push.deliver(push);

@@ -1,5 +1,4 @@
 import type { PushPayload } from '@tapri/contract';
-import { noop } from 'es-toolkit';
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -7,7 +6,7 @@ import { callService } from '@features/calls';
 import type { NoticePress } from '@shared/device/notifications';
 import type { Api } from '@shared/services/api';
 import { backgroundApi } from '@shared/services/backgroundApi';
-import type { Surroundings } from '@shared/session/session';
+import type { Process } from '@shared/session/connection';
 
 import { createPresenter } from './presenter';
 
@@ -25,13 +24,13 @@ export interface Notifier {
   reset(): void;
 }
 
-export function startNotifier({ device, server }: Surroundings, i18n: I18n): Notifier {
+export function startNotifier({ device, server, log }: Process, i18n: I18n): Notifier {
   const { t } = i18n;
   const { notifications, push, lifecycle, foregroundService } = device;
   const store = createStore<{ press: NoticePress | null }>(() => ({ press: null }));
   const presenter = createPresenter(device, t);
 
-  let steps = nameChannels();
+  let steps = nameChannels().catch(log.failureOf('naming channels'));
   let chatOnScreen: string | null = null;
   let releaseService: (() => void) | null = null;
 
@@ -41,7 +40,7 @@ export function startNotifier({ device, server }: Surroundings, i18n: I18n): Not
 
   /** In order, so that a removal never overtakes what it removes. */
   function inTurn(step: () => Promise<void>): void {
-    steps = steps.then(step, step);
+    steps = steps.then(step).catch(log.failureOf('showing a notification'));
   }
 
   function present(payload: PushPayload): void {
@@ -54,7 +53,7 @@ export function startNotifier({ device, server }: Surroundings, i18n: I18n): Not
 
   /** Offline there is nobody to tell, and the call rings out by itself. */
   function tellServer(request: (api: Api) => Promise<void>): Promise<void> {
-    return backgroundApi(server, device.secureStore).then(request).catch(noop);
+    return backgroundApi(server, device).then(request).catch(log.failureOf('answering a ring'));
   }
 
   push.onIncoming(payload => {

@@ -35,7 +35,7 @@ export const notificationsEn = {
   onlyWhileOpen: 'On this phone, calls and messages reach you only while Tapri is open.',
 
   newMessage: 'New message',
-  sent: { file: 'Sent a file', ride: 'Sent a ride', price: 'Sent a price', split: 'Split a bill' },
+  sentFile: 'Sent a file',
   friendRequest: 'Wants to be your friend',
   missed: { audio: 'Missed audio call', video: 'Missed video call' },
   connected: 'Ready for calls and messages',

@@ -31,7 +31,7 @@ export const notificationsHi: typeof notificationsEn = {
   onlyWhileOpen: 'इस फ़ोन पर कॉल और मैसेज तभी आते हैं जब Tapri खुला हो।',
 
   newMessage: 'नया मैसेज',
-  sent: { file: 'फ़ाइल भेजी', ride: 'राइड भेजी', price: 'दाम भेजा', split: 'बिल बाँटा' },
+  sentFile: 'फ़ाइल भेजी',
   friendRequest: 'आपको फ़्रेंड रिक्वेस्ट भेजी है',
   missed: { audio: 'मिस्ड ऑडियो कॉल', video: 'मिस्ड वीडियो कॉल' },
   connected: 'कॉल और मैसेज के लिए तैयार',

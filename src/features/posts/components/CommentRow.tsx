@@ -1,4 +1,4 @@
-import type { Comment, Post } from '@tapri/contract';
+import type { Post } from '@tapri/contract';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +8,16 @@ import { useReportAction } from '@features/moderation';
 import { useDialogs } from '@shared/components/Dialogs';
 import { IconButton } from '@shared/components/IconButton';
 import { LinkedText } from '@shared/components/LinkedText';
+import { Text } from '@shared/components/Text';
+import { EntryFailure } from '@shared/outbox/EntryFailure';
 import { useSession } from '@shared/session/useSession';
 
+import type { ShownComment } from '../hooks/useComments';
 import { useDeleteAction } from '../hooks/useDeleteAction';
 import { AuthorLine } from './AuthorLine';
 
 interface Props {
-  comment: Comment;
+  comment: ShownComment;
   post: Post;
   onDelete: () => void;
 }
@@ -42,7 +45,13 @@ export function CommentRow({ comment, post, onDelete }: Props): ReactNode {
       </AuthorLine>
       <View className="pl-[52px] pr-2">
         <LinkedText>{comment.body}</LinkedText>
+        {comment.entry?.failure === null && (
+          <Text variant="caption" color="secondary">
+            {t('posts.waiting.comment')}
+          </Text>
+        )}
       </View>
+      {comment.entry?.failure && <EntryFailure entry={comment.entry} />}
     </View>
   );
 }

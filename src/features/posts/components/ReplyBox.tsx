@@ -13,11 +13,11 @@ import { useErrorText } from '@shared/i18n/useErrorText';
 
 interface Props {
   label: string;
-  onSend: (body: string) => Promise<void>;
+  onSend: (body: string) => void | Promise<void>;
   onFocus?: () => void;
 }
 
-/** A line to answer a post with. The words stay until they have been sent. */
+/** A line to answer a post with. The words stay until they are in the outbox. */
 export function ReplyBox({ label, onSend, onFocus }: Props): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();

@@ -21,10 +21,10 @@ interface Props {
 export function SharedPost({ id, onLongPress }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: post, isError, refetch } = usePost(id);
+  const { data: post, error, refetch } = usePost(id);
 
   if (!post) {
-    const waiting = isError ? t('common.failed') : t('common.loading');
+    const waiting = error ? t('common.failed') : t('common.loading');
 
     return (
       <Frame

@@ -1,52 +1,58 @@
 import type { Comment } from '@tapri/contract';
-import { useState } from 'react';
-import { v4 as newId, v5 as derivedId } from 'uuid';
 
-import { useOptimisticMutation } from '@shared/hooks/useOptimisticMutation';
-import { usePagedList, withChanged, type PagedList, type Pages } from '@shared/hooks/usePagedList';
-import { useSession } from '@shared/session/useSession';
+import { usePagedList, type PagedList } from '@shared/hooks/usePagedList';
+import { entriesOf, type Entry } from '@shared/outbox/entry';
+import { useWaiting } from '@shared/outbox/useOutbox';
+import { useOwnProfile, useSession } from '@shared/session/useSession';
 
 import { commentService } from '../services/commentService';
-import { responsesKey } from '../store/postCache';
-import { useSyncPost } from './useSyncPost';
+import { COMMENT, COMMENT_DELETION } from '../store/kinds';
+import { commentsKey } from '../store/postCache';
+import { isStillInOutbox, postEntriesIn } from '../store/waiting';
+import { useCancel } from './useCancel';
+
+export interface ShownComment extends Comment {
+  /** Set while the comment is in the outbox. */
+  entry?: Entry;
+}
 
 interface Comments {
-  list: PagedList<Comment>;
-  add: (body: string) => Promise<void>;
-  remove: (id: string) => void;
+  list: PagedList<ShownComment>;
+  add: (body: string) => void;
+  remove: (comment: ShownComment) => void;
 }
 
 export function useComments(postId: string): Comments {
-  const { api, queryClient } = useSession();
-  const syncPost = useSyncPost();
-  const [draftId, setDraftId] = useState(() => newId());
-  const queryKey = [...responsesKey(postId), 'comments'];
-
-  const list = usePagedList(queryKey, cursor => commentService.list(api, postId, cursor));
-
-  const { mutate: remove } = useOptimisticMutation<Pages<Comment>, string>({
-    queryKey,
-    mutationFn: id => commentService.delete(api, id).then(() => syncPost(postId)),
-    predict: (pages, id) => withChanged(pages, id, () => null),
-  });
-
-  async function add(body: string): Promise<void> {
-    // Sending the same words again repeats the id, so a lost answer makes no second comment.
-    const client_id = derivedId(body, draftId);
-    const comment = await commentService.add(api, postId, { body, client_id });
-
-    setDraftId(newId());
-    queryClient.setQueryData<Pages<Comment>>(queryKey, held => held && withNewest(held, comment));
-    syncPost(postId);
-  }
-
-  return { list, add, remove };
-}
-
-function withNewest(held: Pages<Comment>, comment: Comment): Pages<Comment> {
-  const pages = withChanged(held, comment.id, () => null).pages.map((page, index) =>
-    index === 0 ? { ...page, items: [comment, ...page.items] } : page,
+  const { api, outbox } = useSession();
+  const author = useOwnProfile();
+  const cancel = useCancel();
+  const waiting = useWaiting(postEntriesIn);
+  const list = usePagedList(commentsKey(postId), cursor =>
+    commentService.list(api, postId, cursor),
   );
 
-  return { ...held, pages };
+  const deletedIds = entriesOf(COMMENT_DELETION, waiting).map(entry => entry.payload.commentId);
+  const stored = list.data?.filter(
+    comment => !deletedIds.includes(comment.id) && !isStillInOutbox(comment, waiting),
+  );
+  const unsent = entriesOf(COMMENT, waiting)
+    .filter(entry => entry.payload.postId === postId)
+    .reverse()
+    .map(entry => ({
+      id: entry.id,
+      client_id: entry.id,
+      post_id: postId,
+      author_id: author.id,
+      author,
+      body: entry.payload.body,
+      created_at: entry.writtenAt,
+      entry,
+    }));
+
+  return {
+    list: { ...list, data: unsent.length > 0 ? [...unsent, ...(stored ?? [])] : stored },
+    add: body => outbox.add(COMMENT, { postId, body }),
+    remove: ({ id, entry }) =>
+      entry ? cancel(entry) : outbox.add(COMMENT_DELETION, { postId, commentId: id }),
+  };
 }

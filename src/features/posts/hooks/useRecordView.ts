@@ -1,24 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
 import type { Post } from '@tapri/contract';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useSession } from '@shared/session/useSession';
 
-import { postService } from '../services/postService';
-import { changePost } from '../store/postCache';
+import { VIEW } from '../store/kinds';
 
 /** Tells the author, once, that their post has been on the member's screen. */
 export function useRecordView({ id, author_id, viewed }: Post, isShowing: boolean): void {
-  const { api, queryClient, memberId } = useSession();
+  const { outbox, memberId } = useSession();
+  const recordedId = useRef<string>(null);
   const isDue = isShowing && !viewed && author_id !== memberId;
 
-  const { mutate: record } = useMutation({
-    mutationFn: (postId: string) => postService.recordView(api, postId),
-    onSuccess: (_result, postId) =>
-      changePost(queryClient, postId, post => ({ ...post, viewed: true })),
-  });
-
   useEffect(() => {
-    if (isDue) record(id);
-  }, [isDue, id, record]);
+    // A view that the server refuses leaves the post unviewed, and must not be sent for ever.
+    if (!isDue || recordedId.current === id) return;
+
+    recordedId.current = id;
+    outbox.add(VIEW, { postId: id });
+  }, [isDue, id, outbox]);
 }

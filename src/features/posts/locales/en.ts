@@ -21,6 +21,13 @@ export const postsEn = {
   chooseAnother: 'Choose another',
   post: 'Post',
   uploading: 'Uploading',
+  waiting: {
+    posting: 'Posting…',
+    offline: "Waiting to post once you're online",
+    comment: 'Waiting to send',
+    cancelTitle: 'Discard this post?',
+    cancelMessage: "It won't be posted, and you can't bring it back.",
+  },
 
   more: 'More',
   edit: 'Edit',

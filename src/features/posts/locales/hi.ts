@@ -23,6 +23,13 @@ export const postsHi: typeof postsEn = {
   chooseAnother: 'दूसरा चुनें',
   post: 'पोस्ट करें',
   uploading: 'अपलोड हो रहा है',
+  waiting: {
+    posting: 'पोस्ट हो रहा है…',
+    offline: 'ऑनलाइन होते ही पोस्ट हो जाएगा',
+    comment: 'भेजना बाकी',
+    cancelTitle: 'यह पोस्ट हटा दें?',
+    cancelMessage: 'यह पोस्ट नहीं होगी, और वापस नहीं आएगी।',
+  },
 
   more: 'और विकल्प',
   edit: 'एडिट करें',

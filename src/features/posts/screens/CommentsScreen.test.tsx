@@ -1,19 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { delay } from 'es-toolkit';
 
 import { aPerson, BILAL, ME } from '@test/builders';
 import { aComment, aPost, aServerWithPosts } from '@test/posts';
 import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aList, aRefusal } from '@test/server';
 
-import { useLivePosts } from '../hooks/useLivePosts';
 import { CommentsScreen } from './CommentsScreen';
-
-function LiveComments(props) {
-  useLivePosts();
-
-  return <CommentsScreen {...props} />;
-}
 
 async function openComments(author = BILAL) {
   const post = aPost({ author });
@@ -24,7 +16,7 @@ async function openComments(author = BILAL) {
     [`POST /posts/${post.id}/comments`]: addComment,
   });
 
-  await renderAlone(LiveComments, { params: { postId: post.id }, server });
+  await renderAlone(CommentsScreen, { params: { postId: post.id }, server });
   await wait();
   return { post, server, addComment };
 }
@@ -47,12 +39,12 @@ test('a comment shows as soon as the server has it', async () => {
   expect(screen.getByText('That sky!')).toBeVisible();
 });
 
-test('sending again after a lost answer repeats the client id', async () => {
+test('a comment whose answer was lost goes again under the same client id', async () => {
   const { addComment } = await openComments();
   addComment.mockReturnValueOnce(aRefusal('internal_error'));
   await send('That sky!');
 
-  await tap('Send');
+  await wait(3000);
 
   expect(addComment).toHaveBeenCalledTimes(2);
   expect(clientIdsOf(addComment).size).toBe(1);
@@ -67,25 +59,29 @@ test('the same words can be said twice', async () => {
   expect(clientIdsOf(addComment).size).toBe(2);
 });
 
-test('what is typed while a comment is on its way stays in the box', async () => {
-  const { post, addComment } = await openComments();
-  addComment.mockImplementation(() => delay(5000).then(() => aComment(post, ME)));
-  await send('Lovely');
-
-  await fillIn('Add a comment', 'Lovely Where is');
-  await wait(5000);
-
-  expect(screen.getByDisplayValue('Where is')).toBeVisible();
-});
-
-test('a comment that could not be sent stays in the box', async () => {
+test('a comment written offline shows as waiting', async () => {
   const { server } = await openComments();
   server.goDown();
 
   await send('That sky!');
 
-  expect(screen.getByText("You're offline")).toBeVisible();
-  expect(screen.getByDisplayValue('That sky!')).toBeVisible();
+  expect(screen.getByText('That sky!')).toBeVisible();
+  expect(screen.getByText('Waiting to send')).toBeVisible();
+});
+
+test('a waiting comment that is deleted is never sent', async () => {
+  const { server, addComment } = await openComments();
+  server.goDown();
+  await send('Regret');
+
+  await tap("Asha Rao's comment");
+  await tap('Delete');
+  await tap('Delete');
+  await wait();
+  server.comeBack();
+  await wait();
+
+  expect(addComment).not.toHaveBeenCalled();
 });
 
 test("the post's author may delete anyone's comment", async () => {

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Comment, Post } from '@tapri/contract';
+import type { Post } from '@tapri/contract';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ import type { ScreenProps } from '@shared/navigation/routes';
 import { CommentRow } from '../components/CommentRow';
 import { ReplyBox } from '../components/ReplyBox';
 import { WithPost } from '../components/WithPost';
-import { useComments } from '../hooks/useComments';
+import { useComments, type ShownComment } from '../hooks/useComments';
 
 export function CommentsScreen({ route }: ScreenProps<'Comments'>): ReactNode {
   const { t } = useTranslation();
@@ -29,10 +29,10 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>): ReactNode {
 function Thread({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const comments = useComments(post.id);
-  const view = useRef<FlashListRef<Comment>>(null);
+  const view = useRef<FlashListRef<ShownComment>>(null);
 
-  async function add(body: string): Promise<void> {
-    await comments.add(body);
+  function add(body: string): void {
+    comments.add(body);
     view.current?.scrollToTop();
   }
 
@@ -42,7 +42,7 @@ function Thread({ post }: { post: Post }): ReactNode {
         ref={view}
         list={comments.list}
         renderItem={({ item }) => (
-          <CommentRow comment={item} post={post} onDelete={() => comments.remove(item.id)} />
+          <CommentRow comment={item} post={post} onDelete={() => comments.remove(item)} />
         )}
         empty={
           <EmptyState

@@ -1,5 +1,4 @@
 import {
-  listOf,
   postSchema,
   postVisitorSchema,
   type FeedQuery,
@@ -12,13 +11,14 @@ import {
 
 import type { Api } from '@shared/services/api';
 import { nullIfNotFound } from '@shared/services/apiError';
+import { readList } from '@shared/services/lists';
 
 export type Visits = 'likes' | 'views';
 
 export const postService = {
   async list(api: Api, feed: FeedQuery, cursor?: string): Promise<List<Post>> {
     const response = await api.get('/posts', { params: { ...feed, cursor } });
-    return listOf(postSchema).parse(response.data);
+    return readList(postSchema, response.data);
   },
 
   /** Null when the post has gone, or is not for this member. */
@@ -41,6 +41,11 @@ export const postService = {
     await api.delete(`/posts/${id}`).catch(nullIfNotFound);
   },
 
+  /** Cancels a post or a comment by its client id, whether or not it has arrived. */
+  async withdraw(api: Api, clientId: string): Promise<void> {
+    await api.put(`/withdrawals/${clientId}`);
+  },
+
   async setLiked(api: Api, id: string, isLiked: boolean): Promise<void> {
     await api.request({ method: isLiked ? 'put' : 'delete', url: `/posts/${id}/like` });
   },
@@ -56,6 +61,6 @@ export const postService = {
     cursor?: string,
   ): Promise<List<PostVisitor>> {
     const response = await api.get(`/posts/${id}/${visits}`, { params: { cursor } });
-    return listOf(postVisitorSchema).parse(response.data);
+    return readList(postVisitorSchema, response.data);
   },
 };

@@ -1,10 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Post } from '@tapri/contract';
+import type { Post, PostKind } from '@tapri/contract';
 
 import { itemsIn, withChanged, type Pages } from '@shared/hooks/usePagedList';
 
 export const POSTS_KEY = ['posts'];
 export const FEEDS_KEY = [...POSTS_KEY, 'feed'];
+
+export function feedKey(kind: PostKind, authorId = 'everyone'): string[] {
+  return [...FEEDS_KEY, kind, authorId];
+}
 
 export function postKey(id: string): string[] {
   return [...POSTS_KEY, 'one', id];
@@ -13,6 +17,10 @@ export function postKey(id: string): string[] {
 /** Under this key are a post's comments, likes and views. */
 export function responsesKey(id: string): string[] {
   return [...POSTS_KEY, 'responses', id];
+}
+
+export function commentsKey(id: string): string[] {
+  return [...responsesKey(id), 'comments'];
 }
 
 export function cachedPost(cache: QueryClient, id: string): Post | undefined {

@@ -1,5 +1,4 @@
 import {
-  listOf,
   priceResultSchema,
   storeSearchSchema,
   type PriceResult,
@@ -7,15 +6,16 @@ import {
 } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
+import { readList } from '@shared/services/lists';
 
 export const priceService = {
   async search(api: Api, q: string): Promise<PriceResult[]> {
     const response = await api.get('/prices', { params: { q } });
-    return listOf(priceResultSchema).parse(response.data).items;
+    return readList(priceResultSchema, response.data).items;
   },
 
   async listStores(api: Api): Promise<StoreSearch[]> {
     const response = await api.get('/prices/stores');
-    return listOf(storeSearchSchema).parse(response.data).items;
+    return readList(storeSearchSchema, response.data).items;
   },
 };

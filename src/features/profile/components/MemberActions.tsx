@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DirectChatRows, useOpenDirectChat } from '@features/chats';
+import { DirectChatRows, useOpenDirectChat } from '@features/chat-list';
 import { FriendshipButtons, PartingRows, useRelation } from '@features/friends';
 import { Button } from '@shared/components/Button';
 

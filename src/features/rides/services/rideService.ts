@@ -1,4 +1,5 @@
 import {
+  readableItemsOf,
   rideComparisonSchema,
   rideRequestSchema,
   type RideComparison,
@@ -10,6 +11,8 @@ import type { Api } from '@shared/services/api';
 export const rideService = {
   async compare(api: Api, trip: RideRequest): Promise<RideComparison> {
     const response = await api.post('/rides/quotes', rideRequestSchema.parse(trip));
-    return rideComparisonSchema.parse(response.data);
+    return rideComparisonSchema
+      .extend({ items: readableItemsOf(rideComparisonSchema.shape.items.element) })
+      .parse(response.data);
   },
 };

@@ -4,8 +4,23 @@ export const settingsEn = {
   title: 'Settings',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of Tapri?',
-  signOutMessage:
-    "Everything of yours leaves this phone, including messages that haven't been sent yet.",
+  signOutMessage: 'Everything of yours leaves this phone.',
+  signOutLoses:
+    "Everything of yours leaves this phone. You will lose what hasn't been sent: {{waiting}}.",
+  unsent: {
+    message_one: '1 message',
+    message_other: '{{count}} messages',
+    post_one: '1 post',
+    post_other: '{{count}} posts',
+    comment_one: '1 comment',
+    comment_other: '{{count}} comments',
+    checkIn_one: '1 check-in',
+    checkIn_other: '{{count}} check-ins',
+    change_one: '1 other change',
+    change_other: '{{count}} other changes',
+    draft_one: '1 draft',
+    draft_other: '{{count}} drafts',
+  },
 
   language: {
     title: 'Language',

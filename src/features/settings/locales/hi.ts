@@ -5,7 +5,22 @@ export const settingsHi: typeof settingsEn = {
   title: 'सेटिंग',
   signOut: 'साइन आउट करें',
   signOutTitle: 'Tapri से साइन आउट करें?',
-  signOutMessage: 'इस फ़ोन से आपका Tapri का सारा डेटा हट जाएगा, वे मैसेज भी जो अभी गए नहीं हैं।',
+  signOutMessage: 'इस फ़ोन से आपका Tapri का सारा डेटा हट जाएगा।',
+  signOutLoses: 'इस फ़ोन से आपका Tapri का सारा डेटा हट जाएगा। जो अभी गया नहीं, वह भी: {{waiting}}।',
+  unsent: {
+    message_one: '{{count}} मैसेज',
+    message_other: '{{count}} मैसेज',
+    post_one: '{{count}} पोस्ट',
+    post_other: '{{count}} पोस्ट',
+    comment_one: '{{count}} कमेंट',
+    comment_other: '{{count}} कमेंट',
+    checkIn_one: '{{count}} चेक-इन',
+    checkIn_other: '{{count}} चेक-इन',
+    change_one: '{{count}} बदलाव',
+    change_other: '{{count}} बदलाव',
+    draft_one: '{{count}} ड्राफ़्ट',
+    draft_other: '{{count}} ड्राफ़्ट',
+  },
 
   language: { title: 'भाषा', phone: 'फ़ोन की भाषा', hint: 'हिंदी अनुवाद एक लैंग्वेज मॉडल (AI) ने लिखा है।' },
 

@@ -1,17 +1,17 @@
 import {
   exportSizeSchema,
-  listOf,
   signedInDeviceSchema,
   type ExportSize,
   type SignedInDevice,
 } from '@tapri/contract';
 
 import type { Api } from '@shared/services/api';
+import { readList } from '@shared/services/lists';
 
 export const accountService = {
   async listDevices(api: Api): Promise<SignedInDevice[]> {
     const response = await api.get('/sessions');
-    return listOf(signedInDeviceSchema).parse(response.data).items;
+    return readList(signedInDeviceSchema, response.data).items;
   },
 
   async signOutDevice(api: Api, id: string): Promise<void> {

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { useSendTo } from '@features/chats';
+import { useSendTo } from '@features/messages';
 import { Caption, ReplyBox } from '@features/posts';
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
 import { useToast } from '@shared/components/Toast';
 import { useAppNavigation } from '@shared/navigation/routes';
+import { useSession } from '@shared/session/useSession';
 
 interface Props {
   update: Post;
@@ -20,13 +21,14 @@ export function SlideFooter({ update, onWriting }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
+  const { socket } = useSession();
   const sendTo = useSendTo();
 
   async function reply(body: string): Promise<void> {
     await sendTo([{ friendId: update.author_id }], { content: { post_id: update.id, body } });
 
     Keyboard.dismiss();
-    toast.show(t('updates.replied'));
+    toast.show(t(socket.isConnected() ? 'updates.replied' : 'updates.replyWaits'));
     onWriting(false);
   }
 

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useServerClock } from '@features/chats';
 import { useFeed } from '@features/posts';
 import type { PagedList } from '@shared/hooks/usePagedList';
 import { useSession } from '@shared/session/useSession';
@@ -12,8 +11,7 @@ const REFRESH_MS = 60_000;
 
 /** The rings, kept current while their screen is in view. */
 export function useRings(): PagedList<Ring> {
-  const { memberId, socket } = useSession();
-  const serverNow = useServerClock();
+  const { memberId, socket, clock } = useSession();
   const feed = useFeed('update');
   const { refetch } = feed;
 
@@ -33,7 +31,7 @@ export function useRings(): PagedList<Ring> {
 
   // An Update ends on time on a phone that is offline, too.
   const live = feed.data?.filter(
-    ({ expires_at }) => !expires_at || Date.parse(expires_at) > serverNow(),
+    ({ expires_at }) => !expires_at || Date.parse(expires_at) > clock.now(),
   );
 
   return { ...feed, data: live && toRings(live, memberId) };

@@ -8,5 +8,6 @@ export const updatesEn = {
   viewCount_one: '1 view',
   viewCount_other: '{{count}} views',
   reply: 'Send a reply',
-  replied: 'Reply sent',
+  replied: 'Sending your reply',
+  replyWaits: "Your reply is waiting. It will go once you're online.",
 };

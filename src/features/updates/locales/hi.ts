@@ -10,5 +10,6 @@ export const updatesHi: typeof updatesEn = {
   viewCount_one: '{{count}} व्यू',
   viewCount_other: '{{count}} व्यू',
   reply: 'जवाब भेजें',
-  replied: 'जवाब भेज दिया',
+  replied: 'जवाब भेज रहे हैं',
+  replyWaits: 'जवाब अभी गया नहीं है। ऑनलाइन होते ही चला जाएगा।',
 };

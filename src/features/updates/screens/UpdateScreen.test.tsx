@@ -88,6 +88,16 @@ test('a reply goes to the direct chat, and points at the Update', async () => {
   expect(chat.messages).toMatchObject([{ body: 'Where is this?', post_id: first.id }]);
 });
 
+test('a reply made offline says that it is waiting', async () => {
+  const { server } = await watchTwo();
+  server.goDown();
+
+  await fillIn('Send a reply', 'Where is this?');
+  await tap('Send');
+
+  expect(screen.getByText(/Your reply is waiting/)).toBeVisible();
+});
+
 test('an Update ends on time while the phone is offline', async () => {
   const { server } = await watchTwo({ expires_at: new Date(Date.now() + 30_000).toISOString() });
   await tap('Pause');

@@ -2,16 +2,16 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Session } from '@shared/session/session';
 
-import { emptyHealth, healthStateSchema, type HealthState } from '../store/healthState';
+import { emptyHealth, healthCopySchema, type SavedHealth } from '../store/healthState';
 
 const STORAGE_KEY = 'health';
 
 /** The phone's copy. It is saved under one key, so one write replaces all of it. */
 export interface HealthCopy {
-  store: StoreApi<HealthState>;
+  store: StoreApi<SavedHealth>;
   restore(): Promise<void>;
   /** Shows the changes at once, and resolves when they are saved. */
-  change(changes: Partial<HealthState>): Promise<void>;
+  change(changes: Partial<SavedHealth>): Promise<void>;
 }
 
 export function createHealthCopy({ storage, profileAtSignIn }: Session): HealthCopy {
@@ -20,7 +20,7 @@ export function createHealthCopy({ storage, profileAtSignIn }: Session): HealthC
   return {
     store,
     async restore() {
-      const saved = await storage.read(STORAGE_KEY, healthStateSchema);
+      const saved = await storage.read(STORAGE_KEY, healthCopySchema);
       if (saved) store.setState(saved);
     },
     change(changes) {

@@ -1,9 +1,9 @@
-import { openSession } from '@shared/session/session';
-import { ME } from '@test/builders';
 import { settle } from '@test/chatEngine';
 import { aDevice } from '@test/device';
+import { contentsOf } from '@test/device/storage';
 import { aRefusal } from '@test/server';
 import { aHealthServer, answerSlowly, CHECK_IN } from '@test/server/health';
+import { aSession } from '@test/session';
 
 import { createHealthEngine } from './healthEngine';
 
@@ -14,11 +14,11 @@ beforeEach(() => jest.setSystemTime(new Date(2027, 0, 7, 12)));
 
 /** Pass an earlier result to relaunch the app on the same phone. */
 async function launch({ device = aDevice(), server = aHealthServer() } = {}) {
-  const engine = createHealthEngine(openSession({ device, server }, { token: 'token' }, ME));
-  await engine.start();
+  const session = await aSession({ device, server }, [createHealthEngine]);
+  const engine = session.engineOf(createHealthEngine);
   await settle();
 
-  return { device, server, engine, onDisk: () => device.storage.getItem('health') };
+  return { device, server, session, engine, onDisk: () => contentsOf(device.storage) };
 }
 
 async function withAnUnsentCheckIn() {
@@ -49,7 +49,7 @@ test('a check-in made offline is sent on reconnect', async () => {
 
 test('an unsent check-in survives a restart', async () => {
   const phone = await withAnUnsentCheckIn();
-  phone.engine.stop();
+  await phone.session.close();
   phone.server.comeBack();
 
   await launch(phone);

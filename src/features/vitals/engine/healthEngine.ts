@@ -1,25 +1,22 @@
-import type { CheckIn, CycleLog, Period } from '@tapri/contract';
-import { Mutex, orderBy } from 'es-toolkit';
+import type { CheckIn, CycleLog, Measure, Period } from '@tapri/contract';
+import { orderBy } from 'es-toolkit';
 import type { StoreApi } from 'zustand';
 
-import type { Session } from '@shared/session/session';
-import { createScope } from '@shared/utils/scope';
+import type { Engine, Session } from '@shared/session/session';
+import { createChore } from '@shared/utils/chore';
+import { createTurns } from '@shared/utils/turns';
 
 import { healthService } from '../services/healthService';
-import { emptyHealth, type HealthState } from '../store/healthState';
+import { CHECK_IN, type SavedHealth } from '../store/healthState';
 import { createHealthCopy } from './healthCopy';
-import { download, upload } from './sync';
-
-const RETRY_DELAY_MS = 10_000;
+import { download, dropDeleted, honourDeletion, upload } from './sync';
 
 /** Keeps the phone's copy of a member's health data in step with the server. */
-export interface HealthEngine {
-  store: StoreApi<HealthState>;
-  start(): Promise<void>;
-  stop(): void;
+export interface HealthEngine extends Engine {
+  store: StoreApi<SavedHealth>;
   refresh(): Promise<void>;
-  /** Resolves once it is saved on the phone. It is sent as soon as there is a connection. */
-  saveCheckIn(day: string, checkIn: CheckIn): Promise<void>;
+  /** It goes through the outbox. An `untouched` measure never replaces one that is stored. */
+  saveCheckIn(day: string, checkIn: CheckIn, untouched?: Measure[]): Promise<void>;
   /** Logs a new period, or replaces the log with the given id. */
   savePeriod(period: Period, id?: string): Promise<void>;
   deletePeriod(id: string): Promise<void>;
@@ -28,24 +25,16 @@ export interface HealthEngine {
 }
 
 export function createHealthEngine(session: Session): HealthEngine {
-  const { api, socket } = session;
+  const { api, socket, outbox, scope } = session;
   const copy = createHealthCopy(session);
   const { store } = copy;
-  const scope = createScope();
-  const turn = new Mutex();
-
   // Exchanges take turns, so that an answer from before a deletion cannot land after it.
-  async function inTurn(exchange: () => Promise<void>): Promise<void> {
-    await turn.acquire();
-    await exchange().finally(() => turn.release());
-  }
+  const inTurn = createTurns();
 
-  function flush(): Promise<void> {
-    return inTurn(() => upload(api, copy)).catch(() => {
-      // Without a connection, the next one flushes.
-      if (socket.isConnected()) scope.schedule('flush', RETRY_DELAY_MS, () => void flush());
-    });
-  }
+  const followDeletion = createChore('checking for a health deletion', session, () =>
+    inTurn(() => honourDeletion(session, copy)),
+  );
+  outbox.handle(CHECK_IN, entry => inTurn(() => upload(session, copy, entry)));
 
   function logsOtherThan(id: string): CycleLog[] {
     return store.getState().cycleLogs.filter(log => log.id !== id);
@@ -53,27 +42,22 @@ export function createHealthEngine(session: Session): HealthEngine {
 
   return {
     store,
-    stop: scope.close,
+    restore: copy.restore,
 
-    async start() {
-      await copy.restore();
-
-      scope.onClose(socket.onConnect(() => void flush()));
-      scope.onClose(socket.on('health.cleared', () => void flush()));
-      if (socket.isConnected()) void flush();
+    start() {
+      scope.onClose(socket.onConnect(followDeletion.nudge));
+      scope.onClose(socket.on('health.cleared', followDeletion.nudge));
     },
 
     refresh: () =>
       inTurn(async () => {
-        await upload(api, copy);
-        await download(api, copy);
+        await honourDeletion(session, copy);
+        await download(session, copy);
       }),
 
-    async saveCheckIn(day, checkIn) {
-      const unsent = { ...store.getState().unsent, [day]: { checkIn, refusal: null } };
-
-      await copy.change({ unsent, hasDroppedUnsent: false });
-      void flush();
+    async saveCheckIn(day, checkIn, untouched = []) {
+      outbox.add(CHECK_IN, { day, checkIn, untouched, clearedAt: store.getState().clearedAt });
+      await copy.change({ hasDroppedUnsent: false });
     },
 
     savePeriod: (period, id) =>
@@ -99,7 +83,8 @@ export function createHealthEngine(session: Session): HealthEngine {
     deleteEverything: () =>
       inTurn(async () => {
         const clearedAt = await healthService.deleteEverything(api);
-        await copy.change({ ...emptyHealth(clearedAt), isDownloaded: true });
+        await dropDeleted(session, copy, clearedAt);
+        await copy.change({ isDownloaded: true, hasDroppedUnsent: false });
       }),
   };
 }

@@ -1,46 +1,66 @@
 import { MEASURES } from '@tapri/contract';
-import { omit, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
-import type { Api } from '@shared/services/api';
-import { ApiError, isTemporary } from '@shared/services/apiError';
+import { entriesOf } from '@shared/outbox/entry';
+import { codeOf } from '@shared/services/apiError';
+import type { Session } from '@shared/session/session';
 import { toDay } from '@shared/utils/days';
 
 import { healthService } from '../services/healthService';
 import { DAYS_KEPT, shiftDay } from '../store/days';
-import { emptyHealth, type Unsent } from '../store/healthState';
+import { CHECK_IN, emptyHealth, type Unsent } from '../store/healthState';
 import type { HealthCopy } from './healthCopy';
 
-/** Drops the copy and the queue if health data was deleted since this phone last asked. */
-async function honourDeletion(api: Api, copy: HealthCopy): Promise<void> {
-  const clearedAt = await healthService.clearedAt(api);
-  const held = copy.store.getState();
-  if (clearedAt === held.clearedAt) return;
+/** Drops the copy, and each waiting check-in that was made before the deletion at `clearedAt`. */
+export async function dropDeleted(
+  { outbox }: Session,
+  copy: HealthCopy,
+  clearedAt: string | null,
+): Promise<void> {
+  const overtaken = entriesOf(CHECK_IN, outbox.store.getState().entries).filter(
+    ({ payload }) => (payload.clearedAt ?? '') < (clearedAt ?? ''),
+  );
+  const { isDownloaded, clearedAt: heldClearedAt } = copy.store.getState();
+  if (clearedAt === heldClearedAt && overtaken.length === 0) return;
 
+  for (const { id } of overtaken) outbox.discard(id);
   await copy.change({
     ...emptyHealth(clearedAt),
-    isDownloaded: held.isDownloaded,
-    hasDroppedUnsent: Object.keys(held.unsent).length > 0,
+    isDownloaded,
+    hasDroppedUnsent: overtaken.length > 0,
   });
 }
 
-export async function upload(api: Api, copy: HealthCopy): Promise<void> {
-  await honourDeletion(api, copy);
+/** Asks whether health data was deleted since this phone last asked, and acts on it. */
+export async function honourDeletion(session: Session, copy: HealthCopy): Promise<void> {
+  await dropDeleted(session, copy, await healthService.clearedAt(session.api));
+}
 
-  for (const [day, unsent] of Object.entries(copy.store.getState().unsent)) {
-    if (unsent.refusal) continue;
+export async function upload(
+  session: Session,
+  copy: HealthCopy,
+  { payload }: Unsent,
+): Promise<void> {
+  const { day, checkIn, untouched, clearedAt } = payload;
 
-    try {
-      await send(api, copy, day, unsent);
-    } catch (error) {
-      if (!(error instanceof ApiError) || isTemporary(error)) throw error;
-      if (error.code === 'health_data_cleared') return honourDeletion(api, copy);
+  await honourDeletion(session, copy);
+  if ((clearedAt ?? '') < (copy.store.getState().clearedAt ?? '')) return;
 
-      await markRefused(copy, day, unsent, error.fields.day ?? error.code);
-    }
+  try {
+    const sent = { ...checkIn, untouched, health_cleared_at: clearedAt };
+    const entry = await healthService.saveCheckIn(session.api, day, sent);
+
+    await copy.change({
+      stored: { ...copy.store.getState().stored, [day]: pick(entry, MEASURES) },
+    });
+  } catch (error) {
+    if (codeOf(error) !== 'health_data_cleared') throw error;
+
+    await honourDeletion(session, copy);
   }
 }
 
-export async function download(api: Api, copy: HealthCopy): Promise<void> {
+export async function download({ api }: Session, copy: HealthCopy): Promise<void> {
   const firstDay = shiftDay(toDay(new Date()), 1 - DAYS_KEPT);
   const [entries, cycleLogs] = await Promise.all([
     healthService.entriesFrom(api, firstDay),
@@ -49,28 +69,4 @@ export async function download(api: Api, copy: HealthCopy): Promise<void> {
   const stored = Object.fromEntries(entries.map(entry => [entry.day, pick(entry, MEASURES)]));
 
   await copy.change({ stored, cycleLogs, isDownloaded: true });
-}
-
-async function send(api: Api, copy: HealthCopy, day: string, sent: Unsent): Promise<void> {
-  const health_cleared_at = copy.store.getState().clearedAt;
-  await healthService.saveCheckIn(api, day, { ...sent.checkIn, health_cleared_at });
-
-  // The day may have been saved again in the meantime, and that one still has to go.
-  const { stored, unsent } = copy.store.getState();
-  await copy.change({
-    stored: { ...stored, [day]: sent.checkIn },
-    unsent: unsent[day] === sent ? omit(unsent, [day]) : unsent,
-  });
-}
-
-async function markRefused(
-  copy: HealthCopy,
-  day: string,
-  sent: Unsent,
-  refusal: string,
-): Promise<void> {
-  const { unsent } = copy.store.getState();
-  if (unsent[day] !== sent) return;
-
-  await copy.change({ unsent: { ...unsent, [day]: { ...sent, refusal } } });
 }

@@ -34,7 +34,7 @@ export function useCheckInForm(day: string): CheckInForm {
   const toast = useToast();
   const health = useHealth();
   const unsent = health.unsent[day];
-  const latest = unsent?.checkIn ?? health.stored[day];
+  const latest = unsent?.payload.checkIn ?? health.stored[day];
 
   const form = useForm({
     resolver: zodResolver(typedCheckInSchema),
@@ -43,18 +43,22 @@ export function useCheckInForm(day: string): CheckInForm {
     // A download that lands while the member is typing leaves their changes alone.
     resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
   useDiscardGuard(isDirty);
 
   async function save(checkIn: CheckIn): Promise<void> {
+    // Another phone may have stored the real value of a measure that still shows its starting one.
+    const neverSet = latest ? (unsent?.payload.untouched ?? []) : MEASURES;
+    const untouched = neverSet.filter(measure => !dirtyFields[measure]);
+
     Keyboard.dismiss();
-    await engine.saveCheckIn(day, checkIn);
+    await engine.saveCheckIn(day, checkIn, untouched);
     form.reset(mapValues(checkIn, String), { keepDirtyValues: false });
   }
 
   return {
     control: form.control,
-    isSaved: latest !== undefined && !isDirty && !unsent?.refusal,
+    isSaved: latest !== undefined && !isDirty && !unsent?.failure,
     unsent,
     submit: () => void form.handleSubmit(save)().catch(toast.showError),
   };

@@ -1,21 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
-import { createContext } from 'react';
+import { keyBy } from 'es-toolkit';
 import { useStore } from 'zustand';
 
 import type { Loadable } from '@shared/components/QueryView';
-import { useProvided } from '@shared/hooks/useProvided';
+import { entriesOf } from '@shared/outbox/entry';
+import { useWaiting } from '@shared/outbox/useOutbox';
+import { useSession } from '@shared/session/useSession';
 
-import type { HealthEngine } from '../engine/healthEngine';
-import type { HealthState } from '../store/healthState';
-
-export const HealthEngineContext = createContext<HealthEngine | null>(null);
+import { createHealthEngine, type HealthEngine } from '../engine/healthEngine';
+import { CHECK_IN, type HealthState } from '../store/healthState';
 
 export function useHealthEngine(): HealthEngine {
-  return useProvided(HealthEngineContext);
+  return useSession().engineOf(createHealthEngine);
 }
 
 export function useHealth(): HealthState {
-  return useStore(useHealthEngine().store);
+  const copy = useStore(useHealthEngine().store);
+  const unsent = useWaiting(entries =>
+    keyBy(entriesOf(CHECK_IN, entries), entry => entry.payload.day),
+  );
+
+  return { ...copy, unsent };
 }
 
 /** React Query decides when to refresh. The data stays in the one copy that a deletion erases. */

@@ -38,6 +38,18 @@ describe('the check-in', () => {
     expect(screen.getByRole('button', { name: 'Saved' })).toBeVisible();
   });
 
+  test("made offline leaves alone what another phone stored and this one didn't touch", async () => {
+    const server = aHealthServer({ checkIns: { [TODAY]: { ...CHECK_IN, mood: 1, energy: 1 } } });
+    server.goDown();
+    await renderAlone(VitalsScreen, { server });
+    await pickScalesAndSave();
+
+    server.comeBack();
+    await wait();
+
+    expect(server.health.checkIns).toEqual({ [TODAY]: CHECK_IN });
+  });
+
   test.each(['7.5', '7,5', ' 7.50'])('reads "%s" as seven and a half hours', async typed => {
     const { server } = await openVitals();
 

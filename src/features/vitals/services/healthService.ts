@@ -1,7 +1,6 @@
 import {
   CLEARED_AT_HEADER,
   cycleLogSchema,
-  listOf,
   profileSchema,
   timeSchema,
   vitalEntrySchema,
@@ -13,6 +12,7 @@ import {
 
 import type { Api } from '@shared/services/api';
 import { nullIfNotFound } from '@shared/services/apiError';
+import { readList } from '@shared/services/lists';
 
 export const healthService = {
   async clearedAt(api: Api): Promise<string | null> {
@@ -26,16 +26,17 @@ export const healthService = {
 
   async entriesFrom(api: Api, from: string): Promise<VitalEntry[]> {
     const response = await api.get('/vitals', { params: { from } });
-    return listOf(vitalEntrySchema).parse(response.data).items;
+    return readList(vitalEntrySchema, response.data).items;
   },
 
-  async saveCheckIn(api: Api, day: string, checkIn: SentCheckIn): Promise<void> {
-    await api.put(`/vitals/${day}`, checkIn);
+  async saveCheckIn(api: Api, day: string, checkIn: SentCheckIn): Promise<VitalEntry> {
+    const response = await api.put(`/vitals/${day}`, checkIn);
+    return vitalEntrySchema.parse(response.data);
   },
 
   async cycleLogs(api: Api): Promise<CycleLog[]> {
     const response = await api.get('/cycles');
-    return listOf(cycleLogSchema).parse(response.data).items;
+    return readList(cycleLogSchema, response.data).items;
   },
 
   async savePeriod(api: Api, period: Period, id?: string): Promise<CycleLog> {

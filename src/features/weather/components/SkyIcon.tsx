@@ -24,6 +24,7 @@ const LOOKS: Record<Condition, { day: Look; night?: Look }> = {
   rain: { day: { name: 'water-drop', color: 'blue' } },
   snow: { day: { name: 'ac-unit', color: 'text' } },
   storm: { day: { name: 'thunderstorm', color: 'blue' } },
+  unknown: { day: { name: 'thermostat', color: 'text' } },
 };
 
 export function SkyIcon({ hour, size = 20 }: { hour: WeatherHour; size?: number }): ReactNode {

@@ -6,6 +6,7 @@ export const weatherEn = {
   changePlace: 'Change place',
   loading: 'Checking the sky…',
   conditions: {
+    unknown: 'Forecast',
     sunny: 'Sunny',
     clear: 'Clear',
     partly_cloudy: 'Partly cloudy',

@@ -8,6 +8,7 @@ export const weatherHi: typeof weatherEn = {
   changePlace: 'जगह बदलें',
   loading: 'आसमान देख रहे हैं…',
   conditions: {
+    unknown: 'पूर्वानुमान',
     sunny: 'धूप',
     clear: 'साफ़ आसमान',
     partly_cloudy: 'हल्के बादल',

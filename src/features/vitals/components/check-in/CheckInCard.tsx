@@ -17,7 +17,7 @@ export function CheckInCard({ day, title }: { day: string; title: string }): Rea
   const errorText = useErrorText();
   const { control, isSaved, unsent, submit } = useCheckInForm(day);
   // A check-in that goes straight through should not flash the note.
-  const isWaiting = useDebounced(unsent?.refusal === null);
+  const isWaiting = useDebounced(unsent?.failure === null);
 
   return (
     <Card className="gap-2">
@@ -39,9 +39,9 @@ export function CheckInCard({ day, title }: { day: string; title: string }): Rea
       />
 
       {isWaiting && <Note>{t('vitals.checkIn.waiting')}</Note>}
-      {unsent?.refusal && (
+      {unsent?.failure && (
         <Text role="alert" variant="detail" color="danger">
-          {t('vitals.checkIn.refused', { reason: errorText(unsent.refusal) })}
+          {t('vitals.checkIn.refused', { reason: errorText(unsent.failure) })}
         </Text>
       )}
     </Card>

@@ -1,0 +1,41 @@
+import type { QueryKey } from '@tanstack/react-query';
+import type { ServerEvent } from '@tapri/contract';
+import { uniq } from 'es-toolkit';
+
+import { CALL_HISTORY_KEY, UNSEEN_CALLS_KEY } from '@features/calls';
+import { RELATIONS_KEY } from '@features/friends';
+import { FOUND_KEY, STARS_KEY } from '@features/messages';
+import { POSTS_KEY, refreshPost } from '@features/posts';
+import type { Engine, Session } from '@shared/session/session';
+
+/** Turns each event that says "this changed" into a refetch of what is on screen. */
+export function createInvalidations(session: Session): Engine {
+  const { socket, scope, queryClient } = session;
+
+  const staleAfter: [ServerEvent, QueryKey[]][] = [
+    ['call.updated', [CALL_HISTORY_KEY]],
+    ['call.missed', [UNSEEN_CALLS_KEY]],
+    ['calls.seen', [UNSEEN_CALLS_KEY]],
+    ['conversation.changed', [FOUND_KEY]],
+    ['friendship.changed', [RELATIONS_KEY, POSTS_KEY]],
+    ['message.updated', [FOUND_KEY]],
+    ['star.changed', [STARS_KEY]],
+  ];
+
+  function invalidate(keys: QueryKey[]): void {
+    for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey });
+  }
+
+  return {
+    start() {
+      for (const [event, keys] of staleAfter)
+        scope.onClose(socket.on(event, () => invalidate(keys)));
+      // One post is fetched, rather than every feed that shows it.
+      scope.onClose(socket.on('post.changed', ({ id }) => refreshPost(session, id)));
+      // Any of them may have been missed during a gap in the connection.
+      scope.onClose(
+        socket.onConnect(() => invalidate(uniq(staleAfter.flatMap(([, keys]) => keys)))),
+      );
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import { BILAL } from '@test/builders';
+import { hold } from '@test/chats';
+import { aPost, aServerWithPosts } from '@test/posts';
+import { fillIn, renderApp, renderSignedIn, tap, wait } from '@test/render';
+import { aList } from '@test/server';
+
+/** A phone that has been online, seen its feed, and then been restarted with no network. */
+async function restartedOffline() {
+  const server = aServerWithPosts([aPost({ text: 'Sunrise' })]);
+  const chat = server.addChat(BILAL);
+  server.routes['GET /stars'] = aList([chat.write(BILAL, 'The wi-fi password')]);
+  for (let count = 0; count < 60; count++) chat.write(BILAL, 'later');
+  chat.write(BILAL, 'The bill is ₹1,250');
+
+  const { device } = await renderSignedIn({ server });
+  await tap('Moments', 'tab');
+  screen.unmount();
+  server.goDown();
+  await renderApp({ device, server });
+  await tap(/Chats/, 'tab');
+
+  return { server, chat };
+}
+
+test('Moments shows its first page', async () => {
+  await restartedOffline();
+
+  await tap('Moments', 'tab');
+
+  expect(screen.getByText('Sunrise')).toBeVisible();
+});
+
+test('Starred shows a message from before the held history', async () => {
+  await restartedOffline();
+
+  await tap('Starred messages');
+
+  expect(screen.getByText(/The wi-fi password/)).toBeVisible();
+});
+
+test('a search finds what the phone holds', async () => {
+  await restartedOffline();
+
+  await fillIn('Search chats and messages', '1250');
+  await wait();
+
+  expect(screen.getByText('Bilal: The bill is ₹1,250')).toBeVisible();
+});
+
+test('a new star shows in Starred at once, and is sent on reconnect', async () => {
+  const server = aServerWithPosts([], { 'PUT /stars/*': {} });
+  const { id } = server.addChat(BILAL).write(BILAL, 'Keep this');
+  await renderSignedIn({ server });
+  server.goDown();
+  await tap(/Chats/, 'tab');
+  await tap(/Bilal Khan/);
+
+  await hold('Keep this');
+  await tap('Star');
+  await tap('Back');
+  await tap('Starred messages');
+  expect(screen.getByText('Bilal: Keep this')).toBeVisible();
+  server.comeBack();
+  await wait();
+
+  expect(server.received(`PUT /stars/${id}`)).toHaveLength(1);
+});

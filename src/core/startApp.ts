@@ -1,0 +1,55 @@
+import type { i18n as I18n } from 'i18next';
+
+import { createCallEngine } from '@features/calls';
+import { createFriendEngine } from '@features/friends';
+import { createMessageEngine } from '@features/messages';
+import { createPushEngine, startNotifier, type Notifier } from '@features/notifications';
+import { createPostEngine } from '@features/posts';
+import { createHealthEngine } from '@features/vitals';
+import { refreshLanguage } from '@shared/i18n/language';
+import { createAccount, type Account } from '@shared/session/account';
+import type { Surroundings } from '@shared/session/connection';
+import { createLog } from '@shared/storage/log';
+
+import { createI18n } from './i18n';
+import { createInvalidations } from './invalidations';
+
+export interface RunningApp extends Pick<Surroundings, 'device'> {
+  account: Account;
+  i18n: I18n;
+  notifier: Notifier;
+}
+
+/** Starts all that lives outside React. On Android it goes on after the screens are destroyed. */
+export function startApp({ device, server }: Surroundings): RunningApp {
+  const i18n = createI18n(device);
+  const process = { device, server, log: createLog(device.storage), t: i18n.t };
+  const notifier = startNotifier(process, i18n);
+  const account = createAccount({
+    ...process,
+    engines: [
+      createMessageEngine,
+      createCallEngine,
+      createFriendEngine,
+      createHealthEngine,
+      createPostEngine,
+      createPushEngine,
+      createInvalidations,
+    ],
+  });
+
+  // The phone's language can change while the app is away, and signing out erases the chosen one.
+  const followLanguage = (): void => void refreshLanguage(i18n, process);
+  followLanguage();
+  device.lifecycle.subscribe(followLanguage);
+
+  account.store.subscribe(({ status }) => {
+    if (status !== 'signedOut') return;
+
+    followLanguage();
+    notifier.reset();
+  });
+  void account.restore();
+
+  return { device, account, i18n, notifier };
+}

@@ -1,0 +1,1 @@
+export { splitCard } from './card';

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { memberOf, useChatList, type Chat } from '@features/messages';
+import { Icon } from '@shared/components/Icon';
+import { ListRow } from '@shared/components/ListRow';
+import { RowGroup } from '@shared/components/RowGroup';
+
+import { useChatActions } from '../hooks/useChatActions';
+
+export function ChatActionRows({ chat }: { chat: Chat }): ReactNode {
+  const actions = useChatActions(chat);
+
+  return (
+    <RowGroup>
+      {actions.map(({ label, icon, onPress }, place) => (
+        <ListRow
+          key={place}
+          title={label}
+          leading={<Icon name={icon} color="secondary" />}
+          onPress={onPress}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** For another member's profile. It shows nothing until the two have a chat. */
+export function DirectChatRows({ profileId }: { profileId: string }): ReactNode {
+  const direct = useChatList().data?.find(
+    chat => chat.kind === 'direct' && memberOf(chat, profileId),
+  );
+
+  return direct && <ChatActionRows chat={direct} />;
+}

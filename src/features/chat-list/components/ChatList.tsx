@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useChatList, type ChatView } from '@features/messages';
+import { EmptyState } from '@shared/components/EmptyState';
+import { List } from '@shared/components/List';
+import { QueryView } from '@shared/components/QueryView';
+import { useAppNavigation } from '@shared/navigation/routes';
+
+import { ChatRow } from './ChatRow';
+
+const ICONS = {
+  all: 'chat-bubble',
+  unread: 'done-all',
+  groups: 'group',
+  archived: 'archive',
+} as const;
+
+export function ChatList({ view, header }: { view: ChatView; header?: ReactElement }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const list = useChatList(view);
+
+  const firstSteps = {
+    all: { label: t('chatList.start'), onPress: () => navigation.navigate('NewChat') },
+    groups: { label: t('groups.new'), onPress: () => navigation.navigate('NewGroup') },
+    unread: undefined,
+    archived: undefined,
+  };
+
+  return (
+    <QueryView query={list} skeleton="rows">
+      {chats => (
+        <List
+          key={view}
+          data={chats}
+          keyExtractor={chat => chat.id}
+          renderItem={({ item }) => <ChatRow chat={item} />}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyState
+              icon={ICONS[view]}
+              title={t(`chatList.views.${view}.empty`)}
+              hint={t(`chatList.views.${view}.hint`)}
+              action={firstSteps[view]}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Message } from '@tapri/contract';
+import type { ReactNode } from 'react';
+
+import {
+  SummaryLine,
+  useChatFace,
+  useChatState,
+  useMemberName,
+  useSummary,
+  type Chat,
+} from '@features/messages';
+import { Avatar } from '@shared/components/Avatar';
+import { ListRow } from '@shared/components/ListRow';
+import { Text } from '@shared/components/Text';
+import { useDates } from '@shared/i18n/useDates';
+import { useAppNavigation } from '@shared/navigation/routes';
+import { firstNameOf } from '@shared/utils/names';
+
+/** A message away from its chat, which leads to its place there. */
+export function MessageLink({ message }: { message: Message }): ReactNode {
+  const chat = useChatState(state => state.chats[message.conversation_id]);
+
+  return chat && <LinkRow chat={chat} message={message} />;
+}
+
+function LinkRow({ chat, message }: { chat: Chat; message: Message }): ReactNode {
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  const { avatar } = useChatFace(chat);
+  const { text, icon } = useSummary(message);
+  const sender = firstNameOf(useMemberName(chat.id, message.sender_id));
+
+  return (
+    <ListRow
+      title={avatar.display_name}
+      leading={<Avatar of={avatar} />}
+      subtitle={<SummaryLine text={`${sender}: ${text}`} icon={icon} lines={3} />}
+      trailing={
+        <Text variant="caption" color="secondary">
+          {dates.timeOrDay(message.sent_at)}
+        </Text>
+      }
+      onPress={() =>
+        navigation.navigate('Conversation', { conversationId: chat.id, messageId: message.id })
+      }
+    />
+  );
+}

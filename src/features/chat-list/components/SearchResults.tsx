@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { chatsNamed, useHeldChats, useMessageSearch } from '@features/messages';
+import { EmptyState } from '@shared/components/EmptyState';
+import { PagedListView } from '@shared/components/PagedListView';
+import { Text } from '@shared/components/Text';
+import { useIsOnline } from '@shared/device/useDevice';
+import { useDebounced } from '@shared/hooks/useDebounced';
+import { useSession } from '@shared/session/useSession';
+
+import { fromFirstMatch } from '../store/excerpt';
+import { ChatRow } from './ChatRow';
+import { MessageLink } from './MessageLink';
+
+const MOST_CHATS_SHOWN = 10;
+
+export function SearchResults({ typed }: { typed: string }): ReactNode {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const asked = useDebounced(typed);
+  const messages = useMessageSearch(asked);
+  const chats = chatsNamed(typed, useHeldChats(), memberId).slice(0, MOST_CHATS_SHOWN);
+  const isOnline = useIsOnline();
+
+  return (
+    <PagedListView
+      list={messages}
+      renderItem={({ item }) => (
+        <MessageLink message={{ ...item, body: fromFirstMatch(item.body ?? '', asked) }} />
+      )}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        <>
+          {chats.length > 0 && <Heading>{t('chatList.title')}</Heading>}
+          {chats.map(chat => (
+            <ChatRow key={chat.id} chat={chat} />
+          ))}
+          <Heading>
+            {t(isOnline ? 'chatList.search.messages' : 'chatList.search.onThisPhone')}
+          </Heading>
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="search-off"
+          title={t('chatList.search.empty')}
+          hint={t('chatList.search.hint')}
+        />
+      }
+    />
+  );
+}
+
+function Heading({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="heading" variant="overline" color="secondary" className="px-4 pb-1 pt-3">
+      {children}
+    </Text>
+  );
+}

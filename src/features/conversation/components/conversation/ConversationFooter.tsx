@@ -1,0 +1,64 @@
+import { isDeletedProfile } from '@tapri/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FriendshipButtons, useRelation } from '@features/friends';
+import { useChatFace, type Chat } from '@features/messages';
+import { Footer } from '@shared/components/Footer';
+import { Text } from '@shared/components/Text';
+
+import { useReplyToId } from '../../hooks/composer/useDraft';
+import { useConversationControls, type Editing } from '../../hooks/conversation/useConversation';
+import { Composer } from '../composer/Composer';
+import { Editor } from '../composer/Editor';
+import { TargetBar } from '../composer/TargetBar';
+import { Quote } from '../message/Quote';
+
+/** The composer, unless the other person is blocked or has deleted their account. */
+export function ConversationFooter({
+  chat,
+  editing,
+}: {
+  chat: Chat;
+  editing: Editing | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { peer } = useChatFace(chat);
+  const relation = useRelation(peer?.id);
+  const { replyTo } = useConversationControls();
+  const replyToId = useReplyToId(chat.id);
+
+  if (peer && isDeletedProfile(peer)) {
+    return (
+      <Footer>
+        <Text color="secondary" className="text-center">
+          {t('conversation.accountDeleted')}
+        </Text>
+      </Footer>
+    );
+  }
+
+  if (relation?.kind === 'blocked') {
+    return (
+      <Footer>
+        <Text color="secondary" className="text-center">
+          {t('conversation.youBlocked', { name: relation.profile.display_name })}
+        </Text>
+        <FriendshipButtons profile={relation.profile} size="medium" />
+      </Footer>
+    );
+  }
+
+  return (
+    <Footer>
+      {replyToId !== undefined && !editing && (
+        <TargetBar mode="reply" onCancel={() => replyTo(undefined)}>
+          <Quote chatId={chat.id} messageId={replyToId} />
+        </TargetBar>
+      )}
+      {editing && <Editor key={editing.id} editing={editing} />}
+      {/* It stays mounted under an edit, so that a voice note in the making is not lost. */}
+      <Composer chatId={chat.id} replyToId={replyToId} isHidden={editing !== null} />
+    </Footer>
+  );
+}

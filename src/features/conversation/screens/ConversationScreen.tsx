@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { ChatScreenFrame } from '@features/messages';
+import type { Routes, ScreenProps } from '@shared/navigation/routes';
+
+import { ConversationBody } from '../components/conversation/ConversationBody';
+import { ConversationFooter } from '../components/conversation/ConversationFooter';
+import { ConversationHeader } from '../components/conversation/ConversationHeader';
+import { VoicePlayback } from '../components/voice/VoicePlayback';
+import { ConversationContext, useConversation } from '../hooks/conversation/useConversation';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
+  // A notification can send this screen to another chat, which must inherit nothing.
+  return <Conversation key={route.params.conversationId} {...route.params} />;
+}
+
+function Conversation({ conversationId, messageId }: Routes['Conversation']): ReactNode {
+  const { editing, anchor, controls } = useConversation(conversationId, messageId);
+
+  return (
+    <ChatScreenFrame chatId={conversationId}>
+      {chat => (
+        <ConversationContext value={controls}>
+          <ConversationHeader chat={chat} />
+          <VoicePlayback chatId={chat.id}>
+            <ConversationBody chat={chat} anchor={anchor} />
+          </VoicePlayback>
+          <ConversationFooter chat={chat} editing={editing} />
+        </ConversationContext>
+      )}
+    </ChatScreenFrame>
+  );
+}

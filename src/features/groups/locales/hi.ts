@@ -1,0 +1,26 @@
+import type { groupsEn } from './en';
+
+export const groupsHi: typeof groupsEn = {
+  new: 'नया ग्रुप',
+  name: 'ग्रुप का नाम',
+  create_zero: 'कुछ दोस्त चुनें',
+  create_one: '{{count}} दोस्त के साथ बनाएँ',
+  create_other: '{{count}} दोस्तों के साथ बनाएँ',
+  info: 'ग्रुप की जानकारी',
+  members_one: '{{count}} सदस्य',
+  members_other: '{{count}} सदस्य',
+  admin: 'एडमिन',
+  rename: 'नाम बदलें',
+  add: 'लोगों को जोड़ें',
+  addPicked_zero: 'कुछ दोस्त चुनें',
+  addPicked_one: '{{count}} दोस्त को जोड़ें',
+  addPicked_other: '{{count}} दोस्तों को जोड़ें',
+  viewProfile: 'प्रोफ़ाइल देखें',
+  makeAdmin: 'एडमिन बनाएँ',
+  remove: 'हटाएँ',
+  removeTitle: '{{name}} को हटाएँ?',
+  removeMessage: 'उन्हें यह चैट और इसके मैसेज नहीं दिखेंगे।',
+  leave: 'ग्रुप छोड़ें',
+  leaveTitle: 'यह ग्रुप छोड़ें?',
+  leaveMessage: 'आपको यह चैट और इसके मैसेज नहीं दिखेंगे।',
+};

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { groupTitleSchema } from '@tapri/contract';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { v4 as randomUuid } from 'uuid';
+
+import { useStartChat } from '@features/chat-list';
+import { Button } from '@shared/components/Button';
+import { Footer } from '@shared/components/Footer';
+import { FormField } from '@shared/components/FormField';
+import { Header } from '@shared/components/Header';
+import { Screen } from '@shared/components/Screen';
+import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
+import { useSession } from '@shared/session/useSession';
+
+import { FriendPicker } from '../components/FriendPicker';
+
+export function NewGroupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const { start, isStarting } = useStartChat();
+  const [pickedIds, setPickedIds] = useState<string[]>([]);
+  const form = useForm({ resolver: zodResolver(groupTitleSchema), defaultValues: { title: '' } });
+
+  // A second try, after an answer that was lost, then finds the first group.
+  const [id] = useState(() => randomUuid());
+
+  useDiscardGuard((form.formState.isDirty || pickedIds.length > 0) && !isStarting);
+
+  const create = form.handleSubmit(({ title }) =>
+    start({ kind: 'group', id, title, member_ids: pickedIds }),
+  );
+
+  return (
+    <Screen>
+      <Header title={t('groups.new')} />
+
+      <View className="px-4 pb-3">
+        <FormField control={form.control} name="title" label={t('groups.name')} />
+      </View>
+      <FriendPicker pickedIds={pickedIds} memberIds={[memberId]} onChange={setPickedIds} />
+
+      <Footer>
+        <Button
+          size="large"
+          label={t('groups.create', { count: pickedIds.length })}
+          disabled={pickedIds.length === 0}
+          isBusy={isStarting}
+          onPress={() => void create()}
+        />
+      </Footer>
+    </Screen>
+  );
+}

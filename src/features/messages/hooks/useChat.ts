@@ -1,0 +1,20 @@
+import type { Message } from '@tapri/contract';
+
+import { useWaiting } from '@shared/outbox/useOutbox';
+import { useSession } from '@shared/session/useSession';
+
+import type { Chat } from '../store/chat';
+import { waitingChangesIn, withWaitingChanges } from '../store/outgoing';
+import { useChatState } from './useMessageEngine';
+
+export function useChat(chatId: string): Chat | undefined {
+  return useChatState(state => state.chats[chatId]);
+}
+
+/** A message as the member should see it, with their own unsent changes applied. */
+export function useWithWaitingChanges(message: Message | null | undefined): Message | null {
+  const { memberId } = useSession();
+  const changes = useWaiting(entries => waitingChangesIn(entries, message?.conversation_id ?? ''));
+
+  return message ? withWaitingChanges(message, changes, memberId) : null;
+}

@@ -1,0 +1,79 @@
+import type { Attachment, Message, NewMessage } from '@tapri/contract';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { formatDuration } from '@features/media';
+import { summaryOfCard, useCardKinds, type CardKinds, type Summary } from '@shared/cards/cardKind';
+import type { LocalFile } from '@shared/device/media';
+import { useSession } from '@shared/session/useSession';
+
+import type { OutgoingMessage } from '../store/kinds';
+import { useMemberName } from './useMemberName';
+
+const MEDIA_KINDS = ['image', 'video', 'audio'] as const;
+const FILE_ICONS = {
+  image: 'image',
+  video: 'videocam',
+  audio: 'headphones',
+  file: 'description',
+} as const;
+
+interface Content extends Pick<NewMessage, 'body' | 'post_id' | 'card'> {
+  attachment?: Attachment | (LocalFile & Pick<Attachment, 'kind'>) | null;
+}
+
+/** A message in a few words, for the chat list, a quote, or a message with nothing to show. */
+export function useSummary(message: Message): Summary {
+  const { t } = useTranslation();
+  const kinds = useCardKinds();
+  const { conversation_id, sender_id, notice } = message;
+  const actor = useMention('actor', conversation_id, notice ? sender_id : undefined);
+  const subject = useMention('subject', conversation_id, notice?.profile_id);
+
+  if (notice)
+    return { text: t(`messages.notices.${notice.kind}`, { actor, subject, title: notice.title }) };
+  if (message.deleted_for_all) return { text: t('messages.deleted'), icon: 'block' };
+  if (message.withheld) return { text: t('messages.withheld'), icon: 'visibility-off' };
+  if (message.unreadable) return { text: t('messages.unreadable'), icon: 'system-update' };
+  return summaryOf(t, kinds, message);
+}
+
+/** Someone's part in a notice, in the form that the language's grammar gives it. */
+function useMention(part: 'actor' | 'subject', chatId: string, profileId?: string): string {
+  const { t } = useTranslation();
+  const name = useMemberName(chatId, profileId);
+  const isSelf = profileId === useSession().memberId;
+
+  return t(`messages.notices.${part}.${isSelf ? 'you' : 'named'}`, { name });
+}
+
+function summaryOf(
+  t: TFunction,
+  kinds: CardKinds,
+  { body, post_id, card, attachment }: Content,
+): Summary {
+  if (card) return summaryOfCard(kinds, card, t);
+  if (post_id && !body) return { text: t('posts.kinds.clip'), icon: 'play-circle' };
+  if (!attachment) return { text: body ?? '' };
+
+  const { kind, name, waveform, duration_s } = attachment;
+  if (waveform) {
+    const length = formatDuration(duration_s ?? 0);
+    return { text: t('messages.voice.summary', { length }), icon: 'mic' };
+  }
+
+  const label = kind === 'image' || kind === 'video' ? t(`media.kinds.${kind}`) : name;
+  return { text: body || label, icon: FILE_ICONS[kind] };
+}
+
+export function useUnsentSummary({
+  payload: { content, original },
+  files: [file],
+}: OutgoingMessage): Summary {
+  const { t } = useTranslation();
+  const kind: Attachment['kind'] =
+    MEDIA_KINDS.find(candidate => file?.mime.startsWith(candidate)) ?? 'file';
+  const attachment = file ? { ...file, kind } : original?.attachment;
+
+  return summaryOf(t, useCardKinds(), { ...content, attachment });
+}

@@ -1,0 +1,46 @@
+export { ChatScreenFrame } from './components/ChatScreenFrame';
+export { SummaryLine } from './components/SummaryLine';
+export { TickIcon } from './components/TickIcon';
+export { createMessageEngine } from './engine/messageEngine';
+export { STARS_KEY } from './engine/stars';
+export { TYPING_REPEAT_MS } from './engine/typing';
+export { useWithWaitingChanges } from './hooks/useChat';
+export { useChatFace } from './hooks/useChatFace';
+export {
+  useChatList,
+  useChatPreferences,
+  useHeldChats,
+  useUnreadChatCount,
+} from './hooks/useChatList';
+export { FOUND_KEY, useMessageSearch, useSharedFiles } from './hooks/useFoundMessages';
+export { useMemberName } from './hooks/useMemberName';
+export { useChatState, useMessageEngine } from './hooks/useMessageEngine';
+export { useQuoted } from './hooks/useQuoted';
+export { useRespond } from './hooks/useRespond';
+export { useSendTo, type Recipient } from './hooks/useSendTo';
+export { useStarredMessages, useIsStarred } from './hooks/useStars';
+export { useSummary, useUnsentSummary } from './hooks/useSummary';
+export {
+  type Transcript,
+  useTranscript,
+  useFilesAround,
+  useHoldsFile,
+  useOpenChat,
+} from './hooks/useTranscript';
+export { useUnsentActions } from './hooks/useUnsent';
+export { messagesEn } from './locales/en';
+export { messagesHi } from './locales/hi';
+export { type Chat, memberOf } from './store/chat';
+export { type ChatView, chatsNamed, CHAT_FILTERS } from './store/chatList';
+export { hasContent, isShowable } from './store/content';
+export { SEND, type OutgoingMessage, ARRANGE, DELETE, EDIT, STAR } from './store/kinds';
+export {
+  unreadCountOf,
+  tickOf,
+  firstUnreadOf,
+  type Tick,
+  newestToMark,
+  recipientsByTick,
+} from './store/marks';
+export { unsentMessagesIn, toForward } from './store/outgoing';
+export { responseOf } from './store/responses';

@@ -1,0 +1,53 @@
+import type { messagesEn } from './en';
+
+export const messagesHi: typeof messagesEn = {
+  typing: 'टाइप कर रहे हैं…',
+  gone: 'यह चैट उपलब्ध नहीं है',
+  goneHint: 'बाकी चैट देखने के लिए वापस जाएँ।',
+  typingInGroup_one: '{{names}} टाइप कर रहे हैं…',
+  typingInGroup_other: '{{names}} टाइप कर रहे हैं…',
+  you: 'आप',
+  someone: 'एक सदस्य',
+  deleted: 'यह मैसेज डिलीट कर दिया गया',
+  withheld: 'ब्लॉक किए गए व्यक्ति का मैसेज',
+  save: 'सेव करें',
+  readBy: 'किसने पढ़ा',
+  files: {
+    title: 'फ़ोटो और फ़ाइलें',
+    hint: 'इस चैट में जो भी भेजा जाएगा, यहाँ मिलेगा।',
+    pictures: { label: 'फ़ोटो और वीडियो', empty: 'अभी कोई फ़ोटो या वीडियो नहीं' },
+    documents: { label: 'फ़ाइलें', empty: 'अभी कोई फ़ाइल नहीं' },
+  },
+  voice: {
+    summary: 'वॉइस नोट · {{length}}',
+    record: 'वॉइस नोट रिकॉर्ड करें',
+    recording: 'रिकॉर्डिंग जारी',
+    stopped: 'रुक गई',
+    slide: 'खिसकाकर रद्द करें',
+    send: 'वॉइस नोट भेजें',
+    discard: 'वॉइस नोट हटाएँ',
+    play: 'वॉइस नोट चलाएँ',
+    pause: 'वॉइस नोट रोकें',
+    position: 'कहाँ तक चला',
+    speedLabel: 'स्पीड {{speed}}×',
+  },
+  notices: {
+    // ने and को join a pronoun, and stand apart from a name.
+    actor: { you: 'आपने', named: '{{name}} ने' },
+    subject: { you: 'आपको', named: '{{name}} को' },
+    created: '{{actor}} “{{title}}” ग्रुप बनाया',
+    renamed: '{{actor}} ग्रुप का नाम बदलकर “{{title}}” रखा',
+    added: '{{actor}} {{subject}} जोड़ा',
+    removed: '{{actor}} {{subject}} हटाया',
+    promoted: '{{actor}} {{subject}} एडमिन बनाया',
+    left: '{{actor}} ग्रुप छोड़ा',
+  },
+  ticks: {
+    pending: 'भेजना बाकी',
+    failed: 'नहीं गया',
+    sent: 'भेजा गया',
+    delivered: 'पहुँच गया',
+    read: 'पढ़ लिया',
+  },
+  unreadable: 'इसे देखने के लिए Tapri अपडेट करें',
+};

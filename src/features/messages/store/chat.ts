@@ -1,0 +1,13 @@
+import type { Conversation, Member } from '@tapri/contract';
+
+/** A chat's row in the list, exact as of its `revision`. Its history is held apart from it. */
+export interface Chat extends Conversation {
+  /** The life of the server's database that `revision` belongs to. */
+  epoch: string | null;
+  /** How far the member has read on this phone, which the server may not have heard yet. */
+  seenAt: string | null;
+}
+
+export function memberOf(chat: Chat | undefined, profileId: string): Member | undefined {
+  return chat?.members.find(member => member.profile_id === profileId);
+}

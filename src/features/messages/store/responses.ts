@@ -1,0 +1,24 @@
+import type { Message, MessageResponse } from '@tapri/contract';
+import { isEqual, sortBy } from 'es-toolkit';
+
+import { hasContent } from './content';
+
+export function responseOf(
+  { responses }: Pick<Message, 'responses'>,
+  profile_id: string,
+): MessageResponse {
+  const response = responses?.find(other => other.profile_id === profile_id);
+
+  return response ?? { profile_id, emoji: null, paid: false };
+}
+
+/** Replaces one member's response, and leaves the list as the server would send it. */
+export function withResponse(message: Message, response: MessageResponse): Message {
+  if (!hasContent(message)) return message;
+
+  const others = message.responses?.filter(other => other.profile_id !== response.profile_id) ?? [];
+  const isBlank = isEqual(response, responseOf({}, response.profile_id));
+  const kept = isBlank ? others : [...others, response];
+
+  return { ...message, responses: kept.length > 0 ? sortBy(kept, ['profile_id']) : undefined };
+}

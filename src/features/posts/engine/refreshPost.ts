@@ -1,0 +1,28 @@
+import type { Session } from '@shared/session/session';
+
+import { postService } from '../services/postService';
+import { cachedPost, changePost, responsesKey } from '../store/postCache';
+
+/** Brings the phone's copy of a post up to date, if it has one. */
+export function refreshPost(session: Session, id: string): void {
+  const { api, queryClient, log } = session;
+
+  async function refresh(): Promise<void> {
+    const current = await postService.find(api, id);
+    if (!current) return forgetPost(session, id);
+
+    changePost(queryClient, id, () => current);
+    await queryClient.invalidateQueries({ queryKey: responsesKey(id) });
+  }
+
+  if (cachedPost(queryClient, id)) refresh().catch(log.failureOf('refreshing a post'));
+}
+
+/** A post that has gone takes its pictures with it. */
+export function forgetPost({ queryClient, device, log }: Session, id: string): void {
+  const files = cachedPost(queryClient, id)?.media ?? [];
+
+  changePost(queryClient, id, () => null);
+  for (const file of files)
+    device.files.forgetDownloads(file.id).catch(log.failureOf('erasing a download'));
+}

@@ -1,0 +1,3 @@
+export { sharingEn } from './locales/en';
+export { sharingHi } from './locales/hi';
+export { ShareScreen } from './screens/ShareScreen';

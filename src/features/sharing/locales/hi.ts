@@ -1,0 +1,15 @@
+import type { sharingEn } from './en';
+
+export const sharingHi: typeof sharingEn = {
+  title: 'चैट में भेजें',
+  forwardTitle: 'किसे फ़ॉरवर्ड करें',
+  search: 'दोस्त और ग्रुप खोजें',
+  group: 'ग्रुप',
+  clipNote: 'जिसने क्लिप बनाई है, सिर्फ़ उसके दोस्त इसे देख सकते हैं।',
+  limit: 'ज़्यादा से ज़्यादा {{count}} चैट चुनें।',
+  send_zero: 'कोई चैट चुनें',
+  send_one: '{{count}} चैट में भेजें',
+  send_other: '{{count}} चैट में भेजें',
+  sending_one: '{{count}} चैट में भेज रहे हैं',
+  sending_other: '{{count}} चैट में भेज रहे हैं',
+};

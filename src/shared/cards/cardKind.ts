@@ -1,0 +1,70 @@
+import type { Card, CardOf, Message } from '@tapri/contract';
+import type { TFunction } from 'i18next';
+import { createContext, type ComponentType } from 'react';
+
+import type { IconName } from '../components/Icon';
+import { useProvided } from '../hooks/useProvided';
+
+/** Something in a few words, for the chat list or a quote. */
+export interface Summary {
+  text: string;
+  icon?: IconName;
+}
+
+export interface CardProps<Shown> {
+  chatId: string;
+  card: Shown;
+  /** Missing while the card is in the outbox. */
+  message?: Message;
+  onLongPress?: () => void;
+}
+
+export interface CardFormProps {
+  chatId: string;
+  /** The card that the member started from, if they did. */
+  source?: Card;
+}
+
+type CardWords = {
+  /** A notification's line, such as "Sent a ride". */
+  sent: string;
+};
+
+/** All that the app knows of one kind of card. */
+export interface CardKind<Shown, Words extends CardWords = CardWords> {
+  /** They are translated as `cards.<kind>`. */
+  words: { en: Words; hi: Words };
+  Bubble: ComponentType<CardProps<Shown>>;
+  summarise(card: Shown, t: TFunction): Summary;
+  /** What the chat picker says before it sends one. */
+  shareNote?(t: TFunction): string;
+  /** Puts the kind in a chat's attach menu. */
+  form?: {
+    icon: IconName;
+    label(t: TFunction): string;
+    /** Puts it in the menu of another card too, if it can start from that one. */
+    labelOn?(source: Card, t: TFunction): string | undefined;
+    Screen: ComponentType<CardFormProps>;
+  };
+}
+
+export type CardKinds = { [Kind in Card['kind']]: CardKind<CardOf<Kind>> };
+
+/** A card, typed so that it can be handed to its own kind's functions. */
+export type CardOfKind<Kind extends Card['kind']> = CardOf<Kind> & { kind: Kind };
+
+export const CardKindsContext = createContext<CardKinds | null>(null);
+
+export function useCardKinds(): CardKinds {
+  return useProvided(CardKindsContext);
+}
+
+export function summaryOfCard<Kind extends Card['kind']>(
+  kinds: CardKinds,
+  card: CardOfKind<Kind>,
+  t: TFunction,
+): Summary {
+  const kind: CardKind<CardOf<Kind>> = kinds[card.kind];
+
+  return kind.summarise(card, t);
+}

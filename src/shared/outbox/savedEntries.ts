@@ -1,0 +1,99 @@
+import { sortBy } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Device } from '../device/types';
+import type { Log } from '../storage/log';
+import type { Storage } from '../storage/storage';
+import { entrySchema, type Entry, type Kind } from './entry';
+
+export interface OutboxState {
+  /** What the server does not have yet, in the order in which it was done. */
+  entries: Entry[];
+  /** How far each running upload has got, from 0 to 1, by the id of its entry. */
+  progress: Record<string, number>;
+  /** Why a change was last undone. */
+  refusal: unknown;
+}
+
+/** The outbox's contents, kept the same in memory and on disk. */
+export interface SavedEntries {
+  store: StoreApi<OutboxState>;
+  /** An entry that this build cannot read stays on disk, for one that can. */
+  restore(kindNamed: (name: string) => Kind | undefined): Promise<void>;
+  find(id: string): Entry | undefined;
+  put(entry: Entry): void;
+  /** Does nothing if the entry has left meanwhile. */
+  update(id: string, changes: Partial<Entry>): void;
+  remove(id: string): Promise<void>;
+  /** Resolves, once its write has ended, with whether an entry is on disk. */
+  isSaved(entry: Entry): Promise<boolean>;
+}
+
+interface Parts {
+  storage: Storage;
+  device: Pick<Device, 'files'>;
+  log: Log;
+}
+
+export function createSavedEntries({ storage, device, log }: Parts): SavedEntries {
+  const store = createStore<OutboxState>(() => ({ entries: [], progress: {}, refusal: null }));
+  const writes = new WeakMap<Entry, Promise<boolean>>();
+
+  const find = (id: string): Entry | undefined =>
+    store.getState().entries.find(entry => entry.id === id);
+  const othersThan = (id: string): Entry[] =>
+    store.getState().entries.filter(entry => entry.id !== id);
+
+  async function write(entry: Entry): Promise<boolean> {
+    try {
+      await storage.write(`outbox:${entry.id}`, entry);
+      return true;
+    } catch (error) {
+      log.record('saving to the outbox', error);
+      return false;
+    }
+  }
+
+  function put(entry: Entry): void {
+    writes.set(entry, write(entry));
+    store.setState({ entries: sortBy([...othersThan(entry.id), entry], ['position']) });
+  }
+
+  async function erase({ id, files }: Entry): Promise<void> {
+    await storage.remove(`outbox:${id}`);
+    await Promise.all(files.map(file => device.files.discard(file)));
+  }
+
+  return {
+    store,
+    find,
+    put,
+    isSaved: async entry => writes.get(entry) ?? true,
+
+    async restore(kindNamed) {
+      const saved = await storage.readAll('outbox:', entrySchema);
+      const entries = saved.flatMap(entry => {
+        const payload = kindNamed(entry.kind)?.schema.safeParse(entry.payload);
+        if (payload?.success) return { ...entry, payload: payload.data };
+
+        log.record('reading outbox', payload?.error);
+        return [];
+      });
+
+      store.setState({ entries: sortBy(entries, ['position']) });
+    },
+
+    update(id, changes) {
+      const entry = find(id);
+      if (entry) put({ ...entry, ...changes });
+    },
+
+    async remove(id) {
+      const entry = find(id);
+      if (!entry) return;
+
+      store.setState({ entries: othersThan(id) });
+      await erase(entry).catch(log.failureOf('removing from the outbox'));
+    },
+  };
+}

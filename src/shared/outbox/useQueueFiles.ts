@@ -1,0 +1,37 @@
+import { useRef, useState } from 'react';
+
+import { useToast } from '../components/Toast';
+import type { LocalFile } from '../device/media';
+import { useSession } from '../session/useSession';
+
+interface QueueFiles {
+  /** Has the phone keep picked files, and then hands the kept ones to `add`. It works once. */
+  queue: (files: LocalFile[], add: (kept: LocalFile[]) => void) => void;
+  phase: 'idle' | 'copying' | 'queued';
+}
+
+export function useQueueFiles(): QueueFiles {
+  const { device, log } = useSession();
+  const toast = useToast();
+  const [phase, setPhase] = useState<QueueFiles['phase']>('idle');
+  // State comes a moment too late to stop a double tap.
+  const hasBegun = useRef(false);
+
+  async function queue(files: LocalFile[], add: (kept: LocalFile[]) => void): Promise<void> {
+    if (hasBegun.current) return;
+    hasBegun.current = true;
+    setPhase('copying');
+
+    try {
+      add(await Promise.all(files.map(file => device.files.keep(file))));
+      setPhase('queued');
+    } catch (error) {
+      log.record('keeping a file', error);
+      toast.showError('not_saved');
+      hasBegun.current = false;
+      setPhase('idle');
+    }
+  }
+
+  return { queue: (files, add) => void queue(files, add), phase };
+}

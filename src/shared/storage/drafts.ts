@@ -1,0 +1,49 @@
+import { keyBy, omit } from 'es-toolkit';
+import * as z from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Log } from './log';
+import type { Storage } from './storage';
+
+const draftSchema = z.object({
+  /** The id of what it is written to, such as a chat. */
+  id: z.string(),
+  text: z.string(),
+  replyToId: z.string().optional(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
+
+/** What the member has begun to write and not sent. */
+export interface Drafts {
+  store: StoreApi<Record<string, Draft>>;
+  restore(): Promise<void>;
+  change(id: string, changes: Partial<Omit<Draft, 'id'>>): void;
+  remove(id: string): void;
+}
+
+export function createDrafts(storage: Storage, log: Log): Drafts {
+  const store = createStore<Record<string, Draft>>(() => ({}));
+
+  function remove(id: string): void {
+    if (!store.getState()[id]) return;
+
+    store.setState(drafts => omit(drafts, [id]), true);
+    storage.remove(`draft:${id}`).catch(log.failureOf('removing a draft'));
+  }
+
+  return {
+    store,
+    remove,
+    async restore() {
+      store.setState(keyBy(await storage.readAll('draft:', draftSchema), draft => draft.id));
+    },
+    change(id, changes) {
+      const draft = { id, text: '', ...store.getState()[id], ...changes };
+      if (!draft.text && !draft.replyToId) return remove(id);
+
+      store.setState({ [id]: draft });
+      storage.write(`draft:${id}`, draft).catch(log.failureOf('saving a draft'));
+    },
+  };
+}
