@@ -15,6 +15,7 @@ import { MomentsScreen } from '@features/moments';
 import { Icon, type IconName } from '@shared/components/Icon';
 import type { TabRoutes } from '@shared/navigation/routes';
 
+import { Today } from '../Today';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -53,12 +54,16 @@ export function TabNavigator(): ReactNode {
         getComponent={() => ClipsScreen}
         options={tab(t('clips.title'), 'play-circle')}
       />
-      <Tabs.Screen
-        name="Home"
-        getComponent={() => HomeScreen}
-        options={tab(t('home.title'), 'grid-view')}
-      />
+      <Tabs.Screen name="Home" component={HomeTab} options={tab(t('home.title'), 'grid-view')} />
     </Tabs.Navigator>
+  );
+}
+
+function HomeTab(): ReactNode {
+  return (
+    <HomeScreen>
+      <Today />
+    </HomeScreen>
   );
 }
 

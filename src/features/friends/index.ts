@@ -6,6 +6,7 @@ export { PersonRow } from './components/PersonRow';
 export { createFriendEngine } from './engine/friendEngine';
 export { RELATIONS_KEY, useCircle, useRelation } from './hooks/useCircle';
 export { useFriendActions } from './hooks/useFriendActions';
+export { useFriendRequestRow } from './hooks/useFriendRequestRow';
 export { useNameOf } from './hooks/useNameOf';
 export { usePublicProfile } from './hooks/usePeople';
 export { friendsEn } from './locales/en';

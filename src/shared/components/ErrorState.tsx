@@ -20,6 +20,7 @@ export function ErrorState({ error, onRetry }: Props): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
       <EmptyState
+        isFailure
         icon={isOffline ? 'cloud-off' : 'error-outline'}
         title={isOffline ? errorText(error) : t('common.failed')}
         hint={isOffline ? t('common.offlineHint') : errorText(error)}

@@ -21,6 +21,23 @@ export const colors = {
 
 export type Color = keyof typeof colors;
 
+/** From the top left to the bottom right. Secondary text keeps a contrast of 4.5 on every end. */
+export const gradients = {
+  dusk: [colors['hero-start'], colors['hero-end']],
+  dawn: ['#3d3a78', '#7c3a2c'],
+  day: ['#1f4a80', '#66461f'],
+  night: ['#111738', '#2a2760'],
+  cloud: ['#323c52', '#4b4a5c'],
+  rain: ['#16323f', '#24496b'],
+  storm: ['#1c1c2e', '#433764'],
+  money: ['#174a47', '#332f5e'],
+  rose: ['#7a2447', '#4d1f3a'],
+  lamp: ['#6b3d12', '#43202a'],
+  chai: ['#5e3a22', '#33213b'],
+} as const;
+
+export type Gradient = keyof typeof gradients;
+
 /** Each weight is a family of its own, named after its file in `assets/fonts`. */
 export const fonts = {
   body: 'Inter-Regular',

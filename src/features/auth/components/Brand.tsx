@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Defs, Path, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
+import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
+import { ChaiGlass } from '@shared/components/ChaiGlass';
 import { Text } from '@shared/components/Text';
 import { colors } from '@shared/theme/tokens';
 
@@ -35,30 +36,5 @@ export function BrandPitch(): ReactNode {
       </Text>
       <Text color="secondary">{t('auth.pitch')}</Text>
     </View>
-  );
-}
-
-/** Tapri's mark: a glass of chai that is also a speech bubble. */
-function ChaiGlass(): ReactNode {
-  return (
-    <Svg width={88} height={96} viewBox="0 0 88 96">
-      <Path
-        d="M36 6c5 6-5 10 0 17M52 6c5 6-5 10 0 17"
-        fill="none"
-        stroke={colors.pink}
-        strokeWidth={4}
-        strokeLinecap="round"
-      />
-      <Path
-        d="M21 32h46l-6 42H39L25 84l2-12z"
-        fill={colors.accent}
-        stroke={colors.accent}
-        strokeWidth={4}
-        strokeLinejoin="round"
-      />
-      {[34, 44, 54].map(x => (
-        <Circle key={x} cx={x} cy={52} r={3.4} fill={colors['on-accent']} />
-      ))}
-    </Svg>
   );
 }

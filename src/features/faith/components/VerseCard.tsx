@@ -16,7 +16,7 @@ export function VerseCard({ verse }: { verse: Verse }): ReactNode {
   const reference = t('faith.reference', { reference: verse.reference });
 
   return (
-    <HeroCard>
+    <HeroCard gradient="lamp">
       <Text role="heading" variant="overline" color="secondary">
         {t('faith.verse')}
       </Text>

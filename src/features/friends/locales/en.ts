@@ -55,4 +55,11 @@ export const friendsEn = {
     empty: 'None of your contacts are here yet',
     emptyHint: 'Try searching by handle instead.',
   },
+  today: {
+    asks_one: 'Wants to be friends',
+    asks_other: 'One of {{count}} friend requests',
+    accept: 'Accept',
+    findFriends: 'Find your friends',
+    findFriendsHint: 'By handle, or from your contacts',
+  },
 };

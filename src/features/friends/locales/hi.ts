@@ -57,4 +57,11 @@ export const friendsHi: typeof friendsEn = {
     empty: 'आपका कोई कॉन्टैक्ट अभी यहाँ नहीं है',
     emptyHint: 'हैंडल से खोजकर देखें।',
   },
+  today: {
+    asks_one: 'दोस्ती की रिक्वेस्ट भेजी है',
+    asks_other: '{{count}} फ़्रेंड रिक्वेस्ट में से एक',
+    accept: 'स्वीकारें',
+    findFriends: 'अपने दोस्त ढूँढें',
+    findFriendsHint: 'हैंडल से, या अपने कॉन्टैक्ट में',
+  },
 };

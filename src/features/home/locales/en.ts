@@ -21,4 +21,5 @@ export const homeEn = {
     Rides: 'Compare fares',
     Weather: 'The next 48 hours',
   },
+  today: 'Today',
 };

@@ -23,4 +23,5 @@ export const homeHi: typeof homeEn = {
     Rides: 'किराए की तुलना',
     Weather: 'अगले 48 घंटे',
   },
+  today: 'आज',
 };

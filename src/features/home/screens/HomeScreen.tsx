@@ -19,7 +19,8 @@ import { firstNameOf } from '@shared/utils/names';
 import { TileGrid } from '../components/TileGrid';
 import { useTiles } from '../hooks/useTiles';
 
-export function HomeScreen(): ReactNode {
+/** `children` is Today, which `core` puts together from the other features. */
+export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dates = useDates();
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactNode {
       <ScrollBody>
         <NotificationOffers />
         <WeatherCard />
+        {children}
         <QueryView query={query} skeleton="cards">
           {tiles => <TileGrid tiles={tiles} />}
         </QueryView>

@@ -22,7 +22,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
       <Header title={t('settings.about.title')} />
 
       <ScrollBody>
-        <HeroCard>
+        <HeroCard gradient="chai">
           <Text variant="display">{t('settings.about.appName')}</Text>
           <Text variant="detail">{t('settings.about.version', { version: info.appVersion })}</Text>
         </HeroCard>

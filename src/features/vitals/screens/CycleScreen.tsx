@@ -36,7 +36,7 @@ export function CycleScreen({ navigation }: ScreenProps<'Cycle'>): ReactNode {
         <QueryView query={query} skeleton="cards">
           {({ cycleLogs }) => (
             <>
-              <HeroCard>
+              <HeroCard gradient="rose">
                 <Prediction logs={cycleLogs} today={today} />
               </HeroCard>
               <CycleCalendar logs={cycleLogs} today={today} />
