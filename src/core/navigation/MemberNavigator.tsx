@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { SharedFilesScreen } from '@features/attachments';
 import { CallFrame, CallScreen, NewCallScreen } from '@features/calls';
 import { ArchivedScreen, NewChatScreen, StarredScreen } from '@features/chat-list';
 import { ClipScreen } from '@features/clips';
-import {
-  ConversationScreen,
-  NewCardScreen,
-  SendFilesScreen,
-  SharedFilesScreen,
-} from '@features/conversation';
+import { ConversationScreen, NewCardScreen, SendFilesScreen } from '@features/conversation';
 import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen } from '@features/friends';
 import { AddMembersScreen, GroupInfoScreen, NewGroupScreen, ReadByScreen } from '@features/groups';

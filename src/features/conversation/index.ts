@@ -3,4 +3,3 @@ export { conversationHi } from './locales/hi';
 export { ConversationScreen } from './screens/ConversationScreen';
 export { NewCardScreen } from './screens/NewCardScreen';
 export { SendFilesScreen } from './screens/SendFilesScreen';
-export { SharedFilesScreen } from './screens/SharedFilesScreen';

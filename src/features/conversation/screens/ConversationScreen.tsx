@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { VoicePlayback } from '@features/attachments';
 import { ChatScreenFrame } from '@features/messages';
 import type { Routes, ScreenProps } from '@shared/navigation/routes';
 
 import { ConversationBody } from '../components/conversation/ConversationBody';
 import { ConversationFooter } from '../components/conversation/ConversationFooter';
 import { ConversationHeader } from '../components/conversation/ConversationHeader';
-import { VoicePlayback } from '../components/voice/VoicePlayback';
 import { ConversationContext, useConversation } from '../hooks/conversation/useConversation';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {

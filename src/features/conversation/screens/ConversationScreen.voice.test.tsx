@@ -1,12 +1,12 @@
 import { WAVEFORM_BARS } from '@tapri/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { WAVEFORM_WIDTH } from '@features/attachments';
 import { anAttachment, BILAL, ME } from '@test/builders';
 import { hold, openGroup } from '@test/chats';
 import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 
-import { WAVEFORM_WIDTH } from '../components/voice/Waveform';
 import { ConversationScreen } from './ConversationScreen';
 
 function aVoiceNote() {

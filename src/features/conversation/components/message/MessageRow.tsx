@@ -1,6 +1,7 @@
 import type { Message } from '@tapri/contract';
 import { memo, type ReactNode } from 'react';
 
+import { isPicture, MessageFile } from '@features/attachments';
 import {
   isShowable,
   SummaryLine,
@@ -15,7 +16,6 @@ import { useSession } from '@shared/session/useSession';
 
 import { useConversationControls } from '../../hooks/conversation/useConversation';
 import { useMessageMenu } from '../../hooks/message/useMessageMenu';
-import { isPicture, MessageFile } from '../files/MessageFile';
 import { Bubble } from './Bubble';
 import { ForwardedLabel } from './ForwardedLabel';
 import { MessageCard } from './MessageCard';

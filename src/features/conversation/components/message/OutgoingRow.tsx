@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isPicture, MessageFile, PictureFrame, UnsentFile } from '@features/attachments';
 import { LocalPreview } from '@features/media';
 import type { OutgoingMessage } from '@features/messages';
 import { SharedPost } from '@features/posts';
@@ -14,9 +15,6 @@ import { useUploadedShare } from '@shared/outbox/useOutbox';
 import { useSession } from '@shared/session/useSession';
 
 import { useOutgoingMenu } from '../../hooks/message/useOutgoingMenu';
-import { isPicture, MessageFile } from '../files/MessageFile';
-import { PictureFrame } from '../files/PictureFrame';
-import { UnsentFile } from '../files/UnsentFile';
 import { Bubble } from './Bubble';
 import { ForwardedLabel } from './ForwardedLabel';
 import { MessageCard } from './MessageCard';
