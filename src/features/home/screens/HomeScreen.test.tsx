@@ -60,3 +60,15 @@ test('a new tile with an https address opens as a mini-app', async () => {
 
   expect(navigations).toMatchObject([{ name: 'MiniApp', params: { url: 'https://news.example' } }]);
 });
+
+test('the weather card shows with its tile', async () => {
+  await showHome([{ ...INVESTING, id: 'weather', title: 'Weather', route: 'Weather' }]);
+
+  expect(screen.getByText(/Choose a city/)).toBeVisible();
+});
+
+test('the weather card goes when its tile is switched off', async () => {
+  await showHome([INVESTING]);
+
+  expect(screen.queryByText(/Choose a city/)).toBeNull();
+});

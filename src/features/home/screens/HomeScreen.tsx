@@ -27,6 +27,7 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
   const profile = useOwnProfile();
   const query = useTiles();
   const today = useToday();
+  const hasWeather = query.data?.some(tile => tile.route === 'Weather');
 
   return (
     <Screen>
@@ -45,7 +46,7 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
 
       <ScrollBody>
         <NotificationOffers />
-        <WeatherCard />
+        {hasWeather && <WeatherCard />}
         {children}
         <QueryView query={query} skeleton="cards">
           {tiles => <TileGrid tiles={tiles} />}
