@@ -1,36 +1,38 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type EventDetail,
 } from '@notifee/react-native';
 import * as z from 'zod';
 
-import { NOTICE_KINDS, type Notifications } from '@shared/device/notifications';
+import { NOTICE_KINDS, type NoticeKind, type Notifications } from '@shared/device/notifications';
 
 import { notificationIdOf, toNotification } from './notificationLayout';
 
 const SYSTEM_RINGTONE = 'content://settings/system/ringtone';
 
-const subjectSchema = z.object({ kind: z.enum(NOTICE_KINDS), id: z.string() });
+const KINDS = Object.keys(NOTICE_KINDS) as NoticeKind[];
+
+const subjectSchema = z.object({ kind: z.enum(KINDS), id: z.string() });
 const actionSchema = z.enum(['open', 'accept', 'decline']).catch('open');
 
 const { HIGH, DEFAULT, LOW } = AndroidImportance;
 
+const CHANNELS = {
+  ring: { importance: HIGH, sound: SYSTEM_RINGTONE, vibrationPattern: [1000, 1000] },
+  banner: { importance: HIGH, sound: 'default' },
+  sound: { importance: DEFAULT, sound: 'default' },
+  silent: { importance: DEFAULT },
+};
+
 export const notifications: Notifications = {
   createChannels: names =>
     notifee.createChannels([
-      { id: 'chat', name: names.chat, importance: HIGH, sound: 'default' },
-      {
-        id: 'ring',
-        name: names.ring,
-        importance: HIGH,
-        sound: SYSTEM_RINGTONE,
-        vibrationPattern: [1000, 1000],
-      },
-      { id: 'missed_call', name: names.missed_call, importance: DEFAULT },
-      { id: 'friend_request', name: names.friend_request, importance: DEFAULT, sound: 'default' },
+      ...KINDS.map(id => ({ id, name: names[id], ...CHANNELS[NOTICE_KINDS[id]] })),
       { id: 'service', name: names.service, importance: LOW, badge: false },
     ]),
 
@@ -68,6 +70,22 @@ export const notifications: Notifications = {
   },
 
   dismiss: subject => notifee.cancelNotification(notificationIdOf(subject)),
+
+  async schedule(key, notice, at) {
+    await notifee.createTriggerNotification(
+      { ...toNotification(notice), id: key },
+      // An exact alarm needs a permission that is meant for alarm clocks and calendars.
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: at,
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  },
+
+  listScheduled: () => notifee.getTriggerNotificationIds(),
+  unschedule: key => notifee.cancelTriggerNotification(key),
+  clear: () => notifee.cancelAllNotifications(),
 
   onPress(handler) {
     async function report({ notification, pressAction }: EventDetail): Promise<void> {

@@ -2,6 +2,7 @@
 export function notificationStandIns() {
   const pushHandlers = new Set();
   const shade = new Map();
+  const scheduled = new Map();
   const launchPresses = [];
   let onPress = async press => void launchPresses.push(press);
 
@@ -19,6 +20,7 @@ export function notificationStandIns() {
 
   const notifications = {
     shown: () => [...shade.values()],
+    scheduled: () => [...scheduled.values()],
     press: (kind, id, action = 'open') => onPress({ kind, id, action }),
 
     createChannels: async () => {},
@@ -27,6 +29,10 @@ export function notificationStandIns() {
     show: async notice => void shade.set(notice.kind + notice.id, notice),
     listShown: async () => notifications.shown(),
     dismiss: async ({ kind, id }) => void shade.delete(kind + id),
+    schedule: async (key, notice, at) => void scheduled.set(key, { ...notice, at }),
+    listScheduled: async () => [...scheduled.keys()],
+    unschedule: async key => void scheduled.delete(key),
+    clear: async () => [shade, scheduled].forEach(notices => notices.clear()),
     onPress(handler) {
       onPress = handler;
       launchPresses.splice(0).forEach(handler);

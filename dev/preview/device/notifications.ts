@@ -2,6 +2,7 @@ import type { Notice, NoticePress, Notifications } from '@shared/device/notifica
 
 /** A notification shade that opens over the phone, in the page's `#shade` popover. */
 export function createShade(): Notifications {
+  const scheduled = new Map<string, { notice: Notice; at: number }>();
   let notices: Notice[] = [];
   let handler: ((press: NoticePress) => Promise<void>) | undefined;
 
@@ -40,8 +41,21 @@ export function createShade(): Notifications {
       await shade.dismiss(notice);
       draw([notice, ...notices]);
     },
+    schedule: async (key, notice, at) => void scheduled.set(key, { notice, at }),
+    listScheduled: async () => [...scheduled.keys()],
+    unschedule: async key => void scheduled.delete(key),
+    async clear() {
+      scheduled.clear();
+      draw([]);
+    },
     onPress: next => void (handler = next),
   };
+
+  setInterval(() => {
+    for (const [key, { notice, at }] of scheduled) {
+      if (at <= Date.now() && scheduled.delete(key)) void shade.show(notice);
+    }
+  }, 1000);
 
   return shade;
 }

@@ -7,10 +7,17 @@ export interface Push {
   unregister(): void;
 }
 
-/** On Android, each kind has a channel of its own. */
-export const NOTICE_KINDS = ['chat', 'ring', 'missed_call', 'friend_request'] as const;
+/** Each kind of notification, and how it gets attention. On Android each has its own channel. */
+export const NOTICE_KINDS = {
+  chat: 'banner',
+  ring: 'ring',
+  missed_call: 'silent',
+  friend_request: 'sound',
+  plan_reminder: 'banner',
+  vitals_reminder: 'sound',
+} as const;
 
-export type NoticeKind = (typeof NOTICE_KINDS)[number];
+export type NoticeKind = keyof typeof NOTICE_KINDS;
 
 /** What a notification is about: a chat, a call or a person. A subject has one at most. */
 export interface NoticeSubject {
@@ -39,6 +46,13 @@ export interface Notifications {
   show(notice: Notice): Promise<void>;
   listShown(): Promise<NoticeSubject[]>;
   dismiss(subject: NoticeSubject): Promise<void>;
+  /** Shows a notice at a time, also with the app closed. It replaces any under the same key. */
+  schedule(key: string, notice: Notice, at: number): Promise<void>;
+  /** The keys of those that are still to come. */
+  listScheduled(): Promise<string[]>;
+  unschedule(key: string): Promise<void>;
+  /** Removes all that are showing or scheduled. */
+  clear(): Promise<void>;
   /** Set once, at launch. It also gets the press that started the app. */
   onPress(handler: (press: NoticePress) => Promise<void>): void;
 }

@@ -80,9 +80,9 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
     return notifications.dismiss({ kind: 'ring', id });
   }
 
-  async function dismissAll(kind?: NoticeKind): Promise<void> {
+  async function dismissAll(kind: NoticeKind): Promise<void> {
     for (const subject of await notifications.listShown()) {
-      if (!kind || subject.kind === kind) await notifications.dismiss(subject);
+      if (subject.kind === kind) await notifications.dismiss(subject);
     }
   }
 
@@ -115,7 +115,7 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
       rings.clear();
       chats.clear();
       announced.clear();
-      return dismissAll();
+      return notifications.clear();
     },
   };
 }

@@ -1,14 +1,13 @@
-import type { Route } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { CommonActions, type Route } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useCallEngine, useCallState, useRing } from '@features/calls';
-import type { NoticeSubject } from '@shared/device/notifications';
 import { useIsInFront } from '@shared/device/useDevice';
 import { useAppNavigation, type Routes } from '@shared/navigation/routes';
 import { useCurrentRoute } from '@shared/navigation/useCurrentRoute';
 
+import { SCREENS } from '../engine/screens';
 import { useNotifier } from './useNotifier';
 
 /** Tells the notifier which chat is being read. */
@@ -51,21 +50,11 @@ export function useFollowPresses(): void {
       calls.enter(ring);
     }
 
-    openScreenOf(press, navigation);
+    const screen = SCREENS[press.kind]?.(press.id);
+    if (screen)
+      navigation.dispatch(CommonActions.navigate(screen.name, screen.params, { pop: true }));
     store.setState({ press: null });
   }, [store, navigation, calls, ring, isInFront, press]);
-}
-
-/** The ringer opens by itself. */
-function openScreenOf(
-  { kind, id }: NoticeSubject,
-  navigation: NativeStackNavigationProp<Routes>,
-): void {
-  const options = { pop: true };
-
-  if (kind === 'chat') navigation.navigate('Conversation', { conversationId: id }, options);
-  if (kind === 'missed_call') navigation.navigate('Tabs', { screen: 'Calls' }, options);
-  if (kind === 'friend_request') navigation.navigate('Friends', { list: 'received' }, options);
 }
 
 function chatIdOf(route: Route<string> | undefined): string | null {

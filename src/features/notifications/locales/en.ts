@@ -44,6 +44,8 @@ export const notificationsEn = {
     ring: 'Incoming calls',
     missed_call: 'Missed calls',
     friend_request: 'Friend requests',
+    plan_reminder: 'Plan reminders',
+    vitals_reminder: 'Daily reminders',
     service: 'Running in the background',
   },
 };

@@ -40,6 +40,8 @@ export const notificationsHi: typeof notificationsEn = {
     ring: 'इनकमिंग कॉल',
     missed_call: 'मिस्ड कॉल',
     friend_request: 'फ़्रेंड रिक्वेस्ट',
+    plan_reminder: 'प्लान के रिमाइंडर',
+    vitals_reminder: 'रोज़ के रिमाइंडर',
     service: 'बैकग्राउंड में चालू',
   },
 };

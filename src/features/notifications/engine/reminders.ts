@@ -1,0 +1,40 @@
+import { difference } from 'es-toolkit';
+
+import type { Notice, NoticeKind } from '@shared/device/notifications';
+import type { Engine, Session } from '@shared/session/session';
+import { createTurns } from '@shared/utils/turns';
+
+export interface Reminder extends Pick<Notice, 'id' | 'title' | 'body'> {
+  /** Tells it from the others of its kind. `id` is what a press opens. */
+  key: string;
+  /** In milliseconds, by the phone's clock. */
+  at: number;
+}
+
+/** Notifications that the phone shows by itself, with no server and with the app closed. */
+interface Reminders extends Engine {
+  /** Makes these the only reminders of their kind. Those whose time has passed are left out. */
+  set(kind: NoticeKind, reminders: Reminder[]): void;
+}
+
+export function createReminders({ device: { notifications }, scope, log }: Session): Reminders {
+  const inTurn = createTurns();
+
+  async function replace(kind: NoticeKind, reminders: Reminder[]): Promise<void> {
+    const prefix = `${kind}:`;
+    const before = (await notifications.listScheduled()).filter(key => key.startsWith(prefix));
+    const coming = reminders.filter(({ at }) => at > Date.now());
+    const keys = coming.map(({ key }) => prefix + key);
+
+    for (const key of difference(before, keys)) await notifications.unschedule(key);
+    for (const { key, at, ...notice } of coming) {
+      if (!scope.isClosed()) await notifications.schedule(prefix + key, { ...notice, kind }, at);
+    }
+  }
+
+  return {
+    set(kind, reminders) {
+      inTurn(() => replace(kind, reminders)).catch(log.failureOf('setting reminders'));
+    },
+  };
+}
