@@ -1,7 +1,8 @@
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 
-import type { Database, Queries } from './db/database';
-import type { BuildOnce } from './db/preparingDrizzle';
+import type { GetPrepared, Queries } from './db/database';
+import type { JournalEntry } from './modules/journal/entries';
+import { addEntry, saveEntries, type Stores } from './modules/journal/journal.service';
 import type { Realtime } from './socket/realtime';
 
 /** The member on whose behalf a service works, for the length of one transaction. */
@@ -10,9 +11,11 @@ export interface Actor {
   /** Sees and changes only what the access rules allow this member. */
   db: Queries;
   /** Its queries run in the same transaction as `db`'s. */
-  buildOnce: BuildOnce;
+  prepared: GetPrepared;
   /** Sends an event to members' devices once the transaction has committed. */
   emit: Realtime['emit'];
+  /** Notes in the journal something that a restore must not undo. */
+  record: (...entry: JournalEntry) => Promise<void>;
 }
 
 export type AsMember = <Result>(
@@ -20,18 +23,22 @@ export type AsMember = <Result>(
   config?: PgTransactionConfig,
 ) => Promise<Result>;
 
-export function actAs(id: string, database: Database, realtime: Pick<Realtime, 'emit'>): AsMember {
+export function actAs(id: string, stores: Stores, realtime: Pick<Realtime, 'emit'>): AsMember {
   return async (work, config) => {
     const events: Parameters<Realtime['emit']>[] = [];
-    const emit: Realtime['emit'] = (...event) => events.push(event);
+    const entryIds: string[] = [];
 
-    const result = await database.asMember(
+    const toActor = (db: Queries, prepared: GetPrepared): Actor => ({
       id,
-      (db, buildOnce) => work({ id, db, buildOnce, emit }),
-      config,
-    );
+      db,
+      prepared,
+      emit: (...event) => events.push(event),
+      record: async (...entry) => void entryIds.push(await addEntry(db, entry)),
+    });
+    const result = await stores.database.asMember(id, (...lent) => work(toActor(...lent)), config);
 
     for (const event of events) realtime.emit(...event);
+    await saveEntries(stores, entryIds);
     return result;
   };
 }

@@ -8,6 +8,7 @@ import {
 import { ZodError } from 'zod';
 
 import { describeError, type Logger } from './config/logger';
+import { isPastDeadline } from './db/failures';
 
 const MAX_REPORTED_ISSUES = 10;
 
@@ -27,6 +28,11 @@ export function toFailure(error: unknown, logger: Logger): Failure {
 
   if (error instanceof Refusal) {
     return { error: { code: error.code, message: error.message, fields: error.fields } };
+  }
+
+  if (isPastDeadline(error)) {
+    logger.warn('database deadline passed', describeError(error));
+    return toFailure(new Refusal('rate_limited'), logger);
   }
 
   logger.error('unexpected error', describeError(error));

@@ -2,9 +2,11 @@ import PgBoss from 'pg-boss';
 
 import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
-import { withSetupLock } from './db/setupLock';
+import { withSetupLock } from './db/locks';
 import { purgeAbandonedSignIns } from './modules/auth/auth.jobs';
 import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
+import { purgeOldJournal } from './modules/journal/journal.jobs';
+import { saveUnsaved } from './modules/journal/journal.service';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
 import { purgeOldUpdates, purgeOldWithdrawals } from './modules/posts/posts.jobs';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
@@ -16,6 +18,8 @@ interface Job {
 }
 
 const JOBS: Record<string, Job> = {
+  'save-journal': { cron: '* * * * *', run: saveUnsaved },
+  'purge-old-journal': { cron: '45 22 * * *', run: purgeOldJournal },
   'purge-deleted-accounts': { cron: '* * * * *', run: purgeDeletedAccounts },
   'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
   'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },

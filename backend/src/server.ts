@@ -10,6 +10,7 @@ import { createApp } from './app';
 import type { Context, ServerOptions } from './context';
 import { prepareAuthenticate } from './modules/auth/sessions.service';
 import { watchCallDeadlines } from './modules/calls/deadlines.service';
+import { replayJournal } from './modules/journal/replay.service';
 import { fillInWords } from './modules/messages/words.service';
 import { withPushes } from './modules/notifications/notifications.socket';
 import { acceptMembers } from './socket/gateway';
@@ -61,6 +62,7 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     http,
     io,
     async listen(port, host) {
+      await replayJournal(options);
       await fillInWords(options.database.asOwner);
       await once(http.listen(port, host, WAITING_CONNECTIONS), 'listening');
       return (http.address() as AddressInfo).port;

@@ -90,14 +90,15 @@ export async function loadSamplePosts(server: ServerOptions, people: SamplePeopl
 }
 
 async function loadPost(
-  { database, mediaStore }: ServerOptions,
+  server: ServerOptions,
   people: SamplePeople,
   sample: SamplePost,
 ): Promise<void> {
+  const { database, mediaStore } = server;
   const { kind, text, fans = [], comments = [], reports = [] } = sample;
 
   function as<Result>(handle: SampleHandle, work: (me: Actor) => Promise<Result>): Promise<Result> {
-    return actAs(people[handle], database, { emit: noop })(work);
+    return actAs(people[handle], server, { emit: noop })(work);
   }
 
   const { id } = await as(sample.by, async me =>

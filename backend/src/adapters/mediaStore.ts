@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { link, mkdir, open, rm } from 'node:fs/promises';
+import { link, mkdir, open, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -19,11 +19,14 @@ export interface MediaStore {
   copy(from: string, to: string): Promise<void>;
   /** Does nothing when there is no such key. */
   remove(key: string): Promise<void>;
+  /** The keys in a folder, such as `journal/`, that sort after the given key. */
+  list(folder: string, after?: string): Promise<string[]>;
 }
 
 export function createFolderStore(folder: string): MediaStore {
-  // Keys are random, so their first two characters spread files evenly over subfolders.
-  const pathOf = (key: string): string => path.join(folder, key.slice(0, 2), key);
+  // A key that names no folder is random, so its first two characters spread files evenly.
+  const pathOf = (key: string): string =>
+    path.join(folder, key.includes('/') ? '' : key.slice(0, 2), key);
   const makeFolderFor = (key: string): Promise<unknown> =>
     mkdir(path.dirname(pathOf(key)), { recursive: true, mode: 0o700 });
 
@@ -50,5 +53,12 @@ export function createFolderStore(folder: string): MediaStore {
     },
 
     remove: key => rm(pathOf(key), { force: true }),
+
+    async list(prefix, after = '') {
+      await mkdir(pathOf(prefix), { recursive: true, mode: 0o700 });
+      const names = await readdir(pathOf(prefix));
+
+      return names.map(name => prefix + name).filter(key => key > after);
+    },
   };
 }

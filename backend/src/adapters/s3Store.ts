@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-import { NoSuchKey, S3 } from '@aws-sdk/client-s3';
+import { NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 
 import type { S3Settings } from '../config/settings';
@@ -52,6 +52,14 @@ export function createS3Store(settings: S3Settings): MediaStore {
 
     async remove(Key) {
       await client.deleteObject({ Bucket, Key });
+    },
+
+    async list(Prefix, StartAfter) {
+      const keys: string[] = [];
+
+      for await (const page of paginateListObjectsV2({ client }, { Bucket, Prefix, StartAfter }))
+        keys.push(...(page.Contents ?? []).flatMap(object => object.Key ?? []));
+      return keys;
     },
   };
 }

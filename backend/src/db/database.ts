@@ -1,21 +1,37 @@
 import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import type {
+  PgDatabase,
+  PgPreparedQuery,
+  PgTransactionConfig,
+  PreparedQueryConfig,
+} from 'drizzle-orm/pg-core';
+import { memoize } from 'es-toolkit';
+import type { PoolClient } from 'pg';
 
-import { describeError, type Logger } from '../config/logger';
+import { IN_FLIGHT } from '../config/inFlight';
+import type { Logger } from '../config/logger';
 import { MIGRATIONS_FOLDER } from '../folders';
-import { lendConnections } from './lendConnections';
+import { createTurns } from '../turns';
 import { memberRole } from './policies';
-import { preparingDrizzle, type BuildOnce } from './preparingDrizzle';
-import { withSetupLock } from './setupLock';
-
-const CONNECT_TIMEOUT_MS = 10_000;
-// A connection's prepared statements go with it, so a quiet spell should not close it.
-const IDLE_TIMEOUT_MS = 5 * 60_000;
+import { createPool, GENERAL_POOL, HOT_POOL, STATEMENT_DEADLINE_MS } from './pools';
+import { withSetupLock } from './locks';
 
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
+
+export type Prepared<Row> = PgPreparedQuery<PreparedQueryConfig & { execute: Row[] }>;
+
+/**
+ * Gives a busy query, built once for each connection. `build` is a module's own function, and
+ * ends in Drizzle's `prepare` with a name that no other query has.
+ */
+export type GetPrepared = <Query>(build: (db: Queries) => Query) => Query;
+
+interface Connection {
+  db: Queries;
+  prepared: GetPrepared;
+}
 
 /** For several reads that must all see the same moment. */
 export const ONE_SNAPSHOT: PgTransactionConfig = {
@@ -26,61 +42,74 @@ export const ONE_SNAPSHOT: PgTransactionConfig = {
 export interface Database {
   /** Bypasses every access rule. For sign-in, jobs and operator commands. */
   asOwner: Queries;
+  /** The same, on the connections that are kept for `hotPath.ts` and for finding sessions. */
+  hot: Queries;
+  /** For the owner's transactions. On a pool, Drizzle loses a connection whose `begin` fails. */
+  withConnection<Result>(work: (asOwner: Queries) => Promise<Result>): Promise<Result>;
   /** Runs `work` in one transaction in which the access rules bind the given member. */
   asMember<Result>(
     memberId: string,
-    work: (db: Queries, buildOnce: BuildOnce) => Promise<Result>,
+    work: (db: Queries, prepared: GetPrepared) => Promise<Result>,
     config?: PgTransactionConfig,
   ): Promise<Result>;
-  close(): Promise<void>;
+  close(): Promise<unknown>;
 }
 
 /** Connects, brings the schema up to date, and checks that the access rules are in force. */
 export async function openDatabase(url: string, logger: Logger): Promise<Database> {
-  const pool = createPool(url, logger);
-  const lendToOwner = lendConnections(pool, connection => drizzle(connection));
-  const lendToMember = lendConnections(pool, preparingDrizzle);
+  const pool = createPool(url, logger, GENERAL_POOL);
+  const hotPool = createPool(url, logger, HOT_POOL);
+  const connections = new WeakMap<PoolClient, Connection>();
+  const turns = createTurns(IN_FLIGHT.transactions);
 
-  const owner: Queries = drizzle(pool);
-  owner.transaction = (work, config) => lendToOwner(db => db.transaction(work, config));
+  async function borrow<Result>(work: (lent: Connection) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect();
+    const connection = connections.get(client) ?? toConnection(client);
+    connections.set(client, connection);
+
+    return work(connection).finally(() => client.release());
+  }
 
   const database: Database = {
-    asOwner: owner,
+    asOwner: drizzle(pool),
+    hot: drizzle(hotPool),
+    withConnection: work => borrow(({ db }) => work(db)),
     asMember: (memberId, work, config) =>
-      lendToMember(({ db, buildOnce }) =>
-        db.transaction(async transaction => {
-          await transaction.execute(sql`
-            select set_config('role', ${memberRole.name}, true),
-                   set_config('tapri.member_id', ${memberId}, true)`);
-          return work(transaction, buildOnce);
-        }, config),
+      turns.take(memberId, () =>
+        borrow(({ db, prepared }) =>
+          db.transaction(async transaction => {
+            await prepared(becomeMember).execute({ memberId });
+            return work(transaction, prepared);
+          }, config),
+        ),
       ),
-    close: () => pool.end(),
+    close: () => Promise.all([pool.end(), hotPool.end()]),
   };
 
-  await withSetupLock(url, () => migrate(owner, { migrationsFolder: MIGRATIONS_FOLDER }));
+  await withSetupLock(url, client =>
+    migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER }),
+  );
   await database.asMember('', assertRowSecurity);
 
   return database;
 }
 
-function createPool(url: string, logger: Logger): Pool {
-  const pool = new Pool({
-    connectionString: url,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idleTimeoutMillis: IDLE_TIMEOUT_MS,
-    // Policies inflate a plan's estimated cost until compiling it takes longer than running it.
-    options: '-c jit=off',
-  });
+function toConnection(client: PoolClient): Connection {
+  const db = drizzle(client);
+  const prepare: GetPrepared = build => build(db);
 
-  // Without a listener, a connection that breaks ends the process. The client reports every
-  // break, and the pool repeats those of its idle clients.
-  pool.on('connect', client => {
-    client.on('error', error => logger.warn('database connection lost', describeError(error)));
-  });
-  pool.on('error', () => undefined);
+  return { db, prepared: memoize(prepare) };
+}
 
-  return pool;
+/** Each setting lasts until the transaction ends. */
+function becomeMember(db: Queries): Prepared<unknown> {
+  return db
+    .select({
+      role: sql`set_config('role', ${memberRole.name}, true)`,
+      deadline: sql`set_config('statement_timeout', ${STATEMENT_DEADLINE_MS}, true)`,
+    })
+    .from(sql`set_config('tapri.member_id', ${sql.placeholder('memberId')}, true)`)
+    .prepare('become_member');
 }
 
 async function assertRowSecurity(db: Queries): Promise<void> {

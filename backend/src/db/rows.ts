@@ -1,8 +1,8 @@
 import type { List } from '@tapri/contract';
-import { DrizzleQueryError, sql, type Column, type SQL } from 'drizzle-orm';
-import { DatabaseError } from 'pg';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 
 import { Refusal } from '../errors';
+import { databaseErrorIn } from './failures';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -31,12 +31,6 @@ export function violates(error: unknown, constraint: string): boolean {
 
 export function isStillReferenced(error: unknown): boolean {
   return databaseErrorIn(error)?.code === FOREIGN_KEY_VIOLATION;
-}
-
-function databaseErrorIn(error: unknown): DatabaseError | null {
-  return error instanceof DrizzleQueryError && error.cause instanceof DatabaseError
-    ? error.cause
-    : null;
 }
 
 /** Like `inArray`, but with one parameter however long the list is. */

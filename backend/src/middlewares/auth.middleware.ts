@@ -12,13 +12,13 @@ declare module 'express-serve-static-core' {
   }
 }
 
-export function requireSession({ authenticate, database, realtime }: Context): RequestHandler {
+export function requireSession(context: Context): RequestHandler {
   return async (request, response, next) => {
     const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-    const session = await authenticate(token);
+    const session = await context.authenticate(token);
 
     request.session = session;
-    request.asMember = actAs(session.account_id, database, realtime);
+    request.asMember = actAs(session.account_id, context, context.realtime);
 
     // The phone's HTTP cache would otherwise keep a member's data after they sign out.
     response.set('Cache-Control', 'no-store');

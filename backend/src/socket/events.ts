@@ -40,7 +40,7 @@ export function serveEvents(
   const sender = {
     id: memberId,
     sessionId,
-    asMember: actAs(memberId, context.database, context.realtime),
+    asMember: actAs(memberId, context, context.realtime),
   };
   const turn = new Mutex();
 

@@ -18,7 +18,10 @@ export async function backUp() {
     await loading;
 
     await server.stop();
-    const restored = await startDevServer(scratch.url, { port: Number(new URL(server.url).port) });
+    const restored = await startDevServer(scratch.url, {
+      mediaStore: server.mediaStore,
+      port: Number(new URL(server.url).port),
+    });
     Object.assign(server, restored, { stop: () => restored.stop().finally(scratch.drop) });
   };
 }

@@ -50,6 +50,15 @@ export function testMediaStore(store: () => MediaStore) {
     await expect(store().remove(randomUUID())).resolves.toBeUndefined();
   });
 
+  test("a folder's keys are listed from a given one on", async () => {
+    const folder = `${randomUUID()}/`;
+    for (const name of ['1', '2', '3']) await store().write(folder + name, Readable.from([]));
+
+    const keys = await store().list(folder, `${folder}1`);
+
+    expect(keys.sort()).toEqual([`${folder}2`, `${folder}3`]);
+  });
+
   test('a write fails when its source does', async () => {
     async function* breakOff() {
       yield Buffer.from('half');

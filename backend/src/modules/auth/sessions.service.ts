@@ -8,6 +8,7 @@ import { inGroups } from '../../db/inGroups';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import type { Realtime } from '../../socket/realtime';
+import { record, type Stores } from '../journal/journal.service';
 import { ownProfileFields, profiles } from '../profiles/profiles.tables';
 import { accounts, sessions } from './auth.tables';
 
@@ -44,8 +45,8 @@ export async function startSession(
   return { token, profile: profile ?? null };
 }
 
-export function prepareAuthenticate({ asOwner }: Database): (token: unknown) => Promise<Session> {
-  const query = asOwner
+export function prepareAuthenticate({ hot }: Database): (token: unknown) => Promise<Session> {
+  const query = hot
     .select({
       hash: sessions.token_hash,
       session: {
@@ -75,12 +76,13 @@ export function prepareAuthenticate({ asOwner }: Database): (token: unknown) => 
 }
 
 export async function endSession(
-  { database, realtime }: { database: Database; realtime: Realtime },
+  context: Stores & { realtime: Realtime },
   id: string,
 ): Promise<void> {
-  await database.asOwner.delete(sessions).where(eq(sessions.id, id));
+  await context.database.asOwner.delete(sessions).where(eq(sessions.id, id));
 
-  realtime.disconnectSession(id);
+  context.realtime.disconnectSession(id);
+  await record(context, 'session-ended', id);
 }
 
 export function hashToken(token: string): string {

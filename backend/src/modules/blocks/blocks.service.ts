@@ -24,6 +24,7 @@ export async function blockMember(me: Actor, otherId: string): Promise<void> {
     .insert(blocks)
     .values({ blocker_id: me.id, blocked_id: otherId })
     .onConflictDoNothing();
+  await me.record('blocked', me.id, otherId);
   await dropRequestWith(me, otherId);
   await restartGroupsWith(me, otherId);
 
@@ -31,7 +32,8 @@ export async function blockMember(me: Actor, otherId: string): Promise<void> {
 }
 
 export async function unblockMember(me: Actor, otherId: string): Promise<void> {
-  await me.db.delete(blocks).where(eq(blocks.blocked_id, otherId));
+  const lifted = await me.db.delete(blocks).where(eq(blocks.blocked_id, otherId));
+  if (lifted.rowCount) await me.record('unblocked', me.id, otherId);
   await restartGroupsWith(me, otherId);
 
   me.emit([me.id], 'friendship.changed', { profile_id: otherId });

@@ -31,9 +31,9 @@ export async function purgeDeletedAccounts({ database, logger }: ServerOptions):
     .orderBy(deleted_at);
 
   for (const account of due) {
-    await purge(database.asOwner, account).catch((error: unknown) =>
-      logger.error('account purge failed', describeError(error)),
-    );
+    await database
+      .withConnection(db => purge(db, account))
+      .catch((error: unknown) => logger.error('account purge failed', describeError(error)));
   }
 }
 

@@ -26,6 +26,7 @@ export async function deleteAccount(me: Actor): Promise<string[]> {
   await endFriendships(me);
   await deleteHealthData(me);
   await blankProfile(me);
+  await me.record('account-deleted', me.id);
 
   const { rows } = await me.db.execute<{ id: string }>(sql`select close_account() as id`);
   return rows.map(session => session.id);

@@ -59,6 +59,7 @@ export async function endFriendship(me: Actor, friendshipId: string): Promise<vo
     .where(eq(id, friendshipId))
     .returning({ otherId: otherPerson })
     .then(firstOrNotFound);
+  await me.record('friendship-ended', friendshipId);
 
   announceChange(me, otherId);
 }

@@ -77,6 +77,7 @@ export async function removeMember(me: Actor, id: string, profile_id: string): P
 
   await postNotice(me, id, isLeaving ? { kind: 'left' } : { kind: 'removed', profile_id });
   await me.db.delete(members).where(isMembership(id, profile_id));
+  await me.record('group-left', profile_id, id);
 }
 
 export async function makeAdmin(me: Actor, id: string, profile_id: string): Promise<void> {

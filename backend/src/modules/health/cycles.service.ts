@@ -44,6 +44,7 @@ export async function changeCycleLog(me: Actor, id: string, period: Period): Pro
 
 export async function deleteCycleLog(me: Actor, id: string): Promise<void> {
   await me.db.delete(cycleLogs).where(eq(cycleLogs.id, id)).returning().then(firstOrNotFound);
+  await me.record('cycle-deleted', id);
 }
 
 async function lockWhileTracking(me: Actor): Promise<void> {

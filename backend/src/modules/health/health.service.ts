@@ -31,6 +31,7 @@ export async function deleteHealthData(me: Actor): Promise<string> {
 
   await me.db.delete(vitalEntries).where(eq(vitalEntries.profile_id, me.id));
   await deleteAllCycleLogs(me);
+  await me.record('health-cleared', me.id);
 
   me.emit([me.id], 'health.cleared', {});
   return health_cleared_at;
@@ -38,4 +39,5 @@ export async function deleteHealthData(me: Actor): Promise<string> {
 
 export async function deleteAllCycleLogs(me: Actor): Promise<void> {
   await me.db.delete(cycleLogs).where(eq(cycleLogs.profile_id, me.id));
+  await me.record('cycles-cleared', me.id);
 }

@@ -1,7 +1,9 @@
 import { eq, lte } from 'drizzle-orm';
 
+import type { MediaStore } from '../../adapters/mediaStore';
 import { describeError } from '../../config/logger';
 import type { ServerOptions } from '../../context';
+import { isBackupUnderWay } from '../../db/locks';
 import { NOW } from '../../db/columns';
 import type { Database, Queries } from '../../db/database';
 import { isStillReferenced } from '../../db/rows';
@@ -15,13 +17,17 @@ export async function purgeUnusedFiles(options: ServerOptions): Promise<void> {
   const due = await database.asOwner.select({ id: attachments.id }).from(attachments).where(isDue);
 
   for (const { id } of due) {
-    // The row goes for good only after the bytes have, so an interrupted purge is run again.
-    await database.asOwner
-      .transaction(async db => {
-        if (await deleteUnlessUsed(db, id)) await removeBytes(mediaStore, id);
-      })
+    await database
+      .withConnection(owner => owner.transaction(db => purgeFile(db, mediaStore, id)))
       .catch((error: unknown) => logger.error('file purge failed', describeError(error)));
   }
+}
+
+/** The row goes for good only after the bytes have, so an interrupted purge is run again. */
+async function purgeFile(db: Queries, store: MediaStore, id: string): Promise<void> {
+  if (await isBackupUnderWay(db)) return;
+
+  if (await deleteUnlessUsed(db, id)) await removeBytes(store, id);
 }
 
 /** Hands an upload that failed to the next purge. From now on it takes none of its owner's room. */

@@ -42,6 +42,7 @@ export async function deleteForEveryone(me: Actor, messageId: string): Promise<v
 
   // The `erase_message` trigger takes the content.
   await changeMessage(me, message, { deleted_for_all: true });
+  await me.record('message-deleted', messageId);
 }
 
 /** For a message that was deleted while pending, and that may have arrived all the same. */
@@ -59,6 +60,7 @@ export async function deleteForMe(me: Actor, message_id: string): Promise<void> 
     .insert(hiddenMessages)
     .values({ profile_id: me.id, message_id, conversation_id, revision })
     .onConflictDoNothing();
+  await me.record('message-deleted-for-one', me.id, message_id);
 
   me.emit([me.id], 'conversation.changed', { conversation_id, revision });
 }

@@ -25,9 +25,8 @@ import {
 import { omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
-import type { Queries } from '../../db/database';
+import type { Prepared, Queries } from '../../db/database';
 import { ME } from '../../db/policies';
-import type { Prepared } from '../../db/preparingDrizzle';
 import { firstOrNotFound, pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { blocks } from '../blocks/blocks.tables';
@@ -41,6 +40,8 @@ type MessageRow = Omit<typeof messages.$inferSelect, 'words' | 'long_words'> & {
   withheld: boolean;
   responses: MessageResponse[] | null;
 };
+
+type MessageQuery = PromiseLike<MessageRow[]> & { prepare(name: string): Prepared<MessageRow> };
 
 const NEWEST_FIRST = desc(messages.sent_at);
 
@@ -87,20 +88,19 @@ function messagesWhere(
   filter: SQL | undefined,
   limit: number | Placeholder,
   order = NEWEST_FIRST,
-): Prepared<MessageRow> {
+): MessageQuery {
   return db
     .select({ ...messageFields, withheld: isWithheld, responses: shownResponses(db) })
     .from(messages)
     .where(and(filter, isNotHidden))
     .orderBy(order)
-    .limit(limit)
-    .prepare('messages');
+    .limit(limit);
 }
 
 function withIds(db: Queries): Prepared<MessageRow> {
   const hasId = sql`${messages.id} = any(${sql.placeholder('ids')})`;
 
-  return messagesWhere(db, hasId, sql.placeholder('count'));
+  return messagesWhere(db, hasId, sql.placeholder('count')).prepare('messages_by_id');
 }
 
 const isInSpan = and(
@@ -110,11 +110,13 @@ const isInSpan = and(
 );
 
 function newestInSpan(db: Queries): Prepared<MessageRow> {
-  return messagesWhere(db, isInSpan, MESSAGE_PAGE_SIZE + 1);
+  return messagesWhere(db, isInSpan, MESSAGE_PAGE_SIZE + 1).prepare('newest_messages');
 }
 
 function oldestInSpan(db: Queries): Prepared<MessageRow> {
-  return messagesWhere(db, isInSpan, MESSAGE_PAGE_SIZE + 1, asc(messages.sent_at));
+  return messagesWhere(db, isInSpan, MESSAGE_PAGE_SIZE + 1, asc(messages.sent_at)).prepare(
+    'oldest_messages',
+  );
 }
 
 async function toMessages(me: Actor, rows: MessageRow[]): Promise<Message[]> {
@@ -143,11 +145,11 @@ export async function findMessages(
   limit: number,
   order?: SQL,
 ): Promise<Message[]> {
-  return toMessages(me, await messagesWhere(me.db, filter, limit, order).execute());
+  return toMessages(me, await messagesWhere(me.db, filter, limit, order));
 }
 
 export async function findMessagesById(me: Actor, ids: string[]): Promise<Message[]> {
-  return toMessages(me, await me.buildOnce(withIds).execute({ ids, count: ids.length }));
+  return toMessages(me, await me.prepared(withIds).execute({ ids, count: ids.length }));
 }
 
 export function getMessage(me: Actor, id: string): Promise<Message> {
@@ -188,7 +190,7 @@ export async function pageOfHistory(
   { cursor, after }: HistoryQuery,
 ): Promise<List<Message>> {
   const span = { chat: conversationId, after: after ?? '-infinity', before: cursor ?? 'infinity' };
-  const query = me.buildOnce(after ? oldestInSpan : newestInSpan);
+  const query = me.prepared(after ? oldestInSpan : newestInSpan);
   const rows = await toMessages(me, await query.execute(span));
 
   if (rows.length === 0) await assertVisible(me, conversationId);

@@ -8,6 +8,10 @@ import { fillInWords } from './words.service';
 
 type Change = (db: Queries, matches: SQL | undefined, revision: number) => Promise<unknown>;
 
+export function eraseMessage(db: Queries, id: string): Promise<void> {
+  return changeInEachChat(db, eq(messages.id, id), erase);
+}
+
 /** A caption stays. */
 export async function takeFilesOutOfMessages(db: Queries, memberId: string): Promise<void> {
   const holdsTheirFile = and(eq(messages.sender_id, memberId), isNotNull(messages.attachment_id));

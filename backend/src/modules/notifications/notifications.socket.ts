@@ -21,17 +21,14 @@ type Channel = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, List
  * Serves the push channel, and returns a `Realtime` whose events also become pushes. A recipient
  * with no channel open costs one map lookup.
  */
-export function withPushes(
-  realtime: Realtime,
-  io: Server,
-  { database, logger, cluster }: ServerOptions,
-): Realtime {
+export function withPushes(realtime: Realtime, io: Server, options: ServerOptions): Realtime {
+  const { database, logger, cluster } = options;
   const channels = io.of(PUSH_CHANNEL);
   const findDevice = prepareFindDevice(database);
 
   /** One at a time, so that a notification's removal never overtakes it. */
   function send(channel: Channel, pushes: Pushes): void {
-    const asMember = actAs(channel.data.profile_id, database, realtime);
+    const asMember = actAs(channel.data.profile_id, options, realtime);
 
     channel.data.sent = channel.data.sent
       .then(() => (Array.isArray(pushes) ? pushes : asMember(pushes)))

@@ -3,9 +3,8 @@ import { and, desc, eq, gt, notExists, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
-import type { Queries } from '../../db/database';
+import type { Prepared, Queries } from '../../db/database';
 import { ME } from '../../db/policies';
-import type { Prepared } from '../../db/preparingDrizzle';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
 import { isUnread } from '../messages/messages.service';
@@ -29,13 +28,13 @@ const { conversation_id } = members;
 
 /** What a chat's notification should show now. With nothing unread, the phone removes it. */
 export async function chatPush(me: Actor, chat: Chat): Promise<ChatPush> {
-  const rows = await me.buildOnce(unreadInChat).execute({ chat: chat.conversation_id });
+  const rows = await me.prepared(unreadInChat).execute({ chat: chat.conversation_id });
 
   return toPush(chat, rows);
 }
 
 export async function chatPushesSince(me: Actor, since: string): Promise<ChatPush[]> {
-  const rows = await me.buildOnce(unreadInActiveChats).execute({ since });
+  const rows = await me.prepared(unreadInActiveChats).execute({ since });
 
   return Object.entries(groupBy(rows, row => row.conversation_id)).map(([id, itsRows]) =>
     toPush({ conversation_id: id, has_news: true }, itsRows),
@@ -49,7 +48,7 @@ function toPush(chat: Chat, rows: UnreadRow[]): ChatPush {
 }
 
 function unreadInChat(db: Queries): Prepared<UnreadRow> {
-  return unreadIn(db, eq(conversation_id, sql.placeholder('chat')));
+  return unreadIn(db, 'unread_in_chat', eq(conversation_id, sql.placeholder('chat')));
 }
 
 function unreadInActiveChats(db: Queries): Prepared<UnreadRow> {
@@ -61,10 +60,10 @@ function unreadInActiveChats(db: Queries): Prepared<UnreadRow> {
     .orderBy(desc(conversations.active_at))
     .limit(CHATS_CAUGHT_UP);
 
-  return unreadIn(db, sql`${conversation_id} = any(array${active})`);
+  return unreadIn(db, 'unread_in_active_chats', sql`${conversation_id} = any(array${active})`);
 }
 
-function unreadIn(db: Queries, whichChats: SQL): Prepared<UnreadRow> {
+function unreadIn(db: Queries, name: string, whichChats: SQL): Prepared<UnreadRow> {
   const mute = db
     .select({ muted: chatPreferences.muted })
     .from(chatPreferences)
@@ -97,7 +96,7 @@ function unreadIn(db: Queries, whichChats: SQL): Prepared<UnreadRow> {
     .leftJoinLateral(unread, sql`true`)
     .where(and(eq(members.profile_id, ME), whichChats))
     .orderBy(sent_at)
-    .prepare('unread');
+    .prepare(name);
 }
 
 function ifPreviewsAreOn<Value>(value: SQL): SQL<Value | null> {

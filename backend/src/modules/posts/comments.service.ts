@@ -69,6 +69,7 @@ export async function deleteComment(me: Actor, id: string): Promise<void> {
     .where(eq(comments.id, id))
     .returning()
     .then(firstOrNotFound);
+  await me.record('comment-deleted', id);
   const post = await findPost(me, post_id);
 
   me.emit([post.author_id, author_id], 'post.changed', { id: post_id });

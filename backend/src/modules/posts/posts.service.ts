@@ -62,6 +62,7 @@ export async function editPost(me: Actor, id: string, text: string): Promise<Pos
 
 export async function deletePost(me: Actor, id: string): Promise<void> {
   await me.db.delete(posts).where(eq(posts.id, id)).returning().then(firstOrNotFound);
+  await me.record('post-deleted', id);
 
   me.emit(await audienceOf(me), 'post.changed', { id });
 }

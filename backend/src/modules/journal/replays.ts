@@ -1,0 +1,58 @@
+import { and, eq, not } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { asyncNoop, noop } from 'es-toolkit';
+
+import type { Actor } from '../../actor';
+import type { Database } from '../../db/database';
+import { accounts, sessions } from '../auth/auth.tables';
+import { blockMember, unblockMember } from '../blocks/blocks.service';
+import { deleteAccount } from '../deletion/deletion.service';
+import { friendships } from '../friends/friends.tables';
+import { removeMember } from '../groups/groups.service';
+import { deleteAllCycleLogs, deleteHealthData } from '../health/health.service';
+import { cycleLogs } from '../health/health.tables';
+import { deleteForMe } from '../messages/edits.service';
+import { eraseMessage } from '../messages/purge.service';
+import { posts } from '../posts/posts.tables';
+import { comments } from '../posts/responses.tables';
+import { profiles } from '../profiles/profiles.tables';
+import type { JournalKind } from './entries';
+
+/** Takes an entry's ids. It must be safe to run twice, and where they name nothing. */
+type Replay = (database: Database, ...ids: string[]) => Promise<unknown>;
+
+export const REPLAYS: Record<JournalKind, Replay> = {
+  async 'account-deleted'(database, id) {
+    await asTheMember(deleteAccount)(database, id);
+    // The backup may hold the account from before it had a profile.
+    await deleteRow(accounts.id)(database, id);
+  },
+  'session-ended': deleteRow(sessions.id),
+  blocked: asTheMember(blockMember),
+  unblocked: asTheMember(unblockMember),
+  'friendship-ended': deleteRow(friendships.id),
+  'group-left': asTheMember((me, groupId) => removeMember(me, groupId, me.id)),
+  'message-deleted': (database, id) => database.withConnection(db => eraseMessage(db, id)),
+  'message-deleted-for-one': asTheMember(deleteForMe),
+  'post-deleted': deleteRow(posts.id),
+  'comment-deleted': deleteRow(comments.id),
+  'health-cleared': asTheMember(deleteHealthData),
+  'cycles-cleared': asTheMember(deleteAllCycleLogs),
+  'cycle-deleted': deleteRow(cycleLogs.id),
+};
+
+function deleteRow(key: PgColumn): Replay {
+  return ({ asOwner }, id) => asOwner.delete(key.table).where(eq(key, id));
+}
+
+/** Calls a service as the member whom the entry names first. Nobody is connected yet to hear. */
+function asTheMember(service: (me: Actor, ...ids: string[]) => Promise<unknown>): Replay {
+  return async (database, id, ...ids) => {
+    const isMember = and(eq(profiles.id, id), not(profiles.is_deleted));
+    if ((await database.asOwner.$count(profiles, isMember)) === 0) return;
+
+    await database.asMember(id, (db, prepared) =>
+      service({ id, db, prepared, emit: noop, record: asyncNoop }, ...ids),
+    );
+  };
+}
