@@ -15,6 +15,7 @@ import { createScratchDatabase } from './databases';
 import { allowFramedMiniApps } from './framing';
 import { createInbox, inboxRouter, type Inbox } from './inbox';
 import { miniAppScriptsRouter } from './miniAppScripts';
+import { SAMPLE_OPERATOR } from './sample/operator';
 import { devSettings } from './settings';
 import { fakeWeather } from './weather';
 
@@ -55,6 +56,7 @@ export async function startDevServer(
     weatherSource: fakeWeather,
     mediaStore: createFolderStore(devSettings.MEDIA_DIR),
     rateLimits: LOOSE_RATE_LIMITS,
+    operator: SAMPLE_OPERATOR,
     codeSecret: 'a secret for development only',
     trustedProxies: 0,
     ...overrides,

@@ -21,6 +21,7 @@ async function main(): Promise<void> {
     external: Object.keys(dependencies).filter(name => name !== '@tapri/contract'),
   });
   await cp('drizzle', 'build/drizzle', { recursive: true });
+  await cp('public', 'build/public', { recursive: true });
   await buildMiniApps();
 }
 

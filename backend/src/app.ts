@@ -26,6 +26,8 @@ import { messagesRouter } from './modules/messages/messages.router';
 import { miniAppPagesRouter, miniAppsRouter } from './modules/mini-apps/mini-apps.router';
 import { moderationRouter } from './modules/moderation/moderation.router';
 import { notificationsRouter } from './modules/notifications/notifications.router';
+import { deletionPageRouter } from './modules/pages/deletion.router';
+import { pagesRouter } from './modules/pages/pages.router';
 import { placesRouter } from './modules/places/places.router';
 import { postsRouter } from './modules/posts/posts.router';
 import { responsesRouter } from './modules/posts/responses.router';
@@ -54,8 +56,10 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   // Open to anyone.
   app.use(probesRouter(context));
   app.use(authRouter(context));
+  app.use(pagesRouter(context));
+  app.use(deletionPageRouter(context));
   app.use(miniAppPagesRouter());
-  app.use(invitePageRouter());
+  app.use(invitePageRouter(context));
 
   // Open to anyone who has signed in.
   app.use(requireSession(context), limitPerMember(context.rateLimits.requestsPerMember));

@@ -7,6 +7,7 @@ import type { Sms } from './adapters/sms';
 import type { WeatherSource } from './adapters/weather';
 import type { Logger } from './config/logger';
 import type { RateLimits } from './config/rateLimits';
+import type { OperatorSettings } from './config/settings';
 import type { Database } from './db/database';
 import type { Session } from './modules/auth/sessions.service';
 import type { TurnServer } from './modules/calls/ice.service';
@@ -25,6 +26,7 @@ export interface ServerOptions {
   weatherSource: WeatherSource | null;
   mediaStore: MediaStore;
   rateLimits: RateLimits;
+  operator: OperatorSettings;
   /** The key under which sign-in codes are hashed. */
   codeSecret: string;
   /** How many proxies stand in front of the server, and so may say where a request came from. */

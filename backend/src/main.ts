@@ -9,7 +9,7 @@ import { createGatewaySms } from './adapters/sms';
 import { createOpenMeteo } from './adapters/weather';
 import { createLogger } from './config/logger';
 import { RATE_LIMITS } from './config/rateLimits';
-import { readSettings, type Settings } from './config/settings';
+import { operatorSchema, readSettings, type Settings } from './config/settings';
 import type { ServerOptions } from './context';
 import { openDatabase } from './db/database';
 import { exitWithReason } from './exit';
@@ -61,6 +61,7 @@ async function connect(settings: Settings): Promise<ServerOptions> {
     rideProviders: RIDE_PROVIDERS,
     weatherSource: OPEN_METEO_URL ? createOpenMeteo(OPEN_METEO_URL) : null,
     rateLimits: RATE_LIMITS,
+    operator: operatorSchema.parse(settings),
     codeSecret: settings.CODE_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
     minAppVersion: settings.MIN_APP_VERSION,

@@ -8,7 +8,21 @@ import { withServer } from './support/server';
 
 withServer();
 
-const OPEN_PATHS = ['/healthz', '/readyz', '/auth/request', '/auth/verify', '/invite/:id'];
+const OPEN_PATHS = [
+  '/healthz',
+  '/readyz',
+  '/auth/request',
+  '/auth/verify',
+  '/',
+  '/terms',
+  '/privacy',
+  '/safety',
+  '/help',
+  '/delete-account',
+  '/delete-account',
+  '/delete-account/confirm',
+  '/invite/:id',
+];
 
 test.each([
   ['no token', anonymous],

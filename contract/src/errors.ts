@@ -19,6 +19,12 @@ export const ERRORS = {
   code_expired: { status: 400, message: 'That code has expired. Ask for a new one.' },
   identifier_locked: { status: 429, message: 'Too many wrong codes. Try again in 10 minutes.' },
   code_not_sent: { status: 502, message: "We couldn't send your code. Try again." },
+  sms_country: {
+    status: 400,
+    message: "We can't text numbers in that country. Use email instead.",
+  },
+  sms_limit: { status: 429, message: "That's too many texts for one day. Try again tomorrow." },
+  sms_unavailable: { status: 503, message: "We can't send more texts today. Try again tomorrow." },
 
   invalid_name: { status: 400, message: 'Use 1 to 40 characters.' },
   invalid_handle: { status: 400, message: 'Use 3 to 20 letters, digits, dots or underscores.' },
@@ -27,6 +33,15 @@ export const ERRORS = {
   profile_required: { status: 403, message: 'Set up your profile first.' },
   handle_taken: { status: 409, message: 'That handle is taken.' },
   profile_exists: { status: 409, message: 'You already have a profile.' },
+  reserved_name: {
+    status: 400,
+    message: 'That could be mistaken for Tapri or its team. Pick another.',
+  },
+  birth_date_fixed: { status: 403, message: 'To correct your birth date, write to us from Help.' },
+
+  suspended: { status: 403, message: 'Your account is suspended.' },
+  already_appealed: { status: 409, message: "You've already appealed this." },
+  already_decided: { status: 409, message: 'That has already been decided.' },
 
   not_yourself: { status: 400, message: 'Pick someone other than yourself.' },
   not_friends: { status: 403, message: 'You can only do that with a friend.' },

@@ -4,6 +4,7 @@ import { CALL_ROUTES } from './calls';
 import { CHAT_ROUTES } from './chats';
 import { FILE_ROUTES } from './files';
 import { HEALTH_ROUTES } from './health';
+import { PAGE_ROUTES } from './pages';
 import { PEOPLE_ROUTES } from './people';
 import { POST_ROUTES } from './posts';
 import { PROBE_ROUTES } from './probes';
@@ -18,5 +19,6 @@ export const ROUTES_BY_TAG: Record<string, Route[]> = {
   Posts: POST_ROUTES,
   Vitals: HEALTH_ROUTES,
   Tiles: TILE_ROUTES,
+  Pages: PAGE_ROUTES,
   Probes: PROBE_ROUTES,
 };

@@ -55,8 +55,24 @@ const databaseSchema = z.object({
     .refine(isSecureDatabase, 'must have ?sslmode=verify-full, except on loopback'),
 });
 
+const storeUrlSchema = z.url({ protocol: /^https$/ });
+
+/** What the public pages say about whoever runs this server. */
+export const operatorSchema = z
+  .object({
+    OPERATOR_NAME: z.string(),
+    OPERATOR_ADDRESS: z.string(),
+    SUPPORT_EMAIL: z.email(),
+    GRIEVANCE_OFFICER: z.string(),
+    GRIEVANCE_EMAIL: z.email(),
+    PLAY_STORE_URL: storeUrlSchema,
+    APP_STORE_URL: storeUrlSchema,
+  })
+  .partial();
+
 const serverSchema = databaseSchema
   .extend({
+    ...operatorSchema.shape,
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(4000),
     METRICS_PORT: portSchema.optional(),
@@ -78,6 +94,7 @@ const serverSchema = databaseSchema
     error: 'must be set together with TURN_URLS',
   });
 
+export type OperatorSettings = z.infer<typeof operatorSchema>;
 export type S3Settings = z.infer<typeof s3Schema>;
 export type StoreSettings = S3Settings | z.infer<typeof folderSchema>;
 export type Settings = z.infer<typeof serverSchema> & StoreSettings;

@@ -39,6 +39,9 @@ export const errorsHi: typeof errorsEn = {
   code_expired: 'यह कोड एक्सपायर हो गया। नया कोड मँगाएँ।',
   identifier_locked: 'कई बार गलत कोड डाला गया। 10 मिनट बाद कोशिश करें।',
   code_not_sent: 'हम कोड नहीं भेज पाए। फिर कोशिश करें।',
+  sms_country: 'हम उस देश के नंबर पर SMS नहीं भेज सकते। ईमेल इस्तेमाल करें।',
+  sms_limit: 'आज के लिए बहुत SMS हो गए। कल कोशिश करें।',
+  sms_unavailable: 'आज हम और SMS नहीं भेज सकते। कल कोशिश करें।',
 
   invalid_name: '1 से 40 अक्षर लिखें।',
   invalid_handle: '3 से 20 अंग्रेज़ी अक्षर, अंक, डॉट या अंडरस्कोर लिखें।',
@@ -47,6 +50,12 @@ export const errorsHi: typeof errorsEn = {
   profile_required: 'पहले अपनी प्रोफ़ाइल बनाएँ।',
   handle_taken: 'यह हैंडल कोई ले चुका है।',
   profile_exists: 'आपकी प्रोफ़ाइल पहले से बनी है।',
+  reserved_name: 'इसे Tapri या उसकी टीम समझा जा सकता है। कुछ और चुनें।',
+  birth_date_fixed: 'जन्म की तारीख सुधरवाने के लिए मदद में जाकर हमें लिखें।',
+
+  suspended: 'आपका अकाउंट सस्पेंड है।',
+  already_appealed: 'आप इस पर अपील कर चुके हैं।',
+  already_decided: 'इस पर फ़ैसला हो चुका है।',
 
   not_yourself: 'अपने अलावा किसी और को चुनें।',
   not_friends: 'यह सिर्फ़ दोस्तों के साथ कर सकते हैं।',

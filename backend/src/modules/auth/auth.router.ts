@@ -1,5 +1,5 @@
 import { codeAttemptSchema, codeRequestSchema } from '@tapri/contract';
-import { Router, type Request } from 'express';
+import { Router, type Request, type RequestHandler } from 'express';
 
 import type { Context } from '../../context';
 import { requireSession } from '../../middlewares/auth.middleware';
@@ -10,10 +10,8 @@ import { endSession, startSession } from './sessions.service';
 export function authRouter(context: Context): Router {
   const router = Router();
   const perAddress = limitRate(context.rateLimits.signInsPerAddress);
-  const perIdentifier = limitRate(context.rateLimits.codesPerIdentifier, identifierOf);
 
-  router.post('/auth/request', perAddress, perIdentifier, async (request, response) => {
-    await issueCode(context, identifierOf(request));
+  router.post('/auth/request', ...sendCode(context), (_request, response) => {
     response.sendStatus(204);
   });
 
@@ -32,6 +30,18 @@ export function authRouter(context: Context): Router {
   return router;
 }
 
-function identifierOf(request: Request): string {
+/** Sends a code to the request's identifier, within the limits. */
+export function sendCode(context: Context): RequestHandler[] {
+  return [
+    limitRate(context.rateLimits.signInsPerAddress),
+    limitRate(context.rateLimits.codesPerIdentifier, identifierOf),
+    async (request, _response, next) => {
+      await issueCode(context, identifierOf(request));
+      next();
+    },
+  ];
+}
+
+export function identifierOf(request: Request): string {
   return codeRequestSchema.parse(request.body).identifier;
 }

@@ -1,15 +1,13 @@
 import { Router } from 'express';
 
 import type { Context } from '../../context';
-import { deleteAccount } from './deletion.service';
+import { deleteAndDisconnect } from './deletion.service';
 
-export function deletionRouter({ realtime }: Context): Router {
+export function deletionRouter(context: Context): Router {
   const router = Router();
 
   router.delete('/me', async (request, response) => {
-    const endedSessionIds = await request.asMember(deleteAccount);
-
-    for (const id of endedSessionIds) realtime.disconnectSession(id);
+    await deleteAndDisconnect(context, request.session.account_id);
     response.sendStatus(204);
   });
 

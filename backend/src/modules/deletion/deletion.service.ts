@@ -1,7 +1,8 @@
 import { deletedProfile } from '@tapri/contract';
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Actor } from '../../actor';
+import { actAs, type Actor } from '../../actor';
+import type { Context } from '../../context';
 import { conversations, members } from '../conversations/conversations.tables';
 import { announceProfileChange } from '../conversations/revisions.service';
 import { friendships } from '../friends/friends.tables';
@@ -17,6 +18,15 @@ const BLANK_PRIVATE_FIELDS = {
   cycle_tracking: false,
   health_cleared_at: null,
 };
+
+export async function deleteAndDisconnect(
+  { database, realtime }: Context,
+  accountId: string,
+): Promise<void> {
+  const endedSessionIds = await actAs(accountId, database, realtime)(deleteAccount);
+
+  for (const id of endedSessionIds) realtime.disconnectSession(id);
+}
 
 /** Does what cannot wait for the purge job, and returns the ids of the sessions that it ended. */
 export async function deleteAccount(me: Actor): Promise<string[]> {

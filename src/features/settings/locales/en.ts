@@ -1,4 +1,4 @@
-import { factsEn } from './facts';
+import { FACT_HEADINGS, FACTS } from '@tapri/contract';
 
 export const settingsEn = {
   title: 'Settings',
@@ -53,7 +53,6 @@ export const settingsEn = {
     intro_zero: 'Get a copy of your data as one zip.',
     intro_one: 'Get a copy of your data as one zip, with your 1 file ({{size}}).',
     intro_other: 'Get a copy of your data as one zip, with your {{count}} files ({{size}}).',
-    inside: "What's inside",
     hint: 'Stay on this screen until you have saved the zip. Anyone who has it can read it.',
     start: 'Download',
     downloading: 'Downloading',
@@ -63,8 +62,6 @@ export const settingsEn = {
 
   deletion: {
     title: 'Delete account',
-    goes: 'What goes',
-    stays: 'What stays',
     downloadFirst: 'Download my data first',
     start: 'Delete my account',
     askTitle: 'Delete @{{handle}}?',
@@ -93,10 +90,8 @@ export const settingsEn = {
   stored: {
     title: 'What Tapri stores',
     intro: 'Tapri has no ads and no analytics. You can download or delete your data in Settings.',
-    onServer: 'On our server',
-    onPhone: 'On this phone',
-    never: 'Never kept on our server',
   },
 
-  facts: factsEn,
+  facts: FACTS.en,
+  factHeadings: FACT_HEADINGS.en,
 };

@@ -1,5 +1,6 @@
+import { FACT_HEADINGS, FACTS } from '@tapri/contract';
+
 import type { settingsEn } from './en';
-import { factsHi } from './factsHi';
 
 export const settingsHi: typeof settingsEn = {
   title: 'सेटिंग',
@@ -49,7 +50,6 @@ export const settingsHi: typeof settingsEn = {
     intro_zero: 'अपने डेटा की कॉपी एक zip में पाएँ।',
     intro_one: 'अपने डेटा की कॉपी, {{count}} फ़ाइल ({{size}}) के साथ, एक zip में पाएँ।',
     intro_other: 'अपने डेटा की कॉपी, {{count}} फ़ाइलों ({{size}}) के साथ, एक zip में पाएँ।',
-    inside: 'इसमें क्या है',
     hint: 'zip सेव होने तक इसी स्क्रीन पर रहें। यह जिसके पास होगी, वह इसे पढ़ सकेगा।',
     start: 'डाउनलोड करें',
     downloading: 'डाउनलोड हो रहा है',
@@ -59,8 +59,6 @@ export const settingsHi: typeof settingsEn = {
 
   deletion: {
     title: 'अकाउंट डिलीट करें',
-    goes: 'क्या मिटेगा',
-    stays: 'क्या रहेगा',
     downloadFirst: 'पहले मेरा डेटा डाउनलोड करें',
     start: 'मेरा अकाउंट डिलीट करें',
     askTitle: '@{{handle}} डिलीट करें?',
@@ -89,10 +87,8 @@ export const settingsHi: typeof settingsEn = {
   stored: {
     title: 'Tapri क्या सेव करता है',
     intro: 'Tapri में न विज्ञापन हैं, न एनालिटिक्स। आप सेटिंग से अपना डेटा डाउनलोड या डिलीट कर सकते हैं।',
-    onServer: 'हमारे सर्वर पर',
-    onPhone: 'इस फ़ोन पर',
-    never: 'हमारे सर्वर पर कभी सेव नहीं होता',
   },
 
-  facts: factsHi,
+  facts: FACTS.hi,
+  factHeadings: FACT_HEADINGS.hi,
 };

@@ -1,3 +1,4 @@
+import { WHAT_DELETION_DOES } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +9,7 @@ import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import type { ScreenProps } from '@shared/navigation/routes';
 
-import { Fact } from '../components/Fact';
-import { FactGroup } from '../components/FactGroup';
+import { Facts } from '../components/Facts';
 import { useAccountDeletion } from '../hooks/useAccountDeletion';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
@@ -21,14 +21,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       <Header title={t('settings.deletion.title')} />
 
       <ScrollBody>
-        <FactGroup title={t('settings.deletion.goes')}>
-          <Fact name="goesAtOnce" icon="bolt" />
-          <Fact name="goesSoon" icon="schedule" />
-        </FactGroup>
-        <FactGroup title={t('settings.deletion.stays')}>
-          <Fact name="messagesStay" icon="chat-bubble" />
-          <Fact name="reportsStay" icon="flag" />
-        </FactGroup>
+        <Facts groups={WHAT_DELETION_DOES} />
         <Button
           variant="quiet"
           label={t('settings.deletion.downloadFirst')}

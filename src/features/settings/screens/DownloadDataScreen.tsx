@@ -1,3 +1,4 @@
+import { WHAT_IS_EXPORTED } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +12,7 @@ import { ScrollBody } from '@shared/components/ScrollBody';
 import { Text } from '@shared/components/Text';
 
 import { ExportControls } from '../components/ExportControls';
-import { Fact } from '../components/Fact';
-import { FactGroup } from '../components/FactGroup';
+import { Facts } from '../components/Facts';
 import { useExportSize } from '../hooks/useDataExport';
 
 export function DownloadDataScreen(): ReactNode {
@@ -30,12 +30,7 @@ export function DownloadDataScreen(): ReactNode {
               <Text color="secondary">
                 {t('settings.export.intro', { count: file_count, size: formatBytes(size_bytes) })}
               </Text>
-              <FactGroup title={t('settings.export.inside')}>
-                <Fact name="exportedAccount" icon="person" />
-                <Fact name="exportedWords" icon="chat-bubble" />
-                <Fact name="exportedFiles" icon="image" />
-                <Fact name="exportedHealth" icon="favorite" />
-              </FactGroup>
+              <Facts groups={WHAT_IS_EXPORTED} />
               <Note>{t('settings.export.hint')}</Note>
             </ScrollBody>
 

@@ -1,3 +1,4 @@
+import { WHAT_IS_STORED } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +7,7 @@ import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { Text } from '@shared/components/Text';
 
-import { Fact } from '../components/Fact';
-import { FactGroup } from '../components/FactGroup';
+import { Facts } from '../components/Facts';
 
 export function StoredDataScreen(): ReactNode {
   const { t } = useTranslation();
@@ -18,21 +18,7 @@ export function StoredDataScreen(): ReactNode {
 
       <ScrollBody>
         <Text color="secondary">{t('settings.stored.intro')}</Text>
-        <FactGroup title={t('settings.stored.onServer')}>
-          <Fact name="account" icon="person" />
-          <Fact name="messages" icon="chat-bubble" />
-          <Fact name="posts" icon="image" />
-          <Fact name="health" icon="favorite" />
-          <Fact name="reports" icon="flag" />
-        </FactGroup>
-        <FactGroup title={t('settings.stored.onPhone')}>
-          <Fact name="phoneCopy" icon="smartphone" />
-        </FactGroup>
-        <FactGroup title={t('settings.stored.never')}>
-          <Fact name="callMedia" icon="call" />
-          <Fact name="contacts" icon="contacts" />
-          <Fact name="location" icon="place" />
-        </FactGroup>
+        <Facts groups={WHAT_IS_STORED} />
       </ScrollBody>
     </Screen>
   );

@@ -17,7 +17,11 @@ export const factsEn = {
   },
   reports: {
     title: 'Reports',
-    text: 'A copy of what was reported, until a moderator has decided. Its author never learns who reported it.',
+    text: 'A copy of what was reported, and what was decided, until 180 days after the decision. Its author never learns who reported it.',
+  },
+  signIns: {
+    title: 'Requests for a code',
+    text: 'To limit abuse, we count the texts asked for by each number and network address, in scrambled form, for two days.',
   },
   phoneCopy: {
     title: 'A copy for offline use',
@@ -63,7 +67,16 @@ export const factsEn = {
     text: 'Others in the chat keep their text, from “Deleted user”.',
   },
   reportsStay: {
-    title: 'Open reports, for a while',
-    text: 'A report by you or about you waits for a moderator, for 14 days at most.',
+    title: 'Reports and bans',
+    text: 'A report about you stays for 14 days, and one that you made stays without your name. While a suspension or ban lasts, we keep your number or email in scrambled form.',
   },
+};
+
+export const factGroupsEn = {
+  onServer: 'On our server',
+  onPhone: 'On your phone',
+  never: 'Never kept on our server',
+  inside: "What's inside",
+  goes: 'What goes',
+  stays: 'What stays',
 };

@@ -1,0 +1,11 @@
+/** Recorded with each sign-up. Change it whenever the terms or the privacy policy change. */
+export const TERMS_VERSION = '2027-01-08';
+
+export interface Passage {
+  heading: string;
+  paragraphs: string[];
+}
+
+export function passage(heading: string, ...paragraphs: string[]): Passage {
+  return { heading, paragraphs };
+}
