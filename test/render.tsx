@@ -25,6 +25,20 @@ export async function tap(name: string | RegExp, role = 'button') {
   await wait();
 }
 
+/** A touch on the spot where every other one of these lands. */
+export function aTouch() {
+  return { nativeEvent: { pageX: 300, pageY: 700, timestamp: Date.now() } };
+}
+
+/** Half of a double tap. The next one comes on the same spot, 200 ms later. */
+export async function quickTap(name: string | RegExp, role = 'button') {
+  const [control] = screen.getAllByRole(role, { name });
+
+  fireEvent(control, 'pressIn', aTouch());
+  fireEvent.press(control);
+  await wait(200);
+}
+
 export async function flip(name: string | RegExp) {
   const control = screen.getByRole('switch', { name });
 

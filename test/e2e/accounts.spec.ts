@@ -1,6 +1,6 @@
 import { aMember, aPhoneNumber, twoFriends } from './support/api';
 import { expect, test } from './support/fixtures';
-import { openTab, sendMessage, shown, signIn, startChatWith, tap } from './support/steps';
+import { openTab, press, sendMessage, shown, signIn, startChatWith, tap } from './support/steps';
 
 test('a new number goes through Profile setup to Home and its tiles', async ({ newPhone }) => {
   const phone = await newPhone();
@@ -28,7 +28,7 @@ test('two strangers find each other by handle and become friends', async ({ phon
   await ashaPhone.getByLabel('Search by handle').fill(bilal.handle);
   await tap(ashaPhone, 'Add friend');
   await tap(ashaPhone, 'Clear');
-  await shown(bilalPhone, 'Requests · 1').click();
+  await press(shown(bilalPhone, 'Requests · 1'));
   await tap(bilalPhone, 'Accept');
 
   await expect(shown(ashaPhone, 'Bilal Khan')).toBeVisible();
@@ -44,7 +44,7 @@ test('signing out leaves nothing on the phone', async ({ phoneOf }) => {
   await openTab(phone, 'Home');
   await tap(phone, 'Settings');
   await tap(phone, 'Sign out');
-  await phone.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await press(phone.getByRole('dialog').getByRole('button', { name: 'Sign out' }));
 
   await expect(shown(phone, 'Send code')).toBeVisible();
   expect(await phone.evaluate(() => Object.keys(sessionStorage))).toEqual([]);

@@ -3,7 +3,7 @@ import { WITH_FAKE_CAMERA } from './support/calls';
 import { holdMessage, recordVoiceNote } from './support/chats';
 import { expect, test } from './support/fixtures';
 import { pickPlace } from './support/places';
-import { openTab, sendMessage, shown, tap } from './support/steps';
+import { openTab, press, sendMessage, shown, tap } from './support/steps';
 
 const INDIRANAGAR = { latitude: 12.978, longitude: 77.64 };
 
@@ -35,7 +35,7 @@ async function sendRide(phone) {
   await pickPlace(phone, /Where from/, 'koramangala', /^Koramangala/);
   await pickPlace(phone, /Where to/, 'mg road', /^MG Road Bengaluru/);
   await tap(phone, 'Send to a chat');
-  await phone.getByRole('checkbox', { name: /Friday night/ }).click();
+  await press(phone.getByRole('checkbox', { name: /Friday night/ }));
   await tap(phone, 'Send to 1 chat');
 }
 

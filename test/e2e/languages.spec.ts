@@ -1,6 +1,6 @@
 import { aMember } from './support/api';
 import { expect, test } from './support/fixtures';
-import { tap } from './support/steps';
+import { press, tap } from './support/steps';
 
 test('Hindi, chosen in Settings, outlasts a restart and reaches into a mini-app', async ({
   phoneOf,
@@ -8,7 +8,7 @@ test('Hindi, chosen in Settings, outlasts a restart and reaches into a mini-app'
   const phone = await phoneOf(await aMember('Asha Rao'));
   await tap(phone, 'Settings');
   await tap(phone, 'Language');
-  await phone.getByRole('radio', { name: 'हिंदी' }).click();
+  await press(phone.getByRole('radio', { name: 'हिंदी' }));
   await expect(phone.getByRole('heading', { name: 'भाषा' })).toBeVisible();
 
   await phone.reload();

@@ -4,7 +4,7 @@ import { aPhoto } from '../../backend/tests/support/files';
 import { aFriendOf, twoFriends } from './support/api';
 import { directChatOf, holdMessage, swipeRight, writeAs } from './support/chats';
 import { expect, test } from './support/fixtures';
-import { openTab, sendMessage, shown, startChatWith, tap } from './support/steps';
+import { openTab, press, sendMessage, shown, startChatWith, tap } from './support/steps';
 
 async function ashaWrites(phoneOf, text) {
   const { asha, bilal } = await twoFriends();
@@ -181,7 +181,7 @@ test('a new group reaches its members, with who wrote what', async ({ phoneOf })
   await tap(ashaPhone, 'New chat');
   await tap(ashaPhone, 'New group');
   await ashaPhone.getByLabel('Group name').fill('Goa Plan');
-  for (const name of ['Bilal', 'Chitra']) await ashaPhone.getByRole('checkbox', { name }).click();
+  for (const name of ['Bilal', 'Chitra']) await press(ashaPhone.getByRole('checkbox', { name }));
   await tap(ashaPhone, 'Create with 2 friends');
   await sendMessage(ashaPhone, 'train or bus?');
 

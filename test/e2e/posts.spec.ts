@@ -2,7 +2,7 @@ import { runSql } from '../../backend/dev/runSql';
 import { aMember, twoFriends } from './support/api';
 import { expect, test } from './support/fixtures';
 import { aPicture, pickWith, VIDEO } from './support/posts';
-import { openTab, shown, tap } from './support/steps';
+import { openTab, press, shown, tap } from './support/steps';
 
 test('a Moment is posted, liked and commented on', async ({ phoneOf }) => {
   const { asha, bilal } = await twoFriends();
@@ -40,7 +40,7 @@ test('a reported Moment that a moderator hides leaves the open feed', async ({ p
   await openTab(bilalPhone, 'Moments');
   await tap(bilalPhone, 'More');
   await tap(bilalPhone, 'Report');
-  await bilalPhone.getByRole('radio', { name: 'Scam or fraud' }).click();
+  await press(bilalPhone.getByRole('radio', { name: 'Scam or fraud' }));
   await tap(bilalPhone, 'Send report');
   await tap(bilalPhone, 'Done');
   await expect(shown(bilalPhone, 'Free money')).toBeVisible();
@@ -92,7 +92,7 @@ test('a clip plays, and is shared to a chat where it plays too', async ({ phoneO
   await expect.poll(secondsPlayedOn(ashaPhone)).toBeGreaterThan(0.5);
 
   await tap(ashaPhone, 'Share');
-  await ashaPhone.getByRole('checkbox', { name: /Bilal Khan/ }).click();
+  await press(ashaPhone.getByRole('checkbox', { name: /Bilal Khan/ }));
   await tap(ashaPhone, 'Send to 1 chat');
 
   await openTab(bilalPhone, 'Chats');

@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { aMember } from './support/api';
 import { expect, test } from './support/fixtures';
-import { shown, tap } from './support/steps';
+import { press, shown, tap } from './support/steps';
 
 const CHECK_IN = { sleep_h: 7.5, mood: 4, energy: 3, water_glasses: 6 };
 
 async function checkIn(phone: Page, water = '6') {
   await phone.getByRole('textbox', { name: 'Sleep' }).fill('7.5');
-  await phone.getByRole('radio', { name: 'Mood: 4 of 5' }).click();
-  await phone.getByRole('radio', { name: 'Energy: 3 of 5' }).click();
+  await press(phone.getByRole('radio', { name: 'Mood: 4 of 5' }));
+  await press(phone.getByRole('radio', { name: 'Energy: 3 of 5' }));
   await phone.getByRole('textbox', { name: 'Water' }).fill(water);
   await tap(phone, 'Save');
 }
@@ -68,10 +68,10 @@ test('a check-in made offline is sent on reconnect, with Vitals closed', async (
 test('after "Delete all health data", Vitals is empty and the server has no rows', async () => {
   await checkIn(phone);
   await tap(phone, 'Vitals settings');
-  await phone.getByRole('switch', { name: 'Cycle tracking' }).click();
+  await press(phone.getByRole('switch', { name: 'Cycle tracking' }));
   await tap(phone, 'Open Cycle');
   await tap(phone, 'Log a period');
-  await phone.getByRole('checkbox', { name: 'Cramps' }).click();
+  await press(phone.getByRole('checkbox', { name: 'Cramps' }));
   await tap(phone, 'Save');
   await expect(shown(phone, 'Recent periods')).toBeVisible();
   await tap(phone, 'Back');

@@ -1,5 +1,5 @@
 import type { i18n as I18n } from 'i18next';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
@@ -13,9 +13,11 @@ import { Screen } from '@shared/components/Screen';
 import { ToastProvider } from '@shared/components/Toast';
 import type { Device } from '@shared/device/types';
 import { DeviceContext } from '@shared/device/useDevice';
+import { TapGuardContext } from '@shared/hooks/useTapGuard';
 import type { Account } from '@shared/session/account';
 import { AccountContext } from '@shared/session/useSession';
 import { colors } from '@shared/theme/tokens';
+import { createTapGuard } from '@shared/utils/doubleTap';
 
 interface Props {
   device: Device;
@@ -26,6 +28,8 @@ interface Props {
 
 /** What every screen needs, signed in or not. */
 export function PhoneProviders({ device, account, i18n, children }: Props): ReactNode {
+  const [tapGuard] = useState(createTapGuard);
+
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
       <StatusBar barStyle="light-content" />
@@ -34,11 +38,13 @@ export function PhoneProviders({ device, account, i18n, children }: Props): Reac
           <I18nextProvider i18n={i18n}>
             <DeviceContext value={device}>
               <AccountContext value={account}>
-                <ErrorBoundary FallbackComponent={CrashScreen}>
-                  <ToastProvider>
-                    <InvitesProvider>{children}</InvitesProvider>
-                  </ToastProvider>
-                </ErrorBoundary>
+                <TapGuardContext value={tapGuard}>
+                  <ErrorBoundary FallbackComponent={CrashScreen}>
+                    <ToastProvider>
+                      <InvitesProvider>{children}</InvitesProvider>
+                    </ToastProvider>
+                  </ErrorBoundary>
+                </TapGuardContext>
               </AccountContext>
             </DeviceContext>
           </I18nextProvider>

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import { useRef, type ReactNode } from 'react';
-import { ActivityIndicator, type GestureResponderEvent, type PressableProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type PressableProps } from 'react-native';
 
 import { colors, shadows } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -38,26 +38,14 @@ export function Button({
   isBusy = false,
   disabled,
   className,
-  onPress,
   ...props
 }: Props): ReactNode {
   const { container, color } = VARIANTS[variant];
   const glows = variant === 'primary' && size === 'large' && !disabled;
-  const isJustPressed = useRef(false);
-
-  // `isBusy` comes a tick after a press, and a busy phone delivers a double tap within one tick.
-  function press(event: GestureResponderEvent): void {
-    if (isJustPressed.current) return;
-
-    onPress?.(event);
-    isJustPressed.current = true;
-    setTimeout(() => (isJustPressed.current = false), 0);
-  }
 
   return (
     <Touchable
       {...props}
-      onPress={press}
       disabled={isBusy || disabled}
       aria-busy={isBusy}
       hitSlop={SIZES[size].hitSlop}

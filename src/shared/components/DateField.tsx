@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useDevice } from '../device/useDevice';
 import { useDates } from '../i18n/useDates';
 import { fromDay, toDay } from '../utils/days';
 import { FieldFrame, type FieldText } from './FieldFrame';
 import { Icon } from './Icon';
+import { TapArea } from './TapArea';
 import { Text } from './Text';
 
 interface Props extends FieldText {
@@ -36,7 +37,7 @@ export function DateField({ day, suggestedDay, placeholder, onChange, ...text }:
 
   return (
     <FieldFrame {...text} isFocused={isPicking}>
-      <Pressable
+      <TapArea
         role="button"
         aria-label={`${text.label}: ${shown}`}
         onPress={open}
@@ -46,7 +47,7 @@ export function DateField({ day, suggestedDay, placeholder, onChange, ...text }:
           {shown}
         </Text>
         <Icon name="calendar-today" size={20} color="secondary" />
-      </Pressable>
+      </TapArea>
       {isPicking && (
         <DatePicker
           title={text.label}

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { View, type PressableProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -14,7 +14,7 @@ const VARIANTS = {
 
 const SIZES = { medium: 'h-11 w-11', large: 'h-[52px] w-[52px]' };
 
-interface Props extends Omit<PressableProps, 'children' | 'style'> {
+interface Props extends Omit<ComponentProps<typeof Touchable>, 'children' | 'style'> {
   icon: IconName;
   label: string;
   variant?: keyof typeof VARIANTS;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 
 import type { Color } from '../theme/tokens';
+import { TapArea } from './TapArea';
 import { Text } from './Text';
 
 interface Props extends Omit<PressableProps, 'children' | 'style'> {
@@ -48,9 +49,9 @@ export function ListRow({
   return (
     <View className="flex-row items-center">
       {press.onPress ? (
-        <Pressable role="button" {...press} className="flex-1 active:bg-raised">
+        <TapArea role="button" {...press} className="flex-1 active:bg-raised">
           {content}
-        </Pressable>
+        </TapArea>
       ) : (
         <View className="flex-1">{content}</View>
       )}

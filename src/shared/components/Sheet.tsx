@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsUncovered } from '../navigation/useIsUncovered';
 import { IconButton } from './IconButton';
+import { TapArea } from './TapArea';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -28,7 +29,7 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
       aria-label={title}
       isVisible={isVisible}
       customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
+        <TapArea aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
       }
       onBackButtonPress={onClose}
       onModalHide={onHidden}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { colors } from '../theme/tokens';
+import { TapArea } from './TapArea';
 import { Text } from './Text';
 
 interface Props {
@@ -15,7 +16,7 @@ interface Props {
 export function SwitchRow({ title, hint, isOn, onChange }: Props): ReactNode {
   return (
     <View className="flex-row items-center gap-3 px-4 py-3">
-      <Pressable
+      <TapArea
         aria-hidden
         tabIndex={-1}
         onPress={() => onChange(!isOn)}

@@ -1,7 +1,7 @@
-import { tap } from './steps';
+import { press, tap } from './steps';
 
 export async function pickPlace(phone, button: string | RegExp, typed: string, result: RegExp) {
   await tap(phone, button);
   await phone.getByRole('searchbox').fill(typed);
-  await phone.getByRole('dialog').getByRole('button', { name: result }).first().click();
+  await press(phone.getByRole('dialog').getByRole('button', { name: result }).first());
 }

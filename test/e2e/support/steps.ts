@@ -1,13 +1,31 @@
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
+import { isDoubleTap, type Touch } from '../../../src/shared/utils/doubleTap';
 import { codeSentTo } from './api';
 
+const lastTouches = new WeakMap<Page, Touch>();
+
+/** Clicks as a person would: never so soon on the same spot that the app sees a double tap. */
+export async function press(control: Locator) {
+  const phone = control.page();
+
+  await control.hover();
+  const { x, y, width, height } = await control.evaluate(element =>
+    element.getBoundingClientRect().toJSON(),
+  );
+  const touch = () => ({ pageX: x + width / 2, pageY: y + height / 2, timestamp: Date.now() });
+
+  await expect.poll(() => isDoubleTap(lastTouches.get(phone), touch())).toBe(false);
+  await control.click();
+  lastTouches.set(phone, touch());
+}
+
 export function tap(phone: Page, name: string | RegExp) {
-  return phone.getByRole('button', { name, exact: true }).last().click();
+  return press(phone.getByRole('button', { name, exact: true }).last());
 }
 
 export function openTab(phone: Page, name: string) {
-  return phone.getByRole('tab', { name }).click();
+  return press(phone.getByRole('tab', { name }));
 }
 
 /** Text on the screen that is on top. Screens beneath it stay in the page, hidden. */

@@ -1,10 +1,11 @@
 import type { Call } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@shared/components/Icon';
+import { TapArea } from '@shared/components/TapArea';
 import { Text } from '@shared/components/Text';
 import { useAppNavigation } from '@shared/navigation/routes';
 
@@ -37,7 +38,7 @@ function Bar({ icon, call, status }: BarProps): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
-    <Pressable
+    <TapArea
       role="button"
       aria-label={t('calls.returnToCall')}
       onPress={() => navigation.navigate('Call', undefined, { pop: true })}
@@ -53,6 +54,6 @@ function Bar({ icon, call, status }: BarProps): ReactNode {
           {status}
         </Text>
       </View>
-    </Pressable>
+    </TapArea>
   );
 }

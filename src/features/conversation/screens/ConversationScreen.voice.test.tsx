@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { WAVEFORM_WIDTH } from '@features/attachments';
 import { anAttachment, BILAL, ME } from '@test/builders';
 import { hold, openGroup } from '@test/chats';
-import { fillIn, renderAlone, tap, wait } from '@test/render';
+import { aTouch, fillIn, quickTap, renderAlone, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
 
 import { ConversationScreen } from './ConversationScreen';
@@ -27,7 +27,7 @@ async function inAChatWith(...notes) {
 
 async function thumb(event, pageX = 340) {
   fireEvent(screen.getByLabelText('Record a voice note'), event, {
-    nativeEvent: { pageX, timestamp: Date.now() },
+    nativeEvent: { ...aTouch().nativeEvent, pageX },
   });
   await wait(0);
 }
@@ -76,7 +76,7 @@ describe('recording', () => {
     await fillIn('Message', 'hi');
     await wait();
 
-    fireEvent.press(screen.getByLabelText('Send'));
+    await quickTap('Send');
     await holdFor(50);
 
     expect(device.recorder.isOn).toBe(false);

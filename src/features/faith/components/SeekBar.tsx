@@ -45,6 +45,7 @@ export function SeekBar({ position, duration, onSeek }: Props): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       <IconButton
+        isRepeatable
         icon="replay-10"
         label={t('faith.skipBack')}
         onPress={() => onSeek(position - SKIP_SECONDS)}
@@ -65,6 +66,7 @@ export function SeekBar({ position, duration, onSeek }: Props): ReactNode {
       </GestureDetector>
 
       <IconButton
+        isRepeatable
         icon="forward-10"
         label={t('faith.skipForward')}
         onPress={() => onSeek(position + SKIP_SECONDS)}

@@ -27,6 +27,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
         {files.length > 1 && (
           <View className="flex-row items-center justify-between">
             <IconButton
+              isRepeatable
               icon="chevron-left"
               variant="tonal"
               label={t('media.previous')}
@@ -37,6 +38,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
               {t('media.position', { number: index + 1, count: files.length })}
             </Text>
             <IconButton
+              isRepeatable
               icon="chevron-right"
               variant="tonal"
               label={t('media.next')}

@@ -1,9 +1,10 @@
 import type { Post } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '@shared/components/Avatar';
+import { TapArea } from '@shared/components/TapArea';
 import { Text } from '@shared/components/Text';
 import { useAppNavigation } from '@shared/navigation/routes';
 
@@ -23,7 +24,7 @@ export function AuthorLine({ of: { author, created_at, edited_at }, children }: 
 
   return (
     <View className="flex-row items-center">
-      <Pressable
+      <TapArea
         role="button"
         onPress={() => navigation.navigate('MemberProfile', { profileId: author.id })}
         className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
@@ -37,7 +38,7 @@ export function AuthorLine({ of: { author, created_at, edited_at }, children }: 
             {edited_at ? t('posts.edited', { when }) : when}
           </Text>
         </View>
-      </Pressable>
+      </TapArea>
       {children}
     </View>
   );

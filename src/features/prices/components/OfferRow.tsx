@@ -1,9 +1,10 @@
 import type { PriceResult } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@shared/components/Icon';
+import { TapArea } from '@shared/components/TapArea';
 import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/useDevice';
@@ -23,7 +24,7 @@ export function OfferRow({ offer, saving }: Props): ReactNode {
   const toast = useToast();
 
   return (
-    <Pressable
+    <TapArea
       role="link"
       className="min-h-[52px] flex-row items-center gap-3 px-4 py-2 active:bg-raised"
       onPress={() => void links.open(offer.url).catch(toast.showError)}
@@ -49,6 +50,6 @@ export function OfferRow({ offer, saving }: Props): ReactNode {
       </View>
 
       <Icon name="open-in-new" size={20} color="secondary" />
-    </Pressable>
+    </TapArea>
   );
 }

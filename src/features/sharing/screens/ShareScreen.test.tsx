@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 
 import { anAttachment, BILAL } from '@test/builders';
 import { hold, openGroup } from '@test/chats';
-import { tap, wait } from '@test/render';
+import { aTouch, tap, wait } from '@test/render';
 
 async function startForwarding() {
   const batches = [];
@@ -67,8 +67,9 @@ test('a double tap forwards once', async () => {
   const { server } = await startForwarding();
   await tap(/Goa Plan/, 'checkbox');
 
-  fireEvent.press(screen.getByText('Send to 1 chat'));
-  await tap('Send to 1 chat');
+  const send = screen.getByText('Send to 1 chat');
+  for (const event of ['pressIn', 'press', 'pressIn', 'press']) fireEvent(send, event, aTouch());
+  await wait();
 
   expect(server.socket.sent('message.forward')).toHaveLength(1);
 });

@@ -5,7 +5,6 @@ import type { TextInput } from 'react-native';
 import { useVoiceNoteRecorder } from '@features/media';
 import { SEND } from '@features/messages';
 import { IconButton } from '@shared/components/IconButton';
-import { useDebounced } from '@shared/hooks/useDebounced';
 import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
 import { useSession } from '@shared/session/useSession';
 
@@ -30,8 +29,6 @@ export function Composer({ chatId, replyToId, isHidden }: Props): ReactNode {
   const [text, type] = useDraft(chatId);
   const input = useRef<TextInput>(null);
   const [isMicHeld, setIsMicHeld] = useState(false);
-  // The mic takes the place of Send, where the second tap of a double tap must not start it.
-  const isMicReady = useDebounced(text.trim() === '');
 
   const recorder = useVoiceNoteRecorder({
     isHidden,
@@ -78,12 +75,7 @@ export function Composer({ chatId, replyToId, isHidden }: Props): ReactNode {
       }
       button={{ icon: 'send', label: t('conversation.send') }}
       idleButton={
-        <RecordButton
-          recorder={recorder}
-          isReady={isMicReady}
-          isHeld={isMicHeld}
-          onHeldChange={setIsMicHeld}
-        />
+        <RecordButton recorder={recorder} isHeld={isMicHeld} onHeldChange={setIsMicHeld} />
       }
       cover={!isWriting && <RecordingPill recorder={recorder} isHeld={isMicHeld} />}
       onSubmit={send}

@@ -6,24 +6,27 @@ import { View, type GestureResponderEvent } from 'react-native';
 import type { VoiceRecorder } from '@features/media';
 import { Icon } from '@shared/components/Icon';
 import { IconButton } from '@shared/components/IconButton';
+import { useTapGuard } from '@shared/hooks/useTapGuard';
 
 const LONGEST_TAP_MS = 350;
 const CANCEL_DISTANCE = 96;
 
 interface Props {
   recorder: VoiceRecorder;
-  isReady: boolean;
   isHeld: boolean;
   onHeldChange: (isHeld: boolean) => void;
 }
 
 /** Hold to record, slide left to cancel, and lift to send. After a tap it records by itself. */
-export function RecordButton({ recorder, isReady, isHeld, onHeldChange }: Props): ReactNode {
+export function RecordButton({ recorder, isHeld, onHeldChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const tapGuard = useTapGuard();
   const touchedDown = useRef({ x: 0, at: 0 });
   const hasNote = recorder.phase !== 'idle';
 
   function hold({ nativeEvent }: GestureResponderEvent): void {
+    if (!tapGuard.admits(nativeEvent)) return;
+
     touchedDown.current = { x: nativeEvent.pageX, at: nativeEvent.timestamp };
     onHeldChange(true);
     recorder.start();
@@ -58,7 +61,7 @@ export function RecordButton({ recorder, isReady, isHeld, onHeldChange }: Props)
       aria-label={t('messages.voice.record')}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={recorder.start}
-      onStartShouldSetResponder={() => isReady}
+      onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={hold}
       onResponderMove={slide}

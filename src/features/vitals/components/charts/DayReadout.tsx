@@ -41,12 +41,14 @@ export function DayReadout({ point, points, amount, onSelect }: Props): ReactNod
         onPress={() => navigation.navigate('CheckIn', { day })}
       />
       <IconButton
+        isRepeatable
         icon="chevron-left"
         label={t('vitals.charts.previousDay')}
         disabled={point === points[0]}
         onPress={() => onSelect(shiftDay(day, -1))}
       />
       <IconButton
+        isRepeatable
         icon="chevron-right"
         label={t('vitals.charts.nextDay')}
         disabled={point === points.at(-1)}

@@ -33,6 +33,7 @@ export function AmountField({ control, measure }: Props): ReactNode {
     <MeasureRow measure={measure} error={error}>
       <View className="flex-row items-center gap-1">
         <IconButton
+          isRepeatable
           icon="remove"
           variant="tonal"
           label={t(`vitals.checkIn.less.${measure}`)}
@@ -60,6 +61,7 @@ export function AmountField({ control, measure }: Props): ReactNode {
           </Text>
         </View>
         <IconButton
+          isRepeatable
           icon="add"
           variant="tonal"
           label={t(`vitals.checkIn.more.${measure}`)}

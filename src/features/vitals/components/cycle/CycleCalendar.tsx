@@ -49,6 +49,7 @@ export function CycleCalendar({ logs, today }: { logs: CycleLog[]; today: string
     <View className="rounded-card bg-surface px-1 pb-4 pt-1">
       <View className="flex-row items-center">
         <IconButton
+          isRepeatable
           icon="chevron-left"
           label={t('vitals.cycle.previousMonth')}
           onPress={() => setMonth(addMonths(month, -1))}
@@ -57,6 +58,7 @@ export function CycleCalendar({ logs, today }: { logs: CycleLog[]; today: string
           {format(month, 'MMMM yyyy')}
         </Text>
         <IconButton
+          isRepeatable
           icon="chevron-right"
           label={t('vitals.cycle.nextMonth')}
           onPress={() => setMonth(addMonths(month, 1))}
