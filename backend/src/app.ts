@@ -17,6 +17,7 @@ import { deletionRouter } from './modules/deletion/deletion.router';
 import { exportRouter } from './modules/export/export.router';
 import { faithRouter } from './modules/faith/faith.router';
 import { friendsRouter } from './modules/friends/friends.router';
+import { groupInvitesRouter } from './modules/group-invites/group-invites.router';
 import { groupsRouter } from './modules/groups/groups.router';
 import { healthRouter } from './modules/health/health.router';
 import { investingRouter } from './modules/investing/investing.router';
@@ -77,6 +78,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(presenceRouter());
   app.use(conversationsRouter());
   app.use(groupsRouter());
+  app.use(groupInvitesRouter(context));
   // First, or `/messages/:id` would take "search" for an id.
   app.use(searchRouter());
   app.use(messagesRouter());

@@ -15,11 +15,17 @@ const { logger, logText } = captureLogs();
 
 withServer({ logger });
 
-// Their messages, the anonymous sender, and other people's chats and group calls that point to it.
+// Their messages and amounts, the anonymous sender, and others' chats and calls that point to it.
 const WHAT_STAYS = [
+  'balances.profile_id',
   'calls.started_by',
   'conversations.created_by',
   'conversations.pair',
+  'ledger_entries.author_id',
+  'ledger_entries.payer_id',
+  'ledger_entries.shares',
+  'messages.card',
+  'messages.notice',
   'messages.sender_id',
   'profiles.handle',
   'profiles.id',

@@ -22,6 +22,7 @@ const OPEN_PATHS = [
   '/delete-account',
   '/delete-account/confirm',
   '/invite/:id',
+  '/join/:code',
 ];
 
 test.each([

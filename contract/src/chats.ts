@@ -7,17 +7,23 @@ import { nameSchema, publicProfileSchema } from './profiles';
 
 export const MAX_GROUP_MEMBERS = 32;
 
+const MAX_DESCRIPTION_LENGTH = 500;
+
 export const groupTitleSchema = z.object({ title: nameSchema });
+export const groupWordsSchema = groupTitleSchema.extend({
+  description: textSchema.max(MAX_DESCRIPTION_LENGTH, refuseAs('description_too_long')),
+});
+/** What is left out stays. A blank description or a null `avatar_id` removes it. */
+export const groupChangesSchema = groupWordsSchema
+  .extend({ avatar_id: idSchema.nullable() })
+  .partial();
 export const groupMemberSchema = z.object({ id: idSchema, profile_id: idSchema });
 
 const newGroupSchema = groupTitleSchema.extend({
   kind: z.literal('group'),
   /** Chosen by the phone, so that a repeat gets the first group and makes no second one. */
   id: idSchema.optional(),
-  member_ids: z
-    .array(idSchema)
-    .min(1)
-    .max(MAX_GROUP_MEMBERS - 1, refuseAs('group_full')),
+  member_ids: z.array(idSchema).max(MAX_GROUP_MEMBERS - 1, refuseAs('group_full')),
 });
 
 export const newConversationSchema = z.discriminatedUnion('kind', [
@@ -54,6 +60,8 @@ export const conversationSchema = z.object({
   id: idSchema,
   kind: z.enum(['direct', 'group']),
   title: z.string().nullable(),
+  description: z.string().optional(),
+  avatar_url: z.string().optional(),
   created_by: idSchema,
   created_at: timeSchema,
   active_at: timeSchema,
@@ -115,6 +123,7 @@ export const changesQuerySchema = z.object({
 
 export type NewConversation = z.infer<typeof newConversationSchema>;
 export type NewGroup = z.infer<typeof newGroupSchema>;
+export type GroupChanges = z.infer<typeof groupChangesSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type Conversation = z.infer<typeof conversationSchema>;
 export type ChatPreferences = z.infer<typeof chatPreferencesSchema>;

@@ -91,6 +91,8 @@ export const ERRORS = {
   not_a_group: { status: 400, message: 'That only works in a group.' },
   admins_only: { status: 403, message: 'Only a group admin can do that.' },
   group_full: { status: 409, message: 'A group holds up to 32 people.' },
+  description_too_long: { status: 400, message: 'Keep it to 500 characters.' },
+  too_many_waiting: { status: 409, message: 'Too many people are waiting to join. Try later.' },
 
   call_ended: { status: 409, message: 'This call has ended.' },
   call_full: { status: 409, message: 'Call is full' },

@@ -86,11 +86,26 @@ export const responseEventSchema = responseSchema.extend({
 /** `cursor` pages back in time. `after` pages forward, from a message that was jumped to. */
 export const historyQuerySchema = z.object({ cursor: timeSchema, after: timeSchema }).partial();
 
-/** What the sender did to a group. It shows as a line in the chat. */
+/** What the sender did to a chat. It shows as a line in the chat. */
 const noticeSchema = z.object({
-  kind: z.enum(['created', 'renamed', 'added', 'removed', 'promoted', 'left']),
+  kind: z.enum([
+    'created',
+    'renamed',
+    'added',
+    'removed',
+    'promoted',
+    'left',
+    'described',
+    'photo_changed',
+    'joined',
+    'asked',
+    'succeeded',
+    'bill_cancelled',
+    'payment_cancelled',
+  ]),
   profile_id: idSchema.optional(),
   title: z.string().optional(),
+  paise: z.int().optional(),
 });
 
 export const messageSchema = z.object({
@@ -105,9 +120,11 @@ export const messageSchema = z.object({
   attachment: attachmentSchema.nullable(),
   /** A shared clip, or the Update that this answers. Also only a reference. */
   post_id: idSchema.nullable(),
-  // Most messages have none of these three, so each is left out rather than sent empty.
+  // Most messages have none of these, so each is left out rather than sent empty.
   card: cardSchema.optional(),
   forwarded: z.literal(true).optional(),
+  /** Its poll is closed, or its plan, bill or payment is cancelled. */
+  closed: z.literal(true).optional(),
   responses: z.array(responseSchema).optional(),
   notice: noticeSchema.nullable(),
   edited_at: timeSchema.nullable(),

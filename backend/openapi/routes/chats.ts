@@ -3,8 +3,8 @@ import {
   catchUpSchema,
   changesQuerySchema,
   conversationSchema,
+  groupChangesSchema,
   groupMemberSchema,
-  groupTitleSchema,
   historyQuerySchema,
   idParamsSchema,
   idSchema,
@@ -52,9 +52,9 @@ export const CHAT_ROUTES: Route[] = [
   {
     method: 'patch',
     path: '/conversations/:id',
-    summary: 'Rename a group',
+    summary: "Change a group's name, description or photo",
     params: idParamsSchema,
-    body: groupTitleSchema,
+    body: groupChangesSchema,
     answer: conversationSchema,
   },
   {

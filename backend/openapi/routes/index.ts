@@ -3,6 +3,7 @@ import { ACCOUNT_ROUTES } from './accounts';
 import { CALL_ROUTES } from './calls';
 import { CHAT_ROUTES } from './chats';
 import { FILE_ROUTES } from './files';
+import { GROUP_INVITE_ROUTES } from './groupInvites';
 import { HEALTH_ROUTES } from './health';
 import { PAGE_ROUTES } from './pages';
 import { PEOPLE_ROUTES } from './people';
@@ -14,6 +15,7 @@ export const ROUTES_BY_TAG: Record<string, Route[]> = {
   Accounts: ACCOUNT_ROUTES,
   People: PEOPLE_ROUTES,
   Chats: CHAT_ROUTES,
+  'Group links': GROUP_INVITE_ROUTES,
   Files: FILE_ROUTES,
   Calls: CALL_ROUTES,
   Posts: POST_ROUTES,

@@ -13,6 +13,7 @@ export const RATE_LIMITS = {
   codesPerIdentifier: { count: 5, seconds: 15 * MINUTE },
   requestsPerMember: { count: 1200, seconds: MINUTE },
   friendRequestsPerMember: { count: 100, seconds: HOUR },
+  groupJoinsPerMember: { count: 30, seconds: HOUR },
   exportsPerMember: { count: 10, seconds: HOUR },
   contactMatchesPerMember: { count: 20, seconds: DAY },
   uploadsPerMember: { count: 300, seconds: HOUR },

@@ -1,5 +1,6 @@
 import { aChat, aFriendOf, aMember, requestCode } from './builders';
 import { dial, hangUp } from './calls';
+import { aSplit } from './cards';
 import { upload } from './files';
 import { startGroup } from './groups';
 import { checkIn, logPeriod } from './health';
@@ -10,7 +11,15 @@ import { registerToken } from './pushes';
 export async function aBusyMember() {
   const people = await aChat();
 
-  for (const fill of [fillProfile, fillPeople, fillChats, fillCalls, fillPosts, fillHealth])
+  for (const fill of [
+    fillProfile,
+    fillPeople,
+    fillChats,
+    fillGroups,
+    fillCalls,
+    fillPosts,
+    fillHealth,
+  ])
     await fill(people);
   return people;
 }
@@ -47,6 +56,20 @@ async function fillChats({ asha, chat, ashaPhone, bilalPhone }) {
     value: true,
   });
   await upload(asha, Buffer.from('never sent'));
+}
+
+async function fillGroups({ asha, bilal, ashaPhone }) {
+  const { body: hers } = await startGroup(asha, [bilal]);
+  const { body: removedFrom } = await startGroup(bilal, [asha]);
+  const { body: askedInto } = await startGroup(bilal, []);
+  const { body: link } = await bilal.http.post(`/conversations/${askedInto.id}/invite`);
+  const photo = await anUploadedPhoto(asha);
+
+  await asha.http.patch(`/conversations/${hers.id}`).send({ avatar_id: photo.id });
+  await ashaPhone.send(hers, null, { card: aSplit([asha, bilal]) });
+  await bilal.http.delete(`/conversations/${removedFrom.id}/members/${asha.id}`);
+  await bilal.http.patch(`/conversations/${askedInto.id}/invite`).send({ needs_approval: true });
+  await asha.http.post(`/group-invites/${link.code}/join`);
 }
 
 async function fillCalls({ asha, bilal, chat, ashaPhone }) {

@@ -100,6 +100,8 @@ export const errorsHi: typeof errorsEn = {
   not_in_chat: 'इस बिल में शामिल कोई व्यक्ति चैट में नहीं है।',
 
   not_a_group: 'यह सिर्फ़ ग्रुप में होता है।',
+  description_too_long: '500 अक्षरों तक ही लिखें।',
+  too_many_waiting: 'बहुत लोग जुड़ने के इंतज़ार में हैं। बाद में कोशिश करें।',
   admins_only: 'यह सिर्फ़ ग्रुप एडमिन कर सकते हैं।',
   group_full: 'एक ग्रुप में 32 लोग तक हो सकते हैं।',
 

@@ -26,6 +26,13 @@ export type Routes = {
   NewGroup: undefined;
   Conversation: { conversationId: string; messageId?: string };
   GroupInfo: { conversationId: string };
+  EditGroup: { conversationId: string };
+  GroupLink: { conversationId: string };
+  JoinGroup: { code: string };
+  Balances: { conversationId: string };
+  EveryonesBalances: { conversationId: string };
+  /** One of the two is the member. */
+  Settle: { conversationId: string; from: string; to: string; paise: number };
   AddMembers: { conversationId: string };
   ReadBy: { message: Message };
   SendFiles: { conversationId: string; files: LocalFile[] };

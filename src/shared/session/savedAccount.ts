@@ -65,7 +65,7 @@ export function createSavedAccount({ device, log }: Process): SavedAccount {
     async read() {
       const [token, keys] = await Promise.all([device.secureStore.readToken(), storage.keys('')]);
       // On iOS the keychain outlives the app, so a token alone is left from an earlier install.
-      if (keys.every(key => key === 'log')) {
+      if (keys.every(key => key === 'log' || key === 'invite')) {
         if (token) await erase();
         return null;
       }

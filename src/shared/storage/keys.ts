@@ -9,7 +9,8 @@ export type ChoiceKey =
   | 'weatherPlace';
 
 /** What only this phone has. A migration reshapes it, and only signing out removes it. */
-type KeptKey = ChoiceKey | 'account' | 'format' | 'log' | `draft:${string}` | `outbox:${string}`;
+type KeptKey =
+  ChoiceKey | 'account' | 'format' | 'invite' | 'log' | `draft:${string}` | `outbox:${string}`;
 
 /** A copy of the server's data. A migration may drop it, and it is then fetched again. */
 type CopyKey = 'clockOffset' | 'epoch' | 'health' | `chat:${string}` | `query:${string}`;

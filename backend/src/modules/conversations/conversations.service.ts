@@ -83,6 +83,8 @@ export async function findConversations(me: Actor, filter?: SQL): Promise<Conver
     id: row.id,
     kind: row.kind,
     title: row.title,
+    description: row.description ?? undefined,
+    avatar_url: row.avatar_url ?? undefined,
     created_by: row.created_by,
     created_at: row.created_at,
     active_at: row.active_at,

@@ -12,6 +12,7 @@ import {
 
 import { instant, NOW } from '../../db/columns';
 import { ME, memberRole, MY_FRIENDS } from '../../db/policies';
+import { attachments } from '../media/media.tables';
 import { profiles } from '../profiles/profiles.tables';
 
 export const conversationKind = pgEnum('conversation_kind', ['direct', 'group']);
@@ -28,6 +29,9 @@ export const conversations = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     kind: conversationKind().notNull(),
     title: text(),
+    description: text(),
+    avatar_id: uuid().references(() => attachments.id),
+    avatar_url: text(),
     /** A direct chat's two member ids, sorted, so that a pair cannot have a second one. */
     pair: uuid().array().unique(),
     created_by: uuid()
@@ -39,6 +43,9 @@ export const conversations = pgTable(
     revision: integer().notNull().default(0),
   },
   table => [
+    index()
+      .on(table.avatar_id)
+      .where(sql`${table.avatar_id} is not null`),
     pgPolicy('its members see it', {
       for: 'select',
       to: memberRole,
@@ -56,6 +63,12 @@ export const conversations = pgTable(
     }),
   ],
 );
+
+export const groupPhotoAccess = pgPolicy('whoever sees a group sees its photo', {
+  for: 'select',
+  to: memberRole,
+  using: sql`exists (select from ${conversations} where ${conversations.avatar_id} = ${attachments.id})`,
+}).link(attachments);
 
 export const members = pgTable(
   'members',

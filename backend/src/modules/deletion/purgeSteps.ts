@@ -7,11 +7,13 @@ import { blocks } from '../blocks/blocks.tables';
 import { callParticipants, calls } from '../calls/calls.tables';
 import { members } from '../conversations/conversations.tables';
 import { friendships } from '../friends/friends.tables';
+import { groupRemovals, joinRequests } from '../group-invites/group-invites.tables';
+import { removeGroupPhotos } from '../groups/details.service';
 import { attachments } from '../media/media.tables';
 import { hiddenMessages } from '../messages/messages.tables';
 import {
-  eraseSplits,
-  removeMessageReactions,
+  removeUpiIds,
+  removeReactionsAndAnswers,
   takeFilesOutOfMessages,
 } from '../messages/purge.service';
 import { notificationPreferences } from '../notifications/notifications.tables';
@@ -31,6 +33,8 @@ export const PURGE_STEPS: PurgeStep[] = [
 
   deleteRows(blocks.blocker_id),
   deleteRows(blocks.blocked_id),
+  deleteRows(joinRequests.profile_id),
+  deleteRows(groupRemovals.profile_id),
   deleteRows(stars.profile_id),
   deleteRows(hiddenMessages.profile_id),
   deleteRows(notificationPreferences.profile_id),
@@ -41,9 +45,10 @@ export const PURGE_STEPS: PurgeStep[] = [
   deleteRows(reactions.profile_id),
   deleteRows(updateViews.viewer_id),
   deleteRows(withdrawals.profile_id),
-  removeMessageReactions,
-  eraseSplits,
+  removeReactionsAndAnswers,
+  removeUpiIds,
   takeFilesOutOfMessages,
+  removeGroupPhotos,
   handFilesToTheFilePurge,
 ];
 

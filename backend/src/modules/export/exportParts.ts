@@ -7,6 +7,7 @@ import { callParticipants, calls } from '../calls/calls.tables';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
 import { listFriendships } from '../friends/friends.service';
+import { joinRequests } from '../group-invites/group-invites.tables';
 import { cycleLogs, vitalEntries } from '../health/health.tables';
 import { messages } from '../messages/messages.tables';
 import { messageResponses } from '../messages/responses.tables';
@@ -66,8 +67,14 @@ export const EXPORT_PARTS: Record<string, Reader> = {
       messageResponses.message_id,
       messageResponses.emoji,
       messageResponses.paid,
+      messageResponses.choices,
       messageResponses.responded_at,
     ],
+  }),
+  'join-requests.json': ownRows({
+    owner: joinRequests.profile_id,
+    order: [joinRequests.created_at, joinRequests.conversation_id],
+    columns: [joinRequests.conversation_id, joinRequests.created_at],
   }),
   'stars.json': ownRows({
     owner: stars.profile_id,
@@ -118,6 +125,7 @@ function listChats(me: Actor): Promise<unknown> {
       id: conversations.id,
       kind: conversations.kind,
       title: conversations.title,
+      description: conversations.description,
       members: sql`array_agg(${profiles.display_name} order by ${profiles.display_name})`,
     })
     .from(conversations)

@@ -1,16 +1,17 @@
-import { groupMemberSchema, groupTitleSchema, idParamsSchema } from '@tapri/contract';
+import { groupChangesSchema, groupMemberSchema, idParamsSchema } from '@tapri/contract';
 import { Router } from 'express';
 
-import { addMember, makeAdmin, removeMember, renameGroup } from './groups.service';
+import { changeGroup } from './details.service';
+import { addMember, makeAdmin, removeMember } from './groups.service';
 
 export function groupsRouter(): Router {
   const router = Router();
 
   router.patch('/conversations/:id', async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const { title } = groupTitleSchema.parse(request.body);
+    const changes = groupChangesSchema.parse(request.body);
 
-    response.json(await request.asMember(me => renameGroup(me, id, title)));
+    response.json(await request.asMember(me => changeGroup(me, id, changes)));
   });
 
   router.put('/conversations/:id/members/:profile_id', async (request, response) => {

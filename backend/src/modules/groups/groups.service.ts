@@ -7,16 +7,18 @@ import {
   type NewGroup,
   type Notice,
 } from '@tapri/contract';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { Refusal } from '../../errors';
 import { getConversation } from '../conversations/conversations.service';
 import { conversations, members } from '../conversations/conversations.tables';
-import { isMembership, lockConversation, raiseRevision } from '../conversations/revisions.service';
+import { postNotice } from '../conversations/notices.service';
+import { isMembership } from '../conversations/revisions.service';
 import { assertFriends } from '../friends/friends.service';
-import { messages } from '../messages/messages.tables';
+import { forgetOutsider, hasAsked, keepOut } from '../group-invites/outsiders.service';
+import { assertAdmin, lockGroup, memberOf } from './groupRules';
 
 export async function createGroup(
   me: Actor,
@@ -41,43 +43,47 @@ export async function createGroup(
   return getConversation(me, conversation_id);
 }
 
-export async function renameGroup(me: Actor, id: string, title: string): Promise<Conversation> {
-  const group = await lockGroup(me, id);
-  assertAdmin(me, group);
-  if (group.title === title) return group;
-
-  await me.db.update(conversations).set({ title }).where(eq(conversations.id, id));
-  await postNotice(me, id, { kind: 'renamed', title });
-
-  return getConversation(me, id);
-}
-
+/** Adds a friend, or approves someone who asked to join by the link. */
 export async function addMember(me: Actor, id: string, profile_id: string): Promise<void> {
   const group = await lockGroup(me, id);
   assertAdmin(me, group);
 
   if (group.members.some(member => member.profile_id === profile_id)) return;
   if (group.members.length >= MAX_GROUP_MEMBERS) throw new Refusal('group_full');
-  await assertFriends(me, [profile_id]);
+  if (!(await hasAsked(me, id, profile_id))) await assertFriends(me, [profile_id]);
 
   // The line that says they were added is the first that they can read.
   const { sent_at, revision } = await postNotice(me, id, { kind: 'added', profile_id });
   await me.db
     .insert(members)
     .values({ conversation_id: id, profile_id, joined_at: sent_at, restart_revision: revision });
+  await forgetOutsider(me, id, profile_id);
 
   me.emit([profile_id], 'conversation.changed', { conversation_id: id, revision });
 }
 
-/** The database then replaces a last admin, and deletes a group that is left empty. */
 export async function removeMember(me: Actor, id: string, profile_id: string): Promise<void> {
   const group = await lockGroup(me, id);
-  const isLeaving = memberOf(group, profile_id).profile_id === me.id;
-  if (!isLeaving) assertAdmin(me, group);
+  if (memberOf(group, profile_id).profile_id === me.id) return leave(me, group);
+  assertAdmin(me, group);
 
-  await postNotice(me, id, isLeaving ? { kind: 'left' } : { kind: 'removed', profile_id });
+  await postNotice(me, id, { kind: 'removed', profile_id });
+  await keepOut(me, id, profile_id);
   await me.db.delete(members).where(isMembership(id, profile_id));
   await me.record('group-left', profile_id, id);
+}
+
+/** The database deletes a group that is left empty. */
+async function leave(me: Actor, group: Conversation): Promise<void> {
+  const heir = heirOf(group, me.id);
+
+  await postNotice(me, group.id, { kind: 'left' });
+  if (heir) {
+    await me.db.execute(sql`select make_admin(${group.id}, ${heir.profile_id})`);
+    await postNotice(me, group.id, { kind: 'succeeded', profile_id: heir.profile_id });
+  }
+  await me.db.delete(members).where(isMembership(group.id, me.id));
+  await me.record('group-left', me.id, group.id);
 }
 
 export async function makeAdmin(me: Actor, id: string, profile_id: string): Promise<void> {
@@ -89,49 +95,9 @@ export async function makeAdmin(me: Actor, id: string, profile_id: string): Prom
   await postNotice(me, id, { kind: 'promoted', profile_id });
 }
 
-async function lockGroup(me: Actor, id: string): Promise<Conversation> {
-  await lockConversation(me, id);
-  const conversation = await getConversation(me, id);
+/** When the last admin leaves, the longest-standing member takes over. */
+function heirOf({ members: everyone }: Conversation, leaverId: string): Member | undefined {
+  const staying = everyone.filter(member => member.profile_id !== leaverId);
 
-  if (conversation.kind !== 'group') throw new Refusal('not_a_group');
-  return conversation;
-}
-
-function memberOf(group: Conversation, profileId: string): Member {
-  const member = group.members.find(({ profile_id }) => profile_id === profileId);
-  if (!member) throw new Refusal('not_found');
-
-  return member;
-}
-
-function assertAdmin(me: Actor, group: Conversation): void {
-  if (memberOf(group, me.id).role !== 'admin') throw new Refusal('admins_only');
-}
-
-/** Writes a line in the chat, and tells the members to catch up with it and with what it says. */
-async function postNotice(
-  me: Actor,
-  conversation_id: string,
-  notice: Notice,
-): Promise<{ sent_at: string; revision: number }> {
-  const {
-    revision,
-    active_at: sent_at,
-    memberIds,
-  } = await raiseRevision(me, conversation_id, {
-    active_at: sql`next_sent_at(${conversations.active_at})`,
-  });
-
-  await me.db.insert(messages).values({
-    conversation_id,
-    sender_id: me.id,
-    client_id: randomUUID(),
-    notice,
-    words: '',
-    sent_at,
-    revision,
-  });
-
-  me.emit(memberIds, 'conversation.changed', { conversation_id, revision });
-  return { sent_at, revision };
+  return staying.some(member => member.role === 'admin') ? undefined : staying[0];
 }

@@ -6,6 +6,7 @@ export interface JournalKinds {
   unblocked: [memberId: string, otherId: string];
   'friendship-ended': [friendshipId: string];
   'group-left': [memberId: string, conversationId: string];
+  'group-link-revoked': [codeHash: string];
   'message-deleted': [messageId: string];
   'message-deleted-for-one': [memberId: string, messageId: string];
   'post-deleted': [postId: string];

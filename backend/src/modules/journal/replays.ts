@@ -8,6 +8,7 @@ import { accounts, sessions } from '../auth/auth.tables';
 import { blockMember, unblockMember } from '../blocks/blocks.service';
 import { deleteAccount } from '../deletion/deletion.service';
 import { friendships } from '../friends/friends.tables';
+import { deleteLinkByHash } from '../group-invites/links.service';
 import { removeMember } from '../groups/groups.service';
 import { deleteAllCycleLogs, deleteHealthData } from '../health/health.service';
 import { cycleLogs } from '../health/health.tables';
@@ -32,6 +33,7 @@ export const REPLAYS: Record<JournalKind, Replay> = {
   unblocked: asTheMember(unblockMember),
   'friendship-ended': deleteRow(friendships.id),
   'group-left': asTheMember((me, groupId) => removeMember(me, groupId, me.id)),
+  'group-link-revoked': ({ asOwner }, hash) => deleteLinkByHash(asOwner, hash),
   'message-deleted': (database, id) => database.withConnection(db => eraseMessage(db, id)),
   'message-deleted-for-one': asTheMember(deleteForMe),
   'post-deleted': deleteRow(posts.id),

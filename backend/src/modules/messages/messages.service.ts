@@ -131,6 +131,7 @@ async function toMessages(me: Actor, rows: MessageRow[]): Promise<Message[]> {
       ...row,
       card: row.card ?? undefined,
       forwarded: row.forwarded || undefined,
+      closed: row.closed || undefined,
       responses: row.responses ?? undefined,
     };
 

@@ -41,6 +41,7 @@ export const messages = pgTable(
     post_id: uuid(),
     card: jsonb().$type<Card>(),
     forwarded: boolean().notNull().default(false),
+    closed: boolean().notNull().default(false),
     notice: jsonb().$type<Notice>(),
     edited_at: instant(),
     deleted_for_all: boolean().notNull().default(false),

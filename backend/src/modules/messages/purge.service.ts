@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Queries } from '../../db/database';
+import { balances } from '../bills/bills.tables';
 import { raiseRevision } from '../conversations/revisions.service';
 import { messages } from './messages.tables';
 import { messageResponses } from './responses.tables';
@@ -27,15 +28,21 @@ export async function takeFilesOutOfMessages(db: Queries, memberId: string): Pro
   await fillInWords(db);
 }
 
-/** A split holds its sender's UPI ID. */
-export function eraseSplits(db: Queries, memberId: string): Promise<void> {
-  const isSplit = sql`${messages.card} ->> 'kind' = 'split'`;
+/** The amounts stay, so that nobody's balance changes. */
+export async function removeUpiIds(db: Queries, memberId: string): Promise<void> {
+  const holdsTheirId = and(eq(messages.sender_id, memberId), sql`${messages.card} ? 'upi_id'`);
 
-  return changeInEachChat(db, and(eq(messages.sender_id, memberId), isSplit), erase);
+  await db.update(balances).set({ upi_id: null }).where(eq(balances.profile_id, memberId));
+  await changeInEachChat(db, holdsTheirId, (transaction, matches, revision) =>
+    transaction
+      .update(messages)
+      .set({ card: sql`${messages.card} - 'upi_id'`, revision })
+      .where(matches),
+  );
 }
 
 /** A paid mark stays, so that a settled share does not look owed again. */
-export function removeMessageReactions(db: Queries, memberId: string): Promise<void> {
+export function removeReactionsAndAnswers(db: Queries, memberId: string): Promise<void> {
   const { message_id, profile_id, paid } = messageResponses;
   const respondedTo = db
     .select({ message_id })
@@ -46,7 +53,7 @@ export function removeMessageReactions(db: Queries, memberId: string): Promise<v
     const inThisChat = transaction.select({ id: messages.id }).from(messages).where(matches);
     const isTheirs = and(eq(profile_id, memberId), inArray(message_id, inThisChat));
 
-    await transaction.update(messageResponses).set({ emoji: null }).where(isTheirs);
+    await transaction.update(messageResponses).set({ emoji: null, choices: null }).where(isTheirs);
     await transaction.delete(messageResponses).where(and(isTheirs, not(paid)));
   });
 }

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgPolicy, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgPolicy,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from '../../db/columns';
 import { ME, memberRole } from '../../db/policies';
@@ -18,6 +27,8 @@ export const messageResponses = pgTable(
       .references(() => profiles.id),
     emoji: text(),
     paid: boolean().notNull().default(false),
+    /** Indexes of a poll's options or of a plan's answers. Null for none. */
+    choices: smallint().array(),
     responded_at: instant().notNull().default(NOW),
   },
   table => {

@@ -105,7 +105,7 @@ export function matchContacts(me: Actor, typedNumbers: string[]): Promise<Public
 }
 
 /** Undefined leaves the avatar as it is, and null removes it. */
-async function avatarUrlFor(
+export async function avatarUrlFor(
   me: Actor,
   { avatar_id }: ProfileChanges,
 ): Promise<string | null | undefined> {

@@ -2,7 +2,7 @@ import { PAISE_PER_RUPEE, paiseSchema, refuseAs, type Split } from '@tapri/contr
 import { sumBy } from 'es-toolkit';
 import * as z from 'zod';
 
-import { formatRupees } from '@shared/utils/money';
+import { formatPaise } from '@shared/utils/money';
 
 const RUPEE_SIGNS = /^(₹|rs\.?)\s*|\s*(\/-|\.)$/gi;
 
@@ -17,13 +17,7 @@ export const typedAmountSchema = z
   .transform(amount => Math.round(Number(amount.replaceAll(',', '')) * PAISE_PER_RUPEE))
   .pipe(paiseSchema);
 
-/** "₹84", or "₹83.50". */
-export function formatPaise(paise: number): string {
-  const rupees = formatRupees(Math.floor(paise / PAISE_PER_RUPEE));
-  const rest = paise % PAISE_PER_RUPEE;
-
-  return rest === 0 ? rupees : `${rupees}.${String(rest).padStart(2, '0')}`;
-}
+export { formatPaise };
 
 export function formatTotal({ shares }: Split): string {
   return formatPaise(sumBy(shares, share => share.paise));

@@ -1,20 +1,27 @@
-import { inviterOf } from '@tapri/contract';
+import { invitationIn } from '@tapri/contract';
 import { useEffect, useState, type ReactNode } from 'react';
-import { createStore } from 'zustand';
 
 import { useDevice } from '@shared/device/useDevice';
+import { useAccount } from '@shared/session/useSession';
 
-import { WaitingInviteContext, type WaitingInvite } from '../hooks/useOpenInvites';
+import { WaitingInviteContext } from '../hooks/useOpenInvites';
+import { createWaitingInvite } from '../store/waitingInvite';
 
 /** Holds an invite that opened the app until a member is signed in to see it. */
 export function InvitesProvider({ children }: { children: ReactNode }): ReactNode {
-  const { links } = useDevice();
-  const [waiting] = useState(() => createStore<WaitingInvite>(() => ({ inviterId: undefined })));
+  const device = useDevice();
+  const account = useAccount();
+  const [waiting] = useState(() => createWaitingInvite(device));
 
-  useEffect(
-    () => links.onIncoming(link => waiting.setState({ inviterId: inviterOf(link) })),
-    [links, waiting],
-  );
+  useEffect(() => {
+    void waiting.restore();
+
+    return device.links.onIncoming(link => {
+      const invitation = invitationIn(link, account.api().getUri());
+
+      if (invitation) waiting.hold(invitation);
+    });
+  }, [device, account, waiting]);
 
   return <WaitingInviteContext value={waiting}>{children}</WaitingInviteContext>;
 }

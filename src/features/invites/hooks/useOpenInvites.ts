@@ -1,25 +1,24 @@
 import { createContext, useEffect } from 'react';
-import { useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 
 import { useProvided } from '@shared/hooks/useProvided';
 import { useAppNavigation } from '@shared/navigation/routes';
 
-export interface WaitingInvite {
-  inviterId: string | undefined;
-}
+import type { WaitingInvite } from '../store/waitingInvite';
 
-export const WaitingInviteContext = createContext<StoreApi<WaitingInvite> | null>(null);
+export const WaitingInviteContext = createContext<WaitingInvite | null>(null);
 
-/** Shows the inviter's profile, once. A link never sends a friend request by itself. */
+/** Shows the inviter or the group, once. A link never sends a request or joins by itself. */
 export function useOpenInvites(): void {
   const navigation = useAppNavigation();
   const waiting = useProvided(WaitingInviteContext);
-  const { inviterId } = useStore(waiting);
+  const { invitation } = useStore(waiting.store);
 
   useEffect(() => {
-    if (!inviterId) return;
+    if (!invitation) return;
 
-    waiting.setState({ inviterId: undefined });
-    navigation.navigate('MemberProfile', { profileId: inviterId });
-  }, [inviterId, waiting, navigation]);
+    waiting.release();
+    if (invitation.kind === 'join') navigation.navigate('JoinGroup', { code: invitation.key });
+    else navigation.navigate('MemberProfile', { profileId: invitation.key });
+  }, [invitation, waiting, navigation]);
 }

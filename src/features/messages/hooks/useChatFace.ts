@@ -11,7 +11,7 @@ import { useChatState } from './useMessageEngine';
 interface ChatFace {
   /** The other person, in a direct chat. */
   peer: PublicProfile | undefined;
-  avatar: Pick<PublicProfile, 'id' | 'display_name'>;
+  avatar: Pick<PublicProfile, 'id' | 'display_name' | 'avatar_url'>;
   isOnline: boolean;
   /** Says who is typing, while anyone is. */
   typingText: string | null;
@@ -39,7 +39,11 @@ export function useChatFace(chat: Chat): ChatFace {
 
   return {
     peer,
-    avatar: peer ?? { id: chat.id, display_name: chat.title ?? '' },
+    avatar: peer ?? {
+      id: chat.id,
+      display_name: chat.title ?? '',
+      avatar_url: chat.avatar_url ?? null,
+    },
     isOnline: isOnline && peer !== undefined && !isDeletedProfile(peer),
     typingText: typingText(),
   };

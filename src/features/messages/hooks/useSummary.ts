@@ -6,6 +6,7 @@ import { formatDuration } from '@features/media';
 import { summaryOfCard, useCardKinds, type CardKinds, type Summary } from '@shared/cards/cardKind';
 import type { LocalFile } from '@shared/device/media';
 import { useSession } from '@shared/session/useSession';
+import { formatPaise } from '@shared/utils/money';
 
 import type { OutgoingMessage } from '../store/kinds';
 import { useMemberName } from './useMemberName';
@@ -30,8 +31,10 @@ export function useSummary(message: Message): Summary {
   const actor = useMention('actor', conversation_id, notice ? sender_id : undefined);
   const subject = useMention('subject', conversation_id, notice?.profile_id);
 
-  if (notice)
-    return { text: t(`messages.notices.${notice.kind}`, { actor, subject, title: notice.title }) };
+  if (notice) {
+    const details = { actor, subject, title: notice.title, amount: formatPaise(notice.paise ?? 0) };
+    return { text: t(`messages.notices.${notice.kind}`, details) };
+  }
   if (message.deleted_for_all) return { text: t('messages.deleted'), icon: 'block' };
   if (message.withheld) return { text: t('messages.withheld'), icon: 'visibility-off' };
   if (message.unreadable) return { text: t('messages.unreadable'), icon: 'system-update' };

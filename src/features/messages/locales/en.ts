@@ -38,6 +38,13 @@ export const messagesEn = {
     removed: '{{actor}} removed {{subject}}',
     promoted: '{{actor}} made {{subject}} an admin',
     left: '{{actor}} left',
+    described: '{{actor}} changed the description',
+    photo_changed: '{{actor}} changed the group photo',
+    joined: '{{actor}} joined by the link',
+    asked: '{{actor}} asked to join. Admins answer in Group info',
+    succeeded: 'The new admin is {{subject}}',
+    bill_cancelled: '{{actor}} cancelled a bill of {{amount}}',
+    payment_cancelled: '{{actor}} undid a payment of {{amount}}',
   },
   ticks: {
     pending: 'Pending',

@@ -41,6 +41,13 @@ export const messagesHi: typeof messagesEn = {
     removed: '{{actor}} {{subject}} हटाया',
     promoted: '{{actor}} {{subject}} एडमिन बनाया',
     left: '{{actor}} ग्रुप छोड़ा',
+    described: '{{actor}} ग्रुप का विवरण बदला',
+    photo_changed: '{{actor}} ग्रुप की फ़ोटो बदली',
+    joined: '{{actor}} लिंक से ग्रुप जॉइन किया',
+    asked: '{{actor}} जुड़ने की रिक्वेस्ट भेजी। एडमिन ग्रुप की जानकारी में जवाब दें',
+    succeeded: 'अब {{subject}} एडमिन बनाया गया है',
+    bill_cancelled: '{{actor}} {{amount}} का बिल रद्द किया',
+    payment_cancelled: '{{actor}} {{amount}} का पेमेंट हटाया',
   },
   ticks: {
     pending: 'भेजना बाकी',
