@@ -1,10 +1,12 @@
 import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 
+import { IN_FLIGHT } from './config/inFlight';
 import type { Context } from './context';
 import { refuseOldApps } from './middlewares/appVersion.middleware';
 import { requireProfile, requireSession } from './middlewares/auth.middleware';
 import { answerErrors, refuseUnknownRoute } from './middlewares/error.middleware';
+import { refuseCrowdedBody, takeTurns } from './middlewares/fairness.middleware';
 import { logRequests } from './middlewares/log.middleware';
 import { limitPerMember } from './middlewares/rateLimit.middleware';
 import { authRouter } from './modules/auth/auth.router';
@@ -52,7 +54,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(helmet(), logRequests(context.logger), ...entryRouters);
   // This path is kept for an entry's own routes, so the API asks for no token there.
   app.use('/dev', refuseUnknownRoute);
-  app.use(refuseOldApps(context), express.json({ limit: MAX_BODY_SIZE }));
+  app.use(refuseOldApps(context), express.json({ limit: MAX_BODY_SIZE }), refuseCrowdedBody);
 
   // Open to anyone.
   app.use(probesRouter(context));
@@ -64,8 +66,11 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
 
   // Open to anyone who has signed in.
   app.use(requireSession(context), limitPerMember(context.rateLimits.requestsPerMember));
-  app.use(profileSetupRouter());
+  // Files are slow to travel, so they take turns apart from other requests.
+  app.use('/media', takeTurns(IN_FLIGHT.files));
   app.use(mediaRouter(context));
+  app.use(takeTurns(IN_FLIGHT.requests));
+  app.use(profileSetupRouter());
 
   // Open to members.
   app.use(requireProfile);

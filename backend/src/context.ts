@@ -11,6 +11,7 @@ import type { OperatorSettings } from './config/settings';
 import type { Database } from './db/database';
 import type { Session } from './modules/auth/sessions.service';
 import type { TurnServer } from './modules/calls/ice.service';
+import type { Pusher } from './modules/notifications/pusher';
 import type { RideProvider } from './modules/rides/provider';
 import type { Realtime } from './socket/realtime';
 
@@ -42,6 +43,7 @@ export interface Context extends Omit<ServerOptions, 'rateLimits'> {
   /** Each counts across all server processes. */
   rateLimits: Record<keyof RateLimits, RateLimiterAbstract>;
   realtime: Realtime;
+  pusher: Pusher;
   /** Finds a token's session, and refuses a token that has none. */
   authenticate: (token: unknown) => Promise<Session>;
 }

@@ -12,7 +12,8 @@ import { prepareAuthenticate } from './modules/auth/sessions.service';
 import { watchCallDeadlines } from './modules/calls/deadlines.service';
 import { replayJournal } from './modules/journal/replay.service';
 import { fillInWords } from './modules/messages/words.service';
-import { withPushes } from './modules/notifications/notifications.socket';
+import { acceptPushChannels } from './modules/notifications/notifications.socket';
+import { createPusher } from './modules/notifications/pusher';
 import { acceptMembers } from './socket/gateway';
 import { createRealtime } from './socket/realtime';
 import { reconnectEveryone } from './socket/reconnect';
@@ -42,11 +43,13 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
   });
+  const pusher = createPusher(options);
   const context: Context = {
     ...options,
     rateLimits: mapValues(options.rateLimits, (limit, name) => cluster.createLimiter(limit, name)),
     authenticate: prepareAuthenticate(options.database),
-    realtime: withPushes(createRealtime(io), io, options),
+    realtime: createRealtime(io, pusher.push),
+    pusher,
   };
   const http = createHttpServer(
     { requestTimeout: REQUEST_TIMEOUT_MS },
@@ -55,6 +58,7 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
 
   io.attach(http);
   acceptMembers(io, context);
+  acceptPushChannels(io, context);
   cluster.onEventsLost(() => reconnectEveryone(io.sockets));
   const stopWatchingCalls = watchCallDeadlines(context);
 

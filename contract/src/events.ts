@@ -16,6 +16,7 @@ import {
   sentMessageSchema,
 } from './messages';
 import { heardMessageSchema } from './newerServer';
+import { pushSchema, pushWishSchema } from './notifications';
 import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
@@ -34,6 +35,7 @@ const clientEvents = {
   typing: { input: z.object({ conversation_id: idSchema }), result: emptySchema },
   'conversation.arrange': { input: chatArrangementSchema, result: emptySchema },
   'presence.ping': { input: emptySchema.nullish(), result: emptySchema },
+  'push.listen': { input: pushWishSchema, result: emptySchema },
 };
 
 const serverEvents = {
@@ -46,6 +48,7 @@ const serverEvents = {
   'conversation.changed': conversationRevisionSchema,
   typing: z.object({ conversation_id: idSchema, profile_id: idSchema }),
   presence: presenceSchema,
+  push: pushSchema,
   'friendship.changed': otherMemberSchema,
   'health.cleared': emptySchema,
   'post.new': postEventSchema,

@@ -14,6 +14,13 @@ export const deviceTokenSchema = z.object({
     .toLowerCase(),
 });
 
+export const pushWishSchema = z.object({
+  /** In front a phone gets no pushes about chats. Behind, it gets no presence or typing. */
+  in_front: z.boolean(),
+  /** Asks for the pushes that were missed after this time. */
+  since: timeSchema.optional(),
+});
+
 export const notificationPreferencesSchema = z.object({
   messages: z.boolean(),
   calls: z.boolean(),

@@ -16,8 +16,11 @@ export function answerErrors(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const failure = toFailure(refusalFromExpress(error) ?? error, logger);
 
-    if (response.headersSent) response.destroy();
-    else response.status(ERRORS[failure.error.code].status).json(failure);
+    const { code } = failure.error;
+    if (response.headersSent) return void response.destroy();
+
+    if (code === 'rate_limited' && !response.get('Retry-After')) response.set('Retry-After', '1');
+    response.status(ERRORS[code].status).json(failure);
   };
 }
 

@@ -4,18 +4,20 @@ import {
   type EventInput,
   type EventResult,
 } from '@tapri/contract';
-import { Mutex } from 'es-toolkit';
-import type { RateLimiterAbstract } from 'rate-limiter-flexible';
-import type { Socket } from 'socket.io';
 
 import { actAs, type AsMember } from '../actor';
 import type { Context } from '../context';
+import { assertUncrowded } from '../crowding';
 import { Refusal, toFailure } from '../errors';
-import type { Session } from '../modules/auth/sessions.service';
+import type { Turns } from '../turns';
+import { countEvent, type CallerSocket } from './admission';
 
-interface Sender {
+const MAX_EVENT_VALUES = 500;
+
+export interface Sender {
   id: string;
   sessionId: string;
+  socket: CallerSocket;
   asMember: AsMember;
 }
 
@@ -26,43 +28,33 @@ export type EventHandlers<Events extends ClientEvent = ClientEvent> = {
 interface EventService {
   context: Context;
   handlers: EventHandlers;
-  limiter: RateLimiterAbstract;
+  turns: Turns;
 }
 
 type Acknowledge = (answer: unknown) => void;
 
-/** Limits, validates and answers a socket's events, one at a time and in the order they came. */
+/** Limits, validates and answers a member's events, one at a time and in the order they came. */
 export function serveEvents(
-  socket: Socket,
-  { id: sessionId, account_id: memberId }: Session,
-  { context, handlers, limiter }: EventService,
+  socket: CallerSocket,
+  { context, handlers, turns }: EventService,
 ): void {
-  const sender = {
-    id: memberId,
-    sessionId,
-    asMember: actAs(memberId, context, context.realtime),
-  };
-  const turn = new Mutex();
+  const { id: sessionId, account_id: id } = socket.data;
+  const sender = { id, sessionId, socket, asMember: actAs(id, context, context.realtime) };
 
   async function answer(event: unknown, payload: unknown): Promise<unknown> {
-    await limiter.consume(memberId).catch(() => {
-      throw new Refusal('rate_limited');
-    });
+    await countEvent(context.rateLimits, id);
     if (!isClientEvent(event)) throw new Refusal('not_found');
+    assertUncrowded(payload, MAX_EVENT_VALUES);
 
-    await turn.acquire();
-    try {
-      return await handle(handlers, event, payload, sender);
-    } finally {
-      turn.release();
-    }
+    return handle(handlers, event, payload, sender);
   }
 
   socket.onAny((event: unknown, ...parts: unknown[]) => {
     const acknowledge = parts.find(isAcknowledge);
     const payload = parts.find(part => part !== acknowledge);
 
-    void answer(event, payload)
+    void turns
+      .take(id, () => answer(event, payload))
       .catch((error: unknown) => toFailure(error, context.logger))
       .then(acknowledge);
   });

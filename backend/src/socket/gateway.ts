@@ -1,21 +1,23 @@
-import type { DefaultEventsMap, Server, Socket } from 'socket.io';
+import type { Server, Socket } from 'socket.io';
 
 import { assertAppIsServed } from '../appVersion';
+import { IN_FLIGHT } from '../config/inFlight';
 import type { Context } from '../context';
-import { Refusal, toFailure } from '../errors';
-import type { Session } from '../modules/auth/sessions.service';
+import { Refusal } from '../errors';
 import { callsEvents } from '../modules/calls/calls.socket';
 import { conversationsEvents } from '../modules/conversations/conversations.socket';
 import { messagesEvents } from '../modules/messages/messages.socket';
+import { notificationsEvents } from '../modules/notifications/notifications.socket';
 import { presenceEvents } from '../modules/presence/presence.socket';
 import { receiptsEvents } from '../modules/receipts/receipts.socket';
+import { createTurns } from '../turns';
+import { admitting, type Caller, type CallerSocket } from './admission';
 import { serveEvents, type EventHandlers } from './events';
-
-type MemberSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>;
+import { inFrontRoomOf } from './realtime';
 
 /** Lets signed-in members connect, and serves their events. */
 export function acceptMembers(io: Server, context: Context): void {
-  const limiter = context.rateLimits.eventsPerMember;
+  const turns = createTurns(IN_FLIGHT.events);
 
   const handlers: EventHandlers = {
     ...messagesEvents(context),
@@ -23,36 +25,26 @@ export function acceptMembers(io: Server, context: Context): void {
     ...receiptsEvents(context),
     ...presenceEvents(context),
     ...callsEvents(context),
+    ...notificationsEvents(context),
   };
 
-  async function admit(socket: MemberSocket): Promise<void> {
+  async function identify(socket: Socket): Promise<Caller> {
     assertAppIsServed(context, socket.handshake.auth.app_version);
     const session = await context.authenticate(socket.handshake.auth.token);
 
     if (!session.has_profile) throw new Refusal('profile_required');
-    socket.data = session;
+    return session;
   }
 
-  io.use((socket: MemberSocket, next) => {
-    admit(socket).then(
-      () => next(),
-      (error: unknown) => {
-        const failure = toFailure(error, context.logger);
+  io.use(admitting(identify, context));
 
-        // A client gives up after a refusal, but keeps trying after a closed connection.
-        if (error instanceof Refusal) next(Object.assign(error, { data: failure }));
-        else socket.conn.close();
-      },
-    );
-  });
-
-  io.on('connection', (socket: MemberSocket) => {
+  io.on('connection', (socket: CallerSocket) => {
     const { id, account_id } = socket.data;
 
-    void socket.join([account_id, id]);
-    serveEvents(socket, socket.data, { context, handlers, limiter });
+    void socket.join([account_id, id, inFrontRoomOf(account_id)]);
+    serveEvents(socket, { context, handlers, turns });
 
     // A sign-out during the handshake finds no socket in the session's room to close.
-    admit(socket).catch(() => socket.conn.close());
+    identify(socket).catch(() => socket.conn.close());
   });
 }

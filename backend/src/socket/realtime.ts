@@ -1,4 +1,4 @@
-import type { EventPayload, ServerEvent } from '@tapri/contract';
+import { PUSH_CHANNEL, type EventPayload, type ServerEvent } from '@tapri/contract';
 import type { Server, Socket } from 'socket.io';
 
 export interface Realtime {
@@ -7,14 +7,20 @@ export interface Realtime {
     memberIds: string[],
     event: Event,
     payload: EventPayload<Event>,
+    exceptSocketId?: string,
   ) => void;
   disconnectSession(sessionId: string): void;
   /** How long a session's sockets on this server process have been silent. Infinity with none. */
   secondsSinceHeard(sessionId: string): number;
 }
 
-/** Each socket is in two rooms, named by the ids of its member and its session. */
-export function createRealtime(io: Server): Realtime {
+/** In place of a member's id, reaches only those of their devices that have the app in front. */
+export function inFrontRoomOf(memberId: string): string {
+  return `in front:${memberId}`;
+}
+
+/** A socket's rooms are named by the ids of its member and its session. */
+export function createRealtime(io: Server, push: Realtime['emit']): Realtime {
   const heardAt = new WeakMap<Socket, number>();
 
   io.on('connection', socket => {
@@ -25,12 +31,18 @@ export function createRealtime(io: Server): Realtime {
   });
 
   return {
-    emit(memberIds, event, payload) {
+    emit(memberIds, event, payload, exceptSocketId) {
       // Socket.IO reads an empty list of rooms as "everyone".
-      if (memberIds.length > 0) io.to(memberIds).emit<string>(event, payload);
+      if (memberIds.length === 0) return;
+
+      io.to(memberIds)
+        .except(exceptSocketId ?? [])
+        .emit<string>(event, payload);
+      push(memberIds, event, payload);
     },
     disconnectSession(sessionId) {
       io.in(sessionId).disconnectSockets(true);
+      io.of(PUSH_CHANNEL).in(sessionId).disconnectSockets(true);
     },
     secondsSinceHeard(sessionId) {
       const { adapter, sockets } = io.sockets;

@@ -19,11 +19,9 @@ const BLANK_PRIVATE_FIELDS = {
   health_cleared_at: null,
 };
 
-export async function deleteAndDisconnect(
-  { database, realtime }: Context,
-  accountId: string,
-): Promise<void> {
-  const endedSessionIds = await actAs(accountId, database, realtime)(deleteAccount);
+export async function deleteAndDisconnect(context: Context, accountId: string): Promise<void> {
+  const { realtime } = context;
+  const endedSessionIds = await actAs(accountId, context, realtime)(deleteAccount);
 
   for (const id of endedSessionIds) realtime.disconnectSession(id);
 }

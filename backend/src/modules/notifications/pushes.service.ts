@@ -15,8 +15,18 @@ import { friendships } from '../friends/friends.tables';
 import { readPreferences } from './preferences.service';
 import { chatPush, chatPushesSince } from './unread.service';
 
-/** Pushes that are ready, or a query for them that runs under the recipient's own access rules. */
-export type Pushes = PushPayload[] | ((me: Actor) => Promise<PushPayload[]>);
+/** Runs under the recipient's own access rules. */
+export interface PushQuery {
+  (me: Actor): Promise<PushPayload[]>;
+  subject?: string;
+}
+
+export type Pushes = PushPayload[] | PushQuery;
+
+/** A query that is still waiting answers for later ones about the same subject. */
+export function about(subject: string, query: PushQuery): PushQuery {
+  return Object.assign(query, { subject });
+}
 
 type Triggers = {
   [Event in ServerEvent]?: (payload: EventPayload<Event>, memberId: string) => Pushes;
@@ -68,7 +78,7 @@ function refreshChat({ conversation_id }: { conversation_id: string }): Pushes {
 }
 
 function describeChat(chat: { conversation_id: string; has_news: boolean }): Pushes {
-  return async me => [await chatPush(me, chat)];
+  return about(JSON.stringify(chat), async me => [await chatPush(me, chat)]);
 }
 
 function refreshFriendRequest(profile_id: string): Pushes {

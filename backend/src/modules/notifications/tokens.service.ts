@@ -32,13 +32,10 @@ export async function registerDevice(
 
 /** After a restart every phone asks at once, so those that have to wait share a query. */
 export function prepareFindDevice({
-  asOwner,
+  hot,
 }: Database): (token: unknown) => Promise<RegisteredDevice> {
   const findByHash = inGroups(async (hashes: string[]) => {
-    const rows = await asOwner
-      .select()
-      .from(deviceTokens)
-      .where(inArray(deviceTokens.token, hashes));
+    const rows = await hot.select().from(deviceTokens).where(inArray(deviceTokens.token, hashes));
 
     return hashes.map(hash => rows.find(row => row.token === hash));
   });

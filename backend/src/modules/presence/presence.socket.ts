@@ -3,6 +3,7 @@ import type { EventPayload } from '@tapri/contract';
 import type { Context } from '../../context';
 import { prepareHotPath } from '../../db/hotPath';
 import type { EventHandlers } from '../../socket/events';
+import { inFrontRoomOf } from '../../socket/realtime';
 import { toPresence, type Activity } from './presence.service';
 
 type Typist = EventPayload<'typing'>;
@@ -30,7 +31,7 @@ export function presenceEvents({
     async 'presence.ping'(_input, { id }) {
       const activity = await markActive({ id });
 
-      realtime.emit(activity.recipients, 'presence', toPresence(activity));
+      realtime.emit(activity.recipients.map(inFrontRoomOf), 'presence', toPresence(activity));
       return {};
     },
 
@@ -38,7 +39,7 @@ export function presenceEvents({
       const typist = { conversation_id, profile_id: sender.id };
       const { recipients } = await findListeners(typist);
 
-      realtime.emit(recipients, 'typing', typist);
+      realtime.emit(recipients.map(inFrontRoomOf), 'typing', typist);
       return {};
     },
   };
