@@ -9,11 +9,13 @@ import { answerErrors, refuseUnknownRoute } from './middlewares/error.middleware
 import { refuseCrowdedBody, takeTurns } from './middlewares/fairness.middleware';
 import { logRequests } from './middlewares/log.middleware';
 import { limitPerMember } from './middlewares/rateLimit.middleware';
+import { activityRouter } from './modules/activity/activity.router';
 import { authRouter } from './modules/auth/auth.router';
 import { devicesRouter } from './modules/auth/devices.router';
 import { blocksRouter } from './modules/blocks/blocks.router';
 import { callsRouter } from './modules/calls/calls.router';
 import { catchUpRouter } from './modules/catch-up/catch-up.router';
+import { closeFriendsRouter } from './modules/close-friends/close-friends.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
 import { deletionRouter } from './modules/deletion/deletion.router';
 import { exportRouter } from './modules/export/export.router';
@@ -93,6 +95,8 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(notificationsRouter(context));
   app.use(postsRouter(context));
   app.use(responsesRouter(context));
+  app.use(closeFriendsRouter());
+  app.use(activityRouter());
   app.use(moderationRouter(context));
   app.use(tilesRouter());
   app.use(investingRouter());

@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import { describeError } from './config/logger';
 import type { ServerOptions } from './context';
 import { withSetupLock } from './db/locks';
+import { purgeOldActivity } from './modules/activity/activity.jobs';
 import { purgeAbandonedSignIns } from './modules/auth/auth.jobs';
 import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
 import { purgeOldJournal } from './modules/journal/journal.jobs';
@@ -24,6 +25,7 @@ const JOBS: Record<string, Job> = {
   'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
   'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },
   'purge-abandoned-sign-ins': { cron: '30 * * * *', run: purgeAbandonedSignIns },
+  'purge-old-activity': { cron: '45 22 * * *', run: purgeOldActivity },
   'purge-old-updates': { cron: '0 * * * *', run: purgeOldUpdates },
   'purge-old-withdrawals': { cron: '15 22 * * *', run: purgeOldWithdrawals },
 };

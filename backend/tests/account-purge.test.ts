@@ -67,6 +67,7 @@ describe('for a member who has used everything', () => {
       display_name: 'Deleted user',
       avatar_id: null,
       avatar_url: null,
+      bio: '',
       birth_date: '1900-01-01',
       role: 'member',
       last_seen: null,

@@ -28,6 +28,7 @@ export const ERRORS = {
 
   invalid_name: { status: 400, message: 'Use 1 to 40 characters.' },
   invalid_handle: { status: 400, message: 'Use 3 to 20 letters, digits, dots or underscores.' },
+  invalid_bio: { status: 400, message: 'Keep it to 120 characters.' },
   invalid_birth_date: { status: 400, message: 'Pick your birth date.' },
   too_young: { status: 400, message: 'You must be 13 or older to join.' },
   profile_required: { status: 403, message: 'Set up your profile first.' },
@@ -64,6 +65,7 @@ export const ERRORS = {
   not_a_photo_or_video: { status: 400, message: "That file isn't a photo or video we can use." },
   update_too_long: { status: 400, message: 'An Update can be up to 30 seconds long.' },
   clip_too_long: { status: 400, message: 'A clip can be up to 60 seconds long.' },
+  too_many_mentions: { status: 400, message: 'Mention up to 20 people at a time.' },
   withdrawn: { status: 409, message: 'That was cancelled before it arrived.' },
   invalid_reason: { status: 400, message: 'Give a reason of up to 500 characters.' },
 

@@ -53,6 +53,8 @@ const serverEvents = {
   'health.cleared': emptySchema,
   'post.new': postEventSchema,
   'post.changed': idParamsSchema,
+  'activity.changed': emptySchema,
+  'close_friends.changed': emptySchema,
 };
 
 export type ClientEvent = keyof typeof clientEvents;

@@ -1,5 +1,7 @@
+export * from './activity';
 export * from './auth';
 export * from './calls';
+export * from './canvas';
 export * from './cards';
 export * from './chats';
 export * from './common';
@@ -14,6 +16,7 @@ export * from './invites';
 export * from './languages';
 export * from './leaving';
 export * from './media';
+export * from './mentions';
 export * from './messages';
 export * from './miniApps';
 export * from './newerServer';

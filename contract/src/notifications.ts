@@ -25,6 +25,7 @@ export const notificationPreferencesSchema = z.object({
   messages: z.boolean(),
   calls: z.boolean(),
   show_previews: z.boolean(),
+  activity: z.boolean(),
 });
 
 const unreadMessageSchema = z.object({
@@ -58,6 +59,13 @@ export const pushSchema = z.discriminatedUnion('kind', [
     created_at: timeSchema,
   }),
   z.object({ kind: z.literal('friend_request_over'), profile_id: idSchema }),
+  z.object({
+    kind: z.literal('activity'),
+    /** The unseen activity of each kind: who was the latest and when, and how many others. */
+    groups: z.array(
+      z.object({ kind: z.string(), name: z.string(), created_at: timeSchema, others: z.int() }),
+    ),
+  }),
 ]);
 
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;

@@ -1,11 +1,14 @@
 import * as z from 'zod';
 
-import { idSchema, textSchema, timeSchema } from './common';
+import { canvasSchema } from './canvas';
+import { growingEnum, idSchema, textSchema, timeSchema } from './common';
 import { refuseAs, type ErrorCode } from './errors';
 import { attachmentSchema } from './media';
+import { mentionSchema } from './mentions';
 import { publicProfileSchema } from './profiles';
 
 export const MAX_MOMENT_PHOTOS = 10;
+export const AUDIENCES = ['friends', 'close_friends'] as const;
 export const MAX_VIDEO_SECONDS = { update: 30, clip: 60 };
 
 const MAX_TEXT_LENGTH = 2200;
@@ -23,6 +26,10 @@ export const newPostSchema = z.object({
   kind: postKindSchema,
   text: writingSchema.nullish(),
   media_ids: z.array(idSchema).max(MAX_MOMENT_PHOTOS, refuseAs('too_many_photos')).default([]),
+  /** All friends, unless it says otherwise. */
+  audience: z.enum(AUDIENCES).optional(),
+  /** Only for an Update, in place of `text`. With one, the file is optional. */
+  canvas: canvasSchema.optional(),
   /** A repeat with the same id gets the first post back, and makes no second one. */
   client_id: idSchema.optional(),
 });
@@ -38,6 +45,8 @@ export const postSchema = z.object({
   author: publicProfileSchema,
   kind: postKindSchema,
   text: z.string().nullable(),
+  audience: growingEnum(['close_friends'], 'friends'),
+  canvas: canvasSchema.nullish(),
   media_urls: z.array(z.string()),
   media: z.array(attachmentSchema),
   hidden: z.boolean(),
@@ -57,6 +66,8 @@ export const postVisitorSchema = publicProfileSchema.extend({ at: timeSchema });
 
 export const newCommentSchema = z.object({
   body: writingSchema.min(1, refuseAs('empty_message')),
+  /** Another comment on the same post. If it has gone, this one stands alone. */
+  reply_to_id: idSchema.optional(),
   /** A repeat with the same id gets the first comment back, and makes no second one. */
   client_id: idSchema.optional(),
 });
@@ -68,10 +79,14 @@ export const commentSchema = z.object({
   author_id: idSchema,
   author: publicProfileSchema,
   body: z.string(),
+  mentions: z.array(mentionSchema).default([]),
+  /** The comment that it answers, while the reader may see that one. */
+  reply_to: z.object({ id: idSchema, author_name: z.string() }).nullish(),
   created_at: timeSchema,
 });
 
 export type PostKind = z.infer<typeof postKindSchema>;
+export type Audience = (typeof AUDIENCES)[number];
 export type NewPost = z.infer<typeof newPostSchema>;
 export type PostText = z.infer<typeof postTextSchema>;
 export type FeedQuery = z.infer<typeof feedQuerySchema>;

@@ -6,11 +6,13 @@ import { refuseAs } from './errors';
 
 const MIN_AGE = 13;
 const MAX_NAME_LENGTH = 40;
+const MAX_BIO_LENGTH = 120;
 const EARLIEST_BIRTH_DATE = '1900-01-01';
 const INDIA_OFFSET_MS = 330 * 60_000;
 
 // One grapheme can stack marks without end, so a name has a limit in code units too.
 const MAX_NAME_CODE_UNITS = 640;
+const MAX_BIO_CODE_UNITS = 1920;
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
 
 /** Birthdays follow India's calendar, so the phone and the server agree on who is 13. */
@@ -28,6 +30,11 @@ export const nameSchema = textSchema
     name => VISIBLE_CHARACTER.test(name) && countGraphemes(name) <= MAX_NAME_LENGTH,
     refuseAs('invalid_name'),
   );
+
+const bioSchema = textSchema
+  .overwrite(bio => bio.replace(/\s+/g, ' '))
+  .max(MAX_BIO_CODE_UNITS, { ...refuseAs('invalid_bio'), abort: true })
+  .refine(bio => countGraphemes(bio) <= MAX_BIO_LENGTH, refuseAs('invalid_bio'));
 
 const typedHandleSchema = textSchema.toLowerCase().overwrite(handle => handle.replace(/^@/, ''));
 
@@ -50,6 +57,7 @@ export const newProfileSchema = z.object({
 
 export const profileChangesSchema = newProfileSchema
   .extend({
+    bio: bioSchema,
     show_last_seen: z.boolean(),
     findable_by_number: z.boolean(),
     cycle_tracking: z.boolean(),
@@ -60,7 +68,7 @@ export const handleQuerySchema = z.object({ handle: handleSchema });
 export const handleStatusSchema = z.object({ available: z.boolean() });
 export const profileSearchSchema = z.object({ q: typedHandleSchema.max(100) });
 
-/** All that one member may learn about another. */
+/** How one member appears to another. */
 export const publicProfileSchema = z.object({
   id: idSchema,
   handle: z.string(),
@@ -69,7 +77,10 @@ export const publicProfileSchema = z.object({
   last_seen: timeSchema.nullable(),
 });
 
-export const profileSchema = publicProfileSchema.extend({
+/** All that one member may learn about another. Lists leave the bio out. */
+export const profilePageSchema = publicProfileSchema.extend({ bio: z.string().default('') });
+
+export const profileSchema = profilePageSchema.extend({
   birth_date: daySchema,
   role: growingEnum(['moderator'], 'member'),
   show_last_seen: z.boolean(),
@@ -82,4 +93,5 @@ export const profileSchema = publicProfileSchema.extend({
 export type NewProfile = z.infer<typeof newProfileSchema>;
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 export type PublicProfile = z.infer<typeof publicProfileSchema>;
+export type ProfilePage = z.infer<typeof profilePageSchema>;
 export type Profile = z.infer<typeof profileSchema>;

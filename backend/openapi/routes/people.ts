@@ -5,6 +5,7 @@ import {
   listOf,
   otherMemberSchema,
   presenceSchema,
+  profilePageSchema,
   profileSearchSchema,
   publicProfileSchema,
 } from '@tapri/contract';
@@ -24,7 +25,7 @@ export const PEOPLE_ROUTES: Route[] = [
     path: '/profiles/:id',
     summary: 'Read a public profile',
     params: idParamsSchema,
-    answer: publicProfileSchema,
+    answer: profilePageSchema,
   },
   {
     method: 'post',

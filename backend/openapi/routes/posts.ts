@@ -1,4 +1,6 @@
 import {
+  activityMarkSchema,
+  activitySchema,
   caseSchema,
   clientIdSchema,
   commentSchema,
@@ -11,7 +13,9 @@ import {
   postSchema,
   postTextSchema,
   postVisitorSchema,
+  publicProfileSchema,
   reportSchema,
+  unseenActivitySchema,
 } from '@tapri/contract';
 
 import { cursorQuerySchema } from '../../src/db/cursor';
@@ -90,6 +94,43 @@ export const POST_ROUTES: Route[] = [
     answer: commentSchema,
   },
   { method: 'delete', path: '/comments/:id', summary: 'Delete a comment', params: idParamsSchema },
+  {
+    method: 'get',
+    path: '/close-friends',
+    summary: 'List your close friends',
+    answer: listOf(publicProfileSchema),
+  },
+  {
+    method: 'put',
+    path: '/close-friends/:id',
+    summary: 'Add a close friend',
+    params: idParamsSchema,
+  },
+  {
+    method: 'delete',
+    path: '/close-friends/:id',
+    summary: 'Remove a close friend',
+    params: idParamsSchema,
+  },
+  {
+    method: 'get',
+    path: '/activity',
+    summary: 'List likes, comments, mentions and new friends',
+    query: cursorQuerySchema,
+    answer: listOf(activitySchema),
+  },
+  {
+    method: 'get',
+    path: '/activity/unseen',
+    summary: 'Count unseen activity, up to 100',
+    answer: unseenActivitySchema,
+  },
+  {
+    method: 'put',
+    path: '/activity/seen',
+    summary: 'Mark activity as seen, up to a time',
+    body: activityMarkSchema,
+  },
   {
     method: 'post',
     path: '/reports',

@@ -27,6 +27,7 @@ export async function aBusyMember() {
 async function fillProfile({ asha }) {
   await asha.http.patch('/me').send({ avatar_id: (await anUploadedPhoto(asha)).id });
   await asha.http.patch('/notification-preferences').send({ show_previews: false });
+  await asha.http.patch('/me').send({ bio: 'Chai first' });
   await registerToken(asha);
   await requestCode(asha.identifier);
 }
@@ -91,6 +92,8 @@ async function fillPosts({ asha, bilal }) {
     await reader.http.put(`/withdrawals/${moment.client_id}`);
     await reader.http.put(`/posts/${update.id}/view`);
     await report(reader, 'post', moment);
+    await comment(reader, update, `Look, @${author.handle}.`);
+    await author.http.put(`/close-friends/${reader.id}`);
   }
 }
 

@@ -45,6 +45,7 @@ export const errorsHi: typeof errorsEn = {
 
   invalid_name: '1 से 40 अक्षर लिखें।',
   invalid_handle: '3 से 20 अंग्रेज़ी अक्षर, अंक, डॉट या अंडरस्कोर लिखें।',
+  invalid_bio: '120 अक्षरों तक ही लिखें।',
   invalid_birth_date: 'अपने जन्म की तारीख चुनें।',
   too_young: 'जुड़ने के लिए उम्र कम से कम 13 साल होनी चाहिए।',
   profile_required: 'पहले अपनी प्रोफ़ाइल बनाएँ।',
@@ -78,6 +79,7 @@ export const errorsHi: typeof errorsEn = {
   not_a_photo_or_video: 'यह फ़ाइल फ़ोटो या वीडियो के तौर पर नहीं चलेगी।',
   update_too_long: 'अपडेट 30 सेकंड तक का हो सकता है।',
   clip_too_long: 'क्लिप 60 सेकंड तक की हो सकती है।',
+  too_many_mentions: 'एक बार में 20 लोगों तक को मेंशन करें।',
   withdrawn: 'यह पहुँचने से पहले ही रद्द कर दिया गया।',
   invalid_reason: '500 अक्षरों तक में वजह बताएँ।',
 

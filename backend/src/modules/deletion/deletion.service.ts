@@ -12,6 +12,7 @@ import { profiles } from '../profiles/profiles.tables';
 
 const BLANK_PRIVATE_FIELDS = {
   avatar_id: null,
+  bio: '',
   birth_date: '1900-01-01',
   show_last_seen: false,
   findable_by_number: false,

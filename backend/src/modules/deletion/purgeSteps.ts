@@ -3,6 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/database';
+import { activities } from '../activity/activity.tables';
 import { blocks } from '../blocks/blocks.tables';
 import { callParticipants, calls } from '../calls/calls.tables';
 import { members } from '../conversations/conversations.tables';
@@ -17,6 +18,7 @@ import {
   takeFilesOutOfMessages,
 } from '../messages/purge.service';
 import { notificationPreferences } from '../notifications/notifications.tables';
+import { eraseCommentMentions } from '../posts/mentions.service';
 import { posts } from '../posts/posts.tables';
 import { comments, reactions, updateViews } from '../posts/responses.tables';
 import { withdrawals } from '../posts/withdrawals.tables';
@@ -44,6 +46,9 @@ export const PURGE_STEPS: PurgeStep[] = [
   deleteRows(comments.author_id),
   deleteRows(reactions.profile_id),
   deleteRows(updateViews.viewer_id),
+  deleteRows(activities.recipient_id),
+  deleteRows(activities.actor_id),
+  eraseCommentMentions,
   deleteRows(withdrawals.profile_id),
   removeReactionsAndAnswers,
   removeUpiIds,

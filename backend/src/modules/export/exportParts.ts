@@ -1,9 +1,11 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
+import { activities } from '../activity/activity.tables';
 import { accounts, sessions } from '../auth/auth.tables';
 import { listBlockedMembers } from '../blocks/blocks.service';
 import { callParticipants, calls } from '../calls/calls.tables';
+import { listCloseFriends } from '../close-friends/close-friends.service';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
 import { listFriendships } from '../friends/friends.service';
@@ -25,6 +27,8 @@ export const EXPORT_PARTS: Record<string, Reader> = {
   'profile.json': answerOf(getOwnProfile),
   'notification-settings.json': answerOf(readPreferences),
   'friends.json': answerOf(listFriendships),
+  'close-friends.json': answerOf(listCloseFriends),
+  'activity.json': answerOf(me => me.db.select().from(activities).orderBy(activities.created_at)),
   'blocked.json': answerOf(listBlockedMembers),
   'chats.json': answerOf(listChats),
   'chat-preferences.json': answerOf(me => me.db.select().from(chatPreferences)),
@@ -84,12 +88,27 @@ export const EXPORT_PARTS: Record<string, Reader> = {
   'posts.json': ownRows({
     owner: posts.author_id,
     order: [posts.created_at, posts.id],
-    columns: [posts.id, posts.kind, posts.text, posts.media_urls, posts.hidden, posts.created_at],
+    columns: [
+      posts.id,
+      posts.kind,
+      posts.text,
+      posts.audience,
+      posts.canvas,
+      posts.media_urls,
+      posts.hidden,
+      posts.created_at,
+    ],
   }),
   'comments.json': ownRows({
     owner: comments.author_id,
     order: [comments.created_at, comments.id],
-    columns: [comments.post_id, comments.body, comments.created_at],
+    columns: [
+      comments.id,
+      comments.post_id,
+      comments.reply_to_id,
+      comments.body,
+      comments.created_at,
+    ],
   }),
   'likes.json': ownRows({
     owner: reactions.profile_id,

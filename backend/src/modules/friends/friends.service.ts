@@ -5,6 +5,7 @@ import type { Actor } from '../../actor';
 import { ME, MY_FRIENDS } from '../../db/policies';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
+import { recordAcceptance } from '../activity/record.service';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { friendships } from './friends.tables';
@@ -31,12 +32,14 @@ export async function requestFriendship(me: Actor, otherId: string): Promise<Fri
     .insert(friendships)
     .values({ requester_id: me.id, addressee_id: otherId })
     .onConflictDoNothing();
-  const accepted = await me.db
+  const [accepted] = await me.db
     .update(friendships)
     .set({ status: 'accepted' })
-    .where(eq(requester_id, otherId));
+    .where(and(eq(requester_id, otherId), eq(status, 'pending')))
+    .returning();
 
-  if (asked.rowCount || accepted.rowCount) announceChange(me, otherId);
+  if (accepted) await recordAcceptance(me, accepted);
+  if (asked.rowCount || accepted) announceChange(me, otherId);
   return firstOrNotFound(await listFriendships(me, eq(profiles.id, otherId)));
 }
 
@@ -48,6 +51,7 @@ export async function acceptFriendship(me: Actor, friendshipId: string): Promise
     .returning()
     .then(firstOrNotFound);
 
+  await recordAcceptance(me, accepted);
   announceChange(me, accepted.requester_id);
   return firstOrNotFound(await listFriendships(me, eq(id, friendshipId)));
 }

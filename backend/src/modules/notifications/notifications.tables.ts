@@ -34,6 +34,7 @@ export const notificationPreferences = pgTable(
       .references(() => profiles.id, { onDelete: 'cascade' }),
     messages: boolean().notNull().default(true),
     calls: boolean().notNull().default(true),
+    activity: boolean().notNull().default(true),
     show_previews: boolean().notNull().default(true),
   },
   table => [

@@ -5,10 +5,10 @@ import type { Actor } from '../../actor';
 import { firstOrNotFound } from '../../db/rows';
 import { notificationPreferences } from './notifications.tables';
 
-const DEFAULTS = { messages: true, calls: true, show_previews: true };
+const DEFAULTS = { messages: true, calls: true, show_previews: true, activity: true };
 
-const { profile_id, messages, calls, show_previews } = notificationPreferences;
-const preferences = { messages, calls, show_previews };
+const { profile_id, messages, calls, show_previews, activity } = notificationPreferences;
+const preferences = { messages, calls, show_previews, activity };
 
 export async function readPreferences(me: Actor): Promise<NotificationPreferences> {
   const [saved] = await me.db.select(preferences).from(notificationPreferences);

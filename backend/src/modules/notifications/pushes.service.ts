@@ -8,6 +8,7 @@ import {
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
+import { activityPush } from '../activity/summary.service';
 import { listCallsInProgress } from '../calls/calls.service';
 import { listUnseenCalls } from '../calls/history.service';
 import { listFriendships } from '../friends/friends.service';
@@ -51,6 +52,7 @@ export const PUSH_TRIGGERS: Triggers = {
   'calls.seen': () => [{ kind: 'calls_seen' }],
 
   'friendship.changed': ({ profile_id }) => refreshFriendRequest(profile_id),
+  'activity.changed': () => async me => [await activityPush(me)],
 };
 
 /** What a channel may have missed while it was closed. */
@@ -61,6 +63,7 @@ export async function pushesSince(me: Actor, since: string): Promise<PushPayload
     ...(preferences.calls ? await rings(me) : []),
     ...(preferences.calls ? await missedCalls(me, since) : []),
     ...(await friendRequests(me, gt(friendships.created_at, since))),
+    await activityPush(me, since),
     ...(await chatPushesSince(me, since)),
   ];
 }
@@ -85,7 +88,10 @@ function refreshFriendRequest(profile_id: string): Pushes {
   return async me => {
     const [request] = await friendRequests(me, eq(friendships.requester_id, profile_id));
 
-    return [request ?? { kind: 'friend_request_over', profile_id }];
+    // A new friend, a parting and a block each change the member's activity too.
+    return request
+      ? [request]
+      : [{ kind: 'friend_request_over', profile_id }, await activityPush(me)];
   };
 }
 

@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { whyUnfitFor, type Attachment, type NewPost, type Post } from '@tapri/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import {
+  whyUnfitFor,
+  wordsOnCanvas,
+  type Attachment,
+  type NewPost,
+  type Post,
+} from '@tapri/contract';
+import { and, eq } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { minutesFromNow, NOW } from '../../db/columns';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { getOwnAttachment } from '../media/media.service';
+import { audienceOf } from './audience.service';
 import { getPost } from './feed.service';
 import { postFiles, posts } from './posts.tables';
 import { assertNotWithdrawn } from './withdrawals.service';
@@ -15,7 +22,8 @@ import { assertNotWithdrawn } from './withdrawals.service';
 const UPDATE_LIFE_MINUTES = 24 * 60;
 
 export async function createPost(me: Actor, draft: NewPost): Promise<Post> {
-  const { kind, text, client_id = randomUUID() } = draft;
+  const { kind, audience, canvas, client_id = randomUUID() } = draft;
+  const text = textOf(draft);
   await assertNotWithdrawn(me, client_id);
 
   const sentId = await findSentId(me, client_id);
@@ -30,6 +38,8 @@ export async function createPost(me: Actor, draft: NewPost): Promise<Post> {
       author_id: me.id,
       client_id,
       kind,
+      audience,
+      canvas,
       text: text || null,
       media_urls: files.map(file => file.url),
       expires_at: kind === 'update' ? minutesFromNow(UPDATE_LIFE_MINUTES) : null,
@@ -43,7 +53,7 @@ export async function createPost(me: Actor, draft: NewPost): Promise<Post> {
     await me.db.insert(postFiles).values({ post_id: created.id, position, attachment_id: file.id });
   }
 
-  me.emit(await audienceOf(me), 'post.new', created);
+  me.emit(await audienceOf(me, created.id), 'post.new', created);
   return getPost(me, created.id);
 }
 
@@ -54,17 +64,20 @@ export async function editPost(me: Actor, id: string, text: string): Promise<Pos
     .where(eq(posts.id, id))
     .returning()
     .then(firstOrNotFound);
+  if (edited.canvas) throw new Refusal('invalid_input', { text: 'invalid_input' });
   if (!text && edited.media_urls.length === 0) throw new Refusal('empty_post');
 
-  me.emit(await audienceOf(me), 'post.changed', { id });
+  me.emit(await audienceOf(me, id), 'post.changed', { id });
   return getPost(me, id);
 }
 
 export async function deletePost(me: Actor, id: string): Promise<void> {
+  const audience = await audienceOf(me, id);
   await me.db.delete(posts).where(eq(posts.id, id)).returning().then(firstOrNotFound);
   await me.record('post-deleted', id);
 
-  me.emit(await audienceOf(me), 'post.changed', { id });
+  me.emit(audience, 'post.changed', { id });
+  me.emit(audience, 'activity.changed', {});
 }
 
 export async function deletePostSentAs(me: Actor, clientId: string): Promise<void> {
@@ -73,7 +86,16 @@ export async function deletePostSentAs(me: Actor, clientId: string): Promise<voi
   if (id) await deletePost(me, id);
 }
 
-async function checkedFilesOf(me: Actor, { kind, media_ids }: NewPost): Promise<Attachment[]> {
+function textOf({ kind, text, canvas }: NewPost): NewPost['text'] {
+  if (!canvas) return text;
+  if (text || kind !== 'update') throw new Refusal('invalid_input', { canvas: 'invalid_input' });
+
+  return wordsOnCanvas(canvas);
+}
+
+async function checkedFilesOf(me: Actor, draft: NewPost): Promise<Attachment[]> {
+  const { kind, media_ids, canvas } = draft;
+  if (canvas && media_ids.length === 0) return [];
   if (kind !== 'moment' && media_ids.length !== 1) throw new Refusal('one_file_needed');
 
   const files: Attachment[] = [];
@@ -95,10 +117,4 @@ async function findSentId(me: Actor, clientId: string): Promise<string | undefin
     .where(and(eq(posts.author_id, me.id), eq(posts.client_id, clientId)));
 
   return sent?.id;
-}
-
-async function audienceOf(me: Actor): Promise<string[]> {
-  const { rows } = await me.db.execute<{ id: string }>(sql`select friend_ids() as id`);
-
-  return [me.id, ...rows.map(friend => friend.id)];
 }

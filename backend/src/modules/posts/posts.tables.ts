@@ -1,9 +1,10 @@
-import type { PostKind } from '@tapri/contract';
+import type { Audience, Canvas, PostKind } from '@tapri/contract';
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
   boolean,
   check,
   index,
+  jsonb,
   pgPolicy,
   pgTable,
   primaryKey,
@@ -29,25 +30,29 @@ export const posts = pgTable(
     // Not an enum: under a policy, PostgreSQL does not search an index by one.
     kind: text().$type<PostKind>().notNull(),
     text: text(),
+    audience: text().$type<Audience>().notNull().default('friends'),
+    canvas: jsonb().$type<Canvas>(),
     media_urls: text().array().notNull().default([]),
     hidden: boolean().notNull().default(false),
     created_at: instant().notNull().default(NOW),
     edited_at: instant(),
     expires_at: instant(),
   },
-  ({ id, author_id, client_id, kind, hidden, created_at, expires_at }) => [
+  ({ id, author_id, client_id, kind, audience, hidden, created_at, expires_at }) => [
     uniqueIndex().on(client_id, author_id),
-    // The last two columns let a feed check the policy without visiting the table.
-    index('posts_feed_index').on(author_id, kind, created_at, id, hidden, expires_at),
+    // The last three columns let a feed check the policy without visiting the table.
+    index('posts_feed_index').on(author_id, kind, created_at, id, hidden, expires_at, audience),
     index('posts_purge_index')
       .on(created_at)
       .where(sql`${expires_at} is not null`),
     check('posts_kind', sql`${kind} in ('moment', 'update', 'clip')`),
+    check('posts_audience', sql`${audience} in ('friends', 'close_friends')`),
     pgPolicy('the author and their friends see it while it lasts', {
       for: 'select',
       to: memberRole,
       using: sql`not ${hidden} and coalesce(${expires_at} > now(), true)
-        and (${author_id} = ${ME} or ${author_id} in ${MY_FRIENDS})`,
+        and (${author_id} = ${ME} or (${author_id} in ${MY_FRIENDS}
+          and (${audience} = 'friends' or ${author_id} in (select ids_keeping_me_close()))))`,
     }),
     pgPolicy('a member posts in their own name', {
       for: 'insert',

@@ -51,9 +51,9 @@ export function responsesRouter({ rateLimits }: Context): Router {
 
   router.post('/posts/:id/comments', limitComments, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const { body, client_id } = newCommentSchema.parse(request.body);
+    const draft = newCommentSchema.parse(request.body);
 
-    response.json(await request.asMember(me => addComment(me, id, body, client_id)));
+    response.json(await request.asMember(me => addComment(me, id, draft)));
   });
 
   router.delete('/comments/:id', async (request, response) => {

@@ -8,6 +8,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from '../../db/columns';
@@ -17,7 +18,7 @@ import { posts, seesPost, wrotePost } from './posts.tables';
 
 const CASCADE = { onDelete: 'cascade' } as const;
 
-function isNotBlocked(profileId: Column): SQL {
+export function isNotBlocked(profileId: Column): SQL {
   return sql`${profileId} not in (select ids_blocked_with())`;
 }
 
@@ -65,10 +66,12 @@ export const comments = pgTable(
       .references(() => profiles.id, CASCADE),
     client_id: uuid().notNull().defaultRandom(),
     body: text().notNull(),
+    reply_to_id: uuid().references((): AnyPgColumn => comments.id, { onDelete: 'set null' }),
     hidden: boolean().notNull().default(false),
     created_at: instant().notNull().default(NOW),
   },
-  ({ post_id, author_id, client_id, hidden, created_at }) => [
+  ({ post_id, author_id, client_id, reply_to_id, hidden, created_at }) => [
+    index().on(reply_to_id),
     index().on(post_id, created_at),
     uniqueIndex().on(author_id, client_id),
     pgPolicy('seen with the post, except across a block', {
@@ -85,6 +88,42 @@ export const comments = pgTable(
       for: 'delete',
       to: memberRole,
       using: sql`${author_id} = ${ME} or ${wrotePost(post_id)}`,
+    }),
+  ],
+);
+
+export function seesComment(commentId: Column): SQL {
+  return sql`exists (select from ${comments} where ${comments.id} = ${commentId})`;
+}
+
+export function wroteComment(commentId: Column): SQL {
+  return sql`exists (select from ${comments} where ${comments.id} = ${commentId} and ${comments.author_id} = ${ME})`;
+}
+
+export const commentMentions = pgTable(
+  'comment_mentions',
+  {
+    comment_id: uuid()
+      .notNull()
+      .references(() => comments.id, CASCADE),
+    profile_id: uuid()
+      .notNull()
+      .references(() => profiles.id, CASCADE),
+    /** How the comment's body names them. */
+    handle: text().notNull(),
+  },
+  ({ comment_id, profile_id }) => [
+    primaryKey({ columns: [comment_id, profile_id] }),
+    index().on(profile_id),
+    pgPolicy('seen with the comment', {
+      for: 'select',
+      to: memberRole,
+      using: seesComment(comment_id),
+    }),
+    pgPolicy('the author of the comment adds it', {
+      for: 'insert',
+      to: memberRole,
+      withCheck: wroteComment(comment_id),
     }),
   ],
 );

@@ -5,6 +5,7 @@ import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
 import { pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
+import { recordLike } from '../activity/record.service';
 import { publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { findPost } from './feed.service';
@@ -24,7 +25,11 @@ export async function setLiked(me: Actor, post_id: string, isLiked: boolean): Pr
     ? await me.db.insert(reactions).values({ post_id, profile_id: me.id }).onConflictDoNothing()
     : await me.db.delete(reactions).where(eq(reactions.post_id, post_id));
 
-  if (rowCount && author_id !== me.id) me.emit([author_id], 'post.changed', { id: post_id });
+  if (!rowCount || author_id === me.id) return;
+
+  if (isLiked) await recordLike(me, post_id, author_id);
+  me.emit([author_id], 'post.changed', { id: post_id });
+  me.emit([author_id], 'activity.changed', {});
 }
 
 /** An author who watches their own Update is not one of its viewers. */

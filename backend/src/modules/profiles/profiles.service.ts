@@ -3,6 +3,7 @@ import {
   type NewProfile,
   type Profile,
   type ProfileChanges,
+  type ProfilePage,
   type PublicProfile,
 } from '@tapri/contract';
 import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
@@ -67,9 +68,11 @@ export async function isHandleAvailable(me: Actor, handle: string): Promise<bool
   return (await me.db.$count(profiles, takenByAnother)) === 0;
 }
 
-export function getPublicProfile(me: Actor, id: string): Promise<PublicProfile> {
+export function getPublicProfile(me: Actor, id: string): Promise<ProfilePage> {
+  const bio = sql<string>`case when is_blocked_with(${profiles.id}) then '' else ${profiles.bio} end`;
+
   return me.db
-    .select(publicProfile)
+    .select({ ...publicProfile, bio })
     .from(profiles)
     .where(and(eq(profiles.id, id), not(profiles.is_deleted)))
     .then(firstOrNotFound);

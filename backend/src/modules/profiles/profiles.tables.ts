@@ -29,6 +29,7 @@ export const profiles = pgTable(
     display_name: text().notNull(),
     avatar_id: uuid().references(() => attachments.id),
     avatar_url: text(),
+    bio: text().notNull().default(''),
     birth_date: date().notNull(),
     role: profileRole().notNull().default('member'),
     last_seen: instant(),
