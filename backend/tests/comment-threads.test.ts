@@ -26,6 +26,15 @@ async function newestComment(member, post) {
   return (await itemsOf(member, `/posts/${post.id}/comments`))[0];
 }
 
+test("a reader hears of someone else's comment, and of its deletion", async () => {
+  const { asha, chitra, post } = await aThread();
+  const phone = await chitra.connect();
+
+  await asha.http.delete(`/comments/${(await comment(asha, post)).id}`);
+
+  expect(await phone.received('post.changed')).toEqual([{ id: post.id }, { id: post.id }]);
+});
+
 describe('a reply', () => {
   test('names the comment that it answers', async () => {
     const { bilal, post, first } = await aThread();

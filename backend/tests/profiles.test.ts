@@ -77,7 +77,7 @@ test("another member's profile holds only the public fields", async () => {
 
   const { body } = await asha.http.get(`/profiles/${id}`);
 
-  expect(body).toEqual({ id, handle, display_name, avatar_url: null, last_seen: null });
+  expect(body).toEqual({ id, handle, display_name, avatar_url: null, last_seen: null, bio: '' });
 });
 
 describe('searching by handle', () => {

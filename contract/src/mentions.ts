@@ -48,6 +48,13 @@ export function splitAtMentions<Person extends { handle: string }>(
     .filter(part => part !== '');
 }
 
+/** A text as people read it, for a preview: each mention is its member's name. */
+export function withNames(text: string, mentions: Mention[]): string {
+  return splitAtMentions(text, mentions)
+    .map(part => (typeof part === 'string' ? part : `@${part.display_name}`))
+    .join('');
+}
+
 /** What follows the @ that is being typed at the caret, or null if none is. */
 export function mentionBeingTyped(text: string, caret: number): string | null {
   return HANDLE_BEING_TYPED.exec(text.slice(0, caret))?.[1] ?? null;

@@ -5,6 +5,7 @@ import { setDefaultOptions } from 'date-fns/setDefaultOptions';
 import { mapValues } from 'es-toolkit';
 import { createInstance, type i18n as I18n } from 'i18next';
 
+import { activityEn, activityHi } from '@features/activity';
 import { authEn, authHi } from '@features/auth';
 import { callsEn, callsHi } from '@features/calls';
 import { chatListEn, chatListHi } from '@features/chat-list';
@@ -47,6 +48,7 @@ function cardWordsIn(language: Language): CardWords {
 const en = {
   common: commonEn,
   errors: errorsEn,
+  activity: activityEn,
   auth: authEn,
   calls: callsEn,
   cards: cardWordsIn('en'),
@@ -80,6 +82,7 @@ const en = {
 const hi: typeof en = {
   common: commonHi,
   errors: errorsHi,
+  activity: activityHi,
   auth: authHi,
   calls: callsHi,
   cards: cardWordsIn('hi'),

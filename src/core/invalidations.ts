@@ -2,6 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { ServerEvent } from '@tapri/contract';
 import { uniq } from 'es-toolkit';
 
+import { ACTIVITY_KEY } from '@features/activity';
 import { CALL_HISTORY_KEY, UNSEEN_CALLS_KEY } from '@features/calls';
 import { RELATIONS_KEY } from '@features/friends';
 import { FOUND_KEY, STARS_KEY } from '@features/messages';
@@ -13,11 +14,12 @@ export function createInvalidations(session: Session): Engine {
   const { socket, scope, queryClient } = session;
 
   const staleAfter: [ServerEvent, QueryKey[]][] = [
+    ['activity.changed', [ACTIVITY_KEY]],
     ['call.updated', [CALL_HISTORY_KEY]],
     ['call.missed', [UNSEEN_CALLS_KEY]],
     ['calls.seen', [UNSEEN_CALLS_KEY]],
     ['conversation.changed', [FOUND_KEY]],
-    ['friendship.changed', [RELATIONS_KEY, POSTS_KEY]],
+    ['friendship.changed', [RELATIONS_KEY, ACTIVITY_KEY, POSTS_KEY]],
     ['message.updated', [FOUND_KEY]],
     ['star.changed', [STARS_KEY]],
   ];

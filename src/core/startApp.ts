@@ -1,5 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 
+import { createActivityEngine } from '@features/activity';
 import { createCallEngine } from '@features/calls';
 import { createFriendEngine } from '@features/friends';
 import { createMessageEngine } from '@features/messages';
@@ -33,6 +34,7 @@ export function startApp({ device, server }: Surroundings): RunningApp {
       createFriendEngine,
       createHealthEngine,
       createPostEngine,
+      createActivityEngine,
       createPushEngine,
       createInvalidations,
     ],

@@ -29,6 +29,8 @@ export function aServer(answers = {}) {
     'GET /blocks': aList(),
     'GET /presence': aList(),
     'GET /calls/unseen': { count: 0 },
+    'GET /activity/unseen': { count: 0 },
+    'GET /close-friends': aList(),
     'GET /stars': aList(),
     'POST /auth/sign-out': {},
     'GET /stars/ids': aList(),

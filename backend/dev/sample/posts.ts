@@ -106,7 +106,7 @@ async function loadPost(
   );
   for (const fan of fans)
     await as(fan, me => (kind === 'update' ? recordView(me, id) : setLiked(me, id, true)));
-  for (const [by, body] of comments) await as(by, me => addComment(me, id, body));
+  for (const [by, body] of comments) await as(by, me => addComment(me, id, { body }));
   for (const [by, reason] of reports)
     await as(by, me => fileReport(me, { target_type: 'post', target_id: id, reason }));
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SharedFilesScreen } from '@features/attachments';
+import { ActivityScreen } from '@features/activity';
 import { CallFrame, CallScreen, NewCallScreen } from '@features/calls';
 import { ArchivedScreen, NewChatScreen, StarredScreen } from '@features/chat-list';
 import { ClipScreen } from '@features/clips';
@@ -12,7 +13,7 @@ import { InvestingScreen } from '@features/investing';
 import { ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { ModerationScreen, ReportScreen } from '@features/moderation';
-import { NewMomentScreen } from '@features/moments';
+import { MomentScreen, NewMomentScreen } from '@features/moments';
 import { MemberNotifications, NotificationSettingsScreen } from '@features/notifications';
 import { CaptionScreen, CommentsScreen, EditPostScreen, VisitorsScreen } from '@features/posts';
 import { PricesScreen } from '@features/prices';
@@ -78,6 +79,8 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Friends" getComponent={() => FriendsScreen} />
         <Stack.Screen name="Contacts" getComponent={() => ContactsScreen} />
         <Stack.Screen name="MemberProfile" getComponent={() => MemberProfileScreen} />
+        <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
+        <Stack.Screen name="Moment" getComponent={() => MomentScreen} />
         <Stack.Screen name="NewMoment" getComponent={() => NewMomentScreen} />
         <Stack.Screen name="Caption" getComponent={() => CaptionScreen} />
         <Stack.Screen name="EditPost" getComponent={() => EditPostScreen} />

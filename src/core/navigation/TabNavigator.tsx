@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnseenActivityCount } from '@features/activity';
 import { CallsScreen, useUnseenCallCount } from '@features/calls';
 import { ChatsScreen } from '@features/chat-list';
 import { ClipsScreen } from '@features/clips';
@@ -24,6 +25,7 @@ export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const unreadChats = useUnreadChatCount();
   const missedCalls = useUnseenCallCount();
+  const unseenActivity = useUnseenActivityCount();
 
   useOpenInvites();
 
@@ -47,7 +49,7 @@ export function TabNavigator(): ReactNode {
       <Tabs.Screen
         name="Moments"
         getComponent={() => MomentsScreen}
-        options={tab(t('moments.title'), 'auto-awesome')}
+        options={tab(t('moments.title'), 'auto-awesome', unseenActivity)}
       />
       <Tabs.Screen
         name="Clips"

@@ -1,3 +1,4 @@
+import { splitAtMentions, type Mention } from '@tapri/contract';
 import { escapeRegExp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import ParsedText from 'react-native-parsed-text';
@@ -5,13 +6,35 @@ import ParsedText from 'react-native-parsed-text';
 import { useDevice } from '../device/useDevice';
 import { colors } from '../theme/tokens';
 import { findLinks } from '../utils/links';
+import { MentionLink } from './MentionLink';
 import { Text } from './Text';
 import { useToast } from './Toast';
 
 const LINK_STYLE = { color: colors.blue, textDecorationLine: 'underline' } as const;
 
-/** A member's text, with its links made tappable. */
-export function LinkedText({ children: text }: { children: string }): ReactNode {
+interface Props {
+  children: string;
+  mentions?: Mention[];
+}
+
+/** A member's text, with its links and mentions made tappable. */
+export function LinkedText({ children: text, mentions = [] }: Props): ReactNode {
+  if (mentions.length === 0) return <WithLinks text={text} />;
+
+  return (
+    <Text className="max-w-full">
+      {splitAtMentions(text, mentions).map((part, index) =>
+        typeof part === 'string' ? (
+          <WithLinks key={index} text={part} />
+        ) : (
+          <MentionLink key={index} mention={part} />
+        ),
+      )}
+    </Text>
+  );
+}
+
+function WithLinks({ text }: { text: string }): ReactNode {
   const device = useDevice();
   const toast = useToast();
   const links = findLinks(text);

@@ -13,6 +13,7 @@ export const NOTICE_KINDS = {
   ring: 'ring',
   missed_call: 'silent',
   friend_request: 'sound',
+  activity: 'sound',
   plan_reminder: 'banner',
   vitals_reminder: 'sound',
 } as const;

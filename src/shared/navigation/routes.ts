@@ -45,6 +45,8 @@ export type Routes = {
   Friends: { list: 'received' } | undefined;
   Contacts: undefined;
   MemberProfile: { profileId: string };
+  Activity: undefined;
+  Moment: { postId: string };
   NewMoment: undefined;
   Caption: { kind: 'update' | 'clip'; file: LocalFile };
   /** A post that is stored, or one that still waits in the outbox. */

@@ -12,6 +12,7 @@ const BLANK_PROFILE: Omit<Profile, 'id'> = {
   display_name: '',
   avatar_url: null,
   last_seen: null,
+  bio: '',
   birth_date: '1970-01-01',
   role: 'member',
   show_last_seen: false,

@@ -31,8 +31,10 @@ export async function addCloseFriend(me: Actor, friend_id: string): Promise<void
 
 export async function removeCloseFriend(me: Actor, friendId: string): Promise<void> {
   const { rowCount } = await me.db.delete(closeFriends).where(eq(closeFriends.friend_id, friendId));
+  if (!rowCount) return;
 
-  if (rowCount) await announceChange(me, friendId);
+  await me.record('close-friend-removed', me.id, friendId);
+  await announceChange(me, friendId);
 }
 
 /** The friend hears nothing of the list. Their feeds reload only if it gives or takes a post. */

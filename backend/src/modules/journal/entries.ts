@@ -5,6 +5,7 @@ export interface JournalKinds {
   blocked: [memberId: string, otherId: string];
   unblocked: [memberId: string, otherId: string];
   'friendship-ended': [friendshipId: string];
+  'close-friend-removed': [memberId: string, friendId: string];
   'group-left': [memberId: string, conversationId: string];
   'group-link-revoked': [codeHash: string];
   'message-deleted': [messageId: string];

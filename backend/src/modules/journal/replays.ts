@@ -6,6 +6,7 @@ import type { Actor } from '../../actor';
 import type { Database } from '../../db/database';
 import { accounts, sessions } from '../auth/auth.tables';
 import { blockMember, unblockMember } from '../blocks/blocks.service';
+import { removeCloseFriend } from '../close-friends/close-friends.service';
 import { deleteAccount } from '../deletion/deletion.service';
 import { friendships } from '../friends/friends.tables';
 import { deleteLinkByHash } from '../group-invites/links.service';
@@ -32,6 +33,7 @@ export const REPLAYS: Record<JournalKind, Replay> = {
   blocked: asTheMember(blockMember),
   unblocked: asTheMember(unblockMember),
   'friendship-ended': deleteRow(friendships.id),
+  'close-friend-removed': asTheMember(removeCloseFriend),
   'group-left': asTheMember((me, groupId) => removeMember(me, groupId, me.id)),
   'group-link-revoked': ({ asOwner }, hash) => deleteLinkByHash(asOwner, hash),
   'message-deleted': (database, id) => database.withConnection(db => eraseMessage(db, id)),

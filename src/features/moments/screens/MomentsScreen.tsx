@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActivityButton } from '@features/activity';
 import { NewPostsPill, useFeed, WaitingPosts } from '@features/posts';
 import { RingRow } from '@features/updates';
 import { EmptyState } from '@shared/components/EmptyState';
@@ -26,6 +27,7 @@ export function MomentsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('moments.title')}>
+        <ActivityButton />
         <IconButton icon="edit" variant="primary" label={t('posts.new.moment')} onPress={compose} />
       </TabHeader>
 

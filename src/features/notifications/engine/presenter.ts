@@ -2,6 +2,7 @@ import type { Call, PushOf, PushPayload } from '@tapri/contract';
 import { isEqual } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
+import { ACTIVITY_SUBJECT, activityNotice } from '@features/activity';
 import type { Notice, NoticeKind } from '@shared/device/notifications';
 import type { Device } from '@shared/device/types';
 
@@ -49,6 +50,13 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
     chats.set(push.conversation_id, push);
     if (notice && !isBeingRead) return announce(notice, news?.sent_at);
     return notifications.dismiss({ kind: 'chat', id: push.conversation_id });
+  }
+
+  function presentActivity(push: PushOf<'activity'>): Promise<void> {
+    const notice = activityNotice(push, t);
+    if (!notice) return notifications.dismiss(ACTIVITY_SUBJECT);
+
+    return announce(notice, push.groups[0]?.created_at);
   }
 
   async function dropReadLines(
@@ -104,6 +112,8 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
           return announce(missedCallNotice(push.call, t), push.call.started_at);
         case 'calls_seen':
           return dismissAll('missed_call');
+        case 'activity':
+          return presentActivity(push);
         case 'friend_request':
           return announce(friendRequestNotice(push, t), push.created_at);
         case 'friend_request_over':

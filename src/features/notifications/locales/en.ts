@@ -12,6 +12,7 @@ export const notificationsEn = {
       title: 'Calls',
       hint: 'Incoming and missed calls. Tapri always rings while you are using it.',
     },
+    activity: { title: 'Activity', hint: 'Likes, comments, mentions and new friends.' },
   },
   stayConnected: {
     title: 'Stay connected',
@@ -44,6 +45,7 @@ export const notificationsEn = {
     ring: 'Incoming calls',
     missed_call: 'Missed calls',
     friend_request: 'Friend requests',
+    activity: 'Likes, comments and mentions',
     plan_reminder: 'Plan reminders',
     vitals_reminder: 'Daily reminders',
     service: 'Running in the background',

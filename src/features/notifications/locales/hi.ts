@@ -8,6 +8,7 @@ export const notificationsHi: typeof notificationsEn = {
     messages: { title: 'मैसेज', hint: 'आपकी चैट और ग्रुप के नए मैसेज।' },
     show_previews: { title: 'प्रीव्यू दिखाएँ', hint: 'नोटिफ़िकेशन में मैसेज का टेक्स्ट दिखेगा।' },
     calls: { title: 'कॉल', hint: 'इनकमिंग और मिस्ड कॉल। Tapri खुला हो तो घंटी हमेशा बजती है।' },
+    activity: { title: 'ऐक्टिविटी', hint: 'लाइक, कमेंट, मेंशन और नए दोस्त।' },
   },
   stayConnected: {
     title: 'कनेक्टेड रहें',
@@ -40,6 +41,7 @@ export const notificationsHi: typeof notificationsEn = {
     ring: 'इनकमिंग कॉल',
     missed_call: 'मिस्ड कॉल',
     friend_request: 'फ़्रेंड रिक्वेस्ट',
+    activity: 'लाइक, कमेंट और मेंशन',
     plan_reminder: 'प्लान के रिमाइंडर',
     vitals_reminder: 'रोज़ के रिमाइंडर',
     service: 'बैकग्राउंड में चालू',

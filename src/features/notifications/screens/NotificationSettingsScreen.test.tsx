@@ -7,7 +7,7 @@ import { aServer } from '@test/server';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 function renderSettings(device = aDevice()) {
-  const preferences = { messages: true, calls: true, show_previews: true };
+  const preferences = { messages: true, calls: true, show_previews: true, activity: true };
   const server = aServer({
     'GET /notification-preferences': () => preferences,
     'PATCH /notification-preferences': changes => Object.assign(preferences, changes),

@@ -14,7 +14,7 @@ import { useDevice } from '@shared/device/useDevice';
 import { AccessCard } from '../components/AccessCard';
 import { useChangePreferences, usePreferences, useStayConnected } from '../hooks/usePreferences';
 
-const PREFERENCES = ['messages', 'show_previews', 'calls'] as const;
+const PREFERENCES = ['messages', 'show_previews', 'calls', 'activity'] as const;
 
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();

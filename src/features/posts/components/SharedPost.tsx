@@ -9,8 +9,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import { usePost } from '../hooks/usePosts';
-
-const SCREENS = { clip: 'Clip', update: 'Update', moment: 'Comments' } as const;
+import { POST_SCREENS } from '../postScreens';
 
 interface Props {
   id: string;
@@ -50,7 +49,7 @@ export function SharedPost({ id, onLongPress }: Props): ReactNode {
           <Icon name="play-circle" size={32} color="accent" />
         )
       }
-      onPress={() => navigation.navigate(SCREENS[post.kind], { postId: id })}
+      onPress={() => navigation.navigate(POST_SCREENS[post.kind], { postId: id })}
       onLongPress={onLongPress}
     >
       <Text variant="overline" color="accent">

@@ -45,6 +45,7 @@ export function useComments(postId: string): Comments {
       author_id: author.id,
       author,
       body: entry.payload.body,
+      mentions: [],
       created_at: entry.writtenAt,
       entry,
     }));

@@ -1,0 +1,3 @@
+export const ACTIVITY_KEY = ['activity'];
+export const LIST_KEY = [...ACTIVITY_KEY, 'list'];
+export const UNSEEN_KEY = [...ACTIVITY_KEY, 'unseen'];
