@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { aPhoto } from '../../backend/tests/support/files';
 import { aFriendOf, twoFriends } from './support/api';
-import { directChatOf, holdMessage, swipeRight, writeAs } from './support/chats';
+import { aLongChat, directChatOf, holdMessage, swipeRight, writeAs } from './support/chats';
 import { expect, test } from './support/fixtures';
 import { openTab, press, sendMessage, shown, startChatWith, tap } from './support/steps';
 
@@ -15,18 +15,6 @@ async function ashaWrites(phoneOf, text) {
   await shown(bilalPhone, text).waitFor();
 
   return { ashaPhone, bilalPhone };
-}
-
-async function aLongChat(count) {
-  const { asha, bilal } = await twoFriends();
-  const chat = await directChatOf(asha, bilal);
-  const messages = await writeAs(
-    asha,
-    chat,
-    range(count).map(number => `line ${number}`),
-  );
-
-  return { asha, bilal, chat, messages };
 }
 
 const minutesLater = minutes => Date.now() + minutes * 60_000;

@@ -34,13 +34,6 @@ export { type Chat, memberOf } from './store/chat';
 export { type ChatView, chatsNamed, CHAT_FILTERS } from './store/chatList';
 export { hasContent, isShowable } from './store/content';
 export { SEND, type OutgoingMessage, ARRANGE, DELETE, EDIT, STAR } from './store/kinds';
-export {
-  unreadCountOf,
-  tickOf,
-  firstUnreadOf,
-  type Tick,
-  newestToMark,
-  recipientsByTick,
-} from './store/marks';
+export { unreadCountOf, tickOf, unreadAfterOf, type Tick, recipientsByTick } from './store/marks';
 export { unsentMessagesIn, toForward } from './store/outgoing';
 export { responseOf } from './store/responses';

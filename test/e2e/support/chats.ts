@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { io } from 'socket.io-client';
 
+import { twoFriends } from './api';
 import { shown } from './steps';
 
 export async function directChatOf(member, friend) {
@@ -30,6 +31,18 @@ export async function writeAs(member, chat, bodies: string[], fields = {}) {
     });
 
   return Promise.all(bodies.map(send)).finally(() => socket.close());
+}
+
+export async function aLongChat(count) {
+  const { asha, bilal } = await twoFriends();
+  const chat = await directChatOf(asha, bilal);
+  const messages = await writeAs(
+    asha,
+    chat,
+    range(count).map(number => `line ${number}`),
+  );
+
+  return { asha, bilal, chat, messages };
 }
 
 export async function holdMessage(phone: Page, text: string) {

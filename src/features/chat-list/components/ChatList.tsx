@@ -20,6 +20,8 @@ export function ChatList({ view, header }: { view: ChatView; header?: ReactEleme
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const list = useChatList(view);
+  const hasArchived = Boolean(useChatList('archived').data?.length);
+  const emptiness = view === 'all' && hasArchived ? 'allArchived' : view;
 
   const firstSteps = {
     all: { label: t('chatList.start'), onPress: () => navigation.navigate('NewChat') },
@@ -40,8 +42,8 @@ export function ChatList({ view, header }: { view: ChatView; header?: ReactEleme
           ListEmptyComponent={
             <EmptyState
               icon={ICONS[view]}
-              title={t(`chatList.views.${view}.empty`)}
-              hint={t(`chatList.views.${view}.hint`)}
+              title={t(`chatList.views.${emptiness}.empty`)}
+              hint={t(`chatList.views.${emptiness}.hint`)}
               action={firstSteps[view]}
             />
           }

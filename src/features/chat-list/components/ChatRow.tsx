@@ -45,7 +45,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactNod
             color={unread > 0 ? 'accent' : 'secondary'}
             maxFontSizeMultiplier={1.4}
           >
-            {dates.timeOrDay(chat.active_at)}
+            {dates.timeOrDay(chat.last_message?.sent_at ?? chat.active_at)}
           </Text>
           <View className="flex-row items-center gap-1">
             {muted && (

@@ -9,6 +9,7 @@ export const chatListEn = {
   draft: 'Draft:',
   views: {
     all: { label: 'All', empty: 'No chats yet', hint: 'Pick a friend and say hi.' },
+    allArchived: { empty: 'Your chats are archived', hint: 'Tap Archived to see them.' },
     unread: {
       label: 'Unread',
       empty: "You're all caught up",

@@ -11,6 +11,7 @@ export const chatListHi: typeof chatListEn = {
   draft: 'ड्राफ़्ट:',
   views: {
     all: { label: 'सभी', empty: 'अभी कोई चैट नहीं', hint: 'कोई दोस्त चुनें और हैलो बोलें।' },
+    allArchived: { empty: 'आपकी सभी चैट आर्काइव में हैं', hint: 'उन्हें देखने के लिए “आर्काइव” पर टैप करें।' },
     unread: { label: 'अनरीड', empty: 'आपने सब पढ़ लिया', hint: 'नए मैसेज वाली चैट यहाँ दिखेंगी।' },
     groups: { label: 'ग्रुप', empty: 'अभी कोई ग्रुप नहीं', hint: 'अपने दोस्तों को एक चैट में लाएँ।' },
     archived: {

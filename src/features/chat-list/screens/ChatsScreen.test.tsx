@@ -192,3 +192,24 @@ describe('search', () => {
     expect(result).not.toBeOnTheScreen();
   });
 });
+
+test('with every chat archived the list says so', async () => {
+  const server = aServer();
+  const preferences = { pinned: false, muted: false, archived: true };
+  server.addChat(BILAL, { preferences }).write(BILAL, 'hi');
+
+  await renderAlone(ChatsScreen, { server });
+
+  expect(screen.getByText('Your chats are archived')).toBeVisible();
+});
+
+test("a row has the time of the message that it shows, when today's is deleted for me", async () => {
+  const server = aServer();
+  const chat = server.addChat(BILAL);
+  chat.write(BILAL, 'then', { sent_at: new Date(Date.now() - 86_400_000).toISOString() });
+  server.socket.handlers['message.delete']({ message_id: chat.write(BILAL, 'now').id });
+
+  await renderAlone(ChatsScreen, { server });
+
+  expect(screen.getByText('Yesterday')).toBeVisible();
+});

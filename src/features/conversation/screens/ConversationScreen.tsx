@@ -15,7 +15,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 }
 
 function Conversation({ conversationId, messageId }: Routes['Conversation']): ReactNode {
-  const { editing, anchor, controls } = useConversation(conversationId, messageId);
+  const { editing, place, controls } = useConversation(conversationId, messageId);
 
   return (
     <ChatScreenFrame chatId={conversationId}>
@@ -23,7 +23,7 @@ function Conversation({ conversationId, messageId }: Routes['Conversation']): Re
         <ConversationContext value={controls}>
           <ConversationHeader chat={chat} />
           <VoicePlayback chatId={chat.id}>
-            <ConversationBody chat={chat} anchor={anchor} />
+            <ConversationBody chat={chat} place={place} />
           </VoicePlayback>
           <ConversationFooter chat={chat} editing={editing} />
         </ConversationContext>

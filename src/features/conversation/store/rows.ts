@@ -15,15 +15,19 @@ export type Row = { key: string; time: string } & (
 interface Viewer {
   memberId: string;
   isGroup: boolean;
-  /** The divider goes above this message. */
-  firstUnreadId: string | undefined;
+  /** The divider goes above the first message that someone else sent after this time. */
+  unreadAfter: string | null;
 }
 
 export function toRows(
   { messages, from, hasNewer }: Transcript,
   unsent: OutgoingMessage[],
-  { memberId, isGroup, firstUnreadId }: Viewer,
+  { memberId, isGroup, unreadAfter }: Viewer,
 ): Row[] {
+  const firstUnread =
+    unreadAfter &&
+    messages.find(({ sender_id, sent_at }) => sender_id !== memberId && sent_at > unreadAfter);
+
   const stored = messages.flatMap((message, index, timeline): Row[] => {
     const { sender_id, client_id, sent_at: time } = message;
     const previous = timeline[index - 1];
@@ -37,7 +41,7 @@ export function toRows(
       showsSender,
     };
 
-    return message.id === firstUnreadId ? [{ kind: 'unread', key: 'unread', time }, row] : [row];
+    return message === firstUnread ? [{ kind: 'unread', key: 'unread', time }, row] : [row];
   });
 
   const waiting = (hasNewer ? [] : unsent).map((outgoing): Row => ({

@@ -1,15 +1,17 @@
 import type { Message } from '@tapri/contract';
+import { partition } from 'es-toolkit';
 
 import { ApiError } from '@shared/services/apiError';
 
 import { chatService } from '../services/chatService';
 import {
-  covers,
   END,
   findIn,
+  messagesIn,
   overlap,
   spanOf,
   START,
+  timeOf,
   widened,
   type HeldHistory,
   type Page,
@@ -27,12 +29,15 @@ export interface ChatHistory {
   loadNewer(chatId: string): Promise<void>;
   /** Holds one message, such as a quoted one, without showing it. */
   loadMessage(chatId: string, messageId: string): Promise<Message>;
-  /** Shows a message with a page on each side, however far back it is. */
+  /** Shows a message with a screenful on each side, however far back it is. */
   showAround(chatId: string, messageId: string): Promise<void>;
+  /** The same for whichever message was the first after a time. */
+  showAfter(chatId: string, time: string): Promise<void>;
   showNewest(chatId: string): Promise<void>;
 }
 
 const PAST_THE_END = { from: END, to: END };
+const NEIGHBOURS_WANTED = 20;
 
 export function createHistory(
   { store, api, socket, log }: EngineContext,
@@ -115,18 +120,35 @@ export function createHistory(
     return current;
   }
 
-  async function showAround(chatId: string, messageId: string): Promise<void> {
-    const message = await loadMessage(chatId, messageId);
-    const { pages = [], shown, restarts } = store.getState().histories[chatId] ?? {};
-    const page = pages.find(candidate => covers(candidate, message));
-    if (!page || (shown && covers(shown, message))) return;
+  async function showAt(chatId: string, time: number): Promise<void> {
+    const moment = { from: time, to: time + 1 };
+    const { pages, shown, restarts } = await read(chatId, moment);
+    const run = [shown, ...pages].find(span => span && overlap(span, moment));
+    if (!run) return;
 
+    const [earlier, later] = partition(messagesIn(pages, run), message => timeOf(message) < time);
     // The message shows even if its neighbours cannot be had. Scrolling then asks again.
+    const withNeighbours = async (end: keyof Span, count: number): Promise<Span> =>
+      count < NEIGHBOURS_WANTED ? widen(chatId, run, end).catch(() => run) : run;
+
     const [{ from }, { to }] = await Promise.all([
-      widen(chatId, page, 'from').catch(() => page),
-      widen(chatId, page, 'to').catch(() => page),
+      withNeighbours('from', earlier.length),
+      withNeighbours('to', later.length),
     ]);
     await showIf(chatId, { from, to }, now => now.restarts === restarts);
+  }
+
+  async function showAround(chatId: string, messageId: string): Promise<void> {
+    await showAt(chatId, timeOf(await loadMessage(chatId, messageId)));
+  }
+
+  async function showAfter(chatId: string, time: string): Promise<void> {
+    const from = Date.parse(time) + 1;
+    const { pages } = await held.update(chatId, {});
+
+    if (!pages.some(page => overlap(page, { from, to: from + 1 })))
+      await sync.fill(chatId, () => fetchBeyond(chatId, { from, to: from }, 'to'));
+    await showAt(chatId, from);
   }
 
   return {
@@ -134,6 +156,7 @@ export function createHistory(
     loadNewer: chatId => extend(chatId, 'to'),
     loadMessage,
     showAround,
+    showAfter,
     showNewest,
 
     open(chatId) {

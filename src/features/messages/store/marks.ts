@@ -1,4 +1,5 @@
 import type { Member, Message } from '@tapri/contract';
+import { compact, maxBy } from 'es-toolkit';
 
 import { memberOf, type Chat } from './chat';
 
@@ -40,21 +41,18 @@ export function hasRead(chat: Chat, message: { sent_at: string }, memberId: stri
 }
 
 /** A badge clears when the chat is seen here, without waiting for the server to hear of it. */
-export function unreadCountOf({ last_message, seenAt, unread_count }: Chat): number {
-  return last_message && reaches(seenAt, last_message) ? 0 : unread_count;
+export function unreadCountOf(chat: Chat | undefined): number {
+  if (!chat) return 0;
+
+  return chat.last_message && reaches(chat.seenAt, chat.last_message) ? 0 : chat.unread_count;
 }
 
-/** Undefined too when it lies further back than the timeline reaches. */
-export function firstUnreadOf(
-  chat: Chat,
-  timeline: Message[],
-  memberId: string,
-): Message | undefined {
-  if (unreadCountOf(chat) === 0 || chat.unread_count > timeline.length) return undefined;
+/** The time after which a chat's unread messages start. Null if it has none. */
+export function unreadAfterOf(chat: Chat, memberId: string): string | null {
+  const member = memberOf(chat, memberId);
+  if (!member || unreadCountOf(chat) === 0) return null;
 
-  return timeline.find(
-    message => message.sender_id !== memberId && !hasRead(chat, message, memberId),
-  );
+  return maxBy(compact([chat.seenAt, member.last_read_at, member.joined_at]), Date.parse) ?? null;
 }
 
 export function recipientsByTick(

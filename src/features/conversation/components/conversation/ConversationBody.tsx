@@ -1,49 +1,65 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import {
-  firstUnreadOf,
-  unsentMessagesIn,
-  useTranscript,
-  type Chat,
-  type Transcript,
-} from '@features/messages';
+import { unsentMessagesIn, useTranscript, type Chat, type Transcript } from '@features/messages';
 import { EmptyState } from '@shared/components/EmptyState';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { useWaiting } from '@shared/outbox/useOutbox';
 import { useSession } from '@shared/session/useSession';
+import { colors } from '@shared/theme/tokens';
 
-import type { Anchor } from '../../hooks/conversation/useConversation';
-import { useMarkRead } from '../../hooks/conversation/useMarkRead';
+import type { Place } from '../../hooks/conversation/usePlace';
 import { toRows } from '../../store/rows';
 import { MessageList } from './MessageList';
 
+const APPEARS_LATE = {
+  animationName: { from: { opacity: 0 }, '75%': { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 600,
+};
+
 interface Props {
   chat: Chat;
-  anchor: Anchor | null;
+  place: Place | null;
 }
 
-export function ConversationBody({ chat, anchor }: Props): ReactNode {
+interface TimelineProps {
+  chat: Chat;
+  place: Place;
+  transcript: Transcript;
+}
+
+export function ConversationBody({ chat, place }: Props): ReactNode {
   const transcript = useTranscript(chat.id);
-  if (!transcript) return <View className="flex-1" />;
+  if (!transcript || !place) return <Finding />;
 
-  return <Timeline chat={chat} anchor={anchor} transcript={transcript} />;
+  return <Timeline chat={chat} place={place} transcript={transcript} />;
 }
 
-function Timeline({ chat, anchor, transcript }: Props & { transcript: Transcript }): ReactNode {
+/** A place that is on the disk is found at once, and a spinner would only flash. */
+function Finding(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-1 justify-center">
+      <Animated.View style={APPEARS_LATE}>
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.secondary} />
+      </Animated.View>
+    </View>
+  );
+}
+
+function Timeline({ chat, place, transcript }: TimelineProps): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const unsent = useWaiting(entries => unsentMessagesIn(entries, chat.id));
   const isGroup = chat.kind === 'group';
-
-  // Opening the chat reads it, so the divider's place is taken once, before that.
-  const [firstUnreadId] = useState(() => firstUnreadOf(chat, transcript.messages, memberId)?.id);
-  useMarkRead(chat, transcript);
+  const { unreadAfter } = place;
 
   const rows = useMemo(
-    () => toRows(transcript, unsent, { memberId, isGroup, firstUnreadId }),
-    [transcript, unsent, memberId, isGroup, firstUnreadId],
+    () => toRows(transcript, unsent, { memberId, isGroup, unreadAfter }),
+    [transcript, unsent, memberId, isGroup, unreadAfter],
   );
 
   if (rows.length === 0 && transcript.from === null) {
@@ -58,12 +74,5 @@ function Timeline({ chat, anchor, transcript }: Props & { transcript: Transcript
     );
   }
 
-  return (
-    <MessageList
-      key={`${transcript.restarts}:${anchor?.visit}`}
-      transcript={transcript}
-      rows={rows}
-      anchor={anchor}
-    />
-  );
+  return <MessageList key={place.visit} transcript={transcript} rows={rows} place={place} />;
 }

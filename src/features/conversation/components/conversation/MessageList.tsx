@@ -1,35 +1,37 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
-import { unsentMessagesIn, type Transcript } from '@features/messages';
+import { unreadCountOf, useChatState, type Transcript } from '@features/messages';
 import { IconButton } from '@shared/components/IconButton';
-import type { OutboxState } from '@shared/outbox/savedEntries';
-import { useSession } from '@shared/session/useSession';
 import { shadows } from '@shared/theme/tokens';
 
-import { useConversationControls, type Anchor } from '../../hooks/conversation/useConversation';
+import { useJumpOnBacklog, useJumpOnSend } from '../../hooks/conversation/useAutoJumps';
+import { useConversationControls } from '../../hooks/conversation/useConversation';
 import { useHistoryPaging } from '../../hooks/conversation/useHistoryPaging';
+import { useMarkRead } from '../../hooks/conversation/useMarkRead';
+import type { Place, Target } from '../../hooks/conversation/usePlace';
 import type { Row } from '../../store/rows';
 import { ConversationRow } from './ConversationRow';
 import { PagingStatus } from './PagingStatus';
 
 /** Within this share of a screen from the end, the list follows new messages. */
 const NEAR_THE_END = 0.2;
-const ROOM_ABOVE_ANCHOR = { viewOffset: -120 };
+const ROOM_ABOVE_MESSAGE = { viewOffset: -120 };
+const SEEN = { minimumViewTime: 100 };
 
 interface Props {
   transcript: Transcript;
   rows: Row[];
-  anchor: Anchor | null;
+  place: Place;
 }
 
-/** Opens at the anchor, else at the unread divider, else at the end. Mount it anew to jump. */
+/** Opens at the place's target, or else at the end. Mount it anew to jump. */
 export const MessageList = memo(function MessageList({
   transcript,
   rows,
-  anchor,
+  place,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { jumpToNewest } = useConversationControls();
@@ -37,20 +39,21 @@ export const MessageList = memo(function MessageList({
   const list = useRef<FlashListRef<Row>>(null);
   const height = useRef(0);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const [rowsSeen, setRowsSeen] = useState(0);
   const isAway = isScrolledBack || newer.hasMore;
+  const { chatId } = transcript;
+  const { target } = place;
+  const unreadCount = useChatState(({ chats }) => unreadCountOf(chats[chatId]));
 
-  const isAnchored = (row: Row): boolean =>
-    row.kind === 'message' && row.message.id === anchor?.messageId;
-  const [firstIndex] = useState(() =>
-    rows.findIndex(anchor ? isAnchored : row => row.kind === 'unread'),
-  );
+  // FlashList goes on applying this index until it has settled, and a page may arrive above it.
+  const targetIndex = rows.findIndex(row => isTarget(row, target));
 
-  useJumpOnSend(transcript.chatId, isAway);
+  useMarkRead(chatId, rows.slice(0, rowsSeen).findLast(row => row.kind === 'message')?.message);
+  useJumpOnSend(chatId, isAway);
+  useJumpOnBacklog(place, unreadCount, isAway);
 
   function trackPosition(): void {
-    const lastVisible = list.current?.computeVisibleIndices().endIndex ?? rows.length;
-
-    setIsScrolledBack(lastVisible < rows.length - 1);
+    if (list.current) setIsScrolledBack(!isNearTheEnd(list.current));
   }
 
   // The keyboard and a growing composer take room from below, where the newest message is.
@@ -65,17 +68,23 @@ export const MessageList = memo(function MessageList({
         ref={list}
         data={rows}
         renderItem={({ item: row }) => (
-          <ConversationRow row={row} isHighlighted={isAnchored(row)} />
+          <ConversationRow row={row} isHighlighted={isTarget(row, target)} />
         )}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
-        initialScrollIndex={firstIndex < 0 ? undefined : firstIndex}
-        initialScrollIndexParams={firstIndex < 0 ? undefined : ROOM_ABOVE_ANCHOR}
+        initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
+        initialScrollIndexParams={
+          rows[targetIndex]?.kind === 'message' ? ROOM_ABOVE_MESSAGE : undefined
+        }
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: newer.hasMore ? undefined : NEAR_THE_END,
           animateAutoScrollToBottom: false,
         }}
+        viewabilityConfig={SEEN}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setRowsSeen((viewableItems.at(-1)?.index ?? -1) + 1)
+        }
         onLoad={trackPosition}
         onScroll={trackPosition}
         onStartReached={older.load}
@@ -91,6 +100,7 @@ export const MessageList = memo(function MessageList({
             icon="keyboard-double-arrow-down"
             variant="tonal"
             label={t('conversation.jumpToLatest')}
+            count={unreadCount}
             onPress={jumpToNewest}
           />
         </View>
@@ -99,16 +109,15 @@ export const MessageList = memo(function MessageList({
   );
 });
 
-function useJumpOnSend(chatId: string, isAway: boolean): void {
-  const { store } = useSession().outbox;
-  const { jumpToNewest } = useConversationControls();
+function isTarget(row: Row, target: Target): boolean {
+  if (target.kind === 'message') return row.kind === 'message' && row.message.id === target.id;
 
-  useEffect(() => {
-    const countUnsent = ({ entries }: OutboxState): number =>
-      unsentMessagesIn(entries, chatId).length;
+  return row.kind === target.kind;
+}
 
-    return store.subscribe((state, before) => {
-      if (isAway && countUnsent(state) > countUnsent(before)) jumpToNewest();
-    });
-  }, [store, chatId, isAway, jumpToNewest]);
+function isNearTheEnd(list: FlashListRef<Row>): boolean {
+  const { height } = list.getWindowSize();
+  const end = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+
+  return end - list.getAbsoluteLastScrollOffset() - height <= NEAR_THE_END * height;
 }

@@ -1,9 +1,9 @@
-import { createContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useMemo, useState } from 'react';
 
-import { useMessageEngine, useOpenChat } from '@features/messages';
-import { useToast } from '@shared/components/Toast';
 import { useProvided } from '@shared/hooks/useProvided';
 import { useSession } from '@shared/session/useSession';
+
+import { usePlace, type Jumps, type Place } from './usePlace';
 
 /** A message whose words are being changed in the composer's place. */
 export interface Editing {
@@ -12,25 +12,16 @@ export interface Editing {
   save: (body: string) => void;
 }
 
-/** Where the list was last sent. `visit` tells two jumps to one place apart. */
-export interface Anchor {
-  visit: number;
-  messageId: string | null;
-}
-
 /** What a row may ask of its screen. It never changes, so it renders no row again. */
-interface ConversationControls {
+interface ConversationControls extends Jumps {
   /** Undefined takes the quote off the draft. */
   replyTo: (messageId: string | undefined) => void;
   edit: (editing: Editing | null) => void;
-  jumpTo: (messageId: string) => void;
-  jumpToNewest: () => void;
 }
 
 interface ConversationState {
   editing: Editing | null;
-  /** Null until the first jump. */
-  anchor: Anchor | null;
+  place: Place | null;
   controls: ConversationControls;
 }
 
@@ -41,36 +32,21 @@ export function useConversationControls(): ConversationControls {
 }
 
 export function useConversation(chatId: string, openAtId: string | undefined): ConversationState {
-  const { history } = useMessageEngine();
   const { drafts } = useSession();
-  const toast = useToast();
   const [editing, setEditing] = useState<Editing | null>(null);
-  const [anchor, setAnchor] = useState<Anchor | null>(null);
+  const [place, jumps] = usePlace(chatId, openAtId);
 
-  const controls = useMemo((): ConversationControls => {
-    async function moveTo(messageId: string | null): Promise<void> {
-      await (messageId ? history.showAround(chatId, messageId) : history.showNewest(chatId));
-
-      setAnchor(last => ({ messageId, visit: (last?.visit ?? 0) + 1 }));
-    }
-
-    return {
+  const controls = useMemo(
+    (): ConversationControls => ({
+      ...jumps,
       replyTo(replyToId) {
         drafts.change(chatId, { replyToId });
         if (replyToId) setEditing(null);
       },
       edit: setEditing,
-      jumpTo: messageId => void moveTo(messageId).catch(toast.showError),
-      jumpToNewest: () => void moveTo(null),
-    };
-  }, [history, drafts, toast, chatId]);
+    }),
+    [jumps, drafts, chatId],
+  );
 
-  useOpenChat(chatId);
-  useEffect(() => {
-    if (openAtId) controls.jumpTo(openAtId);
-
-    return openAtId ? controls.jumpToNewest : undefined;
-  }, [controls, openAtId]);
-
-  return { editing, anchor, controls };
+  return { editing, place, controls };
 }

@@ -1,19 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import type { Message } from '@tapri/contract';
+import { debounce } from 'es-toolkit';
+import { useEffect, useMemo } from 'react';
 
-import { newestToMark, useMessageEngine, type Chat, type Transcript } from '@features/messages';
+import { useChatState, useMessageEngine } from '@features/messages';
 import { useIsInFront } from '@shared/device/useDevice';
 import { useSession } from '@shared/session/useSession';
 
-/** Reads a chat through for as long as its newest messages are on screen, with the app in front. */
-export function useMarkRead(chat: Chat, { hasNewer }: Transcript): void {
+// Each mark goes to every member, so none is sent for the rows that a scroll passes.
+const SCROLL_PAUSE_MS = 500;
+
+/** Reads a chat up to the lowest message on screen, while the app is in front. */
+export function useMarkRead(chatId: string, lowest: Message | undefined): void {
   const { markRead } = useMessageEngine();
-  const newest = newestToMark(chat, useSession().memberId);
+  const { memberId } = useSession();
+  const hasUnread = useChatState(({ chats }) => Boolean(chats[chatId]?.unread_count));
+  const isNewest = useChatState(({ chats }) => chats[chatId]?.last_message?.id === lowest?.id);
   const isFocused = useIsFocused();
   const isInFront = useIsInFront();
-  const isSeen = isFocused && isInFront && !hasNewer;
+  const isWanted = isFocused && isInFront && (hasUnread || lowest?.sender_id !== memberId);
+
+  const markAtPause = useMemo(() => debounce(markRead, SCROLL_PAUSE_MS), [markRead]);
+  useEffect(() => markAtPause.flush, [markAtPause]);
 
   useEffect(() => {
-    if (newest && isSeen) markRead(newest);
-  }, [markRead, newest, isSeen]);
+    if (!lowest || !isWanted) return;
+
+    markAtPause(lowest);
+    if (isNewest) markAtPause.flush();
+  }, [markAtPause, lowest, isWanted, isNewest]);
 }

@@ -1,0 +1,87 @@
+import { act, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { BILAL, ME } from '@test/builders';
+import { renderAlone, tap, wait } from '@test/render';
+import { aServer } from '@test/server';
+
+import { ConversationScreen } from './ConversationScreen';
+
+function aChatOf(count, sender = BILAL) {
+  const server = aServer();
+  const chat = server.addChat(BILAL);
+  const lines = range(count).map(line => chat.write(sender, `line ${line}`));
+
+  async function open(messageId?) {
+    const params = { conversationId: chat.id, messageId };
+    const { device } = await renderAlone(ConversationScreen, { server, params });
+
+    await wait(1000);
+    return device;
+  }
+
+  function lastRead() {
+    const mark = server.socket.sent('read').at(-1);
+
+    return chat.messages.find(({ id }) => id === mark?.message_id)?.body;
+  }
+
+  return { chat, lines, open, lastRead };
+}
+
+test('a chat with more than a page unread opens at the first of them', async () => {
+  await aChatOf(80).open();
+
+  expect(screen.getByText('Unread messages')).toBeVisible();
+  expect(screen.getByText('line 0')).toBeVisible();
+});
+
+test('only what has been on screen is reported as read', async () => {
+  const { open, lastRead } = aChatOf(80);
+
+  await open();
+  await wait(1000);
+
+  expect(lastRead()).toMatch(/^line \d$/);
+});
+
+test('Jump to latest reads the chat through', async () => {
+  const { open, lastRead } = aChatOf(80);
+  await open();
+
+  await tap('Jump to latest');
+  await wait();
+
+  expect(lastRead()).toBe('line 79');
+});
+
+test('a message that comes while an old one is open stays unread, and is counted', async () => {
+  const { chat, lines, open, lastRead } = aChatOf(40, ME);
+  await open(lines[3].id);
+
+  act(() => void chat.write(BILAL, 'new'));
+  await wait(1000);
+
+  expect(lastRead()).not.toBe('new');
+  expect(screen.getByLabelText('Jump to latest')).toHaveAccessibilityValue({ text: '1' });
+});
+
+test('what piles up while the app is away is shown from its start', async () => {
+  const { chat, open, lastRead } = aChatOf(1, ME);
+  const { lifecycle } = await open();
+  act(() => lifecycle.setState({ isInFront: false }));
+
+  act(() => range(30).forEach(line => chat.write(BILAL, `new ${line}`)));
+  await wait();
+  act(() => lifecycle.setState({ isInFront: true }));
+  await wait(1000);
+
+  expect(screen.getByText('Unread messages')).toBeVisible();
+  expect(lastRead()).not.toBe('new 29');
+});
+
+test('a message that has gone leaves the chat open at its end', async () => {
+  await aChatOf(3, ME).open(BILAL.id);
+
+  expect(screen.getByText('line 2')).toBeVisible();
+});
