@@ -1,5 +1,3 @@
-import { range } from 'es-toolkit';
-
 import { aPhoto } from '../../backend/tests/support/files';
 import { aFriendOf, twoFriends } from './support/api';
 import { aLongChat, directChatOf, holdMessage, swipeRight, writeAs } from './support/chats';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 import { io } from 'socket.io-client';
 
 import { twoFriends } from './api';
