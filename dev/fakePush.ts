@@ -52,7 +52,15 @@ function aCall(): Call {
     has_rung: true,
     revision: 1,
     participants: [
-      { profile, state: 'joined', joined_at: now, is_muted: false, is_camera_on: false },
+      {
+        profile,
+        state: 'joined',
+        joined_at: now,
+        is_muted: false,
+        is_camera_on: false,
+        is_on_hold: false,
+        has_rung: false,
+      },
     ],
   };
 }

@@ -115,3 +115,80 @@ test("each person's duration is their own time in the call", async () => {
   expect(early.duration_s).toBeGreaterThanOrEqual(10);
   expect(late.duration_s - early.duration_s).toBeGreaterThanOrEqual(10);
 });
+
+test('each person is shown as rung once their own phone rings', async () => {
+  const { chat, people, phones } = await aGroupOf(3);
+  const call = await dial(phones[0], chat);
+
+  const { body } = await people[2].http.post(`/calls/${call.id}/ringing`);
+
+  const rung = body.participants.filter(one => one.has_rung);
+  expect(rung).toMatchObject([{ profile: { id: people[2].id } }]);
+});
+
+describe('when the second member has blocked the third', () => {
+  async function aCallStartedBy(place) {
+    const group = await aGroupOf(3);
+    await group.people[1].http.put(`/blocks/${group.people[2].id}`);
+
+    return { ...group, call: await dial(group.phones[place], group.chat, 'video') };
+  }
+
+  test('the blocked one cannot get into a call that the blocker is in', async () => {
+    const { phones, chat, call } = await aCallStartedBy(1);
+
+    const answers = [await accept(phones[2], call), await dial(phones[2], chat)];
+
+    expect(answers.map(({ error }) => error.code)).toEqual([
+      'call_unavailable',
+      'call_unavailable',
+    ]);
+  });
+
+  test('blocking back does not let them in', async () => {
+    const { people, phones, call } = await aCallStartedBy(1);
+    await people[2].http.put(`/blocks/${people[1].id}`);
+
+    const answer = await phones[2].ask('call.accept', { call_id: call.id, despite_block: true });
+
+    expect(answer.error.code).toBe('call_unavailable');
+  });
+
+  test('the blocker joins the blocked one only knowingly', async () => {
+    const { people, phones, call } = await aCallStartedBy(2);
+    expect((await accept(phones[1], call)).error.code).toBe('blocked_in_call');
+
+    const joined = await phones[1].ask('call.accept', { call_id: call.id, despite_block: true });
+
+    expect(stateOf(people[1], joined)).toBe('joined');
+  });
+});
+
+test('blocking someone in the call takes the blocker out of it', async () => {
+  const { people, phones } = await aCallOfThree();
+
+  const update = await updateAfter(phones[0], () => people[1].http.put(`/blocks/${people[2].id}`));
+
+  expect(people.map(person => stateOf(person, update))).toEqual(['joined', 'left', 'joined']);
+});
+
+test("the history follows a group's new name", async () => {
+  const { chat, people } = await aCallOfThree();
+
+  await people[0].http.patch(`/conversations/${chat.id}`).send({ title: 'Manali Plan' });
+
+  expect(await itemsOf(people[1], '/calls')).toMatchObject([
+    { title: 'Manali Plan', has_left_group: false },
+  ]);
+});
+
+test('the history of someone who left says so, and keeps the old name', async () => {
+  const { chat, people } = await aCallOfThree();
+  await people[1].http.delete(`/conversations/${chat.id}/members/${people[1].id}`);
+
+  await people[0].http.patch(`/conversations/${chat.id}`).send({ title: 'Manali Plan' });
+
+  expect(await itemsOf(people[1], '/calls')).toMatchObject([
+    { title: chat.title, has_left_group: true },
+  ]);
+});

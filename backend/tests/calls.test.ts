@@ -1,6 +1,7 @@
 import { aChat, aFriendOf, aMember, itemsOf, startChat } from './support/builders';
 import {
   accept,
+  ageCall,
   anActiveCall,
   anotherPhoneOf,
   aRingingCall,
@@ -13,6 +14,7 @@ import { withServer } from './support/server';
 
 withServer();
 
+const SWITCHES = { is_muted: false, is_camera_on: false };
 const OFFER = { type: 'offer', sdp: 'v=0' };
 
 describe('ringing', () => {
@@ -162,6 +164,26 @@ describe('during a call', () => {
 
     const { participants } = (await bilalPhone.received('call.updated')).at(-1);
     expect(participants).toMatchObject([{ is_muted: true }, { is_muted: false }]);
+  });
+
+  test('the others see who is on hold', async () => {
+    const { call, ashaPhone, bilalPhone } = await anActiveCall();
+
+    await ashaPhone.ask('call.switches', { ...SWITCHES, call_id: call.id, is_on_hold: true });
+
+    const { participants } = (await bilalPhone.received('call.updated')).at(-1);
+    expect(participants).toMatchObject([{ is_on_hold: true }, { is_on_hold: false }]);
+  });
+
+  test('no time counts if the media never connects', async () => {
+    const { bilal, call, ashaPhone, bilalPhone } = await anActiveCall();
+    for (const phone of [ashaPhone, bilalPhone]) {
+      await phone.ask('call.switches', { ...SWITCHES, call_id: call.id, has_connected: false });
+    }
+    await ageCall(call, 20);
+
+    expect((await hangUp(ashaPhone, call)).duration_s).toBe(0);
+    expect(await itemsOf(bilal, '/calls')).toMatchObject([{ duration_s: 0 }]);
   });
 
   test.each(['call.start', 'call.accept', 'call.decline', 'call.end', 'call.offer'])(

@@ -20,6 +20,10 @@ const participantSchema = z.object({
   joined_at: timeSchema.nullable(),
   is_muted: z.boolean(),
   is_camera_on: z.boolean(),
+  /** An ordinary phone call has interrupted them. */
+  is_on_hold: z.boolean().default(false),
+  /** Whether a phone of theirs has rung. */
+  has_rung: z.boolean().default(false),
 });
 
 /** A call from one member's side: `status`, `direction` and `duration_s` are their own. */
@@ -35,15 +39,25 @@ export const callSchema = z.object({
   started_at: timeSchema,
   ended_at: timeSchema.nullable(),
   duration_s: z.int(),
-  /** Whether the ring has reached any phone. */
+  /** Whether any phone has rung. */
   has_rung: z.boolean(),
   /** Rises with every change, so that a phone can tell the newer of two copies. */
   revision: z.int(),
   /** Those who have joined come first, in the order of their joining. */
   participants: z.array(participantSchema),
+  /** In the history, for a group that the member can no longer call. */
+  has_left_group: z.boolean().optional(),
 });
 
-export const newCallSchema = z.object({ conversation_id: idSchema, media: callMediaSchema });
+const joiningSchema = z.object({
+  /** The member knows that someone whom they have blocked is in the call. */
+  despite_block: z.boolean().optional(),
+});
+
+export const newCallSchema = joiningSchema.extend({
+  conversation_id: idSchema,
+  media: callMediaSchema,
+});
 export const callFilterSchema = z.object({ filter: z.enum(['all', 'missed']).default('all') });
 export const unseenCallsSchema = z.object({ count: z.int() });
 
@@ -54,7 +68,14 @@ export const iceServerSchema = z.object({
 });
 
 const callIdSchema = z.object({ call_id: idSchema });
-const switchesSchema = callIdSchema.extend({ is_muted: z.boolean(), is_camera_on: z.boolean() });
+const acceptanceSchema = callIdSchema.extend(joiningSchema.shape);
+const switchesSchema = callIdSchema.extend({
+  is_muted: z.boolean(),
+  is_camera_on: z.boolean(),
+  is_on_hold: z.boolean().default(false),
+  /** Time in a call counts only for a phone whose media has connected to someone's. */
+  has_connected: z.boolean().default(true),
+});
 
 const description = z.object({
   type: z.enum(['offer', 'answer']),
@@ -75,7 +96,7 @@ const relayedSignal = callIdSchema.extend({ from: idSchema });
 
 export const callClientEvents = {
   'call.start': { input: newCallSchema, result: callSchema },
-  'call.accept': { input: callIdSchema, result: callSchema },
+  'call.accept': { input: acceptanceSchema, result: callSchema },
   'call.decline': { input: callIdSchema, result: callSchema },
   'call.end': { input: callIdSchema, result: callSchema },
   'call.switches': { input: switchesSchema, result: callSchema },
@@ -103,6 +124,7 @@ export const callServerEvents = {
 };
 
 export type Call = z.infer<typeof callSchema>;
+export type CallAcceptance = z.infer<typeof acceptanceSchema>;
 export type CallMedia = z.infer<typeof callMediaSchema>;
 export type CallParticipant = z.infer<typeof participantSchema>;
 export type CallFilter = z.infer<typeof callFilterSchema>['filter'];

@@ -98,6 +98,8 @@ export const ERRORS = {
 
   call_ended: { status: 409, message: 'This call has ended.' },
   call_full: { status: 409, message: 'Call is full' },
+  call_unavailable: { status: 403, message: "You can't join this call right now." },
+  blocked_in_call: { status: 409, message: 'Someone you blocked is in this call.' },
   already_in_call: { status: 409, message: "You're already in a call." },
   nobody_to_call: { status: 409, message: "There's nobody here to call." },
 

@@ -17,6 +17,7 @@
       </p>
       <button value="open-shade">Show notifications</button>
       <button value="fire-call">Fire an incoming call</button>
+      <button value="phone-call">Interrupt with a phone call</button>
       <h2>Sample members</h2>
       <dl id="logins"></dl>
       <h2>Sign-in codes</h2>

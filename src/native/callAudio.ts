@@ -1,6 +1,6 @@
 import { RING_SECONDS, type CallMedia } from '@tapri/contract';
 import { invert, range } from 'es-toolkit';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { NativeEventEmitter, NativeModules, Platform, type NativeModule } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import * as z from 'zod';
@@ -22,6 +22,9 @@ const routeSchema = z.enum(ANDROID_DEVICES).transform(device => invert(ANDROID_D
 // The library plays a pattern once, so this one buzzes every other second for a whole ring.
 const VIBRATION = [0, ...range(RING_SECONDS).map(() => 1000)];
 
+// iOS has no tone generator, so it plays incallmanager_ringback.mp3.
+const RINGBACK = Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_';
+
 interface AndroidDevices {
   /** A JSON array. */
   availableAudioDeviceList: string;
@@ -34,9 +37,10 @@ export function createCallAudio(): CallAudio {
     available: ['earpiece', 'speaker'],
     selected: 'earpiece',
   }));
+  const events = new NativeEventEmitter(NativeModules.InCallManager as NativeModule);
   let sessionMedia: CallMedia | null = null;
 
-  DeviceEventEmitter.addListener('onAudioDeviceChanged', (devices: AndroidDevices) =>
+  events.addListener('onAudioDeviceChanged', (devices: AndroidDevices) =>
     routes.setState({
       available: z.array(routeSchema).parse(JSON.parse(devices.availableAudioDeviceList)).sort(),
       selected: routeSchema.catch('earpiece').parse(devices.selectedAudioDevice),
@@ -81,13 +85,26 @@ export function createCallAudio(): CallAudio {
       InCallManager.stop();
     },
 
+    onInterruption(listener) {
+      // On iOS, our patch sends these.
+      const subscription = events.addListener(
+        'onAudioFocusChange',
+        ({ eventText }: { eventText: string }) => {
+          if (eventText === 'AUDIOFOCUS_LOSS_TRANSIENT') listener(true);
+          if (eventText === 'AUDIOFOCUS_GAIN') listener(false);
+        },
+      );
+
+      return () => subscription.remove();
+    },
+
     setRingtone(isOn) {
       if (isOn) InCallManager.startRingtone('_DEFAULT_', VIBRATION, 'default', RING_SECONDS);
       else InCallManager.stopRingtone();
     },
 
     setRingback(isOn) {
-      if (isOn) InCallManager.startRingback('_DTMF_');
+      if (isOn) InCallManager.startRingback(RINGBACK);
       else InCallManager.stopRingback();
     },
   };

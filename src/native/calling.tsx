@@ -5,18 +5,21 @@ import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-nat
 import type { Calling, CallVideoProps } from '@shared/device/calling';
 
 export const calling: Calling = {
-  openStream: camera => mediaDevices.getUserMedia({ audio: true, video: camera }),
+  openMicrophone: () => mediaDevices.getUserMedia({ audio: true }),
+  openCamera: video => mediaDevices.getUserMedia({ video }),
 
   // Stopping a track only pauses it here. Releasing is what frees the camera and the microphone.
   closeStream: (stream: MediaStream) => stream.release(),
 
-  createPeer(iceServers, { onCandidate, onStream, onConnectionChange }) {
+  createPeer(iceServers, { onCandidate, onTrack, onConnectionChange }) {
     const peer = new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
 
     peer.addEventListener('icecandidate', ({ candidate }) => {
       if (candidate) onCandidate(candidate.toJSON());
     });
-    peer.addEventListener('track', ({ streams }) => streams.forEach(onStream));
+    peer.addEventListener('track', ({ track, streams }) =>
+      streams.forEach(stream => onTrack(track?.kind, stream)),
+    );
     peer.addEventListener('connectionstatechange', () =>
       onConnectionChange(peer.connectionState === 'connected'),
     );

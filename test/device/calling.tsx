@@ -8,6 +8,7 @@ function aTrack(kind) {
 /** Connects once it has both descriptions and a candidate, and refuses them out of order. */
 function aPeerConnection(events) {
   const senders = [];
+  const sentKinds = () => senders.map(({ track }) => track.kind).join();
   let awaitsAnswer = false;
   const peer = {
     isClosed: false,
@@ -15,6 +16,7 @@ function aPeerConnection(events) {
     local: null,
     remote: null,
     videoEncoding: {},
+    heardTrack: aTrack('audio'),
     loseNetwork: () => events.onConnectionChange(false),
 
     addTrack: track =>
@@ -24,11 +26,12 @@ function aPeerConnection(events) {
         setParameters: async ({ encodings }) => void (peer.videoEncoding = encodings[0]),
       }),
     getSenders: () => senders,
+    getReceivers: () => [{ track: peer.heardTrack }],
     async createOffer({ iceRestart }) {
       if (iceRestart) peer.iceRestarts++;
-      return { sdp: `offer ${peer.iceRestarts}` };
+      return { sdp: `${sentKinds()} offer ${peer.iceRestarts}` };
     },
-    createAnswer: async () => ({ sdp: `answer to ${peer.remote.sdp}` }),
+    createAnswer: async () => ({ sdp: `${sentKinds()} answer to ${peer.remote.sdp}` }),
     async setLocalDescription(description) {
       peer.local = description;
       awaitsAnswer = description.type === 'offer';
@@ -39,7 +42,10 @@ function aPeerConnection(events) {
 
       awaitsAnswer = false;
       peer.remote = description;
-      events.onStream({ getTracks: () => [] });
+      for (const kind of ['audio', 'video']) {
+        if (description.sdp.split(' to ')[0].includes(kind))
+          events.onTrack(kind, { getTracks: () => [] });
+      }
     },
     async addIceCandidate() {
       if (!peer.remote) throw new Error('A candidate came before its description.');
@@ -56,24 +62,27 @@ function aPeerConnection(events) {
 export function callStandIns() {
   const inUse = new Set();
   const peers = [];
-  const streams = [];
+  const tracks = {};
+  const interruptions = createStore(() => false);
   const routes = createStore(() => ({ available: ['earpiece', 'speaker'], selected: 'earpiece' }));
   const hold = (name, isHeld) => void (isHeld ? inUse.add(name) : inUse.delete(name));
+
+  function open(kind) {
+    const track = (tracks[kind] = aTrack(kind));
+
+    hold(`${kind} capture`, true);
+    return { getTracks: () => [track] };
+  }
 
   return {
     inUse: () => [...inUse],
     calling: {
       openPeers: () => peers.filter(peer => !peer.isClosed),
-      track: kind => streams.at(-1).find(track => track.kind === kind),
+      track: kind => tracks[kind],
 
-      async openStream(camera) {
-        const tracks = camera ? [aTrack('audio'), aTrack('video')] : [aTrack('audio')];
-
-        streams.push(tracks);
-        hold('capture', true);
-        return { getTracks: () => tracks };
-      },
-      closeStream: () => hold('capture', false),
+      openMicrophone: async () => open('audio'),
+      openCamera: async () => open('video'),
+      closeStream: stream => hold(`${stream.getTracks()[0].kind} capture`, false),
       createPeer(_iceServers, events) {
         peers.push(aPeerConnection(events));
         return peers.at(-1);
@@ -86,6 +95,8 @@ export function callStandIns() {
       askForHeadsets: async () => {},
       startSession: () => hold('audio session', true),
       stopSession: () => ['audio session', 'ringback'].forEach(name => hold(name, false)),
+      interrupt: interruptions.setState,
+      onInterruption: interruptions.subscribe,
       setRingtone: isOn => hold('ringtone', isOn),
       setRingback: isOn => hold('ringback', isOn),
     },

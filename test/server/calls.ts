@@ -6,7 +6,15 @@ import { BILAL, ME } from '../builders';
 const SIGNALS = ['call.offer', 'call.answer', 'call.candidate', 'call.restart'];
 
 function aParticipant(profile, state) {
-  return { profile, state, joined_at: null, is_muted: false, is_camera_on: false };
+  return {
+    profile,
+    state,
+    joined_at: null,
+    is_muted: false,
+    is_camera_on: false,
+    is_on_hold: false,
+    has_rung: false,
+  };
 }
 
 /** Bilal is calling `ME`. */
@@ -93,7 +101,7 @@ export function loopCallsBetween(lines) {
         for (const line of lines) {
           line.server.routes[`POST /calls/${call.id}/ringing`] = () => {
             call.has_rung = true;
-            return change(line.person, {});
+            return change(line.person, { has_rung: true });
           };
         }
         return join();
@@ -101,7 +109,8 @@ export function loopCallsBetween(lines) {
       'call.accept': join,
       'call.decline': () => change(person, { state: 'declined' }),
       'call.end': () => change(person, { state: 'left' }),
-      'call.switches': ({ is_muted, is_camera_on }) => change(person, { is_muted, is_camera_on }),
+      'call.switches': ({ is_muted, is_camera_on, is_on_hold }) =>
+        change(person, { is_muted, is_camera_on, is_on_hold }),
       'call.sync': () => ({
         calls: call && !call.ended_at ? [viewOf(person)] : [],
         server_time: new Date().toISOString(),

@@ -6,7 +6,8 @@ import type { AudioRoutes, CallAudio, Calling, CallVideoProps } from '@shared/de
 
 /** The browser's own WebRTC, so a call between two tabs carries real sound and pictures. */
 export const calling: Calling = {
-  openStream: camera => navigator.mediaDevices.getUserMedia({ audio: true, video: camera }),
+  openMicrophone: () => navigator.mediaDevices.getUserMedia({ audio: true }),
+  openCamera: video => navigator.mediaDevices.getUserMedia({ video }),
   closeStream: (stream: MediaStream) => stream.getTracks().forEach(track => track.stop()),
 
   createPeer(iceServers, events) {
@@ -19,7 +20,7 @@ export const calling: Calling = {
       events.onConnectionChange(peer.connectionState === 'connected');
     peer.ontrack = ({ track, streams }) => {
       if (track.kind === 'audio') speaker.srcObject = new MediaStream([track]);
-      streams.forEach(events.onStream);
+      streams.forEach(stream => events.onTrack(track.kind, stream));
     };
 
     return peer;
@@ -66,6 +67,14 @@ export function createCallAudio(): CallAudio {
     startSession: media =>
       routes.setState({ selected: media === 'video' ? 'speaker' : 'earpiece' }),
     stopSession: noop,
+    onInterruption(listener) {
+      // The button beside the phone sends this.
+      const onMessage = ({ data }: MessageEvent): unknown =>
+        data === 'phone-call' && listener(true);
+
+      window.addEventListener('message', onMessage);
+      return () => window.removeEventListener('message', onMessage);
+    },
     setRingtone: noop,
     setRingback: noop,
   };

@@ -34,6 +34,7 @@ export interface PeerConnection {
     getParameters(): SendParameters;
     setParameters(parameters: SendParameters): Promise<void>;
   }[];
+  getReceivers(): { track: CallTrack | null }[];
   close(): void;
 }
 
@@ -46,7 +47,7 @@ export interface CameraRequest {
 
 interface PeerEvents {
   onCandidate(candidate: IceCandidate): void;
-  onStream(stream: CallStream): void;
+  onTrack(kind: string | undefined, stream: CallStream): void;
   onConnectionChange(isConnected: boolean): void;
 }
 
@@ -58,8 +59,8 @@ export interface CallVideoProps {
 }
 
 export interface Calling {
-  /** Opens the microphone, and a camera too if one is asked for. */
-  openStream(camera: CameraRequest | false): Promise<CallStream>;
+  openMicrophone(): Promise<CallStream>;
+  openCamera(request: CameraRequest): Promise<CallStream>;
   closeStream(stream: CallStream): void;
   createPeer(iceServers: IceServer[], events: PeerEvents): PeerConnection;
   /** Fills its parent. */
@@ -82,6 +83,8 @@ export interface CallAudio {
   askForHeadsets(): Promise<void>;
   startSession(media: CallMedia): void;
   stopSession(): void;
+  /** Reports when an ordinary phone call takes the sound, and when it gives it back. */
+  onInterruption(listener: (isInterrupted: boolean) => void): () => void;
   /** The ringtone and vibration of an incoming call. */
   setRingtone(isOn: boolean): void;
   /** The tone that a caller hears while the other phone rings. */

@@ -109,6 +109,8 @@ export const errorsHi: typeof errorsEn = {
 
   call_ended: 'यह कॉल खत्म हो चुकी है।',
   call_full: 'कॉल में और जगह नहीं है',
+  call_unavailable: 'अभी आप इस कॉल से नहीं जुड़ सकते।',
+  blocked_in_call: 'इस कॉल में कोई है जिसे आपने ब्लॉक किया है।',
   already_in_call: 'आप पहले से एक कॉल पर हैं।',
   nobody_to_call: 'यहाँ कॉल करने के लिए कोई नहीं है।',
 

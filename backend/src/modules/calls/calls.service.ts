@@ -1,5 +1,5 @@
 import { isRinging, type Call, type CallSwitches, type EventResult } from '@tapri/contract';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, not, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { readClock } from '../../db/clock';
@@ -9,7 +9,7 @@ import { callParticipants, calls } from './calls.tables';
 import { dropParticipants, lockCall, settleCall } from './changes.service';
 import { loadCall, viewOf, withParticipants, type StoredCall } from './views.service';
 
-const { call_id, profile_id, session_id, state } = callParticipants;
+const { call_id, profile_id, session_id, state, has_rung } = callParticipants;
 
 /** Changes nothing once the member has answered, on whichever device. */
 export function declineCall(me: Actor, callId: string): Promise<Call> {
@@ -25,11 +25,15 @@ export function leaveCall(me: Actor, sessionId: string, callId: string): Promise
   );
 }
 
-export function setSwitches(me: Actor, sessionId: string, switches: CallSwitches): Promise<Call> {
-  return changeCall(me, switches.call_id, async call => {
+export function setSwitches(
+  me: Actor,
+  sessionId: string,
+  { call_id: callId, ...switches }: CallSwitches,
+): Promise<Call> {
+  return changeCall(me, callId, async call => {
     const changed = await me.db
       .update(callParticipants)
-      .set({ is_muted: switches.is_muted, is_camera_on: switches.is_camera_on })
+      .set(switches)
       .where(and(eq(call_id, call.id), eq(session_id, sessionId)));
 
     return changed.rowCount;
@@ -38,10 +42,14 @@ export function setSwitches(me: Actor, sessionId: string, switches: CallSwitches
 
 /** A phone reports that it is ringing, which turns the caller's "Calling" into "Ringing". */
 export function reportRinging(me: Actor, callId: string): Promise<Call> {
-  return changeCall(me, callId, async call => {
-    if (call.has_rung || !isRinging(viewOf(call, me.id))) return 0;
+  return changeCall(me, callId, async () => {
+    const changed = await me.db
+      .update(callParticipants)
+      .set({ has_rung: true })
+      .where(and(eq(call_id, callId), eq(profile_id, me.id), eq(state, 'ringing'), not(has_rung)));
 
-    const changed = await me.db.update(calls).set({ has_rung: true }).where(eq(calls.id, callId));
+    if (changed.rowCount)
+      await me.db.update(calls).set({ has_rung: true }).where(eq(calls.id, callId));
     return changed.rowCount;
   });
 }

@@ -20,8 +20,8 @@ export function callsEvents({ realtime }: Context): EventHandlers<keyof typeof c
   return {
     'call.start': (request, { sessionId, asMember }) =>
       asMember(me => startCall(me, sessionId, request)),
-    'call.accept': ({ call_id }, { sessionId, asMember }) =>
-      asMember(me => acceptCall(me, sessionId, call_id)),
+    'call.accept': (request, { sessionId, asMember }) =>
+      asMember(me => acceptCall(me, sessionId, request)),
     'call.decline': ({ call_id }, { asMember }) => asMember(me => declineCall(me, call_id)),
     'call.end': ({ call_id }, { sessionId, asMember }) =>
       asMember(me => leaveCall(me, sessionId, call_id)),

@@ -103,6 +103,10 @@ export const callParticipants = pgTable(
     duration_s: integer().notNull().default(0),
     is_muted: boolean().notNull().default(false),
     is_camera_on: boolean().notNull().default(false),
+    is_on_hold: boolean().notNull().default(false),
+    has_rung: boolean().notNull().default(false),
+    /** Taken for granted unless the phone says otherwise. */
+    has_connected: boolean().notNull().default(true),
     is_seen: boolean().notNull().default(false),
   },
   ({ call_id, profile_id, started_at, state, session_id, deadline, is_seen }) => [

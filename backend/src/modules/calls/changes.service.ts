@@ -30,14 +30,14 @@ export async function lockCall(db: Queries, which: SQL): Promise<StoredCall | nu
 
 /** Takes people out of a call: those who had joined have left, and the rest have missed it. */
 export async function dropParticipants(db: Queries, call: CallRow, who?: SQL): Promise<number> {
-  const { call_id, state, deadline, joined_at, duration_s } = callParticipants;
+  const { call_id, state, deadline, joined_at, duration_s, has_connected } = callParticipants;
   const talkingSince = sql`greatest(coalesce(${joined_at}, now()), coalesce(${call.answered_at}, now()))`;
 
   const dropped = await db
     .update(callParticipants)
     .set({
       state: sql`(case ${state} when 'joined' then 'left' else 'missed' end)::call_participant_state`,
-      duration_s: sql`${duration_s} + ${secondsSince(talkingSince)}`,
+      duration_s: sql`${duration_s} + case when ${has_connected} then ${secondsSince(talkingSince)} else 0 end`,
       session_id: null,
       deadline: null,
     })
@@ -83,13 +83,15 @@ function canGoOn(call: StoredCall): boolean {
 }
 
 async function finish(db: Queries, call: StoredCall): Promise<StoredCall> {
+  const hasConnected = call.participants.some(one => one.joined_at && one.has_connected);
+
   await dropParticipants(db, call);
   await db
     .update(calls)
     .set({
       status: finalStatusOf(call),
       ended_at: NOW,
-      duration_s: secondsSince(sql`${calls.answered_at}`),
+      duration_s: hasConnected ? secondsSince(sql`${calls.answered_at}`) : 0,
     })
     .where(eq(calls.id, call.id));
 

@@ -14,7 +14,7 @@ const CHECK_EVERY_MS = 1000;
 // A connection may have lasted until just before its next ping.
 const SEAT_SECONDS = CALL_AWAY_SECONDS + CALL_PING_SECONDS;
 
-const { call_id, profile_id, session_id, state, deadline } = callParticipants;
+const { call_id, profile_id, session_id, state, deadline, joined_at } = callParticipants;
 
 const isStillInChat = sql`exists (
   select from ${members} join ${calls} using (conversation_id)
@@ -24,9 +24,16 @@ const hasBlockedTheOther = sql`exists (
   join ${members} using (conversation_id)
   join ${blocks} on ${blocks.blocked_id} = ${members.profile_id}
   where ${calls.id} = ${call_id} and ${calls.kind} = 'direct' and ${blocks.blocker_id} = ${profile_id})`;
+// In a group the blocker can come back, and is then asked first.
+const hasBlockedSinceJoining = sql`exists (
+  select from ${callParticipants} other
+  join ${blocks} on ${blocks.blocked_id} = other.profile_id
+  where other.call_id = ${call_id} and other.state = 'joined'
+    and ${blocks.blocker_id} = ${profile_id} and ${blocks.created_at} > ${joined_at})`;
 const hasSignedOut = sql`${state} = 'joined' and ${session_id} is null`;
 const isGone = sql`(
-  ${deadline} <= now() or (${hasSignedOut}) or ${hasBlockedTheOther} or not ${isStillInChat})`;
+  ${deadline} <= now() or (${hasSignedOut}) or not ${isStillInChat}
+  or ${hasBlockedTheOther} or ${hasBlockedSinceJoining})`;
 
 /** Checks the stored deadlines every second, until the function that it returns is called. */
 export function watchCallDeadlines(context: Context): () => Promise<void> {

@@ -1,9 +1,10 @@
 import type { Call, CallFilter, List } from '@tapri/contract';
-import { and, desc, eq, getTableColumns, gt, inArray, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
 import { pageOf } from '../../db/rows';
+import { conversations } from '../conversations/conversations.tables';
 import { callParticipants, calls } from './calls.tables';
 import { viewOf, withParticipants } from './views.service';
 
@@ -29,9 +30,15 @@ export function listUnseenCalls(me: Actor, since: string): Promise<Call[]> {
 
 async function findCalls(me: Actor, which?: SQL): Promise<Call[]> {
   const rows = await me.db
-    .select(getTableColumns(calls))
+    .select({
+      ...getTableColumns(calls),
+      title: sql<string | null>`coalesce(${conversations.title}, ${calls.title})`,
+      has_left_group: sql<boolean>`${conversations.id} is null`,
+    })
     .from(callParticipants)
     .innerJoin(calls, eq(calls.id, call_id))
+    // A member sees only the conversations that they are in.
+    .leftJoin(conversations, eq(conversations.id, calls.conversation_id))
     .where(and(eq(profile_id, me.id), which))
     .orderBy(desc(started_at), desc(call_id))
     .limit(PAGE_SIZE + 1);

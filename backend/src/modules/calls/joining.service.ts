@@ -3,14 +3,17 @@ import {
   MAX_CALL_SIZE,
   RING_SECONDS,
   type Call,
+  type CallAcceptance,
   type NewCall,
 } from '@tapri/contract';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { NOW } from '../../db/columns';
 import { firstOrNotFound, violates } from '../../db/rows';
 import { Refusal } from '../../errors';
+import { blocks } from '../blocks/blocks.tables';
 import { conversations, members } from '../conversations/conversations.tables';
 import { lockConversation } from '../conversations/revisions.service';
 import { assertFriends } from '../friends/friends.service';
@@ -23,7 +26,7 @@ export async function startCall(me: Actor, sessionId: string, request: NewCall):
   await lockConversation(me, request.conversation_id);
 
   const inProgress = await lockCall(me.db, eq(calls.conversation_id, request.conversation_id));
-  if (inProgress) return join(me, sessionId, inProgress);
+  if (inProgress) return join(me, sessionId, inProgress, request);
 
   const chat = await me.db
     .select({ kind: conversations.kind, title: conversations.title })
@@ -32,7 +35,7 @@ export async function startCall(me: Actor, sessionId: string, request: NewCall):
     .then(firstOrNotFound);
   const call = await me.db
     .insert(calls)
-    .values({ ...request, ...chat, started_by: me.id })
+    .values({ ...pick(request, ['conversation_id', 'media']), ...chat, started_by: me.id })
     .returning()
     .then(firstOrNotFound);
 
@@ -42,20 +45,32 @@ export async function startCall(me: Actor, sessionId: string, request: NewCall):
   return viewOf(await settleCall(me, { ...call, participants: [] }), me.id);
 }
 
-export async function acceptCall(me: Actor, sessionId: string, callId: string): Promise<Call> {
-  const call = await lockCall(me.db, eq(calls.id, callId));
-  if (call) return join(me, sessionId, call);
+export async function acceptCall(
+  me: Actor,
+  sessionId: string,
+  request: CallAcceptance,
+): Promise<Call> {
+  const call = await lockCall(me.db, eq(calls.id, request.call_id));
+  if (call) return join(me, sessionId, call, request);
 
   // Only someone who may see the call learns that it is over.
-  await loadCall(me.db, callId);
+  await loadCall(me.db, request.call_id);
   throw new Refusal('call_ended');
 }
 
-async function join(me: Actor, sessionId: string, call: StoredCall): Promise<Call> {
+async function join(
+  me: Actor,
+  sessionId: string,
+  call: StoredCall,
+  { despite_block }: NewCall | CallAcceptance,
+): Promise<Call> {
   const othersInCall = idsIn(call, 'joined').filter(id => id !== me.id);
 
   if (othersInCall.length >= MAX_CALL_SIZE) throw new Refusal('call_full');
   if (call.kind === 'direct') await assertMayCall(me, await findReachable(me, call));
+  if (await isKeptOut(me, call)) throw new Refusal('call_unavailable');
+  if (!despite_block && (await hasBlockedAnyOf(me, othersInCall)))
+    throw new Refusal('blocked_in_call');
 
   await takeSeat(me, sessionId, call);
   if (othersInCall.length > 0 && !call.answered_at) {
@@ -68,6 +83,17 @@ async function join(me: Actor, sessionId: string, call: StoredCall): Promise<Cal
   return viewOf(await settleCall(me, call), me.id);
 }
 
+/** Whether someone in the call has blocked the member. */
+async function isKeptOut(me: Actor, call: CallRow): Promise<boolean> {
+  return (
+    (await me.db.$count(calls, and(eq(calls.id, call.id), sql`is_kept_out_of(${calls.id})`))) > 0
+  );
+}
+
+async function hasBlockedAnyOf(me: Actor, ids: string[]): Promise<boolean> {
+  return (await me.db.$count(blocks, inArray(blocks.blocked_id, ids))) > 0;
+}
+
 /** A member is in one call at a time, on one device. */
 async function takeSeat(me: Actor, sessionId: string, call: CallRow): Promise<void> {
   const { call_id, profile_id, session_id } = callParticipants;
@@ -77,6 +103,7 @@ async function takeSeat(me: Actor, sessionId: string, call: CallRow): Promise<vo
     deadline: secondsFromNow(CALL_AWAY_SECONDS),
     joined_at: sql`clock_timestamp()`,
     is_muted: false,
+    is_on_hold: false,
     is_camera_on: call.media === 'video',
   } as const;
 

@@ -12,7 +12,11 @@ export type CallRow = typeof calls.$inferSelect;
 
 /** A call as it is stored, from nobody's side. */
 export interface StoredCall extends CallRow {
-  participants: (CallParticipant & { call_id: string; duration_s: number })[];
+  participants: (CallParticipant & {
+    call_id: string;
+    duration_s: number;
+    has_connected: boolean;
+  })[];
 }
 
 /** What a member's own part makes of the call's status. Other states leave it as it is. */
@@ -33,7 +37,9 @@ export function viewOf(call: StoredCall, memberId: string): Call {
     status: own ? (OWN_STATUS[own.state] ?? call.status) : onlookerStatus,
     direction: call.started_by === memberId ? 'outgoing' : 'incoming',
     duration_s: (own ?? call).duration_s,
-    participants: call.participants.map(one => omit(one, ['call_id', 'duration_s'])),
+    participants: call.participants.map(one =>
+      omit(one, ['call_id', 'duration_s', 'has_connected']),
+    ),
   };
 }
 
@@ -46,12 +52,22 @@ export async function loadCall(db: Queries, id: string): Promise<StoredCall> {
 export async function withParticipants(db: Queries, rows: CallRow[]): Promise<StoredCall[]> {
   if (rows.length === 0) return [];
 
-  const { call_id, state, joined_at, duration_s, is_muted, is_camera_on } = callParticipants;
+  const { call_id, state, joined_at, duration_s, has_rung, has_connected } = callParticipants;
+  const switches = pick(callParticipants, ['is_muted', 'is_camera_on', 'is_on_hold']);
   const profile = pick(publicProfile, ['id', 'display_name', 'avatar_url']);
   const ids = rows.map(call => call.id);
 
   const participants = await db
-    .select({ call_id, profile, state, joined_at, duration_s, is_muted, is_camera_on })
+    .select({
+      call_id,
+      profile,
+      state,
+      joined_at,
+      duration_s,
+      has_rung,
+      has_connected,
+      ...switches,
+    })
     .from(callParticipants)
     .innerJoin(profiles, eq(profiles.id, callParticipants.profile_id))
     .where(isAnyOf(call_id, ids))

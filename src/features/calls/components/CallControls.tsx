@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCallEngine } from '../hooks/useCallEngine';
+import { useTurnCameraOn } from '../hooks/useTurnCameraOn';
 import type { CurrentCall } from '../store/callState';
 import { RoundButton } from './RoundButton';
 import { RouteButton } from './RouteButton';
@@ -10,27 +11,26 @@ import { RouteButton } from './RouteButton';
 export function CallControls({ current }: { current: CurrentCall }): ReactNode {
   const { t } = useTranslation();
   const { setSwitches, hangUp } = useCallEngine();
-  const { media, isMuted, isCameraOn, isFrontCamera } = current;
+  const turnCameraOn = useTurnCameraOn();
+  const { camera, isMuted, isCameraOn, isFrontCamera } = current;
 
   return (
     <View className="flex-row rounded-3xl bg-raised px-1 py-3">
       <RouteButton />
-      {media === 'video' && (
-        <>
-          <RoundButton
-            icon={isCameraOn ? 'videocam' : 'videocam-off'}
-            caption={t('calls.camera')}
-            label={t(isCameraOn ? 'calls.turnCameraOff' : 'calls.turnCameraOn')}
-            tone={isCameraOn ? 'on' : 'off'}
-            onPress={() => setSwitches({ isCameraOn: !isCameraOn })}
-          />
-          <RoundButton
-            icon="cameraswitch"
-            caption={t('calls.flip')}
-            disabled={!isCameraOn}
-            onPress={() => setSwitches({ isFrontCamera: !isFrontCamera })}
-          />
-        </>
+      <RoundButton
+        icon={isCameraOn ? 'videocam' : 'videocam-off'}
+        caption={t('calls.camera')}
+        label={t(isCameraOn ? 'calls.turnCameraOff' : 'calls.turnCameraOn')}
+        tone={isCameraOn ? 'on' : 'off'}
+        onPress={() => (isCameraOn ? setSwitches({ isCameraOn: false }) : void turnCameraOn())}
+      />
+      {camera && (
+        <RoundButton
+          icon="cameraswitch"
+          caption={t('calls.flip')}
+          disabled={!isCameraOn}
+          onPress={() => setSwitches({ isFrontCamera: !isFrontCamera })}
+        />
       )}
       <RoundButton
         icon={isMuted ? 'mic-off' : 'mic'}

@@ -31,7 +31,7 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
         profile={me}
         caption={t('calls.you')}
         isMuted={current.isMuted}
-        video={current.isCameraOn ? current.stream : null}
+        video={current.isCameraOn && !current.isOnHold ? current.camera : null}
         isMirrored={current.isFrontCamera}
         isOnTop={isOnTop}
         size={size}
@@ -39,9 +39,13 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
     );
   }
 
-  function tileOf({ profile, is_muted, is_camera_on }: CallParticipant, size: Size): ReactNode {
-    const { isConnected, stream } = current.links[profile.id] ?? {};
+  function tileOf(
+    { profile, is_muted, is_camera_on, is_on_hold }: CallParticipant,
+    size: Size,
+  ): ReactNode {
+    const { isConnected, video } = current.links[profile.id] ?? {};
     const name = firstNameOf(profile.display_name);
+    const isAway = is_on_hold || !isConnected;
     const trouble = t(
       isConnected === false ? 'calls.status.reconnecting' : 'calls.status.connecting',
     );
@@ -50,10 +54,10 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
       <Tile
         key={profile.id}
         profile={profile}
-        caption={isConnected ? name : `${name} · ${trouble}`}
+        caption={isAway ? `${name} · ${is_on_hold ? t('calls.status.onHold') : trouble}` : name}
         isMuted={is_muted}
-        isAway={!isConnected}
-        video={isConnected && is_camera_on ? stream : null}
+        awayIcon={isAway && (is_on_hold ? 'phone-paused' : 'sync')}
+        video={isConnected && is_camera_on ? video : null}
         size={size}
       />
     );
@@ -78,7 +82,7 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
     return (
       <View className="flex-1">
         {tileOf(others[0], 'large')}
-        {current.media === 'video' && (
+        {current.camera && (
           <View className="absolute right-2 top-2 h-36 w-24">
             {ownTile('small', { isOnTop: true })}
           </View>
@@ -87,7 +91,7 @@ export function CallGrid({ current }: { current: CurrentCall }): ReactNode {
     );
   }
 
-  if (current.media === 'video') return ownTile('large');
+  if (current.media === 'video' || current.isCameraOn) return ownTile('large');
   if (!current.call) return <View className="flex-1 rounded-card bg-surface" />;
 
   return (

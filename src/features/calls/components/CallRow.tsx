@@ -7,6 +7,7 @@ import { Avatar } from '@shared/components/Avatar';
 import { Icon } from '@shared/components/Icon';
 import { ListRow } from '@shared/components/ListRow';
 import { Text } from '@shared/components/Text';
+import { useToast } from '@shared/components/Toast';
 import { useDates } from '@shared/i18n/useDates';
 import { useNameText } from '@shared/i18n/useNameText';
 
@@ -21,6 +22,7 @@ const MISSED_ARROWS = { incoming: 'call-missed', outgoing: 'call-missed-outgoing
 export function CallRow({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();
   const enter = useEnterCall();
+  const toast = useToast();
   const nameText = useNameText();
   const time = useDates().time(call.started_at);
 
@@ -28,9 +30,14 @@ export function CallRow({ call }: { call: Call }): ReactNode {
   const face = faceOf(call);
   const isMissed = status === 'missed';
   const facts =
-    status === 'ended'
+    status === 'ended' && call.duration_s > 0
       ? [time, describeDuration(call.duration_s, t)]
       : [t(`calls.outcome.${status}`), time];
+
+  function callAgain(): void {
+    if (call.has_left_group) toast.show(t('calls.leftGroup'));
+    else enter({ conversation_id, media });
+  }
 
   return (
     <ListRow
@@ -52,10 +59,14 @@ export function CallRow({ call }: { call: Call }): ReactNode {
       }
       trailing={
         <View className="h-11 w-11 items-center justify-center rounded-full bg-surface">
-          <Icon name={MEDIA_ICONS[media]} color="accent" label={t(`calls.media.${media}`)} />
+          <Icon
+            name={MEDIA_ICONS[media]}
+            color={call.has_left_group ? 'secondary' : 'accent'}
+            label={t(`calls.media.${media}`)}
+          />
         </View>
       }
-      onPress={() => enter({ conversation_id, media })}
+      onPress={callAgain}
     />
   );
 }

@@ -14,12 +14,17 @@ const DENIED_ICONS = { microphone: 'mic-off', camera: 'videocam-off' } as const;
 
 export function EndedCall({ current }: { current: CurrentCall }): ReactNode {
   const { t } = useTranslation();
-  const { dismiss } = useCallEngine();
+  const { dismiss, decline, enter } = useCallEngine();
   const status = useCallStatus(current);
   const { call, ending } = current;
 
   // Going back closes it too.
   useEffect(() => dismiss, [dismiss]);
+
+  function close(): void {
+    if (call && ending?.reason === 'blockedInCall') decline(call.id);
+    dismiss();
+  }
 
   return (
     <>
@@ -34,7 +39,14 @@ export function EndedCall({ current }: { current: CurrentCall }): ReactNode {
       ) : (
         <CallPortrait call={call} line={status} />
       )}
-      <Button variant="secondary" size="large" label={t('common.close')} onPress={dismiss} />
+      {ending?.reason === 'blockedInCall' && (
+        <Button
+          size="large"
+          label={t('calls.joinAnyway')}
+          onPress={() => enter({ ...ending.target, despite_block: true })}
+        />
+      )}
+      <Button variant="secondary" size="large" label={t('common.close')} onPress={close} />
     </>
   );
 }

@@ -11,12 +11,16 @@ import type { CurrentCall } from '../store/callState';
 import { faceOf } from '../store/selectors';
 import { CallControls } from './CallControls';
 import { CallGrid } from './CallGrid';
+import { HoldNotice } from './HoldNotice';
+import { RungPeople } from './RungPeople';
 
 export function OngoingCall({ current }: { current: CurrentCall }): ReactNode {
   return (
     <>
       <CallHeader current={current} />
       <CallGrid current={current} />
+      {current.call?.kind === 'group' && <RungPeople call={current.call} />}
+      {current.isOnHold && <HoldNotice />}
       <CallControls current={current} />
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@shared/components/Avatar';
-import { Icon } from '@shared/components/Icon';
+import { Icon, type IconName } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import type { CallStream } from '@shared/device/calling';
 import { useDevice } from '@shared/device/useDevice';
@@ -20,8 +20,8 @@ interface Props {
   isMirrored?: boolean;
   /** For a tile that lies over another. */
   isOnTop?: boolean;
-  /** Marks someone who is not connected, also where the caption is cut short. */
-  isAway?: boolean;
+  /** Marks someone who cannot be heard, also where the caption is cut short. */
+  awayIcon?: IconName | false;
   size: 'small' | 'medium' | 'large';
 }
 
@@ -32,7 +32,7 @@ export function Tile({
   video,
   isMirrored = false,
   isOnTop = false,
-  isAway = false,
+  awayIcon = false,
   size,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export function Tile({
       {video && <Video stream={video} isMirrored={isMirrored} isOnTop={isOnTop} />}
       <View className="absolute inset-x-2 bottom-2 flex-row">
         <View className="shrink flex-row items-center gap-1 rounded-full bg-ground/80 px-2.5 py-1">
-          {isAway && <Icon name="sync" size={14} color="accent" />}
+          {awayIcon && <Icon name={awayIcon} size={14} color="accent" />}
           {isMuted && <Icon name="mic-off" size={14} label={t('calls.muted')} />}
           <Text variant="badge" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
             {caption}

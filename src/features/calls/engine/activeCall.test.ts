@@ -4,7 +4,13 @@ import { aCallOf, settle, somePhones } from '@test/callEngine';
 test('a call holds the capture, the audio session and the foreground service', async () => {
   const { asha } = await aCallOf(2);
 
-  expect(asha.device.inUse().sort()).toEqual(['audio session', 'capture', 'service for video']);
+  expect(asha.device.inUse().sort()).toEqual([
+    'audio capture',
+    'audio session',
+    'service for audio',
+    'service for video',
+    'video capture',
+  ]);
 });
 
 test('a phone pings every three seconds for as long as it is in a call', async () => {
@@ -58,7 +64,7 @@ describe('everything is freed when', () => {
   });
 
   test.each([
-    ['the camera has opened', phone => [phone.device.calling, 'openStream']],
+    ['the microphone has opened', phone => [phone.device.calling, 'openMicrophone']],
     ['the server has answered', phone => [phone.server.socket.handlers, 'call.start']],
   ])('the member hangs up before %s', async (_, stepOf) => {
     const { asha, bilal } = await somePhones(2);
@@ -78,6 +84,15 @@ describe('the caller', () => {
   test('sees "calling" while no phone rings', async () => {
     const { asha, bilal } = await somePhones(2);
     bilal.server.goDown();
+
+    await asha.dial();
+
+    expect(asha.phase()).toBe('calling');
+  });
+
+  test('still sees "calling" when a phone has heard of the call but does not ring', async () => {
+    const { asha, bilal } = await somePhones(2);
+    bilal.device.lifecycle.setState({ isInFront: false });
 
     await asha.dial();
 

@@ -7,15 +7,15 @@ import {
 } from '@tapri/contract';
 
 import type { CallStream } from '@shared/device/calling';
-import { ApiError, isTemporary } from '@shared/services/apiError';
+import { ApiError, codeOf, isTemporary } from '@shared/services/apiError';
 
 import { callService } from '../services/callService';
 import type { Ending } from '../store/callState';
-import { endingOf, peopleIn, phaseOf, type Phase } from '../store/selectors';
+import { endingOf, needsAnswer, peopleIn, phaseOf, type Phase } from '../store/selectors';
+import { followCamera, openCamera } from './camera';
 import { watch, type CallContext } from './context';
 import { keepMesh } from './mesh';
 import { followSwitches } from './switches';
-import { cameraRequest } from './video';
 
 const PERMISSIONS = { audio: ['microphone'], video: ['microphone', 'camera'] } as const;
 
@@ -25,10 +25,12 @@ const GRACE_SECONDS = 5;
 /** The one teardown, safe to run twice. Without an ending, the screen closes without a word. */
 export type Finish = (ending?: Ending) => void;
 
+export type CallTarget = NewCall | (Call & Pick<NewCall, 'despite_block'>);
+
 /** Starts a new call or joins one. All that the call takes is tied to the context's scope. */
-export function enterCall(context: CallContext, target: NewCall | Call): Finish {
+export function enterCall(context: CallContext, target: CallTarget): Finish {
   const { memberId, api, socket, device, dispatch, scope, t } = context;
-  const { conversation_id, media } = target;
+  const { conversation_id, media, despite_block } = target;
   const existing = 'id' in target ? target : null;
   let isOver = false;
 
@@ -50,15 +52,15 @@ export function enterCall(context: CallContext, target: NewCall | Call): Finish 
     }
     if (isOver) return;
 
-    const [stream, iceServers] = await Promise.all([capture(), callService.iceServers(api)]);
+    const [microphone, iceServers] = await Promise.all([capture(), callService.iceServers(api)]);
     if (isOver) return;
 
-    dispatch({ type: 'captured', stream });
-    followSwitches(context, stream);
+    followSwitches(context, microphone);
+    followCamera(context);
 
     const call = await (existing
-      ? socket.request('call.accept', { call_id: existing.id })
-      : socket.request('call.start', { conversation_id, media }));
+      ? socket.request('call.accept', { call_id: existing.id, despite_block })
+      : socket.request('call.start', { conversation_id, media, despite_block }));
     scope.onClose(() => socket.notify('call.end', { call_id: call.id }));
     if (isOver) return;
 
@@ -68,18 +70,20 @@ export function enterCall(context: CallContext, target: NewCall | Call): Finish 
     if (isOver) return;
 
     keepPinging();
-    keepMesh(context, { call, stream, iceServers });
+    keepMesh(context, { call, microphone, iceServers });
     watch(context, state => state.current && phaseOf(state.current), followPhase);
   }
 
   async function capture(): Promise<CallStream> {
     device.callAudio.startSession(media);
     scope.onClose(device.callAudio.stopSession);
-    scope.onClose(device.foregroundService.hold(media, t('calls.ongoing')));
+    scope.onClose(device.foregroundService.hold('audio', t('calls.ongoing')));
 
-    const stream = await device.calling.openStream(media === 'video' && cameraRequest(true));
-    scope.onClose(() => device.calling.closeStream(stream));
-    return stream;
+    const microphone = await device.calling.openMicrophone();
+    scope.onClose(() => device.calling.closeStream(microphone));
+
+    if (media === 'video' && !isOver) await openCamera(context);
+    return microphone;
   }
 
   /** The server counts time away from when it last heard this phone. */
@@ -107,12 +111,18 @@ export function enterCall(context: CallContext, target: NewCall | Call): Finish 
   }
 
   dispatch({ type: 'opened', media, call: existing });
-  connect().catch((error: unknown) => finish({ reason: 'failed', error }));
+  connect().catch((error: unknown) =>
+    finish(
+      codeOf(error) === 'blocked_in_call'
+        ? { reason: 'blockedInCall', target }
+        : { reason: 'failed', error },
+    ),
+  );
 
   return finish;
 }
 
-/** An answer that failed for want of a permission or a network can be tried again. */
+/** An answer that failed for want of the member's consent or a network can be tried again. */
 function mayRingAgain(ending?: Ending): boolean {
-  return ending?.reason === 'denied' || (ending?.reason === 'failed' && isTemporary(ending.error));
+  return needsAnswer(ending) || (ending?.reason === 'failed' && isTemporary(ending.error));
 }

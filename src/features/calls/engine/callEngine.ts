@@ -1,4 +1,3 @@
-import type { Call, NewCall } from '@tapri/contract';
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand';
 
@@ -6,8 +5,8 @@ import type { Engine, Session } from '@shared/session/session';
 import { createScope } from '@shared/utils/scope';
 
 import { NO_CALLS, reduceCalls, type Ending, type Switches } from '../store/callState';
-import { ongoingCallOf } from '../store/selectors';
-import { enterCall, type Finish } from './activeCall';
+import { needsAnswer, ongoingCallOf } from '../store/selectors';
+import { enterCall, type CallTarget, type Finish } from './activeCall';
 import { watch, type CallContext } from './context';
 import { followCalls, playRingtone } from './liveCalls';
 
@@ -17,7 +16,7 @@ const LAST_WORD_MS = 2500;
 export interface CallEngine extends Engine {
   store: CallContext['store'];
   /** Starts a call, accepts a ring or joins a call in progress. Does nothing during another call. */
-  enter(target: NewCall | Call): void;
+  enter(target: CallTarget): void;
   decline(callId: string): void;
   hangUp(): void;
   /** Closes a call that is over, and its last word with it. */
@@ -52,9 +51,8 @@ export function createCallEngine(session: Session): CallEngine {
     start() {
       const { scope } = session;
 
-      // The explanation of a missing permission stays until the member closes it.
       function dismissSoon(ending?: Ending | null): void {
-        scope.schedule('dismiss', LAST_WORD_MS, ending?.reason === 'denied' ? noop : dismiss);
+        scope.schedule('dismiss', LAST_WORD_MS, needsAnswer(ending) ? noop : dismiss);
       }
 
       followCalls(context);

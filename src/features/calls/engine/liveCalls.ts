@@ -7,7 +7,7 @@ import { watch, type CallContext } from './context';
 
 /** Keeps the store's calls equal to the server's, across gaps in the connection. */
 export function followCalls(context: CallContext): void {
-  const { api, socket, device, store, dispatch, scope, log } = context;
+  const { socket, device, store, dispatch, scope, log } = context;
 
   // How far the server's clock is ahead of the phone's, once that is known.
   let clockOffset: number | null = null;
@@ -26,8 +26,6 @@ export function followCalls(context: CallContext): void {
     if (timeLeft <= 0) return expire();
 
     scope.schedule(`ring ${call.id}`, timeLeft, expire);
-    if (!call.has_rung)
-      callService.reportRinging(api, call.id).catch(log.failureOf('reporting a ring'));
   }
 
   async function sync(): Promise<void> {
@@ -50,6 +48,14 @@ export function followCalls(context: CallContext): void {
   scope.onClose(device.push.onIncoming(push => push.kind === 'ring' && hear(push.call)));
   scope.onClose(socket.onConnect(trySync));
 
+  // A group that the member has just joined may be in a call. A sync would give up a seat that is
+  // still being taken.
+  scope.onClose(
+    socket.on('conversation.changed', () => {
+      if (ongoingCallOf(store.getState())?.hasJoined !== false) trySync();
+    }),
+  );
+
   // Each copy of a declined call that still rings is declined again, so a lost decline is mended.
   watch(context, unheardDeclineOf, call => {
     if (call) socket.notify('call.decline', { call_id: call.id });
@@ -64,19 +70,22 @@ export function followCalls(context: CallContext): void {
 }
 
 /** Plays the ringtone while the app is in front. In the background a notification rings instead. */
-export function playRingtone({ device, store, scope }: CallContext): void {
-  let isPlaying = false;
+export function playRingtone({ api, device, store, scope, log }: CallContext): void {
+  let ringingId: string | undefined;
 
-  function play(shouldPlay: boolean): void {
-    if (shouldPlay !== isPlaying) device.callAudio.setRingtone(shouldPlay);
-    isPlaying = shouldPlay;
+  function ringFor(callId?: string): void {
+    if (callId === ringingId) return;
+
+    ringingId = callId;
+    device.callAudio.setRingtone(callId !== undefined);
+    if (callId) callService.reportRinging(api, callId).catch(log.failureOf('reporting a ring'));
   }
 
   function update(): void {
-    play(device.lifecycle.getState().isInFront && ringOf(store.getState()) !== null);
+    ringFor(device.lifecycle.getState().isInFront ? ringOf(store.getState())?.id : undefined);
   }
 
   scope.onClose(store.subscribe(update));
   scope.onClose(device.lifecycle.subscribe(update));
-  scope.onClose(() => play(false));
+  scope.onClose(() => ringFor());
 }

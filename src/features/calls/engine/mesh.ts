@@ -48,6 +48,16 @@ export function keepMesh(context: CallContext, setup: MediaSetup): void {
 
   watch(
     context,
+    state => state.current?.camera,
+    camera => camera && peers.forEach(peer => peer.addCamera(camera)),
+  );
+  watch(
+    context,
+    state => state.current?.isOnHold,
+    () => peers.forEach(peer => peer.followHold()),
+  );
+  watch(
+    context,
     state => state.current?.call ?? null,
     call => connectTo(peopleIn(call)),
   );

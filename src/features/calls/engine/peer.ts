@@ -18,7 +18,7 @@ const FIRST_RETRY_MS = 8000;
 
 export interface MediaSetup {
   call: Call;
-  stream: CallStream;
+  microphone: CallStream;
   iceServers: IceServer[];
 }
 
@@ -27,14 +27,18 @@ export interface Peer {
   takeAnswer(answer: Negotiation): void;
   takeCandidate(candidate: IceCandidate): void;
   restartIce(): void;
+  /** Adds a camera to a connection that began without one. */
+  addCamera(camera: CallStream): void;
   limitVideo(limit: VideoLimit): void;
+  /** Silences the other person while this phone is on hold. */
+  followHold(): void;
   close(): void;
 }
 
 /** The connection to one other person. Only one of the two ever offers, so offers never cross. */
 export function openPeer(
-  { device, socket, dispatch, log }: CallContext,
-  { call, stream, iceServers }: MediaSetup,
+  { store, device, socket, dispatch, log }: CallContext,
+  { call, microphone, iceServers }: MediaSetup,
   { profileId, isOfferer }: { profileId: string; isOfferer: boolean },
 ): Peer {
   const timers = createScope();
@@ -48,7 +52,7 @@ export function openPeer(
 
   const connection = device.calling.createPeer(iceServers, {
     onCandidate: candidate => socket.notify('call.candidate', { ...address, candidate }),
-    onStream: remote => report({ stream: remote }),
+    onTrack: (kind, stream) => (kind === 'video' ? report({ video: stream }) : followHold()),
     onConnectionChange(isNowConnected) {
       if (isNowConnected === isConnected) return;
 
@@ -88,7 +92,8 @@ export function openPeer(
   }
 
   function offer(iceRestart: boolean): void {
-    const options = { iceRestart, offerToReceiveVideo: call.media === 'video' };
+    // An audio call too leaves room for video, because an answer cannot add any.
+    const options = { iceRestart, offerToReceiveVideo: true };
 
     inTurn(async () => {
       round++;
@@ -106,7 +111,24 @@ export function openPeer(
     await sender.setParameters(parameters);
   }
 
-  for (const track of stream.getTracks()) connection.addTrack(track, stream);
+  function restartIce(): void {
+    if (isOfferer) offer(true);
+    else socket.notify('call.restart', address);
+  }
+
+  /** Every track goes under the microphone's stream, which keeps lips and voice in step. */
+  function send(stream?: CallStream | null): void {
+    for (const track of stream?.getTracks() ?? []) connection.addTrack(track, microphone);
+  }
+
+  function followHold(): void {
+    for (const { track } of connection.getReceivers()) {
+      if (track?.kind === 'audio') track.enabled = !store.getState().current?.isOnHold;
+    }
+  }
+
+  send(microphone);
+  send(store.getState().current?.camera);
   if (isOfferer) offer(false);
 
   return {
@@ -121,10 +143,12 @@ export function openPeer(
         if (theirs.round === round) await connection.setRemoteDescription(theirs.description);
       }),
     takeCandidate: candidate => inTurn(() => connection.addIceCandidate(candidate)),
+    restartIce,
+    followHold,
 
-    restartIce() {
-      if (isOfferer) offer(true);
-      else socket.notify('call.restart', address);
+    addCamera(camera) {
+      send(camera);
+      restartIce();
     },
 
     limitVideo(limit) {

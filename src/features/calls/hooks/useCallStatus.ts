@@ -19,6 +19,7 @@ export function useCallStatus(current: CurrentCall): string {
   if (ending?.reason === 'failed') return errorText(ending.error);
   if (ending?.reason === 'denied') return t(`calls.denied.${ending.permission}.title`);
   if (ending) return t(`calls.status.${ending.reason}`);
+  if (current.isOnHold) return t('calls.status.onHold');
 
   const phase = isOnline ? phaseOf(current) : 'reconnecting';
   return phase === 'connected' ? clockOf(seconds) : t(`calls.status.${phase}`);

@@ -9,7 +9,14 @@ export const callsEn = {
   },
   media: { audio: 'Audio call', video: 'Video call' },
   direction: { incoming: 'Incoming', outgoing: 'Outgoing' },
-  outcome: { ringing: 'Ringing', active: 'Ongoing', missed: 'Missed', declined: 'Declined' },
+  outcome: {
+    ringing: 'Ringing',
+    active: 'Ongoing',
+    missed: 'Missed',
+    declined: 'Declined',
+    ended: "Didn't connect",
+  },
+  leftGroup: "You're no longer in this group.",
   duration: {
     seconds: '{{seconds}} s',
     minutes: '{{minutes}} min',
@@ -21,6 +28,7 @@ export const callsEn = {
   accept: 'Accept',
   decline: 'Decline',
   join: 'Join',
+  joinAnyway: 'Join anyway',
 
   status: {
     calling: 'Calling…',
@@ -32,7 +40,11 @@ export const callsEn = {
     busy: 'Busy on another call',
     noAnswer: 'No answer',
     dropped: 'The connection was lost',
+    onHold: 'On hold',
+    blockedInCall: 'Someone you blocked is in this call. If you join, they can hear and see you.',
   },
+  holdReason: "Your phone has another call. The others can't hear or see you.",
+  resume: 'Resume',
   ongoing: 'Call in progress',
   minimise: 'Minimise call',
   returnToCall: 'Return to call',

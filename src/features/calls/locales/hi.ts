@@ -11,7 +11,14 @@ export const callsHi: typeof callsEn = {
   },
   media: { audio: 'ऑडियो कॉल', video: 'वीडियो कॉल' },
   direction: { incoming: 'इनकमिंग', outgoing: 'आउटगोइंग' },
-  outcome: { ringing: 'घंटी बज रही है', active: 'जारी है', missed: 'मिस्ड', declined: 'काटी गई' },
+  outcome: {
+    ringing: 'घंटी बज रही है',
+    active: 'जारी है',
+    missed: 'मिस्ड',
+    declined: 'काटी गई',
+    ended: 'कनेक्ट नहीं हुई',
+  },
+  leftGroup: 'अब आप इस ग्रुप में नहीं हैं।',
   duration: {
     seconds: '{{seconds}} सेकंड',
     minutes: '{{minutes}} मिनट',
@@ -23,6 +30,7 @@ export const callsHi: typeof callsEn = {
   accept: 'उठाएँ',
   decline: 'काटें',
   join: 'जुड़ें',
+  joinAnyway: 'फिर भी जुड़ें',
 
   status: {
     calling: 'कॉल लग रही है…',
@@ -34,7 +42,11 @@ export const callsHi: typeof callsEn = {
     busy: 'दूसरी कॉल पर हैं',
     noAnswer: 'कोई जवाब नहीं',
     dropped: 'कनेक्शन टूट गया',
+    onHold: 'होल्ड पर',
+    blockedInCall: 'इस कॉल में कोई है जिसे आपने ब्लॉक किया है। जुड़ने पर वे आपको सुन और देख सकेंगे।',
   },
+  holdReason: 'आपके फ़ोन पर दूसरी कॉल है। बाकी लोग आपको सुन या देख नहीं सकते।',
+  resume: 'जारी रखें',
   ongoing: 'कॉल चल रही है',
   minimise: 'कॉल की स्क्रीन छोटी करें',
   returnToCall: 'कॉल पर लौटें',

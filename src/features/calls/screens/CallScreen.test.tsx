@@ -6,7 +6,7 @@ import { aPerson, BILAL, ME } from '@test/builders';
 import { aCallPhone } from '@test/callEngine';
 import { renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aServer } from '@test/server';
-import { loopCallsBetween } from '@test/server/calls';
+import { aCall, loopCallsBetween } from '@test/server/calls';
 
 import { CallButtons } from '../components/CallButtons';
 
@@ -225,4 +225,87 @@ test("a group's call in progress can be joined from its chat", async () => {
   await tap('Join');
 
   expect(bilal.phase()).toBe('connected');
+});
+
+test('someone who is added to a group during its call is offered Join', async () => {
+  const { server } = await renderAlone(() => <CallButtons conversationId="the group" />);
+  const call = aCall({ conversation_id: 'the group', kind: 'group', status: 'active' });
+  server.socket.handlers['call.sync'] = () => ({ calls: [call], server_time: call.started_at });
+
+  act(() =>
+    server.socket.push('conversation.changed', { conversation_id: 'the group', revision: 1 }),
+  );
+  await wait();
+
+  expect(screen.getByRole('button', { name: 'Join' })).toBeVisible();
+});
+
+test('a group call shows who is still being rung', async () => {
+  const [mine, his] = linesFor(ME, BILAL, aPerson('Chitra Nair'));
+  await (await aCallPhone(his)).dial();
+  await renderSignedIn({ server: mine.server });
+
+  await tap('Accept');
+
+  expect(screen.getByText('Chitra')).toBeVisible();
+  expect(screen.getByText('Calling…')).toBeVisible();
+});
+
+test('someone on hold is marked', async () => {
+  const { bilal } = await anAppInCall('audio');
+
+  bilal.device.callAudio.interrupt(true);
+  await wait();
+
+  expect(screen.getByText('Bilal · On hold')).toBeVisible();
+});
+
+test('Resume ends a hold that the phone never ends', async () => {
+  const { device } = await anAppInCall('audio');
+  act(() => device.callAudio.interrupt(true));
+
+  await tap('Resume');
+
+  expect(device.calling.track('audio').enabled).toBe(true);
+});
+
+test('an audio call whose camera is denied explains, and goes on', async () => {
+  const { device, bilal } = await anAppInCall('audio');
+  device.permissions.request.mockResolvedValue(false);
+
+  await tap('Turn camera on');
+
+  expect(screen.getByText('Video calls need your camera')).toBeVisible();
+  expect(bilal.phase()).toBe('connected');
+});
+
+describe('a call that holds someone whom the member has blocked', () => {
+  async function accepting() {
+    const app = await aRingingApp();
+    const { handlers } = app.server.socket;
+    const join = handlers['call.accept'];
+    handlers['call.accept'] = ({ despite_block }) =>
+      despite_block ? join() : Promise.reject(new ApiError('blocked_in_call'));
+
+    await tap('Accept');
+    await wait(10_000);
+    return app;
+  }
+
+  test('is joined only after a question', async () => {
+    const { bilal } = await accepting();
+    expect(screen.getByText(/Someone you blocked is in this call/)).toBeVisible();
+
+    await tap('Join anyway');
+
+    expect(bilal.phase()).toBe('connected');
+  });
+
+  test('is declined by closing the question', async () => {
+    const { bilal } = await accepting();
+
+    await tap('Close');
+
+    expect(bilal.phase()).toBe('declined');
+  });
 });

@@ -38,6 +38,7 @@ test.each([
   [{ status: 'ended', duration_s: 40 }, '6:05 pm · 40 s'],
   [{ status: 'ended', duration_s: 1440 }, '6:05 pm · 24 min'],
   [{ status: 'ended', duration_s: 3900 }, '6:05 pm · 1 h 5 min'],
+  [{ status: 'ended', duration_s: 0 }, "Didn't connect · 6:05 pm"],
   [{ status: 'missed' }, 'Missed · 6:05 pm'],
   [{ status: 'declined' }, 'Declined · 6:05 pm'],
 ])('%j reads "%s"', async (fields, line) => {
@@ -55,6 +56,16 @@ test('tapping an entry calls again in the same way', async () => {
   expect(server.socket.sent('call.start')).toEqual([
     { conversation_id: call.conversation_id, media: 'video' },
   ]);
+});
+
+test('the entry of a group that the member has left says so', async () => {
+  const group = { kind: 'group', title: 'Goa Plan', has_left_group: true };
+  const { server } = await renderHistory(aCall({ ...group, status: 'missed' }));
+
+  await tap(/Goa Plan/);
+
+  expect(screen.getByText("You're no longer in this group.")).toBeVisible();
+  expect(server.socket.sent('call.start')).toEqual([]);
 });
 
 test('a double tap is not taken for a second call', async () => {

@@ -1,4 +1,4 @@
-import type { Call, CallMedia } from '@tapri/contract';
+import type { Call, CallMedia, NewCall } from '@tapri/contract';
 import { omit } from 'es-toolkit';
 
 import type { CallStream } from '@shared/device/calling';
@@ -7,18 +7,20 @@ import type { CallStream } from '@shared/device/calling';
 export type Ending =
   | { reason: 'ended' | 'declined' | 'busy' | 'noAnswer' | 'dropped' }
   | { reason: 'denied'; permission: 'microphone' | 'camera' }
+  | { reason: 'blockedInCall'; target: NewCall | Call }
   | { reason: 'failed'; error: unknown };
 
 /** The media connection to one other person. */
 export interface Link {
   isConnected?: boolean;
-  stream?: CallStream;
+  video?: CallStream;
 }
 
 export interface Switches {
   isMuted: boolean;
   isCameraOn: boolean;
   isFrontCamera: boolean;
+  isOnHold: boolean;
 }
 
 /** The call that this phone is in, is entering, or has just left. */
@@ -27,7 +29,8 @@ export interface CurrentCall extends Switches {
   /** Null until the server has started an outgoing call. */
   call: Call | null;
   hasJoined: boolean;
-  stream: CallStream | null;
+  /** Null until the camera is first turned on. */
+  camera: CallStream | null;
   links: Record<string, Link>;
   connectedAt: number | null;
   ending: Ending | null;
@@ -50,7 +53,7 @@ export type CallEvent =
   | CurrentCallEvent;
 
 type CurrentCallEvent =
-  | { type: 'captured'; stream: CallStream }
+  | { type: 'cameraOpened'; camera: CallStream }
   | { type: 'joined'; call: Call }
   | { type: 'switched'; switches: Partial<Switches> }
   | { type: 'linked'; profileId: string; link: Link; at: number }
@@ -95,8 +98,8 @@ function changeOf(
   const { links } = current;
 
   switch (event.type) {
-    case 'captured':
-      return { stream: event.stream };
+    case 'cameraOpened':
+      return { camera: event.camera };
     case 'joined': {
       const joined = { call: newestCopy(state, event.call), hasJoined: true };
 
@@ -115,7 +118,7 @@ function changeOf(
     case 'unlinked':
       return { links: omit(links, [event.profileId]) };
     case 'ended':
-      return { ending: event.ending, stream: null, links: {} };
+      return { ending: event.ending, camera: null, links: {} };
   }
 }
 
@@ -133,7 +136,8 @@ function entering(media: CallMedia, call: Call | null): CurrentCall {
     isMuted: false,
     isCameraOn: media === 'video',
     isFrontCamera: true,
-    stream: null,
+    isOnHold: false,
+    camera: null,
     links: {},
     connectedAt: null,
     ending: null,

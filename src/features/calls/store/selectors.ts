@@ -35,6 +35,15 @@ export function peopleIn(call: Call | null): CallParticipant[] {
   return call?.participants.filter(({ state }) => state === 'joined') ?? [];
 }
 
+export function peopleBeingRung(call: Call | null): CallParticipant[] {
+  return call?.participants.filter(({ state }) => state === 'ringing') ?? [];
+}
+
+/** Whether an ending asks something of the member, and so stays until they close it. */
+export function needsAnswer(ending?: Ending | null): boolean {
+  return ending?.reason === 'denied' || ending?.reason === 'blockedInCall';
+}
+
 export function phaseOf({ call, hasJoined, links, connectedAt }: CurrentCall): Phase {
   if (!call) return 'calling';
   if (hasJoined && peopleIn(call).length < 2) return call.has_rung ? 'ringing' : 'calling';
