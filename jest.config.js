@@ -9,6 +9,7 @@ const UNCOMPILED_APP_PACKAGES = [
   'internmap',
   'nativewind',
   'react-error-boundary',
+  'thumbhash',
   'uuid',
 ];
 
@@ -18,9 +19,11 @@ const UNCOMPILED_BACKEND_PACKAGES = [
   'archiver',
   'compress-commons',
   'crc32-stream',
+  'exiftool-vendored/dist/ExiftoolPath',
   'file-type',
   'is-stream',
   'strtok3',
+  'thumbhash',
   'token-types',
   'uint8array-extras',
   'uuid',

@@ -8,7 +8,9 @@ import { purgeAbandonedSignIns } from './modules/auth/auth.jobs';
 import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
 import { purgeOldJournal } from './modules/journal/journal.jobs';
 import { saveUnsaved } from './modules/journal/journal.service';
+import { cleanStoredFiles } from './modules/media/cleaning.service';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
+import { sweepScratchFolders } from './modules/media/scratchFolder';
 import { purgeOldUpdates, purgeOldWithdrawals } from './modules/posts/posts.jobs';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
 
@@ -23,6 +25,8 @@ const JOBS: Record<string, Job> = {
   'purge-old-journal': { cron: '45 22 * * *', run: purgeOldJournal },
   'purge-deleted-accounts': { cron: '* * * * *', run: purgeDeletedAccounts },
   'purge-unused-files': { cron: '* * * * *', run: purgeUnusedFiles },
+  'clean-stored-files': { cron: '* * * * *', run: cleanStoredFiles },
+  'sweep-scratch-folders': { cron: '*/10 * * * *', run: () => sweepScratchFolders() },
   'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },
   'purge-abandoned-sign-ins': { cron: '30 * * * *', run: purgeAbandonedSignIns },
   'purge-old-activity': { cron: '45 22 * * *', run: purgeOldActivity },

@@ -55,6 +55,16 @@ export const ERRORS = {
   storage_full: { status: 409, message: 'Your files fill your 20 GB. Delete some to send more.' },
   not_saved: { status: 507, message: "That couldn't be saved. Free some space on your phone." },
   storage_unavailable: { status: 503, message: "We can't store files right now. Try again later." },
+  location_not_removable: {
+    status: 422,
+    message: "This file holds a location that we can't remove, so it can't be shared.",
+  },
+  wrong_part: { status: 409, message: "That part doesn't fit the upload." },
+  parts_missing: { status: 409, message: "Some of the upload hasn't arrived." },
+  not_converted: {
+    status: 422,
+    message: "Your phone couldn't make this smaller. Free some space, or send it through Files.",
+  },
   invalid_range: { status: 416, message: 'The file has no such part.' },
 
   empty_post: { status: 400, message: 'Write something or add a photo.' },

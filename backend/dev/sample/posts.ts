@@ -122,14 +122,19 @@ function uploadFilesOf(
   store: MediaStore,
   { kind, photos = [], video }: SamplePost,
 ): Promise<string[]> {
-  async function upload(file: string): Promise<string> {
-    const incoming = { path: file, name: path.basename(file) };
+  async function upload(file: string, posterPath?: string): Promise<string> {
+    const incoming = { path: file, name: path.basename(file), posterPath };
 
     return (await storeFile(store, incoming, stored => recordUpload(me, stored))).id;
   }
 
   return inScratchFolder(async folder => {
-    if (video) return [await upload(path.join(__dirname, 'videos', `${video}.mp4`))];
+    if (video) {
+      const poster = path.join(folder, 'poster.jpg');
+
+      await drawScene(video, 432, 768).toFile(poster);
+      return [await upload(path.join(__dirname, 'videos', `${video}.mp4`), poster)];
+    }
 
     const ids: string[] = [];
     for (const scene of photos) {

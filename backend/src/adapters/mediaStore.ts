@@ -1,8 +1,10 @@
 import { createWriteStream } from 'node:fs';
-import { link, mkdir, open, readdir, rm } from 'node:fs/promises';
+import { link, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+
+const DRAFT_ENDING = '.draft';
 
 /** Both ends are included, as in an HTTP range. */
 export interface ByteRange {
@@ -10,8 +12,9 @@ export interface ByteRange {
   end: number;
 }
 
-/** Holds files' bytes. The server makes every key; none comes from a member. */
+/** Holds files' bytes. Every key starts with a UUID, and none holds a member's text. */
 export interface MediaStore {
+  /** Replaces what the key held only once all the bytes are in. */
   write(key: string, bytes: Readable): Promise<void>;
   /** Rejects with the code `ENOENT` when there is no such key. */
   read(key: string, range?: ByteRange): Promise<Readable>;
@@ -27,6 +30,7 @@ export function createFolderStore(folder: string): MediaStore {
   // A key that names no folder is random, so its first two characters spread files evenly.
   const pathOf = (key: string): string =>
     path.join(folder, key.includes('/') ? '' : key.slice(0, 2), key);
+  const draftOf = (key: string): string => pathOf(key) + DRAFT_ENDING;
   const makeFolderFor = (key: string): Promise<unknown> =>
     mkdir(path.dirname(pathOf(key)), { recursive: true, mode: 0o700 });
 
@@ -34,7 +38,8 @@ export function createFolderStore(folder: string): MediaStore {
     async write(key, bytes) {
       try {
         await makeFolderFor(key);
-        await pipeline(bytes, createWriteStream(pathOf(key), { flush: true }));
+        await pipeline(bytes, createWriteStream(draftOf(key), { flush: true }));
+        await rename(draftOf(key), pathOf(key));
       } finally {
         // A source left open would keep its space on a disk that is already full.
         bytes.destroy();
@@ -46,19 +51,23 @@ export function createFolderStore(folder: string): MediaStore {
       return file.createReadStream(range);
     },
 
-    // Stored bytes never change, so a hard link serves as a copy and takes no space.
+    // A file is never changed in place, so a hard link serves as a copy and takes no space.
     async copy(from, to) {
       await makeFolderFor(to);
       await link(pathOf(from), pathOf(to));
     },
 
-    remove: key => rm(pathOf(key), { force: true }),
+    async remove(key) {
+      await Promise.all([pathOf(key), draftOf(key)].map(file => rm(file, { force: true })));
+    },
 
     async list(prefix, after = '') {
       await mkdir(pathOf(prefix), { recursive: true, mode: 0o700 });
       const names = await readdir(pathOf(prefix));
 
-      return names.map(name => prefix + name).filter(key => key > after);
+      return names
+        .map(name => prefix + name)
+        .filter(key => key > after && !key.endsWith(DRAFT_ENDING));
     },
   };
 }

@@ -1,7 +1,7 @@
 import { aChat, aFriendOf, aMember, requestCode } from './builders';
 import { dial, hangUp } from './calls';
 import { aSplit } from './cards';
-import { upload } from './files';
+import { beginUpload, upload } from './files';
 import { startGroup } from './groups';
 import { checkIn, logPeriod } from './health';
 import { anUploadedPhoto, comment, publish, report } from './posts';
@@ -57,6 +57,7 @@ async function fillChats({ asha, chat, ashaPhone, bilalPhone }) {
     value: true,
   });
   await upload(asha, Buffer.from('never sent'));
+  await beginUpload(asha, Buffer.from('never finished'));
 }
 
 async function fillGroups({ asha, bilal, ashaPhone }) {

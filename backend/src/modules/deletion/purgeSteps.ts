@@ -10,7 +10,7 @@ import { members } from '../conversations/conversations.tables';
 import { friendships } from '../friends/friends.tables';
 import { groupRemovals, joinRequests } from '../group-invites/group-invites.tables';
 import { removeGroupPhotos } from '../groups/details.service';
-import { attachments } from '../media/media.tables';
+import { attachments, uploads } from '../media/media.tables';
 import { hiddenMessages } from '../messages/messages.tables';
 import {
   removeUpiIds,
@@ -72,4 +72,5 @@ async function deleteDirectCalls(db: Queries, memberId: string): Promise<void> {
 
 async function handFilesToTheFilePurge(db: Queries, memberId: string): Promise<void> {
   await db.update(attachments).set({ purge_at: NOW }).where(eq(attachments.owner_id, memberId));
+  await db.update(uploads).set({ purge_at: NOW }).where(eq(uploads.owner_id, memberId));
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Attachment } from '@tapri/contract';
+import { hasSmallVersion, type Attachment } from '@tapri/contract';
 
 import type { AsMember } from '../../actor';
 import type { MediaStore } from '../../adapters/mediaStore';
@@ -17,7 +17,7 @@ export async function copyFile(
 
   await asMember(me => recordUpload(me, copy));
   await store.copy(file.id, id);
-  if (file.kind === 'image') await store.copy(smallKeyOf(file.id), smallKeyOf(id));
+  if (hasSmallVersion(file)) await store.copy(smallKeyOf(file.id), smallKeyOf(id));
 
   return copy;
 }

@@ -1,38 +1,11 @@
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 
-import { MAX_FILE_BYTES, uploadFieldsSchema, type Attachment } from '@tapri/contract';
+import { hasSmallVersion, type Attachment } from '@tapri/contract';
 import type { Request, Response } from 'express';
-import multer, { MulterError } from 'multer';
 
 import type { MediaStore } from '../../adapters/mediaStore';
 import { Refusal } from '../../errors';
-import { smallKeyOf, type IncomingFile } from './media.service';
-
-const LIMITS = { files: 1, fileSize: MAX_FILE_BYTES, fields: 4, fieldSize: 2048 };
-
-/** Streams a multipart request's file into `folder`. */
-export async function receiveFile(
-  request: Request,
-  response: Response,
-  folder: string,
-): Promise<IncomingFile> {
-  const parse = multer({ dest: folder, limits: LIMITS, defParamCharset: 'utf8' }).single('file');
-
-  await promisify(parse)(request, response).catch(explainBadUpload);
-  if (!request.file) throw new Refusal('file_missing');
-
-  const fields = uploadFieldsSchema.parse({ name: request.file.originalname, ...request.body });
-  return { path: request.file.path, ...fields };
-}
-
-function explainBadUpload(error: NodeJS.ErrnoException): never {
-  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
-    throw new Refusal('file_too_large');
-
-  // A failed system call is our disk's fault. Anything else is the request's.
-  throw error.syscall ? error : new Refusal('malformed_request');
-}
+import { smallKeyOf } from './media.service';
 
 export async function sendFile(
   request: Request,
@@ -67,7 +40,7 @@ export async function sendSmallVersion(
   store: MediaStore,
   file: Attachment,
 ): Promise<void> {
-  if (file.kind !== 'image') throw new Refusal('not_found');
+  if (!hasSmallVersion(file)) throw new Refusal('not_found');
 
   const bytes = await store.read(smallKeyOf(file.id));
   await pipeline(bytes, response.type('image/webp')).catch(ignoreHangUp);

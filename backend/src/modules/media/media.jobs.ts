@@ -8,7 +8,8 @@ import { NOW } from '../../db/columns';
 import type { Database, Queries } from '../../db/database';
 import { isStillReferenced } from '../../db/rows';
 import { removeBytes } from './media.service';
-import { attachments } from './media.tables';
+import { attachments, uploads } from './media.tables';
+import { removeParts } from './parts.service';
 
 const isDue = lte(attachments.purge_at, NOW);
 
@@ -20,6 +21,17 @@ export async function purgeUnusedFiles(options: ServerOptions): Promise<void> {
     await database
       .withConnection(owner => owner.transaction(db => purgeFile(db, mediaStore, id)))
       .catch((error: unknown) => logger.error('file purge failed', describeError(error)));
+  }
+
+  await purgeOldUploads(options);
+}
+
+async function purgeOldUploads({ database, mediaStore }: ServerOptions): Promise<void> {
+  const due = await database.asOwner.select().from(uploads).where(lte(uploads.purge_at, NOW));
+
+  for (const upload of due) {
+    await removeParts(mediaStore, upload);
+    await database.asOwner.delete(uploads).where(eq(uploads.id, upload.id));
   }
 }
 

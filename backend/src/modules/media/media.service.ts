@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 
-import type { Attachment } from '@tapri/contract';
+import type { Attachment, UploadFields } from '@tapri/contract';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
@@ -10,7 +10,7 @@ import type { Actor } from '../../actor';
 import type { MediaStore } from '../../adapters/mediaStore';
 import { firstOrNotFound, isAnyOf } from '../../db/rows';
 import { attachments } from './media.tables';
-import { prepareFile } from './prepare';
+import { prepareFile, type Source } from './prepare';
 import { assertRoomFor } from './quota.service';
 import { inScratchFolder } from './scratchFolder';
 
@@ -20,11 +20,7 @@ export const attachmentFields = omit(getTableColumns(attachments), [
   'purge_at',
 ]);
 
-export interface IncomingFile {
-  path: string;
-  name: string;
-  waveform?: number[];
-}
+export type IncomingFile = Source & UploadFields;
 
 export function smallKeyOf(id: string): string {
   return `${id}-small`;
@@ -40,7 +36,7 @@ export function storeFile(
   record: (attachment: Attachment) => Promise<unknown>,
 ): Promise<Attachment> {
   return inScratchFolder(async folder => {
-    const { path, smallPath, extension, ...facts } = await prepareFile(incoming.path, folder);
+    const { path, smallPath, extension, ...facts } = await prepareFile(incoming, folder);
     const id = randomUUID();
     const attachment: Attachment = {
       id,
@@ -52,6 +48,8 @@ export function storeFile(
       height: null,
       duration_s: null,
       waveform: facts.kind === 'audio' ? (incoming.waveform ?? null) : null,
+      placeholder: null,
+      album_id: incoming.album_id ?? null,
       ...facts,
     };
 

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -35,6 +36,8 @@ export const attachments = pgTable(
     height: integer(),
     duration_s: real(),
     waveform: smallint().array(),
+    placeholder: text(),
+    album_id: uuid(),
     created_at: instant().notNull().default(NOW),
     /** When the file goes, unless something uses it then. */
     purge_at: instant().default(sql`now() + interval '1 day'`),
@@ -56,3 +59,36 @@ export const attachments = pgTable(
     }),
   ],
 );
+
+/** A large file that arrives in parts, which wait in the media store. */
+export const uploads = pgTable(
+  'uploads',
+  {
+    /** The phone chooses it, and so can ask after a restart how much has arrived. */
+    id: uuid().primaryKey(),
+    owner_id: uuid().notNull(),
+    size_bytes: integer().notNull(),
+    received_bytes: integer().notNull().default(0),
+    /** The file that it became. Not a foreign key, which would keep that file from being purged. */
+    stored_as: uuid(),
+    purge_at: instant()
+      .notNull()
+      .default(sql`now() + interval '1 day'`),
+  },
+  table => [
+    index().on(table.owner_id),
+    pgPolicy("an upload is its owner's alone", {
+      to: memberRole,
+      using: sql`${table.owner_id} = ${ME}`,
+    }),
+  ],
+);
+
+/** Files that were stored without being searched for a location. No member reads this table. */
+export const uncleanFiles = pgTable('unclean_files', {
+  id: uuid()
+    .primaryKey()
+    .references(() => attachments.id, { onDelete: 'cascade' }),
+  /** It has a location that cannot be removed, so only its owner may download it. */
+  is_withheld: boolean().notNull().default(false),
+}).enableRLS();

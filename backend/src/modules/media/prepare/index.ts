@@ -1,36 +1,57 @@
-import { limitAsync } from 'es-toolkit';
 import { fileTypeFromFile } from 'file-type';
 
-import { preparePhoto } from './photo';
-import type { Prepared } from './prepared';
+import { Refusal } from '../../../errors';
+import { withoutLocation } from './location';
+import { makeSmallVersion, preparePhoto } from './photo';
+import { nullIfUnreadable, type Prepared } from './prepared';
 import { prepareAudio, prepareVideo } from './recording';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
-const FILES_AT_ONCE = 2;
 
-async function prepare(path: string, folder: string): Promise<Prepared> {
-  const type = await fileTypeFromFile(path).catch(() => undefined);
-  const download: Prepared = {
+export interface Source {
+  path: string;
+  /** A frame of a video, which the server has no decoder to take for itself. */
+  posterPath?: string;
+  original?: boolean;
+}
+
+/**
+ * Judges a file by its bytes, writing any new version into `folder`. What cannot be read safely
+ * is left for download. No picture, video or sound comes out with a location.
+ */
+export async function prepareFile(source: Source, folder: string): Promise<Prepared> {
+  const download = await asDownload(source.path);
+  const prepared = (await asMedia(download, source, folder).catch(nullIfUnreadable)) ?? download;
+  // What was written anew has no metadata at all.
+  if (prepared.path !== source.path) return prepared;
+
+  const path = await withoutLocation(source.path, folder);
+  if (!path) throw new Refusal('location_not_removable');
+
+  return { ...prepared, path };
+}
+
+async function asDownload(path: string): Promise<Prepared> {
+  const type = await fileTypeFromFile(path).catch(nullIfUnreadable);
+
+  return {
     kind: 'file',
     mime: type?.mime ?? 'application/octet-stream',
     extension: type?.ext ?? 'bin',
     path,
   };
-
-  try {
-    if (PHOTO_TYPES.includes(download.mime)) return await preparePhoto(download, folder);
-    if (download.mime.startsWith('video/')) return await prepareVideo(download, folder);
-    if (download.mime.startsWith('audio/')) return await prepareAudio(download);
-  } catch (error) {
-    // A full disk is our fault, not the file's, and must not let a location through.
-    if (/ENOSPC|no space left/i.test(String(error))) throw error;
-  }
-
-  return download;
 }
 
-/**
- * Judges a file by its bytes, writing any new version into `folder`. What cannot be read safely
- * stays as it is, for download. Files wait their turn, which bounds the memory in use.
- */
-export const prepareFile = limitAsync(prepare, FILES_AT_ONCE);
+async function asMedia(file: Prepared, source: Source, folder: string): Promise<Prepared | null> {
+  if (PHOTO_TYPES.includes(file.mime)) return preparePhoto(file, folder, source.original);
+  if (file.mime.startsWith('audio/')) return prepareAudio(file);
+  if (!file.mime.startsWith('video/')) return null;
+
+  const recording = await prepareVideo(file, folder);
+  if (recording.kind !== 'video' || !source.posterPath) return recording;
+
+  const poster = await asDownload(source.posterPath);
+  if (!PHOTO_TYPES.includes(poster.mime)) return recording;
+
+  return { ...recording, ...(await makeSmallVersion(poster.path, folder).catch(nullIfUnreadable)) };
+}
