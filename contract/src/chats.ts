@@ -6,6 +6,8 @@ import { messageSchema, revisionSchema } from './messages';
 import { nameSchema, publicProfileSchema } from './profiles';
 
 export const MAX_GROUP_MEMBERS = 32;
+/** Counting stops here, and the count reads "999+". */
+export const MAX_UNREAD_COUNT = 1000;
 
 const MAX_DESCRIPTION_LENGTH = 500;
 
@@ -85,40 +87,12 @@ export const conversationRevisionSchema = z.object({
   revision: revisionSchema,
 });
 
+/** Its `revision` is the chat's when the mark moved. A mark does not raise it. */
 export const receiptSchema = z.object({
   ...conversationRevisionSchema.shape,
   ...marksSchema.shape,
-});
-
-export const catchUpRequestSchema = z.object({
-  /** The revision that the phone holds of each conversation, by the conversation's id. */
-  revisions: z.record(idSchema, revisionSchema),
-});
-
-export const chatChangeSchema = z.object({
-  conversation: conversationSchema,
-  messages: z.array(messageSchema),
-  /** Messages that the member has deleted for themselves. */
-  hidden_ids: z.array(idSchema),
-  /** Too much changed: `messages` is the newest page, and replaces what the phone holds. */
-  restart: z.boolean(),
-  /** With `restart`: what the phone holds is only behind, so it may keep that and ask what changed. */
-  has_gap: z.boolean(),
-});
-
-export const catchUpSchema = z.object({
-  changes: z.array(chatChangeSchema),
-  removed_ids: z.array(idSchema),
-  has_more: z.boolean(),
-  server_time: timeSchema,
-  /** Changes when the database is restored. Revisions of two epochs cannot be compared. */
-  epoch: z.string(),
-});
-
-/** The messages from before `cursor` that changed after the revision `since`. */
-export const changesQuerySchema = z.object({
-  since: z.coerce.number().pipe(revisionSchema),
-  cursor: timeSchema,
+  /** In a catch-up, what the member's own mark leaves unread of the messages sent `until` then. */
+  unread: z.object({ count: z.int(), until: timeSchema }).optional(),
 });
 
 export type NewConversation = z.infer<typeof newConversationSchema>;
@@ -132,7 +106,3 @@ export type Shelf = (typeof SHELVES)[number];
 export type SharedFilesQuery = z.infer<typeof sharedFilesQuerySchema>;
 export type ConversationRevision = z.infer<typeof conversationRevisionSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
-export type Revisions = z.infer<typeof catchUpRequestSchema>['revisions'];
-export type ChatChange = z.infer<typeof chatChangeSchema>;
-export type ChangesQuery = z.infer<typeof changesQuerySchema>;
-export type CatchUp = z.infer<typeof catchUpSchema>;

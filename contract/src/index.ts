@@ -3,6 +3,7 @@ export * from './auth';
 export * from './calls';
 export * from './canvas';
 export * from './cards';
+export * from './catchUp';
 export * from './chats';
 export * from './common';
 export * from './cycles';

@@ -26,7 +26,7 @@ export const REACTIONS = [
 
 const MAX_BODY_LENGTH = 4096;
 
-/** A conversation's change counter. Every change to the conversation raises it by exactly one. */
+/** A conversation's change counter. Every change but a receipt raises it by exactly one. */
 export const revisionSchema = z.int32().nonnegative();
 
 export function fitsInMessage(body: string): boolean {

@@ -29,6 +29,21 @@ function createChat(conversation, routes, socket) {
     conversation,
     messages,
     hiddenIds: [],
+    receipts: [],
+
+    /** Moves `reader`'s marks up to a message, and announces it. */
+    read(reader, { sent_at }) {
+      const marks = { profile_id: reader.id, last_delivered_at: sent_at, last_read_at: sent_at };
+      const receipt = {
+        conversation_id: conversation.id,
+        revision: conversation.revision,
+        ...marks,
+      };
+      const count = messages.filter(message => message.sent_at > sent_at).length;
+
+      this.receipts.push({ ...receipt, unread: { count, until: conversation.active_at } });
+      socket.push('receipt', receipt);
+    },
 
     /** Stores a message from `sender`, and announces it. */
     write(sender, body, fields = {}) {
@@ -108,6 +123,8 @@ export function serveChats(routes, socket) {
         };
       }),
     removed_ids: [],
+    receipts: chats.flatMap(chat => chat.receipts),
+    marks_cursor: '1',
     has_more: false,
     epoch: String(epoch),
     server_time: new Date().toISOString(),

@@ -63,7 +63,10 @@ async function letSettle(phones) {
     await untilSent(phone.session);
   }
 
-  const revisions = () => queryAsOwner(sql`select sum(revision) from conversations`);
+  const revisions = () =>
+    queryAsOwner(
+      sql`select sum(revision), (select max(marked_in) from members) from conversations`,
+    );
   for (let before; !isEqual(before, (before = await revisions()));) {
     for (const { engine, session } of phones) {
       await engine.catchUp.run();

@@ -22,6 +22,9 @@ export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 export type Prepared<Row> = PgPreparedQuery<PreparedQueryConfig & { execute: Row[] }>;
 
+/** A query that can be run as it is, or prepared. */
+export type Query<Row> = PromiseLike<Row[]> & { prepare(name: string): Prepared<Row> };
+
 /**
  * Gives a busy query, built once for each connection. `build` is a module's own function, and
  * ends in Drizzle's `prepare` with a name that no other query has.

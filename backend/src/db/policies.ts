@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { pgRole } from 'drizzle-orm/pg-core';
 
 /** The role that does all of a member's work. It owns nothing, so every policy binds it. */
@@ -9,3 +9,8 @@ export const ME = sql`(select current_member_id())`;
 
 /** The acting member's friends, without anyone on either side of a block. */
 export const MY_FRIENDS = sql`(select friend_ids())`;
+
+/** For a `where`. There `in` may become a join that calls `friend_ids()` once for each row. */
+export function isMyFriend(profileId: Column): SQL {
+  return sql`${profileId} = any(array${MY_FRIENDS})`;
+}

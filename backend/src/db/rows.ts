@@ -37,3 +37,8 @@ export function isStillReferenced(error: unknown): boolean {
 export function isAnyOf(column: Column, values: string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
+
+/** The same for ids in a prepared query. The sub-select hides their number, so one plan serves all. */
+export function isAnyOfPlaceholder(column: Column, name: string): SQL {
+  return sql`${column} = any((select ${sql.placeholder(name)}::uuid[])::uuid[])`;
+}

@@ -1,9 +1,10 @@
+import { MAX_UNREAD_COUNT } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
 
-const MOST_SHOWN = 99;
+const MOST_SHOWN = MAX_UNREAD_COUNT - 1;
 
 export function CountBadge({ count, label }: { count: number; label?: string }): ReactNode {
   if (count === 0) return null;

@@ -7,12 +7,16 @@ import {
   type EventResult,
   type ServerEvent,
 } from '@tapri/contract';
+import { debounce, random } from 'es-toolkit';
 import { io } from 'socket.io-client';
 
 import { ApiError, reasonOf, refusalIn } from './apiError';
 import type { Credentials } from './credentials';
 
 const ACK_TIMEOUT_MS = 10_000;
+
+// Phones that lose the server together come back over 0.5 to 4.5 seconds, and then further apart.
+const BACKOFF = { reconnectionDelay: 2500, randomizationFactor: 0.8, reconnectionDelayMax: 20_000 };
 
 export type Unsubscribe = () => void;
 
@@ -37,18 +41,28 @@ export interface Socket {
 
 export function createSocket(url: string, credentials: Credentials): Socket {
   const socket = io(url, {
+    ...BACKOFF,
     transports: ['websocket'],
     auth: { token: credentials.token, app_version: credentials.appVersion },
     autoConnect: false,
     forceNew: true,
   });
+  // Socket.IO never tries again after a refusal.
+  const connectLater = debounce(
+    () => socket.connect(),
+    BACKOFF.reconnectionDelayMax * random(0.5, 1),
+  );
 
   // The server hangs up on a session that has ended. The next handshake says whether it did.
   socket.on('disconnect', reason => {
     if (reason === 'io server disconnect') socket.connect();
   });
   socket.on('connect_error', error => {
-    if ('data' in error) credentials.onRefused?.(reasonOf(refusalIn(error.data)));
+    if (!('data' in error)) return;
+    const reason = reasonOf(refusalIn(error.data));
+
+    if (reason === 'rate_limited') connectLater();
+    else credentials.onRefused?.(reason);
   });
 
   function listen(event: string, listener: (payload: unknown) => void): Unsubscribe {
@@ -59,7 +73,10 @@ export function createSocket(url: string, credentials: Credentials): Socket {
   return {
     isConnected: () => socket.connected,
     reconnect: () => socket.disconnect().connect(),
-    close: () => socket.disconnect(),
+    close() {
+      connectLater.cancel();
+      socket.disconnect();
+    },
 
     async request(event, input) {
       // Socket.IO would buffer the event and send it later, behind the outbox's back.

@@ -13,7 +13,8 @@ type KeptKey =
   ChoiceKey | 'account' | 'format' | 'invite' | 'log' | `draft:${string}` | `outbox:${string}`;
 
 /** A copy of the server's data. A migration may drop it, and it is then fetched again. */
-type CopyKey = 'clockOffset' | 'epoch' | 'health' | `chat:${string}` | `query:${string}`;
+type CopyKey =
+  'clockOffset' | 'epoch' | 'health' | 'marksCursor' | `chat:${string}` | `query:${string}`;
 
 export type StorageKey = KeptKey | CopyKey;
 

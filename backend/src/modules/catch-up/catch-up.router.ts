@@ -4,17 +4,18 @@ import { Router } from 'express';
 import type { Context } from '../../context';
 import { ONE_SNAPSHOT } from '../../db/database';
 import { catchUp, listChangedMessages } from './catch-up.service';
-import { readEpoch } from './epoch.service';
+import { prepareReadEpoch } from './epoch.service';
 
 export function catchUpRouter({ database }: Context): Router {
   const router = Router();
+  const readEpoch = prepareReadEpoch(database);
 
   router.post('/catch-up', async (request, response) => {
-    const { revisions } = catchUpRequestSchema.parse(request.body);
-    const epoch = await readEpoch(database.asOwner);
-    const changes = await request.asMember(me => catchUp(me, revisions), ONE_SNAPSHOT);
+    const asked = catchUpRequestSchema.parse(request.body);
+    const standing = await readEpoch();
+    const changes = await request.asMember(me => catchUp(me, asked), ONE_SNAPSHOT);
 
-    response.json({ ...changes, epoch });
+    response.json({ ...changes, ...standing });
   });
 
   router.get('/conversations/:id/changes', async (request, response) => {

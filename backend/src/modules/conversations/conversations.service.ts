@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Conversation, List, Member } from '@tapri/contract';
+import type { ChatPreferences, Conversation, List, Member } from '@tapri/contract';
 import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { groupBy, mapValues, omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
-import { firstOrNotFound, isAnyOf, pageOf } from '../../db/rows';
+import type { Prepared, Queries, Query } from '../../db/database';
+import { ME } from '../../db/policies';
+import { firstOrNotFound, isAnyOfPlaceholder, pageOf } from '../../db/rows';
 import { assertFriends } from '../friends/friends.service';
-import { findMessagesById, lastMessageId, unreadCount } from '../messages/messages.service';
+import { findMessagesById } from '../messages/messages.service';
+import { lastMessageId, unreadCount } from '../messages/unread.service';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { conversations, members } from './conversations.tables';
@@ -19,7 +22,13 @@ import { chatPreferences } from './preferences.tables';
 const PAGE_SIZE = 250;
 const NO_PREFERENCES = { pinned: false, muted: false, archived: false };
 
-const memberFields = omit(getTableColumns(members), ['restart_revision']);
+const memberFields = omit(getTableColumns(members), ['restart_revision', 'marked_in']);
+
+type ConversationRow = typeof conversations.$inferSelect & {
+  preferences: ChatPreferences | null;
+  unread_count: number;
+  lastMessageId: string | null;
+};
 
 /** Returns the pair's chat, and starts it if they have none. */
 export async function openDirectChat(me: Actor, otherId: string): Promise<Conversation> {
@@ -40,38 +49,53 @@ export async function openDirectChat(me: Actor, otherId: string): Promise<Conver
       .values(pair.map(profile_id => ({ conversation_id: id, profile_id })));
   }
 
-  return firstOrNotFound(await findConversations(me, eq(conversations.pair, pair)));
+  const rows = await conversationsWhere(me.db, eq(conversations.pair, pair));
+  return firstOrNotFound(await toConversations(me, rows));
 }
 
 export function getConversation(me: Actor, id: string): Promise<Conversation> {
-  return findConversations(me, eq(conversations.id, id)).then(firstOrNotFound);
+  return findConversationsById(me, [id]).then(firstOrNotFound);
+}
+
+export async function findConversationsById(me: Actor, ids: string[]): Promise<Conversation[]> {
+  return toConversations(me, await me.prepared(withIds).execute({ ids }));
 }
 
 export async function listConversations(me: Actor, cursor?: Cursor): Promise<List<Conversation>> {
-  const rows = await findConversations(
-    me,
+  const rows = await conversationsWhere(
+    me.db,
     olderThan(cursor, conversations.active_at, conversations.id),
   );
+  const found = await toConversations(me, rows);
 
-  return pageOf(rows, PAGE_SIZE, last => toCursor(last.active_at, last.id));
+  return pageOf(found, PAGE_SIZE, last => toCursor(last.active_at, last.id));
 }
 
-/** The member's conversations, most recently active first, in three queries however many. */
-export async function findConversations(me: Actor, filter?: SQL): Promise<Conversation[]> {
-  const rows = await me.db
+/** The member's conversations, most recently active first. */
+function conversationsWhere(db: Queries, filter?: SQL): Query<ConversationRow> {
+  return db
     .select({
       ...getTableColumns(conversations),
       preferences: preferenceFields,
-      unread_count: unreadCount(me),
-      lastMessageId: lastMessageId(me),
+      unread_count: unreadCount(db),
+      lastMessageId: lastMessageId(db),
     })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, members.conversation_id))
     .leftJoin(chatPreferences, eq(chatPreferences.conversation_id, conversations.id))
-    .where(and(eq(members.profile_id, me.id), filter))
+    .where(and(eq(members.profile_id, ME), filter))
     .orderBy(desc(conversations.active_at), desc(conversations.id))
     .limit(PAGE_SIZE + 1);
+}
 
+function withIds(db: Queries): Prepared<ConversationRow> {
+  const hasId = isAnyOfPlaceholder(members.conversation_id, 'ids');
+
+  return conversationsWhere(db, hasId).prepare('conversations_by_id');
+}
+
+/** In two more queries, however many there are. */
+async function toConversations(me: Actor, rows: ConversationRow[]): Promise<Conversation[]> {
   const ids = rows.map(row => row.id);
   const membersOf = await findMembers(me, ids);
 
@@ -100,15 +124,20 @@ async function findMembers(
   me: Actor,
   conversationIds: string[],
 ): Promise<Record<string, Member[]>> {
-  const rows = await me.db
-    .select({ ...memberFields, profile: publicProfile })
-    .from(members)
-    .innerJoin(profiles, eq(profiles.id, members.profile_id))
-    .where(isAnyOf(members.conversation_id, conversationIds))
-    .orderBy(members.joined_at, members.profile_id);
+  const rows = await me.prepared(membersOfChats).execute({ ids: conversationIds });
 
   return mapValues(
     groupBy(rows, row => row.conversation_id),
     group => group.map(row => omit(row, ['conversation_id'])),
   );
+}
+
+function membersOfChats(db: Queries): Prepared<Member & { conversation_id: string }> {
+  return db
+    .select({ ...memberFields, profile: publicProfile })
+    .from(members)
+    .innerJoin(profiles, eq(profiles.id, members.profile_id))
+    .where(isAnyOfPlaceholder(members.conversation_id, 'ids'))
+    .orderBy(members.joined_at, members.profile_id)
+    .prepare('members_of_chats');
 }

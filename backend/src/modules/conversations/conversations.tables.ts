@@ -1,5 +1,6 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
+  bigint,
   index,
   integer,
   pgEnum,
@@ -83,6 +84,8 @@ export const members = pgTable(
     joined_at: instant().notNull().default(NOW),
     last_delivered_at: instant(),
     last_read_at: instant(),
+    /** The id of the transaction that last moved a mark, by which a catch-up finds it. */
+    marked_in: bigint({ mode: 'number' }),
     /** A copy of the chat from before this revision is no longer what this member may see. */
     restart_revision: integer().notNull().default(0),
   },

@@ -2,7 +2,7 @@ import type { Friendship } from '@tapri/contract';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { ME, MY_FRIENDS } from '../../db/policies';
+import { isMyFriend, ME } from '../../db/policies';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { recordAcceptance } from '../activity/record.service';
@@ -79,7 +79,7 @@ export async function dropRequestWith(me: Actor, otherId: string): Promise<void>
 export async function assertFriends(me: Actor, otherIds: string[]): Promise<void> {
   const friendsAmongThem = await me.db.$count(
     profiles,
-    and(inArray(profiles.id, otherIds), inArray(profiles.id, MY_FRIENDS)),
+    and(inArray(profiles.id, otherIds), isMyFriend(profiles.id)),
   );
 
   if (friendsAmongThem < new Set(otherIds).size) throw new Refusal('not_friends');

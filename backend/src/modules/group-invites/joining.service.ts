@@ -6,14 +6,13 @@ import {
   type Conversation,
   type InvitedGroup,
 } from '@tapri/contract';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Actor, AsMember } from '../../actor';
 import type { MediaStore } from '../../adapters/mediaStore';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
-import { findConversations } from '../conversations/conversations.service';
-import { conversations } from '../conversations/conversations.tables';
+import { findConversationsById } from '../conversations/conversations.service';
 import { smallKeyOf } from '../media/media.service';
 
 type InvitedRow = Omit<InvitedGroup, 'photo'> & { avatar_id: string | null };
@@ -46,6 +45,6 @@ export async function joinGroup(me: Actor, code: string): Promise<Conversation |
   if (recipients)
     me.emit(recipients, 'conversation.changed', { conversation_id: chat, revision: raised });
 
-  const [group] = await findConversations(me, eq(conversations.id, chat));
+  const [group] = await findConversationsById(me, [chat]);
   return group;
 }

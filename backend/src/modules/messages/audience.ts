@@ -24,9 +24,10 @@ export function emitMessage(
   event: 'message.new' | 'message.updated',
   message: Message,
   { recipients, blockers }: Audience,
+  exceptSocketId?: string,
 ): void {
   const [blocking, others] = partition(recipients, id => blockers.includes(id));
 
-  emit(others, event, message);
+  emit(others, event, message, exceptSocketId);
   if (blocking.length > 0) emit(blocking, event, withhold(message));
 }

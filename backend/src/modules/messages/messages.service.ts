@@ -13,10 +13,7 @@ import {
   eq,
   getTableColumns,
   gt,
-  isNull,
   lt,
-  ne,
-  not,
   sql,
   type Column,
   type Placeholder,
@@ -25,12 +22,11 @@ import {
 import { omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
-import type { Prepared, Queries } from '../../db/database';
-import { ME } from '../../db/policies';
+import type { Prepared, Queries, Query } from '../../db/database';
 import { firstOrNotFound, pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { blocks } from '../blocks/blocks.tables';
-import { conversations, members } from '../conversations/conversations.tables';
+import { conversations } from '../conversations/conversations.tables';
 import { lockConversation } from '../conversations/revisions.service';
 import { findAttachments } from '../media/media.service';
 import { hiddenMessages, messages } from './messages.tables';
@@ -41,8 +37,6 @@ type MessageRow = Omit<typeof messages.$inferSelect, 'words' | 'long_words'> & {
   responses: MessageResponse[] | null;
 };
 
-type MessageQuery = PromiseLike<MessageRow[]> & { prepare(name: string): Prepared<MessageRow> };
-
 const NEWEST_FIRST = desc(messages.sent_at);
 
 const messageFields = omit(getTableColumns(messages), ['words', 'long_words']);
@@ -50,9 +44,6 @@ const messageFields = omit(getTableColumns(messages), ['words', 'long_words']);
 // The access rules limit both sub-selects to the acting member's own rows.
 export const isNotHidden = sql`not exists (select from ${hiddenMessages} where ${eq(hiddenMessages.message_id, messages.id)})`;
 export const isWithheld = isBlockedInGroup(messages.sender_id);
-
-// Under a policy PostgreSQL puts a `case` into an index condition, but not a `coalesce`.
-const readUpTo = sql`case when ${members.last_read_at} is null then '-infinity' else ${members.last_read_at} end`;
 
 function isBlockedInGroup(person: Column): SQL<boolean> {
   return sql`(
@@ -88,7 +79,7 @@ function messagesWhere(
   filter: SQL | undefined,
   limit: number | Placeholder,
   order = NEWEST_FIRST,
-): MessageQuery {
+): Query<MessageRow> {
   return db
     .select({ ...messageFields, withheld: isWithheld, responses: shownResponses(db) })
     .from(messages)
@@ -196,34 +187,6 @@ export async function pageOfHistory(
 
   if (rows.length === 0) await assertVisible(me, conversationId);
   return pageOf(rows, MESSAGE_PAGE_SIZE, last => last.sent_at);
-}
-
-/** Relates `messages` to the member's own rows of `members`. */
-export const isUnread = and(
-  eq(messages.conversation_id, members.conversation_id),
-  gt(messages.sent_at, readUpTo),
-  ne(messages.sender_id, ME),
-  isNull(messages.notice),
-  not(messages.deleted_for_all),
-  not(isWithheld),
-  isNotHidden,
-);
-
-/** A column for a query over the member's own rows of `members`. */
-export function unreadCount(me: Actor): SQL<number> {
-  return me.db.$count(messages, isUnread);
-}
-
-/** Another such column. */
-export function lastMessageId(me: Actor): SQL<string | null> {
-  const newest = me.db
-    .select({ id: messages.id })
-    .from(messages)
-    .where(and(eq(messages.conversation_id, members.conversation_id), isNotHidden))
-    .orderBy(desc(messages.sent_at))
-    .limit(1);
-
-  return sql`${newest}`;
 }
 
 export async function assertVisible(me: Actor, conversationId: string): Promise<void> {

@@ -11,12 +11,12 @@ export function messagesEvents(context: Context): EventHandlers<MessageEvent> {
   const send = prepareSend(context);
 
   return {
-    'message.send': (draft, { id, asMember }) => send({ ...draft, sender_id: id }, asMember),
+    'message.send': (draft, sender) => send({ ...draft, sender_id: sender.id }, sender),
 
-    async 'message.forward'(forward, { id, asMember }) {
-      const draft = await draftForward(asMember, context.mediaStore, forward);
+    async 'message.forward'(forward, sender) {
+      const draft = await draftForward(sender.asMember, context.mediaStore, forward);
 
-      return send({ ...draft, sender_id: id }, asMember);
+      return send({ ...draft, sender_id: sender.id }, sender);
     },
 
     'message.respond': (change, sender) => sender.asMember(me => respond(me, change)),

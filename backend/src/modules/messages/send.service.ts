@@ -4,6 +4,7 @@ import type { AsMember } from '../../actor';
 import type { Context } from '../../context';
 import { toIsoTime } from '../../db/columns';
 import { prepareHotPath } from '../../db/hotPath';
+import type { Sender } from '../../socket/events';
 import { findAttachments } from '../media/media.service';
 import { emitMessage, type Audience } from './audience';
 import { findMessagesById } from './messages.service';
@@ -11,7 +12,7 @@ import { wordColumnsOf } from './words.service';
 
 export type Draft = NewMessage & Pick<Message, 'sender_id' | 'forwarded'>;
 
-type Send = (draft: Draft, asMember: AsMember) => Promise<SentMessage>;
+type Send = (draft: Draft, sender: Sender) => Promise<SentMessage>;
 
 interface Stored extends Audience, Pick<Message, 'id' | 'sent_at' | 'revision' | 'attachment'> {
   /** For a client id that was sent before, the chat that it went to. */
@@ -26,14 +27,15 @@ export function prepareSend({ database, realtime }: Context): Send {
     draft => draft.conversation_id,
   );
 
-  return async (draft, asMember) => {
+  return async (draft, { asMember, socket }) => {
     const attachment = await fileOf(draft, asMember);
     const stored = await store({ ...draft, ...wordColumnsOf({ ...draft, attachment }) });
     const message = toNewMessage(draft, stored);
     const { id, sent_at } = message;
 
     if (!stored.repeated_in) {
-      emitMessage(realtime.emit, 'message.new', message, stored);
+      // The socket that sent it gets it in the acknowledgement.
+      emitMessage(realtime.emit, 'message.new', message, stored, socket.id);
       return { id, sent_at, message };
     }
 

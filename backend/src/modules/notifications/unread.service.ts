@@ -7,7 +7,7 @@ import type { Prepared, Queries } from '../../db/database';
 import { ME } from '../../db/policies';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
-import { isUnread } from '../messages/messages.service';
+import { isUnread } from '../messages/unread.service';
 import { messages } from '../messages/messages.tables';
 import { profiles } from '../profiles/profiles.tables';
 import { prefers } from './preferences.service';

@@ -1,9 +1,10 @@
 import { ONLINE_WINDOW_SECONDS, type Presence } from '@tapri/contract';
-import { and, gt, inArray, sql } from 'drizzle-orm';
+import { and, gt, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { toIsoTime } from '../../db/columns';
-import { MY_FRIENDS } from '../../db/policies';
+import type { Prepared, Queries } from '../../db/database';
+import { isMyFriend } from '../../db/policies';
 import { profiles } from '../profiles/profiles.tables';
 
 export interface Activity {
@@ -21,12 +22,18 @@ export function toPresence({ id, last_seen, show_last_seen }: Activity): Presenc
 }
 
 export async function listOnlineFriends(me: Actor): Promise<Presence[]> {
+  const online = await me.prepared(onlineFriends).execute();
+
+  return online.map(toPresence);
+}
+
+function onlineFriends(db: Queries): Prepared<Activity> {
   const { id, last_seen, show_last_seen } = profiles;
   const isOnline = gt(last_seen, sql`now() - make_interval(secs => ${ONLINE_WINDOW_SECONDS})`);
 
-  const online = await me.db
+  return db
     .select({ id, last_seen: sql<string>`${last_seen}`, show_last_seen })
     .from(profiles)
-    .where(and(inArray(id, MY_FRIENDS), isOnline));
-  return online.map(toPresence);
+    .where(and(isMyFriend(id), isOnline))
+    .prepare('online_friends');
 }

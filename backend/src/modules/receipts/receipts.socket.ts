@@ -20,7 +20,11 @@ export function receiptsEvents({
   database,
   realtime,
 }: Context): EventHandlers<'delivered' | 'read'> {
-  const moveMark = prepareHotPath<Mark, Moved>(database, 'move_mark', mark => mark.conversation_id);
+  const moveMark = prepareHotPath<Mark, Moved>(
+    database,
+    'move_mark',
+    mark => mark.conversation_id + mark.profile_id,
+  );
 
   async function report(mark: Mark): Promise<Record<string, never>> {
     const { receipt, recipients } = await moveMark(mark);

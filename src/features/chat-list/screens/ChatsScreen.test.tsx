@@ -63,7 +63,7 @@ test('a chat that is read on another device loses its badge', async () => {
   const badge = screen.getByLabelText('1 unread');
   const marks = { profile_id: ME.id, last_delivered_at: sent_at, last_read_at: sent_at };
 
-  act(() => server.socket.push('receipt', { conversation_id, revision: 2, ...marks }));
+  act(() => server.socket.push('receipt', { conversation_id, revision: 1, ...marks }));
 
   expect(badge).not.toBeOnTheScreen();
 });

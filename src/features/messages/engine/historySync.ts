@@ -23,8 +23,8 @@ export interface Fetched {
 }
 
 interface Restart {
-  /** The server's newest page. */
-  newest: Message[];
+  /** The server's newest page. Null when only the chat's row has come. */
+  newest: Message[] | null;
   /** What the phone holds from before this time stays, and `changes` bring it up to date. */
   keptUntil: number;
   changes: MessageChange[];
@@ -51,13 +51,14 @@ export function createHistorySync(held: HeldHistories): HistorySync {
   }
 
   function restart(chatId: string, { newest, keptUntil, changes }: Restart): Promise<unknown> {
+    // What was fetched before a restart may have missed a change that is never listed.
+    for (const fetch of underWay) if (fetch.chatId === chatId) fetch.isVoid = true;
+    if (!newest) return held.update(chatId, { change: () => ({ pages: [] }) });
+
     const endOfFullPage = newest[MESSAGE_PAGE_SIZE - 1];
     const span = { from: endOfFullPage ? timeOf(endOfFullPage) : START, to: END };
     const isNeeded = (page: Page): boolean =>
       page.to > Math.min(keptUntil, span.from) || changes.some(change => concerns(page, change));
-
-    // What was fetched before a restart may have missed a change that is never listed.
-    for (const fetch of underWay) if (fetch.chatId === chatId) fetch.isVoid = true;
 
     return held.update(chatId, {
       needs: pages => pages.filter(isNeeded),

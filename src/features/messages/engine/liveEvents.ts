@@ -1,5 +1,5 @@
 import type { ConversationRevision, Message } from '@tapri/contract';
-import { groupBy, noop, sortBy } from 'es-toolkit';
+import { difference, groupBy, noop, sortBy } from 'es-toolkit';
 
 import type { Chore } from '@shared/utils/chore';
 import { paced } from '@shared/utils/paced';
@@ -35,7 +35,7 @@ export function createLiveEvents(
     const chats = currentChatsOf(store.getState());
     const applied: LiveEvent[] = [];
 
-    for (const event of sortBy(heard, ['revision'])) {
+    for (const event of sortBy(heard, ['revision', ({ receipt }) => Boolean(receipt)])) {
       const chat = chats.get(event.conversation_id);
       const next = chat && afterEvent(chat, event, memberId);
       if (!next) continue;
@@ -43,7 +43,9 @@ export function createLiveEvents(
       chats.set(next.id, next);
       applied.push(event);
     }
-    heard = heard.filter(event => isAhead(event, chats.get(event.conversation_id)));
+    heard = difference(heard, applied).filter(
+      event => event.receipt ?? isAhead(event, chats.get(event.conversation_id)),
+    );
 
     const byChat = Object.entries(groupBy(applied, event => event.conversation_id));
     putChats(

@@ -15,7 +15,7 @@ import { createHistory, type ChatHistory } from './history';
 import { createHistorySync, type HistorySync } from './historySync';
 import { createLiveEvents } from './liveEvents';
 import { followPresence } from './presence';
-import { markRead, reportDeliveries } from './receipts';
+import { createReceipts } from './receipts';
 import { createSavedChats } from './savedChats';
 import { handleSending } from './sending';
 import { followStars } from './stars';
@@ -46,6 +46,7 @@ export function createMessageEngine(session: Session): MessageEngine {
   const copies = createCopies(context, sync);
   const catchUp = createCatchUp(context, copies);
   const live = createLiveEvents(context, copies, catchUp);
+  const receipts = createReceipts(context);
   handleSending(context, live, catchUp);
 
   return {
@@ -53,7 +54,7 @@ export function createMessageEngine(session: Session): MessageEngine {
     catchUp,
     history: createHistory(context, held, sync),
     hold: sync.fill,
-    markRead: message => markRead(context, message),
+    markRead: receipts.markRead,
     announceTyping: conversation_id => session.socket.notify('typing', { conversation_id }),
     restore: saved.restore,
     close: saved.close,
@@ -64,7 +65,7 @@ export function createMessageEngine(session: Session): MessageEngine {
       followPresence(context);
       followTyping(context);
       followStars(context);
-      reportDeliveries(context);
+      receipts.start();
 
       session.onResume(catchUp.nudge);
       catchUp.nudge();

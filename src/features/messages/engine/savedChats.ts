@@ -17,10 +17,11 @@ export function createSavedChats(context: EngineContext, held: HeldHistories): R
   const { store, storage, scope } = context;
   const savedRows = new Map<string, Chat>();
   let savedEpoch: string | null = null;
+  let savedCursor: string | null = null;
 
   // A row's revision vouches for its history, so the history is written first.
   const save = createChore('saving chats', context, async () => {
-    const { chats, epoch } = store.getState();
+    const { chats, epoch, marksCursor } = store.getState();
     await held.save();
 
     for (const chat of Object.values(chats)) {
@@ -34,6 +35,8 @@ export function createSavedChats(context: EngineContext, held: HeldHistories): R
 
     if (epoch !== savedEpoch) await storage.write('epoch', epoch);
     savedEpoch = epoch;
+    if (marksCursor !== savedCursor) await storage.write('marksCursor', marksCursor);
+    savedCursor = marksCursor;
   });
 
   return {
@@ -42,12 +45,17 @@ export function createSavedChats(context: EngineContext, held: HeldHistories): R
 
       for (const row of rows) savedRows.set(row.id, row);
       savedEpoch = await storage.read('epoch', z.string());
-      store.setState({ chats: Object.fromEntries(savedRows), epoch: savedEpoch });
+      savedCursor = await storage.read('marksCursor', z.string());
+      store.setState({
+        chats: Object.fromEntries(savedRows),
+        epoch: savedEpoch,
+        marksCursor: savedCursor,
+      });
     },
 
     start() {
       const saveSoon = paced(context, SAVE_INTERVAL_MS, save.nudge);
-      const savedParts = ['chats', 'histories', 'epoch'] as const;
+      const savedParts = ['chats', 'histories', 'epoch', 'marksCursor'] as const;
 
       scope.onClose(
         store.subscribe((state, before) => {

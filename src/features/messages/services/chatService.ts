@@ -6,6 +6,7 @@ import {
   heardMessageSchema,
   presenceSchema,
   type CatchUp,
+  type CatchUpRequest,
   type ChatChange,
   type Conversation,
   type HistoryQuery,
@@ -33,8 +34,8 @@ const heardCatchUpSchema = catchUpSchema.extend({ changes: z.array(anyChangeSche
 
 export const chatService = {
   /** A chat that this build cannot read is left out of `changes`, and named in `unreadable`. */
-  async catchUp(api: Api, revisions: Revisions): Promise<CatchUp & { unreadable: Revisions }> {
-    const response = await api.post('/catch-up', { revisions });
+  async catchUp(api: Api, request: CatchUpRequest): Promise<CatchUp & { unreadable: Revisions }> {
+    const response = await api.post('/catch-up', request);
     const answer = heardCatchUpSchema.parse(response.data);
     const changes: ChatChange[] = [];
     const unreadable: Revisions = {};

@@ -6,6 +6,8 @@ export interface Chat extends Conversation {
   epoch: string | null;
   /** How far the member has read on this phone, which the server may not have heard yet. */
   seenAt: string | null;
+  /** When the newest unread messages were sent, as far as this phone counted them itself. */
+  arrivals?: string[];
 }
 
 export function memberOf(chat: Chat | undefined, profileId: string): Member | undefined {

@@ -11,6 +11,8 @@ export interface ChatState {
   histories: Record<string, HeldHistory>;
   /** The server's, at the last catch-up. Null until the first. */
   epoch: string | null;
+  /** Where the last whole catch-up left the marks. Null until the first. */
+  marksCursor: string | null;
   catchUpError: unknown;
   presence: Record<string, Presence & { isOnline: boolean }>;
   /** The ids of the members who are typing, by chat. */
@@ -24,6 +26,7 @@ export function createChatStore(): ChatStore {
     chats: {},
     histories: {},
     epoch: null,
+    marksCursor: null,
     catchUpError: null,
     presence: {},
     typing: {},
