@@ -1,0 +1,146 @@
+ALTER TABLE "members" ADD COLUMN "marked_in" bigint;--> statement-breakpoint
+GRANT UPDATE (marked_in) ON members TO tapri_member;
+--> statement-breakpoint
+
+-- The members whose ticks change when a mark moves over a span. Past 100 messages it names them all.
+CREATE FUNCTION senders_between(conversation uuid, passed timestamptz, reached timestamptz)
+RETURNS uuid[]
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp
+AS $$
+DECLARE
+  senders uuid[] := ARRAY(
+    SELECT sender_id FROM messages
+    WHERE conversation_id = conversation AND sent_at > passed AND sent_at <= reached
+    LIMIT 100);
+BEGIN
+  RETURN ARRAY(
+    SELECT id FROM unnest(member_ids(conversation)) id
+    WHERE id <> current_member_id() AND (id = ANY (senders) OR cardinality(senders) = 100));
+END $$;
+--> statement-breakpoint
+
+-- Moves a member's delivered mark, and perhaps their read mark, up to a message. Neither moves back,
+-- so marks need no order, and this neither locks the conversation nor raises its revision.
+CREATE OR REPLACE FUNCTION move_mark(input json) RETURNS json
+LANGUAGE plpgsql SET role = tapri_member
+AS $$
+DECLARE
+  me uuid := input ->> 'profile_id';
+  chat uuid := input ->> 'conversation_id';
+  message uuid := input ->> 'message_id';
+  is_read boolean := input ->> 'is_read';
+  passed timestamptz;
+  reached timestamptz;
+  marks members;
+  recipients uuid[];
+BEGIN
+  PERFORM set_config('tapri.member_id', me::text, true);
+
+  SELECT coalesce(CASE WHEN is_read THEN last_read_at ELSE last_delivered_at END, '-infinity'),
+    (SELECT sent_at FROM messages WHERE id = message AND messages.conversation_id = chat)
+  INTO passed, reached
+  FROM members WHERE conversation_id = chat AND profile_id = me FOR NO KEY UPDATE;
+
+  IF reached IS NULL THEN
+    RETURN json_build_object('refusal', 'not_found');
+  ELSIF reached <= passed THEN
+    RETURN '{"recipients": []}';
+  END IF;
+
+  UPDATE members
+  SET last_delivered_at = greatest(last_delivered_at, reached),
+      last_read_at = CASE WHEN is_read THEN reached ELSE last_read_at END,
+      marked_in = pg_current_xact_id()::text::bigint
+  WHERE conversation_id = chat AND profile_id = me
+  RETURNING * INTO marks;
+
+  recipients := senders_between(chat, passed, reached);
+  RETURN json_build_object(
+    'recipients', CASE WHEN is_read THEN recipients || me ELSE recipients END,
+    'receipt', json_build_object(
+      'conversation_id', chat, 'revision', (SELECT revision FROM conversations WHERE id = chat),
+      'profile_id', me,
+      'last_delivered_at', marks.last_delivered_at, 'last_read_at', marks.last_read_at));
+END $$;
+--> statement-breakpoint
+
+-- Sends one message as the draft's sender, under the same policies as any other work of theirs.
+-- Returns what the server adds to the draft and who should hear of it, or { refusal } with an error
+-- code.
+CREATE OR REPLACE FUNCTION send_message(input json) RETURNS json
+LANGUAGE plpgsql SET role = tapri_member
+AS $$
+DECLARE
+  draft messages := json_populate_record(NULL::messages, input);
+  sender uuid := draft.sender_id;
+  chat uuid := draft.conversation_id;
+  is_group boolean;
+  attachment jsonb;
+  recipients uuid[];
+  blockers uuid[] := '{}';
+  first_try messages;
+BEGIN
+  PERFORM set_config('tapri.member_id', sender::text, true);
+
+  -- A block of its own, because an exception undoes all that its block did.
+  BEGIN
+    -- The row's lock puts a conversation's changes in one order. Members are read after it is won, so
+    -- that someone who was removed meanwhile neither sends nor receives.
+    UPDATE conversations SET revision = revision + 1, active_at = next_sent_at(active_at)
+    WHERE id = chat
+    RETURNING kind = 'group', revision, active_at INTO is_group, draft.revision, draft.sent_at;
+
+    recipients := member_ids(chat);
+    IF NOT FOUND OR recipients = '{}' THEN
+      RAISE 'not_found';
+    END IF;
+
+    IF is_group THEN
+      blockers := blockers_in(chat);
+    -- The sender is alone in a direct chat once the other person has deleted their account.
+    ELSIF recipients = ARRAY[sender] OR is_blocked_with((array_remove(recipients, sender))[1]) THEN
+      RAISE 'member_unavailable';
+    END IF;
+
+    -- A foreign key ignores the policies, so what a message points at is checked here.
+    IF draft.reply_to_id IS NOT NULL THEN
+      PERFORM FROM messages WHERE id = draft.reply_to_id AND conversation_id = chat;
+      IF NOT FOUND THEN
+        RAISE 'not_found';
+      END IF;
+    END IF;
+
+    IF draft.attachment_id IS NOT NULL THEN
+      SELECT to_jsonb(attachments) - '{owner_id, created_at, purge_at}'::text[] INTO attachment
+      FROM attachments WHERE id = draft.attachment_id AND owner_id = sender;
+      IF NOT FOUND THEN
+        RAISE 'not_found';
+      END IF;
+    END IF;
+
+    draft.id := gen_random_uuid();
+    INSERT INTO messages (
+      id, conversation_id, sender_id, client_id, sent_at, revision,
+      body, reply_to_id, attachment_id, post_id, card, forwarded, words, long_words)
+    VALUES (
+      draft.id, chat, sender, draft.client_id, draft.sent_at, draft.revision,
+      nullif(draft.body, ''), draft.reply_to_id, draft.attachment_id, draft.post_id, draft.card,
+      draft.forwarded IS TRUE, draft.words, draft.long_words);
+
+    RETURN json_build_object(
+      'id', draft.id, 'sent_at', draft.sent_at, 'revision', draft.revision,
+      'attachment', attachment, 'recipients', recipients, 'blockers', blockers);
+
+  -- By now this send's changes are undone, and those of the others in its group stand.
+  EXCEPTION WHEN raise_exception OR unique_violation THEN
+    SELECT * INTO first_try FROM messages WHERE sender_id = sender AND client_id = draft.client_id;
+    IF FOUND THEN
+      RETURN json_build_object(
+        'id', first_try.id, 'sent_at', first_try.sent_at, 'revision', first_try.revision,
+        'repeated_in', first_try.conversation_id, 'recipients', member_ids(first_try.conversation_id));
+    END IF;
+
+    -- A repeat is out of the sender's sight if they have since left and joined again.
+    RETURN json_build_object('refusal', CASE SQLSTATE WHEN '23505' THEN 'already_sent' ELSE SQLERRM END);
+  END;
+END $$;
