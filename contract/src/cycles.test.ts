@@ -26,3 +26,13 @@ test('the sixth gap from the end counts, and the seventh does not', () => {
 
   expect(predictFrom(...sixthGapIs34, ...every28)).toBe('2026-06-19');
 });
+
+test('a break in logging is not a cycle', () => {
+  const spring = ['2026-03-01', '2026-03-29', '2026-04-26'];
+
+  expect(predictFrom(...spring, '2026-11-20', '2026-12-18')).toBe('2027-01-15');
+});
+
+test('with only a break to go by, a cycle is 28 days', () => {
+  expect(predictFrom('2026-03-01', '2026-12-18')).toBe('2027-01-15');
+});

@@ -7,6 +7,11 @@ import { livedDaySchema } from './vitals';
 const MAX_SYMPTOMS = 20;
 export const MAX_SYMPTOM_LENGTH = 80;
 const CYCLES_AVERAGED = 6;
+const USUAL_CYCLE_DAYS = 28;
+/** A longer gap between two starts is a break in logging. */
+const LONGEST_CYCLE_DAYS = 90;
+/** A period with no end is running for this long. */
+export const RUNNING_DAYS = 10;
 const DAY_MS = 24 * 60 * 60_000;
 
 const symptomSchema = textSchema
@@ -43,17 +48,21 @@ export const cycleHistorySchema = listOf(cycleLogSchema).extend({
 export type Period = z.infer<typeof periodSchema>;
 export type CycleLog = z.infer<typeof cycleLogSchema>;
 
-/** The last start plus the rounded mean of the last six gaps at most. Null under two periods. */
+/** The last start plus the rounded mean of the last six cycles at most. Null under two periods. */
 export function predictNextStart(periods: Pick<Period, 'start_date'>[]): string | null {
+  if (periods.length < 2) return null;
+
   // Read as UTC, every day is equally long, so the answer is the same in any time zone.
   const starts = periods
     .map(period => Date.parse(period.start_date) / DAY_MS)
-    .sort((one, other) => other - one)
-    .slice(0, CYCLES_AVERAGED + 1);
-  if (starts.length < 2) return null;
+    .sort((one, other) => one - other);
+  const lengths = starts
+    .map((start, place) => (starts[place + 1] ?? Infinity) - start)
+    .filter(gap => gap <= LONGEST_CYCLE_DAYS)
+    .slice(-CYCLES_AVERAGED);
 
-  const lastStart = Math.max(...starts);
-  const meanGap = (lastStart - Math.min(...starts)) / (starts.length - 1);
+  const total = lengths.reduce((sum, length) => sum + length, 0);
+  const length = lengths.length > 0 ? Math.round(total / lengths.length) : USUAL_CYCLE_DAYS;
 
-  return new Date((lastStart + Math.round(meanGap)) * DAY_MS).toISOString().slice(0, 10);
+  return new Date((Math.max(...starts) + length) * DAY_MS).toISOString().slice(0, 10);
 }

@@ -1,5 +1,5 @@
-import type { CycleLog, Period } from '@tapri/contract';
-import { and, desc, eq, gte, lte, ne, sql } from 'drizzle-orm';
+import { RUNNING_DAYS, type CycleLog, type Period } from '@tapri/contract';
+import { and, desc, eq, gte, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
@@ -45,6 +45,7 @@ export async function changeCycleLog(me: Actor, id: string, period: Period): Pro
 export async function deleteCycleLog(me: Actor, id: string): Promise<void> {
   await me.db.delete(cycleLogs).where(eq(cycleLogs.id, id)).returning().then(firstOrNotFound);
   await me.record('cycle-deleted', id);
+  me.emit([me.id], 'health.cleared', {});
 }
 
 async function lockWhileTracking(me: Actor): Promise<void> {
@@ -52,12 +53,15 @@ async function lockWhileTracking(me: Actor): Promise<void> {
   if (!cycle_tracking) throw new Refusal('cycle_tracking_off');
 }
 
+function lastDayOf({ start_date, end_date }: Period | typeof cycleLogs): SQL {
+  return sql`coalesce(${end_date}::date, ${start_date}::date + ${RUNNING_DAYS - 1}::int)`;
+}
+
 async function assertNoOverlap(me: Actor, period: Period, replacedId?: string): Promise<void> {
-  // A period without an end takes up only its first day, so a forgotten end blocks nothing.
   const overlaps = and(
     eq(cycleLogs.profile_id, me.id),
-    lte(cycleLogs.start_date, period.end_date ?? period.start_date),
-    gte(sql`coalesce(${cycleLogs.end_date}, ${cycleLogs.start_date})`, period.start_date),
+    lte(cycleLogs.start_date, lastDayOf(period)),
+    gte(lastDayOf(cycleLogs), period.start_date),
     replacedId ? ne(cycleLogs.id, replacedId) : undefined,
   );
   if ((await me.db.$count(cycleLogs, overlaps)) > 0) {

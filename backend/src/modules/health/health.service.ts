@@ -33,11 +33,11 @@ export async function deleteHealthData(me: Actor): Promise<string> {
   await deleteAllCycleLogs(me);
   await me.record('health-cleared', me.id);
 
-  me.emit([me.id], 'health.cleared', {});
   return health_cleared_at;
 }
 
 export async function deleteAllCycleLogs(me: Actor): Promise<void> {
   await me.db.delete(cycleLogs).where(eq(cycleLogs.profile_id, me.id));
   await me.record('cycles-cleared', me.id);
+  me.emit([me.id], 'health.cleared', {});
 }

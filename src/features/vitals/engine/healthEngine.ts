@@ -32,7 +32,12 @@ export function createHealthEngine(session: Session): HealthEngine {
   const inTurn = createTurns();
 
   const followDeletion = createChore('checking for a health deletion', session, () =>
-    inTurn(() => honourDeletion(session, copy)),
+    inTurn(async () => {
+      await honourDeletion(session, copy);
+      // Periods can be deleted by themselves, which `health_cleared_at` does not show.
+      if (store.getState().cycleLogs.length > 0)
+        await copy.change({ cycleLogs: await healthService.cycleLogs(api) });
+    }),
   );
   outbox.handle(CHECK_IN, entry => inTurn(() => upload(session, copy, entry)));
 

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { checkInSchema, MEASURES, type CheckIn, type Measure } from '@tapri/contract';
 import { mapValues } from 'es-toolkit';
+import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import * as z from 'zod';
@@ -23,13 +24,16 @@ const typedCheckInSchema = z
 
 interface CheckInForm {
   control: CheckInControl;
+  /** What is filled in stays with its day, so past midnight this can be the day before. */
+  day: string;
   /** Whether the form shows just what is saved for the day, on the phone at least. */
   isSaved: boolean;
   unsent: Unsent | undefined;
   submit: () => void;
 }
 
-export function useCheckInForm(day: string): CheckInForm {
+export function useCheckInForm(wantedDay: string): CheckInForm {
+  const [day, setDay] = useState(wantedDay);
   const engine = useHealthEngine();
   const toast = useToast();
   const health = useHealth();
@@ -45,6 +49,7 @@ export function useCheckInForm(day: string): CheckInForm {
   });
   const { isDirty, dirtyFields } = form.formState;
   useDiscardGuard(isDirty);
+  if (day !== wantedDay && !isDirty) setDay(wantedDay);
 
   async function save(checkIn: CheckIn): Promise<void> {
     // Another phone may have stored the real value of a measure that still shows its starting one.
@@ -58,6 +63,7 @@ export function useCheckInForm(day: string): CheckInForm {
 
   return {
     control: form.control,
+    day,
     isSaved: latest !== undefined && !isDirty && !unsent?.failure,
     unsent,
     submit: () => void form.handleSubmit(save)().catch(toast.showError),

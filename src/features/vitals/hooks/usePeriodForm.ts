@@ -1,12 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { periodSchema, type CycleLog, type Period } from '@tapri/contract';
+import { periodSchema, RUNNING_DAYS, type CycleLog, type Period } from '@tapri/contract';
 import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { useDialogs } from '@shared/components/Dialogs';
 import { useEditorExit } from '@shared/hooks/useDiscardGuard';
 import { useSubmitFailure } from '@shared/hooks/useSubmitFailure';
 
+import { daysBetween } from '../store/days';
 import { withTypedSymptom } from '../store/symptoms';
 import { useHealthEngine } from './useHealth';
 
@@ -31,6 +34,8 @@ interface PeriodForm {
 
 /** Edits `log`, or without one starts a period on `day`. It closes its screen when it is done. */
 export function usePeriodForm(day: string, log: CycleLog | undefined): PeriodForm {
+  const { t } = useTranslation();
+  const dialogs = useDialogs();
   const engine = useHealthEngine();
 
   const form = useForm<PeriodFields, unknown, Period>({
@@ -51,10 +56,23 @@ export function usePeriodForm(day: string, log: CycleLog | undefined): PeriodFor
     onError: showFailure,
   });
 
+  function save(period: Period): void {
+    const count = daysBetween(period.start_date, period.end_date ?? period.start_date) + 1;
+    if (count <= RUNNING_DAYS) return saving.mutate(period);
+
+    dialogs.confirm({
+      title: t('vitals.period.longTitle', { count }),
+      message: t('vitals.period.longMessage'),
+      confirmLabel: t('vitals.period.saveLong'),
+      variant: 'primary',
+      onConfirm: () => saving.mutate(period),
+    });
+  }
+
   return {
     control: form.control,
     isBusy: saving.isPending || deletion.isPending,
-    submit: () => void form.handleSubmit(period => saving.mutate(period))(),
+    submit: () => void form.handleSubmit(save)(),
     remove: deletion.mutate,
   };
 }

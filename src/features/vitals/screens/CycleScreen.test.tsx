@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillIn, renderSignedIn, tap } from '@test/render';
+import { fillIn, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal } from '@test/server';
 import { aHealthServer } from '@test/server/health';
 
@@ -123,4 +123,35 @@ test('leaving with changes asks first', async () => {
   await tap('Back');
 
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('Log a period opens the one that is running', async () => {
+  await openCycle([{ start_date: '2027-01-04' }]);
+
+  await tap('Log a period');
+
+  expect(screen.getByText('Edit period')).toBeVisible();
+});
+
+test('a period of 66 days is saved only after a question', async () => {
+  const server = await openCycle();
+  await tap('Log a period');
+  await pickDate(/First day/, '2026-11-01');
+  await pickDate(/Last day/, '2027-01-05');
+
+  await tap('Save');
+  expect(server.health.logs).toEqual([]);
+
+  await tap('Yes, save it');
+  expect(server.health.logs).toHaveLength(1);
+});
+
+test('logs deleted on another phone go from this one', async () => {
+  const server = await openCycle([JANUARY]);
+
+  server.health.logs = [];
+  server.socket.push('health.cleared', {});
+  await wait();
+
+  expect(screen.queryByText('Cramps')).toBeNull();
 });

@@ -23,9 +23,9 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>): ReactNode {
   const dialogs = useDialogs();
   const { cycleLogs } = useHealth();
   const today = useToday();
-  const day = route.params?.day;
-  const [log] = useState(() => (day ? logCovering(cycleLogs, day, today) : undefined));
-  const { control, isBusy, submit, remove } = usePeriodForm(day ?? today, log);
+  const day = route.params?.day ?? today;
+  const [log] = useState(() => logCovering(cycleLogs, day, today));
+  const { control, isBusy, submit, remove } = usePeriodForm(day, log);
 
   function askToDelete(id: string): void {
     dialogs.confirm({

@@ -115,6 +115,17 @@ describe('the check-in', () => {
     expect(screen.getByLabelText('Water')).toHaveDisplayValue('9');
   });
 
+  test('filled in before midnight is saved for that day', async () => {
+    jest.setSystemTime(new Date(2027, 0, 7, 23, 59, 50));
+    const { server } = await openVitals();
+    await fillIn('Water', '9');
+    await wait(15_000);
+
+    await pickScalesAndSave();
+
+    expect(Object.keys(server.health.checkIns)).toEqual([TODAY]);
+  });
+
   test('says when it is only on the phone', async () => {
     const { server } = await openVitals();
     server.goDown();

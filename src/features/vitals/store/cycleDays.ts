@@ -1,17 +1,16 @@
-import { predictNextStart, type CycleLog } from '@tapri/contract';
+import { predictNextStart, RUNNING_DAYS, type CycleLog } from '@tapri/contract';
 import { mean, range } from 'es-toolkit';
 
 import { daysBetween, shiftDay } from './days';
 
 const USUAL_PERIOD_DAYS = 5;
-const LONGEST_ONGOING_DAYS = 10;
 const PERIODS_AVERAGED = 6;
 
 /** A recent period without an end is still going. Of an older one only the first day is known. */
 function lastDayOf({ start_date, end_date }: CycleLog, today: string): string {
   if (end_date) return end_date;
 
-  return daysBetween(start_date, today) < LONGEST_ONGOING_DAYS ? today : start_date;
+  return daysBetween(start_date, today) < RUNNING_DAYS ? today : start_date;
 }
 
 export function logCovering(logs: CycleLog[], day: string, today: string): CycleLog | undefined {

@@ -6,7 +6,9 @@ import { Card } from '@shared/components/Card';
 import { Note } from '@shared/components/Note';
 import { Text } from '@shared/components/Text';
 import { useDebounced } from '@shared/hooks/useDebounced';
+import { useDates } from '@shared/i18n/useDates';
 import { useErrorText } from '@shared/i18n/useErrorText';
+import { fromDay } from '@shared/utils/days';
 
 import { useCheckInForm } from '../../hooks/useCheckInForm';
 import { AmountField } from './AmountField';
@@ -15,14 +17,15 @@ import { ScaleField } from './ScaleField';
 export function CheckInCard({ day, title }: { day: string; title: string }): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { control, isSaved, unsent, submit } = useCheckInForm(day);
+  const dates = useDates();
+  const { control, day: shownDay, isSaved, unsent, submit } = useCheckInForm(day);
   // A check-in that goes straight through should not flash the note.
   const isWaiting = useDebounced(unsent?.failure === null);
 
   return (
     <Card className="gap-2">
       <Text role="heading" variant="overline" color="secondary" className="pb-1">
-        {title}
+        {shownDay === day ? title : dates.weekdayAndDate(fromDay(shownDay))}
       </Text>
 
       <AmountField control={control} measure="sleep_h" />
