@@ -22,9 +22,23 @@ export class Refusal extends Error {
   }
 }
 
+/** A refusal that ends by itself. */
+export class Wait extends Refusal {
+  constructor(
+    code: ErrorCode,
+    readonly seconds: number,
+  ) {
+    super(code);
+  }
+}
+
 /** What HTTP and the socket both answer for an error. Anything unexpected is logged, not shown. */
 export function toFailure(error: unknown, logger: Logger): Failure {
   if (error instanceof ZodError) return invalidInput(error);
+
+  if (error instanceof Wait) {
+    return { error: { code: error.code, message: error.message, retry_after_s: error.seconds } };
+  }
 
   if (error instanceof Refusal) {
     return { error: { code: error.code, message: error.message, fields: error.fields } };

@@ -75,6 +75,17 @@ test('an address that the mail server refuses stays out of the log', async () =>
   expect(logText()).not.toContain(UNKNOWN_ADDRESS);
 });
 
+test('a mail server that fails gives a clear error, and leaves the earlier code working', async () => {
+  await askForCode('bilal@example.com');
+  const [code] = /\d{6}(?= is your)/.exec(mails.at(-1).source);
+  jest.spyOn(smtp, 'onConnect').mockImplementationOnce((_, done) => done(new Error('Too busy')));
+
+  const { body } = await askForCode('bilal@example.com');
+
+  expect(body.error.code).toBe('code_not_sent');
+  expect((await verifyCode('bilal@example.com', code)).status).toBe(200);
+});
+
 test("a text goes to the operator's gateway with its token", async () => {
   await askForCode('98765 43210');
 

@@ -61,6 +61,16 @@ test.each([
   expect(body.error.code).toBe('period_overlaps');
 });
 
+test.each([
+  ['2025-03-19', 409],
+  ['2025-03-20', 200],
+])('after a start on 10 March with no end, one on %s gets %i', async (start_date, status) => {
+  const asha = await aCycleTracker();
+  await logPeriod(asha, { start_date: '2025-03-10', end_date: null });
+
+  expect((await logPeriod(asha, { start_date, end_date: null })).status).toBe(status);
+});
+
 test('a period that is sent again gets its first log', async () => {
   const asha = await aCycleTracker();
   const { body: first } = await logPeriod(asha, { symptoms: ['cramps'] }).expect(200);

@@ -1,21 +1,25 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import * as z from 'zod';
 
-import { idSchema, textSchema, timeSchema } from './common';
+import { idSchema, textSchema, timeSchema, withoutUnseen } from './common';
 import { refuseAs } from './errors';
 import { profileSchema } from './profiles';
+import { withPlainDigits } from './words';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 
 const MAX_IDENTIFIER_LENGTH = 254;
 const MAX_DEVICE_NAME_LENGTH = 100;
+const LETTER_AFTER_DIGIT = /\d\s*\p{L}/u;
 
-/** A phone number in E.164, however it was typed. A number without a country is Indian. */
+/** A mobile number in E.164, however it was typed. A number without a country is Indian. */
 export function toPhoneNumber(typed: string): string | null {
-  const phone = parsePhoneNumberFromString(typed, 'IN');
+  const plain = withPlainDigits(withoutUnseen(typed));
+  const phone = parsePhoneNumberFromString(plain, 'IN');
 
-  return phone?.isValid() ? phone.number : null;
+  // The library skips letters after a number, where one may be a mistyped digit.
+  return phone?.isValid() && !LETTER_AFTER_DIGIT.test(plain) ? phone.number : null;
 }
 
 export function isEmail(identifier: string): boolean {
@@ -30,7 +34,7 @@ export function formatIdentifier(identifier: string): string {
 }
 
 function toEmail(typed: string): string | null {
-  const email = typed.trim().toLowerCase();
+  const email = withoutUnseen(typed).toLowerCase();
 
   return z.email().safeParse(email).success ? email : null;
 }
@@ -48,7 +52,7 @@ export const identifierSchema = z
 
 const codeSchema = z
   .string()
-  .overwrite(typed => typed.replace(/[\s-]/g, ''))
+  .overwrite(typed => withPlainDigits(withoutUnseen(typed)).replace(/[\s-]/g, ''))
   .length(CODE_LENGTH, refuseAs('invalid_code'))
   .regex(/^\d*$/, refuseAs('invalid_code'));
 
@@ -59,6 +63,8 @@ export const codeAttemptSchema = z.object({
   identifier: identifierSchema,
   code: codeSchema,
   device_name: deviceNameSchema.optional(),
+  /** Random. It lets this caller alone repeat the attempt, if the answer is lost. */
+  attempt_id: idSchema.optional(),
 });
 export const signInSchema = z.object({ token: z.string(), profile: profileSchema.nullable() });
 

@@ -24,6 +24,20 @@ export const textSchema = z
     refuseAs('invalid_characters'),
   );
 
+const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+// The last is Braille's blank cell, which Unicode counts as a symbol.
+const BLANKS = /[\s\p{Cc}\u2800]+/gu;
+
+/** A name or a title: one line, which cannot reverse the words that are shown after it. */
+export const lineSchema = textSchema.overwrite(line =>
+  line.replace(DIRECTION_MARKS, '').replace(BLANKS, ' ').trim(),
+);
+
+/** Drops the marks that take no room, such as those around a number copied from Contacts. */
+export function withoutUnseen(text: string): string {
+  return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '').trim();
+}
+
 /** One of some words, to which a newer server may add. An unknown one is read as the last. */
 export function growingEnum<const Word extends string>(known: Word[], last: Word): z.ZodType<Word> {
   const words = [...known, last];

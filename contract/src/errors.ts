@@ -12,7 +12,7 @@ export const ERRORS = {
   rate_limited: { status: 429, message: "That's a lot at once. Try again in a while." },
   internal_error: { status: 500, message: 'Something went wrong. Try again.' },
 
-  invalid_phone: { status: 400, message: 'Enter a valid phone number.' },
+  invalid_phone: { status: 400, message: 'Enter a valid mobile number.' },
   invalid_email: { status: 400, message: 'Enter a valid email address.' },
   invalid_code: { status: 400, message: 'Enter the 6-digit code.' },
   wrong_code: { status: 400, message: "That code isn't right. Try again." },
@@ -29,6 +29,7 @@ export const ERRORS = {
   invalid_name: { status: 400, message: 'Use 1 to 40 characters.' },
   invalid_handle: { status: 400, message: 'Use 3 to 20 letters, digits, dots or underscores.' },
   invalid_bio: { status: 400, message: 'Keep it to 120 characters.' },
+  handle_unreadable: { status: 400, message: 'Include a letter or a digit.' },
   invalid_birth_date: { status: 400, message: 'Pick your birth date.' },
   too_young: { status: 400, message: 'You must be 13 or older to join.' },
   profile_required: { status: 403, message: 'Set up your profile first.' },
@@ -152,6 +153,7 @@ export const failureSchema = z.object({
     code: errorCodeSchema,
     message: z.string(),
     fields: z.record(z.string(), errorCodeSchema).optional(),
+    retry_after_s: z.number().optional(),
   }),
 });
 

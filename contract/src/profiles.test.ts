@@ -18,11 +18,18 @@ describe('a display name', () => {
     expect(nameSchema.safeParse(character.repeat(41)).success).toBe(false);
   });
 
-  test.each(['', '   ', '\u200b\u3164'])('cannot be the invisible %j', name => {
+  test.each(['', '   ', '\u200b\u3164', '\u2800'])('cannot be the invisible %j', name => {
     expect(nameSchema.safeParse(name).success).toBe(false);
+  });
+
+  test('loses a mark that would reverse the words after it', () => {
+    expect(nameSchema.parse('Asha \u202e')).toBe('Asha');
   });
 });
 
-test.each(['ab', 'a'.repeat(21), 'has space', 'आशा', 'a-b'])('%s is not a handle', handle => {
-  expect(handleSchema.safeParse(handle).success).toBe(false);
-});
+test.each(['ab', 'a'.repeat(21), 'has space', 'आशा', 'a-b', '...'])(
+  '%s is not a handle',
+  handle => {
+    expect(handleSchema.safeParse(handle).success).toBe(false);
+  },
+);

@@ -1,7 +1,15 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
 
-import { daySchema, growingEnum, idSchema, textSchema, timeSchema } from './common';
+import {
+  daySchema,
+  growingEnum,
+  idSchema,
+  lineSchema,
+  textSchema,
+  timeSchema,
+  withoutUnseen,
+} from './common';
 import { refuseAs } from './errors';
 
 const MIN_AGE = 13;
@@ -13,7 +21,6 @@ const INDIA_OFFSET_MS = 330 * 60_000;
 // One grapheme can stack marks without end, so a name has a limit in code units too.
 const MAX_NAME_CODE_UNITS = 640;
 const MAX_BIO_CODE_UNITS = 1920;
-const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
 
 /** Birthdays follow India's calendar, so the phone and the server agree on who is 13. */
 export function isOldEnough(birthDate: string, now: Date): boolean {
@@ -23,11 +30,10 @@ export function isOldEnough(birthDate: string, now: Date): boolean {
   return birthDate <= `${latestBirthYear}${today.slice(4)}`;
 }
 
-export const nameSchema = textSchema
-  .overwrite(name => name.replace(/\s+/g, ' '))
+export const nameSchema = lineSchema
   .max(MAX_NAME_CODE_UNITS, { ...refuseAs('invalid_name'), abort: true })
   .refine(
-    name => VISIBLE_CHARACTER.test(name) && countGraphemes(name) <= MAX_NAME_LENGTH,
+    name => withoutUnseen(name) !== '' && countGraphemes(name) <= MAX_NAME_LENGTH,
     refuseAs('invalid_name'),
   );
 
@@ -36,12 +42,13 @@ const bioSchema = textSchema
   .max(MAX_BIO_CODE_UNITS, { ...refuseAs('invalid_bio'), abort: true })
   .refine(bio => countGraphemes(bio) <= MAX_BIO_LENGTH, refuseAs('invalid_bio'));
 
-const typedHandleSchema = textSchema.toLowerCase().overwrite(handle => handle.replace(/^@/, ''));
+const typedHandleSchema = textSchema
+  .toLowerCase()
+  .overwrite(handle => withoutUnseen(handle).replace(/^@/, ''));
 
-export const handleSchema = typedHandleSchema.regex(
-  /^[a-z0-9_.]{3,20}$/,
-  refuseAs('invalid_handle'),
-);
+export const handleSchema = typedHandleSchema
+  .regex(/^[a-z0-9_.]{3,20}$/, { ...refuseAs('invalid_handle'), abort: true })
+  .regex(/[a-z0-9]/, refuseAs('handle_unreadable'));
 
 const birthDateSchema = z.iso
   .date({ ...refuseAs('invalid_birth_date'), abort: true })

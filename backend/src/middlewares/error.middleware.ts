@@ -16,10 +16,11 @@ export function answerErrors(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const failure = toFailure(refusalFromExpress(error) ?? error, logger);
 
-    const { code } = failure.error;
+    const { code, retry_after_s } = failure.error;
     if (response.headersSent) return void response.destroy();
 
-    if (code === 'rate_limited' && !response.get('Retry-After')) response.set('Retry-After', '1');
+    if (retry_after_s || code === 'rate_limited')
+      response.set('Retry-After', String(retry_after_s ?? 1));
     response.status(ERRORS[code].status).json(failure);
   };
 }

@@ -2,14 +2,13 @@ import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { RateLimiterAbstract, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { Refusal } from '../errors';
+import { Wait } from '../errors';
 
 /** Counts requests by `keyOf`, or by the caller's address when there is none. */
 export function limitRate(limiter: RateLimiterAbstract, keyOf = addressOf): RequestHandler {
-  return async (request, response, next) => {
+  return async (request, _response, next) => {
     await limiter.consume(keyOf(request)).catch(({ msBeforeNext }: RateLimiterRes) => {
-      response.set('Retry-After', String(Math.ceil(msBeforeNext / 1000)));
-      throw new Refusal('rate_limited');
+      throw new Wait('rate_limited', Math.ceil(msBeforeNext / 1000));
     });
     next();
   };

@@ -22,6 +22,10 @@ export const commonEn = {
   today: 'Today',
   yesterday: 'Yesterday',
   failed: "That didn't load",
+  wait: {
+    rate_limited: "That's a lot at once. Try again in {{minutes}} min.",
+    identifier_locked: 'Too many wrong codes. Try again in {{minutes}} min.',
+  },
   offlineHint: 'Check your connection and try again.',
 };
 

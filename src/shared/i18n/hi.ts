@@ -17,6 +17,10 @@ export const commonHi: typeof commonEn = {
   today: 'आज',
   yesterday: 'कल',
   failed: 'यह लोड नहीं हुआ',
+  wait: {
+    rate_limited: 'एक साथ बहुत ज़्यादा हो गया। {{minutes}} मिनट बाद कोशिश करें।',
+    identifier_locked: 'कई बार गलत कोड डाला गया। {{minutes}} मिनट बाद कोशिश करें।',
+  },
   offlineHint: 'इंटरनेट चेक करके फिर कोशिश करें।',
 };
 
@@ -32,7 +36,7 @@ export const errorsHi: typeof errorsEn = {
   rate_limited: 'एक साथ बहुत ज़्यादा हो गया। थोड़ी देर बाद कोशिश करें।',
   internal_error: 'कुछ गड़बड़ हो गई। फिर कोशिश करें।',
 
-  invalid_phone: 'सही फ़ोन नंबर डालें।',
+  invalid_phone: 'सही मोबाइल नंबर डालें।',
   invalid_email: 'सही ईमेल पता डालें।',
   invalid_code: '6 अंकों का कोड डालें।',
   wrong_code: 'यह कोड सही नहीं है। फिर कोशिश करें।',
@@ -46,6 +50,7 @@ export const errorsHi: typeof errorsEn = {
   invalid_name: '1 से 40 अक्षर लिखें।',
   invalid_handle: '3 से 20 अंग्रेज़ी अक्षर, अंक, डॉट या अंडरस्कोर लिखें।',
   invalid_bio: '120 अक्षरों तक ही लिखें।',
+  handle_unreadable: 'कम से कम एक अक्षर या अंक लिखें।',
   invalid_birth_date: 'अपने जन्म की तारीख चुनें।',
   too_young: 'जुड़ने के लिए उम्र कम से कम 13 साल होनी चाहिए।',
   profile_required: 'पहले अपनी प्रोफ़ाइल बनाएँ।',

@@ -7,6 +7,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     readonly fields: FieldErrors = {},
+    readonly waitSeconds?: number,
   ) {
     super(code);
   }
@@ -14,9 +15,9 @@ export class ApiError extends Error {
 
 /** The error that an answer from the server holds, if it holds one. */
 export function refusalIn(answer: unknown): ApiError | null {
-  const failure = failureSchema.safeParse(answer).data;
+  const failure = failureSchema.safeParse(answer).data?.error;
 
-  return failure ? new ApiError(failure.error.code, failure.error.fields) : null;
+  return failure ? new ApiError(failure.code, failure.fields, failure.retry_after_s) : null;
 }
 
 export function codeOf(error: unknown): ApiErrorCode {

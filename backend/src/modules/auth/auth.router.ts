@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { requireSession } from '../../middlewares/auth.middleware';
 import { limitRate } from '../../middlewares/rateLimit.middleware';
 import { issueCode, redeemCode } from './codes.service';
-import { endSession, startSession } from './sessions.service';
+import { endSession, repeatSignIn, startSession } from './sessions.service';
 
 export function authRouter(context: Context): Router {
   const router = Router();
@@ -17,9 +17,11 @@ export function authRouter(context: Context): Router {
 
   router.post('/auth/verify', perAddress, async (request, response) => {
     const attempt = codeAttemptSchema.parse(request.body);
+    const repeated = await repeatSignIn(context.database, attempt);
+    if (repeated) return void response.json(repeated);
 
     await redeemCode(context, attempt);
-    response.json(await startSession(context.database, attempt.identifier, attempt.device_name));
+    response.json(await startSession(context.database, attempt.identifier, attempt));
   });
 
   router.post('/auth/sign-out', requireSession(context), async (request, response) => {

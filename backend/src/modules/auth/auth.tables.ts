@@ -28,6 +28,8 @@ export const sessions = pgTable(
       .references(() => accounts.id, { onDelete: 'cascade' }),
     token_hash: text().notNull().unique(),
     device_name: text(),
+    /** Of the identifier, code and attempt id that started it. */
+    attempt_hash: text().unique(),
     created_at: instant().notNull().default(NOW),
   },
   table => [index().on(table.account_id)],

@@ -1,26 +1,25 @@
 import { createHmac, randomInt } from 'node:crypto';
 
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MINUTES,
-  isEmail,
-  type CodeAttempt,
-  type ErrorCode,
-} from '@tapri/contract';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES, isEmail, type CodeAttempt } from '@tapri/contract';
 import { eq, sql } from 'drizzle-orm';
 
 import { describeError } from '../../config/logger';
 import type { Context } from '../../context';
 import { minutesFromNow } from '../../db/columns';
 import type { Queries } from '../../db/database';
-import { Refusal } from '../../errors';
+import { Refusal, Wait } from '../../errors';
 import { signInCodes } from './auth.tables';
 
 const MAX_WRONG_TRIES = 5;
 const LOCK_MINUTES = 10;
 
-/** A new code replaces the last one, and leaves the count of wrong tries and any lock alone. */
+/** Seconds, or 0 without a lock. */
+const lockedFor = sql<number>`greatest(ceil(extract(epoch from ${signInCodes.locked_until} - now())), 0)::int`;
+
+/** A new code replaces the last one, and leaves the count of wrong tries alone. */
 export async function issueCode(context: Context, identifier: string): Promise<void> {
+  await refuseWhileLocked(context.database.asOwner, identifier);
+
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const fresh = {
     code_hash: hashCode(context.codeSecret, { identifier, code }),
@@ -42,15 +41,24 @@ export async function redeemCode(context: Context, attempt: CodeAttempt): Promis
   const refusal = await context.database.withConnection(owner =>
     owner.transaction(db => checkCode(db, attempt.identifier, hash)),
   );
-  if (refusal) throw new Refusal(refusal);
+  if (refusal) throw refusal;
 }
 
-async function checkCode(db: Queries, identifier: string, hash: string): Promise<ErrorCode | null> {
+async function refuseWhileLocked(db: Queries, identifier: string): Promise<void> {
+  const [stored] = await db
+    .select({ lockedFor })
+    .from(signInCodes)
+    .where(eq(signInCodes.identifier, identifier));
+
+  if (stored?.lockedFor) throw new Wait('identifier_locked', stored.lockedFor);
+}
+
+async function checkCode(db: Queries, identifier: string, hash: string): Promise<Refusal | null> {
   const thisCode = eq(signInCodes.identifier, identifier);
   const [stored] = await db
     .select({
       wrong_tries: signInCodes.wrong_tries,
-      isLocked: sql<boolean | null>`${signInCodes.locked_until} > now()`,
+      lockedFor,
       isExpired: sql<boolean>`${signInCodes.expires_at} <= now()`,
       matches: sql<boolean>`${signInCodes.code_hash} = ${hash}`,
     })
@@ -58,9 +66,9 @@ async function checkCode(db: Queries, identifier: string, hash: string): Promise
     .where(thisCode)
     .for('update');
 
-  if (!stored) return 'wrong_code';
-  if (stored.isLocked) return 'identifier_locked';
-  if (stored.isExpired) return 'code_expired';
+  if (!stored) return new Refusal('wrong_code');
+  if (stored.lockedFor) return new Wait('identifier_locked', stored.lockedFor);
+  if (stored.isExpired) return new Refusal('code_expired');
 
   if (stored.matches) {
     await db.delete(signInCodes).where(thisCode);
@@ -70,12 +78,12 @@ async function checkCode(db: Queries, identifier: string, hash: string): Promise
   const wrong_tries = stored.wrong_tries + 1;
   if (wrong_tries < MAX_WRONG_TRIES) {
     await db.update(signInCodes).set({ wrong_tries }).where(thisCode);
-    return 'wrong_code';
+    return new Refusal('wrong_code');
   }
 
   const lock = { wrong_tries: 0, locked_until: minutesFromNow(LOCK_MINUTES) };
   await db.update(signInCodes).set(lock).where(thisCode);
-  return 'identifier_locked';
+  return new Wait('identifier_locked', LOCK_MINUTES * 60);
 }
 
 async function deliverCode(

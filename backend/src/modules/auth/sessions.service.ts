@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import type { SignIn } from '@tapri/contract';
-import { eq, sql } from 'drizzle-orm';
+import { CODE_LIFETIME_MINUTES, type CodeAttempt, type SignIn } from '@tapri/contract';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
+import { minutesFromNow } from '../../db/columns';
 import type { Database } from '../../db/database';
 import { inGroups } from '../../db/inGroups';
 import { firstOrNotFound } from '../../db/rows';
@@ -22,27 +23,62 @@ export interface Session {
 
 /** Signs in someone who has proved their identifier, and opens an account if they have none. */
 export async function startSession(
-  { asOwner }: Database,
+  database: Database,
   identifier: string,
-  device_name?: string,
+  attempt?: CodeAttempt,
 ): Promise<SignIn> {
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const token = newToken();
 
-  const account = await asOwner
+  const account = await database.asOwner
     .insert(accounts)
     .values({ identifier })
     .onConflictDoUpdate({ target: accounts.identifier, set: { identifier } })
     .returning()
     .then(firstOrNotFound);
-  await asOwner
-    .insert(sessions)
-    .values({ account_id: account.id, token_hash: hashToken(token), device_name });
+  await database.asOwner.insert(sessions).values({
+    account_id: account.id,
+    token_hash: hashToken(token),
+    attempt_hash: attempt && hashAttempt(attempt),
+    device_name: attempt?.device_name,
+  });
 
+  return { token, profile: await profileOf(database, account.id) };
+}
+
+/** Gives a new token for the session that this same attempt has just started, if it did. */
+export async function repeatSignIn(
+  database: Database,
+  attempt: CodeAttempt,
+): Promise<SignIn | null> {
+  const attemptHash = hashAttempt(attempt);
+  if (!attemptHash) return null;
+
+  const token = newToken();
+  const isRecent = gt(sessions.created_at, minutesFromNow(-CODE_LIFETIME_MINUTES));
+  const [session] = await database.asOwner
+    .update(sessions)
+    .set({ token_hash: hashToken(token) })
+    .where(and(eq(sessions.attempt_hash, attemptHash), isRecent))
+    .returning();
+
+  return session ? { token, profile: await profileOf(database, session.account_id) } : null;
+}
+
+async function profileOf({ asOwner }: Database, id: string): Promise<SignIn['profile']> {
   const [profile] = await asOwner
     .select(ownProfileFields)
     .from(profiles)
-    .where(eq(profiles.id, account.id));
-  return { token, profile: profile ?? null };
+    .where(eq(profiles.id, id));
+
+  return profile ?? null;
+}
+
+function newToken(): string {
+  return randomBytes(TOKEN_BYTES).toString('base64url');
+}
+
+function hashAttempt({ identifier, code, attempt_id }: CodeAttempt): string | null {
+  return attempt_id ? hashToken(`${identifier}:${code}:${attempt_id}`) : null;
 }
 
 export function prepareAuthenticate({ hot }: Database): (token: unknown) => Promise<Session> {

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { ChaiGlass } from '@shared/components/ChaiGlass';
 import { Text } from '@shared/components/Text';
 import { colors } from '@shared/theme/tokens';
+
+import { LanguageSwitch } from './LanguageSwitch';
+
+const HEIGHT_FOR_THE_FULL_PITCH = 680;
 
 export function BrandGlow(): ReactNode {
   return (
@@ -23,14 +27,19 @@ export function BrandGlow(): ReactNode {
 
 export function BrandPitch(): ReactNode {
   const { t } = useTranslation();
+  const hasRoom = useWindowDimensions().height >= HEIGHT_FOR_THE_FULL_PITCH;
+  const variant = hasRoom ? 'hero' : 'display';
 
   return (
     <View className="gap-3">
-      <ChaiGlass />
-      <Text role="heading" variant="hero" maxFontSizeMultiplier={1.2}>
+      <View className="flex-row items-center justify-between">
+        <ChaiGlass size={hasRoom ? undefined : 40} />
+        <LanguageSwitch />
+      </View>
+      <Text role="heading" variant={variant} maxFontSizeMultiplier={1.2}>
         {t('auth.headline')}
         {'\n'}
-        <Text variant="hero" color="accent">
+        <Text variant={variant} color="accent">
           {t('auth.headlineEnd')}
         </Text>
       </Text>

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { CODE_LENGTH } from '@tapri/contract';
+import { CODE_LENGTH, withPlainDigits } from '@tapri/contract';
 import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
 
 import { useDevice } from '@shared/device/useDevice';
 import { isTemporary } from '@shared/services/apiError';
@@ -22,10 +23,11 @@ export function useCodeEntry(identifier: string): CodeEntry {
   const account = useAccount();
   const { info } = useDevice();
   const [code, setCode] = useState('');
+  const [attempt_id] = useState(() => uuid());
 
   const check = useMutation({
     async mutationFn(whole: string) {
-      const attempt = { identifier, code: whole, device_name: info.name };
+      const attempt = { identifier, code: whole, device_name: info.name, attempt_id };
 
       await account.signIn(await authService.verifyCode(account.api(), attempt));
     },
@@ -36,7 +38,7 @@ export function useCodeEntry(identifier: string): CodeEntry {
 
   function enter(text: string): void {
     if (check.isPending) return;
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = withPlainDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
 
     setCode(digits);
     if (digits.length === CODE_LENGTH) check.mutate(digits);

@@ -19,7 +19,7 @@ test('a number that is too short is refused at its field', async () => {
   await fillIn('Phone number', '98765');
   await tap('Send code');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Enter a valid phone number.');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a valid mobile number.');
 });
 
 test('an email address can be used instead', async () => {
@@ -82,7 +82,7 @@ test('a whole pasted text message gives its code', async () => {
 
   await fillIn('6-digit code', '123456 is your Tapri code. It works for 10 minutes.');
 
-  expect(server.received('POST /auth/verify')).toEqual([
+  expect(server.received('POST /auth/verify')).toMatchObject([
     { identifier: '+919876543210', code: '123456', device_name: 'Google Pixel 8' },
   ]);
 });
@@ -112,4 +112,42 @@ test('a new code can be asked for after 30 seconds', async () => {
   await tap('Send a new code');
 
   expect(server.received('POST /auth/request')).toHaveLength(2);
+});
+
+test('a code typed in Devanagari digits is read', async () => {
+  const server = await atTheCodeScreen();
+
+  await fillIn('6-digit code', '१२३४५६');
+
+  expect(server.received('POST /auth/verify')).toMatchObject([{ code: '123456' }]);
+});
+
+test('a code whose answer was lost is tried again as the same attempt', async () => {
+  const server = await atTheCodeScreen(aRefusal('internal_error'));
+  await fillIn('6-digit code', '123456');
+
+  await tap('Continue');
+
+  const [first, second] = server.received('POST /auth/verify');
+  expect([first.attempt_id, second]).toEqual([expect.any(String), first]);
+});
+
+test('a locked number is told how long is left', async () => {
+  const error = { ...aRefusal('identifier_locked').error, retry_after_s: 170 };
+  await renderApp({ server: aServer({ 'POST /auth/request': { error } }) });
+
+  await fillIn('Phone number', '98765 43210');
+  await tap('Send code');
+
+  expect(screen.getByText('Too many wrong codes. Try again in 3 min.')).toBeVisible();
+});
+
+test('a language chosen at sign-in is still there after a restart', async () => {
+  const { device } = await renderApp();
+  await tap('हिंदी');
+  screen.unmount();
+
+  await renderApp({ device });
+
+  expect(screen.getByText('कोड भेजें')).toBeVisible();
 });

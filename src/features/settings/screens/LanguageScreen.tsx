@@ -1,4 +1,4 @@
-import { LANGUAGES, type Translated } from '@tapri/contract';
+import { LANGUAGES } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +8,9 @@ import { Note } from '@shared/components/Note';
 import { RowGroup } from '@shared/components/RowGroup';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
+import { LANGUAGE_NAMES } from '@shared/i18n/language';
 
 import { useLanguageChoice } from '../hooks/useLanguageChoice';
-
-/** Each in its own script, so that a member can find theirs from any other. */
-const NAMES: Translated = { en: 'English', hi: 'हिंदी' };
 
 export function LanguageScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function LanguageScreen(): ReactNode {
             <ChoiceRow
               role="radio"
               key={choice ?? 'phone'}
-              title={choice ? NAMES[choice] : t('settings.language.phone')}
+              title={choice ? LANGUAGE_NAMES[choice] : t('settings.language.phone')}
               isChosen={choice === chosen}
               onPress={() => choose(choice)}
             />
