@@ -15,6 +15,7 @@ export function aPost({ author = BILAL, kind = 'moment', ...fields } = {}) {
     text: 'Sunrise',
     media_urls: [file.url],
     media: [file],
+    audience: 'friends',
     hidden: false,
     created_at: new Date().toISOString(),
     edited_at: null,
@@ -28,7 +29,7 @@ export function aPost({ author = BILAL, kind = 'moment', ...fields } = {}) {
   };
 }
 
-export function aComment(post, author) {
+export function aComment(post, author, fields = {}) {
   return {
     id: randomUUID(),
     client_id: randomUUID(),
@@ -37,6 +38,7 @@ export function aComment(post, author) {
     author,
     body: 'Lovely',
     created_at: post.created_at,
+    ...fields,
   };
 }
 

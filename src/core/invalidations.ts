@@ -6,7 +6,7 @@ import { ACTIVITY_KEY } from '@features/activity';
 import { CALL_HISTORY_KEY, UNSEEN_CALLS_KEY } from '@features/calls';
 import { RELATIONS_KEY } from '@features/friends';
 import { FOUND_KEY, STARS_KEY } from '@features/messages';
-import { POSTS_KEY, refreshPost } from '@features/posts';
+import { CLOSE_FRIENDS_KEY, POSTS_KEY, refreshPost } from '@features/posts';
 import type { Engine, Session } from '@shared/session/session';
 
 /** Turns each event that says "this changed" into a refetch of what is on screen. */
@@ -18,6 +18,7 @@ export function createInvalidations(session: Session): Engine {
     ['call.updated', [CALL_HISTORY_KEY]],
     ['call.missed', [UNSEEN_CALLS_KEY]],
     ['calls.seen', [UNSEEN_CALLS_KEY]],
+    ['close_friends.changed', [CLOSE_FRIENDS_KEY]],
     ['conversation.changed', [FOUND_KEY]],
     ['friendship.changed', [RELATIONS_KEY, ACTIVITY_KEY, POSTS_KEY]],
     ['message.updated', [FOUND_KEY]],

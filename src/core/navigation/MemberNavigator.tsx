@@ -15,7 +15,13 @@ import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { ModerationScreen, ReportScreen } from '@features/moderation';
 import { MomentScreen, NewMomentScreen } from '@features/moments';
 import { MemberNotifications, NotificationSettingsScreen } from '@features/notifications';
-import { CaptionScreen, CommentsScreen, EditPostScreen, VisitorsScreen } from '@features/posts';
+import {
+  CaptionScreen,
+  CloseFriendsScreen,
+  CommentsScreen,
+  EditPostScreen,
+  VisitorsScreen,
+} from '@features/posts';
 import { PricesScreen } from '@features/prices';
 import { EditProfileScreen, MemberProfileScreen } from '@features/profile';
 import { RidesScreen } from '@features/rides';
@@ -31,7 +37,7 @@ import {
   StoredDataScreen,
 } from '@features/settings';
 import { ShareScreen } from '@features/sharing';
-import { UpdateScreen } from '@features/updates';
+import { NewUpdateScreen, UpdateScreen } from '@features/updates';
 import {
   CheckInScreen,
   CycleScreen,
@@ -82,6 +88,12 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
         <Stack.Screen name="Moment" getComponent={() => MomentScreen} />
         <Stack.Screen name="NewMoment" getComponent={() => NewMomentScreen} />
+        <Stack.Screen
+          name="NewUpdate"
+          getComponent={() => NewUpdateScreen}
+          options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="CloseFriends" getComponent={() => CloseFriendsScreen} />
         <Stack.Screen name="Caption" getComponent={() => CaptionScreen} />
         <Stack.Screen name="EditPost" getComponent={() => EditPostScreen} />
         <Stack.Screen name="Comments" getComponent={() => CommentsScreen} />

@@ -48,7 +48,10 @@ export type Routes = {
   Activity: undefined;
   Moment: { postId: string };
   NewMoment: undefined;
-  Caption: { kind: 'update' | 'clip'; file: LocalFile };
+  /** Without a file, it is words on a colour. */
+  NewUpdate: { file?: LocalFile };
+  Caption: { file: LocalFile };
+  CloseFriends: undefined;
   /** A post that is stored, or one that still waits in the outbox. */
   EditPost: { postId: string } | { entryId: string };
   Comments: { postId: string };

@@ -54,7 +54,7 @@ export function ClipPage({ clip, isCurrent, hasPlayer, isMuted }: Props): ReactN
       <View pointerEvents="box-none" className="gap-3 px-4" style={{ paddingBottom }}>
         <View pointerEvents="box-none" className="flex-row items-end gap-3">
           <View className="flex-1 gap-2">
-            <AuthorLine of={clip} />
+            <AuthorLine of={clip} isOverPicture />
             <Caption post={clip} />
           </View>
           <ClipActions clip={clip} />

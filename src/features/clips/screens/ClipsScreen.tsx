@@ -20,7 +20,7 @@ export function ClipsScreen(): ReactNode {
   const isLoading = !feed.data && !feed.error;
   const [isMuted, setIsMuted] = useState(false);
   const { record, browse } = useChooseFiles('clip', ([file]) =>
-    navigation.navigate('Caption', { kind: 'clip', file }),
+    navigation.navigate('Caption', { file }),
   );
 
   return (

@@ -41,7 +41,7 @@ export function DraftPhotos({ draft }: { draft: Draft }): ReactNode {
         <Cell>
           <Touchable
             disabled={isPosting}
-            onPress={choose.ask}
+            onPress={() => choose.ask()}
             className="flex-1 items-center justify-center gap-1"
           >
             <Icon name="add-photo-alternate" color="accent" />

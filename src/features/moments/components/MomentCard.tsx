@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { AuthorLine, useLike, usePostMenu } from '@features/posts';
 import { Icon } from '@shared/components/Icon';
 import { IconButton } from '@shared/components/IconButton';
-import { LinkedText } from '@shared/components/LinkedText';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import { Carousel } from './Carousel';
+import { MomentText } from './MomentText';
 
 export function MomentCard({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function MomentCard({ post }: { post: Post }): ReactNode {
         <AuthorLine of={post}>
           <IconButton icon="more-horiz" label={t('posts.more')} onPress={openMenu} />
         </AuthorLine>
-        {post.text !== null && <LinkedText>{post.text}</LinkedText>}
+        <MomentText post={post} />
         {post.media.length > 0 && <Carousel post={post} />}
       </View>
       <Responses post={post} />

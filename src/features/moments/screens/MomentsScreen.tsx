@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,11 +15,14 @@ import { useAppNavigation } from '@shared/navigation/routes';
 
 import { MomentCard } from '../components/MomentCard';
 
+const RINGS_HEIGHT = 96;
+
 export function MomentsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const moments = useFeed('moment');
   const updates = useFeed('update');
+  const isFocused = useIsFocused();
   const [isAtTop, setIsAtTop] = useState(true);
 
   const compose = (): void => navigation.navigate('NewMoment');
@@ -39,7 +43,7 @@ export function MomentsScreen(): ReactNode {
           renderItem={({ item }) => <MomentCard post={item} />}
           // New posts come into view at the top, and keep out of the way further down.
           maintainVisibleContentPosition={{ disabled: isAtTop }}
-          onScroll={event => setIsAtTop(event.nativeEvent.contentOffset.y <= 0)}
+          onScroll={event => setIsAtTop(event.nativeEvent.contentOffset.y < RINGS_HEIGHT)}
           empty={
             <EmptyState
               icon="auto-awesome"
@@ -49,7 +53,7 @@ export function MomentsScreen(): ReactNode {
             />
           }
         />
-        <NewPostsPill kind="moment" />
+        <NewPostsPill kind="moment" isTopInView={isAtTop && isFocused} />
       </View>
     </Screen>
   );

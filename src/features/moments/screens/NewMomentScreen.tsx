@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DraftFrame, useDraft } from '@features/posts';
+import { AudiencePicker, DraftFrame, useDraft } from '@features/posts';
 import { FormField } from '@shared/components/FormField';
 
 import { DraftPhotos } from '../components/DraftPhotos';
@@ -12,6 +12,7 @@ export function NewMomentScreen(): ReactNode {
 
   return (
     <DraftFrame draft={draft}>
+      <AudiencePicker audience={draft.audience} onChange={draft.setAudience} />
       <FormField
         control={draft.control}
         name="text"

@@ -1,4 +1,5 @@
 import type { Post } from '@tapri/contract';
+import { clsx } from 'clsx';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { useDialogs } from '@shared/components/Dialogs';
 import { IconButton } from '@shared/components/IconButton';
 import { LinkedText } from '@shared/components/LinkedText';
 import { Text } from '@shared/components/Text';
+import { useNameText } from '@shared/i18n/useNameText';
 import { EntryFailure } from '@shared/outbox/EntryFailure';
 import { useSession } from '@shared/session/useSession';
 
@@ -24,19 +26,28 @@ interface Props {
 
 export function CommentRow({ comment, post, onDelete }: Props): ReactNode {
   const { t } = useTranslation();
-  const { memberId } = useSession();
+  const nameText = useNameText();
+  const { memberId, drafts } = useSession();
   const dialogs = useDialogs();
   const reportAction = useReportAction();
 
-  const title = t('posts.comments.menu', { name: comment.author.display_name });
+  const name = nameText(comment.author.display_name);
+  const title = t('posts.comments.menu', { name });
   const remove = useDeleteAction('comment', onDelete);
   const report = reportAction({ target_type: 'comment', target_id: comment.id }, comment.author_id);
   const isMine = comment.author_id === memberId;
   const actions = compact([!isMine && report, (isMine || post.author_id === memberId) && remove]);
 
   return (
-    <View className="py-2 pl-4 pr-2">
+    <View className={clsx('py-2 pr-2', comment.isNested ? 'pl-12' : 'pl-4')}>
       <AuthorLine of={comment}>
+        {!comment.entry && (
+          <IconButton
+            icon="reply"
+            label={t('posts.comments.reply', { name })}
+            onPress={() => drafts.change(post.id, { replyToId: comment.id })}
+          />
+        )}
         <IconButton
           icon="more-horiz"
           label={title}
@@ -44,7 +55,12 @@ export function CommentRow({ comment, post, onDelete }: Props): ReactNode {
         />
       </AuthorLine>
       <View className="pl-[52px] pr-2">
-        <LinkedText>{comment.body}</LinkedText>
+        {comment.reply_to && (
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {t('posts.comments.inReplyTo', { name: nameText(comment.reply_to.author_name) })}
+          </Text>
+        )}
+        <LinkedText mentions={comment.mentions}>{comment.body}</LinkedText>
         {comment.entry?.failure === null && (
           <Text variant="caption" color="secondary">
             {t('posts.waiting.comment')}

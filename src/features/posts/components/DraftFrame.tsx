@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
 import { Header } from '@shared/components/Header';
-import { Note } from '@shared/components/Note';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 
@@ -15,7 +14,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** What every composer has around its fields: who will see it, and Post. */
+/** What the composers of a Moment and of a clip have around their fields. */
 export function DraftFrame({ draft, children }: Props): ReactNode {
   const { t } = useTranslation();
 
@@ -23,10 +22,7 @@ export function DraftFrame({ draft, children }: Props): ReactNode {
     <Screen>
       <Header title={t(`posts.new.${draft.kind}`)} />
 
-      <ScrollBody>
-        {children}
-        <Note>{t(`posts.audience.${draft.kind}`)}</Note>
-      </ScrollBody>
+      <ScrollBody>{children}</ScrollBody>
 
       <Footer>
         <Button

@@ -1,6 +1,6 @@
 import type { Post } from '@tapri/contract';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type PressableProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -17,16 +17,22 @@ const DOUBLE_TAP_MS = 280;
 const POP = { duration: 150 };
 const HEART_STAYS_MS = 450;
 
-interface Props {
+interface Props extends Pick<PressableProps, 'className'> {
   post: Post;
-  /** What a single tap does. */
-  label: string;
-  onTap: () => void;
+  /** What a single tap does, if anything. */
+  label?: string;
+  onTap?: () => void;
   children: ReactNode;
 }
 
-/** A post's picture or video, which a double tap likes. It fills its parent. */
-export function LikeSurface({ post, label, onTap, children }: Props): ReactNode {
+/** A part of a post that a double tap likes. By default it fills its parent. */
+export function LikeSurface({
+  post,
+  label,
+  onTap,
+  className = 'absolute inset-0',
+  children,
+}: Props): ReactNode {
   const setLiked = useLike(post);
   const firstTap = useRef<ReturnType<typeof setTimeout>>(undefined);
   const pop = useSharedValue(0);
@@ -36,7 +42,7 @@ export function LikeSurface({ post, label, onTap, children }: Props): ReactNode 
 
   function tapOnce(): void {
     firstTap.current = undefined;
-    onTap();
+    onTap?.();
   }
 
   function tapTwice(): void {
@@ -53,7 +59,11 @@ export function LikeSurface({ post, label, onTap, children }: Props): ReactNode 
   }
 
   return (
-    <Pressable role="button" aria-label={label} onPress={press} className="absolute inset-0">
+    <Pressable
+      {...(onTap ? { role: 'button', 'aria-label': label } : { accessible: false, tabIndex: -1 })}
+      onPress={press}
+      className={className}
+    >
       {children}
       <View className="pointer-events-none absolute inset-0 items-center justify-center">
         <Animated.View style={heart}>

@@ -6,10 +6,15 @@ import { Button } from '@shared/components/Button';
 
 import { useNewPosts } from '../hooks/useNewPosts';
 
+interface Props {
+  kind: PostKind;
+  isTopInView?: boolean;
+}
+
 /** Floats over a feed when a friend posts, so that nothing moves under the member's thumb. */
-export function NewPostsPill({ kind }: { kind: PostKind }): ReactNode {
+export function NewPostsPill({ kind, isTopInView = false }: Props): ReactNode {
   const { t } = useTranslation();
-  const { areWaiting, show } = useNewPosts(kind);
+  const { areWaiting, show } = useNewPosts(kind, isTopInView);
 
   return (
     areWaiting && (

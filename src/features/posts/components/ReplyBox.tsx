@@ -1,60 +1,41 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { newCommentSchema } from '@tapri/contract';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@shared/components/IconButton';
-import { Input } from '@shared/components/Input';
+import { Input, type InputProps } from '@shared/components/Input';
 import { Text } from '@shared/components/Text';
-import { useSubmitFailure } from '@shared/hooks/useSubmitFailure';
 import { useErrorText } from '@shared/i18n/useErrorText';
 
-interface Props {
+interface Props extends InputProps {
   label: string;
-  onSend: (body: string) => void | Promise<void>;
-  onFocus?: () => void;
+  value: string;
+  isSending?: boolean;
+  onSend: (body: string) => void;
 }
 
-/** A line to answer a post with. The words stay until they are in the outbox. */
-export function ReplyBox({ label, onSend, onFocus }: Props): ReactNode {
+/** A line to answer a post with. */
+export function ReplyBox({ label, isSending, onSend, ...input }: Props): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const form = useForm({ resolver: zodResolver(newCommentSchema), defaultValues: { body: '' } });
-  const { field, fieldState, formState } = useController({ control: form.control, name: 'body' });
-  const showFailure = useSubmitFailure(form);
-
-  const send = form.handleSubmit(async ({ body }) => {
-    await onSend(body);
-
-    const typedMeanwhile = form.getValues('body').replace(body, '');
-    form.setValue('body', typedMeanwhile.trimStart());
-  });
+  const { data: body, error } = newCommentSchema.shape.body.safeParse(input.value);
 
   return (
     <>
-      {fieldState.error && field.value !== '' && (
+      {error && input.value.trim() !== '' && (
         <Text role="alert" variant="caption" color="danger">
-          {errorText(fieldState.error.message)}
+          {errorText(error.issues[0]?.message)}
         </Text>
       )}
       <View className="flex-row items-end gap-2 rounded-[26px] bg-raised p-1 pl-5">
-        <Input
-          multiline
-          aria-label={label}
-          placeholder={label}
-          value={field.value}
-          onChangeText={field.onChange}
-          onFocus={onFocus}
-          className="max-h-32"
-        />
+        <Input {...input} multiline aria-label={label} placeholder={label} className="max-h-32" />
         <IconButton
           icon="send"
           variant="primary"
           label={t('posts.send')}
-          disabled={field.value.trim() === '' || formState.isSubmitting}
-          onPress={() => void send().catch(showFailure)}
+          disabled={!body || isSending}
+          onPress={() => body && onSend(body)}
         />
       </View>
     </>

@@ -46,7 +46,7 @@ export function SharedPost({ id, onLongPress }: Props): ReactNode {
         photo ? (
           <RemoteImage url={photo.url} />
         ) : (
-          <Icon name="play-circle" size={32} color="accent" />
+          <Icon name={post.media.length > 0 ? 'play-circle' : 'notes'} size={32} color="accent" />
         )
       }
       onPress={() => navigation.navigate(POST_SCREENS[post.kind], { postId: id })}

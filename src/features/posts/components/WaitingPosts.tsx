@@ -95,12 +95,14 @@ function Choices({ entry }: { entry: WaitingPost }): ReactNode {
   return (
     <View className="flex-row flex-wrap justify-end gap-2">
       <Button size="small" variant="secondary" label={t('common.cancel')} onPress={askToCancel} />
-      <Button
-        size="small"
-        variant="secondary"
-        label={t('posts.edit')}
-        onPress={() => navigation.navigate('EditPost', { entryId: entry.id })}
-      />
+      {!entry.payload.canvas && (
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('posts.edit')}
+          onPress={() => navigation.navigate('EditPost', { entryId: entry.id })}
+        />
+      )}
       {entry.failure && (
         <Button size="small" label={t('common.retry')} onPress={() => outbox.retry(entry.id)} />
       )}

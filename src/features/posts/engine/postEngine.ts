@@ -5,10 +5,12 @@ import type { Entry } from '@shared/outbox/entry';
 import { codeOf } from '@shared/services/apiError';
 import type { Engine, Session } from '@shared/session/session';
 
+import { closeFriendService } from '../services/closeFriendService';
 import { commentService } from '../services/commentService';
 import { postService } from '../services/postService';
 import {
   CANCELLATION,
+  CLOSE_FRIEND,
   COMMENT,
   COMMENT_DELETION,
   LIKE,
@@ -17,14 +19,15 @@ import {
   POST_EDIT,
   VIEW,
 } from '../store/kinds';
-import { changePost, commentsKey, feedKey, POSTS_KEY } from '../store/postCache';
-import { afterEntry } from '../store/waiting';
+import { changePost, CLOSE_FRIENDS_KEY, commentsKey, feedKey, POSTS_KEY } from '../store/postCache';
+import { afterCloseFriend, afterEntry } from '../store/waiting';
 import { forgetPost, refreshPost } from './refreshPost';
 
 /** Tells the outbox how posts, and all that is done to them, reach the server. */
 export function createPostEngine(session: Session): Engine {
   handlePosts(session);
   handleComments(session);
+  handleCloseFriends(session);
 
   return {};
 }
@@ -36,10 +39,12 @@ function handlePosts(session: Session): void {
     changePost(queryClient, entry.payload.postId, post => afterEntry(post, entry));
   }
 
-  outbox.handle(POST, async ({ id, payload: { kind, text, isEdited }, uploadIds }) => {
+  outbox.handle(POST, async ({ id, payload, uploadIds }) => {
+    const { kind, text, audience, canvas, isEdited } = payload;
     const stored = await postService.create(api, {
       kind,
-      text,
+      audience,
+      ...(canvas ? { canvas } : { text }),
       media_ids: uploadIds,
       client_id: id,
     });
@@ -79,9 +84,13 @@ function handlePosts(session: Session): void {
 function handleComments(session: Session): void {
   const { outbox, api, queryClient } = session;
 
-  outbox.handle(COMMENT, async ({ id, payload: { postId, body } }) => {
+  outbox.handle(COMMENT, async ({ id, payload: { postId, body, replyToId } }) => {
     try {
-      const comment = await commentService.add(api, postId, { body, client_id: id });
+      const comment = await commentService.add(api, postId, {
+        body,
+        reply_to_id: replyToId,
+        client_id: id,
+      });
       await putFirst(queryClient, commentsKey(postId), comment);
     } catch (error) {
       if (codeOf(error) !== 'not_found') throw error;
@@ -100,5 +109,15 @@ function handleComments(session: Session): void {
       pages => pages && withChanged(pages, commentId, () => null),
     );
     refreshPost(session, postId);
+  });
+}
+
+function handleCloseFriends({ outbox, api, queryClient }: Session): void {
+  outbox.handle(CLOSE_FRIEND, async entry => {
+    await closeFriendService.set(api, entry.payload.friendId, entry.payload.isClose);
+    queryClient.setQueryData<string[]>(
+      CLOSE_FRIENDS_KEY,
+      ids => ids && afterCloseFriend(ids, entry),
+    );
   });
 }

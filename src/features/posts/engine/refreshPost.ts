@@ -18,11 +18,12 @@ export function refreshPost(session: Session, id: string): void {
   if (cachedPost(queryClient, id)) refresh().catch(log.failureOf('refreshing a post'));
 }
 
-/** A post that has gone takes its pictures with it. */
-export function forgetPost({ queryClient, device, log }: Session, id: string): void {
+/** A post that has gone takes its pictures and a half-written comment with it. */
+export function forgetPost({ queryClient, device, drafts, log }: Session, id: string): void {
   const files = cachedPost(queryClient, id)?.media ?? [];
 
   changePost(queryClient, id, () => null);
+  drafts.remove(id);
   for (const file of files)
     device.files.forgetDownloads(file.id).catch(log.failureOf('erasing a download'));
 }

@@ -11,8 +11,8 @@ const GALLERY_KINDS = { moment: 'photo', update: 'mixed', clip: 'video' } as con
 interface ChooseFiles {
   record: () => void;
   browse: () => void;
-  /** Asks whether to use the camera or the gallery. */
-  ask: () => void;
+  /** Asks whether to use the camera, the gallery or one of `others`. */
+  ask: (others?: MenuAction[]) => void;
 }
 
 /** Picks up to `room` files for a post, and says why when one of them cannot be used. */
@@ -64,9 +64,10 @@ export function useChooseFiles(
   return {
     record: video.onPress,
     browse: gallery.onPress,
-    ask() {
+    ask(others = []) {
       if (room === 0) toast.showError('too_many_photos');
-      else dialogs.showMenu({ title: t(`posts.new.${kind}`), actions: sources[kind] });
+      else
+        dialogs.showMenu({ title: t(`posts.new.${kind}`), actions: [...others, ...sources[kind]] });
     },
   };
 }

@@ -8,17 +8,19 @@ import { useOwnProfile, useSession } from '@shared/session/useSession';
 import { commentService } from '../services/commentService';
 import { COMMENT, COMMENT_DELETION } from '../store/kinds';
 import { commentsKey } from '../store/postCache';
+import { inThreads } from '../store/threads';
 import { isStillInOutbox, postEntriesIn } from '../store/waiting';
 import { useCancel } from './useCancel';
 
 export interface ShownComment extends Comment {
   /** Set while the comment is in the outbox. */
   entry?: Entry;
+  isNested: boolean;
 }
 
 interface Comments {
   list: PagedList<ShownComment>;
-  add: (body: string) => void;
+  add: (body: string, replyToId?: string) => void;
   remove: (comment: ShownComment) => void;
 }
 
@@ -35,6 +37,13 @@ export function useComments(postId: string): Comments {
   const stored = list.data?.filter(
     comment => !deletedIds.includes(comment.id) && !isStillInOutbox(comment, waiting),
   );
+
+  function answeredBy(replyToId?: string): Comment['reply_to'] {
+    const answered = stored?.find(comment => comment.id === replyToId);
+
+    return answered && { id: answered.id, author_name: answered.author.display_name };
+  }
+
   const unsent = entriesOf(COMMENT, waiting)
     .filter(entry => entry.payload.postId === postId)
     .reverse()
@@ -46,13 +55,15 @@ export function useComments(postId: string): Comments {
       author,
       body: entry.payload.body,
       mentions: [],
+      reply_to: answeredBy(entry.payload.replyToId),
       created_at: entry.writtenAt,
       entry,
     }));
+  const all = unsent.length > 0 ? [...unsent, ...(stored ?? [])] : stored;
 
   return {
-    list: { ...list, data: unsent.length > 0 ? [...unsent, ...(stored ?? [])] : stored },
-    add: body => outbox.add(COMMENT, { postId, body }),
+    list: { ...list, data: all && inThreads(all) },
+    add: (body, replyToId) => outbox.add(COMMENT, { postId, body, replyToId }),
     remove: ({ id, entry }) =>
       entry ? cancel(entry) : outbox.add(COMMENT_DELETION, { postId, commentId: id }),
   };

@@ -4,44 +4,38 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
 import type { LocalFile } from '@shared/device/media';
-import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
-import { useQueueFiles } from '@shared/outbox/useQueueFiles';
-import { useSession } from '@shared/session/useSession';
 
-import { POST } from '../store/kinds';
+import { usePublish, type Publishing } from './usePublish';
 
-export interface Draft {
+export interface Draft extends Omit<Publishing, 'publish'> {
   kind: PostKind;
   control: Control<PostText>;
   files: LocalFile[];
   setFiles: (files: LocalFile[]) => void;
   isStarted: boolean;
-  isPosting: boolean;
   post: () => void;
 }
 
-/** A post in the making. Posting hands it to the outbox, and closes its screen. */
+/** A Moment or a clip in the making. */
 export function useDraft(kind: PostKind, initialFiles: LocalFile[] = []): Draft {
-  const { outbox } = useSession();
   const [files, setFiles] = useState(initialFiles);
-  const { queue, phase } = useQueueFiles();
   const form = useForm({ resolver: zodResolver(postTextSchema), defaultValues: { text: '' } });
 
   const isStarted = form.formState.isDirty || files.length > 0;
-  useLeaveWhenSaved({ isStarted, isSaved: phase === 'queued' });
+  const { publish, ...publishing } = usePublish(isStarted);
 
   const post = form.handleSubmit(({ text }) => {
     if (!text && files.length === 0) form.setError('text', { message: 'empty_post' });
-    else queue(files, kept => outbox.add(POST, { kind, text }, kept));
+    else publish({ kind, text }, files);
   });
 
   return {
+    ...publishing,
     kind,
     control: form.control,
     files,
     setFiles,
     isStarted,
-    isPosting: phase !== 'idle',
     post: () => void post(),
   };
 }

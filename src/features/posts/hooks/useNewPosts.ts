@@ -1,9 +1,11 @@
+import { useQueries } from '@tanstack/react-query';
 import type { PostKind } from '@tapri/contract';
 import { useEffect, useState } from 'react';
 
 import { useSession } from '@shared/session/useSession';
 
-import { FEEDS_KEY } from '../store/postCache';
+import { postService } from '../services/postService';
+import { FEEDS_KEY, postKey } from '../store/postCache';
 import { useFeed } from './usePosts';
 
 interface NewPosts {
@@ -12,22 +14,38 @@ interface NewPosts {
   show: () => void;
 }
 
-export function useNewPosts(kind: PostKind): NewPosts {
-  const { socket, queryClient } = useSession();
-  const { data: posts } = useFeed(kind);
-  const [newestId, setNewestId] = useState<string | null>(null);
+/** While the member is looking at the top of a feed, new posts join it without waiting. */
+export function useNewPosts(kind: PostKind, isTopInView: boolean): NewPosts {
+  const { api, socket, queryClient } = useSession();
+  const { data: shown, refetch } = useFeed(kind);
+  const [heardIds, setHeardIds] = useState<string[]>([]);
 
   useEffect(
-    () => socket.on('post.new', post => post.kind === kind && setNewestId(post.id)),
+    () =>
+      socket.on('post.new', post => post.kind === kind && setHeardIds(ids => [...ids, post.id])),
     [socket, kind],
   );
 
-  if (posts?.some(post => post.id === newestId)) setNewestId(null);
+  // A post that the phone holds follows its deletion, so each is fetched as it is heard of.
+  const heard = useQueries({
+    queries: heardIds.map(id => ({
+      queryKey: postKey(id),
+      queryFn: () => postService.find(api, id),
+    })),
+  });
+  const count = heard.filter(query => query.data).length;
+
+  const unshownIds = heardIds.filter(id => !shown?.some(post => post.id === id));
+  if (unshownIds.length < heardIds.length) setHeardIds(unshownIds);
+
+  useEffect(() => {
+    if (count > 0 && isTopInView) void refetch();
+  }, [count, isTopInView, refetch]);
 
   return {
-    areWaiting: newestId !== null && posts !== undefined,
+    areWaiting: count > 0 && shown !== undefined && !isTopInView,
     show() {
-      setNewestId(null);
+      setHeardIds([]);
       void queryClient.resetQueries({ queryKey: [...FEEDS_KEY, kind] });
     },
   };

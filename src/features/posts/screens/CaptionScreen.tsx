@@ -2,41 +2,38 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LocalPreview, Player } from '@features/media';
+import { Player } from '@features/media';
 import { Button } from '@shared/components/Button';
 import { FormField } from '@shared/components/FormField';
+import { Note } from '@shared/components/Note';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { DraftFrame } from '../components/DraftFrame';
 import { useChooseFiles } from '../hooks/useChooseFiles';
 import { useDraft } from '../hooks/useDraft';
 
-/** The composer for an Update or a clip: one photo or video, and a caption. */
+/** The composer for a clip: one video, and a caption. */
 export function CaptionScreen({ route: { params } }: ScreenProps<'Caption'>): ReactNode {
   const { t } = useTranslation();
-  const draft = useDraft(params.kind, [params.file]);
-  const choose = useChooseFiles(params.kind, draft.setFiles);
+  const draft = useDraft('clip', [params.file]);
+  const choose = useChooseFiles('clip', draft.setFiles);
   const [file = params.file] = draft.files;
 
   return (
     <DraftFrame draft={draft}>
       <View className="min-h-32 grow overflow-hidden rounded-card bg-surface">
-        {file.mime.startsWith('video/') ? (
-          <Player
-            loops
-            source={{ uri: file.uri }}
-            isPaused={draft.isPosting}
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <LocalPreview file={file} fit="contain" />
-        )}
+        <Player
+          loops
+          source={{ uri: file.uri }}
+          isPaused={draft.isPosting}
+          style={StyleSheet.absoluteFill}
+        />
         <Button
           variant="secondary"
           size="small"
           label={t('posts.chooseAnother')}
           disabled={draft.isPosting}
-          onPress={choose.ask}
+          onPress={() => choose.ask()}
           className="m-3 self-end"
         />
       </View>
@@ -48,6 +45,7 @@ export function CaptionScreen({ route: { params } }: ScreenProps<'Caption'>): Re
         hidesLabel
         readOnly={draft.isPosting}
       />
+      <Note>{t('posts.clipAudience')}</Note>
     </DraftFrame>
   );
 }

@@ -4,14 +4,14 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@shared/components/EmptyState';
-import { Footer } from '@shared/components/Footer';
 import { Header } from '@shared/components/Header';
 import { PagedListView } from '@shared/components/PagedListView';
 import { Screen } from '@shared/components/Screen';
 import type { ScreenProps } from '@shared/navigation/routes';
 
+import { CommentBox } from '../components/CommentBox';
 import { CommentRow } from '../components/CommentRow';
-import { ReplyBox } from '../components/ReplyBox';
+import { PostHeading } from '../components/PostHeading';
 import { WithPost } from '../components/WithPost';
 import { useComments, type ShownComment } from '../hooks/useComments';
 
@@ -31,9 +31,9 @@ function Thread({ post }: { post: Post }): ReactNode {
   const comments = useComments(post.id);
   const view = useRef<FlashListRef<ShownComment>>(null);
 
-  function add(body: string): void {
-    comments.add(body);
-    view.current?.scrollToTop();
+  function add(body: string, replyToId?: string): void {
+    comments.add(body, replyToId);
+    if (!replyToId) view.current?.scrollToTop();
   }
 
   return (
@@ -41,6 +41,7 @@ function Thread({ post }: { post: Post }): ReactNode {
       <PagedListView
         ref={view}
         list={comments.list}
+        ListHeaderComponent={<PostHeading post={post} />}
         renderItem={({ item }) => (
           <CommentRow comment={item} post={post} onDelete={() => comments.remove(item)} />
         )}
@@ -52,9 +53,7 @@ function Thread({ post }: { post: Post }): ReactNode {
           />
         }
       />
-      <Footer>
-        <ReplyBox label={t('posts.comments.add')} onSend={add} />
-      </Footer>
+      <CommentBox post={post} comments={comments.list.data ?? []} onSend={add} />
     </>
   );
 }

@@ -10,7 +10,7 @@ const laneOf = ({ postId }: { postId: string }): string => postId;
 export const POST = defineKind({
   name: 'post',
   nature: 'post',
-  schema: newPostSchema.pick({ kind: true }).extend({
+  schema: newPostSchema.pick({ kind: true, audience: true, canvas: true }).extend({
     text: z.string(),
     /** Its words were changed while it waited, so the server may have the first ones. */
     isEdited: z.boolean().optional(),
@@ -59,7 +59,7 @@ export const VIEW = defineKind({
 export const COMMENT = defineKind({
   name: 'comment',
   nature: 'comment',
-  schema: onPost.extend({ body: z.string() }),
+  schema: onPost.extend({ body: z.string(), replyToId: z.string().optional() }),
   laneOf,
 });
 
@@ -68,6 +68,15 @@ export const COMMENT_DELETION = defineKind({
   nature: 'change',
   schema: onPost.extend({ commentId: z.string() }),
   laneOf,
+});
+
+/** It shares the posts' lane, so that a post never overtakes a change to who may see it. */
+export const CLOSE_FRIEND = defineKind({
+  name: 'close-friend',
+  nature: 'change',
+  schema: z.object({ friendId: z.string(), isClose: z.boolean() }),
+  laneOf: () => 'posts',
+  subjectOf: ({ friendId }) => friendId,
 });
 
 export type WaitingPost = EntryOf<typeof POST>;

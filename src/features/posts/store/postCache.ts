@@ -5,6 +5,7 @@ import { itemsIn, withChanged, type Pages } from '@shared/hooks/usePagedList';
 
 export const POSTS_KEY = ['posts'];
 export const FEEDS_KEY = [...POSTS_KEY, 'feed'];
+export const CLOSE_FRIENDS_KEY = [...POSTS_KEY, 'close friends'];
 
 export function feedKey(kind: PostKind, authorId = 'everyone'): string[] {
   return [...FEEDS_KEY, kind, authorId];

@@ -1,6 +1,7 @@
 import type { Post } from '@tapri/contract';
+import { union, without } from 'es-toolkit';
 
-import { isOfKind, type Entry, type Kind } from '@shared/outbox/entry';
+import { isOfKind, type Entry, type EntryOf, type Kind } from '@shared/outbox/entry';
 
 import {
   CANCELLATION,
@@ -11,6 +12,7 @@ import {
   POST_DELETION,
   POST_EDIT,
   VIEW,
+  type CLOSE_FRIEND,
 } from './kinds';
 
 const KINDS: Kind[] = [
@@ -61,4 +63,11 @@ export function afterEntry(post: Post, entry: Entry): Post | null {
 
   if (isAbout(VIEW, entry)) return { ...post, viewed: true };
   return isAbout(POST_DELETION, entry) ? null : post;
+}
+
+export function afterCloseFriend(
+  ids: string[],
+  { payload }: EntryOf<typeof CLOSE_FRIEND>,
+): string[] {
+  return payload.isClose ? union(ids, [payload.friendId]) : without(ids, payload.friendId);
 }

@@ -39,6 +39,12 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode
 
         <RowGroup>
           <LinkRow
+            icon="star"
+            color="success"
+            title={t('posts.audiences.close_friends')}
+            onPress={() => navigation.navigate('CloseFriends')}
+          />
+          <LinkRow
             icon="block"
             color="danger"
             title={t('settings.privacy.blocked')}

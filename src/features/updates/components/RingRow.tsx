@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 
 import { useChooseFiles } from '@features/posts';
 import { Avatar } from '@shared/components/Avatar';
+import type { MenuAction } from '@shared/components/Dialogs';
 import { Icon } from '@shared/components/Icon';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { firstNameOf } from '@shared/utils/names';
@@ -16,9 +17,12 @@ export function RingRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const rings = useRings();
-  const choose = useChooseFiles('update', ([file]) =>
-    navigation.navigate('Caption', { kind: 'update', file }),
-  );
+  const choose = useChooseFiles('update', ([file]) => navigation.navigate('NewUpdate', { file }));
+  const write: MenuAction = {
+    label: t('updates.editor.write'),
+    icon: 'text-fields',
+    onPress: () => navigation.navigate('NewUpdate', {}),
+  };
 
   function labelOf({ author, isOwn, isUnseen }: Ring): string {
     if (isOwn) return t('updates.own');
@@ -38,7 +42,7 @@ export function RingRow(): ReactNode {
         <RingButton
           name={rings.data?.[0]?.isOwn ? t('updates.add') : t('updates.you')}
           label={t('posts.new.update')}
-          onPress={choose.ask}
+          onPress={() => choose.ask([write])}
         >
           <View className="h-[52px] w-[52px] items-center justify-center rounded-full bg-raised">
             <Icon name="add" color="accent" />

@@ -4,14 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AuthorLine, Overlay, PostVideo, Scrim, usePostMenu, useRecordView } from '@features/posts';
+import { AuthorLine, Overlay, usePostMenu, useRecordView } from '@features/posts';
 import { IconButton } from '@shared/components/IconButton';
 
 import type { Place } from '../store/rings';
 import { RingProgress } from './RingProgress';
+import { SlideContent } from './SlideContent';
 import { SlideFooter } from './SlideFooter';
 import { TapZones } from './TapZones';
-import { TimedPhoto } from './TimedPhoto';
 
 interface Props {
   place: Place;
@@ -19,20 +19,18 @@ interface Props {
   isCurrent: boolean;
   /** Moves to another Update, or closes the viewer when given none. */
   onMove: (to?: Post) => void;
+  onBack: () => void;
 }
 
-export function Slide({ place, isCurrent, onMove }: Props): ReactNode {
+export function Slide({ place, isCurrent, onMove, onBack }: Props): ReactNode {
   const { t } = useTranslation();
-  const { update, previous, next } = place;
+  const { update, next } = place;
   const [share, setShare] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
   const [isHeld, setIsHeld] = useState(false);
   const openMenu = usePostMenu(update, () => onMove(next));
 
   useRecordView(update, isCurrent && share > 0);
-
-  const [file] = update.media;
-  const Media = file?.kind === 'video' ? PostVideo : TimedPhoto;
 
   function pauseForMenu(): void {
     setIsPaused(true);
@@ -44,27 +42,20 @@ export function Slide({ place, isCurrent, onMove }: Props): ReactNode {
       aria-hidden={!isCurrent}
       className={clsx('absolute inset-0 bg-ground', !isCurrent && 'pointer-events-none opacity-0')}
     >
-      {file && (
-        <Media
-          file={file}
-          isPaused={!isCurrent || isPaused || isHeld}
-          onProgress={setShare}
-          onEnd={() => onMove(next)}
-        >
-          <TapZones
-            onPrevious={() => previous && onMove(previous)}
-            onNext={() => onMove(next)}
-            onHold={setIsHeld}
-          />
-        </Media>
-      )}
-      <Scrim />
+      <SlideContent
+        update={update}
+        isPaused={!isCurrent || isPaused || isHeld}
+        onProgress={setShare}
+        onEnd={() => onMove(next)}
+      >
+        <TapZones onPrevious={onBack} onNext={() => onMove(next)} onHold={setIsHeld} />
+      </SlideContent>
 
       {isCurrent && (
         <Overlay>
           <View className="gap-2 pl-4 pr-1 pt-2">
             <RingProgress place={place} share={share} />
-            <AuthorLine of={update}>
+            <AuthorLine of={update} isOverPicture>
               <IconButton
                 icon={isPaused ? 'play-arrow' : 'pause'}
                 label={isPaused ? t('posts.play') : t('posts.pause')}

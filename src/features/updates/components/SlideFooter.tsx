@@ -1,15 +1,14 @@
 import type { Post } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useSendTo } from '@features/messages';
-import { Caption, ReplyBox } from '@features/posts';
+import { Caption } from '@features/posts';
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
-import { useToast } from '@shared/components/Toast';
 import { useAppNavigation } from '@shared/navigation/routes';
-import { useSession } from '@shared/session/useSession';
+
+import { UpdateReply } from './UpdateReply';
 
 interface Props {
   update: Post;
@@ -20,24 +19,13 @@ interface Props {
 export function SlideFooter({ update, onWriting }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const toast = useToast();
-  const { socket } = useSession();
-  const sendTo = useSendTo();
-
-  async function reply(body: string): Promise<void> {
-    await sendTo([{ friendId: update.author_id }], { content: { post_id: update.id, body } });
-
-    Keyboard.dismiss();
-    toast.show(t(socket.isConnected() ? 'updates.replied' : 'updates.replyWaits'));
-    onWriting(false);
-  }
 
   return (
     <View className="mt-auto">
       <Footer>
-        <Caption post={update} />
+        {!update.canvas && <Caption post={update} />}
         {update.view_count === null ? (
-          <ReplyBox label={t('updates.reply')} onSend={reply} onFocus={() => onWriting(true)} />
+          <UpdateReply update={update} onWriting={onWriting} />
         ) : (
           <Button
             variant="secondary"

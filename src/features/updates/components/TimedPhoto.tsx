@@ -1,20 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { fitOf, Hitch, type PostVideoProps } from '@features/posts';
 import { RemoteImage } from '@shared/components/RemoteImage';
-import { useIsInFront } from '@shared/device/useDevice';
 import { useImageQuery } from '@shared/hooks/useImageQuery';
 import { useErrorText } from '@shared/i18n/useErrorText';
 import { colors } from '@shared/theme/tokens';
 
-const PHOTO_MS = 5000;
-const TICK_MS = 250;
+import { useStillTimer } from '../hooks/useStillTimer';
 
-/** Plays a photo as if it were a video of five seconds, which start once it has loaded. */
+/** A photo, whose time starts once it has loaded. */
 export function TimedPhoto({
   file,
   isPaused,
@@ -26,25 +23,8 @@ export function TimedPhoto({
   const errorText = useErrorText();
   const imageQuery = useImageQuery();
   const image = useQuery(imageQuery(file.url, 'small'));
-  const isFocused = useIsFocused();
-  const isInFront = useIsInFront();
-  const shownMs = useRef(0);
-  const isRunning = image.isSuccess && !isPaused && isFocused && isInFront;
 
-  const tick = useEffectEvent(() => {
-    shownMs.current += TICK_MS;
-
-    if (shownMs.current > PHOTO_MS) onEnd?.();
-    else onProgress(shownMs.current / PHOTO_MS);
-  });
-
-  useEffect(() => {
-    if (!isRunning) return;
-
-    tick();
-    const timer = setInterval(() => tick(), TICK_MS);
-    return () => clearInterval(timer);
-  }, [isRunning]);
+  useStillTimer({ isPaused: isPaused || !image.isSuccess, onProgress, onEnd });
 
   return (
     <View className="absolute inset-0 justify-center">

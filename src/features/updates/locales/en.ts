@@ -10,4 +10,18 @@ export const updatesEn = {
   reply: 'Send a reply',
   replied: 'Sending your reply',
   replyWaits: "Your reply is waiting. It will go once you're online.",
+  react: 'Quick reactions',
+  editor: {
+    write: 'Text on a colour',
+    words: 'Type something',
+    addWords: 'Add text',
+    addEmoji: 'Add an emoji',
+    backdrop: 'Change the colour',
+    look: 'Change the style',
+    smaller: 'Smaller',
+    larger: 'Larger',
+    move: 'Move',
+    remove: 'Remove',
+    done: 'Done',
+  },
 };

@@ -12,4 +12,18 @@ export const updatesHi: typeof updatesEn = {
   reply: 'जवाब भेजें',
   replied: 'जवाब भेज रहे हैं',
   replyWaits: 'जवाब अभी गया नहीं है। ऑनलाइन होते ही चला जाएगा।',
+  react: 'झटपट रिएक्शन',
+  editor: {
+    write: 'रंग पर टेक्स्ट',
+    words: 'कुछ लिखें',
+    addWords: 'टेक्स्ट जोड़ें',
+    addEmoji: 'इमोजी जोड़ें',
+    backdrop: 'रंग बदलें',
+    look: 'स्टाइल बदलें',
+    smaller: 'छोटा करें',
+    larger: 'बड़ा करें',
+    move: 'खिसकाएँ',
+    remove: 'हटाएँ',
+    done: 'हो गया',
+  },
 };

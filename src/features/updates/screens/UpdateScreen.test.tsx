@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { BILAL, ME } from '@test/builders';
+import { anAttachment, BILAL, ME } from '@test/builders';
 import { aPost, aServerWithPosts } from '@test/posts';
 import { fillIn, renderAlone, tap, wait } from '@test/render';
+import { aRefusal } from '@test/server';
 
 import { UpdateScreen } from './UpdateScreen';
 
@@ -44,6 +45,46 @@ test('a tap on the left goes back', async () => {
   await tap('Previous');
 
   expect(screen.getByLabelText('Update 1 of 2')).toBeVisible();
+});
+
+test('a video that was left by going back gets a new player, and so starts again', async () => {
+  await watchTwo({ media: [anAttachment({ kind: 'video', duration_s: 10 })] });
+  await tap('Next');
+  const player = screen.getByTestId('video');
+
+  await tap('Previous');
+  await tap('Next');
+
+  expect(player).not.toBeOnTheScreen();
+  expect(screen.getByTestId('video')).toBeOnTheScreen();
+});
+
+test('the ring moves on when the Update on screen is deleted', async () => {
+  const { server, first } = await watchTwo();
+  server.routes[`GET /posts/${first.id}`] = aRefusal('not_found');
+
+  server.socket.push('post.changed', { id: first.id });
+  await wait();
+
+  expect(screen.getByText('Second')).toBeVisible();
+});
+
+test('words on a colour play like a photo', async () => {
+  const pieces = [{ text: 'Exams over', x: 0.5, y: 0.5, size: 0.08, look: 'plain' }];
+  await watchTwo({ media: [], canvas: { backdrop: 'rose', pieces } });
+  expect(screen.getByText('Exams over')).toBeVisible();
+
+  await wait(5000);
+
+  expect(screen.getByLabelText('Update 2 of 2')).toBeVisible();
+});
+
+test('a quick reaction goes to the direct chat', async () => {
+  const { chat, first } = await watchTwo();
+
+  await tap('🔥');
+
+  expect(chat.messages).toMatchObject([{ body: '🔥', post_id: first.id }]);
 });
 
 test('holding pauses', async () => {

@@ -11,21 +11,40 @@ import type { ScreenProps } from '@shared/navigation/routes';
 
 import { Slide } from '../components/Slide';
 import { SwipeDown } from '../components/SwipeDown';
+import { usePlaces } from '../hooks/usePlaces';
 import { useRings } from '../hooks/useRings';
-import { placeOf, type Ring } from '../store/rings';
 
 export function UpdateScreen({ route, navigation }: ScreenProps<'Update'>): ReactNode {
   const { t } = useTranslation();
-  const { postId } = route.params;
   const rings = useRings();
+  const { current, next } = usePlaces(rings.data ?? [], route.params.postId, move);
+  // It is part of each slide's key, so that one that was left by going back plays from its start.
+  const [stepsBack, setStepsBack] = useState(0);
 
   function move(to?: Post): void {
     if (to) navigation.setParams({ postId: to.id });
     else navigation.goBack();
   }
 
-  if (rings.data && placeOf(rings.data, postId)) {
-    return <Slides rings={rings.data} postId={postId} onMove={move} />;
+  function goBack(): void {
+    setStepsBack(stepsBack + 1);
+    if (current?.previous) move(current.previous);
+  }
+
+  if (current) {
+    return (
+      <SwipeDown onClose={() => move()}>
+        {compact([next, current]).map(place => (
+          <Slide
+            key={`${place.update.id} ${stepsBack}`}
+            place={place}
+            isCurrent={place === current}
+            onMove={move}
+            onBack={goBack}
+          />
+        ))}
+      </SwipeDown>
+    );
   }
 
   return (
@@ -35,28 +54,5 @@ export function UpdateScreen({ route, navigation }: ScreenProps<'Update'>): Reac
         {() => !rings.isFetching && <Unavailable />}
       </QueryView>
     </Screen>
-  );
-}
-
-interface SlidesProps {
-  rings: Ring[];
-  postId: string;
-  onMove: (to?: Post) => void;
-}
-
-function Slides({ rings, postId, onMove }: SlidesProps): ReactNode {
-  // Watching a ring moves it down the row, so the viewer keeps the order that it opened with.
-  const [authorIds] = useState(() => rings.map(ring => ring.author.id));
-  const ordered = authorIds.flatMap(id => rings.filter(ring => ring.author.id === id));
-
-  const current = placeOf(ordered, postId);
-  const next = current?.next && placeOf(ordered, current.next.id);
-
-  return (
-    <SwipeDown onClose={() => onMove()}>
-      {compact([next, current]).map(place => (
-        <Slide key={place.update.id} place={place} isCurrent={place === current} onMove={onMove} />
-      ))}
-    </SwipeDown>
   );
 }

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '@shared/components/Text';
+import { Touchable } from '@shared/components/Touchable';
+
+export function EmojiButton({ emoji, onPress }: { emoji: string; onPress: () => void }): ReactNode {
+  return (
+    <Touchable onPress={onPress} className="h-11 w-11 items-center justify-center">
+      <Text variant="display" allowFontScaling={false}>
+        {emoji}
+      </Text>
+    </Touchable>
+  );
+}
