@@ -12,8 +12,10 @@ import { limitPerMember } from './middlewares/rateLimit.middleware';
 import { activityRouter } from './modules/activity/activity.router';
 import { authRouter } from './modules/auth/auth.router';
 import { devicesRouter } from './modules/auth/devices.router';
+import { billsRouter } from './modules/bills/bills.router';
 import { blocksRouter } from './modules/blocks/blocks.router';
 import { callsRouter } from './modules/calls/calls.router';
+import { cardsRouter } from './modules/cards/cards.router';
 import { catchUpRouter } from './modules/catch-up/catch-up.router';
 import { closeFriendsRouter } from './modules/close-friends/close-friends.router';
 import { conversationsRouter } from './modules/conversations/conversations.router';
@@ -86,6 +88,8 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(conversationsRouter());
   app.use(groupsRouter());
   app.use(groupInvitesRouter(context));
+  app.use(cardsRouter());
+  app.use(billsRouter());
   // First, or `/messages/:id` would take "search" for an id.
   app.use(searchRouter());
   app.use(messagesRouter());

@@ -133,7 +133,7 @@ test("an export holds the member's own cards and responses, and nobody else's", 
 test('deleting an account erases the UPI ID in its splits', async () => {
   const { asha, bilal, ashaPhone, chat } = await aChat();
   await ashaPhone.send(chat, null, { card: aSplit([asha, bilal], { upi_id: 'leaver@okbank' }) });
-  expect(await columnsHolding('leaver@okbank')).toEqual(['messages.card']);
+  expect(await columnsHolding('leaver@okbank')).toEqual(['balances.upi_id', 'messages.card']);
 
   await deleteAccount(asha);
   await purgeAfter('1 hour', asha);

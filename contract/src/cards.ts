@@ -1,9 +1,12 @@
 import * as z from 'zod';
 
 import { textSchema, timeSchema } from './common';
+import type { ErrorCode } from './errors';
 import { placeNameSchema, pointSchema } from './places';
+import { isPlanOver, placeCardSchema, PLAN_ANSWERS, planSchema } from './plans';
+import { pollSchema } from './polls';
 import { VEHICLES } from './rides';
-import { splitSchema } from './splits';
+import { PAISE_PER_RUPEE, paymentReminderSchema, paymentSchema, splitSchema } from './splits';
 
 const figureSchema = z.int32().nonnegative();
 
@@ -30,6 +33,11 @@ export const cardSchema = z.discriminatedUnion('kind', [
   rideCardSchema,
   priceCardSchema,
   splitSchema,
+  paymentSchema,
+  paymentReminderSchema,
+  pollSchema,
+  planSchema,
+  placeCardSchema,
 ]);
 
 export type RideCard = z.infer<typeof rideCardSchema>;
@@ -37,23 +45,86 @@ export type PriceCard = z.infer<typeof priceCardSchema>;
 export type Card = z.infer<typeof cardSchema>;
 export type CardOf<Kind extends Card['kind']> = { [Each in Card as Each['kind']]: Each }[Kind];
 
+/** What members may answer to a card. */
+interface Ballot {
+  optionCount: number;
+  mostChoices: number;
+  hasEnded(now: number): boolean;
+  /** The refusal of an answer that comes too late. */
+  whenClosed: ErrorCode;
+}
+
 interface CardRules<Ruled> {
   /** What a search finds it by. */
-  titleOf(card: Ruled): string;
+  wordsOf(card: Ruled): (string | undefined)[];
+  /** Any other text that its sender chose, which only a report needs. */
+  smallPrintOf?(card: Ruled): string | undefined;
+  ballotOf?(card: Ruled): Ballot;
   /** False for a card that means something only in its own chat. */
   isForwardable: boolean;
+  /** Whether it changes what the chat's Balances show. */
+  isInAccounts?: true;
 }
 
 export const CARD_RULES: { [Kind in Card['kind']]: CardRules<CardOf<Kind>> } = {
-  ride: { titleOf: card => card.drop.name, isForwardable: true },
-  price: { titleOf: card => card.title, isForwardable: true },
-  split: { titleOf: card => card.title, isForwardable: false },
+  ride: { wordsOf: card => [card.drop.name], isForwardable: true },
+  price: { wordsOf: card => [card.title], smallPrintOf: card => card.store, isForwardable: true },
+  place: { wordsOf: card => [card.name], isForwardable: true },
+  split: {
+    wordsOf: card => [card.title],
+    smallPrintOf: card => card.upi_id,
+    isForwardable: false,
+    isInAccounts: true,
+  },
+  payment: { wordsOf: () => [], smallPrintOf: rupeesOn, isForwardable: false, isInAccounts: true },
+  reminder: { wordsOf: () => [], smallPrintOf: rupeesOn, isForwardable: false, isInAccounts: true },
+  poll: {
+    wordsOf: card => [card.question, ...card.options],
+    ballotOf: ({ options, multiple }) => ({
+      optionCount: options.length,
+      mostChoices: multiple ? options.length : 1,
+      hasEnded: () => false,
+      whenClosed: 'poll_closed',
+    }),
+    isForwardable: false,
+  },
+  plan: {
+    wordsOf: card => [card.title, card.place?.name],
+    ballotOf: card => ({
+      optionCount: PLAN_ANSWERS.length,
+      mostChoices: 1,
+      hasEnded: now => isPlanOver(card, now),
+      whenClosed: 'plan_over',
+    }),
+    isForwardable: false,
+  },
 };
 
-export function titleOfCard<Kind extends Card['kind']>(
-  card: CardOf<Kind> & { kind: Kind },
-): string {
-  return CARD_RULES[card.kind].titleOf(card);
+function rupeesOn({ paise }: { paise: number }): string {
+  return `₹${paise / PAISE_PER_RUPEE}`;
+}
+
+function rulesOf({ kind }: Card): CardRules<Card> {
+  return CARD_RULES[kind];
+}
+
+export function searchTextOfCard(card: Card): string {
+  return rulesOf(card).wordsOf(card).join('\n');
+}
+
+/** Every text on a card that its sender could have chosen. */
+export function wordsOnCard(card: Card): string {
+  const rules = rulesOf(card);
+
+  return [...rules.wordsOf(card), rules.smallPrintOf?.(card)].filter(Boolean).join(' · ');
+}
+
+export function ballotOf(card: Card): Ballot | undefined {
+  return rulesOf(card).ballotOf?.(card);
+}
+
+export function isInAccounts(card: Card | null | undefined): boolean {
+  return Boolean(card && rulesOf(card).isInAccounts);
 }
 
 export function isCardKind(word: string): word is Card['kind'] {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { refuseAs } from './errors';
+import { refuseAs, type ErrorCode } from './errors';
 
 export const idSchema = z.uuid().toLowerCase();
 
@@ -32,6 +32,11 @@ const BLANKS = /[\s\p{Cc}\u2800]+/gu;
 export const lineSchema = textSchema.overwrite(line =>
   line.replace(DIRECTION_MARKS, '').replace(BLANKS, ' ').trim(),
 );
+
+/** A line that is neither blank nor too long, and is refused as `code` otherwise. */
+export function labelSchema(maxLength: number, code: ErrorCode): z.ZodString {
+  return lineSchema.min(1, refuseAs(code)).max(maxLength, refuseAs(code));
+}
 
 /** Drops the marks that take no room, such as those around a number copied from Contacts. */
 export function withoutUnseen(text: string): string {

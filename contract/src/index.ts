@@ -1,5 +1,6 @@
 export * from './activity';
 export * from './auth';
+export * from './balances';
 export * from './calls';
 export * from './canvas';
 export * from './cards';
@@ -24,6 +25,8 @@ export * from './newerServer';
 export * from './notifications';
 export * from './pages';
 export * from './places';
+export * from './plans';
+export * from './polls';
 export * from './posts';
 export * from './presence';
 export * from './prices';

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
-import { CARD_RULES, cardSchema, titleOfCard, type Card } from './cards';
+import { CARD_RULES, cardSchema, searchTextOfCard, type Card } from './cards';
 import { idSchema, textSchema, timeSchema } from './common';
 import { refuseAs } from './errors';
 import { attachmentSchema, type Attachment } from './media';
+import { MAX_POLL_OPTIONS } from './polls';
 import type { Share } from './splits';
 
 export const MESSAGE_PAGE_SIZE = 50;
@@ -62,17 +63,24 @@ export const messageForwardSchema = messageIdSchema.extend({
   body: captionSchema.nullish(),
 });
 
-/** What one member has put on a message: a reaction and, on a split, that their share is paid. */
+/** What one member has put on a message: a reaction, an answer, or that their share is paid. */
 export const responseSchema = z.object({
   profile_id: idSchema,
   emoji: z.string().nullable(),
   paid: z.boolean(),
+  /** Indexes of a poll's options or of a plan's answers, rising. Left out when there are none. */
+  choices: z.array(z.int()).optional(),
 });
 
-/** What is left out stays as it was. A null `emoji` takes the reaction back. */
+/** What is left out stays as it was. A null `emoji` or empty `choices` take it back. */
 export const responseChangeSchema = messageIdSchema.extend({
   emoji: z.enum(REACTIONS).nullish(),
   paid: z.boolean().optional(),
+  choices: z
+    .array(z.int().nonnegative(refuseAs('invalid_choice')))
+    .max(MAX_POLL_OPTIONS, refuseAs('invalid_choice'))
+    .overwrite(choices => [...new Set(choices)].sort((one, other) => one - other))
+    .optional(),
 });
 
 export const responseEventSchema = responseSchema.extend({
@@ -170,7 +178,7 @@ export interface SearchedContent {
 export function searchTextOf({ body, card, attachment }: SearchedContent): string {
   const fileName = attachment?.waveform ? null : attachment?.name;
 
-  return [body, card && titleOfCard(card), fileName].join('\n');
+  return [body, card && searchTextOfCard(card), fileName].join('\n');
 }
 
 export function isForwardable({ notice, card }: Message): boolean {
@@ -194,9 +202,9 @@ export function withoutContent(message: Message): Message {
   };
 }
 
-/** The share that someone owes the sender of a split. The sender's own share is owed to nobody. */
+/** The share that someone owes the payer of a bill. The payer's own share is owed to nobody. */
 export function debtOf({ card, sender_id }: Message, profileId: string): Share | undefined {
-  if (card?.kind !== 'split' || sender_id === profileId) return undefined;
+  if (card?.kind !== 'split' || (card.paid_by ?? sender_id) === profileId) return undefined;
 
   return card.shares.find(share => share.profile_id === profileId);
 }

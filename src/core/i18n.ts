@@ -7,6 +7,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import { activityEn, activityHi } from '@features/activity';
 import { authEn, authHi } from '@features/auth';
+import { billsEn, billsHi } from '@features/bills';
 import { callsEn, callsHi } from '@features/calls';
 import { chatListEn, chatListHi } from '@features/chat-list';
 import { clipsEn, clipsHi } from '@features/clips';
@@ -50,6 +51,7 @@ const en = {
   errors: errorsEn,
   activity: activityEn,
   auth: authEn,
+  bills: billsEn,
   calls: callsEn,
   cards: cardWordsIn('en'),
   chatList: chatListEn,
@@ -84,6 +86,7 @@ const hi: typeof en = {
   errors: errorsHi,
   activity: activityHi,
   auth: authHi,
+  bills: billsHi,
   calls: callsHi,
   cards: cardWordsIn('hi'),
   chatList: chatListHi,

@@ -3,6 +3,8 @@ import type { ServerEvent } from '@tapri/contract';
 import { uniq } from 'es-toolkit';
 
 import { ACTIVITY_KEY } from '@features/activity';
+import { OPEN_CARDS_KEY } from '@features/answers';
+import { MONEY_KEY } from '@features/bills';
 import { CALL_HISTORY_KEY, UNSEEN_CALLS_KEY } from '@features/calls';
 import { RELATIONS_KEY } from '@features/friends';
 import { FOUND_KEY, STARS_KEY } from '@features/messages';
@@ -15,11 +17,12 @@ export function createInvalidations(session: Session): Engine {
 
   const staleAfter: [ServerEvent, QueryKey[]][] = [
     ['activity.changed', [ACTIVITY_KEY]],
+    ['balances.changed', [MONEY_KEY]],
     ['call.updated', [CALL_HISTORY_KEY]],
     ['call.missed', [UNSEEN_CALLS_KEY]],
     ['calls.seen', [UNSEEN_CALLS_KEY]],
     ['close_friends.changed', [CLOSE_FRIENDS_KEY]],
-    ['conversation.changed', [FOUND_KEY]],
+    ['conversation.changed', [FOUND_KEY, MONEY_KEY, OPEN_CARDS_KEY]],
     ['friendship.changed', [RELATIONS_KEY, ACTIVITY_KEY, POSTS_KEY]],
     ['message.updated', [FOUND_KEY]],
     ['star.changed', [STARS_KEY]],

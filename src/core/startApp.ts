@@ -1,10 +1,13 @@
 import type { i18n as I18n } from 'i18next';
 
 import { createActivityEngine } from '@features/activity';
+import { createAnswerEngine } from '@features/answers';
+import { createBillEngine } from '@features/bills';
 import { createCallEngine } from '@features/calls';
 import { createFriendEngine } from '@features/friends';
 import { createMessageEngine } from '@features/messages';
 import { createPushEngine, startNotifier, type Notifier } from '@features/notifications';
+import { createPlanReminders } from '@features/plans';
 import { createPostEngine } from '@features/posts';
 import { createHealthEngine } from '@features/vitals';
 import { refreshLanguage } from '@shared/i18n/language';
@@ -30,6 +33,9 @@ export function startApp({ device, server }: Surroundings): RunningApp {
     ...process,
     engines: [
       createMessageEngine,
+      createAnswerEngine,
+      createPlanReminders,
+      createBillEngine,
       createCallEngine,
       createFriendEngine,
       createHealthEngine,

@@ -9,7 +9,7 @@ import { createPushChannel } from '@shared/services/pushChannel';
 import { createCallAudio } from './callAudio';
 import { calling } from './calling';
 import { contacts } from './contacts';
-import { DatePicker } from './DatePicker';
+import { DatePicker, TimePicker } from './DatePicker';
 import { files } from './files';
 import { createForegroundService } from './foregroundService';
 import { haptics } from './haptics';
@@ -59,6 +59,7 @@ export function createNativeDevice(serverUrl: string): Device {
     locator: createLocator(),
     PinMap,
     DatePicker,
+    TimePicker,
     WebView,
   };
 }

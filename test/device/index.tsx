@@ -38,6 +38,12 @@ export function aDevice() {
     locator: aLocator(),
     PinMap,
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
+    TimePicker: ({ onPick }) => (
+      <TextInput
+        aria-label="Time picker"
+        onChangeText={time => onPick(new Date(`2020-01-01T${time}`))}
+      />
+    ),
     WebView: aWebView(),
   };
 }

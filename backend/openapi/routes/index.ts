@@ -1,6 +1,7 @@
 import type { Route } from '../route';
 import { ACCOUNT_ROUTES } from './accounts';
 import { CALL_ROUTES } from './calls';
+import { CARD_ROUTES } from './cards';
 import { CHAT_ROUTES } from './chats';
 import { FILE_ROUTES } from './files';
 import { GROUP_INVITE_ROUTES } from './groupInvites';
@@ -16,6 +17,7 @@ export const ROUTES_BY_TAG: Record<string, Route[]> = {
   People: PEOPLE_ROUTES,
   Chats: CHAT_ROUTES,
   'Group links': GROUP_INVITE_ROUTES,
+  'Polls, plans and bills': CARD_ROUTES,
   Files: FILE_ROUTES,
   Calls: CALL_ROUTES,
   Posts: POST_ROUTES,

@@ -26,3 +26,19 @@ export function aSplit(people, fields = {}) {
 
   return { kind: 'split', title: 'Auto', upi_id: 'asha@okbank', shares, ...fields };
 }
+
+export function aPayment(from, to, paise) {
+  return { kind: 'payment', from: from.id, to: to.id, paise };
+}
+
+export function aPoll(fields = {}) {
+  const options = ['Lonavala', 'Alibaug', 'Matheran'];
+
+  return { kind: 'poll', question: 'Where this weekend?', options, multiple: false, ...fields };
+}
+
+export function aPlan(minutesAhead, fields = {}) {
+  const starts_at = new Date(Date.now() + minutesAhead * 60_000).toISOString();
+
+  return { kind: 'plan', title: 'Movie night', starts_at, ...fields };
+}

@@ -7,7 +7,7 @@ import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { version } from '../../../package.json';
 import { SERVER_URL } from '../serverUrl';
 import { calling, createCallAudio } from './calling';
-import { DatePicker } from './DatePicker';
+import { DatePicker, TimePicker } from './DatePicker';
 import { files } from './files';
 import { onIncomingLink } from './incomingLinks';
 import { locator } from './locator';
@@ -74,6 +74,7 @@ export function createBrowserDevice(): Device {
     locator,
     PinMap,
     DatePicker,
+    TimePicker,
     WebView,
   };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SharedFilesScreen } from '@features/attachments';
 import { ActivityScreen } from '@features/activity';
+import { BalancesScreen, EveryonesBalancesScreen, SettleScreen } from '@features/bills';
 import { CallFrame, CallScreen, NewCallScreen } from '@features/calls';
 import { ArchivedScreen, NewChatScreen, StarredScreen } from '@features/chat-list';
 import { ClipScreen } from '@features/clips';
@@ -70,6 +71,9 @@ export function MemberNavigator(): ReactNode {
         />
         <Stack.Screen name="GroupInfo" getComponent={() => GroupInfoScreen} />
         <Stack.Screen name="AddMembers" getComponent={() => AddMembersScreen} />
+        <Stack.Screen name="Balances" getComponent={() => BalancesScreen} />
+        <Stack.Screen name="EveryonesBalances" getComponent={() => EveryonesBalancesScreen} />
+        <Stack.Screen name="Settle" getComponent={() => SettleScreen} />
         <Stack.Screen name="ReadBy" getComponent={() => ReadByScreen} />
         <Stack.Screen name="SendFiles" getComponent={() => SendFilesScreen} />
         <Stack.Screen name="Starred" getComponent={() => StarredScreen} />

@@ -1,1 +1,10 @@
-export { splitCard } from './card';
+export { paymentCard, reminderCard, splitCard } from './cards';
+export { createBillEngine } from './engine/billEngine';
+export { useStandingIn } from './hooks/useOwnBalances';
+export { useMoneyRow } from './hooks/useMoneyRow';
+export { billsEn } from './locales/en';
+export { billsHi } from './locales/hi';
+export { BalancesScreen } from './screens/BalancesScreen';
+export { EveryonesBalancesScreen } from './screens/EveryonesBalancesScreen';
+export { SettleScreen } from './screens/SettleScreen';
+export { MONEY_KEY } from './store/keys';

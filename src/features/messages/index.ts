@@ -1,4 +1,5 @@
 export { ChatScreenFrame } from './components/ChatScreenFrame';
+export { MemberAvatar } from './components/MemberAvatar';
 export { SummaryLine } from './components/SummaryLine';
 export { TickIcon } from './components/TickIcon';
 export { createMessageEngine } from './engine/messageEngine';
@@ -13,7 +14,7 @@ export {
   useUnreadChatCount,
 } from './hooks/useChatList';
 export { FOUND_KEY, useMessageSearch, useSharedFiles } from './hooks/useFoundMessages';
-export { useMemberName } from './hooks/useMemberName';
+export { useChatTitle, useMemberName, useNameAs } from './hooks/useMemberName';
 export { useChatState, useMessageEngine } from './hooks/useMessageEngine';
 export { useQuoted } from './hooks/useQuoted';
 export { useRespond } from './hooks/useRespond';
@@ -35,5 +36,6 @@ export { type ChatView, chatsNamed, CHAT_FILTERS } from './store/chatList';
 export { hasContent, isShowable } from './store/content';
 export { SEND, type OutgoingMessage, ARRANGE, DELETE, EDIT, STAR } from './store/kinds';
 export { unreadCountOf, tickOf, unreadAfterOf, type Tick, recipientsByTick } from './store/marks';
-export { unsentMessagesIn, toForward } from './store/outgoing';
+export { afterChanges, type MessageChange } from './store/messageChanges';
+export { unsentMessagesIn, toForward, withWaitingChanges } from './store/outgoing';
 export { responseOf } from './store/responses';

@@ -1,3 +1,4 @@
+export { HourForecast } from './components/HourForecast';
 export { WeatherCard } from './components/WeatherCard';
 export { weatherEn } from './locales/en';
 export { weatherHi } from './locales/hi';

@@ -35,9 +35,17 @@ export interface CardKind<Shown, Words extends CardWords = CardWords> {
   /** They are translated as `cards.<kind>`. */
   words: { en: Words; hi: Words };
   Bubble: ComponentType<CardProps<Shown>>;
+  /** Its rows in a chat's details, which lead to what would otherwise sink in the history. */
+  ChatRows?: ComponentType<{ chatId: string }>;
   summarise(card: Shown, t: TFunction): Summary;
   /** What the chat picker says before it sends one. */
   shareNote?(t: TFunction): string;
+  /** A ready-made card that the attach menu sends in one tap. */
+  shortcut?: {
+    icon: IconName;
+    label(t: TFunction): string;
+    make(t: TFunction, now: number): Shown;
+  };
   /** Puts the kind in a chat's attach menu. */
   form?: {
     icon: IconName;

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { tintFor } from '../theme/tints';
 import { colors } from '../theme/tokens';
-import { initialsOf } from '../utils/names';
+import { firstNameOf, initialsOf } from '../utils/names';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
-const SIZES = { small: 40, medium: 52, large: 104 };
+const SIZES = { tiny: 26, small: 40, medium: 52, large: 104 };
+const SMALLEST_FONT = 12;
 
 interface Props {
   /** A profile, or anything else with an id and a name. */
@@ -20,6 +21,7 @@ interface Props {
 export function Avatar({ of, size = 'medium', isOnline = false }: Props): ReactNode {
   const { t } = useTranslation();
   const side = SIZES[size];
+  const fontSize = Math.max(side * 0.35, SMALLEST_FONT);
 
   return (
     <View
@@ -31,9 +33,9 @@ export function Avatar({ of, size = 'medium', isOnline = false }: Props): ReactN
         variant="display"
         color="ground"
         allowFontScaling={false}
-        style={{ fontSize: side * 0.35, lineHeight: side * 0.6 }}
+        style={{ fontSize, lineHeight: fontSize * 1.7 }}
       >
-        {initialsOf(of.display_name)}
+        {initialsOf(size === 'tiny' ? firstNameOf(of.display_name) : of.display_name)}
       </Text>
       {of.avatar_url && (
         <View className="absolute inset-0 overflow-hidden rounded-full">

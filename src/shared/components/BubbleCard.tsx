@@ -12,26 +12,38 @@ interface Props {
   color: Color;
   title: string;
   detail: string;
-  children: ReactNode;
+  /** Makes the heading a button. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+  children?: ReactNode;
 }
 
-/** A ride, a price or a split inside a message's bubble. */
-export function BubbleCard({ icon, color, title, detail, children }: Props): ReactNode {
-  return (
-    <View className="w-[264px] max-w-full gap-2 px-2 pt-2">
-      <View accessible className="flex-row items-center gap-3">
-        <IconBadge icon={icon} color={color} />
-        <View className="flex-1">
-          <Text variant="strong" numberOfLines={3}>
-            {title}
-          </Text>
-          <Text variant="detail" color="secondary">
-            {detail}
-          </Text>
-        </View>
+/** The room that any card has inside a message's bubble. */
+export function BubbleFrame({ children }: { children: ReactNode }): ReactNode {
+  return <View className="w-[264px] max-w-full gap-2 px-2 pt-2">{children}</View>;
+}
+
+/** A card that leads with an icon and two lines. */
+export function BubbleCard({ icon, color, title, detail, children, ...press }: Props): ReactNode {
+  const heading = (
+    <View accessible={!press.onPress} className="min-h-11 flex-row items-center gap-3">
+      <IconBadge icon={icon} color={color} />
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={3}>
+          {title}
+        </Text>
+        <Text variant="detail" color="secondary">
+          {detail}
+        </Text>
       </View>
-      {children}
     </View>
+  );
+
+  return (
+    <BubbleFrame>
+      {press.onPress ? <Touchable {...press}>{heading}</Touchable> : heading}
+      {children}
+    </BubbleFrame>
   );
 }
 

@@ -1,34 +1,33 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useDevice } from '../device/useDevice';
 import { useDates } from '../i18n/useDates';
 import { fromDay, toDay } from '../utils/days';
-import { FieldFrame, type FieldText } from './FieldFrame';
-import { Icon } from './Icon';
-import { TapArea } from './TapArea';
-import { Text } from './Text';
+import type { FieldText } from './FieldFrame';
+import { PickerField } from './PickerField';
 
 interface Props extends FieldText {
   /** `YYYY-MM-DD`, or empty before a day is picked. */
   day: string;
   /** Where the picker opens while `day` is empty. */
-  suggestedDay: string;
-  placeholder: string;
+  suggestedDay?: string;
+  placeholder?: string;
+  /** Today, unless given. */
+  latestDay?: string;
   onChange: (day: string) => void;
 }
 
-/** Picks a day up to today with the phone's own date picker. */
-export function DateField({ day, suggestedDay, placeholder, onChange, ...text }: Props): ReactNode {
+/** Picks a day with the phone's own date picker. */
+export function DateField({
+  day,
+  latestDay = toDay(new Date()),
+  suggestedDay = latestDay,
+  onChange,
+  ...text
+}: Props): ReactNode {
   const { DatePicker } = useDevice();
   const dates = useDates();
   const [isPicking, setIsPicking] = useState(false);
-  const shown = day ? dates.date(fromDay(day)) : placeholder;
-
-  function open(): void {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
 
   function pick(picked: string): void {
     setIsPicking(false);
@@ -36,27 +35,21 @@ export function DateField({ day, suggestedDay, placeholder, onChange, ...text }:
   }
 
   return (
-    <FieldFrame {...text} isFocused={isPicking}>
-      <TapArea
-        role="button"
-        aria-label={`${text.label}: ${shown}`}
-        onPress={open}
-        className="min-h-12 flex-1 flex-row items-center gap-2 active:opacity-70"
-      >
-        <Text color={day ? 'text' : 'secondary'} className="flex-1">
-          {shown}
-        </Text>
-        <Icon name="calendar-today" size={20} color="secondary" />
-      </TapArea>
+    <PickerField
+      {...text}
+      value={day ? dates.date(fromDay(day)) : undefined}
+      icon="calendar-today"
+      onOpen={() => setIsPicking(true)}
+    >
       {isPicking && (
         <DatePicker
           title={text.label}
           day={day || suggestedDay}
-          latestDay={toDay(new Date())}
+          latestDay={latestDay}
           onPick={pick}
           onDismiss={() => setIsPicking(false)}
         />
       )}
-    </FieldFrame>
+    </PickerField>
   );
 }

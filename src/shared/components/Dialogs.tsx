@@ -94,9 +94,9 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactNod
 }
 
 function MenuRows({ actions, close }: Menu & { close: Close }): ReactNode {
-  return actions.map(({ label, icon, isDestructive, onPress }) => (
+  return actions.map(({ label, icon, isDestructive, onPress }, place) => (
     <ListRow
-      key={label}
+      key={place}
       title={label}
       titleLines={2}
       titleColor={isDestructive ? 'danger' : 'text'}

@@ -62,6 +62,14 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
+export interface TimePickerProps {
+  /** Only its hour and minute count. */
+  time: Date;
+  title: string;
+  onPick: (time: Date) => void;
+  onDismiss: () => void;
+}
+
 /** All that the app asks of the phone. An entry hands in the real one or a stand-in. */
 export interface Device {
   network: Live<NetworkState>;
@@ -91,7 +99,8 @@ export interface Device {
   locator: Locator;
   /** Null on a build that cannot show a map. */
   PinMap: ComponentType<PinMapProps> | null;
-  /** Open for as long as it is mounted. */
+  /** Each is open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
   WebView: ComponentType<WebViewProps>;
 }

@@ -3,6 +3,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound, isAnyOf } from '../../db/rows';
+import { Refusal } from '../../errors';
 import { conversations, members } from './conversations.tables';
 
 interface RaisedRevision {
@@ -14,6 +15,17 @@ interface RaisedRevision {
 
 export function isMembership(conversationId: string, profileId: string): SQL | undefined {
   return and(eq(members.conversation_id, conversationId), eq(members.profile_id, profileId));
+}
+
+/** Refuses a chat that the member is not in. */
+export async function memberIdsOf(me: Actor, id: string): Promise<string[]> {
+  const rows = await me.db
+    .select({ id: members.profile_id })
+    .from(members)
+    .where(eq(members.conversation_id, id));
+  if (rows.length === 0) throw new Refusal('not_found');
+
+  return rows.map(row => row.id);
 }
 
 /** Every change to a conversation takes this lock first, so changes commit in revision order. */

@@ -1,6 +1,7 @@
 import {
   DELETE_WINDOW_MINUTES,
   EDIT_WINDOW_MINUTES,
+  isInAccounts,
   type Message,
   type MessageEdit,
 } from '@tapri/contract';
@@ -65,7 +66,7 @@ export async function deleteForMe(me: Actor, message_id: string): Promise<void> 
   me.emit([me.id], 'conversation.changed', { conversation_id, revision });
 }
 
-async function lockOwnMessage(me: Actor, id: string): Promise<Message> {
+export async function lockOwnMessage(me: Actor, id: string): Promise<Message> {
   const message = await lockMessage(me, id);
   if (message.sender_id !== me.id || message.notice) throw new Refusal('not_your_message');
 
@@ -78,13 +79,13 @@ async function wasSentWithin(me: Actor, { id }: Message, minutes: number): Promi
   return (await me.db.$count(messages, recent)) > 0;
 }
 
-async function changeMessage(
+export async function changeMessage(
   me: Actor,
   message: Message,
   fields: PgUpdateSetSource<typeof messages>,
 ): Promise<Message> {
   const { id, conversation_id } = message;
-  const { revision } = await raiseRevision(me, conversation_id);
+  const { revision, memberIds } = await raiseRevision(me, conversation_id);
 
   const audience = await me.db
     .update(messages)
@@ -95,5 +96,6 @@ async function changeMessage(
   const changed = await getMessage(me, id);
 
   emitMessage(me.emit, 'message.updated', changed, audience);
+  if (isInAccounts(message.card)) me.emit(memberIds, 'balances.changed', { conversation_id });
   return changed;
 }

@@ -32,9 +32,11 @@ import { findAttachments } from '../media/media.service';
 import { hiddenMessages, messages } from './messages.tables';
 import { messageResponses } from './responses.tables';
 
+type ResponseRow = Omit<MessageResponse, 'choices'> & { choices: number[] | null };
+
 type MessageRow = Omit<typeof messages.$inferSelect, 'words' | 'long_words'> & {
   withheld: boolean;
-  responses: MessageResponse[] | null;
+  responses: ResponseRow[] | null;
 };
 
 const NEWEST_FIRST = desc(messages.sent_at);
@@ -51,18 +53,22 @@ function isBlockedInGroup(person: Column): SQL<boolean> {
     and (select kind = 'group' from ${conversations} where ${eq(conversations.id, messages.conversation_id)}))`;
 }
 
-/** A column for a query over `messages`. A block withholds a reaction, but not a payment. */
-function shownResponses(db: Queries): SQL<MessageResponse[] | null> {
-  const { message_id, profile_id, emoji, paid } = messageResponses;
+/** A column for a query over `messages`. A block withholds a reaction, but not a vote or a payment. */
+function shownResponses(db: Queries): SQL<ResponseRow[] | null> {
+  const { message_id, profile_id, emoji, paid, choices } = messageResponses;
   const shownEmoji = sql`case when not ${isBlockedInGroup(profile_id)} then ${emoji} end`;
   const responses = db
-    .select({ profile_id, emoji: shownEmoji.as('emoji'), paid })
+    .select({ profile_id, emoji: shownEmoji.as('emoji'), paid, choices })
     .from(messageResponses)
     .where(eq(message_id, messages.id));
 
   return sql`(
     select json_agg(response order by profile_id) from ${responses} response
-    where emoji is not null or paid)`;
+    where emoji is not null or paid or choices is not null)`;
+}
+
+export function toResponse({ choices, ...response }: ResponseRow): MessageResponse {
+  return choices ? { ...response, choices } : response;
 }
 
 export function withhold(message: Message): Message {
@@ -123,7 +129,7 @@ async function toMessages(me: Actor, rows: MessageRow[]): Promise<Message[]> {
       card: row.card ?? undefined,
       forwarded: row.forwarded || undefined,
       closed: row.closed || undefined,
-      responses: row.responses ?? undefined,
+      responses: row.responses?.map(toResponse),
     };
 
     return row.withheld ? withhold(message) : message;

@@ -1,11 +1,13 @@
 import type { Context } from '../../context';
 import type { EventHandlers } from '../../socket/events';
+import { closeCard } from '../cards/answers.service';
 import { deleteForEveryone, deleteForMe, editMessage, withdrawMessage } from './edits.service';
 import { draftForward } from './forward.service';
 import { respond } from './responses.service';
 import { prepareSend } from './send.service';
 
-type MessageEvent = `message.${'send' | 'forward' | 'respond' | 'edit' | 'delete' | 'withdraw'}`;
+type MessageEvent =
+  `message.${'send' | 'forward' | 'respond' | 'close' | 'edit' | 'delete' | 'withdraw'}`;
 
 export function messagesEvents(context: Context): EventHandlers<MessageEvent> {
   const send = prepareSend(context);
@@ -20,6 +22,8 @@ export function messagesEvents(context: Context): EventHandlers<MessageEvent> {
     },
 
     'message.respond': (change, sender) => sender.asMember(me => respond(me, change)),
+
+    'message.close': ({ message_id }, sender) => sender.asMember(me => closeCard(me, message_id)),
 
     'message.edit': (edit, sender) => sender.asMember(me => editMessage(me, edit)),
 

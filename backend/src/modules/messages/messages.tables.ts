@@ -60,6 +60,9 @@ export const messages = pgTable(
       table.words,
     ),
     index().on(table.conversation_id, table.revision),
+    index('messages_polls_and_plans_index')
+      .on(table.conversation_id)
+      .where(sql`${table.card} ->> 'kind' in ('poll', 'plan')`),
     index('messages_without_words_index')
       .on(table.id)
       .where(sql`${table.words} is null and ${table.long_words} is null`),

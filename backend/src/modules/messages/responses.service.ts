@@ -6,25 +6,28 @@ import type { Actor } from '../../actor';
 import { NOW } from '../../db/columns';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
+import { assertMayAnswer } from '../cards/answers.service';
 import { conversations } from '../conversations/conversations.tables';
 import { raiseRevision } from '../conversations/revisions.service';
 import { audienceOf } from './audience';
-import { assertHasContent, getMessage, lockMessage } from './messages.service';
+import { assertHasContent, getMessage, lockMessage, toResponse } from './messages.service';
 import { messageResponses } from './responses.tables';
 
-/** Sets the member's reaction to a message, or says whether they have paid their share of it. */
+/** Sets the member's reaction or answer to a message, or whether they have paid their share of it. */
 export async function respond(
   me: Actor,
-  { message_id, ...change }: ResponseChange,
+  { message_id, emoji, paid, choices }: ResponseChange,
 ): Promise<Message> {
   const message = await lockMessage(me, message_id);
   const { conversation_id, sent_at } = message;
 
   assertHasContent(message);
   if (await isBlockedChat(me, conversation_id)) throw new Refusal('member_unavailable');
-  if (change.paid && !debtOf(message, me.id)) throw new Refusal('no_share');
+  if (paid && (message.closed || !debtOf(message, me.id))) throw new Refusal('no_share');
+  if (choices) await assertMayAnswer(me, message, choices);
 
-  const { revision } = await raiseRevision(me, conversation_id);
+  const change = { emoji, paid, choices: choices?.length === 0 ? null : choices };
+  const { revision, memberIds } = await raiseRevision(me, conversation_id);
   const { recipients, blockers, ...response } = await me.db
     .insert(messageResponses)
     .values({ ...change, message_id, profile_id: me.id })
@@ -36,13 +39,15 @@ export async function respond(
       profile_id: messageResponses.profile_id,
       emoji: messageResponses.emoji,
       paid: messageResponses.paid,
+      choices: messageResponses.choices,
       ...audienceOf(message),
     })
     .then(firstOrNotFound);
 
-  const event = { ...response, conversation_id, message_id, sent_at, revision };
+  const event = { ...toResponse(response), conversation_id, message_id, sent_at, revision };
   me.emit(difference(recipients, blockers), 'message.responded', event);
   me.emit(intersection(recipients, blockers), 'message.responded', { ...event, emoji: null });
+  if (paid !== undefined) me.emit(memberIds, 'balances.changed', { conversation_id });
   return getMessage(me, message_id);
 }
 

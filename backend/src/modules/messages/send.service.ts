@@ -1,10 +1,17 @@
-import type { Attachment, Message, NewMessage, SentMessage } from '@tapri/contract';
+import {
+  isInAccounts,
+  type Attachment,
+  type Message,
+  type NewMessage,
+  type SentMessage,
+} from '@tapri/contract';
 
 import type { AsMember } from '../../actor';
 import type { Context } from '../../context';
 import { toIsoTime } from '../../db/columns';
 import { prepareHotPath } from '../../db/hotPath';
 import type { Sender } from '../../socket/events';
+import { checkCard } from '../cards/checks.service';
 import { findAttachments } from '../media/media.service';
 import { emitMessage, type Audience } from './audience';
 import { findMessagesById } from './messages.service';
@@ -19,7 +26,7 @@ interface Stored extends Audience, Pick<Message, 'id' | 'sent_at' | 'revision' |
   repeated_in?: string;
 }
 
-/** The rules of sending are in the SQL function `send_message`, and nowhere else. */
+/** A card's own rules aside, the rules of sending are in the SQL function `send_message`. */
 export function prepareSend({ database, realtime }: Context): Send {
   const store = prepareHotPath<Draft, Stored>(
     database,
@@ -28,6 +35,9 @@ export function prepareSend({ database, realtime }: Context): Send {
   );
 
   return async (draft, { asMember, socket }) => {
+    const { conversation_id, card } = draft;
+    if (card) await checkCard(asMember, draft, card);
+
     const attachment = await fileOf(draft, asMember);
     const stored = await store({ ...draft, ...wordColumnsOf({ ...draft, attachment }) });
     const message = toNewMessage(draft, stored);
@@ -36,6 +46,8 @@ export function prepareSend({ database, realtime }: Context): Send {
     if (!stored.repeated_in) {
       // The socket that sent it gets it in the acknowledgement.
       emitMessage(realtime.emit, 'message.new', message, stored, socket.id);
+      if (isInAccounts(card))
+        realtime.emit(stored.recipients, 'balances.changed', { conversation_id });
       return { id, sent_at, message };
     }
 

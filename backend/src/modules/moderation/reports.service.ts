@@ -1,4 +1,10 @@
-import type { Attachment, Card, NewReport, Report, ReportTarget } from '@tapri/contract';
+import {
+  wordsOnCard,
+  type Attachment,
+  type NewReport,
+  type Report,
+  type ReportTarget,
+} from '@tapri/contract';
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import { compact, omit } from 'es-toolkit';
 
@@ -61,16 +67,9 @@ async function snapshotOfMessage(me: Actor, id: string): Promise<Snapshot> {
   const [shared] = await readPosts(me, compact([post_id]));
   return {
     author_id: sender_id,
-    text: compact([body, card && wordsOn(card)]).join('\n'),
+    text: compact([body, card && wordsOnCard(card)]).join('\n'),
     media: compact([attachment, ...(shared?.media ?? [])]),
   };
-}
-
-/** Every text on a card that its sender could have chosen. */
-function wordsOn(card: Card): string {
-  if (card.kind === 'ride') return card.drop.name;
-
-  return `${card.title} · ${card.kind === 'price' ? card.store : card.upi_id}`;
 }
 
 function getOwnReportOn(me: Actor, targetId: string): Promise<Report> {

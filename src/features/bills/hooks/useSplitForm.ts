@@ -1,70 +1,80 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { PAISE_PER_RUPEE, splitEvenly, splitSchema, type Share } from '@tapri/contract';
-import { difference, sortBy, xor } from 'es-toolkit';
+import { splitSchema, upiIdSchema, type Split } from '@tapri/contract';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { SEND, type Chat } from '@features/messages';
-import { useToast } from '@shared/components/Toast';
 import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import { useSaved } from '@shared/session/useSaved';
 import { useSession } from '@shared/session/useSession';
+import { blankOr } from '@shared/utils/blankOr';
 
-import { typedAmountSchema } from '../store/splits';
+import { typedAmountSchema } from '../store/amounts';
+import { divide, EQUALLY, type Division, type Outcome } from '../store/division';
 
-const wordsSchema = splitSchema.pick({ title: true, upi_id: true });
-const formSchema = wordsSchema.extend({ amount: typedAmountSchema });
+const ownBillSchema = splitSchema
+  .pick({ title: true })
+  .extend({ amount: typedAmountSchema, upi_id: blankOr(upiIdSchema) });
+const othersBillSchema = ownBillSchema.extend({ upi_id: blankOr(z.string()) });
 
-interface SplitForm {
-  control: Control<z.input<typeof formSchema>>;
-  /** The member comes first, so that they are the first to take an odd rupee. */
-  people: Chat['members'];
-  /** One for each person who is picked. They are zero until the amount can be read. */
-  shares: Share[];
-  toggle: (profileId: string) => void;
+interface SplitForm extends Outcome {
+  control: Control<z.input<typeof ownBillSchema>>;
+  payerId: string;
+  setPayerId: (id: string) => void;
+  division: Division;
+  setDivision: (division: Division) => void;
   submit: () => Promise<void>;
   isBusy: boolean;
 }
 
 export function useSplitForm(chat: Chat, title: string): SplitForm {
   const { memberId, outbox } = useSession();
-  const toast = useToast();
-  const [savedUpiId, saveUpiId] = useSaved('upiId', splitSchema.shape.upi_id);
-  const [leftOutIds, setLeftOutIds] = useState<string[]>([]);
+  const [savedUpiId, saveUpiId] = useSaved('upiId', upiIdSchema);
+  const [payerId, setPayerId] = useState(memberId);
+  const [division, setDivision] = useState(EQUALLY);
   const [isSent, setIsSent] = useState(false);
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(formSchema, undefined, { raw: true }),
+  const schema = payerId === memberId ? ownBillSchema : othersBillSchema;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema, undefined, { raw: true }),
     values: { amount: '', title, upi_id: savedUpiId ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
-  useLeaveWhenSaved({ isStarted: formState.isDirty, isSaved: isSent });
+  useLeaveWhenSaved({ isStarted: formState.isDirty || division !== EQUALLY, isSaved: isSent });
 
-  const people = sortBy(chat.members, [member => member.profile_id !== memberId]);
-  const pickedIds = difference(
-    people.map(member => member.profile_id),
-    leftOutIds,
-  );
   const total = typedAmountSchema.safeParse(useWatch({ control, name: 'amount' })).data ?? 0;
-  const shares = splitEvenly(total, pickedIds);
+  const { shares, problem } = divide(total, useTurnOrder(chat), payerId, division);
 
   const submit = handleSubmit(typed => {
-    if (pickedIds.every(id => id === memberId)) return toast.showError('nobody_to_split_with');
-    if (shares.some(share => share.paise < PAISE_PER_RUPEE))
-      return setError('amount', { message: 'share_too_small' }, { shouldFocus: true });
+    if (problem) return;
 
-    const words = wordsSchema.parse(typed);
-    outbox.add(SEND, { chatId: chat.id, content: { card: { kind: 'split', ...words, shares } } });
-    saveUpiId(words.upi_id);
+    const words = schema.parse(typed);
+    const payer = payerId === memberId ? { upi_id: words.upi_id } : { paid_by: payerId };
+    const card: Split = { kind: 'split', title: words.title, ...payer, shares };
+
+    outbox.add(SEND, { chatId: chat.id, content: { card } });
+    if (card.upi_id) saveUpiId(card.upi_id);
     setIsSent(true);
   });
 
   return {
     control,
-    people,
+    payerId,
+    setPayerId,
+    division,
+    setDivision,
     shares,
-    toggle: id => setLeftOutIds(xor(leftOutIds, [id])),
+    problem: total > 0 ? problem : undefined,
     submit,
     isBusy: formState.isSubmitting || isSent,
   };
+}
+
+/** The members from a random one on, so that the odd rupees do not always fall on the same people. */
+function useTurnOrder({ members }: Chat): string[] {
+  const [draw] = useState(Math.random);
+  const ids = members.map(member => member.profile_id);
+  const first = Math.floor(draw * ids.length);
+
+  return [...ids.slice(first), ...ids.slice(0, first)];
 }

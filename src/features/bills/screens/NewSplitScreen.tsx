@@ -1,22 +1,21 @@
+import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatScreenFrame, type Chat } from '@features/messages';
 import { summaryOfCard, useCardKinds, type CardFormProps } from '@shared/cards/cardKind';
-import { Avatar } from '@shared/components/Avatar';
 import { Button } from '@shared/components/Button';
-import { ChoiceRow } from '@shared/components/ChoiceRow';
 import { Footer } from '@shared/components/Footer';
 import { FormField } from '@shared/components/FormField';
 import { Header } from '@shared/components/Header';
-import { Note } from '@shared/components/Note';
-import { RowGroup } from '@shared/components/RowGroup';
 import { ScrollBody } from '@shared/components/ScrollBody';
-import { Section } from '@shared/components/Section';
+import { Text } from '@shared/components/Text';
 import { useSession } from '@shared/session/useSession';
+import { formatPaise } from '@shared/utils/money';
 
+import { DivisionFields } from '../components/form/DivisionFields';
+import { PayerField } from '../components/form/PayerField';
 import { useSplitForm } from '../hooks/useSplitForm';
-import { formatPaise } from '../store/splits';
 
 export function NewSplitScreen({ chatId, source }: CardFormProps): ReactNode {
   const { t } = useTranslation();
@@ -33,60 +32,61 @@ export function NewSplitScreen({ chatId, source }: CardFormProps): ReactNode {
 function SplitForm({ chat, title }: { chat: Chat; title: string }): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useSession();
-  const { control, people, shares, toggle, submit, isBusy } = useSplitForm(chat, title);
+  const { control, payerId, problem, ...form } = useSplitForm(chat, title);
+  const people = sortBy(chat.members, [
+    member => member.profile_id !== memberId,
+    member => member.profile.display_name,
+  ]).map(({ profile }) => ({
+    profile,
+    name: profile.id === memberId ? t('messages.you') : profile.display_name,
+  }));
 
   return (
     <>
-      <Header title={t('cards.split.start')} />
+      <Header title={t('bills.form.start')} />
 
       <ScrollBody>
         <FormField
           control={control}
           name="amount"
-          label={t('cards.split.amount')}
+          label={t('bills.form.amount')}
           prefix="₹"
           inputMode="decimal"
           autoFocus
         />
-        <FormField control={control} name="title" label={t('cards.split.title')} />
-        <FormField
-          control={control}
-          name="upi_id"
-          label={t('cards.split.upiId')}
-          hint={t('cards.split.upiIdHint')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
+        <FormField control={control} name="title" label={t('bills.form.title')} />
+        <PayerField people={people} payerId={payerId} onChange={form.setPayerId} />
+        {payerId === memberId && (
+          <FormField
+            control={control}
+            name="upi_id"
+            label={t('bills.upiId.label')}
+            hint={t('bills.upiId.hint')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
+        <DivisionFields
+          people={people}
+          division={form.division}
+          shares={form.shares}
+          onChange={form.setDivision}
         />
-
-        <Section title={t('cards.split.people')}>
-          <RowGroup>
-            {people.map(({ profile }) => {
-              const share = shares.find(({ profile_id }) => profile_id === profile.id);
-
-              return (
-                <ChoiceRow
-                  role="checkbox"
-                  key={profile.id}
-                  title={profile.id === memberId ? t('messages.you') : profile.display_name}
-                  subtitle={share?.paise ? formatPaise(share.paise) : undefined}
-                  leading={<Avatar of={profile} size="small" />}
-                  isChosen={share !== undefined}
-                  onPress={() => toggle(profile.id)}
-                />
-              );
-            })}
-          </RowGroup>
-        </Section>
-        <Note>{t('cards.split.noMoneyMoved')}</Note>
       </ScrollBody>
 
       <Footer>
+        {problem && (
+          <Text role="alert" variant="detail" color="danger" className="text-center">
+            {t(`bills.form.problems.${problem.kind}`, { amount: formatPaise(problem.paise ?? 0) })}
+          </Text>
+        )}
         <Button
           size="large"
-          label={t('cards.split.send')}
-          isBusy={isBusy}
-          onPress={() => void submit()}
+          label={t('bills.form.send')}
+          disabled={problem !== undefined}
+          isBusy={form.isBusy}
+          onPress={() => void form.submit()}
         />
       </Footer>
     </>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { memberOf, useChatList, type Chat } from '@features/messages';
+import { useCardKinds } from '@shared/cards/cardKind';
 import { Icon } from '@shared/components/Icon';
 import { ListRow } from '@shared/components/ListRow';
 import { RowGroup } from '@shared/components/RowGroup';
@@ -9,9 +10,13 @@ import { useChatActions } from '../hooks/useChatActions';
 
 export function ChatActionRows({ chat }: { chat: Chat }): ReactNode {
   const actions = useChatActions(chat);
+  const kinds = useCardKinds();
 
   return (
     <RowGroup>
+      {Object.entries(kinds).map(
+        ([kind, { ChatRows }]) => ChatRows && <ChatRows key={kind} chatId={chat.id} />,
+      )}
       {actions.map(({ label, icon, onPress }, place) => (
         <ListRow
           key={place}

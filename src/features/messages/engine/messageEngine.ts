@@ -32,6 +32,8 @@ export interface MessageEngine extends Engine {
   findHeld(isWanted: (message: Message) => boolean, chatId?: string): Promise<Message[]>;
   /** Resolves with the chat's id. A direct chat that the phone holds needs no network. */
   findOrStart(fields: NewConversation): Promise<string>;
+  /** Reports each message that arrives or changes live, the member's own too, until sign-out. */
+  onStored(listener: (message: Message) => void): void;
   markRead(message: Message): void;
   announceTyping(chatId: string): void;
 }
@@ -47,7 +49,13 @@ export function createMessageEngine(session: Session): MessageEngine {
   const catchUp = createCatchUp(context, copies);
   const live = createLiveEvents(context, copies, catchUp);
   const receipts = createReceipts(context);
-  handleSending(context, live, catchUp);
+  const listeners: ((message: Message) => void)[] = [];
+
+  function take(acknowledged: Message): Promise<void> {
+    for (const listener of listeners) listener(acknowledged);
+    return live.take(acknowledged);
+  }
+  handleSending(context, { ...live, take }, catchUp);
 
   return {
     store,
@@ -69,6 +77,12 @@ export function createMessageEngine(session: Session): MessageEngine {
 
       session.onResume(catchUp.nudge);
       catchUp.nudge();
+    },
+
+    onStored(listener) {
+      listeners.push(listener);
+      session.scope.onClose(session.socket.on('message.new', listener));
+      session.scope.onClose(session.socket.on('message.updated', listener));
     },
 
     async findHeld(isWanted, chatId) {

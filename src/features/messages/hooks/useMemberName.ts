@@ -20,3 +20,25 @@ export function useMemberName(chatId: string, profileId: string | undefined): st
   if (profileId === memberId) return t('messages.you');
   return nameText(current ?? former ?? t('messages.someone'));
 }
+
+/** Someone's part in a sentence, in the form that the language's grammar gives it. */
+export function useNameAs(part: 'actor' | 'subject', chatId: string, profileId?: string): string {
+  const { t } = useTranslation();
+  const name = useMemberName(chatId, profileId);
+  const isSelf = profileId === useSession().memberId;
+
+  return t(`messages.notices.${part}.${isSelf ? 'you' : 'named'}`, { name });
+}
+
+/** A group's title, or the other person's name. It is empty for a chat that the phone lacks. */
+export function useChatTitle(chatId: string | undefined): string {
+  const nameText = useNameText();
+  const { memberId } = useSession();
+
+  return useChatState(({ chats }) => {
+    const chat = chats[chatId ?? ''];
+    const other = chat?.members.find(member => member.profile_id !== memberId);
+
+    return chat?.title ?? nameText(other?.profile.display_name ?? '');
+  });
+}

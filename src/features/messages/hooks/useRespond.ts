@@ -4,12 +4,14 @@ import { useSession } from '@shared/session/useSession';
 
 import { RESPOND } from '../store/kinds';
 
-/** Returns the function that changes the member's reaction to a message, or their paid mark. */
-export function useRespond({
-  id,
-  conversation_id,
-}: Message): (change: Omit<ResponseChange, 'message_id'>) => void {
+type Respond = (change: Omit<ResponseChange, 'message_id'>) => void;
+
+/** Returns the function that changes the member's reaction or answer to a message, once it is sent. */
+export function useRespond(message: Message | undefined): Respond {
   const { outbox } = useSession();
 
-  return change => outbox.add(RESPOND, { ...change, chatId: conversation_id, message_id: id });
+  return change => {
+    if (message)
+      outbox.add(RESPOND, { ...change, chatId: message.conversation_id, message_id: message.id });
+  };
 }

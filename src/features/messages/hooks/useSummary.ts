@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { formatDuration } from '@features/media';
 import { summaryOfCard, useCardKinds, type CardKinds, type Summary } from '@shared/cards/cardKind';
 import type { LocalFile } from '@shared/device/media';
-import { useSession } from '@shared/session/useSession';
 import { formatPaise } from '@shared/utils/money';
 
 import type { OutgoingMessage } from '../store/kinds';
-import { useMemberName } from './useMemberName';
+import { useNameAs } from './useMemberName';
 
 const MEDIA_KINDS = ['image', 'video', 'audio'] as const;
 const FILE_ICONS = {
@@ -28,8 +27,8 @@ export function useSummary(message: Message): Summary {
   const { t } = useTranslation();
   const kinds = useCardKinds();
   const { conversation_id, sender_id, notice } = message;
-  const actor = useMention('actor', conversation_id, notice ? sender_id : undefined);
-  const subject = useMention('subject', conversation_id, notice?.profile_id);
+  const actor = useNameAs('actor', conversation_id, notice ? sender_id : undefined);
+  const subject = useNameAs('subject', conversation_id, notice?.profile_id);
 
   if (notice) {
     const details = { actor, subject, title: notice.title, amount: formatPaise(notice.paise ?? 0) };
@@ -39,15 +38,6 @@ export function useSummary(message: Message): Summary {
   if (message.withheld) return { text: t('messages.withheld'), icon: 'visibility-off' };
   if (message.unreadable) return { text: t('messages.unreadable'), icon: 'system-update' };
   return summaryOf(t, kinds, message);
-}
-
-/** Someone's part in a notice, in the form that the language's grammar gives it. */
-function useMention(part: 'actor' | 'subject', chatId: string, profileId?: string): string {
-  const { t } = useTranslation();
-  const name = useMemberName(chatId, profileId);
-  const isSelf = profileId === useSession().memberId;
-
-  return t(`messages.notices.${part}.${isSelf ? 'you' : 'named'}`, { name });
 }
 
 function summaryOf(

@@ -1,5 +1,5 @@
 import type { Message, MessageResponse } from '@tapri/contract';
-import { isEqual, sortBy } from 'es-toolkit';
+import { isEqual, omit, sortBy } from 'es-toolkit';
 
 import { hasContent } from './content';
 
@@ -13,9 +13,10 @@ export function responseOf(
 }
 
 /** Replaces one member's response, and leaves the list as the server would send it. */
-export function withResponse(message: Message, response: MessageResponse): Message {
+export function withResponse(message: Message, changed: MessageResponse): Message {
   if (!hasContent(message)) return message;
 
+  const response = changed.choices?.length ? changed : omit(changed, ['choices']);
   const others = message.responses?.filter(other => other.profile_id !== response.profile_id) ?? [];
   const isBlank = isEqual(response, responseOf({}, response.profile_id));
   const kept = isBlank ? others : [...others, response];

@@ -5,13 +5,13 @@ import { isEqual } from 'es-toolkit';
 import { pickedPlaceSchema, usePlaceAt, type PickedPlace } from '@features/places';
 import type { Loadable } from '@shared/components/QueryView';
 import { useDevice } from '@shared/device/useDevice';
+import { useNow } from '@shared/hooks/useNow';
 import { ApiError } from '@shared/services/apiError';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useSaved } from '@shared/session/useSaved';
 import { useSession } from '@shared/session/useSession';
 
 import { weatherService } from '../services/weatherService';
-import { useNow } from './useNow';
 
 const MINUTE_MS = 60_000;
 const REFRESH_MS = 10 * MINUTE_MS;

@@ -17,6 +17,7 @@ export const weatherEn = {
     snow: 'Snow',
     storm: 'Thunderstorm',
   },
+  chanceOfRain: '{{value}}% chance of rain',
   rainFrom: '{{condition}} · rain from {{hour}}',
   now: 'Now',
   nextHours: 'Next 48 hours',

@@ -19,6 +19,7 @@ export const weatherHi: typeof weatherEn = {
     snow: 'बर्फ़बारी',
     storm: 'आँधी-तूफ़ान',
   },
+  chanceOfRain: 'बारिश के {{value}}% आसार',
   rainFrom: '{{condition}} · {{hour}} से बारिश',
   now: 'अभी',
   nextHours: 'अगले 48 घंटे',

@@ -1,10 +1,13 @@
-import { formatPaise, typedAmountSchema } from './splits';
+import { formatPaise } from '@shared/utils/money';
+
+import { typedAmountSchema } from './amounts';
 
 test.each([
   ['250', 25_000],
   [' ₹ 1,249.5 ', 124_950],
   ['Rs. 250/-', 25_000],
   ['19.99', 1999],
+  ['२५०', 25_000],
   ['1,00,000', 10_000_000],
 ])('"%s" is %i paise', (typed, paise) => {
   expect(typedAmountSchema.parse(typed)).toBe(paise);

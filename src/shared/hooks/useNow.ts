@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useDevice } from '@shared/device/useDevice';
+import { useDevice } from '../device/useDevice';
 
 const TICK_MS = 60_000;
 

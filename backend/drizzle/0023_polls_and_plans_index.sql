@@ -1,0 +1,1 @@
+CREATE INDEX "messages_polls_and_plans_index" ON "messages" USING btree ("conversation_id") WHERE "messages"."card" ->> 'kind' in ('poll', 'plan');

@@ -1,0 +1,60 @@
+import { ballotOf, PLAN_MINUTES, type Message } from '@tapri/contract';
+import { and, gt, inArray, not, sql } from 'drizzle-orm';
+
+import type { Actor } from '../../actor';
+import { readClock } from '../../db/clock';
+import { minutesFromNow } from '../../db/columns';
+import { Refusal } from '../../errors';
+import { changeMessage, lockOwnMessage } from '../messages/edits.service';
+import { assertHasContent, findMessages, isWithheld } from '../messages/messages.service';
+import { messages } from '../messages/messages.tables';
+
+const MOST_PLANS = 30;
+const MOST_POLLS = 20;
+const POLL_NEWS_MINUTES = 7 * 24 * 60;
+
+/** No choices at all take an answer back. */
+export async function assertMayAnswer(
+  me: Actor,
+  message: Message,
+  choices: number[],
+): Promise<void> {
+  const ballot = message.card && ballotOf(message.card);
+  if (!ballot) throw new Refusal('invalid_choice');
+
+  const now = Date.parse(await readClock(me.db));
+  if (message.closed || ballot.hasEnded(now)) throw new Refusal(ballot.whenClosed);
+
+  if (choices.length > ballot.mostChoices || choices.some(choice => choice >= ballot.optionCount))
+    throw new Refusal('invalid_choice');
+}
+
+/** Closes the member's own poll, or calls off their plan. */
+export async function closeCard(me: Actor, messageId: string): Promise<Message> {
+  const message = await lockOwnMessage(me, messageId);
+
+  assertHasContent(message);
+  if (!message.card || !ballotOf(message.card)) throw new Refusal('nothing_to_close');
+  return message.closed ? message : changeMessage(me, message, { closed: true });
+}
+
+/** Across the member's chats: the plans to come, soonest first, then the past week's open polls. */
+export async function listOpenCards(me: Actor): Promise<Message[]> {
+  const startsAt = sql`(${messages.card} ->> 'starts_at')::timestamptz`;
+  const isOpen = and(
+    inArray(messages.conversation_id, sql`(select conversation_ids())`),
+    sql`${messages.card} ->> 'kind' in ('poll', 'plan')`,
+    not(messages.closed),
+    not(isWithheld),
+  );
+  const isComingPlan = gt(startsAt, minutesFromNow(-PLAN_MINUTES));
+  const isRecentPoll = and(
+    sql`${messages.card} ->> 'kind' = 'poll'`,
+    gt(messages.sent_at, minutesFromNow(-POLL_NEWS_MINUTES)),
+  );
+
+  return [
+    ...(await findMessages(me, and(isOpen, isComingPlan), MOST_PLANS, startsAt)),
+    ...(await findMessages(me, and(isOpen, isRecentPoll), MOST_POLLS)),
+  ];
+}

@@ -1,0 +1,1 @@
+export { placeCard } from './card';

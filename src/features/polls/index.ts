@@ -1,0 +1,2 @@
+export { pollCard } from './card';
+export { usePollRow } from './hooks/usePollRow';

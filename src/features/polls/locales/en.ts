@@ -1,0 +1,23 @@
+export const pollsEn = {
+  sent: 'Started a poll',
+  start: 'Poll',
+  new: 'New poll',
+  question: 'Question',
+  example: 'Where this weekend?',
+  options: 'Options',
+  option: 'Option {{number}}',
+  multiple: 'Allow several answers',
+  multipleHint: 'Everyone sees who picked what.',
+  send: 'Send poll',
+  pickAny: 'Pick one or more',
+  votes_one: '{{option}}, 1 vote',
+  votes_other: '{{option}}, {{count}} votes',
+  turnout: '{{voted}} of {{everyone}} voted',
+  closedTurnout: 'Closed · {{voted}} voted',
+  closing: {
+    label: 'Close poll',
+    title: 'Close this poll?',
+    message: 'The result stays, and nobody can vote any more.',
+  },
+  vote: 'Vote',
+};
