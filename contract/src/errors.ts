@@ -64,7 +64,8 @@ export const ERRORS = {
   parts_missing: { status: 409, message: "Some of the upload hasn't arrived." },
   not_converted: {
     status: 422,
-    message: "Your phone couldn't make this smaller. Free some space, or send it through Files.",
+    message:
+      "Your phone couldn't make this smaller. Free some space and retry. If it fails again, it goes at full size.",
   },
   invalid_range: { status: 416, message: 'The file has no such part.' },
 

@@ -5,6 +5,7 @@ import { createAnswerEngine } from '@features/answers';
 import { createBillEngine } from '@features/bills';
 import { createCallEngine } from '@features/calls';
 import { createFriendEngine } from '@features/friends';
+import { createCacheEngine } from '@features/media';
 import { createMessageEngine } from '@features/messages';
 import { createPushEngine, startNotifier, type Notifier } from '@features/notifications';
 import { createPlanReminders } from '@features/plans';
@@ -40,6 +41,7 @@ export function startApp({ device, server }: Surroundings): RunningApp {
       createFriendEngine,
       createHealthEngine,
       createPostEngine,
+      createCacheEngine,
       createActivityEngine,
       createPushEngine,
       createInvalidations,

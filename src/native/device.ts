@@ -25,6 +25,7 @@ import { pickers } from './pickers';
 import { PinMap } from './PinMap';
 import { recorder } from './recorder';
 import { createSecureStore } from './secureStore';
+import { shrinker } from './shrinker';
 import { Video } from './Video';
 import { WebView } from './WebView';
 
@@ -42,6 +43,7 @@ export function createNativeDevice(serverUrl: string): Device {
     haptics,
     pickers,
     files,
+    shrinker,
     recorder,
     Video,
     secureStore,

@@ -1,105 +1,79 @@
 import {
   CachesDirectoryPath,
   copyFile,
-  DocumentDirectoryPath,
-  downloadFile,
-  exists,
   mkdir,
   moveFile,
+  read,
   readDir,
-  stopDownload,
   TemporaryDirectoryPath,
-  unlink,
+  writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
 import Share from 'react-native-share';
-import sanitize from 'sanitize-filename';
 import { v4 as randomUuid } from 'uuid';
 
-import type { Download, Files } from '@shared/device/media';
-import { ApiError } from '@shared/services/apiError';
+import type { Files, FormFile } from '@shared/device/media';
 
-const KEPT = `${DocumentDirectoryPath}/kept`;
-// The share sheet can reach only the cache folder on Android.
-const DOWNLOADS = `${CachesDirectoryPath}/downloads`;
+import { createDownloads } from './downloads';
+import { currentUriOf, KEPT, pathOf, remove, uriOf } from './paths';
 
-function uriOf(path: string): string {
-  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+function partPathOf(uri: string): string {
+  return `${CachesDirectoryPath}/${pathOf(uri).split('/').at(-1)}.part`;
 }
 
-/** iOS moves the app's folder at each update, so a kept file is found again by its name. */
-function pathOf(uri: string): string {
-  return decodeURIComponent(new URL(uri).pathname).replace(/^.*\/kept(?=\/[^/]+$)/, KEPT);
-}
+/** A form takes only whole files, and a Blob would hold all of a large one in memory. */
+async function uriToSend({ uri, part }: FormFile): Promise<string> {
+  if (!part) return currentUriOf(uri);
 
-async function remove(path: string): Promise<void> {
-  if (await exists(path)) await unlink(path);
-}
-
-async function fetchTo(toFile: string, { source, onProgress, signal }: Download): Promise<void> {
-  const { jobId, promise } = downloadFile({
-    fromUrl: source.uri,
-    headers: source.headers,
-    toFile,
-    cacheable: false,
-    progressInterval: 200,
-    // iOS reports progress only when there is a `begin` callback too.
-    begin: () => onProgress?.(0),
-    progress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-  });
-  signal?.addEventListener('abort', () => stopDownload(jobId));
-
-  // The library resolves whatever the status is.
-  const { statusCode } = await promise.catch(() => Promise.reject(new ApiError('offline')));
-  if (statusCode === 404) throw new ApiError('not_found');
-  if (statusCode === 429) throw new ApiError('rate_limited');
-  if (statusCode !== 200) throw new ApiError('internal_error');
+  const bytes = await read(pathOf(uri), part.length, part.start, 'base64');
+  // On some Androids writing over a longer file leaves its end behind.
+  await remove(partPathOf(uri));
+  await writeFile(partPathOf(uri), bytes, 'base64');
+  return uriOf(partPathOf(uri));
 }
 
 export const files: Files = {
+  ...createDownloads(),
+
   async keep(file) {
     const extension = /\.\w{1,8}$/.exec(file.name)?.[0] ?? '';
     const path = `${KEPT}/${randomUuid()}${extension}`;
 
     await mkdir(KEPT, { NSURLIsExcludedFromBackupKey: true });
-    // Android's gallery gives a video as a content:// address, which the library reads as it is.
-    await copyFile(file.uri.startsWith('file:') ? pathOf(file.uri) : file.uri, path);
+    // A picked file is the app's own copy already, and a move works on a full phone.
+    await (file.uri.startsWith('file:') ? moveFile : copyFile)(pathOf(file.uri), path);
     return { ...file, uri: uriOf(path) };
   },
 
-  discard: kept => remove(pathOf(kept.uri)),
+  async discard({ uri }) {
+    await Promise.all([pathOf(uri), partPathOf(uri)].map(remove));
+  },
 
-  async toForm({ uri, mime }) {
+  async toForm(fields) {
     const form = new FormData();
 
-    form.append('file', {
-      uri: uri.startsWith('file:') ? uriOf(pathOf(uri)) : uri,
-      type: mime,
-      name: 'file',
-    });
+    for (const [name, file] of Object.entries(fields))
+      form.append(name, { uri: await uriToSend(file), type: file.mime, name });
     return form;
   },
 
-  async download(download) {
-    const folder = `${DOWNLOADS}/${download.id}`;
-    const path = `${folder}/${sanitize(download.name) || 'file'}`;
-    if (await exists(path)) return uriOf(path);
-
-    // Only a whole file takes the real name.
-    const partial = `${folder}/${randomUuid()}`;
-    await mkdir(folder);
+  async open(file) {
     try {
-      await fetchTo(partial, download);
-      await moveFile(partial, path);
-    } finally {
-      await remove(partial);
+      await viewDocument({ uri: file.uri, mimeType: file.mime, headerTitle: file.name });
+    } catch (error) {
+      if (!isErrorWithCode(error) || error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE)
+        throw error;
+      await files.share(file);
     }
-    return uriOf(path);
   },
-
-  forgetDownloads: id => remove(`${DOWNLOADS}/${id}`),
 
   async share({ uri, mime }) {
     await Share.open({ url: uri, type: mime, showAppsToView: true, failOnCancel: false });
+  },
+
+  async saveToGallery({ uri, mime }) {
+    await CameraRoll.saveAsset(uri, { type: mime.startsWith('video/') ? 'video' : 'photo' });
   },
 
   async eraseAll() {

@@ -1,3 +1,4 @@
+import { CachesDirectoryPath, readDir } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -5,24 +6,42 @@ import {
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import { difference } from 'es-toolkit';
 import {
   launchCamera,
   launchImageLibrary,
+  type ImageLibraryOptions,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 
 import type { LocalFile, Pickers } from '@shared/device/media';
 
+import { remove } from './paths';
+
 const UNKNOWN_TYPE = 'application/octet-stream';
 const UNKNOWN_NAME = 'file';
 
-// "Compatible" gives JPEG in place of HEIC, which the server cannot read.
-const PHOTO_OPTIONS = {
-  maxWidth: 2560,
-  maxHeight: 2560,
-  quality: 0.9,
-  assetRepresentationMode: 'compatible',
-} as const;
+// "Compatible" gives JPEG in place of HEIC. Asking for a size or a quality would flatten a GIF.
+const PHOTO_OPTIONS = { assetRepresentationMode: 'compatible' } as const;
+
+async function pickerCopies(): Promise<string[]> {
+  const cached = await readDir(CachesDirectoryPath);
+
+  return cached
+    .filter(file => file.name.startsWith('rn_image_picker_lib_temp_'))
+    .map(file => file.name);
+}
+
+/** On Android the library copies each file two or three times, and hands over only one. */
+async function fromGallery(options: ImageLibraryOptions): Promise<LocalFile[]> {
+  const before = await pickerCopies();
+  const picked = filesIn(await launchImageLibrary({ ...PHOTO_OPTIONS, ...options }));
+  const made = difference(await pickerCopies(), before);
+  const spare = made.filter(name => !picked.some(file => file.uri.endsWith(name)));
+
+  await Promise.all(spare.map(name => remove(`${CachesDirectoryPath}/${name}`)));
+  return picked;
+}
 
 function filesIn({ assets = [], errorCode }: ImagePickerResponse): LocalFile[] {
   if (errorCode) throw new Error(`The picker failed: ${errorCode}`);
@@ -54,8 +73,7 @@ export const pickers: Pickers = {
   camera: (mediaType, durationLimit) =>
     launchCamera({ ...PHOTO_OPTIONS, mediaType, durationLimit: durationLimit ?? 0 }).then(filesIn),
 
-  gallery: (mediaType, selectionLimit) =>
-    launchImageLibrary({ ...PHOTO_OPTIONS, mediaType, selectionLimit }).then(filesIn),
+  gallery: (mediaType, selectionLimit) => fromGallery({ mediaType, selectionLimit }),
 
   async documents() {
     try {

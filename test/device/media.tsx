@@ -14,6 +14,13 @@ export function aLocalPhoto(fields = {}) {
 
 /** Pickers that pick nothing until a test says what, and files that are only their addresses. */
 export function mediaStandIns() {
+  const held = new Map();
+  const hold = ({ id, name }) => {
+    held.set(`${id}/${name}`, { id, bytes: 1024, usedAt: Date.now() });
+    return `downloaded://${id}/${name}`;
+  };
+  const smaller = async ({ name }) => ({ uri: `picked://small-${name}`, size_bytes: 1024 });
+
   return {
     pickers: {
       camera: jest.fn(async () => []),
@@ -24,10 +31,22 @@ export function mediaStandIns() {
       keep: async file => ({ ...file, uri: file.uri.replace('picked:', 'kept:') }),
       discard: jest.fn(async () => {}),
       toForm: jest.fn(async () => new FormData()),
-      download: jest.fn(async ({ id, name }) => `downloaded://${id}/${name}`),
-      forgetDownloads: jest.fn(async () => {}),
+      download: jest.fn(async place => hold(place)),
+      findDownload: async place => (held.has(`${place.id}/${place.name}`) ? hold(place) : null),
+      copyToDownloads: async (_file, place) => void hold(place),
+      listDownloads: jest.fn(async () => [...held.values()]),
+      forgetDownloads: jest.fn(async id =>
+        held.forEach((file, key) => file.id === id && held.delete(key)),
+      ),
+      open: jest.fn(async () => {}),
+      saveToGallery: jest.fn(async () => {}),
       share: jest.fn(async () => {}),
       eraseAll: jest.fn(async () => {}),
+    },
+    shrinker: {
+      photo: jest.fn(smaller),
+      video: jest.fn(smaller),
+      poster: jest.fn(async () => ({ uri: 'picked://poster.jpg', mime: 'image/jpeg' })),
     },
     Video: ({ ref: _ref, ...props }) => <View testID="video" {...props} />,
   };

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import type { VideoProps } from '@shared/device/media';
 
-import { fetchToBlob } from './files';
+import { fetchBlob } from './files';
 
 export function Video({
   ref,
@@ -25,7 +25,10 @@ export function Video({
   const [src, setSrc] = useState<string>();
 
   const load = useEffectEvent((signal: AbortSignal) =>
-    fetchToBlob({ source, signal }).then(setSrc, () => !signal.aborted && props.onError?.()),
+    fetchBlob({ source, signal }).then(
+      blob => setSrc(URL.createObjectURL(blob)),
+      () => !signal.aborted && props.onError?.(),
+    ),
   );
 
   useEffect(() => {

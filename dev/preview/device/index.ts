@@ -15,6 +15,7 @@ import { createShade } from './notifications';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
 import { recorder } from './recorder';
+import { shrinker } from './shrinker';
 import { watchLifecycle, watchNetwork } from './status';
 import { historyStorage, secureStoreAt, storage } from './storage';
 import { Video } from './Video';
@@ -44,6 +45,7 @@ export function createBrowserDevice(): Device {
     haptics: { tick: () => undefined },
     pickers,
     files,
+    shrinker,
     recorder,
     Video,
     secureStore,

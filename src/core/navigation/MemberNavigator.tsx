@@ -11,7 +11,7 @@ import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen } from '@features/friends';
 import { AddMembersScreen, GroupInfoScreen, NewGroupScreen, ReadByScreen } from '@features/groups';
 import { InvestingScreen } from '@features/investing';
-import { ViewerScreen } from '@features/media';
+import { DataAndStorageScreen, ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { ModerationScreen, ReportScreen } from '@features/moderation';
 import { MomentScreen, NewMomentScreen } from '@features/moments';
@@ -117,6 +117,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
         <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
         <Stack.Screen name="BlockedMembers" getComponent={() => BlockedMembersScreen} />
+        <Stack.Screen name="DataAndStorage" getComponent={() => DataAndStorageScreen} />
         <Stack.Screen name="Devices" getComponent={() => DevicesScreen} />
         <Stack.Screen name="DownloadData" getComponent={() => DownloadDataScreen} />
         <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />

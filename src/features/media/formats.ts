@@ -5,7 +5,7 @@ const MEGABYTE = 1024 * KILOBYTE;
 export function formatBytes(bytes: number): string {
   return bytes < MEGABYTE
     ? `${Math.ceil(bytes / KILOBYTE)} KB`
-    : `${(bytes / MEGABYTE).toFixed(1)} MB`;
+    : `${Number((bytes / MEGABYTE).toFixed(1))} MB`;
 }
 
 /** "0:24" or "12:05". */

@@ -6,7 +6,7 @@ import type { DeviceInfo } from './info';
 import type { Live } from './live';
 import type { Locale } from './locale';
 import type { Locator, PinMapProps } from './location';
-import type { Files, Pickers, VideoProps } from './media';
+import type { Files, Pickers, Shrinker, VideoProps } from './media';
 import type { Notifications, Push } from './notifications';
 import type { Recorder } from './recorder';
 import type { WebViewProps } from './webView';
@@ -31,7 +31,7 @@ export interface KeyValueStore {
   clear(): Promise<void>;
 }
 
-export type Permission = 'camera' | 'contacts' | 'microphone';
+export type Permission = 'camera' | 'contacts' | 'gallery' | 'microphone';
 
 export interface Permissions {
   /** Asks if it has to, and says whether the app now has the permission. */
@@ -81,6 +81,7 @@ export interface Device {
   haptics: { tick(): void };
   pickers: Pickers;
   files: Files;
+  shrinker: Shrinker;
   recorder: Recorder;
   Video: ComponentType<VideoProps>;
   secureStore: SecureStore;

@@ -68,6 +68,7 @@ export type Routes = {
   Privacy: undefined;
   Language: undefined;
   BlockedMembers: undefined;
+  DataAndStorage: undefined;
   Devices: undefined;
   DownloadData: undefined;
   DeleteAccount: undefined;

@@ -1,5 +1,6 @@
 /** A choice that stays on the phone. */
 export type ChoiceKey =
+  | 'autoDownload'
   | 'language'
   | 'notificationsRefused'
   | 'recentPlaces'

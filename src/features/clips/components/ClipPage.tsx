@@ -13,10 +13,11 @@ interface Props {
   clip: Post;
   isCurrent: boolean;
   hasPlayer: boolean;
+  mayFetch?: boolean;
   isMuted: boolean;
 }
 
-export function ClipPage({ clip, isCurrent, hasPlayer, isMuted }: Props): ReactNode {
+export function ClipPage({ clip, isCurrent, hasPlayer, mayFetch, isMuted }: Props): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomSpace();
   const [isPaused, setIsPaused] = useState(false);
@@ -31,6 +32,7 @@ export function ClipPage({ clip, isCurrent, hasPlayer, isMuted }: Props): ReactN
       {hasPlayer && file && (
         <PostVideo
           file={file}
+          mayFetch={mayFetch}
           loops
           isPaused={isPaused || !isCurrent}
           isMuted={isMuted}

@@ -1,10 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
 import type { Post } from '@tapri/contract';
 import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useNetwork } from '@features/media';
+import { downloadQuery } from '@shared/services/downloads';
+import { useSession } from '@shared/session/useSession';
 
 import { ClipPage } from './ClipPage';
 
@@ -23,6 +28,10 @@ export function ClipPager({ clips, isMuted, onNearEnd }: Props): ReactNode {
 
   // A phone has few decoders, so a covered pager keeps just the one that holds its place.
   const neighbours = useIsFocused() ? 1 : 0;
+
+  // The clip in view has the network to itself. On mobile data only the next one follows it.
+  const isCurrentHeld = useIsHeld(clips[current]);
+  const fetchedAhead = useNetwork() === 'wifi' ? [current + 1, current - 1] : [current + 1];
 
   return (
     <View
@@ -47,6 +56,7 @@ export function ClipPager({ clips, isMuted, onNearEnd }: Props): ReactNode {
               clip={item}
               isCurrent={index === current}
               hasPlayer={Math.abs(index - current) <= neighbours}
+              mayFetch={index === current || (isCurrentHeld && fetchedAhead.includes(index))}
               isMuted={isMuted}
             />
           </View>
@@ -54,4 +64,10 @@ export function ClipPager({ clips, isMuted, onNearEnd }: Props): ReactNode {
       />
     </View>
   );
+}
+
+function useIsHeld(clip: Post | undefined): boolean {
+  const query = downloadQuery(useSession(), clip?.media[0] ?? { url: '' }, 'full');
+
+  return useQuery({ ...query, enabled: false }).isSuccess;
 }

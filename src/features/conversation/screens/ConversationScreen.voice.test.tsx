@@ -44,7 +44,7 @@ describe('recording', () => {
     await holdFor(2000);
     await thumb('responderRelease');
 
-    const [{ waveform }] = device.files.toForm.mock.lastCall;
+    const { waveform } = device.files.toForm.mock.lastCall[0].file;
     expect([waveform.length, waveform[0], waveform.at(-1)]).toEqual([WAVEFORM_BARS, 0, 100]);
     expect(sent()).toMatchObject([{ attachment_id: expect.any(String) }]);
   });

@@ -1,3 +1,5 @@
+import { plainFileName } from '@tapri/contract';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,15 +13,18 @@ export function FileCard({
 }: {
   file: { name: string; mime: string; size_bytes: number };
 }): ReactNode {
+  // A long name is cut short, and its end is what says what the file is.
+  const extension = /\.(\w{1,8})$/.exec(file.name)?.[1]?.toUpperCase();
+
   return (
     <View className="flex-row items-center gap-3 p-2">
       <IconBadge icon={file.mime.startsWith('audio/') ? 'headphones' : 'description'} size={44} />
       <View className="shrink">
         <Text variant="label" numberOfLines={2}>
-          {file.name}
+          {plainFileName(file.name)}
         </Text>
         <Text variant="caption" color="secondary">
-          {formatBytes(file.size_bytes)}
+          {compact([extension, formatBytes(file.size_bytes)]).join(' · ')}
         </Text>
       </View>
     </View>

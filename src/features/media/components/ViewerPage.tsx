@@ -1,82 +1,69 @@
-import { useQuery } from '@tanstack/react-query';
 import type { Attachment } from '@tapri/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { ErrorState } from '@shared/components/ErrorState';
 import { Header } from '@shared/components/Header';
 import { IconButton } from '@shared/components/IconButton';
-import { ProgressBar } from '@shared/components/ProgressBar';
 import { RemoteImage } from '@shared/components/RemoteImage';
-import { useImageQuery } from '@shared/hooks/useImageQuery';
-import { useSession } from '@shared/session/useSession';
-import { colors } from '@shared/theme/tokens';
 
-import { useOpenFile } from '../hooks/useOpenFile';
+import { useDownload } from '../hooks/useDownload';
+import { DownloadBar } from './DownloadBar';
 import { Player } from './Player';
+import { Still } from './Still';
+import { Swipeable } from './Swipeable';
 import { toggleZoom, Zoomable } from './Zoomable';
 
 interface Props {
   file: Attachment;
   onSwipe: (step: number) => void;
+  /** The header's buttons. */
+  children: ReactNode;
 }
 
-export function ViewerPage({ file, onSwipe }: Props): ReactNode {
+/** The small version shows first, and the full one covers it when it comes. */
+export function ViewerPage({ file, onSwipe, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { open, progress } = useOpenFile(file);
+  const full = useDownload(file, 'full', true);
+  const small = useDownload(file, 'small', false);
   const zoom = useSharedValue(1);
+  const isPhoto = file.kind === 'image';
+
+  function renderBody(): ReactNode {
+    const hasSomethingToShow = full.state !== 'failed' || (isPhoto && small.uri);
+    if (!hasSomethingToShow) return <ErrorState error={full.error} onRetry={full.start} />;
+
+    return isPhoto ? (
+      <Zoomable zoom={zoom} onSwipe={onSwipe}>
+        <View accessible role="img" aria-label={file.name} className="flex-1">
+          <Still file={file} fit="contain" />
+          {full.state === 'held' && <RemoteImage url={file.url} fit="contain" size="full" />}
+        </View>
+      </Zoomable>
+    ) : (
+      <Swipeable onSwipe={onSwipe}>
+        {full.uri ? <FullVideo uri={full.uri} /> : <Still file={file} fit="contain" />}
+      </Swipeable>
+    );
+  }
 
   return (
     <>
       <Header title={t(`media.kinds.${file.kind}`)}>
-        {file.kind === 'image' && (
+        {isPhoto && (
           <IconButton icon="zoom-in" label={t('media.zoom')} onPress={() => toggleZoom(zoom)} />
         )}
-        <IconButton icon="share" label={t('media.share')} onPress={open} />
+        {children}
       </Header>
-      {progress !== null && <ProgressBar share={progress} label={t('media.downloading')} />}
-
-      <View className="flex-1">
-        {file.kind === 'image' ? (
-          <FullPhoto file={file} zoom={zoom} onSwipe={onSwipe} />
-        ) : (
-          <FullVideo url={file.url} />
-        )}
-      </View>
+      <View className="h-1">{full.state === 'fetching' && <DownloadBar file={file} />}</View>
+      <View className="flex-1">{renderBody()}</View>
     </>
   );
 }
 
-/** The small version shows first, and the full one covers it when it comes. */
-function FullPhoto({ file, zoom, onSwipe }: Props & { zoom: SharedValue<number> }): ReactNode {
-  const { t } = useTranslation();
-  const imageQuery = useImageQuery();
-  const { error, isPending, refetch } = useQuery(imageQuery(file.url, 'small'));
-
-  if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-  if (isPending)
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.secondary}
-        className="flex-1"
-      />
-    );
-
-  return (
-    <Zoomable zoom={zoom} onSwipe={onSwipe}>
-      <View accessible role="img" aria-label={file.name} className="flex-1">
-        <RemoteImage url={file.url} fit="contain" />
-        <RemoteImage url={file.url} fit="contain" size="full" />
-      </View>
-    </Zoomable>
-  );
-}
-
-function FullVideo({ url }: { url: string }): ReactNode {
-  const { sourceOf } = useSession();
+function FullVideo({ uri }: { uri: string }): ReactNode {
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) return <ErrorState error={null} onRetry={() => setHasFailed(false)} />;
@@ -85,8 +72,8 @@ function FullVideo({ url }: { url: string }): ReactNode {
     <Player
       hasControls
       isPaused={false}
-      source={sourceOf(url)}
-      style={{ flex: 1 }}
+      source={{ uri }}
+      style={StyleSheet.absoluteFill}
       onError={() => setHasFailed(true)}
     />
   );

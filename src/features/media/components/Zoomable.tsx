@@ -18,7 +18,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_ZOOM = 5;
 const STEP_ZOOM = 2.5;
-const SWIPE_DISTANCE = 64;
+export const SWIPE_DISTANCE = 64;
 
 export function toggleZoom(zoom: SharedValue<number>): void {
   'worklet';

@@ -4,7 +4,7 @@ import { useDialogs } from '@shared/components/Dialogs';
 import { useDevice } from '@shared/device/useDevice';
 
 /** Asks for a permission, and after a refusal offers the way to the phone's settings. */
-export function useAskFor(): (permission: 'camera' | 'microphone') => Promise<boolean> {
+export function useAskFor(): (permission: 'camera' | 'gallery' | 'microphone') => Promise<boolean> {
   const { t } = useTranslation();
   const { permissions } = useDevice();
   const dialogs = useDialogs();

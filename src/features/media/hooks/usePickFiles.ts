@@ -14,29 +14,33 @@ export function usePickFiles(): Pickers {
   const askFor = useAskFor();
   const toast = useToast();
 
-  async function checked(picking: Promise<LocalFile[]>): Promise<LocalFile[]> {
-    try {
-      const picked = await picking;
-      const fitting = picked.filter(file => file.size_bytes <= MAX_FILE_BYTES);
+  function explain(error: unknown): LocalFile[] {
+    toast.showError(/ENOSPC|space/i.test(String(error)) ? 'not_saved' : error);
+    return [];
+  }
 
-      if (fitting.length < picked.length) toast.showError('file_too_large');
-      return fitting;
-    } catch (error) {
-      toast.showError(error);
-      return [];
-    }
+  /** Their size is checked once they have been made smaller. */
+  function toShrink(picked: LocalFile[]): LocalFile[] {
+    return picked.map(file => ({ ...file, shrinkTo: 'standard' }));
+  }
+
+  function asOriginals(picked: LocalFile[]): LocalFile[] {
+    const fitting = picked.filter(file => file.size_bytes <= MAX_FILE_BYTES);
+
+    if (fitting.length < picked.length) toast.showError('file_too_large');
+    return fitting.map(file => ({ ...file, isOriginal: true }));
   }
 
   return {
-    gallery: (kind, limit) => checked(pickers.gallery(kind, limit)),
-    documents: () => checked(pickers.documents()),
+    gallery: (kind, limit) => pickers.gallery(kind, limit).then(toShrink, explain),
+    documents: () => pickers.documents().then(asOriginals, explain),
 
     async camera(kind, maxSeconds) {
       for (const permission of NEEDED_FOR[kind]) {
         if (!(await askFor(permission))) return [];
       }
 
-      return checked(pickers.camera(kind, maxSeconds));
+      return pickers.camera(kind, maxSeconds).then(toShrink, explain);
     },
   };
 }

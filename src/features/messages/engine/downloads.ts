@@ -1,27 +1,28 @@
-import type { Attachment } from '@tapri/contract';
-import { difference } from 'es-toolkit';
+import type { Message } from '@tapri/contract';
+import { difference, differenceBy } from 'es-toolkit';
 
-import { imageKeyOf } from '@shared/hooks/useImageQuery';
+import { downloadQuery, forgetDownloads } from '@shared/services/downloads';
 
 import { messagesIn, type Page } from '../store/pages';
 import type { EngineContext } from './context';
 
-/** Erases the phone's copy of each file whose message has been deleted, or has left the phone. */
-export function forgetLostFiles(
-  { device, queryClient, log }: EngineContext,
-  before: Page[],
-  after: Page[],
-): void {
-  const filesOn = (pages: Page[]): Attachment[] =>
-    messagesIn(pages).flatMap(message => message.attachment ?? []);
-  const keptIds = filesOn(difference(after, before)).map(file => file.id);
+// Scrolling back through a chat should not fetch its old notes.
+const NEW_NOTE_MS = 3 * 24 * 60 * 60_000;
 
-  for (const { id, url } of filesOn(difference(before, after))) {
-    if (keptIds.includes(id)) continue;
+/** Fetches the voice notes that have arrived, and erases the files whose messages have gone. */
+export function followFiles(context: EngineContext, before: Page[], after: Page[]): void {
+  const { queryClient, clock, log } = context;
+  const were = messagesIn(difference(before, after));
+  const are = messagesIn(difference(after, before));
+  const fileIdOf = (message: Message): string | undefined => message.attachment?.id;
 
-    device.files
-      .forgetDownloads(id)
-      .then(() => queryClient.resetQueries({ queryKey: imageKeyOf(url) }))
-      .catch(log.failureOf('erasing a download'));
+  for (const { attachment } of differenceBy(were, are, fileIdOf)) {
+    if (attachment)
+      forgetDownloads(context, attachment.id).catch(log.failureOf('erasing a download'));
+  }
+
+  for (const { attachment, sent_at } of differenceBy(are, were, fileIdOf)) {
+    if (attachment?.waveform && clock.now() - Date.parse(sent_at) < NEW_NOTE_MS)
+      void queryClient.prefetchQuery(downloadQuery(context, attachment, 'full'));
   }
 }

@@ -13,7 +13,7 @@ import {
   type Page,
 } from '../store/pages';
 import type { EngineContext } from './context';
-import { forgetLostFiles } from './downloads';
+import { followFiles } from './downloads';
 import { createHistoryDisk } from './historyDisk';
 
 const MAX_PER_CHAT = 5000;
@@ -65,7 +65,7 @@ export function createHeldHistories(context: EngineContext): HeldHistories {
     const after = { ...before, ...change?.(before) };
 
     store.setState(({ histories }) => ({ histories: { ...histories, [chatId]: after } }));
-    forgetLostFiles(context, before.pages, after.pages);
+    followFiles(context, before.pages, after.pages);
     return after;
   }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FileCard, useOpenFile } from '@features/media';
+import { FileCard, useFileActions } from '@features/media';
 import { Icon } from '@shared/components/Icon';
 import { RemoteImage } from '@shared/components/RemoteImage';
 import { Touchable } from '@shared/components/Touchable';
@@ -12,7 +12,7 @@ import { useAppNavigation } from '@shared/navigation/routes';
 export function EvidenceFile({ file }: { file: Attachment }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const download = useOpenFile(file);
+  const { open } = useFileActions();
 
   const isViewable = file.kind === 'image' || file.kind === 'video';
   const view = (): void => navigation.navigate('Viewer', { files: [file], index: 0 });
@@ -20,7 +20,7 @@ export function EvidenceFile({ file }: { file: Attachment }): ReactNode {
   return (
     <Touchable
       aria-label={t('moderation.open', { name: file.name })}
-      onPress={isViewable ? view : download.open}
+      onPress={isViewable ? view : () => open(file)}
       className="max-w-full overflow-hidden rounded-xl bg-raised"
     >
       {isViewable ? (

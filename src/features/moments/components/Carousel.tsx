@@ -5,8 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { Thumbnail } from '@features/media';
 import { LikeSurface } from '@features/posts';
-import { RemoteImage } from '@shared/components/RemoteImage';
 import { Text } from '@shared/components/Text';
 import { useAppNavigation } from '@shared/navigation/routes';
 
@@ -46,7 +46,7 @@ export function Carousel({ post }: { post: Post }): ReactNode {
               label={t('moments.photo', { number: index + 1, count })}
               onTap={() => navigation.navigate('Viewer', { files, index })}
             >
-              {Math.abs(index - current) <= 1 && <RemoteImage url={file.url} />}
+              {Math.abs(index - current) <= 1 && <Thumbnail file={file} />}
             </LikeSurface>
           </View>
         ))}

@@ -1,9 +1,10 @@
+import { hasSmallVersion } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Still } from '@features/media';
 import { Icon } from '@shared/components/Icon';
-import { RemoteImage } from '@shared/components/RemoteImage';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useAppNavigation } from '@shared/navigation/routes';
@@ -38,13 +39,13 @@ export function SharedPost({ id, onLongPress }: Props): ReactNode {
     );
   }
 
-  const photo = post.media.find(file => file.kind === 'image');
+  const photo = post.media.find(hasSmallVersion);
 
   return (
     <Frame
       picture={
         photo ? (
-          <RemoteImage url={photo.url} />
+          <Still file={photo} />
         ) : (
           <Icon name={post.media.length > 0 ? 'play-circle' : 'notes'} size={32} color="accent" />
         )

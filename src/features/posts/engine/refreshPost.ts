@@ -1,3 +1,4 @@
+import { forgetDownloads } from '@shared/services/downloads';
 import type { Session } from '@shared/session/session';
 
 import { postService } from '../services/postService';
@@ -19,11 +20,12 @@ export function refreshPost(session: Session, id: string): void {
 }
 
 /** A post that has gone takes its pictures and a half-written comment with it. */
-export function forgetPost({ queryClient, device, drafts, log }: Session, id: string): void {
+export function forgetPost(session: Session, id: string): void {
+  const { queryClient, drafts, log } = session;
   const files = cachedPost(queryClient, id)?.media ?? [];
 
   changePost(queryClient, id, () => null);
   drafts.remove(id);
   for (const file of files)
-    device.files.forgetDownloads(file.id).catch(log.failureOf('erasing a download'));
+    forgetDownloads(session, file.id).catch(log.failureOf('erasing a download'));
 }

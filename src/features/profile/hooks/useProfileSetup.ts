@@ -6,6 +6,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { LocalFile } from '@shared/device/media';
 import { useDevice } from '@shared/device/useDevice';
 import { useSubmitFailure } from '@shared/hooks/useSubmitFailure';
+import { shrink } from '@shared/services/shrink';
 import { uploadFile } from '@shared/services/upload';
 import { useAccount } from '@shared/session/useSession';
 
@@ -20,7 +21,7 @@ interface ProfileSetup {
 
 export function useProfileSetup(token: string): ProfileSetup {
   const account = useAccount();
-  const { files } = useDevice();
+  const { files, shrinker } = useDevice();
   const [photo, setPhoto] = useState<LocalFile | null>(null);
   const form = useForm({
     resolver: zodResolver(newProfileSchema),
@@ -29,7 +30,8 @@ export function useProfileSetup(token: string): ProfileSetup {
   const showFailure = useSubmitFailure(form);
 
   async function save(fields: NewProfile): Promise<void> {
-    const avatar = photo && (await uploadFile(account.api(), files, { file: photo }));
+    const avatar =
+      photo && (await uploadFile(account.api(), files, { file: await shrink(shrinker, photo) }));
     const profile = await profileService.create(account.api(), {
       ...fields,
       avatar_id: avatar?.id,

@@ -50,6 +50,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => navigation.navigate('NotificationSettings')}
           />
           <LinkRow
+            icon="data-usage"
+            color="violet"
+            title={t('media.data.title')}
+            onPress={() => navigation.navigate('DataAndStorage')}
+          />
+          <LinkRow
             icon="translate"
             color="pink"
             title={t('settings.language.title')}

@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { Still, useDownload } from '@features/media';
 import { fitOf, Hitch, type PostVideoProps } from '@features/posts';
 import { RemoteImage } from '@shared/components/RemoteImage';
-import { useImageQuery } from '@shared/hooks/useImageQuery';
 import { useErrorText } from '@shared/i18n/useErrorText';
 import { colors } from '@shared/theme/tokens';
 
@@ -21,22 +20,19 @@ export function TimedPhoto({
 }: PostVideoProps): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const imageQuery = useImageQuery();
-  const image = useQuery(imageQuery(file.url, 'small'));
+  const image = useDownload(file, 'small', true);
 
-  useStillTimer({ isPaused: isPaused || !image.isSuccess, onProgress, onEnd });
+  useStillTimer({ isPaused: isPaused || image.state !== 'held', onProgress, onEnd });
 
   return (
     <View className="absolute inset-0 justify-center">
-      <RemoteImage url={file.url} fit={fitOf(file)} />
+      <Still file={file} fit={fitOf(file)} />
       <RemoteImage url={file.url} fit={fitOf(file)} size="full" />
-      {image.isPending && (
+      {image.state === 'fetching' && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
       )}
       {children}
-      {image.isError && (
-        <Hitch text={errorText(image.error)} onRetry={() => void image.refetch()} />
-      )}
+      {image.state === 'failed' && <Hitch text={errorText(image.error)} onRetry={image.start} />}
     </View>
   );
 }

@@ -3,24 +3,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FileCard, useOpenFile, VideoStill } from '@features/media';
-import { useFilesAround } from '@features/messages';
-import { ProgressBar } from '@shared/components/ProgressBar';
+import {
+  DownloadBar,
+  FileCard,
+  Thumbnail,
+  useDownload,
+  useDownloadsByItself,
+  useFileActions,
+} from '@features/media';
 import { Touchable } from '@shared/components/Touchable';
-import { useAppNavigation } from '@shared/navigation/routes';
-import { useSession } from '@shared/session/useSession';
 
+import { useViewPicture } from '../../hooks/useViewPicture';
+import { isPicture } from '../../store/pictures';
 import { VoiceNote } from '../voice/VoiceNote';
-import { Photo } from './Photo';
 import { PictureFrame } from './PictureFrame';
 
 interface Props {
   file: Attachment;
   onLongPress?: () => void;
-}
-
-export function isPicture(file: Attachment | null): boolean {
-  return file?.kind === 'image' || file?.kind === 'video';
 }
 
 export function MessageFile(props: Props): ReactNode {
@@ -31,28 +31,16 @@ export function MessageFile(props: Props): ReactNode {
 
 function Picture({ file, onLongPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { sourceOf } = useSession();
-  const navigation = useAppNavigation();
-  const filesAround = useFilesAround();
-
-  function viewAmongTheOthers(): void {
-    const files = filesAround(file).filter(isPicture);
-
-    navigation.navigate('Viewer', { files, index: files.findIndex(({ id }) => id === file.id) });
-  }
+  const view = useViewPicture();
 
   return (
     <Touchable
       aria-label={t(`media.kinds.${file.kind}`)}
-      onPress={viewAmongTheOthers}
+      onPress={() => view(file)}
       onLongPress={onLongPress}
     >
       <PictureFrame of={file}>
-        {file.kind === 'image' ? (
-          <Photo url={file.url} />
-        ) : (
-          <VideoStill source={sourceOf(file.url)} seconds={file.duration_s} />
-        )}
+        <Thumbnail file={file} />
       </PictureFrame>
     </Touchable>
   );
@@ -60,13 +48,19 @@ function Picture({ file, onLongPress }: Props): ReactNode {
 
 function Download({ file, onLongPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { open, progress } = useOpenFile(file);
+  const { open } = useFileActions();
+  const { state, stop } = useDownload(file, 'full', useDownloadsByItself('documents'));
+  const isFetching = state === 'fetching';
 
   return (
-    <Touchable accessibilityHint={t('media.share')} onPress={open} onLongPress={onLongPress}>
+    <Touchable
+      accessibilityHint={t(isFetching ? 'media.stopDownload' : 'media.open')}
+      onPress={isFetching ? stop : () => open(file)}
+      onLongPress={onLongPress}
+    >
       <FileCard file={file} />
       <View className="absolute inset-x-2 bottom-0">
-        {progress !== null && <ProgressBar share={progress} label={t('media.downloading')} />}
+        {isFetching && <DownloadBar file={file} />}
       </View>
     </Touchable>
   );

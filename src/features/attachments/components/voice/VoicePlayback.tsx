@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
-import { Player, useLocalCopy, usePlayersAllowed } from '@features/media';
+import { Player, useDownload, usePlayersAllowed } from '@features/media';
 import { useHoldsFile } from '@features/messages';
 import { useToast } from '@shared/components/Toast';
 import type { VideoHandle } from '@shared/device/media';
@@ -52,7 +52,7 @@ interface NotePlayerProps {
 function NotePlayer({ note, playback, player }: NotePlayerProps): ReactNode {
   const toast = useToast();
   const { isPlaying, seconds, speed, unload } = useStore(playback);
-  const { data: uri, error } = useLocalCopy(note);
+  const { uri, error } = useDownload(note, 'full', true);
   const isAllowed = usePlayersAllowed();
   const isFocused = useIsFocused();
   const isInFront = useIsInFront();

@@ -1,0 +1,65 @@
+import { CancelledError, useMutation } from '@tanstack/react-query';
+import type { Attachment } from '@tapri/contract';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@shared/components/Toast';
+import type { NamedFile } from '@shared/device/media';
+import { ApiError } from '@shared/services/apiError';
+import { downloadQuery } from '@shared/services/downloads';
+import { useSession } from '@shared/session/useSession';
+
+import { useAskFor } from './useAskFor';
+
+interface FileActions {
+  open: (file: Attachment) => void;
+  share: (file: Attachment) => void;
+  saveToGallery: (pictures: Attachment[]) => void;
+  isSaving: boolean;
+}
+
+/** Hands files to the phone, after fetching those that it does not hold. */
+export function useFileActions(): FileActions {
+  const { t } = useTranslation();
+  const session = useSession();
+  const askFor = useAskFor();
+  const toast = useToast();
+  const { files } = session.device;
+
+  async function copyOf(file: Attachment): Promise<NamedFile> {
+    const uri = await session.queryClient.fetchQuery(downloadQuery(session, file, 'full'));
+
+    return { uri, name: file.name, mime: file.mime };
+  }
+
+  function showFailure(error: unknown): void {
+    if (!(error instanceof CancelledError)) toast.showError(error);
+  }
+
+  const saving = useMutation({
+    async mutationFn(pictures: Attachment[]) {
+      if (!(await askFor('gallery'))) return;
+
+      for (const picture of pictures) {
+        await files.saveToGallery(await copyOf(picture)).catch((error: unknown) => {
+          session.log.record('saving to the gallery', error);
+          throw new ApiError('not_saved');
+        });
+      }
+      toast.show(t('media.saved', { count: pictures.length }));
+    },
+    onError: toast.showError,
+  });
+
+  return {
+    open: file =>
+      void copyOf(file)
+        .then(copy => files.open(copy))
+        .catch(showFailure),
+    share: file =>
+      void copyOf(file)
+        .then(copy => files.share(copy))
+        .catch(showFailure),
+    saveToGallery: saving.mutate,
+    isSaving: saving.isPending,
+  };
+}
