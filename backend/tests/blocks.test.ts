@@ -90,3 +90,21 @@ test('a block drops a waiting request', async () => {
 
   expect(await itemsOf(asha, '/friendships')).toEqual([]);
 });
+
+test("a friend's phone is told to fetch again after a block and after an unblock", async () => {
+  const { asha, bilal, bilalPhone } = await ashaBlocksBilal();
+
+  await asha.http.delete(`/blocks/${bilal.id}`);
+
+  const event = { profile_id: asha.id };
+  expect(await bilalPhone.received('friendship.changed')).toEqual([event, event]);
+});
+
+test('a stranger hears nothing of a block', async () => {
+  const [asha, stranger] = [await aMember(), await aMember()];
+  const phone = await stranger.connect();
+
+  await asha.http.put(`/blocks/${stranger.id}`);
+
+  expect(await phone.received('friendship.changed')).toEqual([]);
+});

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type PressableProps } from 'react-native';
 
+import { useErrorFinder } from '../hooks/useErrorFinder';
 import { colors, shadows } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -38,14 +39,20 @@ export function Button({
   isBusy = false,
   disabled,
   className,
+  onPress,
   ...props
 }: Props): ReactNode {
   const { container, color } = VARIANTS[variant];
   const glows = variant === 'primary' && size === 'large' && !disabled;
+  const errorFinder = useErrorFinder();
 
   return (
     <Touchable
       {...props}
+      onPress={event => {
+        onPress?.(event);
+        if (variant === 'primary') errorFinder?.showFirst();
+      }}
       disabled={isBusy || disabled}
       aria-busy={isBusy}
       hitSlop={SIZES[size].hitSlop}

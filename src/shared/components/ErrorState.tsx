@@ -17,6 +17,11 @@ export function ErrorState({ error, onRetry }: Props): ReactNode {
   const errorText = useErrorText();
   const isOffline = codeOf(error) === 'offline';
 
+  if (codeOf(error) === 'not_found')
+    return (
+      <EmptyState icon="visibility-off" title={t('common.gone')} hint={t('common.goneHint')} />
+    );
+
   return (
     <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
       <EmptyState

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export interface FieldText {
@@ -44,9 +45,7 @@ export function FieldFrame({
         {children}
       </View>
       {error ? (
-        <Text role="alert" variant="detail" color="danger">
-          {error}
-        </Text>
+        <FieldError>{error}</FieldError>
       ) : (
         hint !== undefined && (
           <Text variant="detail" color="secondary">

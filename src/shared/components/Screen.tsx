@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createErrorFinder, ErrorFinderContext } from '../hooks/useErrorFinder';
 import { OfflineStrip } from './OfflineStrip';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 /** The frame of every screen. Its content stays clear of the notch and the keyboard. */
 export function Screen({ backdrop, children }: Props): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
+  const [errorFinder] = useState(createErrorFinder);
 
   return (
     <View className="flex-1 bg-ground">
@@ -23,7 +25,7 @@ export function Screen({ backdrop, children }: Props): ReactNode {
         style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
       >
         <OfflineStrip />
-        {children}
+        <ErrorFinderContext value={errorFinder}>{children}</ErrorFinderContext>
       </KeyboardAvoidingView>
     </View>
   );

@@ -26,6 +26,8 @@ export const commonEn = {
     rate_limited: "That's a lot at once. Try again in {{minutes}} min.",
     identifier_locked: 'Too many wrong codes. Try again in {{minutes}} min.',
   },
+  gone: 'This is no longer here',
+  goneHint: 'It may have been deleted.',
   offlineHint: 'Check your connection and try again.',
 };
 

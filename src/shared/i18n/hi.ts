@@ -21,6 +21,8 @@ export const commonHi: typeof commonEn = {
     rate_limited: 'एक साथ बहुत ज़्यादा हो गया। {{minutes}} मिनट बाद कोशिश करें।',
     identifier_locked: 'कई बार गलत कोड डाला गया। {{minutes}} मिनट बाद कोशिश करें।',
   },
+  gone: 'यह अब यहाँ नहीं है',
+  goneHint: 'शायद इसे डिलीट कर दिया गया है।',
   offlineHint: 'इंटरनेट चेक करके फिर कोशिश करें।',
 };
 

@@ -1,4 +1,4 @@
-import { keyBy, omit } from 'es-toolkit';
+import { compact, keyBy, omit } from 'es-toolkit';
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -19,6 +19,8 @@ export interface Drafts {
   store: StoreApi<Record<string, Draft>>;
   restore(): Promise<void>;
   change(id: string, changes: Partial<Omit<Draft, 'id'>>): void;
+  /** Adds words on a line of their own. */
+  append(id: string, text: string): void;
   remove(id: string): void;
 }
 
@@ -32,18 +34,22 @@ export function createDrafts(storage: Storage, log: Log): Drafts {
     storage.remove(`draft:${id}`).catch(log.failureOf('removing a draft'));
   }
 
+  function change(id: string, changes: Partial<Draft>): void {
+    const draft = { id, text: '', ...store.getState()[id], ...changes };
+    if (!draft.text && !draft.replyToId) return remove(id);
+
+    store.setState({ [id]: draft });
+    storage.write(`draft:${id}`, draft).catch(log.failureOf('saving a draft'));
+  }
+
   return {
     store,
+    change,
     remove,
     async restore() {
       store.setState(keyBy(await storage.readAll('draft:', draftSchema), draft => draft.id));
     },
-    change(id, changes) {
-      const draft = { id, text: '', ...store.getState()[id], ...changes };
-      if (!draft.text && !draft.replyToId) return remove(id);
-
-      store.setState({ [id]: draft });
-      storage.write(`draft:${id}`, draft).catch(log.failureOf('saving a draft'));
-    },
+    append: (id, text) =>
+      change(id, { text: compact([store.getState()[id]?.text, text]).join('\n') }),
   };
 }

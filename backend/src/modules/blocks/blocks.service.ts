@@ -3,7 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { restartGroupsWith } from '../conversations/revisions.service';
-import { dropRequestWith } from '../friends/friends.service';
+import { announceBlockChange, dropRequestWith } from '../friends/friends.service';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { blocks } from './blocks.tables';
@@ -16,7 +16,7 @@ export function listBlockedMembers(me: Actor): Promise<PublicProfile[]> {
     .orderBy(desc(blocks.created_at));
 }
 
-/** A block suspends a friendship without ending it, so the blocked person sees nothing change. */
+/** A block suspends a friendship without ending it, so the blocked person is not told of it. */
 export async function blockMember(me: Actor, otherId: string): Promise<void> {
   await assertAnotherMember(me, otherId);
 
@@ -28,7 +28,7 @@ export async function blockMember(me: Actor, otherId: string): Promise<void> {
   await dropRequestWith(me, otherId);
   await restartGroupsWith(me, otherId);
 
-  me.emit([me.id], 'friendship.changed', { profile_id: otherId });
+  await announceBlockChange(me, otherId);
 }
 
 export async function unblockMember(me: Actor, otherId: string): Promise<void> {
@@ -36,5 +36,5 @@ export async function unblockMember(me: Actor, otherId: string): Promise<void> {
   if (lifted.rowCount) await me.record('unblocked', me.id, otherId);
   await restartGroupsWith(me, otherId);
 
-  me.emit([me.id], 'friendship.changed', { profile_id: otherId });
+  await announceBlockChange(me, otherId);
 }

@@ -76,6 +76,14 @@ export async function dropRequestWith(me: Actor, otherId: string): Promise<void>
   if (dropped.rowCount) announceChange(me, otherId);
 }
 
+/** A friend's phone has posts to drop or to fetch again. A stranger's has none, and hears nothing. */
+export async function announceBlockChange(me: Actor, otherId: string): Promise<void> {
+  const isFriend = (await me.db.$count(friendships, eq(otherPerson, otherId))) > 0;
+
+  if (isFriend) announceChange(me, otherId);
+  else me.emit([me.id], 'friendship.changed', { profile_id: otherId });
+}
+
 export async function assertFriends(me: Actor, otherIds: string[]): Promise<void> {
   const friendsAmongThem = await me.db.$count(
     profiles,

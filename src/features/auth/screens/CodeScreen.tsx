@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@shared/components/Button';
+import { FieldError } from '@shared/components/FieldError';
 import { Footer } from '@shared/components/Footer';
 import { Header } from '@shared/components/Header';
 import { Screen } from '@shared/components/Screen';
@@ -34,11 +35,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
           {t('auth.codeSentTo', { identifier: formatIdentifier(identifier) })}
         </Text>
         <CodeBoxes code={entry.code} onChange={entry.enter} />
-        {entry.error && (
-          <Text role="alert" variant="detail" color="danger">
-            {errorText(entry.error)}
-          </Text>
-        )}
+        {entry.error && <FieldError>{errorText(entry.error)}</FieldError>}
         {secondsLeft > 0 ? (
           <Text variant="detail" color="secondary" className="py-3 text-center">
             {t('auth.resendIn', { seconds: secondsLeft })}

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { ApiError } from '@shared/services/apiError';
 import { BILAL, ME } from '@test/builders';
 import { CHITRA, hold, openGroup } from '@test/chats';
 import { aPhoneIn } from '@test/device/locale';
@@ -47,6 +48,19 @@ test('an edit made offline shows at once', async () => {
   await tap('Save');
 
   expect(screen.getByText('fixed')).toBeVisible();
+});
+
+test('the words of an edit that comes too late go to the composer', async () => {
+  const { server } = await showChat(chat => chat.write(ME, 'gate 3'));
+  server.socket.handlers['message.edit'] = () => Promise.reject(new ApiError('edit_window_closed'));
+  await hold('gate 3');
+  await tap('Edit');
+
+  await fillIn('New text', 'gate 4');
+  await tap('Save');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('gate 4');
+  expect(screen.getByText(/edited for 15 minutes/)).toBeVisible();
 });
 
 test('a cancelled edit gives the draft back', async () => {

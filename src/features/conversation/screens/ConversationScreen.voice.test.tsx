@@ -82,6 +82,19 @@ describe('recording', () => {
     expect(device.recorder.isOn).toBe(false);
   });
 
+  test("a note waits while another chat's notification is followed", async () => {
+    const { device, message: other } = await openGroup((_, server) => server.addChat(BILAL));
+    await holdFor(50);
+    await thumb('responderRelease');
+    await wait(3000);
+
+    await act(() => device.notifications.press('chat', other.id));
+    await wait();
+    await tap('Back');
+
+    expect(screen.getByRole('button', { name: 'Send voice note' })).toBeVisible();
+  });
+
   test('less than a second is not sent', async () => {
     const { sent } = await inAChatWith();
 

@@ -1,4 +1,5 @@
 import { PRESENCE_PING_SECONDS, type Presence } from '@tapri/contract';
+import { omit } from 'es-toolkit';
 
 import { chatService } from '../services/chatService';
 import type { EngineContext } from './context';
@@ -36,7 +37,14 @@ export function followPresence(context: EngineContext): void {
       .catch(log.failureOf('fetching presence'));
   }
 
+  /** The two may no longer see each other, or only just have begun to. */
+  function askAgainAbout({ profile_id }: { profile_id: string }): void {
+    store.setState(({ presence }) => ({ presence: omit(presence, [profile_id]) }));
+    arrive();
+  }
+
   scope.onClose(socket.on('presence', show));
+  scope.onClose(socket.on('friendship.changed', askAgainAbout));
   scope.onClose(
     clock.store.subscribe(() => Object.values(store.getState().presence).forEach(show)),
   );

@@ -1,6 +1,7 @@
 import type { SentMessage } from '@tapri/contract';
 import { omit } from 'es-toolkit';
 
+import { codeOf } from '@shared/services/apiError';
 import type { Chore } from '@shared/utils/chore';
 
 import {
@@ -21,7 +22,7 @@ import { sendStar } from './stars';
 
 /** Tells the outbox how each of a chat's kinds reaches the server. */
 export function handleSending(context: EngineContext, live: LiveEvents, catchUp: Chore): void {
-  const { outbox, socket } = context;
+  const { outbox, socket, drafts } = context;
 
   function send({ id: client_id, payload, uploadIds }: OutgoingMessage): Promise<SentMessage> {
     const { chatId: conversation_id, content, original } = payload;
@@ -46,9 +47,15 @@ export function handleSending(context: EngineContext, live: LiveEvents, catchUp:
     await live.take(message);
   });
 
-  outbox.handle(EDIT, ({ payload }) =>
-    socket.request('message.edit', omit(payload, ['chatId'])).then(live.take),
-  );
+  outbox.handle(EDIT, async ({ payload: { chatId, ...edit } }) => {
+    try {
+      await socket.request('message.edit', edit).then(live.take);
+    } catch (error) {
+      // The words of an edit that came too late can still be sent as a message.
+      if (codeOf(error) === 'edit_window_closed') drafts.append(chatId, edit.body);
+      throw error;
+    }
+  });
   outbox.handle(RESPOND, ({ payload }) =>
     socket.request('message.respond', omit(payload, ['chatId'])).then(live.take),
   );

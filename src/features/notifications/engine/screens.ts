@@ -1,7 +1,7 @@
 import type { NoticeKind } from '@shared/device/notifications';
 import type { Routes } from '@shared/navigation/routes';
 
-type Screen = { [Name in keyof Routes]: { name: Name; params: Routes[Name] } }[keyof Routes];
+export type Screen = { [Name in keyof Routes]: { name: Name; params: Routes[Name] } }[keyof Routes];
 
 /** What a press on each kind of notification opens, given its id. */
 export const SCREENS: Record<NoticeKind, ((id: string) => Screen) | null> = {

@@ -1,4 +1,9 @@
-import { CommonActions, type Route } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  type NavigationAction,
+  type Route,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,7 +12,7 @@ import { useIsInFront } from '@shared/device/useDevice';
 import { useAppNavigation, type Routes } from '@shared/navigation/routes';
 import { useCurrentRoute } from '@shared/navigation/useCurrentRoute';
 
-import { SCREENS } from '../engine/screens';
+import { SCREENS, type Screen } from '../engine/screens';
 import { useNotifier } from './useNotifier';
 
 /** Tells the notifier which chat is being read. */
@@ -51,13 +56,21 @@ export function useFollowPresses(): void {
     }
 
     const screen = SCREENS[press.kind]?.(press.id);
-    if (screen)
-      navigation.dispatch(CommonActions.navigate(screen.name, screen.params, { pop: true }));
+    if (screen) navigation.dispatch(actionThatOpens(screen, navigation.getState()?.routes));
     store.setState({ press: null });
   }, [store, navigation, calls, ring, isInFront, press]);
 }
 
-function chatIdOf(route: Route<string> | undefined): string | null {
+/** Another chat opens on top of the one that is open, which may hold a voice note or an edit. */
+function actionThatOpens(screen: Screen, stack: Route<string>[] = []): NavigationAction {
+  const chatId = chatIdOf(screen);
+
+  return chatId && chatId !== chatIdOf(stack.findLast(chatIdOf))
+    ? StackActions.push(screen.name, screen.params)
+    : CommonActions.navigate(screen.name, screen.params, { pop: true });
+}
+
+function chatIdOf(route: Pick<Route<string>, 'name' | 'params'> | undefined): string | null {
   return route?.name === 'Conversation'
     ? (route.params as Routes['Conversation']).conversationId
     : null;

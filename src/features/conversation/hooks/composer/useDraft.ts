@@ -22,6 +22,15 @@ export function useDraft(chatId: string): [text: string, type: (text: string) =>
     [engine, chatId],
   );
 
+  // The words of a refused edit come back this way.
+  useEffect(
+    () =>
+      drafts.store.subscribe((now, before) => {
+        const saved = now[chatId]?.text ?? '';
+        if (saved !== (before[chatId]?.text ?? '')) setText(saved);
+      }),
+    [drafts, chatId],
+  );
   useEffect(() => save.flush, [save]);
   // Android stops timers in the background, and may end the app there.
   useEffect(() => device.lifecycle.subscribe(save.flush), [device, save]);

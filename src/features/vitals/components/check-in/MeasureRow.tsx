@@ -1,9 +1,10 @@
 import type { Measure } from '@tapri/contract';
 import type { ReactNode } from 'react';
-import type { FieldError } from 'react-hook-form';
+import type { ControllerFieldState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FieldError } from '@shared/components/FieldError';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { useErrorText } from '@shared/i18n/useErrorText';
@@ -12,7 +13,7 @@ import { MEASURE_LOOKS } from '../measureLooks';
 
 interface Props {
   measure: Measure;
-  error: FieldError | undefined;
+  error: ControllerFieldState['error'];
   children: ReactNode;
 }
 
@@ -31,11 +32,7 @@ export function MeasureRow({ measure, error, children }: Props): ReactNode {
         </View>
         <View className="grow basis-[220px]">{children}</View>
       </View>
-      {error && (
-        <Text role="alert" variant="detail" color="danger">
-          {errorText(error.message)}
-        </Text>
-      )}
+      {error && <FieldError>{errorText(error.message)}</FieldError>}
     </View>
   );
 }
