@@ -1,4 +1,5 @@
 import { aChat, aMember, itemsOf, startChat } from './support/builders';
+import { aGroup } from './support/groups';
 import { withServer } from './support/server';
 
 withServer();
@@ -107,4 +108,14 @@ test('a stranger hears nothing of a block', async () => {
   await asha.http.put(`/blocks/${stranger.id}`);
 
   expect(await phone.received('friendship.changed')).toEqual([]);
+});
+
+test('the line in which a blocked admin renames a group is withheld', async () => {
+  const { asha, bilal, group } = await aGroup();
+  await bilal.http.put(`/blocks/${asha.id}`);
+
+  await asha.http.patch(`/conversations/${group.id}`).send({ title: 'Read this, Bilal' });
+
+  const [{ last_message }] = await itemsOf(bilal, '/conversations');
+  expect(last_message).toMatchObject({ withheld: true, notice: null });
 });

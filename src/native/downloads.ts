@@ -12,13 +12,12 @@ import {
   stopDownload,
   touch,
 } from '@dr.pogodin/react-native-fs';
-import type { ErrorCode } from '@tapri/contract';
 import { memoize, sumBy } from 'es-toolkit';
 import sanitize from 'sanitize-filename';
 import { v4 as randomUuid } from 'uuid';
 
 import type { Download, DownloadPlace, Downloads } from '@shared/device/media';
-import { ApiError } from '@shared/services/apiError';
+import { ApiError, refusalOfDownload } from '@shared/services/apiError';
 import { createTurns } from '@shared/utils/turns';
 
 import { pathOf, remove, uriOf } from './paths';
@@ -28,11 +27,6 @@ const DOWNLOADS = `${CachesDirectoryPath}/downloads`;
 export const PIECE_BYTES = 2 * 1024 * 1024;
 
 const PAST_THE_END = 416;
-const REFUSALS: Record<number, ErrorCode> = {
-  404: 'not_found',
-  422: 'location_not_removable',
-  429: 'rate_limited',
-};
 
 function pathAt({ id, name }: DownloadPlace): string {
   return `${DOWNLOADS}/${id}/${sanitize(name) || 'file'}`;
@@ -74,7 +68,7 @@ async function fetchTo(toFile: string, { source, onProgress, signal }: Download)
   // The library resolves whatever the status is.
   const { statusCode, bytesWritten } = await promise;
   if (statusCode === PAST_THE_END) return 0;
-  if (statusCode >= 300) throw new ApiError(REFUSALS[statusCode] ?? 'internal_error');
+  if (statusCode >= 300) throw refusalOfDownload(statusCode);
 
   return bytesWritten;
 }

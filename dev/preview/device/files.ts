@@ -3,7 +3,7 @@ import { groupBy, sumBy } from 'es-toolkit';
 import { clear, del, delMany, get, keys, set, values } from 'idb-keyval';
 
 import type { Download, DownloadPlace, Files } from '@shared/device/media';
-import { ApiError } from '@shared/services/apiError';
+import { ApiError, refusalOfDownload } from '@shared/services/apiError';
 
 import { roomyStoreNamed } from './storage';
 
@@ -35,7 +35,7 @@ export async function fetchBlob({
     })
     .catch(({ status }: { status?: number }) => {
       if (!status) throw new ApiError('offline');
-      throw new ApiError(status === 404 ? 'not_found' : 'internal_error');
+      throw refusalOfDownload(status);
     });
 
   return response.data;

@@ -15,7 +15,7 @@ export { Unavailable } from './components/Unavailable';
 export { WaitingPosts } from './components/WaitingPosts';
 export { WithPost } from './components/WithPost';
 export { createPostEngine } from './engine/postEngine';
-export { refreshPost } from './engine/refreshPost';
+export { forgetPostsBy, refreshPost } from './engine/refreshPost';
 export { fitOf } from './fit';
 export { useAge } from './hooks/useAge';
 export { useChooseFiles } from './hooks/useChooseFiles';

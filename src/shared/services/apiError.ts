@@ -20,6 +20,17 @@ export function refusalIn(answer: unknown): ApiError | null {
   return failure ? new ApiError(failure.code, failure.fields, failure.retry_after_s) : null;
 }
 
+const DOWNLOAD_REFUSALS: Record<number, ErrorCode> = {
+  404: 'not_found',
+  422: 'location_not_removable',
+  429: 'rate_limited',
+};
+
+/** A download's body goes to a file, so its status is all that there is to go by. */
+export function refusalOfDownload(status: number): ApiError {
+  return new ApiError(DOWNLOAD_REFUSALS[status] ?? 'internal_error');
+}
+
 export function codeOf(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }

@@ -72,7 +72,10 @@ export function toResponse({ choices, ...response }: ResponseRow): MessageRespon
 }
 
 export function withhold(message: Message): Message {
-  return { ...withoutContent(message), withheld: true };
+  // A title is the blocked person's own words. Who joined or left is not.
+  const notice = message.notice?.title ? null : message.notice;
+
+  return { ...withoutContent(message), notice, withheld: true };
 }
 
 export function assertHasContent({ deleted_for_all, withheld }: Message): void {

@@ -7,8 +7,6 @@ import { ChaiGlass } from '@shared/components/ChaiGlass';
 import { Text } from '@shared/components/Text';
 import { colors } from '@shared/theme/tokens';
 
-import { LanguageSwitch } from './LanguageSwitch';
-
 const HEIGHT_FOR_THE_FULL_PITCH = 680;
 
 export function BrandGlow(): ReactNode {
@@ -32,10 +30,7 @@ export function BrandPitch(): ReactNode {
 
   return (
     <View className="gap-3">
-      <View className="flex-row items-center justify-between">
-        <ChaiGlass size={hasRoom ? undefined : 40} />
-        <LanguageSwitch />
-      </View>
+      <ChaiGlass size={hasRoom ? undefined : 40} />
       <Text role="heading" variant={variant} maxFontSizeMultiplier={1.2}>
         {t('auth.headline')}
         {'\n'}

@@ -11,6 +11,7 @@ import { Text } from '@shared/components/Text';
 
 import { BrandGlow, BrandPitch } from '../components/Brand';
 import { IdentifierField, SIGN_IN_METHODS, type SignInMethod } from '../components/IdentifierField';
+import { LanguageSwitch } from '../components/LanguageSwitch';
 import { useSignInForm } from '../hooks/useSignInForm';
 
 export function SignInScreen(): ReactNode {
@@ -28,6 +29,9 @@ export function SignInScreen(): ReactNode {
       <ScrollBody>
         <View className="grow justify-center">
           <BrandPitch />
+          <View className="absolute right-0 top-2 flex-row gap-2">
+            <LanguageSwitch />
+          </View>
         </View>
       </ScrollBody>
 

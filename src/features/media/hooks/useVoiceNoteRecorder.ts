@@ -87,10 +87,18 @@ export function useVoiceNoteRecorder({ isHidden, onSend }: Options): VoiceRecord
       return toast.show(t('media.voice.tooShort'));
     }
 
+    const taken = take.current;
     const note = await close();
     if (!note) return;
 
-    onSend(await files.keep(note));
+    try {
+      onSend(await files.keep(note));
+    } catch (error) {
+      log.record('keeping a recording', error);
+      take.current = taken;
+      setPhase('stopped');
+      return toast.showError('not_saved');
+    }
     await files.discard(note);
   }
 

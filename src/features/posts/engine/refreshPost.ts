@@ -2,7 +2,7 @@ import { forgetDownloads } from '@shared/services/downloads';
 import type { Session } from '@shared/session/session';
 
 import { postService } from '../services/postService';
-import { cachedPost, changePost, responsesKey } from '../store/postCache';
+import { cachedPost, cachedPosts, changePost, responsesKey } from '../store/postCache';
 
 /** Brings the phone's copy of a post up to date, if it has one. */
 export function refreshPost(session: Session, id: string): void {
@@ -28,4 +28,10 @@ export function forgetPost(session: Session, id: string): void {
   drafts.remove(id);
   for (const file of files)
     forgetDownloads(session, file.id).catch(log.failureOf('erasing a download'));
+}
+
+/** For when the member may no longer see someone. What they still may see is fetched again. */
+export function forgetPostsBy(session: Session, authorId: string): void {
+  for (const { id, author_id } of cachedPosts(session.queryClient))
+    if (author_id === authorId) forgetPost(session, id);
 }

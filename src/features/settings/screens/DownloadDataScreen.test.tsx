@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ApiError } from '@shared/services/apiError';
+import { ApiError, refusalOfDownload } from '@shared/services/apiError';
 import { renderAlone, tap } from '@test/render';
 import { aServer } from '@test/server';
 
@@ -81,4 +81,13 @@ test('leaving the screen erases the zip', async () => {
   screen.unmount();
 
   expect(files.forgetDownloads).toHaveBeenCalledWith('export');
+});
+
+test('one export too many says to try later', async () => {
+  const files = await showScreen();
+  files.download.mockRejectedValue(refusalOfDownload(429));
+
+  await tap('Download');
+
+  expect(screen.getByText(/Try again in a while/)).toBeVisible();
 });
