@@ -1,6 +1,6 @@
 import { TRADITIONS } from '@tapri/contract';
 import { sql } from 'drizzle-orm';
-import { pgEnum, pgPolicy, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { integer, pgEnum, pgPolicy, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { memberRole } from '../../db/policies';
 import { attachments } from '../media/media.tables';
@@ -26,3 +26,24 @@ export const recordingAccess = pgPolicy('members hear every devotional', {
   to: memberRole,
   using: sql`exists (select from ${devotionals} where ${devotionals.attachment_id} = ${attachments.id})`,
 }).link(attachments);
+
+/** The operator's verses, which replace a tradition's bundled ones. */
+export const verses = pgTable(
+  'verses',
+  {
+    tradition: tradition().notNull(),
+    /** Its place in the imported file, from 0. */
+    position: integer().notNull(),
+    reference: text().notNull(),
+    reference_hi: text(),
+    original: text(),
+    transliteration: text(),
+    meaning: text().notNull(),
+    meaning_hi: text(),
+    credit: text().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.tradition, table.position] }),
+    pgPolicy('members see them all', { for: 'select', to: memberRole, using: sql`true` }),
+  ],
+);

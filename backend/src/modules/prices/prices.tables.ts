@@ -42,7 +42,10 @@ export const products = pgTable(
   {
     id: text().primaryKey(),
     title: text().notNull(),
+    /** Those of its name have the weight A. */
     words: tsvector().notNull(),
+    kind: text().notNull().default('other'),
+    lowest_price_inr: integer().notNull().default(0),
     store_count: integer().notNull(),
     offer_ids: bigint({ mode: 'number' }).array().notNull(),
   },
