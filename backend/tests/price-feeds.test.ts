@@ -21,6 +21,7 @@ test.each([
   'INR 124,900',
   ' ₹\u00a01,24,899.50 ',
   '124.900,00',
+  '₹1,24,900.',
 ])('the price "%s" is 124900', async price => {
   await importFeed('Bazaar', aFeed(['Phone', price]));
 
@@ -37,6 +38,12 @@ test.each([
   ['a title above the header', `Prices for January\n${CLEAN}`],
   ['a two-line title above the header', `"Prices\nJanuary",,\n${CLEAN}`],
   ['a retyped header', `"Sale Price", TITLE ,Link,Price\n124900,Phone,${LINK},130000\n`],
+  [
+    'other names for its columns',
+    `,Product Name,Product URL,MRP,Selling Price (₹)\n0,Phone,${LINK},130000,124900\n`,
+  ],
+  ['N/A for no value', `title,link,price,sale_price\nN/A,N/A,N/A,\nPhone,${LINK},124900,N/A\n`],
+  ['a character that the store had lost', CLEAN.replace('Phone', 'Phone \uFFFD')],
   ['empty last cells left off', `title,link,price,gtin\nPhone,${LINK},124900\n`],
 ])('a file with %s imports like a clean one', async (_, content) => {
   await importFeed('Bazaar', content);
@@ -61,7 +68,11 @@ test.each([
 
 test.each([
   ['is empty', '', 'No header names'],
-  ['lacks a column', `title,link\nPhone,${LINK}\n`, 'title, link, price'],
+  [
+    'lacks a column',
+    `Name,URL,MRP\nPhone,${LINK},9\n`,
+    'missing: price. Found on line 1: Name, URL, MRP',
+  ],
   ['has two price columns', `title,link,price,price\nPhone,${LINK},1,2\n`, '"price" twice'],
   ['has only a header', 'title,link,price\n', 'no rows'],
   ['has only bad rows', aFeed(['Phone', 'free']), 'No row can be used'],
@@ -73,6 +84,35 @@ test.each([
   await expect(importFeed('Bazaar', content)).rejects.toThrow(reason);
 
   expect(await phonePrices()).toEqual([5]);
+});
+
+test('the operator can name a column', async () => {
+  const content = `Maal,link,price,Our Rate\nPhone,${LINK},900,700\n`;
+
+  await importFeed('Bazaar', content, '--column', 'title=Maal', '--column', 'price=our rate');
+
+  expect(await phonePrices()).toEqual([700]);
+});
+
+test('a named column that the file lacks is refused', async () => {
+  await expect(importFeed('Bazaar', CLEAN, '--column', 'gtin=Code')).rejects.toThrow(
+    'missing: Code',
+  );
+});
+
+test("a well-known store's links may leave out its site", async () => {
+  await importFeed('Croma', 'title,link,price\nToaster,/toaster/p/1,900\n');
+
+  expect(await searchFor('toaster')).toMatchObject([{ url: 'https://www.croma.com/toaster/p/1' }]);
+});
+
+test('RAM that only the description states joins the title', async () => {
+  await importFeed(
+    'Bazaar',
+    `title,link,price,specs\nNova 5 (128 GB),${LINK},900,6 GB RAM | 128 GB ROM\n`,
+  );
+
+  expect(await searchFor('nova')).toMatchObject([{ title: 'Nova 5 (128 GB) (6 GB RAM)' }]);
 });
 
 test('a line break within a cell counts as one line', async () => {

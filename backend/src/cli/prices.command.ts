@@ -1,13 +1,12 @@
-import { readFile, stat } from 'node:fs/promises';
-
-import { Command } from 'commander';
+import { Command, InvalidArgumentError } from 'commander';
 import { count, max } from 'drizzle-orm';
 
-import { reasonOf } from '../exit';
 import { isStore, replaceOffers } from '../modules/prices/catalogue.service';
-import { readFeed, type Feed } from '../modules/prices/feed/feed';
+import { FEED_COLUMNS, type NamedColumns } from '../modules/prices/feed/columns';
+import { readFeed, type FeedOptions } from '../modules/prices/feed/feed';
 import { offers } from '../modules/prices/prices.tables';
 import { parseName, parsePath } from './arguments';
+import { readImport } from './readImport';
 import type { Operator, WithOwner } from './withOwner';
 
 const MAX_FEED_MEGABYTES = 500;
@@ -20,8 +19,13 @@ export function pricesCommand(withOwner: WithOwner): Command {
     .description("replace a store's offers with those in its product feed")
     .argument('<file>', 'CSV or TSV with the columns title, link and price', parsePath)
     .requiredOption('--store <name>', "the store's name as members see it", parseName)
-    .action((file: string, { store }: { store: string }) =>
-      withOwner(operator => importFeed(operator, store, file)),
+    .option(
+      '--column <name=heading>',
+      'the heading of a column, such as price="Our Rate"',
+      parseColumn,
+    )
+    .action((file: string, options: FeedOptions) =>
+      withOwner(operator => importFeed(operator, file, options)),
     );
 
   command
@@ -55,10 +59,13 @@ export function pricesCommand(withOwner: WithOwner): Command {
   return command;
 }
 
-async function importFeed({ db, print }: Operator, store: string, file: string): Promise<void> {
-  const feed = await readFeedFile(file, print).catch((error: unknown) => {
-    throw new Error(`${reasonOf(error)}. Nothing was changed.`);
-  });
+async function importFeed(
+  { db, print }: Operator,
+  file: string,
+  options: FeedOptions,
+): Promise<void> {
+  const { store } = options;
+  const feed = await readImport(file, MAX_FEED_MEGABYTES, bytes => readFeed(bytes, options, print));
   const total = feed.offers.length;
 
   await replaceOffers(db, store, feed.offers, saved => print(`Saved ${saved} of ${total}`));
@@ -74,11 +81,13 @@ async function importFeed({ db, print }: Operator, store: string, file: string):
   );
 }
 
-async function readFeedFile(file: string, print: Operator['print']): Promise<Feed> {
-  const { size } = await stat(file);
-  if (size > MAX_FEED_MEGABYTES * 2 ** 20) {
-    throw new Error(`The file is over ${MAX_FEED_MEGABYTES} MB`);
-  }
+function parseColumn(typed: string, named: NamedColumns = {}): NamedColumns {
+  const [, name = '', heading] = /^\s*(\w+)\s*=\s*(\S.*)$/.exec(typed) ?? [];
+  const column = FEED_COLUMNS.find(each => each.name === name.toLowerCase());
 
-  return readFeed(await readFile(file), print);
+  if (!column) {
+    const names = FEED_COLUMNS.map(each => each.name).join(', ');
+    throw new InvalidArgumentError(`Give name=heading, where the name is one of ${names}.`);
+  }
+  return { ...named, [column.name]: heading };
 }

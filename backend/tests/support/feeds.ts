@@ -1,10 +1,6 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { pricesCommand } from '../../src/cli/prices.command';
 import { aMember, itemsOf } from './builders';
-import { runCommand } from './cli';
+import { runCommand, withFile } from './cli';
 
 export const LINK = 'https://shop.example/p';
 
@@ -18,13 +14,9 @@ export function aFeed(...rows: [string, (number | string)?, string?][]) {
 }
 
 /** Imports the text as an operator would, and returns the lines that the command printed. */
-export async function importFeed(store: string, content: string | Buffer) {
-  const folder = await mkdtemp(path.join(tmpdir(), 'tapri-feed-'));
-  const file = path.join(folder, 'feed.csv');
-  await writeFile(file, content);
-
-  return runCommand(pricesCommand, 'import', file, '--store', store).finally(() =>
-    rm(folder, { recursive: true }),
+export function importFeed(store: string, content: string | Buffer, ...options: string[]) {
+  return withFile(content, file =>
+    runCommand(pricesCommand, 'import', file, '--store', store, ...options),
   );
 }
 

@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import type { Queries } from '../../db/database';
+import { groupIntoProducts } from './matching/products';
 import { offers, products, productWords } from './prices.tables';
 import { wordsOf } from './words';
 
@@ -26,7 +27,7 @@ export async function replaceOffers(
       onProgress?.(index * BATCH_SIZE + batch.length);
     }
 
-    await groupIntoProducts(db);
+    await rebuildProducts(db);
     await collectWords(db);
   });
 
@@ -48,21 +49,19 @@ async function insertOffers(db: Queries, store: string, batch: NewOffer[]): Prom
     from json_populate_recordset(null::${offers}, ${JSON.stringify(rows)})`);
 }
 
-/** By barcode. An offer without one goes by its title, and joins that title's only barcode. */
-async function groupIntoProducts(db: Queries): Promise<void> {
+async function rebuildProducts(db: Queries): Promise<void> {
+  const { id, store, title, words, gtin, price_inr } = offers;
+  const all = await db
+    .select({ id, store, title, words, gtin, price_inr })
+    .from(offers)
+    .orderBy(id);
+
   await db.delete(products);
-  await db.execute(sql`
-    with only_barcodes as (
-      select words, min(gtin) as gtin from ${offers} group by words having min(gtin) = max(gtin)
-    )
-    insert into ${products} (id, title, words, store_count, offer_ids)
-    select coalesce(offer.gtin, only_barcodes.gtin, md5(words)),
-           (array_agg(title order by length(title), title))[1],
-           array_to_tsvector(string_to_array(string_agg(words, ' '), ' ')),
-           count(distinct store),
-           array_agg(id)
-    from ${offers} as offer left join only_barcodes using (words)
-    group by 1`);
+  for (const batch of chunk(groupIntoProducts(all), BATCH_SIZE)) {
+    await db.execute(sql`
+      insert into ${products}
+      select * from json_populate_recordset(null::${products}, ${JSON.stringify(batch)})`);
+  }
 }
 
 async function collectWords(db: Queries): Promise<void> {

@@ -12,7 +12,7 @@ export function pricesRouter(): Router {
   router.get('/prices', async (request, response) => {
     const { q } = priceSearchSchema.parse(request.query);
 
-    response.json(wholeList(await request.asMember(me => searchPrices(me, q), ONE_SNAPSHOT)));
+    response.json(await request.asMember(me => searchPrices(me, q), ONE_SNAPSHOT));
   });
 
   router.get('/prices/stores', (_request, response) => {

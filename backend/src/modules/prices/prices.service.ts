@@ -1,8 +1,12 @@
-import type { PriceResult } from '@tapri/contract';
-import { desc, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PriceComparison, PriceResult } from '@tapri/contract';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { range, uniqBy, without } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
+import { wholeList } from '../../db/rows';
+import { readBudget, type Budget } from './budget';
+import { colourIn } from './matching/details';
+import { kindNamed, nameIn, type Kind } from './matching/kinds';
 import { offers, products } from './prices.tables';
 import { guessesFor } from './spelling.service';
 import { isNumber, wordsOf } from './words';
@@ -12,12 +16,30 @@ const SHORTEST_PART = 3;
 const FILLER_WORDS = ['and', 'for', 'in', 'of', 'the', 'with'];
 const SHOPPING_TALK = /\b(best|buy|cheap|cheapest|online|prices?|in india)\b/gi;
 
-/** The best matching products, each with one offer a store, cheapest first. */
-export async function searchPrices(me: Actor, search: string): Promise<PriceResult[]> {
-  const words = without(wordsOf(search.replace(SHOPPING_TALK, ' ')), ...FILLER_WORDS);
-  if (words.length === 0) return [];
+interface Search {
+  words: string[];
+  budget: Budget;
+  /** The kind of thing that the words ask for, if they name one. */
+  kind?: Kind;
+}
 
-  const productIds = await findProducts(me, words);
+/** The best matching products, each with one offer a store, cheapest first. */
+export async function searchPrices(me: Actor, text: string): Promise<PriceComparison> {
+  const { budget, words } = readBudget(text.replace(SHOPPING_TALK, ' '));
+  const search = { words: without(words, ...FILLER_WORDS), budget, kind: kindNamed(nameIn(text)) };
+
+  const results = await offersFor(me, await findProducts(me, search));
+
+  return { ...wholeList(results), is_catalogue_empty: results.length === 0 && (await isEmpty(me)) };
+}
+
+async function isEmpty(me: Actor): Promise<boolean> {
+  const some = await me.db.select({ id: products.id }).from(products).limit(1);
+
+  return some.length === 0;
+}
+
+async function offersFor(me: Actor, productIds: string[]): Promise<PriceResult[]> {
   const results = await me.db
     .select({
       product_id: products.id,
@@ -37,12 +59,40 @@ export async function searchPrices(me: Actor, search: string): Promise<PriceResu
     uniqBy(
       results.filter(result => result.product_id === id),
       result => result.store,
-    ),
+    ).map(result => ({ ...result, colour: colourIn(result.title) })),
   );
 }
 
-/** Products with the very words come first, then those in more stores, then the plainer titles. */
-async function findProducts(me: Actor, words: string[]): Promise<string[]> {
+async function findProducts(me: Actor, { words, budget, kind }: Search): Promise<string[]> {
+  const terms = await termsFor(me, words);
+  const price = products.lowest_price_inr;
+  const isWanted = and(
+    words.length > 0 ? hasAll(terms) : undefined,
+    budget.least === undefined ? undefined : sql`${price} >= ${budget.least}::numeric`,
+    budget.most === undefined ? undefined : sql`${price} <= ${budget.most}::numeric`,
+  );
+  if (!isWanted) return [];
+
+  const found = await me.db
+    .select({ id: products.id })
+    .from(products)
+    .where(isWanted)
+    .orderBy(
+      desc(eq(products.kind, kind ?? '')),
+      desc(hasAll(terms.map(inName))),
+      desc(hasAll(words)),
+      eq(products.kind, 'accessory'),
+      desc(products.store_count),
+      sql`octet_length(${products.title})`,
+      products.id,
+    )
+    .limit(MAX_PRODUCTS);
+
+  return found.map(product => product.id);
+}
+
+/** For each word, a query that matches it or anything that it may stand for. */
+async function termsFor(me: Actor, words: string[]): Promise<string[]> {
   const terms: string[] = [];
 
   for (const [index, word] of words.entries()) {
@@ -54,19 +104,12 @@ async function findProducts(me: Actor, words: string[]): Promise<string[]> {
     terms.push(`(${[word, ...others].join(' | ')})`);
   }
 
-  const found = await me.db
-    .select({ id: products.id })
-    .from(products)
-    .where(hasAll(terms))
-    .orderBy(
-      desc(hasAll(words)),
-      desc(products.store_count),
-      sql`octet_length(${products.title})`,
-      products.id,
-    )
-    .limit(MAX_PRODUCTS);
+  return terms;
+}
 
-  return found.map(product => product.id);
+/** "Camera" names a camera, and only describes a phone. Sizes and numbers may stand anywhere. */
+function inName(term: string): string {
+  return /^\((\d|[gt]b\b)/.test(term) ? term : term.replace(/[^\s()|&]+/g, '$&:A');
 }
 
 /** The word as a plural or singular, joined to a neighbour ("ear buds"), and split ("powerbank"). */

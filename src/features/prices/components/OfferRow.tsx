@@ -31,6 +31,7 @@ export function OfferRow({ offer, saving }: Props): ReactNode {
     >
       <View className="max-w-[50%]">
         <Text variant="strong">{offer.store}</Text>
+        {offer.colour !== undefined && <Text variant="caption">{offer.colour}</Text>}
         <Text variant="caption" color="secondary">
           {describeAge(t, offer.checked_at)}
         </Text>

@@ -1,22 +1,19 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { StoreSearch } from '@tapri/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { PriceComparison, StoreSearch } from '@tapri/contract';
 
 import { useDebounced } from '@shared/hooks/useDebounced';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useSession } from '@shared/session/useSession';
 
-import { toProducts, type Product } from '../products';
 import { priceService } from '../services/priceService';
 
-export function useProductSearch(typed: string): UseQueryResult<Product[]> {
+export function useProductSearch(typed: string): UseQueryResult<PriceComparison> {
   const { api } = useSession();
   const search = useDebounced(typed);
 
   return useQuery({
     queryKey: ['prices', 'search', search],
     queryFn: () => priceService.search(api, search),
-    select: toProducts,
-    placeholderData: keepPreviousData,
   });
 }
 

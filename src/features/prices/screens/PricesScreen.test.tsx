@@ -80,6 +80,31 @@ test("a search made offline does not show the last search's prices", async () =>
   expect(screen.queryByText('Croma')).toBeNull();
 });
 
+test("a search that hangs does not show the last search's prices", async () => {
+  const { server } = await searchAmong([anOffer('Croma', 900)]);
+  server.routes['GET /prices'] = () => new Promise(() => {});
+
+  await fillIn('Search for a product', 'kettle');
+
+  expect(screen.queryByText('Croma')).toBeNull();
+});
+
+test('an offer shows its colour', async () => {
+  await searchAmong([anOffer('Croma', 900, { colour: 'Sea Blue' })]);
+
+  expect(screen.getByRole('link', { name: /Croma/ })).toHaveTextContent(/Sea Blue/);
+});
+
+test('an empty catalogue says so', async () => {
+  const { server } = await searchAmong([]);
+  server.routes['GET /prices'] = { ...aList([]), is_catalogue_empty: true };
+
+  await fillIn('Search for a product', 'kettle');
+
+  expect(screen.getByText('Price Scout has no prices yet')).toBeVisible();
+  expect(screen.queryByText(/Try fewer words/)).toBeNull();
+});
+
 test('the card for a chat holds the cheapest offer', async () => {
   const { navigations } = await searchAmong([anOffer('Flipkart', 900), anOffer('Croma', 950)]);
 

@@ -1,7 +1,9 @@
 import {
+  priceComparisonSchema,
   priceResultSchema,
+  readableItemsOf,
   storeSearchSchema,
-  type PriceResult,
+  type PriceComparison,
   type StoreSearch,
 } from '@tapri/contract';
 
@@ -9,9 +11,11 @@ import type { Api } from '@shared/services/api';
 import { readList } from '@shared/services/lists';
 
 export const priceService = {
-  async search(api: Api, q: string): Promise<PriceResult[]> {
+  async search(api: Api, q: string): Promise<PriceComparison> {
     const response = await api.get('/prices', { params: { q } });
-    return readList(priceResultSchema, response.data).items;
+    return priceComparisonSchema
+      .extend({ items: readableItemsOf(priceResultSchema) })
+      .parse(response.data);
   },
 
   async listStores(api: Api): Promise<StoreSearch[]> {

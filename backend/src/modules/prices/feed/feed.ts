@@ -1,11 +1,16 @@
-import { truncate } from 'es-toolkit/compat';
-
+import { findHeader } from '../../../csv/header';
+import { forEachRow, parseRow } from '../../../csv/rows';
 import type { NewOffer } from '../catalogue.service';
+import { STORE_SEARCHES } from '../prices.data';
+import { feedColumns, type NamedColumns } from './columns';
 import { feedRowSchema, isOutOfStock, toOffer } from './row';
-import { forEachRow, type TableRow } from './table';
 
 const PROGRESS_EVERY = 10_000;
-const LONGEST_QUOTED_CELL = 60;
+
+export interface FeedOptions {
+  store: string;
+  column?: NamedColumns;
+}
 
 export interface Feed {
   offers: NewOffer[];
@@ -15,11 +20,17 @@ export interface Feed {
 }
 
 /** Reads a store's feed, and reports its progress and each bad row as it goes. */
-export function readFeed(file: Buffer, report: (line: string) => void): Feed {
+export function readFeed(
+  file: Buffer,
+  { store, column = {} }: FeedOptions,
+  report: (line: string) => void,
+): Feed {
   const feed: Feed = { offers: [], outOfStockCount: 0, badRowCount: 0, badBarcodeCount: 0 };
+  const header = findHeader(file, feedColumns(column));
+  const site = siteOf(store);
   let rowCount = 0;
 
-  forEachRow(file, row => {
+  forEachRow(file, header, row => {
     if (++rowCount % PROGRESS_EVERY === 0) report(`Read ${rowCount} rows`);
 
     if (isOutOfStock(row.cells.availability)) {
@@ -27,15 +38,17 @@ export function readFeed(file: Buffer, report: (line: string) => void): Feed {
       return;
     }
 
-    const outcome = readRow(row);
+    const link = row.cells.link?.replace(/^\/(?!\/)/, `${site}/`);
+    const outcome = parseRow(feedRowSchema, { ...row, cells: { ...row.cells, link } });
     if ('problem' in outcome) {
       feed.badRowCount++;
-      report(`Line ${row.line}: ${outcome.problem}`);
+      report(outcome.problem);
       return;
     }
 
-    if (row.cells.gtin && !outcome.gtin) feed.badBarcodeCount++;
-    feed.offers.push(outcome);
+    const offer = toOffer(outcome.value);
+    if (row.cells.gtin && !offer.gtin) feed.badBarcodeCount++;
+    feed.offers.push(offer);
   });
 
   if (rowCount === 0) throw new Error('The file has no rows under its header');
@@ -44,20 +57,9 @@ export function readFeed(file: Buffer, report: (line: string) => void): Feed {
   return feed;
 }
 
-function readRow({ cells, hasExtraCells }: TableRow): NewOffer | { problem: string } {
-  if (hasExtraCells) {
-    return { problem: 'has more cells than the header. Put quotes round one like "1,299"' };
-  }
+/** The site to which a well-known store's links belong when they start with a slash. */
+function siteOf(store: string): string {
+  const known = STORE_SEARCHES.find(each => each.store.toLowerCase() === store.toLowerCase());
 
-  const row = feedRowSchema.safeParse(cells);
-  if (row.success) return toOffer(row.data);
-
-  const problems = row.error.issues.map(({ path, message }) => {
-    const column = String(path[0]);
-    const cell = truncate(cells[column], { length: LONGEST_QUOTED_CELL });
-
-    return cell ? `${column} "${cell}" ${message}` : `${column} ${message}`;
-  });
-
-  return { problem: problems.join('; ') };
+  return known ? new URL(known.url_template).origin : '';
 }

@@ -2,6 +2,7 @@ import { storeLinkSchema } from '@tapri/contract';
 import * as z from 'zod';
 
 import type { NewOffer } from '../catalogue.service';
+import { memoryIn } from '../matching/details';
 import { wordsOf } from '../words';
 import { parseRupees } from './rupees';
 
@@ -9,8 +10,10 @@ const MAX_TITLE_LENGTH = 500;
 const MAX_LINK_LENGTH = 2000;
 const MAX_RUPEES = 100_000_000;
 
-const ON_SALE = ['', 'instock', 'limitedavailability', 'preorder', 'backorder'];
-const NOT_ON_SALE = ['outofstock', 'soldout', 'discontinued'];
+const ON_SALE = ['', 'instock', 'limitedavailability', 'preorder', 'backorder', 'true', 'yes', '1'];
+const NOT_ON_SALE = ['outofstock', 'soldout', 'discontinued', 'false', 'no', '0'];
+
+const STATED_RAM = /\b\d{1,2} ?GB RAM/gi;
 
 const NOT_A_PRICE = 'is not a price in rupees, such as 1299.00 INR';
 const NOT_A_PERIOD = 'is not two ISO 8601 times with a slash between them';
@@ -47,6 +50,7 @@ export const feedRowSchema = z.object({
     .refine(text => ON_SALE.includes(lettersOf(text)), 'is not in_stock or out_of_stock')
     .optional(),
   gtin: z.string().optional(),
+  description: z.string().optional(),
 });
 
 type FeedRow = z.infer<typeof feedRowSchema>;
@@ -56,7 +60,23 @@ export function isOutOfStock(availability = ''): boolean {
 }
 
 export function toOffer(row: FeedRow): NewOffer {
-  return { title: row.title, url: row.link, price_inr: priceNow(row), gtin: toBarcode(row.gtin) };
+  return {
+    title: titleOf(row),
+    url: row.link,
+    price_inr: priceNow(row),
+    gtin: toBarcode(row.gtin),
+  };
+}
+
+/** Some stores give every variant of a phone one title, and state its RAM only beside it. */
+function titleOf({ title, description = '' }: FeedRow): string {
+  const [stated, another] = description.match(STATED_RAM) ?? [];
+  if (!stated || another) return title;
+
+  const { ram, storage } = memoryIn(title);
+  const fuller = `${title} (${stated})`;
+
+  return storage && !ram && fuller.length <= MAX_TITLE_LENGTH ? fuller : title;
 }
 
 function lettersOf(text: string): string {

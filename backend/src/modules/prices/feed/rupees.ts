@@ -1,5 +1,5 @@
 const CURRENCY_BEFORE = /^(₹|rs\.?|inr)\s*/i;
-const CURRENCY_AFTER = /\s?(\/-)?\s?(₹|rs\.?|inr|rupees)?$/i;
+const CURRENCY_AFTER = /\.?\s?(\/-)?\s?(₹|rs\.?|inr|rupees)?$/i;
 
 /** Each way to write an amount, with the whole rupees and the paise as its two groups. */
 const AMOUNTS = [

@@ -1,19 +1,16 @@
-import { parse, type InfoRecord, type Options } from 'csv-parse/sync';
-import { snakeCase, sumBy } from 'es-toolkit';
+import { isUtf8 } from 'node:buffer';
 
-const DELIMITERS = [',', '\t', ';', '|'];
-const REQUIRED_COLUMNS = ['title', 'link', 'price'];
-const LAST_HEADER_LINE = 20;
+import { parse, type InfoRecord } from 'csv-parse/sync';
+import { sumBy } from 'es-toolkit';
+import { truncate } from 'es-toolkit/compat';
+import type * as z from 'zod';
+
+import { AS_SAVED, type Header } from './header';
+
+const LONGEST_QUOTED_CELL = 60;
+const NO_VALUE = /^(#?n\/a|null|nan)$/i;
 const LINE_BREAK = /\r\n|\n|\r/;
 const UNDECODABLE = '\uFFFD';
-
-// Titles hold bare inch marks, and spreadsheets leave off a row's last cells when they are empty.
-const AS_SAVED = {
-  bom: true,
-  relax_quotes: true,
-  relax_column_count: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-} satisfies Options;
 
 export interface TableRow {
   line: number;
@@ -23,15 +20,9 @@ export interface TableRow {
   hasExtraCells: boolean;
 }
 
-interface Header {
-  line: number;
-  delimiter: string;
-  columns: string[];
-}
-
 /** Visits each row under the header that is not blank. Throws when the file itself is broken. */
-export function forEachRow(file: Buffer, visit: (row: TableRow) => void): void {
-  const header = findHeader(file);
+export function forEachRow(file: Buffer, header: Header, visit: (row: TableRow) => void): void {
+  const isDecoded = isUtf8(file);
   let nextLine = 1;
 
   function readRow(record: string[], { bytes }: InfoRecord): undefined {
@@ -42,10 +33,10 @@ export function forEachRow(file: Buffer, visit: (row: TableRow) => void): void {
     const values = record.map(tidy);
     if (line <= header.line || values.every(value => value === undefined)) return;
 
-    assertReadable(record, line);
+    assertReadable(record, line, isDecoded);
     if (
       bytes === file.length &&
-      record.length < header.columns.length &&
+      record.length < header.headings.length &&
       !endsWithLineBreak(file)
     ) {
       throw new Error(`The file is cut off in the middle of line ${line}`);
@@ -53,37 +44,41 @@ export function forEachRow(file: Buffer, visit: (row: TableRow) => void): void {
 
     visit({
       line,
-      cells: Object.fromEntries(header.columns.map((column, index) => [column, values[index]])),
-      hasExtraCells: values.length > header.columns.length,
+      cells: Object.fromEntries([...header.positions].map(([name, at]) => [name, values[at]])),
+      hasExtraCells: values.length > header.headings.length,
     });
   }
 
   parse(file, { ...AS_SAVED, delimiter: header.delimiter, on_record: readRow });
 }
 
-/** The header is the line that names the required columns, and it settles the delimiter. */
-function findHeader(file: Buffer): Header {
-  for (const delimiter of DELIMITERS) {
-    const lines = parse(file, { ...AS_SAVED, delimiter, quote: false, to: LAST_HEADER_LINE });
-
-    for (const [index, names] of lines.entries()) {
-      const columns = names.map(name => snakeCase(name));
-      if (!REQUIRED_COLUMNS.every(required => columns.includes(required))) continue;
-
-      const repeated = columns.find((name, at) => name !== '' && columns.indexOf(name) !== at);
-      if (repeated) throw new Error(`Line ${index + 1} names the column "${repeated}" twice`);
-
-      return { line: index + 1, delimiter, columns };
-    }
+/** A row as the schema reads it, or what is wrong with it in words for the operator. */
+export function parseRow<Value>(
+  schema: z.ZodType<Value>,
+  { line, cells, hasExtraCells }: TableRow,
+): { value: Value } | { problem: string } {
+  if (hasExtraCells) {
+    return {
+      problem: `Line ${line}: has more cells than the header. Put quotes round one like "1,299"`,
+    };
   }
 
-  throw new Error(
-    `No header names the columns ${REQUIRED_COLUMNS.join(', ')}. A feed is CSV or TSV in UTF-8`,
-  );
+  const row = schema.safeParse(cells);
+  if (row.success) return { value: row.data };
+
+  const problems = row.error.issues.map(({ path, message }) => {
+    const column = String(path[0]);
+    const cell = truncate(cells[column], { length: LONGEST_QUOTED_CELL });
+
+    return cell ? `${column} "${cell}" ${message}` : `${column} ${message}`;
+  });
+
+  return { problem: `Line ${line}: ${problems.join('; ')}` };
 }
 
-function assertReadable(record: string[], line: number): void {
-  if (record.some(cell => cell.includes(UNDECODABLE))) {
+function assertReadable(record: string[], line: number, isDecoded: boolean): void {
+  // A sound file may hold this character too, where a store's own page was damaged.
+  if (!isDecoded && record.some(cell => cell.includes(UNDECODABLE))) {
     throw new Error(`Line ${line} is not UTF-8. Save the file as "CSV UTF-8"`);
   }
   if (record.some(hasSwallowedRow)) {
@@ -102,6 +97,7 @@ function endsWithLineBreak(file: Buffer): boolean {
 
 function tidy(cell: string): string | undefined {
   const text = cell.replace(/[\s\p{Cc}\u200B]+/gu, ' ').trim();
+  if (NO_VALUE.test(text)) return undefined;
 
   // The parser keeps a cell's quotes when there is a space outside them.
   return text.replace(/^"([^"]*)"$/, '$1') || undefined;
