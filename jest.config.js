@@ -22,6 +22,7 @@ const UNCOMPILED_BACKEND_PACKAGES = [
   'exiftool-vendored/dist/ExiftoolPath',
   'file-type',
   'is-stream',
+  'osm-pbf-parser-node',
   'strtok3',
   'thumbhash',
   'token-types',

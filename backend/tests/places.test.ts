@@ -53,6 +53,45 @@ test.each([
   expect((await search(text))[0].name).toBe(name);
 });
 
+test.each([
+  ['MG Road Lucknow', 'Lucknow'],
+  ['IIT Kanpur', 'Kanpur'],
+  ['Gomti Nagar, Lucknow', 'Lucknow'],
+  ['Lucknow Gomti Nagar', 'Lucknow'],
+  ['MG Road Lucknw', 'Lucknow'],
+  ['एमजी रोड लखनऊ', 'Lucknow'],
+  ['Hazratganj, Lucknow, Uttar Pradesh 226001', 'Lucknow'],
+  ['MG Road Delhi', 'Delhi'],
+  ['BITS Pilani', 'Pilani'],
+  ['Udupi bus stand', 'Udupi'],
+])('"%s" is not listed, so it gives %s as not exact', async (text, name) => {
+  expect((await search(text, KORAMANGALA))[0]).toMatchObject({ name, is_inexact: true });
+});
+
+test.each([
+  ['MG Road Kochi', 'Kochi'],
+  ['mg road beng', 'Bengaluru'],
+  ['Saket, New Delhi', 'Delhi'],
+  ['IIT Bombay', 'Mumbai'],
+  ['Kalyani Nagar', 'Pune'],
+  ['Panaji, Goa', 'Panaji'],
+])('"%s" gives the very place in %s', async (text, city) => {
+  const [place] = await search(text, KORAMANGALA);
+
+  expect([place.city, place.is_inexact]).toEqual([city, undefined]);
+});
+
+test('a state that was typed is honoured', async () => {
+  expect((await search('Udaipur, Tripura'))[0].state).toBe('Tripura');
+});
+
+test.each(['Gomti Nagar', 'Mysore Road', 'Kalyani Sweets'])(
+  '"%s" does not give a far town that shares a word',
+  async text => {
+    expect(await search(text, KORAMANGALA)).toEqual([]);
+  },
+);
+
 test('of two towns with one name, the larger comes first', async () => {
   expect((await search('Udaipur'))[0].state).toBe('Rajasthan');
 });

@@ -29,6 +29,10 @@ export const placeSchema = pointSchema.extend({
   name: z.string(),
   city: z.string(),
   state: z.string(),
+  /** It is only the town or the area of what was searched for. */
+  is_inexact: z.boolean().optional(),
+  /** It comes from OpenStreetMap, which must be credited where it is shown. */
+  is_from_osm: z.boolean().optional(),
 });
 
 export type Point = z.infer<typeof pointSchema>;

@@ -1,3 +1,4 @@
+export { PinnedMap } from './components/PinnedMap';
 export { PlacePicker } from './components/PlacePicker';
 export { placesEn } from './locales/en';
 export { placesHi } from './locales/hi';

@@ -16,6 +16,6 @@ export function toPickedPlace({ name, city, state, lat, lng }: Place): PickedPla
   return { name, region, lat, lng, source: 'search' };
 }
 
-export function keyOf({ name, lat, lng }: PickedPlace): string {
+export function keyOf({ name, lat, lng }: Place | PickedPlace): string {
   return [name, lat, lng].join();
 }

@@ -1,137 +1,93 @@
-import { dropWhile, range, uniqBy } from 'es-toolkit';
-import MiniSearch, { type Query } from 'minisearch';
+import { range, uniq } from 'es-toolkit';
 
-import type { ListedPlace } from './names';
+import { namesOf, type ListedPlace } from './names';
+import { addTo, toTermIndex, type TermIndex } from './termIndex';
 
-const FIELDS = ['names', 'address'];
 const MAX_TYPOS = 2;
-const MAX_WORDS = 6;
-const MAX_WORDS_WHEN_SHORTENED = 3;
 const ENOUGH_MATCHES = 5;
 
-// The start and the end of a pasted address.
-const DOOR_OR_DIRECTION = /\d|^(flat|house|plot|no|near|opp|opposite|behind)$/;
-const PIN_CODE_OR_COUNTRY = /\b\d{6}\b|,\s*india\b/gi;
-
 export interface Match {
-  place: ListedPlace;
-  /** Whether the text is one of the place's names, starts as its name does, or shares words. */
+  /** The place's position in the indexed list. */
+  id: number;
+  /** Whether the text is one of the place's names, starts one of them, or only shares words. */
   fit: 'whole' | 'start' | 'words';
   typos: number;
 }
 
-/** The search reads its text more loosely step by step, and stops when it has enough. */
-export function indexByName(
-  places: ListedPlace[],
-  wordsOf: (name: string) => string[],
-): (text: string) => Match[] {
-  const addresses = new Map(
-    places
-      .filter(place => place.name === place.city)
-      .map(town => [addressOf(town), [addressOf(town), ...town.aliases].flatMap(wordsOf).join()]),
-  );
-  const entries = places.map(place => ({
-    place,
-    spellings: namesOf(place).map(name => wordsOf(name).join('')),
-  }));
-  const index = new MiniSearch({ fields: FIELDS });
+/** How loosely words are read: with typos, without, or only as the whole of a name. */
+export type Reading = 'forgiving' | 'as typed' | 'whole name';
 
-  index.addAll(
-    entries.map(({ place, spellings }, id) => ({
-      id,
-      names: [...namesOf(place).flatMap(wordsOf), ...spellings].join(),
-      address: addresses.get(addressOf(place)),
-    })),
-  );
+/** Finds the places, among those wanted, that have all the words. The last may be unfinished. */
+export type NameIndex = (
+  words: string[],
+  reading: Reading,
+  isWanted: (id: number) => boolean,
+) => Match[];
 
-  return text => {
-    const words = wordsOf(text.replace(PIN_CODE_OR_COUNTRY, '')).slice(0, MAX_WORDS);
-    const spelling = words.join('');
-    const matches = new Map<ListedPlace, Match>();
+/** The search allows more typos step by step, and stops when it has enough. */
+export function indexByName(places: ListedPlace[], wordsOf: (name: string) => string[]): NameIndex {
+  const idsByWord = new Map<string, number[]>();
+  const idsBySpelling = new Map<string, number[]>();
 
-    function collect(query: Query, typos: number): void {
-      for (const result of index.search(query)) {
-        const entry = entries[Number(result.id)];
-        const isNamed = Object.values(result.match).some(fields => fields.includes('names'));
-        if (!entry || !isNamed || matches.has(entry.place)) continue;
+  for (const [id, place] of places.entries()) {
+    const names = namesOf(place).map(wordsOf);
 
-        matches.set(entry.place, {
-          place: entry.place,
-          fit: fitOf(spelling, entry.spellings),
-          typos,
-        });
-      }
+    for (const word of uniq(names.flat())) addTo(idsByWord, word, id);
+    for (const spelling of uniq(names.map(runTogether))) addTo(idsBySpelling, spelling, id);
+  }
+
+  return searchIn(toTermIndex(idsByWord), toTermIndex(idsBySpelling), places.length);
+}
+
+function searchIn(byWord: TermIndex, bySpelling: TermIndex, size: number): NameIndex {
+  function withAllWords(words: string[], typos: number): number[] {
+    const wordsFound = new Uint8Array(size);
+    let ids: number[] = [];
+
+    for (const [at, word] of words.entries()) {
+      const plain = at === words.length - 1 ? byWord.startingWith(word) : byWord.exactly(word);
+      const terms = plain.concat(byWord.withTypos(word, typos));
+
+      ids = [];
+      byWord.forEachId(terms, id => {
+        if (wordsFound[id] !== at) return;
+
+        wordsFound[id] = at + 1;
+        ids.push(id);
+      });
+      if (ids.length === 0) break;
     }
 
-    for (const typos of range(MAX_TYPOS + 1)) {
-      if (!areEnough([...matches.values()])) collect(withTypos(words, typos), typos);
-    }
-    for (const count of range(Math.min(words.length - 1, MAX_WORDS_WHEN_SHORTENED), 0, -1)) {
-      if (matches.size === 0) collect(withFewerWords(words, count), 0);
+    return ids;
+  }
+
+  return (words, reading, isWanted) => {
+    const spelling = runTogether(words);
+    const isSeen = new Uint8Array(size);
+    const matches: Match[] = [];
+
+    function collect(id: number, fit: Match['fit'], typos: number): void {
+      if (!isSeen[id] && isWanted(id)) matches.push({ id, fit, typos });
+      isSeen[id] = 1;
     }
 
-    return [...matches.values()];
+    for (const typos of range(reading === 'forgiving' ? MAX_TYPOS + 1 : 1)) {
+      if (spelling === '' || areEnough(matches)) break;
+
+      const whole = [...bySpelling.exactly(spelling), ...bySpelling.withTypos(spelling, typos)];
+      bySpelling.forEachId(whole, id => collect(id, 'whole', typos));
+      if (reading === 'whole name') break;
+
+      bySpelling.forEachId(bySpelling.startingWith(spelling), id => collect(id, 'start', 0));
+      for (const id of withAllWords(words, typos)) collect(id, 'words', typos);
+    }
+
+    return matches;
   };
 }
 
-function namesOf(place: ListedPlace): string[] {
-  return [place.name, ...place.aliases];
-}
-
-function addressOf(place: ListedPlace): string {
-  return `${place.city}, ${place.state}`;
-}
-
-/** Matches a place that has every word of any one phrase. A lone word must be in its name. */
-function anyOf(phrases: string[][]): Exclude<Query, string | symbol> {
-  return {
-    combineWith: 'OR',
-    queries: uniqBy(phrases, String).map(words => ({
-      combineWith: 'AND',
-      fields: words.length > 1 ? FIELDS : ['names'],
-      queries: [words.join()],
-    })),
-  };
-}
-
-/** The words apart or run together. The last one may be unfinished. */
-function withTypos(words: string[], typos: number): Query {
-  const edited: Query = {
-    ...anyOf([words, [words.join('')]]),
-    prefix: (_word, position, all) => position === all.length - 1,
-    fuzzy: word => Math.min(typos, typosAllowedIn(word)),
-  };
-
-  // The index counts two swapped letters as two typos.
-  return typos === 1 ? { combineWith: 'OR', queries: [edited, withSwap(words.join(''))] } : edited;
-}
-
-function typosAllowedIn(word: string): number {
-  if (word.length < 4) return 0;
-
-  return word.length < 7 ? 1 : 2;
-}
-
-function withSwap(word: string): Query {
-  return anyOf(
-    range(word.length - 1).map(at => [
-      word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2),
-    ]),
-  );
-}
-
-/** "Koramangala 6th Block" is not listed, and Koramangala is. */
-function withFewerWords(words: string[], count: number): Query {
-  const named = dropWhile(words, word => DOOR_OR_DIRECTION.test(word));
-
-  return anyOf([named.slice(0, count)]);
-}
-
-function fitOf(spelling: string, spellings: string[]): Match['fit'] {
-  if (spellings.includes(spelling)) return 'whole';
-
-  const [name = ''] = spellings;
-  return name.startsWith(spelling) || spelling.startsWith(name) ? 'start' : 'words';
+function runTogether(words: string[]): string {
+  return words.join('');
 }
 
 function areEnough(matches: Match[]): boolean {

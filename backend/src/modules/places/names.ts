@@ -1,7 +1,7 @@
 import type { Place } from '@tapri/contract';
 import { deburr } from 'es-toolkit';
 
-/** A row of the bundled list. */
+/** A row of the bundled list, or of the operator's. */
 export interface ListedPlace extends Place {
   /** Earlier names, short forms and names in other scripts. */
   aliases: string[];
@@ -18,6 +18,7 @@ const SHORT_FORMS = new Map([
   ['stn', 'station'],
   ['jn', 'junction'],
   ['rly', 'railway'],
+  ['univ', 'university'],
 ]);
 
 /** "M.G. Rd" and "mg road" give the same words. */
@@ -33,4 +34,8 @@ export function wordsOf(name: string): string[] {
 /** "Indira Nagar" and "Indiranagar" have the same spelling. */
 export function spellingOf(name: string): string {
   return wordsOf(name).join('');
+}
+
+export function namesOf(place: ListedPlace): string[] {
+  return [place.name, ...place.aliases];
 }

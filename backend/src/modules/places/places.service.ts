@@ -1,53 +1,79 @@
 import { placeSchema, type Place, type Point } from '@tapri/contract';
-import { minBy, uniqBy } from 'es-toolkit';
+import { compact, minBy, uniqWith } from 'es-toolkit';
 
 import { kmBetween } from './geography';
-import { indexByName, type Match } from './nameIndex';
-import { wordsOf } from './names';
+import { spellingOf, wordsOf, type ListedPlace } from './names';
+import {
+  byPoints,
+  listOfPlaces,
+  MAX_RESULTS,
+  POINTS_PER_TYPO,
+  type Found,
+  type Scope,
+} from './placeList';
 import PLACES from './places.json';
+import { searchWith } from './search';
 import { soundsOf } from './sounds';
 
-const MAX_RESULTS = 10;
+const NEARBY_KM = 30;
+const SAME_PLACE_KM = 2;
 const DEVANAGARI = /\p{Script=Devanagari}/u;
 
-// A place earns one point for being ten times as large. The other weights are on that scale.
-const POINTS_FOR_FIT = { whole: 4, start: 1.5, words: 0 };
-const POINTS_PER_TYPO = -2;
-const POINTS_PER_TENFOLD_DISTANCE = -1.2;
+// One or two letters start too many of an extract's names to tell anything.
+const FEWEST_LETTERS_FOR_EXTRACT = 3;
 
-const findBySpelling = indexByName(PLACES, wordsOf);
-const findBySound = indexByName(PLACES, soundsOf);
+const bundled = listOfPlaces(PLACES, wordsOf);
+const bundledBySound = listOfPlaces(PLACES, soundsOf);
 
-export function searchPlaces(text: string, near?: Point): Place[] {
-  const ranked = [...findBySpelling(text), ...soundAlikesOf(text)]
-    .map(match => ({ place: match.place, points: pointsFor(match, near) }))
-    .sort((one, other) => other.points - one.points);
-
-  return uniqBy(ranked, ({ place }) => place)
-    .slice(0, MAX_RESULTS)
-    .map(({ place }) => placeSchema.parse(place));
+export interface PlaceFinder {
+  search(text: string, near?: Point): Place[];
+  nearest(point: Point): Place | null;
 }
 
-export function nearestPlace(point: Point, withinKm = Infinity): Place | null {
-  const place = minBy(PLACES, listed => kmBetween(listed, point));
+/** Finds places in the bundled list and in the operator's extract. */
+export function createPlaceFinder(extraPlaces: ListedPlace[]): PlaceFinder {
+  const extract = listOfPlaces(extraPlaces, wordsOf);
 
-  return place && kmBetween(place, point) <= withinKm ? placeSchema.parse(place) : null;
+  function find(words: string[], scope: Scope): Found[] {
+    const isLongEnough = words.join('').length >= FEWEST_LETTERS_FOR_EXTRACT;
+
+    return [
+      ...bundled.find(words, scope),
+      ...soundAlikesOf(words, scope),
+      ...(isLongEnough ? extract.find(words, scope) : []),
+    ].sort(byPoints);
+  }
+
+  return {
+    search: (text, near) =>
+      uniqWith(searchWith(find, text, near), areOnePlace)
+        .slice(0, MAX_RESULTS)
+        .map(place => placeSchema.parse(place)),
+
+    nearest(point) {
+      const nearestOfEach = compact([bundled.nearest(point), extract.nearest(point)]);
+      const place = minBy(nearestOfEach, each => kmBetween(each, point));
+
+      return place && kmBetween(place, point) <= NEARBY_KM ? placeSchema.parse(place) : null;
+    },
+  };
+}
+
+/** The same on every server, whatever extract it has. */
+export function nearestBundledPlace(point: Point): Place | undefined {
+  return bundled.nearest(point);
 }
 
 /** Most places are listed in English only. A name that just sounds right counts as one typo more. */
-function soundAlikesOf(text: string): Match[] {
+function soundAlikesOf(words: string[], scope: Scope): Found[] {
+  const text = words.join(' ');
   if (!DEVANAGARI.test(text)) return [];
 
-  return findBySound(text).map(match => ({ ...match, typos: match.typos + 1 }));
+  return bundledBySound
+    .find(soundsOf(text), scope)
+    .map(found => ({ ...found, points: found.points + POINTS_PER_TYPO }));
 }
 
-function pointsFor({ place, fit, typos }: Match, near?: Point): number {
-  const km = near ? kmBetween(place, near) : 0;
-
-  return (
-    Math.log10(place.size) +
-    POINTS_FOR_FIT[fit] +
-    POINTS_PER_TYPO * typos +
-    POINTS_PER_TENFOLD_DISTANCE * Math.log10(1 + km)
-  );
+function areOnePlace(one: Place, other: Place): boolean {
+  return kmBetween(one, other) < SAME_PLACE_KM && spellingOf(one.name) === spellingOf(other.name);
 }

@@ -5,19 +5,14 @@ import { View } from 'react-native';
 
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
-import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
-import { useDevice } from '@shared/device/useDevice';
 
 import { usePinnedPlace } from '../hooks/usePlaces';
 import type { PickedPlace } from '../pickedPlace';
+import { PinnedMap } from './PinnedMap';
 
 const ALL_OF_INDIA = { start: { lat: 21.15, lng: 79.09 }, span: 30 };
 const NEIGHBOURHOOD_SPAN = 0.03;
-const PIN_SIZE = 48;
-
-// The tip of the icon is this far below its centre.
-const PIN_TIP = (PIN_SIZE * 10) / 24;
 
 interface Props {
   start?: Point;
@@ -27,19 +22,13 @@ interface Props {
 /** The map moves under a pin that stays at its centre. */
 export function PinView({ start, onPick }: Props): ReactNode {
   const { t } = useTranslation();
-  const { PinMap } = useDevice();
   const firstView = start ? { start, span: NEIGHBOURHOOD_SPAN } : ALL_OF_INDIA;
   const [centre, setCentre] = useState(firstView.start);
   const place = usePinnedPlace(centre);
 
   return (
     <>
-      <View className="mx-4 flex-1 items-center justify-center overflow-hidden rounded-card bg-surface">
-        {PinMap && <PinMap {...firstView} onMove={setCentre} />}
-        <View className="pointer-events-none" style={{ bottom: PIN_TIP }}>
-          <Icon name="place" size={PIN_SIZE} color="pink" />
-        </View>
-      </View>
+      <PinnedMap {...firstView} onMove={setCentre} className="mx-4 flex-1" />
 
       <Footer>
         <View className="pt-2">

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { aDevice } from '@test/device';
-import { KORAMANGALA, PLACE_ROUTES } from '@test/places';
+import { KORAMANGALA, PLACE_ROUTES, PUNE } from '@test/places';
 import { fillIn, renderAlone, tap, wait } from '@test/render';
-import { aServer } from '@test/server';
+import { aList, aServer } from '@test/server';
 
 import { PlacePicker } from './PlacePicker';
 
@@ -42,6 +42,35 @@ test('a search that finds nothing says what to try', async () => {
   await fillIn('Search for a place', 'Atlantis');
 
   expect(screen.getByText('Try the area or the town around it.')).toBeVisible();
+});
+
+test('a town that stands in for a place is marked as not exact', async () => {
+  const { server } = await showPicker();
+  server.routes['GET /places'] = aList([{ ...PUNE, is_inexact: true }]);
+
+  await fillIn('Search for a place', 'Ruby Hall Pune');
+
+  expect(screen.getByText('Not exact · Maharashtra')).toBeVisible();
+});
+
+test('Drop a pin opens the map on that town', async () => {
+  const { onPick, server } = await showPicker({ near: KORAMANGALA });
+  server.routes['GET /places'] = aList([{ ...PUNE, is_inexact: true }]);
+  await fillIn('Search for a place', 'Ruby Hall Pune');
+
+  await tap('Drop a pin');
+  await tap('Use this spot');
+
+  expect(onPick.mock.calls).toMatchObject([[{ name: 'Near Pune', lat: 18.52, source: 'pin' }]]);
+});
+
+test('a place from OpenStreetMap brings its credit', async () => {
+  const { server } = await showPicker();
+  server.routes['GET /places'] = aList([{ ...PUNE, is_from_osm: true }]);
+
+  await fillIn('Search for a place', 'Pune');
+
+  expect(screen.getByText(/© OpenStreetMap contributors/)).toBeVisible();
 });
 
 test('a place picked twice is among the recent ones once, after a restart', async () => {

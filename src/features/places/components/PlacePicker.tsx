@@ -29,11 +29,11 @@ export function PlacePicker({ title, near, onPick, onClose }: Props): ReactNode 
   const recent = useRecentPlaces();
   const isUncovered = useIsUncovered(true);
   const [typed, setTyped] = useState('');
-  const [isOnMap, setIsOnMap] = useState(false);
+  const [map, setMap] = useState<{ start?: Point } | null>(null);
 
   const text = typed.trim();
   const around = near ?? recent.places[0];
-  const goBack = isOnMap ? () => setIsOnMap(false) : onClose;
+  const goBack = map ? () => setMap(null) : onClose;
 
   function pick(place: PickedPlace): void {
     recent.add(place);
@@ -53,8 +53,8 @@ export function PlacePicker({ title, near, onPick, onClose }: Props): ReactNode 
       <Screen>
         <Header title={title} onBack={goBack} />
 
-        {isOnMap ? (
-          <PinView start={around} onPick={pick} />
+        {map ? (
+          <PinView start={map.start} onPick={pick} />
         ) : (
           <>
             <View className="px-4 pb-3">
@@ -67,12 +67,17 @@ export function PlacePicker({ title, near, onPick, onClose }: Props): ReactNode 
             </View>
             <ScrollBody>
               {text ? (
-                <PlaceResults text={text} near={around} onPick={pick} />
+                <PlaceResults
+                  text={text}
+                  near={around}
+                  onPick={pick}
+                  onOpenMap={start => setMap({ start })}
+                />
               ) : (
                 <PlaceShortcuts
                   recent={recent.places}
                   onPick={pick}
-                  onOpenMap={() => setIsOnMap(true)}
+                  onOpenMap={() => setMap({ start: around })}
                 />
               )}
             </ScrollBody>

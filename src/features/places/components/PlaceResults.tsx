@@ -5,18 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@shared/components/EmptyState';
 import { Note } from '@shared/components/Note';
 import { QueryView } from '@shared/components/QueryView';
+import { RowGroup } from '@shared/components/RowGroup';
 
 import { usePlaceSearch } from '../hooks/usePlaces';
-import type { PickedPlace } from '../pickedPlace';
-import { PlaceRows } from './PlaceRows';
+import { keyOf, type PickedPlace } from '../pickedPlace';
+import { FoundPlace } from './FoundPlace';
 
 interface Props {
   text: string;
   near?: Point;
   onPick: (place: PickedPlace) => void;
+  onOpenMap: (start: Point) => void;
 }
 
-export function PlaceResults({ text, near, onPick }: Props): ReactNode {
+export function PlaceResults({ text, near, onPick, onOpenMap }: Props): ReactNode {
   const { t } = useTranslation();
   const query = usePlaceSearch(text, near);
 
@@ -31,8 +33,19 @@ export function PlaceResults({ text, near, onPick }: Props): ReactNode {
           />
         ) : (
           <>
-            <PlaceRows places={places} icon="place" onPick={onPick} />
-            <Note>{t('places.credit')}</Note>
+            <RowGroup>
+              {places.map(place => (
+                <FoundPlace
+                  key={keyOf(place)}
+                  place={place}
+                  onPick={onPick}
+                  onOpenMap={onOpenMap}
+                />
+              ))}
+            </RowGroup>
+            <Note>
+              {t(places.some(place => place.is_from_osm) ? 'places.osmCredit' : 'places.credit')}
+            </Note>
           </>
         )
       }

@@ -10,7 +10,7 @@ import { useDevice } from '@shared/device/useDevice';
 
 import type { PickedPlace } from '../pickedPlace';
 import { MyLocationRow } from './MyLocationRow';
-import { PlaceRows } from './PlaceRows';
+import { RecentPlaces } from './RecentPlaces';
 
 interface Props {
   recent: PickedPlace[];
@@ -38,7 +38,7 @@ export function PlaceShortcuts({ recent, onPick, onOpenMap }: Props): ReactNode 
 
       {recent.length > 0 ? (
         <Section title={t('places.recent')}>
-          <PlaceRows places={recent} icon="history" onPick={onPick} />
+          <RecentPlaces places={recent} onPick={onPick} />
         </Section>
       ) : (
         <Note>{t('places.searchHint')}</Note>

@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Point } from '@tapri/contract';
+import type { Place, Point } from '@tapri/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@shared/device/useDevice';
@@ -17,13 +17,13 @@ import { placeService } from '../services/placeService';
 
 const PLAIN_NAMES = { pin: 'places.pinnedSpot', device: 'places.myLocation' } as const;
 
-export function usePlaceSearch(typed: string, near?: Point): UseQueryResult<PickedPlace[]> {
+export function usePlaceSearch(typed: string, near?: Point): UseQueryResult<Place[]> {
   const { api } = useSession();
   const text = useDebounced(typed);
 
   return useQuery({
     queryKey: ['places', 'search', text, near],
-    queryFn: async () => (await placeService.search(api, text, near)).map(toPickedPlace),
+    queryFn: () => placeService.search(api, text, near),
     placeholderData: keepPreviousData,
   });
 }

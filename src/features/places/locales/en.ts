@@ -14,5 +14,9 @@ export const placesEn = {
   usePin: 'Use this spot',
   pinnedSpot: 'Pinned spot',
   near: 'Near {{name}}',
+  inexact: 'Not exact · {{region}}',
+  dropPin: 'Drop a pin',
+  osmCredit:
+    '© OpenStreetMap contributors (ODbL, openstreetmap.org/copyright). Towns from GeoNames (CC BY 4.0).',
   credit: 'Towns from GeoNames (CC BY 4.0). Positions within a city are approximate.',
 };

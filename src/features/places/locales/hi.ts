@@ -16,5 +16,9 @@ export const placesHi: typeof placesEn = {
   usePin: 'यह जगह चुनें',
   pinnedSpot: 'पिन की हुई जगह',
   near: '{{name}} के पास',
+  inexact: 'सटीक जगह नहीं · {{region}}',
+  dropPin: 'पिन लगाएँ',
+  osmCredit:
+    '© OpenStreetMap के योगदानकर्ता (ODbL, openstreetmap.org/copyright)। शहरों का डेटा GeoNames (CC BY 4.0) से।',
   credit: 'शहरों का डेटा GeoNames (CC BY 4.0) से। शहर के अंदर की लोकेशन अंदाज़न हैं।',
 };

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { IconName } from '@shared/components/Icon';
 import { IconBadge } from '@shared/components/IconBadge';
 import { ListRow } from '@shared/components/ListRow';
 import { RowGroup } from '@shared/components/RowGroup';
@@ -9,11 +8,10 @@ import { keyOf, type PickedPlace } from '../pickedPlace';
 
 interface Props {
   places: PickedPlace[];
-  icon: IconName;
   onPick: (place: PickedPlace) => void;
 }
 
-export function PlaceRows({ places, icon, onPick }: Props): ReactNode {
+export function RecentPlaces({ places, onPick }: Props): ReactNode {
   return (
     <RowGroup>
       {places.map(place => (
@@ -22,7 +20,7 @@ export function PlaceRows({ places, icon, onPick }: Props): ReactNode {
           key={keyOf(place)}
           title={place.name}
           subtitle={place.region}
-          leading={<IconBadge icon={icon} color="secondary" />}
+          leading={<IconBadge icon="history" color="secondary" />}
           onPress={() => onPick(place)}
         />
       ))}
