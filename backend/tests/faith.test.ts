@@ -1,5 +1,6 @@
 import { TRADITIONS } from '@tapri/contract';
 
+import { warnOfFewFestivals } from '../src/modules/faith/festivals.service';
 import { aMember, itemsOf } from './support/builders';
 import { withServer } from './support/server';
 
@@ -40,6 +41,17 @@ test.each([
   const festivals = await festivalsIn(Number(date.slice(0, 4)));
 
   expect(festivals).toContainEqual(expect.objectContaining({ name, date, is_expected }));
+});
+
+test.each([
+  ['2028-06-01', 0],
+  ['2028-07-01', 1],
+])('on %s the server gives %d warnings that the table is running out', async (day, count) => {
+  const logger = { warn: jest.fn() };
+
+  await warnOfFewFestivals({ logger }, new Date(day));
+
+  expect(logger.warn).toHaveBeenCalledTimes(count);
 });
 
 test('a year outside the table has no festivals', async () => {

@@ -11,9 +11,14 @@ export type Tradition = z.infer<typeof traditionSchema>;
 
 export const verseSchema = z.object({
   tradition: traditionSchema,
-  /** A free rendering of the passage, not a translation. */
+  /** The passage's meaning. */
   text: z.string(),
   reference: z.string(),
+  /** In its own script. */
+  original: z.string().optional(),
+  transliteration: z.string().optional(),
+  /** Whose words these are. A verse without one is a language model's free rendering. */
+  credit: z.string().optional(),
 });
 
 export type Verse = z.infer<typeof verseSchema>;

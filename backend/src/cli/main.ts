@@ -6,6 +6,7 @@ import { devotionalsCommand } from './devotionals.command';
 import { moderatorsCommand } from './moderators.command';
 import { pricesCommand } from './prices.command';
 import { tilesCommand } from './tiles.command';
+import { versesCommand } from './verses.command';
 import { withOwner } from './withOwner';
 
 new Command('tapri')
@@ -15,5 +16,6 @@ new Command('tapri')
   .addCommand(tilesCommand(withOwner))
   .addCommand(pricesCommand(withOwner))
   .addCommand(devotionalsCommand(withOwner))
+  .addCommand(versesCommand(withOwner))
   .parseAsync()
   .catch(exitWithReason);

@@ -1,7 +1,10 @@
 import { TRADITIONS, type Festival, type Language, type Tradition } from '@tapri/contract';
 import { sortBy } from 'es-toolkit';
 
+import type { ServerOptions } from '../../context';
 import { FESTIVAL_DATES, LAST_GAZETTED_DAY } from './festivals.data';
+
+const WARNING_MONTHS = 6;
 
 /** In date order. Without a year, it lists every year in the table. */
 export function listFestivals(language: Language, year = ''): Festival[] {
@@ -9,6 +12,19 @@ export function listFestivals(language: Language, year = ''): Festival[] {
   const inYear = festivals.filter(({ date }) => date.startsWith(year));
 
   return sortBy(inYear, ['date']);
+}
+
+export async function warnOfFewFestivals(
+  { logger }: Pick<ServerOptions, 'logger'>,
+  now = new Date(),
+): Promise<void> {
+  const lastDay = listFestivals('en').at(-1)?.date ?? '';
+  const horizon = new Date(now);
+  horizon.setUTCMonth(horizon.getUTCMonth() + WARNING_MONTHS);
+
+  if (lastDay < horizon.toISOString()) {
+    logger.warn('the festival table has under six months left', { lastDay });
+  }
 }
 
 function festivalsOf(tradition: Tradition, language: Language): Festival[] {

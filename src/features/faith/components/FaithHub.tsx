@@ -31,7 +31,7 @@ export function FaithHub({ traditions }: { traditions: Tradition[] }): ReactNode
               ({ tradition }) => !tradition || traditions.includes(tradition),
             )}
           />
-          <Note>{t('faith.credit')}</Note>
+          {verse && !verse.credit && <Note>{t('faith.credit')}</Note>}
         </>
       )}
     </QueryView>

@@ -11,6 +11,14 @@ import { FaithScreen } from './FaithScreen';
 const VERSES = [
   { tradition: 'sikh', text: 'Win over your own mind.', reference: 'Ang 6' },
   { tradition: 'muslim', text: 'Ease comes with hardship.', reference: 'Quran 94:5' },
+  {
+    tradition: 'hindu',
+    original: 'सत्यमेव जयते',
+    transliteration: 'satyam eva jayate',
+    text: 'Truth alone wins.',
+    reference: 'Mundaka 3.1.6',
+    credit: 'Our temple',
+  },
 ];
 const FESTIVALS = [
   { name: 'Hola Mohalla', date: '2027-03-23', tradition: 'sikh', is_expected: false },
@@ -52,6 +60,15 @@ async function follow(tradition: string, device?) {
 function player() {
   return screen.getByTestId('video');
 }
+
+test('an imported verse shows its script, its transliteration and its own credit', async () => {
+  await follow('Hindu');
+
+  expect(screen.getByText('सत्यमेव जयते')).toBeVisible();
+  expect(screen.getByText('satyam eva jayate')).toBeVisible();
+  expect(screen.getByText('Mundaka 3.1.6 · Our temple')).toBeVisible();
+  expect(screen.queryByText(/language model/)).toBeNull();
+});
 
 test('no religion is assumed', async () => {
   await openFaith();

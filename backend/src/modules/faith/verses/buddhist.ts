@@ -51,8 +51,8 @@ export const buddhist = [
   {
     reference: { en: 'Dhammapada 103', hi: 'धम्मपद 103' },
     text: {
-      en: 'To win a thousand battles is less than to win over yourself.',
-      hi: 'हज़ार युद्ध जीतने से बड़ा है खुद को जीत लेना।',
+      en: 'To defeat a million in battle is less than to win over yourself.',
+      hi: 'युद्ध में दस लाख को हराने से बड़ा है खुद को जीत लेना।',
     },
   },
   {

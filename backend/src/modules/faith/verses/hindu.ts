@@ -30,8 +30,8 @@ export const hindu = [
   {
     reference: { en: 'Rig Veda 1.164.46', hi: 'ऋग्वेद 1.164.46' },
     text: {
-      en: 'What is true is one. The wise have many names for it.',
-      hi: 'सत्य एक है। ज्ञानी उसे कई नामों से पुकारते हैं।',
+      en: 'That which is, is one. The wise have many names for it.',
+      hi: 'जो है, वह एक है। ज्ञानी उसे कई नामों से पुकारते हैं।',
     },
   },
   {

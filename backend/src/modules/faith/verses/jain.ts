@@ -96,8 +96,8 @@ export const jain = [
   {
     reference: { en: 'Uttaradhyayana Sutra 9.34', hi: 'उत्तराध्ययन सूत्र 9.34' },
     text: {
-      en: 'One victory over yourself is greater than a million won in battle.',
-      hi: 'खुद पर एक जीत युद्ध की दस लाख जीतों से बड़ी है।',
+      en: 'One victory over yourself is greater than defeating a million in battle.',
+      hi: 'खुद पर एक जीत युद्ध में दस लाख को हराने से बड़ी है।',
     },
   },
 ];

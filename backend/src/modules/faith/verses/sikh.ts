@@ -87,7 +87,7 @@ export const sikh = [
     },
   },
   {
-    reference: { en: 'Guru Granth Sahib, Ang 1381–1382', hi: 'गुरु ग्रंथ साहिब, अंग 1381–1382' },
+    reference: { en: 'Guru Granth Sahib, Ang 1381', hi: 'गुरु ग्रंथ साहिब, अंग 1381' },
     text: {
       en: 'Farid, do good to the one who wrongs you, and give anger no room in your heart.',
       hi: 'फ़रीद, बुरा करने वाले का भी भला कर, और मन में गुस्से को जगह मत दे।',

@@ -1,4 +1,4 @@
-import { TRADITIONS, type Language, type Verse } from '@tapri/contract';
+import type { Language, Tradition, Verse } from '@tapri/contract';
 
 import { buddhist } from './buddhist';
 import { christian } from './christian';
@@ -10,12 +10,10 @@ import { sikh } from './sikh';
 const PASSAGES = { buddhist, christian, hindu, jain, muslim, sikh };
 
 /** Free renderings of well-known passages, written by a language model. */
-export function listVerses(language: Language): Verse[] {
-  return TRADITIONS.flatMap(tradition =>
-    PASSAGES[tradition].map(({ reference, text }) => ({
-      tradition,
-      reference: reference[language],
-      text: text[language],
-    })),
-  );
+export function bundledVerses(tradition: Tradition, language: Language): Verse[] {
+  return PASSAGES[tradition].map(({ reference, text }) => ({
+    tradition,
+    reference: reference[language],
+    text: text[language],
+  }));
 }
