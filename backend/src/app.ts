@@ -107,7 +107,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(pricesRouter());
   app.use(faithRouter());
   app.use(miniAppsRouter());
-  app.use(placesRouter());
+  app.use(placesRouter(context));
   app.use(ridesRouter(context));
   app.use(weatherRouter(context));
   app.use(healthRouter());

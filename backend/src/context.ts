@@ -12,6 +12,7 @@ import type { Database } from './db/database';
 import type { Session } from './modules/auth/sessions.service';
 import type { TurnServer } from './modules/calls/ice.service';
 import type { Pusher } from './modules/notifications/pusher';
+import type { ListedPlace } from './modules/places/names';
 import type { RideProvider } from './modules/rides/provider';
 import type { Realtime } from './socket/realtime';
 
@@ -23,6 +24,8 @@ export interface ServerOptions {
   mail: Mail;
   sms: Sms;
   rideProviders: RideProvider[];
+  /** The operator's own, which are searched beside the bundled list. */
+  extraPlaces?: ListedPlace[];
   /** Null when the operator has set none. */
   weatherSource: WeatherSource | null;
   mediaStore: MediaStore;

@@ -6,12 +6,14 @@ import { withSetupLock } from './db/locks';
 import { purgeOldActivity } from './modules/activity/activity.jobs';
 import { purgeAbandonedSignIns } from './modules/auth/auth.jobs';
 import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
+import { warnOfFewFestivals } from './modules/faith/festivals.service';
 import { purgeOldJournal } from './modules/journal/journal.jobs';
 import { saveUnsaved } from './modules/journal/journal.service';
 import { cleanStoredFiles } from './modules/media/cleaning.service';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
 import { sweepScratchFolders } from './modules/media/scratchFolder';
 import { purgeOldUpdates, purgeOldWithdrawals } from './modules/posts/posts.jobs';
+import { purgeOldFareReports } from './modules/rides/reports.service';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
 
 interface Job {
@@ -32,6 +34,8 @@ const JOBS: Record<string, Job> = {
   'purge-old-activity': { cron: '45 22 * * *', run: purgeOldActivity },
   'purge-old-updates': { cron: '0 * * * *', run: purgeOldUpdates },
   'purge-old-withdrawals': { cron: '15 22 * * *', run: purgeOldWithdrawals },
+  'purge-old-fare-reports': { cron: '20 22 * * *', run: purgeOldFareReports },
+  'warn-of-few-festivals': { cron: '30 4 * * *', run: warnOfFewFestivals },
 };
 
 /** Starts the job queue. However many servers run, each scheduled run happens on one. */

@@ -15,6 +15,8 @@ import { openDatabase } from './db/database';
 import { exitWithReason } from './exit';
 import { startJobs } from './jobs';
 import { serveMetrics } from './metrics';
+import { warnOfFewFestivals } from './modules/faith/festivals.service';
+import { readPlacesFile } from './modules/places/placesFile';
 import { RIDE_PROVIDERS } from './modules/rides/providers';
 import { createServer } from './server';
 
@@ -32,6 +34,7 @@ async function main(): Promise<void> {
   if (settings.METRICS_PORT) await serveMetrics(server, logger, settings.METRICS_PORT);
   const port = await server.listen(settings.PORT, settings.HOST);
   logger.info('listening', { host: settings.HOST, port });
+  await warnOfFewFestivals(options);
 
   async function drain(): Promise<string> {
     await Promise.all([server.close(), jobs.stop({ timeout: DRAIN_MS / 2 })]);
@@ -59,6 +62,7 @@ async function connect(settings: Settings): Promise<ServerOptions> {
     sms: createGatewaySms({ url: settings.SMS_GATEWAY_URL, token: settings.SMS_GATEWAY_TOKEN }),
     mediaStore: createChosenStore(settings),
     rideProviders: RIDE_PROVIDERS,
+    extraPlaces: settings.PLACES_FILE ? await readPlacesFile(settings.PLACES_FILE) : [],
     weatherSource: OPEN_METEO_URL ? createOpenMeteo(OPEN_METEO_URL) : null,
     rateLimits: RATE_LIMITS,
     operator: operatorSchema.parse(settings),

@@ -4,12 +4,16 @@ import { RIDE_PROVIDERS } from '../src/modules/rides/providers';
 import { ola } from '../src/modules/rides/providers/ola';
 import { uber } from '../src/modules/rides/providers/uber';
 import { compareRides } from '../src/modules/rides/rides.service';
+import { planTrip } from '../src/modules/rides/trip';
 import { aMember } from './support/builders';
 import { captureLogs } from './support/logs';
 import { CHURCH_STREET, failing, KORAMANGALA } from './support/rides';
 import { withServer } from './support/server';
 
 const TRIP = { pickup: KORAMANGALA, drop: CHURCH_STREET, depart_at: '2027-01-07T12:00:00+05:30' };
+const COLABA = { lat: 18.915, lng: 72.826 };
+const DADAR = { lat: 19.018, lng: 72.843 };
+const BANDRA = { lat: 19.06, lng: 72.836 };
 const { logger, logText } = captureLogs();
 
 withServer({ logger });
@@ -44,6 +48,7 @@ test("a metered quote is a range around the tariff's ₹119", async () => {
   expect(await autoOf('Namma Yatri')).toMatchObject({
     fare_min: 115,
     fare_max: 140,
+    tariff_fare: 119,
     eta_min: 5,
     trip_min: 22,
     basis: 'official',
@@ -72,6 +77,33 @@ test.each([
   const comparison = await ask({ pickup: { lat, lng }, drop: { lat: lat + 0.04, lng } });
 
   expect(providersIn(comparison)).toEqual(new Set(['Uber', 'Ola', 'Rapido', ...local]));
+});
+
+test.each([
+  ['from south Mumbai', DADAR, BANDRA, false],
+  ['into south Mumbai', BANDRA, DADAR, false],
+  ["in Mumbai's suburbs", BANDRA, { lat: 19.119, lng: 72.847 }, true],
+])('a trip %s has autos only where they may go', async (_where, pickup, drop, hasAutos) => {
+  const { items } = await ask({ pickup, drop });
+
+  expect(items.some(quote => quote.vehicle === 'auto')).toBe(hasAutos);
+});
+
+test.each([
+  ['Saket', 'official', 28.524, 77.206],
+  ['Gurugram', 'assumed', 28.495, 77.089],
+  ['Noida', 'assumed', 28.57, 77.322],
+])('a fare from %s is %s', async (_where, basis, lat, lng) => {
+  const trip = { pickup: { lat, lng }, drop: { lat: 28.63, lng: 77.22 } };
+
+  expect((await autoOf('Uber', trip)).basis).toBe(basis);
+});
+
+test.each([
+  ['Alibag', true, { lat: 18.648, lng: 72.876 }],
+  ['Dadar', false, DADAR],
+])('from Colaba to %s, crossing the sea is %s', async (_where, crossesSea, drop) => {
+  expect((await ask({ pickup: COLABA, drop })).crosses_sea).toBe(crossesSea);
 });
 
 test("Uber's link carries the trip, with the drop's name as text", async () => {
@@ -115,7 +147,11 @@ describe('when providers fail', () => {
   afterEach(() => jest.useRealTimers());
 
   test('the others still list', async () => {
-    const comparison = await compareRides({ logger, rideProviders: [failing(ola), uber] }, TRIP);
+    const comparison = await compareRides(
+      { logger, rideProviders: [failing(ola), uber] },
+      planTrip(TRIP),
+      [],
+    );
 
     expect(providersIn(comparison)).toEqual(new Set(['Uber']));
   });
@@ -124,14 +160,18 @@ describe('when providers fail', () => {
     jest.useFakeTimers();
     const silent = { ...ola, quote: () => new Promise(() => {}) };
 
-    const comparing = compareRides({ logger, rideProviders: [silent, uber] }, TRIP);
+    const comparing = compareRides({ logger, rideProviders: [silent, uber] }, planTrip(TRIP), []);
     await jest.advanceTimersByTimeAsync(3000);
 
     expect(providersIn(await comparing)).toEqual(new Set(['Uber']));
   });
 
   test('all of them failing says so', async () => {
-    const comparing = compareRides({ logger, rideProviders: RIDE_PROVIDERS.map(failing) }, TRIP);
+    const comparing = compareRides(
+      { logger, rideProviders: RIDE_PROVIDERS.map(failing) },
+      planTrip(TRIP),
+      [],
+    );
 
     await expect(comparing).rejects.toThrow('No quotes right now, try again');
   });

@@ -133,6 +133,7 @@ export const ERRORS = {
   same_place: { status: 400, message: 'Pickup and drop are the same place.' },
   outside_india: { status: 400, message: 'We compare rides only within India.' },
   trip_too_long: { status: 400, message: "That's too far. We compare rides of up to 100 km." },
+  unlikely_fare: { status: 400, message: "That doesn't look like this trip's fare. Check it." },
   no_quotes: { status: 503, message: 'No quotes right now, try again' },
 
   weather_unavailable: { status: 503, message: "There's no forecast right now. Try again soon." },

@@ -10,6 +10,7 @@ import { createMessageEngine } from '@features/messages';
 import { createPushEngine, startNotifier, type Notifier } from '@features/notifications';
 import { createPlanReminders } from '@features/plans';
 import { createPostEngine } from '@features/posts';
+import { createRideEngine } from '@features/rides';
 import { createHealthEngine } from '@features/vitals';
 import { refreshLanguage } from '@shared/i18n/language';
 import { createAccount, type Account } from '@shared/session/account';
@@ -42,6 +43,7 @@ export function startApp({ device, server }: Surroundings): RunningApp {
       createHealthEngine,
       createPostEngine,
       createCacheEngine,
+      createRideEngine,
       createActivityEngine,
       createPushEngine,
       createInvalidations,

@@ -1,5 +1,6 @@
 import {
   devotionalSchema,
+  fareReportSchema,
   festivalQuerySchema,
   festivalSchema,
   languageQuerySchema,
@@ -9,7 +10,7 @@ import {
   placeSchema,
   placeSearchSchema,
   pointQuerySchema,
-  priceResultSchema,
+  priceComparisonSchema,
   priceSearchSchema,
   rideComparisonSchema,
   rideRequestSchema,
@@ -45,6 +46,12 @@ export const TILE_ROUTES: Route[] = [
     answer: rideComparisonSchema,
   },
   {
+    method: 'put',
+    path: '/rides/fare-report',
+    summary: 'Say what a provider quoted',
+    body: fareReportSchema,
+  },
+  {
     method: 'get',
     path: '/weather',
     summary: 'Read the forecast',
@@ -76,7 +83,7 @@ export const TILE_ROUTES: Route[] = [
     path: '/prices',
     summary: 'Compare prices',
     query: priceSearchSchema,
-    answer: listOf(priceResultSchema),
+    answer: priceComparisonSchema,
   },
   {
     method: 'get',

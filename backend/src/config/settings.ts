@@ -85,6 +85,7 @@ const serverSchema = databaseSchema
     MAIL_FROM: z.string(),
     SMS_GATEWAY_URL: secureUrlSchema('http'),
     SMS_GATEWAY_TOKEN: z.string(),
+    PLACES_FILE: z.string().optional(),
     OPEN_METEO_URL: secureUrlSchema('http').optional(),
     TURN_URLS: turnUrlsSchema.optional(),
     TURN_SECRET: secretSchema.optional(),

@@ -6,6 +6,7 @@ import { startGroup } from './groups';
 import { checkIn, logPeriod } from './health';
 import { anUploadedPhoto, comment, publish, report } from './posts';
 import { registerToken } from './pushes';
+import { reportFare } from './rides';
 
 /** Asha, who has used every feature that stores something. A new feature adds its use here. */
 export async function aBusyMember() {
@@ -29,6 +30,7 @@ async function fillProfile({ asha }) {
   await asha.http.patch('/notification-preferences').send({ show_previews: false });
   await asha.http.patch('/me').send({ bio: 'Chai first' });
   await registerToken(asha);
+  await reportFare(asha);
   await requestCode(asha.identifier);
 }
 

@@ -13,3 +13,11 @@ export function failing(provider) {
 export function providersWithFailing(name: string) {
   return RIDE_PROVIDERS.map(provider => (provider.name === name ? failing(provider) : provider));
 }
+
+export function reportFare(member, fields = {}) {
+  const subject = { provider: 'Uber', vehicle: 'auto', city: 'Bengaluru' };
+
+  return member.http
+    .put('/rides/fare-report')
+    .send({ ...subject, tariff_fare: 100, fare: 150, ...fields });
+}

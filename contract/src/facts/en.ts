@@ -35,6 +35,10 @@ export const factsEn = {
     title: 'Your contacts',
     text: 'Numbers are checked for matches when you ask, then forgotten.',
   },
+  fares: {
+    title: 'Fares that you report',
+    text: 'For 60 days: the city, provider and vehicle, and how the fare compared with our estimate. Never the trip.',
+  },
   location: {
     title: 'Where you are',
     text: 'It is used to find a fare or a forecast, and is not saved with your account.',

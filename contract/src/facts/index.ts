@@ -18,7 +18,10 @@ export const FACT_HEADINGS: Record<Language, typeof factGroupsEn> = {
 };
 
 export const WHAT_IS_STORED: FactGroup[] = [
-  { heading: 'onServer', facts: ['account', 'messages', 'posts', 'health', 'reports', 'signIns'] },
+  {
+    heading: 'onServer',
+    facts: ['account', 'messages', 'posts', 'health', 'fares', 'reports', 'signIns'],
+  },
   { heading: 'onPhone', facts: ['phoneCopy'] },
   { heading: 'never', facts: ['callMedia', 'contacts', 'location'] },
 ];

@@ -3,17 +3,20 @@ import type { RideCard } from '@tapri/contract';
 import type { CardKind } from '@shared/cards/cardKind';
 
 import { SharedRide } from './components/SharedRide';
+import { coordinatesOf } from './trip';
 
 const en = {
   sent: 'Sent a ride',
   summary: 'Ride to {{name}}',
-  shareNote: 'The card shows the drop, the fare and the trip time. It leaves out your pickup.',
+  shareNote:
+    'The card shares this exact point: {{name}} ({{point}}). It shows the fare and the trip time, and leaves out your pickup.',
 };
 
 const hi: typeof en = {
   sent: 'राइड भेजी',
   summary: '{{name}} तक की राइड',
-  shareNote: 'कार्ड में ड्रॉप, किराया और सफ़र का समय दिखेगा। आपका पिकअप नहीं दिखेगा।',
+  shareNote:
+    'कार्ड में ठीक यह जगह जाएगी: {{name}} ({{point}})। किराया और सफ़र का समय दिखेगा। आपका पिकअप नहीं दिखेगा।',
 };
 
 export const rideCard: CardKind<RideCard, typeof en> = {
@@ -23,5 +26,6 @@ export const rideCard: CardKind<RideCard, typeof en> = {
     text: t('cards.ride.summary', { name: card.drop.name }),
     icon: 'local-taxi',
   }),
-  shareNote: t => t('cards.ride.shareNote'),
+  shareNote: (t, { drop }) =>
+    t('cards.ride.shareNote', { name: drop.name, point: coordinatesOf(drop) }),
 };

@@ -39,7 +39,7 @@ export interface CardKind<Shown, Words extends CardWords = CardWords> {
   ChatRows?: ComponentType<{ chatId: string }>;
   summarise(card: Shown, t: TFunction): Summary;
   /** What the chat picker says before it sends one. */
-  shareNote?(t: TFunction): string;
+  shareNote?(t: TFunction, card: Shown): string;
   /** A ready-made card that the attach menu sends in one tap. */
   shortcut?: {
     icon: IconName;
@@ -75,4 +75,14 @@ export function summaryOfCard<Kind extends Card['kind']>(
   const kind: CardKind<CardOf<Kind>> = kinds[card.kind];
 
   return kind.summarise(card, t);
+}
+
+export function shareNoteOf<Kind extends Card['kind']>(
+  kinds: CardKinds,
+  card: CardOfKind<Kind>,
+  t: TFunction,
+): string | undefined {
+  const kind: CardKind<CardOf<Kind>> = kinds[card.kind];
+
+  return kind.shareNote?.(t, card);
 }

@@ -22,6 +22,7 @@ import { eraseCommentMentions } from '../posts/mentions.service';
 import { posts } from '../posts/posts.tables';
 import { comments, reactions, updateViews } from '../posts/responses.tables';
 import { withdrawals } from '../posts/withdrawals.tables';
+import { fareReports } from '../rides/rides.tables';
 import { stars } from '../stars/stars.tables';
 
 /** Removes one kind of a deleted member's data. It must be safe to run twice. */
@@ -38,6 +39,7 @@ export const PURGE_STEPS: PurgeStep[] = [
   deleteRows(joinRequests.profile_id),
   deleteRows(groupRemovals.profile_id),
   deleteRows(stars.profile_id),
+  deleteRows(fareReports.profile_id),
   deleteRows(hiddenMessages.profile_id),
   deleteRows(notificationPreferences.profile_id),
   deleteDirectCalls,

@@ -19,6 +19,7 @@ import { posts } from '../posts/posts.tables';
 import { comments, reactions, updateViews } from '../posts/responses.tables';
 import { getOwnProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
+import { fareReports } from '../rides/rides.tables';
 import { stars } from '../stars/stars.tables';
 import { answerOf, ownRows, type Reader } from './readers';
 
@@ -33,6 +34,7 @@ export const EXPORT_PARTS: Record<string, Reader> = {
   'chats.json': answerOf(listChats),
   'chat-preferences.json': answerOf(me => me.db.select().from(chatPreferences)),
   'calls.json': answerOf(listCalls),
+  'fare-reports.json': answerOf(me => me.db.select().from(fareReports)),
   'vitals.json': answerOf(me => me.db.select().from(vitalEntries).orderBy(vitalEntries.day)),
   'cycles.json': answerOf(me => me.db.select().from(cycleLogs).orderBy(cycleLogs.start_date)),
 

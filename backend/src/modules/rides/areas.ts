@@ -1,7 +1,9 @@
-import type { Point } from '@tapri/contract';
+import type { Place, Point } from '@tapri/contract';
 
 import { kmBetween } from '../places/geography';
-import { nearestPlace } from '../places/places.service';
+import { nearestBundledPlace } from '../places/places.service';
+import { TOWNS } from '../places/towns';
+import { isInDelhi } from './zones';
 
 /** Each radius is an assumption, wide enough for the suburbs and the airport. Delhi is the NCR. */
 const CITIES = [
@@ -24,16 +26,31 @@ export type City = (typeof CITIES)[number]['name'];
 export interface Area {
   city?: City;
   state?: string;
+  /** Where the same fares hold: a city with tariffs of its own, or else a town and its state. */
+  market: string;
 }
 
 export const METROS: City[] = ['Bengaluru', 'Chennai', 'Delhi', 'Hyderabad', 'Kolkata', 'Mumbai'];
 export const LARGE_CITIES: City[] = [...METROS, 'Ahmedabad', 'Jaipur', 'Kochi', 'Pune'];
 
+const MARKETS = new Set<string>([...CITIES.map(city => city.name), ...TOWNS.map(marketAround)]);
+
 export function areaOf(point: Point): Area {
-  return {
-    city: CITIES.find(city => kmBetween(city, point) <= city.radiusKm)?.name,
-    state: nearestPlace(point)?.state,
-  };
+  const city = CITIES.find(each => kmBetween(each, point) <= each.radiusKm)?.name;
+  const place = nearestBundledPlace(point);
+
+  // Gurugram and Noida share Delhi's providers and traffic, but their own states set their fares.
+  const tariffCity = city === 'Delhi' && !isInDelhi(point) ? undefined : city;
+
+  return { city, state: place?.state, market: tariffCity ?? marketAround(place) };
+}
+
+export function isMarket(name: string): boolean {
+  return MARKETS.has(name);
+}
+
+function marketAround(place?: Place): string {
+  return [place?.city, place?.state].join(', ');
 }
 
 export function isInCity(area: Area, cities: City[]): boolean {

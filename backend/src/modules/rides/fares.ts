@@ -16,6 +16,8 @@ const SPREADS = {
   surge: { low: 1, high: 1.35 },
   bid: { low: 0.85, high: 1.15 },
   shared: { low: 0.8, high: 1.2 },
+  // Round the median of what members were quoted.
+  reported: { low: 0.9, high: 1.1 },
 };
 
 const PICKUP_MINUTES: Record<Vehicle, number> = { bike: 4, auto: 5, cab: 7, pool: 15 };
@@ -26,16 +28,28 @@ type Estimate = Omit<RideQuote, 'provider' | 'product' | 'deep_link' | 'android_
 
 export function estimate(trip: Trip, vehicle: Vehicle, pricing: Pricing): Estimate {
   const tariff = tariffFor(vehicle, trip.area);
-  const steps = meterFare(tariff, trip) / ROUND_TO_RUPEES;
+  const fare = meterFare(tariff, trip);
 
   return {
     vehicle,
-    fare_min: Math.floor(steps * SPREADS[pricing].low) * ROUND_TO_RUPEES,
-    fare_max: Math.ceil(steps * SPREADS[pricing].high) * ROUND_TO_RUPEES,
+    ...fareRange(fare, pricing),
+    tariff_fare: fare,
     eta_min: PICKUP_MINUTES[vehicle],
     trip_min: trip.minutes,
     basis: tariff.basis,
     is_night_rate: nightExtra(tariff, trip.hour) > 0,
+  };
+}
+
+export function fareRange(
+  fare: number,
+  pricing: Pricing,
+): Pick<RideQuote, 'fare_min' | 'fare_max'> {
+  const steps = fare / ROUND_TO_RUPEES;
+
+  return {
+    fare_min: Math.floor(steps * SPREADS[pricing].low) * ROUND_TO_RUPEES,
+    fare_max: Math.ceil(steps * SPREADS[pricing].high) * ROUND_TO_RUPEES,
   };
 }
 

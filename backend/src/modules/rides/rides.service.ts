@@ -1,20 +1,20 @@
-import type { RideComparison, RideRequest } from '@tapri/contract';
+import type { RideComparison } from '@tapri/contract';
 import { sortBy, withTimeout } from 'es-toolkit';
 
 import { describeError } from '../../config/logger';
 import type { Context } from '../../context';
 import { wholeList } from '../../db/rows';
 import { Refusal } from '../../errors';
-import { planTrip } from './trip';
+import { corrected, type Correction } from './reports.service';
+import { crossesSea, isAllowed, type Trip } from './trip';
 
 const PROVIDER_TIMEOUT_MS = 3000;
 
 export async function compareRides(
   { rideProviders, logger }: Pick<Context, 'rideProviders' | 'logger'>,
-  request: RideRequest,
+  trip: Trip,
+  corrections: Correction[],
 ): Promise<RideComparison> {
-  const trip = planTrip(request);
-
   const answers = rideProviders
     .filter(provider => provider.operatesIn(trip.area))
     .map(provider =>
@@ -24,8 +24,16 @@ export async function compareRides(
       }),
     );
 
-  const quotes = (await Promise.all(answers)).flat();
+  const quotes = (await Promise.all(answers))
+    .flat()
+    .filter(quote => isAllowed(quote.vehicle, trip))
+    .map(quote => corrected(quote, corrections));
   if (quotes.length === 0) throw new Refusal('no_quotes');
 
-  return { ...wholeList(sortBy(quotes, ['fare_min', 'fare_max'])), distance_km: trip.km };
+  return {
+    ...wholeList(sortBy(quotes, ['fare_min', 'fare_max'])),
+    distance_km: trip.km,
+    city: trip.area.market,
+    crosses_sea: crossesSea(trip),
+  };
 }

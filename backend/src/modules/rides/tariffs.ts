@@ -1,6 +1,6 @@
 import type { FareBasis, Vehicle } from '@tapri/contract';
 
-import type { Area, City } from './areas';
+import type { Area } from './areas';
 
 export interface Tariff {
   basis: FareBasis;
@@ -16,7 +16,7 @@ export interface Tariff {
 type Tariffs = Partial<Record<Vehicle, Tariff>>;
 
 /** A cab is the smallest air-conditioned class, which is what the apps send unless asked. */
-const CITY_TARIFFS: Partial<Record<City, Tariffs>> = {
+const CITY_TARIFFS: Record<string, Tariffs> = {
   Bengaluru: {
     auto: {
       basis: 'official',
@@ -110,8 +110,8 @@ const DEFAULT_TARIFFS: Record<Vehicle, Tariff> = {
   pool: { basis: 'assumed', minimum: { rupees: 30, km: 3 }, perKm: 6 },
 };
 
-export function tariffFor(vehicle: Vehicle, { city, state }: Area): Tariff {
-  const ofCity = city ? CITY_TARIFFS[city] : undefined;
+export function tariffFor(vehicle: Vehicle, { market, state }: Area): Tariff {
+  const ofCity = CITY_TARIFFS[market];
   const ofState = state ? STATE_TARIFFS[state] : undefined;
 
   return ofCity?.[vehicle] ?? ofState?.[vehicle] ?? DEFAULT_TARIFFS[vehicle];

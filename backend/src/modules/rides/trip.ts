@@ -1,14 +1,19 @@
-import type { RideRequest } from '@tapri/contract';
+import type { RideRequest, Vehicle } from '@tapri/contract';
 import { round } from 'es-toolkit';
 
 import { Refusal } from '../../errors';
 import { isInIndia, kmBetween } from '../places/geography';
+import { kmOverSea } from '../places/sea';
 import { areaOf, type Area } from './areas';
 import { minutesToDrive } from './traffic';
+import { isInSouthMumbai } from './zones';
 
 const ROAD_KM_PER_STRAIGHT_KM = 1.33;
 const MIN_TRIP_KM = 0.1;
 const MAX_TRIP_KM = 100;
+
+// A creek or a small bay has a bridge or a short way round.
+const MOST_KM_OVER_SEA = 2.5;
 
 const HOUR_IN_INDIA = new Intl.DateTimeFormat('en-IN', {
   timeZone: 'Asia/Kolkata',
@@ -36,4 +41,12 @@ export function planTrip({ pickup, drop, depart_at }: RideRequest): Trip {
   const hour = Number(HOUR_IN_INDIA.format(depart_at ? new Date(depart_at) : new Date()));
 
   return { pickup, drop, area, km, hour, minutes: minutesToDrive(km, area, hour) };
+}
+
+export function crossesSea({ pickup, drop }: Trip): boolean {
+  return kmOverSea(pickup, drop) > MOST_KM_OVER_SEA;
+}
+
+export function isAllowed(vehicle: Vehicle, { pickup, drop }: Trip): boolean {
+  return vehicle !== 'auto' || ![pickup, drop].some(isInSouthMumbai);
 }

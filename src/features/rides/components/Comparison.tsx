@@ -1,4 +1,3 @@
-import type { RideRequest } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,13 +8,15 @@ import { codeOf } from '@shared/services/apiError';
 
 import type { VehicleFilter } from '../fares';
 import { useQuotes } from '../hooks/useQuotes';
+import { coordinatesOf, type Trip } from '../trip';
+import { QuoteAge } from './QuoteAge';
 import { QuoteList } from './QuoteList';
 
 /** Refusals of the trip itself, for which Retry would be no help. */
 const TRIP_REFUSALS = ['same_place', 'outside_india', 'trip_too_long'];
 
 interface Props {
-  trip: RideRequest;
+  trip: Trip;
   filter: VehicleFilter;
   onFilter: (filter: VehicleFilter) => void;
 }
@@ -37,7 +38,18 @@ export function Comparison({ trip, filter, onFilter }: Props): ReactNode {
 
   return (
     <QueryView query={query} skeleton="cards">
-      {comparison => <QuoteList comparison={comparison} filter={filter} onFilter={onFilter} />}
+      {comparison => (
+        <>
+          <QuoteAge query={query} />
+          <QuoteList
+            key={[trip.pickup, trip.drop].map(coordinatesOf).join()}
+            comparison={comparison}
+            drop={trip.drop}
+            filter={filter}
+            onFilter={onFilter}
+          />
+        </>
+      )}
     </QueryView>
   );
 }

@@ -6,22 +6,18 @@ import { View } from 'react-native';
 
 import { Avatar } from '@shared/components/Avatar';
 import { Text } from '@shared/components/Text';
-import { useToast } from '@shared/components/Toast';
 import { Touchable } from '@shared/components/Touchable';
-import { useDevice } from '@shared/device/useDevice';
 
 import { fareRangeOf } from '../fares';
 
 interface Props {
   quote: RideQuote;
   isLowest: boolean;
+  onPress: () => void;
 }
 
-export function QuoteCard({ quote, isLowest }: Props): ReactNode {
+export function QuoteCard({ quote, isLowest, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { links } = useDevice();
-  const toast = useToast();
-  const app = { url: quote.deep_link, android_package: quote.android_package };
 
   return (
     <Touchable
@@ -30,7 +26,7 @@ export function QuoteCard({ quote, isLowest }: Props): ReactNode {
         'flex-row items-center gap-3 rounded-card border bg-surface p-3',
         isLowest ? 'border-accent' : 'border-surface',
       )}
-      onPress={() => void links.openApp(app).catch(toast.showError)}
+      onPress={onPress}
     >
       <Avatar of={{ id: quote.provider, display_name: quote.provider }} size="small" />
 
@@ -59,6 +55,16 @@ export function QuoteCard({ quote, isLowest }: Props): ReactNode {
             )}
           </View>
         </View>
+        {quote.report_count !== undefined && (
+          <Text variant="caption" color="success" className="pt-0.5">
+            {t('rides.reported', { count: quote.report_count })}
+          </Text>
+        )}
+        {quote.android_package !== null && (
+          <Text variant="caption" color="secondary" className="pt-0.5">
+            {t('rides.enterTrip')}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

@@ -2,27 +2,30 @@ import { VEHICLES, type RideComparison } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PickedPlace } from '@features/places';
 import { ChipRow } from '@shared/components/Chip';
+import { Note } from '@shared/components/Note';
 import { Section } from '@shared/components/Section';
 
-import { shownQuotes, type VehicleFilter } from '../fares';
+import { isSurelyLowest, shownQuotes, type VehicleFilter } from '../fares';
 import { BasisNote } from './BasisNote';
-import { QuoteCard } from './QuoteCard';
+import { MeterFares } from './MeterFares';
+import { Quote } from './Quote';
 
 interface Props {
   comparison: RideComparison;
+  drop: PickedPlace;
   filter: VehicleFilter;
   onFilter: (filter: VehicleFilter) => void;
 }
 
-export function QuoteList({ comparison, filter, onFilter }: Props): ReactNode {
+export function QuoteList({ comparison, drop, filter, onFilter }: Props): ReactNode {
   const { t } = useTranslation();
-  const { items, distance_km } = comparison;
+  const { items, distance_km, city, crosses_sea } = comparison;
 
   const offered = VEHICLES.filter(vehicle => items.some(quote => quote.vehicle === vehicle));
   const chosen = offered.find(vehicle => vehicle === filter);
   const quotes = shownQuotes(items, filter);
-  const [cheapest] = quotes;
 
   return (
     <>
@@ -33,12 +36,16 @@ export function QuoteList({ comparison, filter, onFilter }: Props): ReactNode {
         onSelect={onFilter}
       />
 
+      {crosses_sea ? <Note>{t('rides.crossesSea')}</Note> : <MeterFares quotes={quotes} />}
+
       <Section title={t('rides.distance', { km: distance_km })}>
         {quotes.map(quote => (
-          <QuoteCard
+          <Quote
             key={`${quote.provider} ${quote.product}`}
             quote={quote}
-            isLowest={quote.fare_min === cheapest?.fare_min && quote.fare_max === cheapest.fare_max}
+            drop={drop}
+            city={crosses_sea ? undefined : city}
+            isLowest={isSurelyLowest(quote, quotes)}
           />
         ))}
       </Section>

@@ -1,15 +1,18 @@
-import { rideCardSchema, type RideRequest } from '@tapri/contract';
+import { rideCardSchema } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDialogs } from '@shared/components/Dialogs';
 import { IconButton } from '@shared/components/IconButton';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import { shownQuotes, type VehicleFilter } from '../fares';
 import { useQuotes } from '../hooks/useQuotes';
+import type { Trip } from '../trip';
+import { DropPreview } from './DropPreview';
 
 interface Props {
-  trip: RideRequest;
+  trip: Trip;
   filter: VehicleFilter;
 }
 
@@ -17,6 +20,7 @@ interface Props {
 export function SendRideButton({ trip, filter }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const dialogs = useDialogs();
   const [cheapest] = shownQuotes(useQuotes(trip).data?.items ?? [], filter);
 
   function share(): void {
@@ -26,5 +30,22 @@ export function SendRideButton({ trip, filter }: Props): ReactNode {
     navigation.navigate('Share', { card });
   }
 
-  return cheapest && <IconButton icon="send" label={t('rides.card.send')} onPress={share} />;
+  // "Near Koramangala" sounds vague, and may be the member's own front door.
+  function showPointFirst(): void {
+    dialogs.showMenu({
+      title: t('rides.card.confirm'),
+      Header: () => <DropPreview drop={trip.drop} />,
+      actions: [{ label: t('rides.card.sharePoint'), icon: 'send', onPress: share }],
+    });
+  }
+
+  return (
+    cheapest && (
+      <IconButton
+        icon="send"
+        label={t('rides.card.send')}
+        onPress={trip.drop.source === 'search' ? share : showPointFirst}
+      />
+    )
+  );
 }

@@ -10,6 +10,21 @@ export const ridesEn = {
   times: 'Arrives in ~{{eta}}\u00a0min · {{trip}}\u00a0min\u00a0trip',
   lowest: 'Lowest',
   nightRate: 'Night rate',
+  meter: 'By the official meter, for this distance',
+  reported: 'Corrected by what {{count}} members were quoted',
+  enterTrip: 'Enter the trip in its app. We copy the drop.',
+  dropCopied: 'Drop copied. Paste it in {{provider}}.',
+  crossesSea:
+    'The straight line crosses the sea. The road may be far longer and cost far more than this, or there may be only a ferry.',
+  refreshing: 'Estimates from {{time}}. Refreshing…',
+  notRefreshed: "Estimates from {{time}}. We couldn't refresh them.",
+  report: {
+    question: 'What did {{provider}} quote?',
+    hint: 'It improves estimates in your city. We keep the city, never the trip.',
+    send: 'Send fare',
+    skip: 'Not now',
+    thanks: 'Thanks. That helps other riders.',
+  },
   bases: {
     official: '{{vehicles}}: from the official local tariff.',
     drivers: '{{vehicles}}: from the rate that local drivers charge.',
@@ -20,6 +35,10 @@ export const ridesEn = {
   changeTrip: 'Try another trip',
   card: {
     send: 'Send to a chat',
+    confirm: 'Share this exact point?',
+    isHere: 'This drop is your own location. Everyone in the chat will see exactly where it is.',
+    isPin: 'Everyone in the chat will see exactly where you put this pin.',
+    sharePoint: 'Share this point',
     title: 'To {{name}}',
     detail: '{{vehicle}} · {{fare}} · ~{{minutes}}\u00a0min',
     open: 'Compare rides',

@@ -1,13 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { RIDE } from '@test/cards';
+import { aDevice } from '@test/device';
 import { CHURCH_STREET, KORAMANGALA, pickPlace, PLACE_ROUTES } from '@test/places';
-import { renderAlone, tap, wait } from '@test/render';
+import { anI18n, fillIn, renderAlone, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
+import { rideCard } from '../card';
 import { RidesScreen } from './RidesScreen';
 
 const ROUTE = 'POST /rides/quotes';
+
+const REPORT = 'PUT /rides/fare-report';
 
 const BIKE = {
   provider: 'Rapido',
@@ -29,12 +33,13 @@ const AUTO = {
   fare_min: 115,
   fare_max: 165,
   basis: 'official',
+  tariff_fare: 119,
 };
-const COMPARISON = { ...aList([BIKE, AUTO]), distance_km: 6.6 };
+const COMPARISON = { ...aList([BIKE, AUTO]), distance_km: 6.6, city: 'Bengaluru' };
 
 async function compare(answer = COMPARISON) {
   const shown = await renderAlone(RidesScreen, {
-    server: aServer({ ...PLACE_ROUTES, [ROUTE]: answer }),
+    server: aServer({ ...PLACE_ROUTES, [ROUTE]: answer, [REPORT]: {} }),
   });
   await pickPlace(/Where from/, KORAMANGALA);
   await pickPlace(/Where to/, CHURCH_STREET);
@@ -55,12 +60,134 @@ test('quotes are labelled as estimates, with their basis', async () => {
   expect(screen.getByText(/Auto: from the official local tariff. Bike: from a typ/)).toBeVisible();
 });
 
-test('a vehicle filter keeps its own quotes and marks their lowest', async () => {
+test('a vehicle filter keeps its own quotes', async () => {
   await compare();
 
   await tap('Auto', 'radio');
 
-  expect(screen.getByRole('link')).toHaveTextContent(/Rapido Auto.*Lowest/);
+  expect(screen.getByRole('link')).toHaveTextContent(/Rapido Auto/);
+});
+
+test('a quote whose whole range is under the others is the lowest', async () => {
+  await compare();
+
+  expect(screen.getByRole('link', { name: /Lowest/ })).toHaveTextContent(/Rapido Bike/);
+});
+
+test.each([65, 80])(
+  'no quote is the lowest when another starts at ₹%d, within its range',
+  async fare_min => {
+    await compare({ ...COMPARISON, items: [BIKE, { ...BIKE, provider: 'Ola', fare_min }] });
+
+    expect(screen.queryByText('Lowest')).toBeNull();
+  },
+);
+
+test('the official meter fare is shown as the reference', async () => {
+  await compare();
+
+  expect(screen.getByText('Auto ₹119')).toBeVisible();
+});
+
+test('a trip across the sea has a warning in place of the meter fare', async () => {
+  await compare({ ...COMPARISON, crosses_sea: true });
+
+  expect(screen.getByText(/crosses the sea/)).toBeVisible();
+  expect(screen.queryByText('Auto ₹119')).toBeNull();
+});
+
+test('a corrected quote says so', async () => {
+  await compare({ ...COMPARISON, items: [{ ...AUTO, report_count: 7 }] });
+
+  expect(screen.getByText('Corrected by what 7 members were quoted')).toBeVisible();
+});
+
+test('the drop is copied for a provider whose link cannot carry it', async () => {
+  const { device } = await compare();
+
+  await tap(/Rapido Bike/, 'link');
+
+  expect(device.clipboard.copy).toHaveBeenCalledWith('Church Street, Bengaluru, Karnataka');
+});
+
+test('the clipboard is left alone when the link carries the trip', async () => {
+  const { device } = await compare({ ...COMPARISON, items: [{ ...BIKE, android_package: null }] });
+
+  await tap(/Rapido Bike/, 'link');
+
+  expect(device.clipboard.copy).not.toHaveBeenCalled();
+});
+
+describe('back from a provider', () => {
+  async function report(fare: string) {
+    await tap(/Rapido Auto/, 'link');
+    await fillIn('What did Rapido quote?', fare);
+    await tap('Send fare');
+  }
+
+  test.each(['142', '₹141.60', ' Rs. 142/- ', '१४२'])(
+    '"%s" is reported, with no position',
+    async typed => {
+      const { server } = await compare();
+
+      await report(typed);
+
+      expect(server.received(REPORT)).toEqual([
+        { provider: 'Rapido', vehicle: 'auto', city: 'Bengaluru', tariff_fare: 119, fare: 142 },
+      ]);
+    },
+  );
+
+  test.each(['1420', '', 'lots'])('"%s" is questioned and not sent', async typed => {
+    const { server } = await compare();
+
+    await report(typed);
+
+    expect(screen.getByText(/doesn't look like this trip's fare/)).toBeVisible();
+    expect(server.received(REPORT)).toEqual([]);
+  });
+
+  test('a report that fails is sent again', async () => {
+    const { server } = await compare();
+    server.routes[REPORT] = aRefusal('internal_error');
+    await report('142');
+    const accept = jest.fn(() => ({}));
+
+    server.routes[REPORT] = accept;
+    await wait(10_000);
+
+    expect(accept).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('quotes that could not be refreshed show their age', async () => {
+  jest.setSystemTime(new Date(2027, 0, 7, 18, 42));
+  const { device, server } = await compare();
+  act(() => device.lifecycle.setState({ isInFront: false }));
+  await wait(120_000);
+  server.routes[ROUTE] = aRefusal('no_quotes');
+
+  act(() => device.lifecycle.setState({ isInFront: true }));
+  await wait(3000);
+
+  expect(screen.getByText("Estimates from 6:42 pm. We couldn't refresh them.")).toBeVisible();
+});
+
+test("a drop at the member's own location is shown to them before it is shared", async () => {
+  const { navigations } = await compare();
+  await tap(/Church Street/);
+  await tap('Use my location');
+
+  await tap('Send to a chat');
+
+  expect(screen.getByText(/This drop is your own location/)).toBeOnTheScreen();
+  expect(navigations).toEqual([]);
+});
+
+test('the chat picker names the very point that a card shares', () => {
+  const { t } = anI18n(aDevice());
+
+  expect(rideCard.shareNote(t, RIDE)).toContain('Church Street (12.97500, 77.60400)');
 });
 
 test("a tap opens the provider's app", async () => {

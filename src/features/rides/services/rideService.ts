@@ -2,6 +2,7 @@ import {
   readableItemsOf,
   rideComparisonSchema,
   rideRequestSchema,
+  type FareReport,
   type RideComparison,
   type RideRequest,
 } from '@tapri/contract';
@@ -14,5 +15,9 @@ export const rideService = {
     return rideComparisonSchema
       .extend({ items: readableItemsOf(rideComparisonSchema.shape.items.element) })
       .parse(response.data);
+  },
+
+  async reportFare(api: Api, report: FareReport): Promise<void> {
+    await api.put('/rides/fare-report', report);
   },
 };

@@ -16,6 +16,7 @@ const ICONS: Record<FactName, IconName> = {
   phoneCopy: 'smartphone',
   callMedia: 'call',
   contacts: 'contacts',
+  fares: 'local-taxi',
   location: 'place',
   exportedAccount: 'person',
   exportedWords: 'chat-bubble',

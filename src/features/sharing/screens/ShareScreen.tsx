@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toForward, useSendTo } from '@features/messages';
-import { useCardKinds } from '@shared/cards/cardKind';
+import { shareNoteOf, useCardKinds } from '@shared/cards/cardKind';
 import { Avatar } from '@shared/components/Avatar';
 import { Button } from '@shared/components/Button';
 import { ChoiceRow } from '@shared/components/ChoiceRow';
@@ -35,7 +35,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
   const [phase, setPhase] = useState<'picking' | 'sending' | 'sent'>('picking');
   const destinations = useDestinations(typed);
   const kinds = useCardKinds();
-  const cardNote = content.card && kinds[content.card.kind].shareNote?.(t);
+  const cardNote = content.card && shareNoteOf(kinds, content.card, t);
   const recipients = picked.map(({ to }) => to);
 
   useLeaveWhenSaved({ isStarted: false, isSaved: phase === 'sent' });
