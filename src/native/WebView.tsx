@@ -18,6 +18,7 @@ export function WebView({
   onNavigate,
   onProgress,
   onFail,
+  onSave,
 }: WebViewProps): ReactNode {
   const view = useRef<NativeWebView>(null);
 
@@ -48,6 +49,7 @@ export function WebView({
       onOpenWindow={({ nativeEvent }) => openInPlace(nativeEvent.targetUrl)}
       onNavigationStateChange={onNavigate}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
+      onMessage={onSave && (({ nativeEvent }) => onSave(nativeEvent.data, nativeEvent.url))}
       onError={onFail}
       onHttpError={onFail}
       onRenderProcessGone={onFail}

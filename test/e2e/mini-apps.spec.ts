@@ -42,6 +42,40 @@ test('the focus timer goes to a break when its round is over', async ({ phoneOf 
   await expect(page.getByRole('heading')).toHaveText('Take a break');
 });
 
+test('Attendance remembers each subject after a restart', async ({ phoneOf }) => {
+  const phone = await phoneOf(await aMember('Asha Rao'));
+  const page = await openMiniApp(phone, /Attendance/);
+  await page.getByLabel('Subject name').fill('C++ & DBMS');
+  await page.getByRole('button', { name: 'Went to one' }).click();
+  await page.getByLabel('Add a subject').click();
+
+  await phone.reload();
+  await openMiniApp(phone, /Attendance/);
+  await page.getByRole('button', { name: 'C++ & DBMS' }).click();
+
+  await expect(page.getByLabel('You attended')).toHaveValue('1');
+});
+
+test('CGPA keeps its grades through Reload', async ({ phoneOf }) => {
+  const phone = await phoneOf(await aMember('Asha Rao'));
+  const page = await openMiniApp(phone, /CGPA/);
+  await page.getByRole('group').first().getByLabel('Credits').fill('4');
+  await page.getByRole('group').first().getByLabel('Grade').selectOption('A · 8');
+
+  await tap(phone, 'Reload');
+
+  await expect(page.getByRole('status')).toContainText(/SGPA\s*8\.00/);
+});
+
+test('a tap on its own length leaves the focus timer running', async ({ phoneOf }) => {
+  const page = await openMiniApp(await phoneOf(await aMember('Asha Rao')), /Focus timer/);
+  await page.getByRole('button', { name: 'Start' }).click();
+
+  await page.getByRole('button', { pressed: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+});
+
 for (const { title, url } of MINI_APPS) {
   test(`${title.en} breaks no accessibility rule`, async ({ page }) => {
     await page.goto(process.env.VITE_SERVER_URL + url.en);

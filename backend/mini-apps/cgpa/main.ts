@@ -1,20 +1,28 @@
+import { recall, remember } from '../shared/memory';
 import { brokenRule, find, language, show, translate } from '../shared/page';
 import { averageOf, creditsIn, isHalfFilled, type Result } from './grades';
 import { WORDS } from './words';
 
 const SUBJECTS_AT_START = 4;
+const MAX_SUBJECTS = 40;
+
+/** The values of a row's fields, in order. */
+type Typed = string[];
 
 const words = WORDS[language];
 const subjects = find('#subjects', HTMLElement);
+const earlierRow = find('#earlier', HTMLElement);
+const addButton = find('#add', HTMLButtonElement);
 
-function addSubject(): void {
+function addSubject(typed: Typed): void {
   const copy = document.importNode(find('#subject', HTMLTemplateElement).content, true);
   const row = find('.row', HTMLElement, copy);
 
   find('.remove', HTMLButtonElement, row).addEventListener('click', () => {
     row.remove();
-    show(answer());
+    update();
   });
+  fill(row, typed);
   subjects.append(row);
   translate(words.page);
 }
@@ -43,8 +51,35 @@ function describe(results: Result[]): string {
   return credits > 0 ? words.counted(credits) : words.fillIn;
 }
 
-for (let count = 0; count < SUBJECTS_AT_START; count++) addSubject();
+function fieldsIn(row: Element): (HTMLInputElement | HTMLSelectElement)[] {
+  return [...row.querySelectorAll<HTMLInputElement | HTMLSelectElement>('input, select')];
+}
 
-find('#add', HTMLButtonElement).addEventListener('click', addSubject);
-document.addEventListener('input', () => show(answer()));
-show(answer());
+function fill(row: Element, typed: Typed): void {
+  fieldsIn(row).forEach((field, index) => (field.value = typed[index] ?? ''));
+}
+
+function update(): void {
+  // A number field takes any number of digits, and what a page may save is bounded.
+  const typedIn = (row: Element): Typed => fieldsIn(row).map(field => field.value.slice(0, 12));
+
+  remember({ earlier: typedIn(earlierRow), semester: [...subjects.children].map(typedIn) });
+  addButton.disabled = subjects.children.length >= MAX_SUBJECTS;
+  show(answer());
+}
+
+const saved = recall<{ earlier: Typed; semester: Typed[] }>({
+  earlier: [],
+  semester: Array.from({ length: SUBJECTS_AT_START }, () => []),
+});
+
+translate(words.page);
+fill(earlierRow, saved.earlier);
+for (const typed of saved.semester) addSubject(typed);
+
+addButton.addEventListener('click', () => {
+  addSubject([]);
+  update();
+});
+document.addEventListener('input', update);
+update();

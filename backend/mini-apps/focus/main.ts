@@ -1,5 +1,14 @@
+import { recall, remember } from '../shared/memory';
 import { find, language, show, translate } from '../shared/page';
-import { atStartOf, lengthOf, nextAfter, startOrPause, timeLeft, type Timer } from './timer';
+import {
+  atStartOf,
+  lengthOf,
+  nextAfter,
+  startOrPause,
+  timeLeft,
+  withLength,
+  type Timer,
+} from './timer';
 import { WORDS } from './words';
 
 const TICK_MS = 250;
@@ -10,9 +19,10 @@ const words = WORDS[language];
 const audio = new AudioContext();
 const lengthButtons = find('#lengths', HTMLElement).querySelectorAll('button');
 
-let timer = atStartOf({ focusMinutes: 25, round: 1, isBreak: false });
+let timer = recall(atStartOf({ focusMinutes: 25, round: 1, isBreak: false }));
 
 function update(next: Timer): void {
+  if (next !== timer) remember(next);
   timer = next;
 
   const leftMs = timeLeft(timer, Date.now());
@@ -44,7 +54,7 @@ function chime(): void {
 function tick(): void {
   const isOver = timeLeft(timer, Date.now()) === 0;
 
-  if (isOver) chime();
+  if (isOver && audio.state === 'running') chime();
   update(isOver ? nextAfter(timer) : timer);
 }
 
@@ -58,7 +68,7 @@ find('#skip', HTMLElement).addEventListener('click', () => update(nextAfter(time
 
 for (const button of lengthButtons) {
   button.addEventListener('click', () => {
-    update(atStartOf({ ...timer, focusMinutes: Number(button.value) }));
+    update(withLength(timer, Number(button.value)));
   });
 }
 

@@ -38,3 +38,10 @@ export function startOrPause(timer: Timer, now: number): Timer {
 
   return { ...timer, leftMs, endsAt: timer.endsAt === null ? now + leftMs : null };
 }
+
+/** A new length restarts a round of focus. A break, or a round of that length, runs on. */
+export function withLength(timer: Timer, focusMinutes: number): Timer {
+  const chosen = { ...timer, focusMinutes };
+
+  return lengthOf(chosen) === lengthOf(timer) ? chosen : atStartOf(chosen);
+}

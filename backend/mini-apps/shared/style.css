@@ -124,6 +124,10 @@ button {
   transition: scale 120ms;
 }
 
+button:disabled {
+  opacity: 0.5;
+}
+
 button:active {
   scale: 0.96;
 }

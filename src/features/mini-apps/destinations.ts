@@ -16,3 +16,11 @@ export function destinationOf(link: string, startUrl: string): Destination {
 
   return { kind: 'site', host: address.host };
 }
+
+/** The path of the mini-app at an address, if it is in our own server's folder of them. */
+export function ownAppAt(url: string, folderUrl: string): string | null {
+  const { origin, pathname } = new URL(url);
+  const folder = new URL(folderUrl);
+
+  return origin === folder.origin && pathname.startsWith(folder.pathname) ? pathname : null;
+}

@@ -10,7 +10,7 @@ export interface WebPage {
   canGoBack: boolean;
 }
 
-/** A page in it gets no token, no bridge to the app and no device permission. */
+/** A page in it gets no token and no device permission. */
 export interface WebViewProps {
   ref: Ref<WebViewHandle>;
   url: string;
@@ -20,4 +20,6 @@ export interface WebViewProps {
   /** From 0 to 1. */
   onProgress: (progress: number) => void;
   onFail: () => void;
+  /** Takes a string that the page at `sender` posts. Without it, a page has no bridge. */
+  onSave?: (text: string, sender: string) => void;
 }

@@ -2,11 +2,13 @@
 export type ChoiceKey =
   | 'autoDownload'
   | 'language'
+  | 'miniApps'
   | 'notificationsRefused'
   | 'recentPlaces'
   | 'stayConnected'
   | 'traditions'
   | 'upiId'
+  | 'vitalsChoices'
   | 'weatherPlace';
 
 /** What only this phone has. A migration reshapes it, and only signing out removes it. */

@@ -2,7 +2,8 @@ export const miniAppsEn = {
   title: 'Mini-apps',
   empty: 'No mini-apps right now',
   emptyHint: 'Look in again later.',
-  privacy: "A mini-app can't see your account or chats, and starts afresh each time you open it.",
+  privacy:
+    "A mini-app can't see your account or chats. Tapri's own remember what you enter, on this phone until you sign out. Others start afresh.",
   previousPage: 'Previous page',
   reload: 'Reload',
   failed: "This mini-app didn't load",

@@ -119,3 +119,47 @@ test('a page that failed loads again on Retry', async () => {
 
   expect(screen.getByLabelText('Web page')).toHaveProp('url', QUIZ.url);
 });
+
+describe('what a page saves', () => {
+  const OURS = 'https://tapri.test/apps/attendance/';
+
+  async function save(text, sender = 'https://tapri.test') {
+    const { device } = await renderAlone(MiniAppScreen, { params: { title: 'Ours', url: OURS } });
+    await act(async () => screen.getByLabelText('Web page').props.onSave(text, sender));
+    await wait();
+    screen.unmount();
+
+    return device;
+  }
+
+  async function pageAt(url, device?) {
+    await renderAlone(MiniAppScreen, { params: { title: 'Any', url }, device });
+
+    return screen.getByLabelText('Web page').props;
+  }
+
+  test('comes back to it after a restart, in either language', async () => {
+    const device = await save('a&b');
+
+    expect((await pageAt(`${OURS}?lang=hi`, device)).url).toBe(`${OURS}?lang=hi#saved=a%26b`);
+  });
+
+  test('goes to no other page', async () => {
+    const device = await save('mine');
+
+    expect((await pageAt('https://tapri.test/apps/cgpa/', device)).url).not.toContain('mine');
+  });
+
+  test.each([
+    ['is too long', 'x'.repeat(4097), undefined],
+    ['comes from another site', 'theirs', 'https://quiz.example'],
+  ])('is dropped if it %s', async (_why, text, sender) => {
+    const device = await save(text, sender);
+
+    expect((await pageAt(OURS, device)).url).toBe(OURS);
+  });
+
+  test("has no way in from someone else's page", async () => {
+    expect((await pageAt('https://tapri.test.example/apps/attendance/')).onSave).toBeUndefined();
+  });
+});
