@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { daySchema, idSchema, listOf, textSchema } from './common';
 import { refuseAs } from './errors';
-import { livedDaySchema } from './vitals';
+import { livedDaySchema, sentCheckInSchema } from './vitals';
 
 const MAX_SYMPTOMS = 20;
 export const MAX_SYMPTOM_LENGTH = 80;
@@ -18,15 +18,23 @@ const symptomSchema = textSchema
   .min(1, refuseAs('invalid_symptom'))
   .max(MAX_SYMPTOM_LENGTH, refuseAs('invalid_symptom'));
 
+const symptomsSchema = z
+  .array(symptomSchema)
+  .overwrite(symptoms => [...new Set(symptoms)])
+  .max(MAX_SYMPTOMS, refuseAs('too_many_symptoms'));
+
+/** They replace the day's symptoms. With none, the day is forgotten. */
+export const sentSymptomsSchema = sentCheckInSchema
+  .pick({ health_cleared_at: true })
+  .extend({ symptoms: symptomsSchema });
+
+export const symptomDaySchema = z.object({ day: daySchema, symptoms: z.array(z.string()) });
+
 export const periodSchema = z
   .object({
     start_date: livedDaySchema,
     end_date: livedDaySchema.nullable().default(null),
-    symptoms: z
-      .array(symptomSchema)
-      .overwrite(symptoms => [...new Set(symptoms)])
-      .max(MAX_SYMPTOMS, refuseAs('too_many_symptoms'))
-      .default([]),
+    symptoms: symptomsSchema.default([]),
   })
   .refine(({ start_date, end_date }) => end_date === null || end_date >= start_date, {
     ...refuseAs('end_before_start'),
@@ -46,6 +54,8 @@ export const cycleHistorySchema = listOf(cycleLogSchema).extend({
 });
 
 export type Period = z.infer<typeof periodSchema>;
+export type SentSymptoms = z.infer<typeof sentSymptomsSchema>;
+export type SymptomDay = z.infer<typeof symptomDaySchema>;
 export type CycleLog = z.infer<typeof cycleLogSchema>;
 
 /** The last start plus the rounded mean of the last six cycles at most. Null under two periods. */

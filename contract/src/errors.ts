@@ -147,7 +147,7 @@ export const ERRORS = {
   future_date: { status: 400, message: "That day hasn't come yet." },
   end_before_start: { status: 400, message: "The end can't be before the start." },
   invalid_symptom: { status: 400, message: 'Use 1 to 80 characters for a symptom.' },
-  too_many_symptoms: { status: 400, message: 'A period holds up to 20 symptoms.' },
+  too_many_symptoms: { status: 400, message: 'Pick up to 20 symptoms.' },
   cycle_tracking_off: { status: 403, message: 'Turn on cycle tracking first.' },
   period_overlaps: { status: 409, message: "Those days overlap a period you've logged." },
   health_data_cleared: {

@@ -37,8 +37,7 @@ export const nameSchema = lineSchema
     refuseAs('invalid_name'),
   );
 
-const bioSchema = textSchema
-  .overwrite(bio => bio.replace(/\s+/g, ' '))
+const bioSchema = lineSchema
   .max(MAX_BIO_CODE_UNITS, { ...refuseAs('invalid_bio'), abort: true })
   .refine(bio => countGraphemes(bio) <= MAX_BIO_LENGTH, refuseAs('invalid_bio'));
 
@@ -60,11 +59,11 @@ export const newProfileSchema = z.object({
   handle: handleSchema,
   birth_date: birthDateSchema,
   avatar_id: idSchema.nullish(),
+  bio: bioSchema.optional(),
 });
 
 export const profileChangesSchema = newProfileSchema
   .extend({
-    bio: bioSchema,
     show_last_seen: z.boolean(),
     findable_by_number: z.boolean(),
     cycle_tracking: z.boolean(),

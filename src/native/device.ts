@@ -24,6 +24,7 @@ import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
 import { recorder } from './recorder';
+import { screenLock } from './screenLock';
 import { createSecureStore } from './secureStore';
 import { shrinker } from './shrinker';
 import { Video } from './Video';
@@ -40,6 +41,7 @@ export function createNativeDevice(serverUrl: string): Device {
     info,
     clipboard: { copy: text => Clipboard.setString(text) },
     splash: { hide: () => void BootSplash.hide({ fade: true }) },
+    screenLock,
     haptics,
     pickers,
     files,

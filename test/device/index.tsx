@@ -18,6 +18,7 @@ export function aDevice() {
     info: { name: 'Google Pixel 8', appVersion: '1.0 (1)' },
     clipboard: { copy: jest.fn() },
     splash: { hide: jest.fn() },
+    screenLock: { isSet: jest.fn(async () => true), confirmOwner: jest.fn(async () => true) },
     haptics: { tick: jest.fn() },
     ...mediaStandIns(),
     recorder: aRecorder(),

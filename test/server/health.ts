@@ -18,10 +18,10 @@ function aRow(fields) {
 /** An in-memory backend that also keeps `ME`'s health data. Check-ins are keyed by their day. */
 export function aHealthServer({ checkIns = {}, periods = [], cycle_tracking = false } = {}) {
   const profile = { ...ME, cycle_tracking };
-  const health = { profile, checkIns: { ...checkIns }, logs: [] };
+  const health = { profile, checkIns: { ...checkIns }, logs: [], symptoms: [] };
 
   function clear() {
-    Object.assign(health, { checkIns: {}, logs: [] });
+    Object.assign(health, { checkIns: {}, logs: [], symptoms: [] });
     profile.health_cleared_at = new Date().toISOString();
     server.socket.push('health.cleared', {});
     return { headers: { [CLEARED_AT_HEADER]: profile.health_cleared_at } };
@@ -44,12 +44,15 @@ export function aHealthServer({ checkIns = {}, periods = [], cycle_tracking = fa
     'GET /vitals': () =>
       aList(Object.entries(health.checkIns).map(([day, checkIn]) => aRow({ day, ...checkIn }))),
     'GET /cycles': () => aList(health.logs),
+    'GET /symptoms': () => aList(health.symptoms),
     'POST /cycles': addLog,
-    'DELETE /health-data/cycles': () => void (health.logs = []),
+    'DELETE /health-data/cycles': () => void Object.assign(health, { logs: [], symptoms: [] }),
     'DELETE /health-data': clear,
   });
 
   for (const day of daysUpTo(toDay(new Date()), DAYS_KEPT)) {
+    server.routes[`PUT /symptoms/${day}`] = ({ symptoms }) =>
+      void health.symptoms.push({ day, symptoms });
     server.routes[`PUT /vitals/${day}`] = ({ health_cleared_at, untouched, ...checkIn }) => {
       if (health_cleared_at !== profile.health_cleared_at) return aRefusal('health_data_cleared');
 

@@ -6,6 +6,8 @@ import {
   listOf,
   periodSchema,
   sentCheckInSchema,
+  sentSymptomsSchema,
+  symptomDaySchema,
   vitalEntrySchema,
   vitalsDaySchema,
   vitalsRangeSchema,
@@ -56,5 +58,18 @@ export const HEALTH_ROUTES: Route[] = [
     method: 'delete',
     path: '/health-data',
     summary: `Delete all health data. The ${CLEARED_AT_HEADER} header gives the time`,
+  },
+  {
+    method: 'get',
+    path: '/symptoms',
+    summary: 'List symptoms by day',
+    answer: listOf(symptomDaySchema),
+  },
+  {
+    method: 'put',
+    path: '/symptoms/:day',
+    summary: "Replace a day's symptoms",
+    params: vitalsDaySchema,
+    body: sentSymptomsSchema,
   },
 ];

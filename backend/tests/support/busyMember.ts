@@ -3,7 +3,7 @@ import { dial, hangUp } from './calls';
 import { aSplit } from './cards';
 import { beginUpload, upload } from './files';
 import { startGroup } from './groups';
-import { checkIn, logPeriod } from './health';
+import { checkIn, logPeriod, logSymptoms } from './health';
 import { anUploadedPhoto, comment, publish, report } from './posts';
 import { registerToken } from './pushes';
 import { reportFare } from './rides';
@@ -104,4 +104,5 @@ async function fillHealth({ asha }) {
   await asha.http.patch('/me').send({ cycle_tracking: true });
   await checkIn(asha);
   await logPeriod(asha);
+  await logSymptoms(asha);
 }

@@ -11,6 +11,10 @@ export function logPeriod(member, fields = {}) {
   return member.http.post('/cycles').send({ start_date: DAY, symptoms: [], ...fields });
 }
 
+export function logSymptoms(member, symptoms = ['cramps'], fields = {}) {
+  return member.http.put(`/symptoms/${DAY}`).send({ symptoms, ...fields });
+}
+
 export function aCycleTracker() {
   return aMember({ cycle_tracking: true });
 }

@@ -42,6 +42,7 @@ export function createBrowserDevice(): Device {
     info,
     clipboard: { copy: text => void navigator.clipboard.writeText(text) },
     splash: { hide: noop },
+    screenLock: { isSet: async () => true, confirmOwner: async title => confirm(title) },
     haptics: { tick: () => undefined },
     pickers,
     files,

@@ -40,9 +40,12 @@ import {
 import { ShareScreen } from '@features/sharing';
 import { NewUpdateScreen, UpdateScreen } from '@features/updates';
 import {
+  BehindLock,
   CheckInScreen,
   CycleScreen,
   PeriodScreen,
+  SymptomsScreen,
+  VitalsReminders,
   VitalsScreen,
   VitalsSettingsScreen,
 } from '@features/vitals';
@@ -119,7 +122,6 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="BlockedMembers" getComponent={() => BlockedMembersScreen} />
         <Stack.Screen name="DataAndStorage" getComponent={() => DataAndStorageScreen} />
         <Stack.Screen name="Devices" getComponent={() => DevicesScreen} />
-        <Stack.Screen name="DownloadData" getComponent={() => DownloadDataScreen} />
         <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
         <Stack.Screen name="About" getComponent={() => AboutScreen} />
         <Stack.Screen name="StoredData" getComponent={() => StoredDataScreen} />
@@ -131,13 +133,19 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="MiniApp" getComponent={() => MiniAppScreen} />
         <Stack.Screen name="Rides" getComponent={() => RidesScreen} />
         <Stack.Screen name="Weather" getComponent={() => WeatherScreen} />
-        <Stack.Screen name="Vitals" getComponent={() => VitalsScreen} />
-        <Stack.Screen name="VitalsSettings" getComponent={() => VitalsSettingsScreen} />
-        <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
-        <Stack.Screen name="Cycle" getComponent={() => CycleScreen} />
-        <Stack.Screen name="Period" getComponent={() => PeriodScreen} />
+        <Stack.Group screenLayout={({ children }) => <BehindLock>{children}</BehindLock>}>
+          <Stack.Screen name="Vitals" getComponent={() => VitalsScreen} />
+          <Stack.Screen name="VitalsSettings" getComponent={() => VitalsSettingsScreen} />
+          <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
+          <Stack.Screen name="Cycle" getComponent={() => CycleScreen} />
+          <Stack.Screen name="Period" getComponent={() => PeriodScreen} />
+          <Stack.Screen name="Symptoms" getComponent={() => SymptomsScreen} />
+          {/* The download holds the health data too. */}
+          <Stack.Screen name="DownloadData" getComponent={() => DownloadDataScreen} />
+        </Stack.Group>
       </Stack.Navigator>
       <MemberNotifications />
+      <VitalsReminders />
     </NavigationRoot>
   );
 }

@@ -1,13 +1,14 @@
 export { CircleList } from './components/CircleList';
 export { FriendList } from './components/FriendList';
 export { FriendshipButtons } from './components/FriendshipButtons';
-export { PartingRows } from './components/PartingRows';
 export { PersonRow } from './components/PersonRow';
 export { createFriendEngine } from './engine/friendEngine';
 export { RELATIONS_KEY, useCircle, useRelation } from './hooks/useCircle';
+export { useFindFriendsRow } from './hooks/useFindFriendsRow';
 export { useFriendActions } from './hooks/useFriendActions';
 export { useFriendRequestRow } from './hooks/useFriendRequestRow';
 export { useNameOf } from './hooks/useNameOf';
+export { usePartingActions } from './hooks/usePartingActions';
 export { usePublicProfile } from './hooks/usePeople';
 export { friendsEn } from './locales/en';
 export { friendsHi } from './locales/hi';

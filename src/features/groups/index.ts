@@ -1,3 +1,4 @@
+export { useStartGroupRow } from './hooks/useStartGroupRow';
 export { groupsEn } from './locales/en';
 export { groupsHi } from './locales/hi';
 export { AddMembersScreen } from './screens/AddMembersScreen';

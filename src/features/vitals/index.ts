@@ -1,8 +1,12 @@
+export { BehindLock } from './components/BehindLock';
+export { VitalsReminders } from './components/VitalsReminders';
 export { createHealthEngine } from './engine/healthEngine';
+export { useCheckInRow } from './hooks/useCheckInRow';
 export { vitalsEn } from './locales/en';
 export { vitalsHi } from './locales/hi';
 export { CheckInScreen } from './screens/CheckInScreen';
 export { CycleScreen } from './screens/CycleScreen';
 export { PeriodScreen } from './screens/PeriodScreen';
+export { SymptomsScreen } from './screens/SymptomsScreen';
 export { VitalsScreen } from './screens/VitalsScreen';
 export { VitalsSettingsScreen } from './screens/VitalsSettingsScreen';

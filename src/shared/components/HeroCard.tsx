@@ -6,15 +6,16 @@ import { GradientFill } from './GradientFill';
 
 interface Props {
   gradient?: Gradient;
+  isCompact?: boolean;
   children: ReactNode;
 }
 
 /** The one gradient card that leads a screen. */
-export function HeroCard({ gradient = 'dusk', children }: Props): ReactNode {
+export function HeroCard({ gradient = 'dusk', isCompact, children }: Props): ReactNode {
   return (
     <View className="overflow-hidden rounded-3xl">
       <GradientFill gradient={gradient} />
-      <View className="gap-3 p-5">{children}</View>
+      <View className={isCompact ? 'px-4 py-3' : 'gap-3 p-5'}>{children}</View>
     </View>
   );
 }

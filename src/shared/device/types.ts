@@ -9,6 +9,7 @@ import type { Locator, PinMapProps } from './location';
 import type { Files, Pickers, Shrinker, VideoProps } from './media';
 import type { Notifications, Push } from './notifications';
 import type { Recorder } from './recorder';
+import type { ScreenLock } from './screenLock';
 import type { WebViewProps } from './webView';
 
 export interface NetworkState {
@@ -78,6 +79,7 @@ export interface Device {
   info: DeviceInfo;
   clipboard: { copy(text: string): void };
   splash: { hide(): void };
+  screenLock: ScreenLock;
   haptics: { tick(): void };
   pickers: Pickers;
   files: Files;

@@ -158,7 +158,7 @@ export const errorsHi: typeof errorsEn = {
   future_date: 'वह दिन अभी आया नहीं है।',
   end_before_start: 'आखिरी दिन, पहले दिन से पहले नहीं हो सकता।',
   invalid_symptom: 'लक्षण 1 से 80 अक्षरों में लिखें।',
-  too_many_symptoms: 'एक पीरियड में 20 लक्षण तक जोड़ सकते हैं।',
+  too_many_symptoms: '20 लक्षणों तक चुनें।',
   cycle_tracking_off: 'पहले पीरियड ट्रैकिंग चालू करें।',
   period_overlaps: 'इन दिनों में पहले से एक पीरियड दर्ज है।',
   health_data_cleared: 'इस चेक-इन के बाद आपका हेल्थ डेटा डिलीट किया गया था।',

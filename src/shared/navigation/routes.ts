@@ -86,6 +86,7 @@ export type Routes = {
   VitalsSettings: undefined;
   CheckIn: { day: string };
   Cycle: undefined;
+  Symptoms: { day: string };
   Period: { day: string } | undefined;
 };
 

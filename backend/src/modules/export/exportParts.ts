@@ -11,6 +11,7 @@ import { chatPreferences } from '../conversations/preferences.tables';
 import { listFriendships } from '../friends/friends.service';
 import { joinRequests } from '../group-invites/group-invites.tables';
 import { cycleLogs, vitalEntries } from '../health/health.tables';
+import { listSymptomDays } from '../health/symptoms.service';
 import { messages } from '../messages/messages.tables';
 import { messageResponses } from '../messages/responses.tables';
 import { reports } from '../moderation/moderation.tables';
@@ -36,6 +37,7 @@ export const EXPORT_PARTS: Record<string, Reader> = {
   'calls.json': answerOf(listCalls),
   'fare-reports.json': answerOf(me => me.db.select().from(fareReports)),
   'vitals.json': answerOf(me => me.db.select().from(vitalEntries).orderBy(vitalEntries.day)),
+  'symptoms.json': answerOf(listSymptomDays),
   'cycles.json': answerOf(me => me.db.select().from(cycleLogs).orderBy(cycleLogs.start_date)),
 
   'account.json': ownRows({

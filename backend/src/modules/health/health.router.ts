@@ -4,6 +4,7 @@ import {
   periodSchema,
   predictNextStart,
   sentCheckInSchema,
+  sentSymptomsSchema,
   vitalsDaySchema,
   vitalsRangeSchema,
 } from '@tapri/contract';
@@ -12,6 +13,7 @@ import { Router } from 'express';
 import { wholeList } from '../../db/rows';
 import { addCycleLog, changeCycleLog, deleteCycleLog, listCycleLogs } from './cycles.service';
 import { deleteAllCycleLogs, deleteHealthData } from './health.service';
+import { listSymptomDays, saveSymptoms } from './symptoms.service';
 import { listVitals, saveCheckIn } from './vitals.service';
 
 export function healthRouter(): Router {
@@ -53,6 +55,18 @@ export function healthRouter(): Router {
     const { id } = idParamsSchema.parse(request.params);
 
     await request.asMember(me => deleteCycleLog(me, id));
+    response.sendStatus(204);
+  });
+
+  router.get('/symptoms', async (request, response) => {
+    response.json(wholeList(await request.asMember(listSymptomDays)));
+  });
+
+  router.put('/symptoms/:day', async (request, response) => {
+    const { day } = vitalsDaySchema.parse(request.params);
+    const sent = sentSymptomsSchema.parse(request.body);
+
+    await request.asMember(me => saveSymptoms(me, day, sent));
     response.sendStatus(204);
   });
 

@@ -4,9 +4,10 @@ import { eq } from 'drizzle-orm';
 import type { Actor } from '../../actor';
 import { readClock } from '../../db/clock';
 import { firstOrNotFound } from '../../db/rows';
+import { Refusal } from '../../errors';
 import { getOwnProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
-import { cycleLogs, vitalEntries } from './health.tables';
+import { cycleLogs, symptomDays, vitalEntries } from './health.tables';
 
 type HealthSettings = Pick<Profile, 'cycle_tracking' | 'health_cleared_at'>;
 
@@ -20,6 +21,16 @@ export async function lockHealthSettings(me: Actor): Promise<HealthSettings> {
     .then(firstOrNotFound);
 
   return getOwnProfile(me);
+}
+
+/** Refuses what a phone queued before a deletion. A caller that names no time is not checked. */
+export function assertNotClearedSince(
+  settings: HealthSettings,
+  knownClearedAt?: string | null,
+): void {
+  const wasClearedSince = (settings.health_cleared_at ?? '') > (knownClearedAt ?? '');
+
+  if (knownClearedAt !== undefined && wasClearedSince) throw new Refusal('health_data_cleared');
 }
 
 /** Gives the new `health_cleared_at`, which the next check-in has to carry. */
@@ -38,6 +49,7 @@ export async function deleteHealthData(me: Actor): Promise<string> {
 
 export async function deleteAllCycleLogs(me: Actor): Promise<void> {
   await me.db.delete(cycleLogs).where(eq(cycleLogs.profile_id, me.id));
+  await me.db.delete(symptomDays).where(eq(symptomDays.profile_id, me.id));
   await me.record('cycles-cleared', me.id);
   me.emit([me.id], 'health.cleared', {});
 }

@@ -6,6 +6,7 @@ import {
   numeric,
   pgPolicy,
   pgTable,
+  primaryKey,
   smallint,
   text,
   unique,
@@ -60,6 +61,24 @@ export const cycleLogs = pgTable(
   table => [
     unique().on(table.profile_id, table.start_date),
     check('cycle_logs_end_after_start', sql`${table.end_date} >= ${table.start_date}`),
+    pgPolicy('only its owner reads or writes it', {
+      to: memberRole,
+      using: sql`${table.profile_id} = ${ME}`,
+    }),
+  ],
+);
+
+export const symptomDays = pgTable(
+  'symptom_days',
+  {
+    profile_id: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    day: date().notNull(),
+    symptoms: text().array().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.profile_id, table.day] }),
     pgPolicy('only its owner reads or writes it', {
       to: memberRole,
       using: sql`${table.profile_id} = ${ME}`,

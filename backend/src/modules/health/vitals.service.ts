@@ -4,8 +4,7 @@ import { omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound, pageOf } from '../../db/rows';
-import { Refusal } from '../../errors';
-import { lockHealthSettings } from './health.service';
+import { assertNotClearedSince, lockHealthSettings } from './health.service';
 import { vitalEntries } from './health.tables';
 
 const PAGE_SIZE = 366;
@@ -36,9 +35,7 @@ export async function saveCheckIn(
   day: string,
   { health_cleared_at, untouched = [], ...checkIn }: SentCheckIn,
 ): Promise<VitalEntry> {
-  const settings = await lockHealthSettings(me);
-  const wasClearedSince = (settings.health_cleared_at ?? '') > (health_cleared_at ?? '');
-  if (health_cleared_at !== undefined && wasClearedSince) throw new Refusal('health_data_cleared');
+  assertNotClearedSince(await lockHealthSettings(me), health_cleared_at);
 
   return me.db
     .insert(vitalEntries)

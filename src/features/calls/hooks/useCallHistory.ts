@@ -32,20 +32,28 @@ export function useUnseenCallCount(): number {
   const { api } = useSession();
 
   return (
-    useQuery({ queryKey: UNSEEN_CALLS_KEY, queryFn: () => callService.countUnseen(api) }).data ?? 0
+    useQuery({
+      ...KEPT_OFFLINE,
+      queryKey: UNSEEN_CALLS_KEY,
+      queryFn: () => callService.countUnseen(api),
+    }).data ?? 0
   );
 }
 
-export function useMarkCallsSeen(): void {
+export function useSeeCalls(): () => void {
   const { api, queryClient } = useSession();
+
+  return useMutation({
+    mutationFn: () => callService.markSeen(api),
+    onSuccess: () => queryClient.setQueryData(UNSEEN_CALLS_KEY, 0),
+  }).mutate;
+}
+
+export function useMarkCallsSeen(): void {
   const isFocused = useIsFocused();
   const isInFront = useIsInFront();
   const unseen = useUnseenCallCount();
-
-  const { mutate: markSeen } = useMutation({
-    mutationFn: () => callService.markSeen(api),
-    onSuccess: () => queryClient.setQueryData(UNSEEN_CALLS_KEY, 0),
-  });
+  const markSeen = useSeeCalls();
 
   useEffect(() => {
     if (isFocused && isInFront && unseen > 0) markSeen();

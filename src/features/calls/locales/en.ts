@@ -78,4 +78,10 @@ export const callsEn = {
       hint: 'Allow Tapri to use the camera in settings, so that people can see you.',
     },
   },
+  today: {
+    missed_one: 'Missed call',
+    missed_other: '{{count}} missed calls',
+    callBack: 'Call back',
+    see: 'See all',
+  },
 };

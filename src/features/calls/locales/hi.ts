@@ -79,4 +79,10 @@ export const callsHi: typeof callsEn = {
       hint: 'सेटिंग में Tapri को कैमरे की अनुमति दें, ताकि लोग आपको देख सकें।',
     },
   },
+  today: {
+    missed_one: 'मिस्ड कॉल',
+    missed_other: '{{count}} मिस्ड कॉल',
+    callBack: 'कॉल करें',
+    see: 'सब देखें',
+  },
 };

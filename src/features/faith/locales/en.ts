@@ -34,4 +34,5 @@ export const faithEn = {
   played: 'Played',
   playFailed: "That didn't play. Check your connection and try again.",
   noDevotionals: 'No recordings yet. Look in again later.',
+  tomorrow: 'Tomorrow',
 };

@@ -35,4 +35,5 @@ export const faithHi: typeof faithEn = {
   played: 'कहाँ तक चला',
   playFailed: 'यह चल नहीं पाया। इंटरनेट चेक करके फिर कोशिश करें।',
   noDevotionals: 'अभी कोई रिकॉर्डिंग नहीं। बाद में फिर देखें।',
+  tomorrow: 'कल',
 };

@@ -16,10 +16,12 @@ import { peopleService } from '../services/peopleService';
 import type { Relation } from '../store/relations';
 import { RELATIONS_KEY } from './useCircle';
 
-export function usePublicProfile(profileId: string | undefined): UseQueryResult<PublicProfile> {
+export function usePublicProfile(
+  profileId: string | undefined,
+): UseQueryResult<PublicProfile & { bio?: string }> {
   const { api, queryClient } = useSession();
 
-  return useQuery({
+  return useQuery<PublicProfile>({
     queryKey: ['people', profileId],
     queryFn: profileId ? () => peopleService.get(api, profileId) : skipToken,
     // A friend is already on the phone, and so shows at once and offline.

@@ -60,6 +60,7 @@ export const friendsEn = {
     asks_other: 'One of {{count}} friend requests',
     accept: 'Accept',
     findFriends: 'Find your friends',
-    findFriendsHint: 'By handle, or from your contacts',
+    findFriendsHint: 'By handle or contacts',
+    find: 'Find',
   },
 };

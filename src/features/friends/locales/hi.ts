@@ -62,6 +62,7 @@ export const friendsHi: typeof friendsEn = {
     asks_other: '{{count}} फ़्रेंड रिक्वेस्ट में से एक',
     accept: 'स्वीकारें',
     findFriends: 'अपने दोस्त ढूँढें',
-    findFriendsHint: 'हैंडल से, या अपने कॉन्टैक्ट में',
+    findFriendsHint: 'हैंडल या कॉन्टैक्ट से',
+    find: 'ढूँढें',
   },
 };

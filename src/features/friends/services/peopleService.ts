@@ -1,7 +1,9 @@
 import {
   MAX_NUMBERS_PER_MATCH,
+  profilePageSchema,
   publicProfileSchema,
   toPhoneNumber,
+  type ProfilePage,
   type PublicProfile,
 } from '@tapri/contract';
 import { chunk, compact, uniq } from 'es-toolkit';
@@ -10,9 +12,9 @@ import type { Api } from '@shared/services/api';
 import { readList } from '@shared/services/lists';
 
 export const peopleService = {
-  async get(api: Api, profileId: string): Promise<PublicProfile> {
+  async get(api: Api, profileId: string): Promise<ProfilePage> {
     const response = await api.get(`/profiles/${profileId}`);
-    return publicProfileSchema.parse(response.data);
+    return profilePageSchema.parse(response.data);
   },
 
   async search(api: Api, q: string): Promise<PublicProfile[]> {

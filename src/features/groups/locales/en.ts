@@ -21,4 +21,5 @@ export const groupsEn = {
   leave: 'Leave group',
   leaveTitle: 'Leave this group?',
   leaveMessage: 'You will lose this chat and its messages.',
+  firstStep: { title: 'Start a group', hint: 'For plans, polls and bills', start: 'Start' },
 };

@@ -23,4 +23,5 @@ export const groupsHi: typeof groupsEn = {
   leave: 'ग्रुप छोड़ें',
   leaveTitle: 'यह ग्रुप छोड़ें?',
   leaveMessage: 'आपको यह चैट और इसके मैसेज नहीं दिखेंगे।',
+  firstStep: { title: 'ग्रुप बनाएँ', hint: 'प्लान, पोल और बिल के लिए', start: 'बनाएँ' },
 };

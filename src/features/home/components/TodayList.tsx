@@ -12,17 +12,32 @@ const MOST_ROWS = 4;
 interface Props {
   /** The most pressing first. A feature with nothing to say gives null. */
   rows: (TodayRow | null)[];
+  /** They take the places that `rows` leaves. */
+  firstSteps: (TodayRow | null)[];
 }
 
-export function TodayList({ rows }: Props): ReactNode {
+export function TodayList({ rows, firstSteps }: Props): ReactNode {
   const { t } = useTranslation();
-  const shown = compact(rows).slice(0, MOST_ROWS);
-  if (shown.length === 0) return null;
+  const today = compact(rows).slice(0, MOST_ROWS);
 
   return (
-    <Section title={t('home.today')}>
+    <>
+      <Rows title={t('home.today')} rows={today} />
+      <Rows
+        title={t('home.firstSteps')}
+        rows={compact(firstSteps).slice(0, MOST_ROWS - today.length)}
+      />
+    </>
+  );
+}
+
+function Rows({ title, rows }: { title: string; rows: TodayRow[] }): ReactNode {
+  if (rows.length === 0) return null;
+
+  return (
+    <Section title={title}>
       <RowGroup>
-        {shown.map(({ id, button, ...row }) => (
+        {rows.map(({ id, button, ...row }) => (
           <ListRow key={id} {...row} titleLines={2} actions={button} />
         ))}
       </RowGroup>

@@ -12,14 +12,6 @@ export const homeEn = {
     Rides: 'Rides',
     Weather: 'Weather',
   },
-  tileHints: {
-    Vitals: 'Daily check-in',
-    Investing: 'Stocks, funds and crypto',
-    Prices: 'Find it for less',
-    Faith: "Today's verse",
-    MiniApps: 'Small, handy tools',
-    Rides: 'Compare fares',
-    Weather: 'The next 48 hours',
-  },
   today: 'Today',
+  firstSteps: 'First steps',
 };

@@ -14,14 +14,6 @@ export const homeHi: typeof homeEn = {
     Rides: 'राइड',
     Weather: 'मौसम',
   },
-  tileHints: {
-    Vitals: 'रोज़ का चेक-इन',
-    Investing: 'स्टॉक, फ़ंड और क्रिप्टो',
-    Prices: 'सस्ता कहाँ मिलेगा',
-    Faith: 'आज का वचन',
-    MiniApps: 'छोटे, काम के टूल',
-    Rides: 'किराए की तुलना',
-    Weather: 'अगले 48 घंटे',
-  },
   today: 'आज',
+  firstSteps: 'शुरुआत करें',
 };

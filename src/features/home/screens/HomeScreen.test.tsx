@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
+import { TodayList } from '../components/TodayList';
 import { HomeScreen } from './HomeScreen';
 
 const INVESTING = {
@@ -71,4 +72,19 @@ test('the weather card goes when its tile is switched off', async () => {
   await showHome([INVESTING]);
 
   expect(screen.queryByText(/Choose a city/)).toBeNull();
+});
+
+test('Today and the first steps share four rows', async () => {
+  const rowsOf = titles => titles.map(title => ({ id: title, title: `Row ${title}` }));
+
+  await renderAlone(() => (
+    <TodayList rows={[null, ...rowsOf(['a', 'b', 'c'])]} firstSteps={rowsOf(['d', 'e'])} />
+  ));
+
+  expect(screen.getAllByText(/^Row/).map(row => row.props.children)).toEqual([
+    'Row a',
+    'Row b',
+    'Row c',
+    'Row d',
+  ]);
 });

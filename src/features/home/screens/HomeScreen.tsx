@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NotificationOffers } from '@features/notifications';
 import { WeatherCard } from '@features/weather';
 import { Avatar } from '@shared/components/Avatar';
 import { TabHeader } from '@shared/components/Header';
@@ -45,7 +44,6 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
       </TabHeader>
 
       <ScrollBody>
-        <NotificationOffers />
         {hasWeather && <WeatherCard />}
         {children}
         <QueryView query={query} skeleton="cards">

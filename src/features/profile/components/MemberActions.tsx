@@ -3,33 +3,45 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DirectChatRows, useOpenDirectChat } from '@features/chat-list';
-import { FriendshipButtons, PartingRows, useRelation } from '@features/friends';
+import { useCallFriend } from '@features/calls';
+import { useOpenDirectChat } from '@features/chat-list';
+import { FriendshipButtons, useRelation } from '@features/friends';
 import { Button } from '@shared/components/Button';
+import { IconButton } from '@shared/components/IconButton';
 
 export function MemberActions({ profile }: { profile: PublicProfile }): ReactNode {
   const { t } = useTranslation();
-  const relation = useRelation(profile.id);
+  const isFriend = useRelation(profile.id)?.kind === 'friend';
   const chat = useOpenDirectChat();
-
-  if (!relation || relation.kind === 'self') return null;
+  const { call, pendingId } = useCallFriend();
 
   return (
-    <>
-      <View className="flex-row justify-center gap-2 pb-2">
-        {relation.kind === 'friend' ? (
+    <View className="flex-row flex-wrap justify-center gap-2 pb-2">
+      {isFriend ? (
+        <>
           <Button
             icon="chat-bubble"
             label={t('profile.message')}
             isBusy={chat.isOpening}
             onPress={() => chat.open(profile.id)}
           />
-        ) : (
-          <FriendshipButtons profile={profile} size="medium" />
-        )}
-      </View>
-      <DirectChatRows profileId={profile.id} />
-      <PartingRows profile={profile} />
-    </>
+          <Button
+            variant="secondary"
+            icon="call"
+            label={t('profile.page.call')}
+            isBusy={pendingId !== null}
+            onPress={() => call(profile.id, 'audio')}
+          />
+          <IconButton
+            variant="tonal"
+            icon="videocam"
+            label={t('calls.media.video')}
+            onPress={() => call(profile.id, 'video')}
+          />
+        </>
+      ) : (
+        <FriendshipButtons profile={profile} size="medium" />
+      )}
+    </View>
   );
 }

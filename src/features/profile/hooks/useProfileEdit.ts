@@ -26,13 +26,13 @@ interface ProfileEdit {
 export function useProfileEdit(): ProfileEdit {
   const { api, queryClient } = useSession();
   const { files, shrinker } = useDevice();
-  const [{ display_name, handle, birth_date, avatar_url }] = useState(useOwnProfile());
+  const [{ display_name, handle, birth_date, bio, avatar_url }] = useState(useOwnProfile());
   const [photo, setPhoto] = useState<Photo>(avatar_url);
   const hasNewPhoto = photo !== avatar_url;
 
   const form = useForm({
     resolver: zodResolver(newProfileSchema),
-    defaultValues: { display_name, handle, birth_date },
+    defaultValues: { display_name, handle, birth_date, bio },
   });
   const showFailure = useSubmitFailure(form);
   const close = useEditorExit(form.formState.isDirty || hasNewPhoto);

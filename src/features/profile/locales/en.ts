@@ -16,4 +16,13 @@ export const profileEn = {
   save: 'Save',
   startOver: 'Use another number or email',
   message: 'Message',
+  page: {
+    bio: 'Bio',
+    bioHint: 'Up to 120 characters. Anyone on Tapri can see it.',
+    call: 'Call',
+    menu: 'Options',
+    sharedGroups: 'Groups you share',
+    code: 'Your QR code',
+    codeHint: 'A friend can point their camera here to add you.',
+  },
 };

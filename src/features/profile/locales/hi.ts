@@ -18,4 +18,13 @@ export const profileHi: typeof profileEn = {
   save: 'सेव करें',
   startOver: 'दूसरा नंबर या ईमेल डालें',
   message: 'मैसेज',
+  page: {
+    bio: 'बायो',
+    bioHint: '120 अक्षरों तक। इसे Tapri पर कोई भी देख सकता है।',
+    call: 'कॉल',
+    menu: 'विकल्प',
+    sharedGroups: 'आप दोनों के ग्रुप',
+    code: 'आपका QR कोड',
+    codeHint: 'दोस्त इस पर कैमरा रखकर आपको जोड़ सकते हैं।',
+  },
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
+import { FormField } from '@shared/components/FormField';
 import { Header } from '@shared/components/Header';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
@@ -22,6 +23,13 @@ export function EditProfileScreen(): ReactNode {
       <ScrollBody>
         <AvatarPicker photo={photo} onChange={setPhoto} />
         <ProfileFields control={control} />
+        <FormField
+          control={control}
+          name="bio"
+          label={t('profile.page.bio')}
+          hint={t('profile.page.bioHint')}
+          multiline
+        />
       </ScrollBody>
 
       <Footer>

@@ -1,21 +1,36 @@
 import { screen } from '@testing-library/react-native';
 
-import { aFriendship, BILAL } from '@test/builders';
-import { renderAlone, renderSignedIn, tap } from '@test/render';
+import { aFriendship, BILAL, ME } from '@test/builders';
+import { renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
 import { MemberProfileScreen } from './MemberProfileScreen';
 
 const friendship = aFriendship(BILAL);
 
-function showFriend() {
+function showFriend(fields = {}) {
   const server = aServer({
-    [`GET /profiles/${BILAL.id}`]: BILAL,
+    [`GET /profiles/${BILAL.id}`]: { ...BILAL, ...fields },
     'GET /friendships': aList([friendship]),
   });
 
   return renderAlone(MemberProfileScreen, { server, params: { profileId: BILAL.id } });
 }
+
+test("a friend's profile leads with their bio, Message and Call, and not with Block", async () => {
+  await showFriend({ bio: 'Chai first' });
+
+  expect(screen.getByText('Chai first')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Message' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Call' })).toBeVisible();
+  expect(screen.queryByText('Block')).toBeNull();
+});
+
+test("one's own profile has a QR code", async () => {
+  await renderAlone(MemberProfileScreen, { params: { profileId: ME.id } });
+
+  expect(screen.getByRole('img', { name: 'Your QR code' })).toBeVisible();
+});
 
 describe.each([
   ['Block', `PUT /blocks/${BILAL.id}`],
@@ -23,8 +38,10 @@ describe.each([
 ])('%s', (action, route) => {
   test('happens once it is confirmed', async () => {
     const { server } = await showFriend();
+    await tap('Options');
 
     await tap(action);
+    await wait();
     await tap(action);
 
     expect(server.received(route)).toHaveLength(1);
@@ -32,8 +49,10 @@ describe.each([
 
   test('can be cancelled', async () => {
     const { server } = await showFriend();
+    await tap('Options');
 
     await tap(action);
+    await wait();
     await tap('Cancel');
 
     expect(server.received(route)).toEqual([]);

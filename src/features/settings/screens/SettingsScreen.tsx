@@ -32,6 +32,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             trailing={<Icon name="edit" color="accent" label={t('profile.edit')} />}
             onPress={() => navigation.navigate('EditProfile')}
           />
+          <LinkRow
+            icon="qr-code"
+            color="accent"
+            title={t('profile.page.code')}
+            onPress={() => navigation.navigate('MemberProfile', { profileId: profile.id })}
+          />
         </RowGroup>
 
         <ModerationRow />

@@ -2,14 +2,15 @@ import type { CheckIn, CycleLog, Measure, Period } from '@tapri/contract';
 import { orderBy } from 'es-toolkit';
 import type { StoreApi } from 'zustand';
 
+import { entriesOf } from '@shared/outbox/entry';
 import type { Engine, Session } from '@shared/session/session';
 import { createChore } from '@shared/utils/chore';
 import { createTurns } from '@shared/utils/turns';
 
 import { healthService } from '../services/healthService';
-import { CHECK_IN, type SavedHealth } from '../store/healthState';
+import { CHECK_IN, SYMPTOMS, type SavedHealth } from '../store/healthState';
 import { createHealthCopy } from './healthCopy';
-import { download, dropDeleted, honourDeletion, upload } from './sync';
+import { download, dropDeleted, fetchCycles, honourDeletion, upload, uploadSymptoms } from './sync';
 
 /** Keeps the phone's copy of a member's health data in step with the server. */
 export interface HealthEngine extends Engine {
@@ -17,6 +18,7 @@ export interface HealthEngine extends Engine {
   refresh(): Promise<void>;
   /** It goes through the outbox. An `untouched` measure never replaces one that is stored. */
   saveCheckIn(day: string, checkIn: CheckIn, untouched?: Measure[]): Promise<void>;
+  saveSymptoms(day: string, symptoms: string[]): void;
   /** Logs a new period, or replaces the log with the given id. */
   savePeriod(period: Period, id?: string): Promise<void>;
   deletePeriod(id: string): Promise<void>;
@@ -35,11 +37,13 @@ export function createHealthEngine(session: Session): HealthEngine {
     inTurn(async () => {
       await honourDeletion(session, copy);
       // Periods can be deleted by themselves, which `health_cleared_at` does not show.
-      if (store.getState().cycleLogs.length > 0)
-        await copy.change({ cycleLogs: await healthService.cycleLogs(api) });
+      const { cycleLogs, symptoms } = store.getState();
+      if (cycleLogs.length + Object.keys(symptoms).length > 0)
+        await copy.change(await fetchCycles(api));
     }),
   );
   outbox.handle(CHECK_IN, entry => inTurn(() => upload(session, copy, entry)));
+  outbox.handle(SYMPTOMS, entry => inTurn(() => uploadSymptoms(session, copy, entry)));
 
   function logsOtherThan(id: string): CycleLog[] {
     return store.getState().cycleLogs.filter(log => log.id !== id);
@@ -65,6 +69,10 @@ export function createHealthEngine(session: Session): HealthEngine {
       await copy.change({ hasDroppedUnsent: false });
     },
 
+    saveSymptoms(day, symptoms) {
+      outbox.add(SYMPTOMS, { day, symptoms, clearedAt: store.getState().clearedAt });
+    },
+
     savePeriod: (period, id) =>
       inTurn(async () => {
         const log = await healthService.savePeriod(api, period, id);
@@ -82,7 +90,9 @@ export function createHealthEngine(session: Session): HealthEngine {
     deleteAllPeriods: () =>
       inTurn(async () => {
         await healthService.deleteAllPeriods(api);
-        await copy.change({ cycleLogs: [] });
+        for (const { id } of entriesOf(SYMPTOMS, outbox.store.getState().entries))
+          outbox.discard(id);
+        await copy.change({ cycleLogs: [], symptoms: {} });
       }),
 
     deleteEverything: () =>

@@ -1,23 +1,31 @@
 import { MEASURES } from '@tapri/contract';
 import { pick } from 'es-toolkit';
 
-import { entriesOf } from '@shared/outbox/entry';
+import { entriesOf, type EntryOf } from '@shared/outbox/entry';
+import type { Api } from '@shared/services/api';
 import { codeOf } from '@shared/services/apiError';
 import type { Session } from '@shared/session/session';
 import { toDay } from '@shared/utils/days';
 
 import { healthService } from '../services/healthService';
 import { DAYS_KEPT, shiftDay } from '../store/days';
-import { CHECK_IN, emptyHealth, type Unsent } from '../store/healthState';
+import {
+  CHECK_IN,
+  emptyHealth,
+  SYMPTOMS,
+  type SavedHealth,
+  type Unsent,
+} from '../store/healthState';
 import type { HealthCopy } from './healthCopy';
 
-/** Drops the copy, and each waiting check-in that was made before the deletion at `clearedAt`. */
+/** Drops the copy, and each waiting entry that was made before the deletion at `clearedAt`. */
 export async function dropDeleted(
   { outbox }: Session,
   copy: HealthCopy,
   clearedAt: string | null,
 ): Promise<void> {
-  const overtaken = entriesOf(CHECK_IN, outbox.store.getState().entries).filter(
+  const { entries } = outbox.store.getState();
+  const overtaken = [...entriesOf(CHECK_IN, entries), ...entriesOf(SYMPTOMS, entries)].filter(
     ({ payload }) => (payload.clearedAt ?? '') < (clearedAt ?? ''),
   );
   const { isDownloaded, clearedAt: heldClearedAt } = copy.store.getState();
@@ -60,13 +68,33 @@ export async function upload(
   }
 }
 
+export async function uploadSymptoms(
+  { api }: Session,
+  copy: HealthCopy,
+  { payload }: EntryOf<typeof SYMPTOMS>,
+): Promise<void> {
+  const { day, symptoms, clearedAt } = payload;
+
+  await healthService.saveSymptoms(api, day, { symptoms, health_cleared_at: clearedAt });
+  await copy.change({ symptoms: { ...copy.store.getState().symptoms, [day]: symptoms } });
+}
+
+export async function fetchCycles(api: Api): Promise<Pick<SavedHealth, 'cycleLogs' | 'symptoms'>> {
+  const [cycleLogs, symptoms] = await Promise.all([
+    healthService.cycleLogs(api),
+    healthService.symptomsByDay(api),
+  ]);
+
+  return { cycleLogs, symptoms };
+}
+
 export async function download({ api }: Session, copy: HealthCopy): Promise<void> {
   const firstDay = shiftDay(toDay(new Date()), 1 - DAYS_KEPT);
-  const [entries, cycleLogs] = await Promise.all([
+  const [entries, cycles] = await Promise.all([
     healthService.entriesFrom(api, firstDay),
-    healthService.cycleLogs(api),
+    fetchCycles(api),
   ]);
   const stored = Object.fromEntries(entries.map(entry => [entry.day, pick(entry, MEASURES)]));
 
-  await copy.change({ stored, cycleLogs, isDownloaded: true });
+  await copy.change({ stored, ...cycles, isDownloaded: true });
 }

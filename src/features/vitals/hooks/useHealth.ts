@@ -8,7 +8,7 @@ import { useWaiting } from '@shared/outbox/useOutbox';
 import { useSession } from '@shared/session/useSession';
 
 import { createHealthEngine, type HealthEngine } from '../engine/healthEngine';
-import { CHECK_IN, type HealthState } from '../store/healthState';
+import { CHECK_IN, SYMPTOMS, type HealthState } from '../store/healthState';
 
 export function useHealthEngine(): HealthEngine {
   return useSession().engineOf(createHealthEngine);
@@ -19,8 +19,13 @@ export function useHealth(): HealthState {
   const unsent = useWaiting(entries =>
     keyBy(entriesOf(CHECK_IN, entries), entry => entry.payload.day),
   );
+  const unsentSymptoms = useWaiting(entries =>
+    Object.fromEntries(
+      entriesOf(SYMPTOMS, entries).map(({ payload }) => [payload.day, payload.symptoms]),
+    ),
+  );
 
-  return { ...copy, unsent };
+  return { ...copy, unsent, symptoms: { ...copy.symptoms, ...unsentSymptoms } };
 }
 
 /** React Query decides when to refresh. The data stays in the one copy that a deletion erases. */

@@ -102,6 +102,7 @@ export const vitalsEn = {
   settings: {
     title: 'Vitals settings',
     privacy: 'No friend or moderator can see your health data. It is never shared or used for ads.',
+    thisPhone: 'On this phone',
     tracking: 'Cycle tracking',
     trackingHint:
       'Log periods and symptoms, and see an estimate of your next period. They are stored with your account.',
@@ -115,5 +116,34 @@ export const vitalsEn = {
       "Every check-in, period and symptom goes from your account and your phones. This can't be undone.",
     deleteAllConfirm: 'Delete everything',
     deleted: 'Your health data is deleted',
+  },
+
+  symptomDays: { title: 'Symptoms by day', log: 'Log how you feel', anotherDay: 'Another day' },
+
+  home: {
+    question: 'How did you sleep?',
+    onlyYou: 'Only you see this',
+    checkIn: 'Check in',
+    choice: 'Ask me on Home',
+    choiceHint: "Home asks until you've checked in. It never shows your answers.",
+  },
+
+  lock: {
+    title: 'Lock Vitals',
+    hint: "Opening Vitals, or downloading your data, takes your phone's screen lock.",
+    notSet: "Set a screen lock in your phone's settings first.",
+    prompt: 'Unlock your health data',
+    locked: 'Your health data is locked',
+    lockedHint: "Use your phone's fingerprint, face or PIN.",
+    unlock: 'Unlock',
+  },
+
+  reminders: {
+    daily: 'Daily reminder',
+    dailyHint: "On days when you haven't checked in. It says nothing of health.",
+    period: 'Period reminder',
+    periodHint: 'Two days before the estimate. It says nothing of periods.',
+    title: 'Got a minute?',
+    body: "Here's the reminder you asked for.",
   },
 };

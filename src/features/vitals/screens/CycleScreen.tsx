@@ -14,6 +14,7 @@ import type { ScreenProps } from '@shared/navigation/routes';
 import { CycleCalendar } from '../components/cycle/CycleCalendar';
 import { PeriodHistory } from '../components/cycle/PeriodHistory';
 import { Prediction } from '../components/cycle/Prediction';
+import { SymptomDays } from '../components/cycle/SymptomDays';
 import { useFreshHealth } from '../hooks/useHealth';
 
 export function CycleScreen({ navigation }: ScreenProps<'Cycle'>): ReactNode {
@@ -34,13 +35,14 @@ export function CycleScreen({ navigation }: ScreenProps<'Cycle'>): ReactNode {
 
       <ScrollBody>
         <QueryView query={query} skeleton="cards">
-          {({ cycleLogs }) => (
+          {({ cycleLogs, symptoms }) => (
             <>
               <HeroCard gradient="rose">
                 <Prediction logs={cycleLogs} today={today} />
               </HeroCard>
               <CycleCalendar logs={cycleLogs} today={today} />
               <Note>{t('vitals.cycle.estimate')}</Note>
+              <SymptomDays symptoms={symptoms} today={today} />
               <PeriodHistory logs={cycleLogs} />
             </>
           )}

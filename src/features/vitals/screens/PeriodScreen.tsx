@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@shared/components/Button';
@@ -26,6 +27,8 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>): ReactNode {
   const day = route.params?.day ?? today;
   const [log] = useState(() => logCovering(cycleLogs, day, today));
   const { control, isBusy, submit, remove } = usePeriodForm(day, log);
+  const symptoms = useController({ control, name: 'symptoms' });
+  const typedSymptom = useController({ control, name: 'typedSymptom' });
 
   function askToDelete(id: string): void {
     dialogs.confirm({
@@ -51,7 +54,7 @@ export function PeriodScreen({ route }: ScreenProps<'Period'>): ReactNode {
 
       <ScrollBody>
         <PeriodDates control={control} />
-        <SymptomsField control={control} />
+        <SymptomsField symptoms={symptoms} typedSymptom={typedSymptom} />
       </ScrollBody>
 
       <Footer>

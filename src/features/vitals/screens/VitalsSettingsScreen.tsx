@@ -17,6 +17,7 @@ import { useToast } from '@shared/components/Toast';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { colors } from '@shared/theme/tokens';
 
+import { PhoneChoices } from '../components/PhoneChoices';
 import { useCycleTracking } from '../hooks/useCycleTracking';
 import { useHealthEngine } from '../hooks/useHealth';
 
@@ -63,6 +64,8 @@ export function VitalsSettingsScreen({ navigation }: ScreenProps<'VitalsSettings
             />
           )}
         </RowGroup>
+
+        <PhoneChoices />
 
         <RowGroup>
           <ListRow

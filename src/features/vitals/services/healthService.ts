@@ -2,11 +2,13 @@ import {
   CLEARED_AT_HEADER,
   cycleLogSchema,
   profileSchema,
+  symptomDaySchema,
   timeSchema,
   vitalEntrySchema,
   type CycleLog,
   type Period,
   type SentCheckIn,
+  type SentSymptoms,
   type VitalEntry,
 } from '@tapri/contract';
 
@@ -37,6 +39,17 @@ export const healthService = {
   async cycleLogs(api: Api): Promise<CycleLog[]> {
     const response = await api.get('/cycles');
     return readList(cycleLogSchema, response.data).items;
+  },
+
+  async symptomsByDay(api: Api): Promise<Record<string, string[]>> {
+    const response = await api.get('/symptoms');
+    const { items } = readList(symptomDaySchema, response.data);
+
+    return Object.fromEntries(items.map(({ day, symptoms }) => [day, symptoms]));
+  },
+
+  async saveSymptoms(api: Api, day: string, sent: SentSymptoms): Promise<void> {
+    await api.put(`/symptoms/${day}`, sent);
   },
 
   async savePeriod(api: Api, period: Period, id?: string): Promise<CycleLog> {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { defineKind, type EntryOf } from '@shared/outbox/entry';
 
-/** The phone's copy of a member's health data. Check-ins are keyed by their day. */
+/** The phone's copy of a member's health data. Check-ins and symptoms are keyed by their day. */
 export const healthCopySchema = z.object({
   /** The profile's `health_cleared_at` under which all of this was gathered. */
   clearedAt: z.string().nullable(),
@@ -13,6 +13,7 @@ export const healthCopySchema = z.object({
   hasDroppedUnsent: z.boolean(),
   /** Newest first. */
   cycleLogs: z.array(cycleLogSchema),
+  symptoms: z.record(z.string(), z.array(z.string())).default({}),
 });
 
 export const CHECK_IN = defineKind({
@@ -29,6 +30,18 @@ export const CHECK_IN = defineKind({
   subjectOf: ({ day }) => day,
 });
 
+export const SYMPTOMS = defineKind({
+  name: 'symptoms',
+  nature: 'change',
+  schema: z.object({
+    day: z.string(),
+    symptoms: z.array(z.string()),
+    clearedAt: z.string().nullable(),
+  }),
+  laneOf: () => 'symptoms',
+  subjectOf: ({ day }) => day,
+});
+
 export type Unsent = EntryOf<typeof CHECK_IN>;
 export type SavedHealth = z.infer<typeof healthCopySchema>;
 
@@ -38,7 +51,14 @@ export interface HealthState extends SavedHealth {
 }
 
 export function emptyHealth(clearedAt: string | null): SavedHealth {
-  return { clearedAt, isDownloaded: false, stored: {}, hasDroppedUnsent: false, cycleLogs: [] };
+  return {
+    clearedAt,
+    isDownloaded: false,
+    stored: {},
+    hasDroppedUnsent: false,
+    cycleLogs: [],
+    symptoms: {},
+  };
 }
 
 /** The check-in that counts for a day: the one on its way, or else the one that is stored. */

@@ -8,6 +8,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { Section } from '@shared/components/Section';
 
 import { useWeatherReport } from '../hooks/useWeather';
+import { skyOf } from '../sky';
 import { CurrentWeather } from './CurrentWeather';
 import { HourChart } from './HourChart';
 import { Readings } from './Readings';
@@ -24,7 +25,7 @@ export function Forecast({ place }: { place: PickedPlace }): ReactNode {
 
         return (
           <>
-            <HeroCard>
+            <HeroCard gradient={skyOf(report)}>
               <CurrentWeather report={report} />
             </HeroCard>
             <Section title={t('weather.nextHours')}>

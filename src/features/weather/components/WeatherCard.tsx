@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PickedPlace } from '@features/places';
 import { HeroCard } from '@shared/components/HeroCard';
@@ -11,11 +11,8 @@ import { useErrorText } from '@shared/i18n/useErrorText';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import { useWeatherReport, useWeatherPlace, type Report } from '../hooks/useWeather';
-import { useWeatherWords } from '../hooks/useWeatherWords';
+import { skyOf } from '../sky';
 import { CurrentWeather } from './CurrentWeather';
-import { SkyIcon } from './SkyIcon';
-
-const WINDOW_WIDTH_PER_HOUR = 60;
 
 /** Home's glance at the weather, which opens the Weather screen. */
 export function WeatherCard(): ReactNode {
@@ -25,12 +22,10 @@ export function WeatherCard(): ReactNode {
 
   return (
     <Touchable onPress={() => navigation.navigate('Weather')}>
-      <HeroCard>
-        {place && <Glance place={place} />}
-        {place === null && (
-          <Notice icon="wb-sunny" title={t('weather.empty')} text={t('weather.emptyHint')} />
-        )}
-      </HeroCard>
+      {place && <Glance place={place} />}
+      {place === null && (
+        <Notice icon="wb-sunny" title={t('weather.empty')} text={t('weather.emptyHint')} />
+      )}
     </Touchable>
   );
 }
@@ -45,41 +40,24 @@ function Glance({ place }: { place: PickedPlace }): ReactNode {
   if (!report) return <Notice icon="cloud-queue" title={place.name} text={t('weather.loading')} />;
 
   return (
-    <>
+    <HeroCard gradient={skyOf(report)} isCompact>
       <CurrentWeather report={report} />
-      <NextHours report={report} />
-    </>
-  );
-}
-
-function NextHours({ report }: { report: Report }): ReactNode {
-  const words = useWeatherWords(report);
-  const { width, fontScale } = useWindowDimensions();
-  const count = Math.floor(width / (WINDOW_WIDTH_PER_HOUR * fontScale));
-
-  return (
-    <View className="flex-row justify-between">
-      {report.hours.slice(0, count).map(hour => (
-        <View key={hour.time} className="items-center gap-1">
-          <Text variant="caption">{words.hour(hour)}</Text>
-          <SkyIcon hour={hour} />
-          <Text variant="label">{words.reading(hour.temperature_c, 'degrees')}</Text>
-        </View>
-      ))}
-    </View>
+    </HeroCard>
   );
 }
 
 function Notice({ icon, title, text }: { icon: IconName; title: string; text: string }): ReactNode {
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
-        <Text variant="strong">{title}</Text>
-        <Text variant="detail" color="secondary">
-          {text}
-        </Text>
+    <HeroCard gradient="day" isCompact>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="strong">{title}</Text>
+          <Text variant="detail" color="secondary">
+            {text}
+          </Text>
+        </View>
+        <Icon name={icon} size={36} color="accent" />
       </View>
-      <Icon name={icon} size={36} color="accent" />
-    </View>
+    </HeroCard>
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_SYMPTOM_LENGTH } from '@tapri/contract';
 import { union, xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import type { ControllerFieldState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,16 +11,26 @@ import { IconButton } from '@shared/components/IconButton';
 import { Section } from '@shared/components/Section';
 import { useErrorText } from '@shared/i18n/useErrorText';
 
-import type { PeriodControl } from '../../hooks/usePeriodForm';
 import { useSymptomLabel } from '../../hooks/useSymptomLabel';
 import { COMMON_SYMPTOMS, withTypedSymptom } from '../../store/symptoms';
 
-export function SymptomsField({ control }: { control: PeriodControl }): ReactNode {
+/** A form's value, as `useController` gives it. */
+interface Bound<Value> {
+  field: { value: Value; onChange: (value: Value) => void };
+  fieldState: ControllerFieldState;
+}
+
+interface Props {
+  symptoms: Bound<string[]>;
+  typedSymptom: Bound<string>;
+}
+
+export function SymptomsField({ symptoms, typedSymptom }: Props): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const symptomLabel = useSymptomLabel();
-  const { field: chosen, fieldState } = useController({ control, name: 'symptoms' });
-  const { field: typed } = useController({ control, name: 'typedSymptom' });
+  const { field: chosen, fieldState } = symptoms;
+  const { field: typed } = typedSymptom;
 
   function addTyped(): void {
     chosen.onChange(withTypedSymptom(chosen.value, typed.value));

@@ -1,0 +1,141 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { fillIn, flip, renderApp, renderSignedIn, tap, wait } from '@test/render';
+import { aList } from '@test/server';
+import { aHealthServer, CHECK_IN } from '@test/server/health';
+
+const TILE = {
+  id: 'vitals',
+  title: 'Vitals',
+  icon: 'favorite',
+  route: 'Vitals',
+  order: 1,
+  enabled: true,
+};
+const PERIODS = [{ start_date: '2026-11-25' }, { start_date: '2026-12-23' }];
+
+beforeEach(() => jest.setSystemTime(new Date(2027, 0, 8, 7)));
+
+async function openSettings(health?) {
+  const server = aHealthServer(health);
+  server.routes['GET /tiles'] = aList([TILE]);
+  const app = await renderSignedIn({ server });
+  await tap(/Vitals/);
+  await tap('Vitals settings');
+
+  return app;
+}
+
+async function leaveAndReturn({ lifecycle }) {
+  for (const isInFront of [false, true]) await act(async () => lifecycle.setState({ isInFront }));
+  await wait();
+}
+
+describe('the lock', () => {
+  async function restartInOtherHands() {
+    const { device, server } = await openSettings();
+    await flip('Lock Vitals');
+    screen.unmount();
+    device.screenLock.confirmOwner.mockResolvedValue(false);
+
+    await renderApp({ device, server });
+  }
+
+  test('keeps Vitals from someone who cannot unlock the phone', async () => {
+    await restartInOtherHands();
+
+    await tap(/Vitals/);
+
+    expect(screen.getByText('Your health data is locked')).toBeVisible();
+    expect(screen.queryByText("Today's check-in")).toBeNull();
+  });
+
+  test('keeps the download of all data from them too', async () => {
+    await restartInOtherHands();
+
+    await tap('Settings');
+    await tap(/Download my data/);
+
+    expect(screen.getByText('Your health data is locked')).toBeVisible();
+  });
+
+  test('shuts when the app is left, and keeps a half-filled form', async () => {
+    const { device } = await openSettings();
+    await flip('Lock Vitals');
+    await tap('Back');
+    await fillIn('Sleep', '6.5');
+
+    await leaveAndReturn(device);
+    await tap('Unlock');
+
+    expect(screen.getByDisplayValue('6.5')).toBeVisible();
+  });
+
+  test('asks again once Vitals has been closed', async () => {
+    const { device } = await openSettings();
+    await flip('Lock Vitals');
+    await tap('Back');
+    await tap('Back');
+
+    await tap(/Vitals/);
+
+    expect(device.screenLock.confirmOwner).toHaveBeenCalledTimes(2);
+  });
+
+  test('stays off on a phone without a screen lock', async () => {
+    const { device } = await openSettings();
+    device.screenLock.isSet.mockResolvedValue(false);
+
+    await flip('Lock Vitals');
+
+    expect(screen.getByRole('switch', { name: 'Lock Vitals' })).not.toBeChecked();
+  });
+});
+
+describe('reminders', () => {
+  const daysOf = device => device.notifications.scheduled().map(({ at }) => new Date(at).getDate());
+
+  test('skip a day that has its check-in', async () => {
+    const { device } = await openSettings({ checkIns: { '2027-01-08': CHECK_IN } });
+
+    await flip('Daily reminder');
+
+    expect(daysOf(device).slice(0, 2)).toEqual([9, 10]);
+  });
+
+  test('come two days before a period, and say nothing of it', async () => {
+    const { device } = await openSettings({ cycle_tracking: true, periods: PERIODS });
+
+    await flip('Period reminder');
+
+    expect(daysOf(device)).toEqual([18]);
+    expect(device.notifications.scheduled()).toMatchObject([
+      { title: 'Got a minute?', body: "Here's the reminder you asked for." },
+    ]);
+  });
+
+  test('of a period go with the health data', async () => {
+    const { device, server } = await openSettings({ cycle_tracking: true, periods: PERIODS });
+    await flip('Period reminder');
+
+    server.clearFromAnotherPhone();
+    await wait();
+
+    expect(daysOf(device)).toEqual([]);
+  });
+});
+
+test("a day's symptoms that are logged offline show at once, and are sent on reconnect", async () => {
+  const { server } = await openSettings({ cycle_tracking: true });
+  await tap('Open Cycle');
+  server.goDown();
+
+  await tap(/Log how you feel/);
+  await tap('Cramps', 'checkbox');
+  await tap('Save');
+  expect(screen.getByText('Cramps')).toBeVisible();
+  server.comeBack();
+  await wait();
+
+  expect(server.health.symptoms).toEqual([{ day: '2027-01-08', symptoms: ['cramps'] }]);
+});
