@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { aChat, aMember, queryAsOwner } from './support/builders';
 import { accept, aGroupOf, aRingingCall, dial, hangUp } from './support/calls';
 import { RIDE } from './support/cards';
+import { aPhoto, upload } from './support/files';
 import { startGroup } from './support/groups';
 import { openChannel, registerToken } from './support/pushes';
 import { withServer } from './support/server';
@@ -20,6 +21,19 @@ async function aChatWithPushes(preferences = {}) {
 async function previewsOn(channel) {
   return (await channel.last('chat')).unread.map(message => message.preview);
 }
+
+test("only an album's first picture is news", async () => {
+  const { asha, chat, ashaPhone, channel } = await aChatWithPushes();
+  const [trip, party] = [crypto.randomUUID(), crypto.randomUUID()];
+
+  for (const album_id of [trip, trip, trip, party]) {
+    const photo = await upload(asha, await aPhoto(8, 8).toBuffer(), 'photo', { album_id });
+    await ashaPhone.send(chat, null, { attachment_id: photo.id });
+  }
+
+  const pushes = (await channel.received('chat')).filter(push => push.unread.length > 0);
+  expect(pushes.map(push => push.has_news)).toEqual([true, false, false, true]);
+});
 
 describe('a token', () => {
   test('that nobody registered opens no channel', async () => {

@@ -6,6 +6,9 @@ export const MAX_FILE_BYTES = 100 * 1024 * 1024;
 /** A file that is larger than this can go in parts of this size, so that its upload resumes. */
 export const UPLOAD_PART_BYTES = 1024 * 1024;
 
+/** A picture that comes this long after the last of its album starts a new one. */
+export const ALBUM_GAP_MINUTES = 10;
+
 export const WAVEFORM_BARS = 24;
 export const WAVEFORM_PEAK = 100;
 

@@ -1,7 +1,10 @@
+export { Album, UnsentAlbum } from './components/files/Album';
 export { MessageFile } from './components/files/MessageFile';
 export { PictureFrame } from './components/files/PictureFrame';
 export { UnsentFile } from './components/files/UnsentFile';
+export { PickedFiles } from './components/preview/PickedFiles';
 export { VoicePlayback } from './components/voice/VoicePlayback';
 export { WAVEFORM_WIDTH } from './components/voice/Waveform';
 export { SharedFilesScreen } from './screens/SharedFilesScreen';
+export { type Bundle, bundleMessages, bundleUnsent } from './store/albums';
 export { isPicture } from './store/pictures';

@@ -19,7 +19,7 @@ export { useChatState, useMessageEngine } from './hooks/useMessageEngine';
 export { useQuoted } from './hooks/useQuoted';
 export { useRespond } from './hooks/useRespond';
 export { useSendTo, type Recipient } from './hooks/useSendTo';
-export { useStarredMessages, useIsStarred } from './hooks/useStars';
+export { useStarredMessages, useAreStarred, useIsStarred } from './hooks/useStars';
 export { useSummary, useUnsentSummary } from './hooks/useSummary';
 export {
   type Transcript,

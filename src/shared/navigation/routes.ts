@@ -58,8 +58,8 @@ export type Routes = {
   Visitors: { postId: string; visits: 'likes' | 'views' };
   Update: { postId: string };
   Clip: { postId: string };
-  /** A clip, a card, or a message to forward. */
-  Share: { post_id?: string; card?: Card; original?: Message };
+  /** A clip, a card, or messages to forward. */
+  Share: { post_id?: string; card?: Card; originals?: Message[] };
   NewCard: { kind: Card['kind']; conversationId: string; source?: Card };
   Report: { target: ReportTarget; authorId: string };
   Moderation: undefined;

@@ -8,8 +8,14 @@ import { useErrorText } from '../i18n/useErrorText';
 import { useSession } from '../session/useSession';
 import type { Entry } from './entry';
 
+interface Props {
+  entry: Entry;
+  /** All that failed with it and show as one, such as an album. */
+  together?: Entry[];
+}
+
 /** Why something of the member's was refused, with Delete and Retry. */
-export function EntryFailure({ entry }: { entry: Entry }): ReactNode {
+export function EntryFailure({ entry, together = [entry] }: Props): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const errorText = useErrorText();
@@ -24,9 +30,13 @@ export function EntryFailure({ entry }: { entry: Entry }): ReactNode {
           size="small"
           variant="secondary"
           label={t('common.delete')}
-          onPress={() => outbox.discard(entry.id)}
+          onPress={() => together.forEach(({ id }) => outbox.discard(id))}
         />
-        <Button size="small" label={t('common.retry')} onPress={() => outbox.retry(entry.id)} />
+        <Button
+          size="small"
+          label={t('common.retry')}
+          onPress={() => together.forEach(({ id }) => outbox.retry(id))}
+        />
       </View>
     </View>
   );

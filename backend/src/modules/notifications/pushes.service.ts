@@ -2,6 +2,7 @@ import {
   isRinging,
   ringTimeLeft,
   type EventPayload,
+  type Message,
   type PushPayload,
   type ServerEvent,
 } from '@tapri/contract';
@@ -13,6 +14,7 @@ import { listCallsInProgress } from '../calls/calls.service';
 import { listUnseenCalls } from '../calls/history.service';
 import { listFriendships } from '../friends/friends.service';
 import { friendships } from '../friends/friends.tables';
+import { continuesAlbum } from './albums.service';
 import { readPreferences } from './preferences.service';
 import { chatPush, chatPushesSince } from './unread.service';
 
@@ -35,10 +37,8 @@ type Triggers = {
 
 /** What each event means for the notifications of a member who receives it. */
 export const PUSH_TRIGGERS: Triggers = {
-  'message.new': ({ conversation_id, sender_id, withheld, notice }, memberId) =>
-    sender_id === memberId || withheld || notice
-      ? []
-      : describeChat({ conversation_id, has_news: true }),
+  'message.new': (message, memberId) =>
+    message.sender_id === memberId || message.withheld || message.notice ? [] : announce(message),
   'message.updated': refreshChat,
   receipt: ({ conversation_id, profile_id, last_read_at }, memberId) =>
     profile_id === memberId && last_read_at
@@ -74,6 +74,15 @@ function ifCallsAreOn(pushes: Pushes): Pushes {
 
     return Array.isArray(pushes) ? pushes : pushes(me);
   };
+}
+
+function announce(message: Message): Pushes {
+  const { conversation_id, attachment } = message;
+  if (!attachment?.album_id) return describeChat({ conversation_id, has_news: true });
+
+  return async me => [
+    await chatPush(me, { conversation_id, has_news: !(await continuesAlbum(me, message)) }),
+  ];
 }
 
 function refreshChat({ conversation_id }: { conversation_id: string }): Pushes {

@@ -3,7 +3,8 @@ import { range } from 'es-toolkit';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { PlayersAllowedContext } from '@features/media';
-import { BILAL } from '@test/builders';
+import { anAttachment, BILAL } from '@test/builders';
+import { aDevice } from '@test/device';
 import { aLocalPhoto } from '@test/device/media';
 import { aPost, aServerWithPosts } from '@test/posts';
 import { renderAlone, renderSignedIn, tap, wait } from '@test/render';
@@ -46,7 +47,7 @@ async function swipeTo(page) {
 function players() {
   return screen.queryAllByTestId('video', { includeHiddenElements: true }).map(({ props }) => ({
     ...props,
-    clip: CLIPS.findIndex(clip => props.source.uri.endsWith(clip.media[0].url)),
+    clip: CLIPS.findIndex(clip => props.source.uri.includes(clip.media[0].id)),
   }));
 }
 
@@ -64,6 +65,42 @@ test('only the clip on screen plays, between two that are ready', async () => {
     { clip: 2, isPaused: false },
     { clip: 3, isPaused: true },
   ]);
+});
+
+describe('on mobile data', () => {
+  const HUGE = aPost({
+    kind: 'clip',
+    media: [anAttachment({ kind: 'video', size_bytes: 43 * 2 ** 20 })],
+  });
+
+  async function watch(clips) {
+    const device = aDevice();
+    device.network.setState({ kind: 'cellular' });
+    await renderAlone(ClipsScreen, { device, server: aServerWithPosts(clips) });
+
+    return () =>
+      device.files.download.mock.calls.map(([{ id }]) =>
+        clips.findIndex(clip => clip.media[0].id === id),
+      );
+  }
+
+  test('only the clip in view and the next are fetched, and each once', async () => {
+    const fetched = await watch(CLIPS);
+
+    await swipeTo(3);
+    await swipeTo(0);
+
+    expect(fetched()).toEqual([0, 1, 3, 4]);
+  });
+
+  test('an oversized clip waits for a tap', async () => {
+    const fetched = await watch([HUGE]);
+    expect(fetched()).toEqual([]);
+
+    await tap('Play · 43 MB');
+
+    expect(playing()).toHaveLength(1);
+  });
 });
 
 test('Mute silences the clip and leaves it playing', async () => {

@@ -7,6 +7,7 @@ import type { Routes, ScreenProps } from '@shared/navigation/routes';
 import { ConversationBody } from '../components/conversation/ConversationBody';
 import { ConversationFooter } from '../components/conversation/ConversationFooter';
 import { ConversationHeader } from '../components/conversation/ConversationHeader';
+import { SelectionHeader } from '../components/selection/SelectionHeader';
 import { ConversationContext, useConversation } from '../hooks/conversation/useConversation';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
@@ -15,15 +16,18 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 }
 
 function Conversation({ conversationId, messageId }: Routes['Conversation']): ReactNode {
-  const { editing, place, controls } = useConversation(conversationId, messageId);
+  const { editing, place, separatedIds, isSelecting, controls } = useConversation(
+    conversationId,
+    messageId,
+  );
 
   return (
     <ChatScreenFrame chatId={conversationId}>
       {chat => (
         <ConversationContext value={controls}>
-          <ConversationHeader chat={chat} />
+          {isSelecting ? <SelectionHeader chat={chat} /> : <ConversationHeader chat={chat} />}
           <VoicePlayback chatId={chat.id}>
-            <ConversationBody chat={chat} place={place} />
+            <ConversationBody chat={chat} place={place} separatedIds={separatedIds} />
           </VoicePlayback>
           <ConversationFooter chat={chat} editing={editing} />
         </ConversationContext>

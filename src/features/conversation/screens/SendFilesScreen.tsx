@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { FileCard, LocalPreview } from '@features/media';
+import { PickedFiles } from '@features/attachments';
+import { Chip } from '@shared/components/Chip';
 import { Footer } from '@shared/components/Footer';
 import { Header } from '@shared/components/Header';
 import { Screen } from '@shared/components/Screen';
-import { ScrollBody } from '@shared/components/ScrollBody';
-import type { LocalFile } from '@shared/device/media';
 import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import type { ScreenProps } from '@shared/navigation/routes';
 
@@ -16,23 +14,28 @@ import { useSendFiles } from '../hooks/composer/useSendFiles';
 
 export function SendFilesScreen({ route }: ScreenProps<'SendFiles'>): ReactNode {
   const { t } = useTranslation();
-  const { files } = route.params;
-  const { send, phase } = useSendFiles(route.params);
+  const { send, phase } = useSendFiles(route.params.conversationId);
+  const [files, setFiles] = useState(route.params.files);
+  const [isHd, setIsHd] = useState(false);
   const [caption, setCaption] = useState('');
+  const hasPhotoToShrink = files.some(file => file.shrinkTo && file.mime.startsWith('image/'));
 
   useLeaveWhenSaved({ isStarted: caption.trim() !== '', isSaved: phase === 'queued' });
 
   return (
     <Screen>
-      <Header title={t('conversation.sendFiles', { count: files.length })} />
+      <Header title={t('conversation.sendFiles', { count: files.length })}>
+        {hasPhotoToShrink && (
+          <Chip
+            role="checkbox"
+            label={t('conversation.hd')}
+            isSelected={isHd}
+            onPress={() => setIsHd(!isHd)}
+          />
+        )}
+      </Header>
 
-      <ScrollBody>
-        <View className="grow justify-center gap-3">
-          {files.map(file => (
-            <Preview key={file.uri} file={file} />
-          ))}
-        </View>
-      </ScrollBody>
+      <PickedFiles files={files} onChange={setFiles} />
 
       <Footer>
         <ComposerBar
@@ -45,19 +48,9 @@ export function SendFilesScreen({ route }: ScreenProps<'SendFiles'>): ReactNode 
             label: t('conversation.send'),
             isBusy: phase !== 'idle',
           }}
-          onSubmit={send}
+          onSubmit={body => send(files, { body, isHd })}
         />
       </Footer>
     </Screen>
-  );
-}
-
-function Preview({ file }: { file: LocalFile }): ReactNode {
-  const aspectRatio = file.width && file.height ? file.width / file.height : undefined;
-
-  return (
-    <View className="overflow-hidden rounded-card bg-surface" style={{ aspectRatio }}>
-      {aspectRatio ? <LocalPreview file={file} fit="contain" /> : <FileCard file={file} />}
-    </View>
   );
 }

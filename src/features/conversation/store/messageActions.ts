@@ -12,6 +12,8 @@ export type MessageAction =
   | 'forward'
   | 'newCard'
   | 'star'
+  | 'select'
+  | 'separate'
   | 'copy'
   | 'edit'
   | 'readBy'
@@ -44,6 +46,7 @@ export function allowedActions(
   if (isOwn && hasText && !message.forwarded && minutesOld <= EDIT_WINDOW_MINUTES)
     actions.push('edit');
   if (isOwn && isGroup) actions.push('readBy');
+  actions.push('select', 'separate');
   if (!isOwn) actions.push('report');
   actions.push('deleteForMe');
   if (isOwn && minutesOld <= DELETE_WINDOW_MINUTES) actions.push('deleteForEveryone');

@@ -1,15 +1,14 @@
-import type { Message } from '@tapri/contract';
 import { endOfDay } from 'date-fns/endOfDay';
-import { uniqBy } from 'es-toolkit';
 
+import { bundleMessages, bundleUnsent, type Bundle } from '@features/attachments';
 import type { OutgoingMessage, Transcript } from '@features/messages';
 
 /** One line of a conversation. A message keeps its key from the outbox into history. */
 export type Row = { key: string; time: string } & (
   | { kind: 'day' }
   | { kind: 'unread' }
-  | { kind: 'message'; message: Message; showsSender: boolean }
-  | { kind: 'outgoing'; outgoing: OutgoingMessage }
+  | ({ kind: 'message'; showsSender: boolean } & Bundle)
+  | { kind: 'outgoing'; outgoing: OutgoingMessage; album?: OutgoingMessage[] }
 );
 
 interface Viewer {
@@ -17,45 +16,43 @@ interface Viewer {
   isGroup: boolean;
   /** The divider goes above the first message that someone else sent after this time. */
   unreadAfter: string | null;
+  /** Those that the member has asked to see one by one. */
+  separatedIds: string[];
 }
 
 export function toRows(
   { messages, from, hasNewer }: Transcript,
   unsent: OutgoingMessage[],
-  { memberId, isGroup, unreadAfter }: Viewer,
+  { memberId, isGroup, unreadAfter, separatedIds }: Viewer,
 ): Row[] {
-  const firstUnread =
-    unreadAfter &&
-    messages.find(({ sender_id, sent_at }) => sender_id !== memberId && sent_at > unreadAfter);
+  const firstUnread = unreadAfter
+    ? messages.find(({ sender_id, sent_at }) => sender_id !== memberId && sent_at > unreadAfter)
+    : undefined;
+  const bundles = bundleMessages(messages, { firstUnread, separatedIds });
 
-  const stored = messages.flatMap((message, index, timeline): Row[] => {
-    const { sender_id, client_id, sent_at: time } = message;
-    const previous = timeline[index - 1];
+  const stored = bundles.flatMap((bundle, index): Row[] => {
+    const { sender_id, sent_at: time } = bundle.message;
+    const previous = bundles[index - 1]?.message;
     const startsRun = previous?.sender_id !== sender_id || previous.notice !== null;
     const showsSender = isGroup && sender_id !== memberId && startsRun;
-    const row: Row = {
-      kind: 'message',
-      key: `${sender_id}:${client_id}`,
-      time,
-      message,
-      showsSender,
-    };
+    const row: Row = { ...bundle, kind: 'message', time, showsSender };
 
-    return message === firstUnread ? [{ kind: 'unread', key: 'unread', time }, row] : [row];
+    return bundle.message === firstUnread ? [{ kind: 'unread', key: 'unread', time }, row] : [row];
   });
 
-  const waiting = (hasNewer ? [] : unsent).map((outgoing): Row => ({
+  // A message is in both for a moment, between its arrival and its acknowledgement.
+  const isStored = ({ id }: OutgoingMessage): boolean =>
+    messages.some(({ sender_id, client_id }) => client_id === id && sender_id === memberId);
+  const unstored = hasNewer ? [] : unsent.filter(outgoing => !isStored(outgoing));
+
+  const waiting = bundleUnsent(unstored).map((bundle): Row => ({
+    ...bundle,
     kind: 'outgoing',
-    key: `${memberId}:${outgoing.id}`,
-    time: outgoing.writtenAt,
-    outgoing,
+    key: `${memberId}:${(bundle.album?.at(-1) ?? bundle.outgoing).id}`,
+    time: bundle.outgoing.writtenAt,
   }));
 
-  // A message is in both for a moment, between its arrival and its acknowledgement.
-  return withDays(
-    uniqBy([...stored, ...waiting], row => row.key),
-    from,
-  );
+  return withDays([...stored, ...waiting], from);
 }
 
 /**

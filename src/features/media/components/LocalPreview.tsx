@@ -12,6 +12,8 @@ import { Pill } from './Pill';
 interface Props {
   file: LocalFile;
   fit?: 'cover' | 'contain';
+  /** Leaves out a video's length. */
+  isBare?: boolean;
 }
 
 /** A file that has not been uploaded yet. A photo or a video fills its parent. */
@@ -36,7 +38,7 @@ function Picture({ file, fit = 'cover', uri }: Props & { uri: string }): ReactNo
   );
 }
 
-function Poster({ file, fit }: Props): ReactNode {
+function Poster({ file, fit, isBare }: Props): ReactNode {
   const { shrinker } = useDevice();
   const { data: poster } = useQuery({
     queryKey: ['poster', file.uri],
@@ -47,7 +49,9 @@ function Poster({ file, fit }: Props): ReactNode {
   return (
     <>
       {poster && <Picture file={file} fit={fit} uri={poster.uri} />}
-      <Pill icon="play-arrow" text={file.duration_s ? formatDuration(file.duration_s) : ''} />
+      {!isBare && (
+        <Pill icon="play-arrow" text={file.duration_s ? formatDuration(file.duration_s) : ''} />
+      )}
     </>
   );
 }

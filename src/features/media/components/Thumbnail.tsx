@@ -11,15 +11,20 @@ interface Props {
   file: Attachment;
 }
 
+interface ThumbnailProps extends Props {
+  /** Leaves out the length and the size. */
+  isBare?: boolean;
+}
+
 /** A photo or a video as lists show it, fetching only what the member has chosen to. */
-export function Thumbnail({ file }: Props): ReactNode {
+export function Thumbnail({ file, isBare }: ThumbnailProps): ReactNode {
   const mayFetch = useDownloadsByItself('photos');
 
   return (
     <>
       <Still file={file} mayFetch={mayFetch} />
-      {file.kind === 'video' && <VideoPill file={file} />}
-      {file.kind === 'image' && !mayFetch && <PhotoPill file={file} />}
+      {!isBare && file.kind === 'video' && <VideoPill file={file} />}
+      {!isBare && file.kind === 'image' && !mayFetch && <PhotoPill file={file} />}
     </>
   );
 }

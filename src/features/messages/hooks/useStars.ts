@@ -13,22 +13,26 @@ import { starService } from '../services/starService';
 import { STAR } from '../store/kinds';
 
 export function useIsStarred(messageId: string): boolean {
-  const { api } = useSession();
-  const waiting = useWaiting(
-    entries =>
-      entriesOf(STAR, entries).find(({ payload }) => payload.message.id === messageId)?.payload
-        .isStarred,
-  );
+  return useAreStarred([messageId]);
+}
 
-  const { data } = useQuery({
+export function useAreStarred(messageIds: string[]): boolean {
+  const { api } = useSession();
+  const waiting = useWaiting(entries => {
+    const stars = entriesOf(STAR, entries).map(entry => entry.payload);
+
+    return messageIds.map(id => stars.find(star => star.message.id === id)?.isStarred);
+  });
+
+  const { data: stored } = useQuery({
     ...KEPT_OFFLINE,
     queryKey: STARRED_IDS_KEY,
     queryFn: () => starService.ids(api),
-    select: ids => ids.includes(messageId),
+    select: starredIds => messageIds.map(id => starredIds.includes(id)),
     // The server says when stars change, so a row that scrolls into view need not ask.
     staleTime: Infinity,
   });
-  return waiting ?? data ?? false;
+  return waiting.every((isStarred, index) => isStarred ?? stored?.[index]);
 }
 
 /** With the stars that still wait in the outbox. */

@@ -3,18 +3,18 @@ import { useSession } from '@shared/session/useSession';
 import { SEND, WITHDRAW, type OutgoingMessage } from '../store/kinds';
 
 interface UnsentActions {
-  edit: (body: string) => void;
-  remove: () => void;
+  edit: (outgoing: OutgoingMessage, body: string) => void;
+  remove: (outgoing: OutgoingMessage) => void;
 }
 
 /** A pending message may reach the server at any moment. These hold whether or not it has. */
-export function useUnsentActions({ id, payload, failure }: OutgoingMessage): UnsentActions {
+export function useUnsentActions(): UnsentActions {
   const { outbox } = useSession();
 
   return {
-    edit: body =>
+    edit: ({ id, payload }, body) =>
       outbox.amend(SEND, id, { ...payload, content: { ...payload.content, body }, isEdited: true }),
-    remove() {
+    remove({ id, payload, failure }) {
       if (!failure) outbox.add(WITHDRAW, { chatId: payload.chatId, client_id: id });
       outbox.discard(id);
     },

@@ -83,13 +83,13 @@ test('a Moment posted offline is posted once after a restart', async () => {
   expect(server.received('POST /posts')).toMatchObject([{ text: 'Chai time' }]);
 });
 
-test('Retry after a failed upload sends only what is missing', async () => {
+test('the next try after a failed upload sends only what is missing', async () => {
   const [first, second] = [anAttachment(), anAttachment()];
   const uploads = [first, aRefusal('internal_error'), second];
   const { server } = await aDraftWith(2, { 'POST /media': () => uploads.shift() });
   await tap('Post');
 
-  await tap('Retry');
+  await wait(2000);
 
   expect(server.received('POST /posts')).toMatchObject([
     { text: 'Chai time', media_ids: [first.id, second.id] },

@@ -24,9 +24,9 @@ import { useDestinations, type Destination } from '../hooks/useDestinations';
 
 const MAX_CHATS = 5;
 
-/** Picks the chats for a clip, a card or a forwarded message. */
+/** Picks the chats for a clip, a card or forwarded messages. */
 export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
-  const { original, ...content } = route.params;
+  const { originals, ...content } = route.params;
   const { t } = useTranslation();
   const toast = useToast();
   const sendTo = useSendTo();
@@ -44,7 +44,8 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
     setPhase('sending');
 
     try {
-      await sendTo(recipients, original ? toForward(original) : { content });
+      for (const message of originals?.map(toForward) ?? [{ content }])
+        await sendTo(recipients, message);
       toast.show(t('sharing.sending', { count: picked.length }));
       setPhase('sent');
     } catch (error) {
@@ -75,7 +76,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
 
   return (
     <Screen>
-      <Header title={t(original ? 'sharing.forwardTitle' : 'sharing.title')} />
+      <Header title={t(originals ? 'sharing.forwardTitle' : 'sharing.title')} />
       <View className="gap-3 px-4 pb-2">
         <SearchField label={t('sharing.search')} value={typed} onChangeText={setTyped} />
         {content.post_id && <Note>{t('sharing.clipNote')}</Note>}

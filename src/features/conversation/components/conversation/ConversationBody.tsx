@@ -22,19 +22,19 @@ const APPEARS_LATE = {
 interface Props {
   chat: Chat;
   place: Place | null;
+  separatedIds: string[];
 }
 
-interface TimelineProps {
-  chat: Chat;
+interface TimelineProps extends Props {
   place: Place;
   transcript: Transcript;
 }
 
-export function ConversationBody({ chat, place }: Props): ReactNode {
+export function ConversationBody({ chat, place, separatedIds }: Props): ReactNode {
   const transcript = useTranscript(chat.id);
   if (!transcript || !place) return <Finding />;
 
-  return <Timeline chat={chat} place={place} transcript={transcript} />;
+  return <Timeline chat={chat} place={place} separatedIds={separatedIds} transcript={transcript} />;
 }
 
 /** A place that is on the disk is found at once, and a spinner would only flash. */
@@ -50,7 +50,7 @@ function Finding(): ReactNode {
   );
 }
 
-function Timeline({ chat, place, transcript }: TimelineProps): ReactNode {
+function Timeline({ chat, place, separatedIds, transcript }: TimelineProps): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const unsent = useWaiting(entries => unsentMessagesIn(entries, chat.id));
@@ -58,8 +58,8 @@ function Timeline({ chat, place, transcript }: TimelineProps): ReactNode {
   const { unreadAfter } = place;
 
   const rows = useMemo(
-    () => toRows(transcript, unsent, { memberId, isGroup, unreadAfter }),
-    [transcript, unsent, memberId, isGroup, unreadAfter],
+    () => toRows(transcript, unsent, { memberId, isGroup, unreadAfter, separatedIds }),
+    [transcript, unsent, memberId, isGroup, unreadAfter, separatedIds],
   );
 
   if (rows.length === 0 && transcript.from === null) {

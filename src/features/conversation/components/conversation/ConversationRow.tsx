@@ -17,6 +17,7 @@ import { colors } from '@shared/theme/tokens';
 import type { Row } from '../../store/rows';
 import { MessageRow } from '../message/MessageRow';
 import { OutgoingRow } from '../message/OutgoingRow';
+import { Selectable } from '../selection/Selectable';
 import { CenterLine } from './CenterLine';
 
 const HIGHLIGHT_MS = 1500;
@@ -31,13 +32,15 @@ export function ConversationRow({ row, isHighlighted }: Props): ReactNode {
 
   if (row.kind === 'day') return <CenterLine>{dates.day(row.time)}</CenterLine>;
   if (row.kind === 'unread') return <UnreadDivider />;
-  if (row.kind === 'outgoing') return <OutgoingRow outgoing={row.outgoing} />;
+  if (row.kind === 'outgoing') return <OutgoingRow outgoing={row.outgoing} album={row.album} />;
   if (row.message.notice) return <NoticeLine message={row.message} />;
 
   return (
     <View>
       {isHighlighted && <Highlight />}
-      <MessageRow message={row.message} showsSender={row.showsSender} />
+      <Selectable message={row.message} album={row.album}>
+        <MessageRow message={row.message} album={row.album} showsSender={row.showsSender} />
+      </Selectable>
     </View>
   );
 }

@@ -48,7 +48,7 @@ export const MessageList = memo(function MessageList({
   // FlashList goes on applying this index until it has settled, and a page may arrive above it.
   const targetIndex = rows.findIndex(row => isTarget(row, target));
 
-  useMarkRead(chatId, rows.slice(0, rowsSeen).findLast(row => row.kind === 'message')?.message);
+  useMarkRead(chatId, rows.slice(0, rowsSeen).findLast(row => row.kind === 'message')?.readsUpTo);
   useJumpOnSend(chatId, isAway);
   useJumpOnBacklog(place, unreadCount, isAway);
 
@@ -110,9 +110,9 @@ export const MessageList = memo(function MessageList({
 });
 
 function isTarget(row: Row, target: Target): boolean {
-  if (target.kind === 'message') return row.kind === 'message' && row.message.id === target.id;
+  if (target.kind !== 'message' || row.kind !== 'message') return row.kind === target.kind;
 
-  return row.kind === target.kind;
+  return (row.album ?? [row.message]).some(({ id }) => id === target.id);
 }
 
 function isNearTheEnd(list: FlashListRef<Row>): boolean {

@@ -1,7 +1,7 @@
 import type { Message } from '@tapri/contract';
 import { memo, type ReactNode } from 'react';
 
-import { isPicture, MessageFile } from '@features/attachments';
+import { Album, isPicture, MessageFile } from '@features/attachments';
 import {
   isShowable,
   SummaryLine,
@@ -27,18 +27,24 @@ import { SwipeToReply } from './SwipeToReply';
 
 interface Props {
   message: Message;
+  /** All the messages of the album that this one begins. */
+  album?: Message[];
   showsSender: boolean;
 }
 
-export const MessageRow = memo(function MessageRow({ message, showsSender }: Props): ReactNode {
+export const MessageRow = memo(function MessageRow({
+  message,
+  album,
+  showsSender,
+}: Props): ReactNode {
   const { conversation_id: chatId, reply_to_id, post_id, card, attachment, body } = message;
   const { replyTo } = useConversationControls();
   const isOwn = message.sender_id === useSession().memberId;
   const isWhole = isShowable(message);
   const isStarred = useIsStarred(message.id) && isWhole;
-  const openMenu = useMessageMenu(message, isStarred);
+  const openMenu = useMessageMenu(message, isStarred, album);
   const tick = useChatState(({ chats }) =>
-    isOwn && isWhole ? tickOf(message, chats[chatId]?.members ?? []) : null,
+    isOwn && isWhole ? tickOf(album?.at(-1) ?? message, chats[chatId]?.members ?? []) : null,
   );
 
   return (
@@ -71,7 +77,12 @@ export const MessageRow = memo(function MessageRow({ message, showsSender }: Pro
           <MessageCard chatId={chatId} card={card} message={message} onLongPress={openMenu} />
         )}
         {post_id && <SharedPost id={post_id} onLongPress={openMenu} />}
-        {attachment && <MessageFile key={attachment.id} file={attachment} onLongPress={openMenu} />}
+        {album && (
+          <Album files={album.flatMap(each => each.attachment ?? [])} onLongPress={openMenu} />
+        )}
+        {attachment && !album && (
+          <MessageFile key={attachment.id} file={attachment} onLongPress={openMenu} />
+        )}
       </Bubble>
     </SwipeToReply>
   );

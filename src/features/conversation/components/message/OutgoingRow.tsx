@@ -1,18 +1,19 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isPicture, MessageFile, PictureFrame, UnsentFile } from '@features/attachments';
+import {
+  isPicture,
+  MessageFile,
+  PictureFrame,
+  UnsentAlbum,
+  UnsentFile,
+} from '@features/attachments';
 import { LocalPreview } from '@features/media';
 import type { OutgoingMessage } from '@features/messages';
 import { SharedPost } from '@features/posts';
-import { IconButton } from '@shared/components/IconButton';
 import { LinkedText } from '@shared/components/LinkedText';
-import { ProgressBar } from '@shared/components/ProgressBar';
 import { hasFilesToUpload } from '@shared/outbox/entry';
 import { EntryFailure } from '@shared/outbox/EntryFailure';
-import { useUploadedShare } from '@shared/outbox/useOutbox';
-import { useSession } from '@shared/session/useSession';
 
 import { useOutgoingMenu } from '../../hooks/message/useOutgoingMenu';
 import { Bubble } from './Bubble';
@@ -20,17 +21,21 @@ import { ForwardedLabel } from './ForwardedLabel';
 import { MessageCard } from './MessageCard';
 import { Quote } from './Quote';
 import { Stamp } from './Stamp';
+import { UploadProgress } from './UploadProgress';
 
 interface Props {
   outgoing: OutgoingMessage;
+  /** All that waits of the album that this one begins. */
+  album?: OutgoingMessage[];
 }
 
-export const OutgoingRow = memo(function OutgoingRow({ outgoing }: Props): ReactNode {
+export const OutgoingRow = memo(function OutgoingRow({ outgoing, album }: Props): ReactNode {
   const { payload, files, writtenAt, failure } = outgoing;
   const { chatId, content, original } = payload;
   const [file] = files;
-  const openMenu = useOutgoingMenu(outgoing);
-  const holdsPicture = Boolean(file?.width) || isPicture(original?.attachment ?? null);
+  const uploading = (album ?? [outgoing]).filter(hasFilesToUpload);
+  const openMenu = useOutgoingMenu(outgoing, album);
+  const holdsPicture = Boolean(album ?? file?.width) || isPicture(original?.attachment ?? null);
 
   return (
     <View>
@@ -42,7 +47,7 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing }: Props): React
         onMenu={openMenu}
       >
         {original && <ForwardedLabel />}
-        {original?.attachment && (
+        {!album && original?.attachment && (
           <View className="pointer-events-none">
             <MessageFile key={original.attachment.id} file={original.attachment} />
           </View>
@@ -52,34 +57,20 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing }: Props): React
         )}
         {content.card && <MessageCard chatId={chatId} card={content.card} onLongPress={openMenu} />}
         {content.post_id && <SharedPost id={content.post_id} onLongPress={openMenu} />}
-        {file && holdsPicture && (
+        {album && (
+          <UnsentAlbum
+            files={album.flatMap(each => each.files[0] ?? each.payload.original?.attachment ?? [])}
+          />
+        )}
+        {!album && file && holdsPicture && (
           <PictureFrame of={file}>
             <LocalPreview file={file} />
           </PictureFrame>
         )}
         {file && !holdsPicture && <UnsentFile file={file} />}
-        {!failure && hasFilesToUpload(outgoing) && <UploadProgress outgoing={outgoing} />}
+        {!failure && uploading[0] && <UploadProgress current={uploading[0]} all={uploading} />}
       </Bubble>
-      {failure && <EntryFailure entry={outgoing} />}
+      {failure && <EntryFailure entry={outgoing} together={album} />}
     </View>
   );
 });
-
-function UploadProgress({ outgoing }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { outbox } = useSession();
-  const share = useUploadedShare(outgoing);
-
-  return (
-    <View className="min-w-44 flex-row items-center pl-2">
-      <View className="flex-1">
-        <ProgressBar share={share} label={t('conversation.uploading')} />
-      </View>
-      <IconButton
-        icon="close"
-        label={t('conversation.cancelUpload')}
-        onPress={() => outbox.discard(outgoing.id)}
-      />
-    </View>
-  );
-}

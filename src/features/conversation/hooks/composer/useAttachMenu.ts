@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { usePickFiles } from '@features/media';
 import { useDialogs } from '@shared/components/Dialogs';
+import { useToast } from '@shared/components/Toast';
 import type { LocalFile } from '@shared/device/media';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import { useJumpOnReturn } from '../conversation/useJumpOnReturn';
 import { useCardForms } from './useCardForms';
 
-const MAX_FROM_GALLERY = 10;
+const MAX_FILES = 30;
 
 interface AttachMenu {
   open: () => void;
@@ -21,12 +22,15 @@ export function useAttachMenu(conversationId: string): AttachMenu {
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
   const jumpOnReturn = useJumpOnReturn();
+  const toast = useToast();
   const pick = usePickFiles();
 
   function preview(files: LocalFile[]): void {
     if (files.length === 0) return;
+    // Older Androids' pickers take no limit.
+    if (files.length > MAX_FILES) toast.show(t('conversation.tooManyFiles', { count: MAX_FILES }));
 
-    navigation.navigate('SendFiles', { conversationId, files });
+    navigation.navigate('SendFiles', { conversationId, files: files.slice(0, MAX_FILES) });
     jumpOnReturn();
   }
 
@@ -47,7 +51,7 @@ export function useAttachMenu(conversationId: string): AttachMenu {
         {
           label: t('media.gallery'),
           icon: 'image',
-          onPress: () => void pick.gallery('mixed', MAX_FROM_GALLERY).then(preview),
+          onPress: () => void pick.gallery('mixed', MAX_FILES).then(preview),
         },
         {
           label: t('media.documents'),

@@ -1,8 +1,10 @@
 import { createContext, useMemo, useState } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 
 import { useProvided } from '@shared/hooks/useProvided';
 import { useSession } from '@shared/session/useSession';
 
+import { createSelection, hasAny, type Selection } from '../../store/selection';
 import { usePlace, type Jumps, type Place } from './usePlace';
 
 /** A message whose words are being changed in the composer's place. */
@@ -17,11 +19,16 @@ interface ConversationControls extends Jumps {
   /** Undefined takes the quote off the draft. */
   replyTo: (messageId: string | undefined) => void;
   edit: (editing: Editing | null) => void;
+  /** Shows the messages of an album one by one. */
+  separate: (messageIds: string[]) => void;
+  selection: StoreApi<Selection>;
 }
 
 interface ConversationState {
   editing: Editing | null;
   place: Place | null;
+  separatedIds: string[];
+  isSelecting: boolean;
   controls: ConversationControls;
 }
 
@@ -34,6 +41,9 @@ export function useConversationControls(): ConversationControls {
 export function useConversation(chatId: string, openAtId: string | undefined): ConversationState {
   const { drafts } = useSession();
   const [editing, setEditing] = useState<Editing | null>(null);
+  const [separatedIds, setSeparatedIds] = useState<string[]>([]);
+  const [selection] = useState(createSelection);
+  const isSelecting = useStore(selection, hasAny);
   const [place, jumps] = usePlace(chatId, openAtId);
 
   const controls = useMemo(
@@ -44,9 +54,11 @@ export function useConversation(chatId: string, openAtId: string | undefined): C
         if (replyToId) setEditing(null);
       },
       edit: setEditing,
+      separate: ids => setSeparatedIds(others => [...others, ...ids]),
+      selection,
     }),
-    [jumps, drafts, chatId],
+    [jumps, drafts, chatId, selection],
   );
 
-  return { editing, place, controls };
+  return { editing, place, separatedIds, isSelecting, controls };
 }

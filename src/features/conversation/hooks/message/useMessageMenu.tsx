@@ -1,15 +1,7 @@
 import type { Message } from '@tapri/contract';
 import { useTranslation } from 'react-i18next';
 
-import {
-  DELETE,
-  EDIT,
-  hasContent,
-  responseOf,
-  STAR,
-  useMessageEngine,
-  useRespond,
-} from '@features/messages';
+import { EDIT, hasContent, responseOf, useMessageEngine, useRespond } from '@features/messages';
 import { useReportAction } from '@features/moderation';
 import { useDialogs, type MenuAction } from '@shared/components/Dialogs';
 import { useDevice } from '@shared/device/useDevice';
@@ -20,15 +12,20 @@ import { ReactionPicker } from '../../components/message/ReactionPicker';
 import { allowedActions, type MessageAction } from '../../store/messageActions';
 import { useCardForms } from '../composer/useCardForms';
 import { useConversationControls } from '../conversation/useConversation';
+import { useBulkActions } from './useBulkActions';
 import { useCopyAction } from './useCopyAction';
 
-/** Returns the function that opens a message's action sheet. */
-export function useMessageMenu(message: Message, isStarred: boolean): () => void {
+/** Returns the function that opens the action sheet of a message, or of the album that it begins. */
+export function useMessageMenu(
+  message: Message,
+  isStarred: boolean,
+  album?: Message[],
+): () => void {
   const { t } = useTranslation();
   const { memberId, outbox, clock } = useSession();
   const { store } = useMessageEngine();
   const { haptics } = useDevice();
-  const { replyTo, edit } = useConversationControls();
+  const { replyTo, edit, separate, selection } = useConversationControls();
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
   const copy = useCopyAction(message.body);
@@ -36,6 +33,8 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
   const respond = useRespond(message);
   const { id: messageId, conversation_id: chatId } = message;
   const cardForms = useCardForms(chatId);
+  const messages = album ?? [message];
+  const bulkActions = useBulkActions(messages, isStarred);
 
   function startEditing(): void {
     edit({
@@ -45,37 +44,11 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
     });
   }
 
-  function deletion(scope: 'me' | 'everyone'): MenuAction {
-    const label = t(`conversation.deleteFor.${scope}.label`);
-    const question = {
-      title: t('conversation.deleteTitle'),
-      message: t(`conversation.deleteFor.${scope}.message`),
-      confirmLabel: label,
-      onConfirm: () => outbox.add(DELETE, { chatId, message_id: messageId, scope }),
-    };
-
-    return {
-      label,
-      icon: scope === 'me' ? 'delete' : 'delete-forever',
-      isDestructive: true,
-      onPress: () => dialogs.confirm(question),
-    };
-  }
-
   return () => {
+    const ids = messages.map(({ id }) => id);
     const choices: Record<MessageAction, MenuAction | MenuAction[]> = {
       reply: { label: t('conversation.reply'), icon: 'reply', onPress: () => replyTo(messageId) },
-      forward: {
-        label: t('conversation.forward'),
-        icon: 'shortcut',
-        onPress: () => navigation.navigate('Share', { original: message }),
-      },
       newCard: message.card ? cardForms(message.card) : [],
-      star: {
-        label: t(isStarred ? 'conversation.unstar' : 'conversation.star'),
-        icon: 'star',
-        onPress: () => outbox.add(STAR, { message, isStarred: !isStarred }),
-      },
       copy,
       edit: { label: t('conversation.edit'), icon: 'edit', onPress: startEditing },
       readBy: {
@@ -84,8 +57,15 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
         onPress: () => navigation.navigate('ReadBy', { message }),
       },
       report: reportAction({ target_type: 'message', target_id: messageId }, message.sender_id),
-      deleteForMe: deletion('me'),
-      deleteForEveryone: deletion('everyone'),
+      select: {
+        label: t('conversation.select'),
+        icon: 'checklist',
+        onPress: () => selection.getState().toggle(ids),
+      },
+      separate: album
+        ? { label: t('conversation.separate'), icon: 'view-agenda', onPress: () => separate(ids) }
+        : [],
+      ...bulkActions,
     };
     const isGroup = store.getState().chats[chatId]?.kind === 'group';
     const allowed = allowedActions(message, { memberId, isGroup, now: clock.now() });

@@ -9,12 +9,15 @@ import { useConversationControls } from '../conversation/useConversation';
 import { useCopyAction } from './useCopyAction';
 
 /** Returns the function that opens the action sheet of a message that has not been sent yet. */
-export function useOutgoingMenu(outgoing: OutgoingMessage): () => void {
+export function useOutgoingMenu(
+  outgoing: OutgoingMessage,
+  album: OutgoingMessage[] = [outgoing],
+): () => void {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const { edit } = useConversationControls();
   const dialogs = useDialogs();
-  const unsent = useUnsentActions(outgoing);
+  const unsent = useUnsentActions();
   const { content, original } = outgoing.payload;
   const body = content.body ?? '';
   const copy = useCopyAction(body);
@@ -22,7 +25,7 @@ export function useOutgoingMenu(outgoing: OutgoingMessage): () => void {
   const change: MenuAction = {
     label: t('conversation.edit'),
     icon: 'edit',
-    onPress: () => edit({ id: outgoing.id, body, save: unsent.edit }),
+    onPress: () => edit({ id: outgoing.id, body, save: edited => unsent.edit(outgoing, edited) }),
   };
   const remove: MenuAction = {
     label: t('common.delete'),
@@ -30,10 +33,10 @@ export function useOutgoingMenu(outgoing: OutgoingMessage): () => void {
     isDestructive: true,
     onPress: () =>
       dialogs.confirm({
-        title: t('conversation.deleteTitle'),
-        message: t('conversation.deleteUnsent'),
+        title: t('conversation.deleteTitle', { count: album.length }),
+        message: t('conversation.deleteUnsent', { count: album.length }),
         confirmLabel: t('common.delete'),
-        onConfirm: unsent.remove,
+        onConfirm: () => album.forEach(unsent.remove),
       }),
   };
 
