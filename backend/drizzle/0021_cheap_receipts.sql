@@ -11,11 +11,11 @@ DECLARE
   senders uuid[] := ARRAY(
     SELECT sender_id FROM messages
     WHERE conversation_id = conversation AND sent_at > passed AND sent_at <= reached
-    LIMIT 100);
+    ORDER BY sent_at LIMIT 100);
 BEGIN
   RETURN ARRAY(
     SELECT id FROM unnest(member_ids(conversation)) id
-    WHERE id <> current_member_id() AND (id = ANY (senders) OR cardinality(senders) = 100));
+    WHERE id = ANY (senders) OR cardinality(senders) = 100);
 END $$;
 --> statement-breakpoint
 
@@ -25,41 +25,46 @@ CREATE OR REPLACE FUNCTION move_mark(input json) RETURNS json
 LANGUAGE plpgsql SET role = tapri_member
 AS $$
 DECLARE
-  me uuid := input ->> 'profile_id';
-  chat uuid := input ->> 'conversation_id';
-  message uuid := input ->> 'message_id';
-  is_read boolean := input ->> 'is_read';
-  passed timestamptz;
-  reached timestamptz;
-  marks members;
+  fields jsonb := input;
+  me uuid := fields ->> 'profile_id';
+  chat uuid := fields ->> 'conversation_id';
+  message_id uuid := fields ->> 'message_id';
+  is_read boolean := fields -> 'is_read';
+  message record;
+  marks record;
+  chat_revision integer;
   recipients uuid[];
 BEGIN
   PERFORM set_config('tapri.member_id', me::text, true);
 
-  SELECT coalesce(CASE WHEN is_read THEN last_read_at ELSE last_delivered_at END, '-infinity'),
-    (SELECT sent_at FROM messages WHERE id = message AND messages.conversation_id = chat)
-  INTO passed, reached
-  FROM members WHERE conversation_id = chat AND profile_id = me FOR NO KEY UPDATE;
-
-  IF reached IS NULL THEN
+  -- By its id alone. Given the chat too, a plan made for a young table reads the whole chat.
+  SELECT conversation_id, sent_at INTO message FROM messages WHERE id = message_id;
+  IF message.conversation_id IS DISTINCT FROM chat THEN
     RETURN json_build_object('refusal', 'not_found');
-  ELSIF reached <= passed THEN
-    RETURN '{"recipients": []}';
+  END IF;
+
+  SELECT revision, pair INTO chat_revision, recipients FROM conversations WHERE id = chat;
+  IF recipients IS NULL THEN
+    SELECT senders_between(
+      chat, coalesce(CASE WHEN is_read THEN last_read_at ELSE last_delivered_at END, joined_at), message.sent_at)
+    INTO recipients FROM members WHERE conversation_id = chat AND profile_id = me;
   END IF;
 
   UPDATE members
-  SET last_delivered_at = greatest(last_delivered_at, reached),
-      last_read_at = CASE WHEN is_read THEN reached ELSE last_read_at END,
+  SET last_delivered_at = greatest(last_delivered_at, message.sent_at),
+      last_read_at = CASE WHEN is_read THEN message.sent_at ELSE last_read_at END,
       marked_in = pg_current_xact_id()::text::bigint
   WHERE conversation_id = chat AND profile_id = me
-  RETURNING * INTO marks;
+    AND coalesce(CASE WHEN is_read THEN last_read_at ELSE last_delivered_at END < message.sent_at, true)
+  RETURNING last_delivered_at, last_read_at INTO marks;
+  IF NOT FOUND THEN
+    RETURN '{"recipients": []}';
+  END IF;
 
-  recipients := senders_between(chat, passed, reached);
   RETURN json_build_object(
-    'recipients', CASE WHEN is_read THEN recipients || me ELSE recipients END,
+    'recipients', array_remove(recipients, me) || CASE WHEN is_read THEN ARRAY[me] END,
     'receipt', json_build_object(
-      'conversation_id', chat, 'revision', (SELECT revision FROM conversations WHERE id = chat),
-      'profile_id', me,
+      'conversation_id', chat, 'revision', chat_revision, 'profile_id', me,
       'last_delivered_at', marks.last_delivered_at, 'last_read_at', marks.last_read_at));
 END $$;
 --> statement-breakpoint

@@ -187,3 +187,13 @@ describe('history', () => {
     expect((await stranger.http.get(`/conversations/${chat.id}/messages`)).status).toBe(404);
   });
 });
+
+test("a message reaches the sender's other devices, and not the socket that sent it", async () => {
+  const { asha, chat, ashaPhone } = await aChat();
+  const tablet = await asha.connect();
+
+  await ashaPhone.send(chat, 'hi');
+
+  expect(await tablet.received('message.new')).toHaveLength(1);
+  expect(await ashaPhone.received('message.new')).toEqual([]);
+});

@@ -1,4 +1,5 @@
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+const BEYOND_ASCII = /\P{ASCII}/u;
 const UNSEEN = /\p{Default_Ignorable_Code_Point}/gu;
 // `normalize` sorts a run of marks in quadratic time, and no language stacks this many.
 const LONG_RUN_OF_MARKS = /((?:\p{M}|\uff9e|\uff9f){8})(?:\p{M}|\uff9e|\uff9f)+/gu;
@@ -14,6 +15,8 @@ const BRAHMIC_DIGIT = /(?=[\u0966-\u0d6f])\p{Nd}/gu;
 const OTHER_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\u1c50-\u1c59\uabf0-\uabf9]/g;
 
 const MOST_PARTS_JOINED = 6;
+// One sign can decompose into 18 letters. The longest message of real writing stays under this.
+const MAX_DECOMPOSED_LENGTH = 16_384;
 
 /** Turns the digits of any Indian script into 0 to 9. */
 export function withPlainDigits(text: string): string {
@@ -22,13 +25,19 @@ export function withPlainDigits(text: string): string {
     .replace(OTHER_DIGIT, digit => String(digit.charCodeAt(0) % 16));
 }
 
-/** A text's words, each as the parts that punctuation divides it into: "Wi-Fi" is `['wi', 'fi']`. */
-function partsOfWords(text: string): string[][] {
+/** Lower case, and without the differences that nobody means in a search. */
+function plainSpellingOf(text: string): string {
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
   const decomposed = text.replace(UNSEEN, '').replace(LONG_RUN_OF_MARKS, '$1').normalize('NFKD');
 
-  return withPlainDigits(decomposed.toLowerCase())
+  return withPlainDigits(decomposed.slice(0, MAX_DECOMPOSED_LENGTH).toLowerCase())
     .replace(ACCENTS_AND_NUKTAS, '')
-    .replace(OTHER_NASALS, ANUSVARA)
+    .replace(OTHER_NASALS, ANUSVARA);
+}
+
+/** A text's words, each as the parts that punctuation divides it into: "Wi-Fi" is `['wi', 'fi']`. */
+function partsOfWords(text: string): string[][] {
+  return plainSpellingOf(text)
     .replace(SPACE_INSIDE_NUMBER, '$1-')
     .split(/\s+/)
     .map((word): string[] => word.match(WORD) ?? [])
@@ -37,11 +46,11 @@ function partsOfWords(text: string): string[][] {
 
 /** What a text is found by, each after a space: every word, joined up, from each of its parts on. */
 export function searchWordsOf(text: string): string {
-  const words = partsOfWords(text).flatMap(parts =>
-    parts.map((_, place) => ` ${parts.slice(place, place + MOST_PARTS_JOINED).join('')}`),
-  );
+  const words = new Set(['']);
 
-  return [...new Set(words)].join('');
+  for (const parts of partsOfWords(text))
+    parts.forEach((_, place) => words.add(parts.slice(place, place + MOST_PARTS_JOINED).join('')));
+  return [...words].join(' ');
 }
 
 /** The two ways to read a search: "wi-fi" may mean "wifi", or "wi" and "fi". */

@@ -30,6 +30,7 @@ export function inMemorySocket(link: { isUp: boolean }) {
     notify: (event, input) => isConnected && sent.push({ event, input }),
     on: listen,
     onConnect: listener => listen('connect', listener),
+    afterConnect: listener => listen('connect', listener),
 
     handlers,
     /** What the app has sent under one event name. */

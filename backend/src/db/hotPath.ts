@@ -26,6 +26,7 @@ export function prepareHotPath<Input extends object, Result extends object>(
   { hot, asOwner }: Database,
   name: string,
   rowOf: (input: Input) => string,
+  groupsInFlight?: number,
 ): (input: Input) => Promise<Result> {
   const [hasty, patient] = [callEach<Result>(hot, name), callEach<Result>(asOwner, name)];
   const heldRows = createTurns(FOR_A_HELD_ROW);
@@ -35,7 +36,7 @@ export function prepareHotPath<Input extends object, Result extends object>(
     const rows = await hasty.execute({ inputs: JSON.stringify(inLockOrder) });
 
     return inputs.map(input => rows[inLockOrder.indexOf(input)]);
-  });
+  }, groupsInFlight);
 
   async function callApart(input: Input): Promise<Row<Result> | undefined> {
     const inputs = JSON.stringify([input]);

@@ -1,7 +1,7 @@
 import { cargoQueue } from 'async';
 
-const GROUPS_IN_FLIGHT = 4;
-const MAX_GROUP_SIZE = 25;
+const GROUPS_IN_FLIGHT = 2;
+const MAX_GROUP_SIZE = 50;
 
 interface Waiting<Input, Result> {
   input: Input;
@@ -15,6 +15,7 @@ interface Waiting<Input, Result> {
  */
 export function inGroups<Input, Result>(
   runGroup: (inputs: Input[]) => Promise<Result[]>,
+  groupsInFlight = GROUPS_IN_FLIGHT,
 ): (input: Input) => Promise<Result> {
   async function settle(group: Waiting<Input, Result>[]): Promise<void> {
     try {
@@ -30,7 +31,7 @@ export function inGroups<Input, Result>(
 
   const queue = cargoQueue<Waiting<Input, Result>>(
     (group, done) => void settle(group).finally(done),
-    GROUPS_IN_FLIGHT,
+    groupsInFlight,
     MAX_GROUP_SIZE,
   );
 

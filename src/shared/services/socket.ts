@@ -17,6 +17,7 @@ const ACK_TIMEOUT_MS = 10_000;
 
 // Phones that lose the server together come back over 0.5 to 4.5 seconds, and then further apart.
 const BACKOFF = { reconnectionDelay: 2500, randomizationFactor: 0.8, reconnectionDelayMax: 20_000 };
+const REFRESH_SPREAD_MS = 15_000;
 
 export type Unsubscribe = () => void;
 
@@ -37,6 +38,8 @@ export interface Socket {
     listener: (payload: EventPayload<Event>) => void,
   ): Unsubscribe;
   onConnect(listener: () => void): Unsubscribe;
+  /** The same for what can wait. When the server was lost, each phone waits a while of its own. */
+  afterConnect(listener: () => void): Unsubscribe;
 }
 
 export function createSocket(url: string, credentials: Credentials): Socket {
@@ -52,6 +55,9 @@ export function createSocket(url: string, credentials: Credentials): Socket {
     () => socket.connect(),
     BACKOFF.reconnectionDelayMax * random(0.5, 1),
   );
+
+  let wasLost = false;
+  socket.io.on('reconnect_attempt', () => (wasLost = true));
 
   // The server hangs up on a session that has ended. The next handshake says whether it did.
   socket.on('disconnect', reason => {
@@ -72,7 +78,10 @@ export function createSocket(url: string, credentials: Credentials): Socket {
 
   return {
     isConnected: () => socket.connected,
-    reconnect: () => socket.disconnect().connect(),
+    reconnect() {
+      wasLost = false;
+      socket.disconnect().connect();
+    },
     close() {
       connectLater.cancel();
       socket.disconnect();
@@ -103,5 +112,15 @@ export function createSocket(url: string, credentials: Credentials): Socket {
         if (parsed.success) listener(parsed.data);
       }),
     onConnect: listener => listen('connect', listener),
+
+    afterConnect(listener) {
+      const later = debounce(listener, random(REFRESH_SPREAD_MS));
+      const unsubscribe = listen('connect', () => (wasLost ? later() : listener()));
+
+      return () => {
+        later.cancel();
+        unsubscribe();
+      };
+    },
   };
 }

@@ -2,9 +2,9 @@ import { isRinging, type Call, type CallSwitches, type EventResult } from '@tapr
 import { and, eq, inArray, isNull, not, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
+import type { Prepared, Queries } from '../../db/database';
 import { readClock } from '../../db/clock';
 import { Refusal } from '../../errors';
-import { members } from '../conversations/conversations.tables';
 import { callParticipants, calls } from './calls.tables';
 import { dropParticipants, lockCall, settleCall } from './changes.service';
 import { loadCall, viewOf, withParticipants, type StoredCall } from './views.service';
@@ -63,25 +63,32 @@ export async function syncCalls(
   sessionId: string,
   currentCallId: string | null,
 ): Promise<EventResult<'call.sync'>> {
-  const [seat] = await me.db
-    .select({ call_id })
-    .from(callParticipants)
-    .where(eq(session_id, sessionId));
+  const [seat] = await me.prepared(seatOfSession).execute({ sessionId });
   if (seat && seat.call_id !== currentCallId) await leaveCall(me, sessionId, seat.call_id);
 
   return listCallsInProgress(me);
 }
 
-export async function listCallsInProgress(me: Actor): Promise<EventResult<'call.sync'>> {
-  const myChats = me.db
-    .select({ id: members.conversation_id })
-    .from(members)
-    .where(eq(members.profile_id, me.id));
+function seatOfSession(db: Queries): Prepared<{ call_id: string }> {
+  return db
+    .select({ call_id })
+    .from(callParticipants)
+    .where(eq(session_id, sql.placeholder('sessionId')))
+    .prepare('seat_of_session');
+}
 
-  const rows = await me.db
+function callsInProgress(db: Queries): Prepared<typeof calls.$inferSelect> {
+  const isInMyChats = sql`${calls.conversation_id} = any(array(select conversation_ids()))`;
+
+  return db
     .select()
     .from(calls)
-    .where(and(isNull(calls.ended_at), sql`${calls.conversation_id} = any(array${myChats})`));
+    .where(and(isNull(calls.ended_at), isInMyChats))
+    .prepare('calls_in_progress');
+}
+
+export async function listCallsInProgress(me: Actor): Promise<EventResult<'call.sync'>> {
+  const rows = await me.prepared(callsInProgress).execute();
   const inProgress = await withParticipants(me.db, rows);
 
   return {

@@ -57,11 +57,11 @@ export async function deleteForMe(me: Actor, message_id: string): Promise<void> 
   const conversation_id = await conversationIdOf(me, message_id);
   const { revision } = await raiseRevision(me, conversation_id);
 
-  await me.db
+  const hidden = await me.db
     .insert(hiddenMessages)
     .values({ profile_id: me.id, message_id, conversation_id, revision })
     .onConflictDoNothing();
-  await me.record('message-deleted-for-one', me.id, message_id);
+  if (hidden.rowCount) await me.record('message-deleted-for-one', me.id, message_id);
 
   me.emit([me.id], 'conversation.changed', { conversation_id, revision });
 }

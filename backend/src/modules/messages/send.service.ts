@@ -17,6 +17,8 @@ import { emitMessage, type Audience } from './audience';
 import { findMessagesById } from './messages.service';
 import { wordColumnsOf } from './words.service';
 
+const SEND_GROUPS_IN_FLIGHT = 4;
+
 export type Draft = NewMessage & Pick<Message, 'sender_id' | 'forwarded'>;
 
 type Send = (draft: Draft, sender: Sender) => Promise<SentMessage>;
@@ -32,6 +34,7 @@ export function prepareSend({ database, realtime }: Context): Send {
     database,
     'send_message',
     draft => draft.conversation_id,
+    SEND_GROUPS_IN_FLIGHT,
   );
 
   return async (draft, { asMember, socket }) => {

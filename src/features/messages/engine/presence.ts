@@ -48,5 +48,6 @@ export function followPresence(context: EngineContext): void {
   scope.onClose(
     clock.store.subscribe(() => Object.values(store.getState().presence).forEach(show)),
   );
-  context.onResume(arrive);
+  scope.onClose(socket.afterConnect(arrive));
+  scope.onClose(lifecycle.subscribe(arrive));
 }

@@ -19,7 +19,7 @@ export function followStars(context: EngineContext): void {
   const { socket, scope } = context;
 
   scope.onClose(socket.on('star.changed', () => fetchStarred(context, 0)));
-  scope.onClose(socket.onConnect(() => fetchStarred(context, 'static')));
+  scope.onClose(socket.afterConnect(() => fetchStarred(context, 'static')));
 }
 
 function fetchStarred({ queryClient, api }: EngineContext, staleTime: 0 | 'static'): void {

@@ -1,0 +1,53 @@
+import { aChat, aMember } from './support/builders';
+import { withServer } from './support/server';
+
+withServer();
+
+function nextPush({ socket }, kinds = ['chat']) {
+  return new Promise(resolve =>
+    socket.on('push', push => kinds.includes(push.kind) && resolve(push)),
+  );
+}
+
+test('a phone in the background gets its pushes on its one socket', async () => {
+  const { chat, ashaPhone, bilalPhone } = await aChat();
+  await bilalPhone.ask('push.listen', { in_front: false });
+
+  const [push] = await Promise.all([nextPush(bilalPhone), ashaPhone.send(chat, 'hi')]);
+
+  expect(push).toMatchObject({ kind: 'chat', unread: [{ preview: 'hi' }] });
+});
+
+test('a phone in front gets no push about a message that it has', async () => {
+  const { bilal, chat, ashaPhone, bilalPhone } = await aChat();
+  await bilalPhone.ask('push.listen', { in_front: true });
+  const firstPush = nextPush(bilalPhone, ['chat', 'friend_request']);
+
+  await ashaPhone.send(chat, 'hi');
+  await (await aMember()).http.post('/friendships').send({ profile_id: bilal.id });
+
+  expect(await firstPush).toMatchObject({ kind: 'friend_request' });
+});
+
+test('a phone that comes back asks for the pushes that it missed', async () => {
+  const { chat, ashaPhone, bilalPhone } = await aChat();
+  await ashaPhone.send(chat, 'missed');
+  const push = nextPush(bilalPhone);
+
+  await bilalPhone.ask('push.listen', { in_front: false, since: chat.created_at });
+
+  expect(await push).toMatchObject({ unread: [{ preview: 'missed' }] });
+});
+
+test.each([
+  [false, 0],
+  [true, 1],
+])('with in_front %s, a phone hears of presence %i times', async (in_front, count) => {
+  const { ashaPhone, bilalPhone } = await aChat();
+  await bilalPhone.ask('push.listen', { in_front: !in_front });
+  await bilalPhone.ask('push.listen', { in_front });
+
+  await ashaPhone.ask('presence.ping');
+
+  expect(await bilalPhone.received('presence')).toHaveLength(count);
+});

@@ -1,0 +1,215 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createFolderStore } from '../src/adapters/mediaStore';
+import { backupCommand } from '../src/cli/backup.command';
+import { withBackupLock } from '../src/db/locks';
+import { readJournal, saveUnsaved } from '../src/modules/journal/journal.service';
+import { replayJournal } from '../src/modules/journal/replay.service';
+import { purgeUnusedFiles } from '../src/modules/media/media.jobs';
+import { backUp, dump, restore } from './support/backups';
+import { aChat, aMember, historyOf, itemsOf, twoFriends } from './support/builders';
+import { httpWith } from './support/clients';
+import { download, upload } from './support/files';
+import { aGroup } from './support/groups';
+import { captureLogs } from './support/logs';
+import { server, withServer } from './support/server';
+
+withServer({ logger: captureLogs().logger });
+
+const CHECK_IN = { sleep_h: 7.5, mood: 4, energy: 3, water_glasses: 6 };
+
+/** Takes a backup, does the work, and restores that backup. */
+async function thenRestore(work) {
+  const restoreBackup = await backUp();
+
+  await work();
+  await restoreBackup();
+}
+
+async function aPostBy(member) {
+  const { body } = await member.http
+    .post('/posts')
+    .send({ kind: 'moment', text: 'hi', media_ids: [] });
+
+  return body;
+}
+
+describe('a restore', () => {
+  test('brings back no deleted account', async () => {
+    const { asha, bilal } = await twoFriends();
+
+    await thenRestore(() => asha.http.delete('/me').expect(204));
+
+    await asha.http.get('/me').expect(401);
+    expect(await itemsOf(bilal, '/friendships')).toEqual([]);
+  });
+
+  test.each([
+    ['everyone', [{ body: null, deleted_for_all: true }, { body: 'kept' }]],
+    ['me', [{ body: 'kept' }]],
+  ])('brings back no message that was deleted for %s', async (scope, history) => {
+    const { asha, chat, ashaPhone } = await aChat();
+    const [{ id }] = [await ashaPhone.send(chat, 'secret'), await ashaPhone.send(chat, 'kept')];
+
+    await thenRestore(() => ashaPhone.ask('message.delete', { message_id: id, scope }));
+
+    expect(await historyOf(asha, chat)).toMatchObject(history);
+  });
+
+  test('brings back no deleted post', async () => {
+    const asha = await aMember();
+    const [deleted, kept] = [await aPostBy(asha), await aPostBy(asha)];
+
+    await thenRestore(() => asha.http.delete(`/posts/${deleted.id}`).expect(204));
+
+    expect(await itemsOf(asha, '/posts?kind=moment')).toMatchObject([{ id: kept.id }]);
+  });
+
+  test('brings back no deleted health data', async () => {
+    const asha = await aMember();
+    await asha.http.put('/vitals/2026-03-01').send(CHECK_IN).expect(200);
+
+    await thenRestore(() => asha.http.delete('/health-data').expect(204));
+
+    expect(await itemsOf(asha, '/vitals?from=2026-03-01')).toEqual([]);
+  });
+
+  test('brings back no deleted period', async () => {
+    const asha = await aMember({ cycle_tracking: true });
+    const { body } = await asha.http
+      .post('/cycles')
+      .send({ start_date: '2026-03-01', symptoms: [] });
+
+    await thenRestore(() => asha.http.delete(`/cycles/${body.id}`).expect(204));
+
+    expect(await itemsOf(asha, '/cycles')).toEqual([]);
+  });
+
+  test('revives no ended session', async () => {
+    const asha = await aMember();
+
+    await thenRestore(() => asha.http.post('/auth/sign-out').expect(204));
+
+    expect((await asha.http.get('/me')).status).toBe(401);
+  });
+
+  test('undoes neither a block nor the lifting of one', async () => {
+    const { asha, bilal, chitra } = await aGroup();
+
+    await thenRestore(async () => {
+      for (const { id } of [bilal, chitra]) await asha.http.put(`/blocks/${id}`);
+      await asha.http.delete(`/blocks/${chitra.id}`);
+    });
+
+    expect(await itemsOf(asha, '/blocks')).toMatchObject([{ id: bilal.id }]);
+  });
+
+  test('puts nobody back in a group', async () => {
+    const { asha, bilal, pathTo } = await aGroup();
+
+    await thenRestore(() => asha.http.delete(pathTo(bilal)).expect(204));
+
+    expect(await itemsOf(bilal, '/conversations')).toEqual([]);
+  });
+
+  test('passes over people who joined after the backup', async () => {
+    const asha = await aMember();
+
+    await thenRestore(async () => {
+      const newcomer = await aMember();
+      await asha.http.put(`/blocks/${newcomer.id}`);
+      await newcomer.http.delete('/me');
+    });
+
+    expect(await itemsOf(asha, '/blocks')).toEqual([]);
+  });
+
+  test('keeps a block that was made while the store was away', async () => {
+    const { asha, bilal } = await twoFriends();
+
+    await thenRestore(async () => {
+      jest.spyOn(server.mediaStore, 'write').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+      await asha.http.put(`/blocks/${bilal.id}`).expect(204);
+      await saveUnsaved(server);
+    });
+
+    expect(await itemsOf(asha, '/blocks')).toMatchObject([{ id: bilal.id }]);
+  });
+});
+
+test('an ordinary start deletes nothing again', async () => {
+  const asha = await aMember();
+  await asha.http.delete('/health-data');
+  const { health_cleared_at } = (await asha.http.get('/me')).body;
+  await asha.http
+    .put('/vitals/2026-03-01')
+    .send({ ...CHECK_IN, health_cleared_at })
+    .expect(200);
+
+  await replayJournal(server);
+
+  expect(await itemsOf(asha, '/vitals?from=2026-03-01')).toHaveLength(1);
+});
+
+test('the journal names a deleted message by its id alone', async () => {
+  const { chat, ashaPhone } = await aChat();
+  const { id } = await ashaPhone.send(chat, 'secret');
+
+  await ashaPhone.ask('message.delete', { message_id: id, scope: 'everyone' });
+
+  expect((await readJournal(server.mediaStore)).at(-1).parts).toEqual(['message-deleted', id]);
+});
+
+describe('a backup', () => {
+  function runBackup(steps: string) {
+    jest.replaceProperty(process, 'env', {
+      ...process.env,
+      DATABASE_URL: server.databaseUrl,
+      MEDIA_DIR: '.',
+    });
+
+    return backupCommand().parseAsync([steps], { from: 'user' });
+  }
+
+  test('keeps a file that is deleted meanwhile until it has finished', async () => {
+    const { asha, chat, ashaPhone } = await aChat();
+    const file = await upload(asha, Buffer.from('notes'));
+    const { id } = await ashaPhone.send(chat, '', { attachment_id: file.id });
+    const isStored = () =>
+      server.mediaStore.read(file.id).then(
+        bytes => Boolean(bytes.destroy()),
+        () => false,
+      );
+    let during;
+
+    await withBackupLock(server.databaseUrl, async () => {
+      await ashaPhone.ask('message.delete', { message_id: id, scope: 'everyone' });
+      await purgeUnusedFiles(server);
+      during = await isStored();
+    });
+    await purgeUnusedFiles(server);
+
+    expect([during, await isStored()]).toEqual([true, false]);
+  });
+
+  test('taken by the documented steps restores with its files', async () => {
+    const asha = await aMember();
+    const folder = await mkdtemp(path.join(tmpdir(), 'tapri-backup-'));
+    await restore(await dump(), createFolderStore(`${folder}/live`));
+    const file = await upload(asha, Buffer.from('notes'));
+
+    await runBackup(
+      `cd ${folder} && pg_dump --file dump "${server.databaseUrl}" && cp -R live copy`,
+    );
+    await restore(await readFile(`${folder}/dump`, 'utf8'), createFolderStore(`${folder}/copy`));
+
+    expect((await download(asha, file.url)).status).toBe(200);
+    await rm(folder, { recursive: true });
+  });
+
+  test('fails when one of its steps does', async () => {
+    await expect(runBackup('exit 1')).rejects.toThrow('The backup failed');
+  });
+});
