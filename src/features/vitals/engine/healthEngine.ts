@@ -54,7 +54,7 @@ export function createHealthEngine(session: Session): HealthEngine {
     restore: copy.restore,
 
     start() {
-      scope.onClose(socket.onConnect(followDeletion.nudge));
+      scope.onClose(socket.afterConnect(followDeletion.nudge));
       scope.onClose(socket.on('health.cleared', followDeletion.nudge));
     },
 
