@@ -6,23 +6,17 @@ import { addTo, toTermIndex, type TermIndex } from './termIndex';
 const MAX_TYPOS = 2;
 const ENOUGH_MATCHES = 5;
 
-export interface Match {
-  /** The place's position in the indexed list. */
-  id: number;
-  /** Whether the text is one of the place's names, starts one of them, or only shares words. */
-  fit: 'whole' | 'start' | 'words';
-  typos: number;
-}
+/** Whether the text is one of a place's names, starts one of them, or only shares words. */
+export type Fit = 'whole' | 'start' | 'words';
+
+/** Is told of each match, by the place's position in the list, and says whether it counts. */
+type Take = (id: number, fit: Fit, typos: number) => boolean;
 
 /** How loosely words are read: with typos, without, or only as the whole of a name. */
 export type Reading = 'forgiving' | 'as typed' | 'whole name';
 
-/** Finds the places, among those wanted, that have all the words. The last may be unfinished. */
-export type NameIndex = (
-  words: string[],
-  reading: Reading,
-  isWanted: (id: number) => boolean,
-) => Match[];
+/** Finds the places that have all the words. The last may be unfinished. */
+export type NameIndex = (words: string[], reading: Reading, take: Take) => void;
 
 /** The search allows more typos step by step, and stops when it has enough. */
 export function indexByName(places: ListedPlace[], wordsOf: (name: string) => string[]): NameIndex {
@@ -40,56 +34,51 @@ export function indexByName(places: ListedPlace[], wordsOf: (name: string) => st
 }
 
 function searchIn(byWord: TermIndex, bySpelling: TermIndex, size: number): NameIndex {
-  function withAllWords(words: string[], typos: number): number[] {
-    const wordsFound = new Uint8Array(size);
-    let ids: number[] = [];
+  const isSeen = new Uint8Array(size);
+  const wordsFound = new Uint8Array(size);
+
+  function forEachWithAll(words: string[], typos: number, visit: (id: number) => void): void {
+    wordsFound.fill(0);
 
     for (const [at, word] of words.entries()) {
-      const plain = at === words.length - 1 ? byWord.startingWith(word) : byWord.exactly(word);
-      const terms = plain.concat(byWord.withTypos(word, typos));
+      const isLast = at === words.length - 1;
+      const plain = isLast ? byWord.startingWith(word) : byWord.exactly(word);
+      let remaining = 0;
 
-      ids = [];
-      byWord.forEachId(terms, id => {
+      byWord.forEachId(plain.concat(byWord.withTypos(word, typos)), id => {
         if (wordsFound[id] !== at) return;
 
         wordsFound[id] = at + 1;
-        ids.push(id);
+        remaining++;
+        if (isLast) visit(id);
       });
-      if (ids.length === 0) break;
+      if (remaining === 0) return;
     }
-
-    return ids;
   }
 
-  return (words, reading, isWanted) => {
+  return (words, reading, take) => {
     const spelling = runTogether(words);
-    const isSeen = new Uint8Array(size);
-    const matches: Match[] = [];
+    let stillWanted = spelling === '' ? 0 : ENOUGH_MATCHES;
 
-    function collect(id: number, fit: Match['fit'], typos: number): void {
-      if (!isSeen[id] && isWanted(id)) matches.push({ id, fit, typos });
+    function offer(id: number, fit: Fit, typos: number): void {
+      if (!isSeen[id] && take(id, fit, typos)) stillWanted = fit === 'whole' ? 0 : stillWanted - 1;
       isSeen[id] = 1;
     }
 
+    isSeen.fill(0);
     for (const typos of range(reading === 'forgiving' ? MAX_TYPOS + 1 : 1)) {
-      if (spelling === '' || areEnough(matches)) break;
+      if (stillWanted <= 0) return;
 
       const whole = [...bySpelling.exactly(spelling), ...bySpelling.withTypos(spelling, typos)];
-      bySpelling.forEachId(whole, id => collect(id, 'whole', typos));
-      if (reading === 'whole name') break;
+      bySpelling.forEachId(whole, id => offer(id, 'whole', typos));
+      if (reading === 'whole name') return;
 
-      bySpelling.forEachId(bySpelling.startingWith(spelling), id => collect(id, 'start', 0));
-      for (const id of withAllWords(words, typos)) collect(id, 'words', typos);
+      bySpelling.forEachId(bySpelling.startingWith(spelling), id => offer(id, 'start', 0));
+      forEachWithAll(words, typos, id => offer(id, 'words', typos));
     }
-
-    return matches;
   };
 }
 
 function runTogether(words: string[]): string {
   return words.join('');
-}
-
-function areEnough(matches: Match[]): boolean {
-  return matches.length >= ENOUGH_MATCHES || matches.some(match => match.fit === 'whole');
 }

@@ -1,7 +1,7 @@
 import type { Point } from '@tapri/contract';
 
 import { roughKmFrom } from './geography';
-import { indexByName, type Match, type Reading } from './nameIndex';
+import { indexByName, type Fit, type Reading } from './nameIndex';
 import type { ListedPlace } from './names';
 
 export const MAX_RESULTS = 10;
@@ -15,8 +15,9 @@ const POINTS_PER_TENFOLD_DISTANCE = -2.5;
 const NEAR_KM = 5;
 const FAR_KM = 500;
 
-export interface Found extends Omit<Match, 'id'> {
+export interface Found {
   place: ListedPlace;
+  typos: number;
   points: number;
 }
 
@@ -55,21 +56,21 @@ export function listOfPlaces(
     find(words, { near, withinKm = Infinity, isWanted, reading = 'forgiving' }) {
       const kmTo = kmFrom(near);
       const best: Found[] = [];
+      let lowestPoints = -Infinity;
 
-      function isInScope(id: number): boolean {
+      findByName(words, reading, (id, fit, typos) => {
         const place = places[id];
+        const km = kmTo(id);
+        if (!place || km > withinKm) return false;
 
-        return kmTo(id) <= withinKm && place !== undefined && (isWanted?.(place) ?? true);
-      }
+        const points = (sizePoints[id] ?? 0) + pointsFor(fit, typos, km);
+        if (points <= lowestPoints || isWanted?.(place) === false) return false;
 
-      for (const { id, fit, typos } of findByName(words, reading, isInScope)) {
-        const points = (sizePoints[id] ?? 0) + pointsFor(fit, typos, kmTo(id));
-        const place = places[id];
-        if (points <= (best[MAX_RESULTS - 1]?.points ?? -Infinity) || !place) continue;
-
-        best.push({ place, fit, typos, points });
+        best.push({ place, typos, points });
         best.sort(byPoints).splice(MAX_RESULTS);
-      }
+        lowestPoints = best[MAX_RESULTS - 1]?.points ?? -Infinity;
+        return true;
+      });
 
       return best;
     },
@@ -92,7 +93,7 @@ export function byPoints(one: Found, other: Found): number {
   return other.points - one.points;
 }
 
-function pointsFor(fit: Match['fit'], typos: number, km: number): number {
+function pointsFor(fit: Fit, typos: number, km: number): number {
   return (
     POINTS_FOR_FIT[fit] +
     POINTS_PER_TYPO * typos +

@@ -31,6 +31,8 @@ export function toTermIndex(idsByTerm: Map<string, number[]>): TermIndex {
     addTo(byShape, term.charAt(0) + term.length, position);
   }
 
+  const letterSets = Int32Array.from(sortedTerms, letterSetOf);
+
   function exactly(word: string): number[] {
     const position = sortedIndex(sortedTerms, word);
 
@@ -45,10 +47,21 @@ export function toTermIndex(idsByTerm: Map<string, number[]>): TermIndex {
       const allowed = Math.min(typos, typosAllowedIn(word));
       if (allowed === 0) return [];
 
-      const close = range(word.length - allowed, word.length + allowed + 1).flatMap(length =>
-        (byShape.get(word.charAt(0) + length) ?? []).filter(
-          position => distance(word, sortedTerms[position] ?? '') <= allowed,
-        ),
+      const letters = letterSetOf(word);
+
+      function isClose(position: number): boolean {
+        // A typo takes away one letter at most and adds one, which rules out most terms cheaply.
+        const others = letterSets[position] ?? 0;
+
+        return (
+          hasAtMost(letters & ~others, allowed) &&
+          hasAtMost(others & ~letters, allowed) &&
+          distance(word, sortedTerms[position] ?? '') <= allowed
+        );
+      }
+
+      const close = range(word.length - allowed, word.length + allowed + 1).flatMap(
+        length => byShape.get(word.charAt(0) + length)?.filter(isClose) ?? [],
       );
 
       return [...close, ...otherSlipsOf(word).flatMap(exactly)];
@@ -84,4 +97,13 @@ function otherSlipsOf(word: string): string[] {
   const rest = word.slice(1);
 
   return [...swapped, rest, ...LETTERS.flatMap(letter => [letter + rest, letter + word])];
+}
+
+/** One bit for each letter that the word has. */
+function letterSetOf(word: string): number {
+  return [...word].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 32)), 0);
+}
+
+function hasAtMost(bits: number, count: number): boolean {
+  return bits === 0 || (count > 0 && hasAtMost(bits & (bits - 1), count - 1));
 }
