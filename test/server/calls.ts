@@ -5,7 +5,7 @@ import { BILAL, ME } from '../builders';
 
 const SIGNALS = ['call.offer', 'call.answer', 'call.candidate', 'call.restart'];
 
-function aParticipant(profile, state) {
+export function aParticipant(profile, state) {
   return {
     profile,
     state,

@@ -9,7 +9,7 @@ export { useFriendActions } from './hooks/useFriendActions';
 export { useFriendRequestRow } from './hooks/useFriendRequestRow';
 export { useNameOf } from './hooks/useNameOf';
 export { usePartingActions } from './hooks/usePartingActions';
-export { usePublicProfile } from './hooks/usePeople';
+export { PEOPLE_KEY, usePublicProfile } from './hooks/usePeople';
 export { friendsEn } from './locales/en';
 export { friendsHi } from './locales/hi';
 export { ContactsScreen } from './screens/ContactsScreen';

@@ -1,3 +1,4 @@
+export { MyLocationRow } from './components/MyLocationRow';
 export { PinnedMap } from './components/PinnedMap';
 export { PlacePicker } from './components/PlacePicker';
 export { placesEn } from './locales/en';

@@ -4,8 +4,8 @@ import { Player } from '@features/media';
 import { ApiError } from '@shared/services/apiError';
 import { aPerson, BILAL, ME } from '@test/builders';
 import { aCallPhone } from '@test/callEngine';
-import { renderAlone, renderSignedIn, tap, wait } from '@test/render';
-import { aServer } from '@test/server';
+import { quickTap, renderAlone, renderSignedIn, tap, wait } from '@test/render';
+import { aList, aServer } from '@test/server';
 import { aCall, loopCallsBetween } from '@test/server/calls';
 
 import { CallButtons } from '../components/CallButtons';
@@ -58,6 +58,20 @@ test('Decline tells the caller and closes the ringer', async () => {
 
   expect(bilal.phase()).toBe('declined');
   expect(screen.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('a double tap on Decline does not call whoever is beneath', async () => {
+  const [mine, his] = linesFor(ME, BILAL);
+  mine.server.routes['GET /calls'] = aList([aCall({ status: 'missed' })]);
+  await renderSignedIn({ server: mine.server });
+  await tap(/Calls/, 'tab');
+  await act(async () => (await aCallPhone(his)).dial());
+  await wait();
+
+  await quickTap('Decline');
+  await quickTap(/Bilal Khan/);
+
+  expect(mine.server.socket.sent('call.start')).toEqual([]);
 });
 
 test('Accept shows both videos and a running timer', async () => {

@@ -7,6 +7,7 @@ import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useSession } from '@shared/session/useSession';
 
 import { peopleService } from '../services/peopleService';
+import { PEOPLE_KEY } from './usePeople';
 
 /** The name of someone who is known to have been a member, such as the sender of a message. */
 export function useNameOf(profileId: string | undefined): string | undefined {
@@ -14,7 +15,7 @@ export function useNameOf(profileId: string | undefined): string | undefined {
 
   return useQuery({
     ...KEPT_OFFLINE,
-    queryKey: ['people', 'name', profileId],
+    queryKey: [...PEOPLE_KEY, 'name', profileId],
     queryFn: profileId ? () => fetchName(api, profileId) : skipToken,
   }).data;
 }

@@ -16,13 +16,15 @@ import { peopleService } from '../services/peopleService';
 import type { Relation } from '../store/relations';
 import { RELATIONS_KEY } from './useCircle';
 
+export const PEOPLE_KEY = ['people'];
+
 export function usePublicProfile(
   profileId: string | undefined,
 ): UseQueryResult<PublicProfile & { bio?: string }> {
   const { api, queryClient } = useSession();
 
   return useQuery<PublicProfile>({
-    queryKey: ['people', profileId],
+    queryKey: [...PEOPLE_KEY, profileId],
     queryFn: profileId ? () => peopleService.get(api, profileId) : skipToken,
     // A friend is already on the phone, and so shows at once and offline.
     initialData: () =>
@@ -38,7 +40,7 @@ export function useHandleSearch(typed: string): UseQueryResult<PublicProfile[]> 
   const start = useDebounced(typed);
 
   return useQuery({
-    queryKey: ['people', 'search', start],
+    queryKey: [...PEOPLE_KEY, 'search', start],
     queryFn: () => peopleService.search(api, start),
     placeholderData: keepPreviousData,
   });

@@ -15,6 +15,7 @@ test('a photo that fails to load shows after Retry', async () => {
   const device = aDevice();
   device.files.download.mockRejectedValue(new ApiError('offline'));
   await renderAlone(ViewerScreen, { device, params });
+  await wait(2000);
   device.files.download.mockResolvedValue('downloaded://sunset.jpg');
 
   await tap('Retry');

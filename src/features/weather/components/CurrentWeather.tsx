@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@shared/components/Text';
@@ -8,6 +9,7 @@ import { useWeatherWords } from '../hooks/useWeatherWords';
 import { SkyIcon } from './SkyIcon';
 
 export function CurrentWeather({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
   const words = useWeatherWords(report);
 
   return (
@@ -22,6 +24,7 @@ export function CurrentWeather({ report }: { report: Report }): ReactNode {
         <Text variant="caption" color="secondary">
           {words.age()}
         </Text>
+        {report.isLastKnown && <Text variant="caption">{t('weather.lastKnown')}</Text>}
       </View>
 
       <View className="flex-row items-center gap-2">

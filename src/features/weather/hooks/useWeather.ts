@@ -1,6 +1,5 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { outlookAt, type Weather } from '@tapri/contract';
-import { isEqual } from 'es-toolkit';
 
 import { pickedPlaceSchema, usePlaceAt, type PickedPlace } from '@features/places';
 import type { Loadable } from '@shared/components/QueryView';
@@ -16,46 +15,49 @@ import { weatherService } from '../services/weatherService';
 const MINUTE_MS = 60_000;
 const REFRESH_MS = 10 * MINUTE_MS;
 
-export interface Report extends Weather {
+interface Whereabouts {
   place: PickedPlace;
+  /** The member follows their location, and the phone no longer gives it. */
+  isLastKnown?: boolean;
+}
+
+export interface Report extends Weather, Whereabouts {
   minutesOld: number;
 }
 
 /** The place whose weather the member follows: undefined while it is read, null if none. */
 export function useWeatherPlace(): [PickedPlace | null | undefined, (place: PickedPlace) => void] {
-  const queryClient = useQueryClient();
-  const [chosen, save] = useSaved('weatherPlace', pickedPlaceSchema);
-
-  function choose(place: PickedPlace): void {
-    if (isEqual(place, chosen)) return;
-
-    save(place);
-    // A query that is kept offline stays on the phone until it is removed.
-    queryClient.removeQueries({ queryKey: ['weather'] });
-  }
-
-  return [chosen, choose];
+  return useSaved('weatherPlace', pickedPlaceSchema);
 }
 
 /** The forecast from this hour on. It never asks for a permission. */
 export function useWeatherReport(chosen: PickedPlace): Loadable<Report> {
-  const { api } = useSession();
+  const { api, queryClient } = useSession();
   const { locator } = useDevice();
   const placeAt = usePlaceAt();
   const now = useNow();
+  const queryKey = ['weather', chosen];
 
-  async function followDevice(): Promise<PickedPlace> {
-    if (chosen.source !== 'device' || !(await locator.hasAccess())) return chosen;
+  async function findPlace(): Promise<Whereabouts> {
+    if (chosen.source !== 'device') return { place: chosen };
 
-    return placeAt(await locator.readPosition(), 'device');
+    const point = (await locator.hasAccess()) && (await locator.readPosition().catch(() => null));
+    if (point) return { place: await placeAt(point, 'device') };
+
+    const place = queryClient.getQueryData<Whereabouts>(queryKey)?.place ?? chosen;
+    return { place, isLastKnown: true };
   }
 
   const { data, error, isFetching, refetch } = useQuery({
     ...KEPT_OFFLINE,
-    queryKey: ['weather', chosen],
+    queryKey,
     async queryFn() {
-      const place = await followDevice().catch(() => chosen);
-      return { ...(await weatherService.at(api, place)), place };
+      const found = await findPlace();
+      const weather = await weatherService.at(api, found.place);
+
+      // Another place's forecast stays on the phone until there is one to replace it.
+      queryClient.removeQueries({ queryKey: ['weather'], type: 'inactive', fetchStatus: 'idle' });
+      return { ...weather, ...found };
     },
     staleTime: REFRESH_MS,
     refetchInterval: REFRESH_MS,

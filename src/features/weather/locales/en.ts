@@ -4,6 +4,7 @@ export const weatherEn = {
   emptyHint: 'Choose a city or use your location.',
   choosePlace: 'Choose a place',
   changePlace: 'Change place',
+  lastKnown: "Still here? Tapri can't see your location now.",
   loading: 'Checking the sky…',
   conditions: {
     unknown: 'Forecast',

@@ -6,6 +6,7 @@ export const weatherHi: typeof weatherEn = {
   emptyHint: 'शहर चुनें या अपनी लोकेशन दें।',
   choosePlace: 'जगह चुनें',
   changePlace: 'जगह बदलें',
+  lastKnown: 'अब भी यहीं हैं? Tapri अभी आपकी लोकेशन नहीं देख पा रहा।',
   loading: 'आसमान देख रहे हैं…',
   conditions: {
     unknown: 'पूर्वानुमान',

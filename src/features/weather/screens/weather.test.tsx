@@ -105,6 +105,16 @@ describe('the Weather screen', () => {
     expect(screen.getByText('Koramangala')).toBeVisible();
   });
 
+  test("keeps its forecast while another place's cannot be had", async () => {
+    const { server } = await showPune();
+    server.routes['GET /weather'] = aRefusal('weather_unavailable');
+    await pickPlace('Change place', KORAMANGALA);
+
+    await pickPlace('Change place', PUNE);
+
+    expect(screen.getByLabelText(/Now, Sunny, 20°/)).toBeVisible();
+  });
+
   test('says when the server has no weather source', async () => {
     await showPune({ weather: aRefusal('weather_not_set_up') });
 
@@ -167,6 +177,18 @@ describe("Home's weather card", () => {
     await restartAfter(20, WeatherCard, shown);
 
     expect(screen.getByText('Near Pune')).toBeVisible();
+  });
+
+  test('stays at the last known place when the permission lapses, and asks', async () => {
+    const shown = await chooseMyLocation();
+    shown.device.locator.readPosition.mockResolvedValue({ lat: 18.521, lng: 73.856 });
+    await restartAfter(10, WeatherCard, shown);
+    shown.device.locator.hasAccess.mockResolvedValue(false);
+
+    await restartAfter(20, WeatherScreen, shown);
+
+    expect(screen.getByText('Near Pune')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Use my location' })).toBeVisible();
   });
 
   test('does not ask again for a permission that has lapsed', async () => {

@@ -1,0 +1,61 @@
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+import { CachesDirectoryPath, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
+
+import { aDevice } from '@test/device';
+import { aLocalPhoto } from '@test/device/media';
+import { renderSignedIn, tap } from '@test/render';
+
+import { files } from './files';
+
+// The phone's folders are real ones here, under a temporary folder.
+jest.mock('@dr.pogodin/react-native-fs', () => {
+  const fs = require('node:fs');
+  const root = fs.mkdtempSync(`${require('node:os').tmpdir()}/tapri-phone-`);
+
+  return {
+    CachesDirectoryPath: `${root}/caches`,
+    DocumentDirectoryPath: `${root}/documents`,
+    TemporaryDirectoryPath: `${root}/temporary`,
+    copyFile: async (from, to) => fs.copyFileSync(from, to),
+    exists: async path => fs.existsSync(path),
+    mkdir: async path => fs.mkdirSync(path, { recursive: true }),
+    moveFile: async (from, to) => fs.renameSync(from, to),
+    readDir: async path => fs.readdirSync(path).map(name => ({ name, path: `${path}/${name}` })),
+    unlink: async path => fs.rmSync(path, { recursive: true }),
+  };
+});
+jest.mock('@react-native-camera-roll/camera-roll', () => ({}));
+jest.mock('@react-native-documents/viewer', () => ({}));
+jest.mock('react-native-share', () => ({}));
+
+const ROOT = dirname(CachesDirectoryPath);
+
+beforeAll(() => [CachesDirectoryPath, TemporaryDirectoryPath].forEach(path => mkdirSync(path)));
+afterAll(() => rmSync(ROOT, { recursive: true }));
+
+function aPickedFile(name) {
+  writeFileSync(`${TemporaryDirectoryPath}/${name}`, 'pixels');
+
+  return aLocalPhoto({ name, uri: `file://${TemporaryDirectoryPath}/${name}` });
+}
+
+function filesOnThePhone() {
+  return readdirSync(ROOT, { recursive: true, withFileTypes: true }).filter(entry =>
+    entry.isFile(),
+  );
+}
+
+test('signing out erases what was picked, kept and downloaded', async () => {
+  await renderSignedIn({ device: { ...aDevice(), files } });
+  await files.keep(aPickedFile('unsent.jpg'));
+  await files.copyToDownloads(aPickedFile('picked.jpg'), { id: 'photo', name: 'full.jpg' });
+  expect(filesOnThePhone()).toHaveLength(3);
+
+  await tap('Settings');
+  await tap('Sign out');
+  await tap('Sign out');
+
+  expect(filesOnThePhone()).toEqual([]);
+});
