@@ -2,6 +2,7 @@ export { AudiencePicker } from './components/AudiencePicker';
 export { AuthorLine } from './components/AuthorLine';
 export { Caption } from './components/Caption';
 export { DraftFrame } from './components/DraftFrame';
+export { FoldedText } from './components/FoldedText';
 export { Hitch } from './components/Hitch';
 export { LikeSurface } from './components/LikeSurface';
 export { NewPostsPill } from './components/NewPostsPill';

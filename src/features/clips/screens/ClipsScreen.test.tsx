@@ -103,6 +103,18 @@ describe('on mobile data', () => {
   });
 });
 
+test('a double tap likes the clip and leaves it playing', async () => {
+  const { server } = await openClips();
+  const [picture] = screen.getAllByRole('button', { name: 'Pause' });
+
+  fireEvent.press(picture);
+  fireEvent.press(picture);
+  await wait();
+
+  expect(server.received(`PUT /posts/${CLIPS[0].id}/like`)).toHaveLength(1);
+  expect(playing()).toMatchObject([{ clip: 0 }]);
+});
+
 test('Mute silences the clip and leaves it playing', async () => {
   await openClips();
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AuthorLine, useLike, usePostMenu } from '@features/posts';
+import { AuthorLine, FoldedText, LikeSurface, useLike, usePostMenu } from '@features/posts';
 import { Icon } from '@shared/components/Icon';
 import { IconButton } from '@shared/components/IconButton';
 import { Text } from '@shared/components/Text';
@@ -11,7 +11,6 @@ import { Touchable } from '@shared/components/Touchable';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import { Carousel } from './Carousel';
-import { MomentText } from './MomentText';
 
 export function MomentCard({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +22,11 @@ export function MomentCard({ post }: { post: Post }): ReactNode {
         <AuthorLine of={post}>
           <IconButton icon="more-horiz" label={t('posts.more')} onPress={openMenu} />
         </AuthorLine>
-        <MomentText post={post} />
+        {post.text !== null && (
+          <LikeSurface post={post} className="relative">
+            <FoldedText>{post.text}</FoldedText>
+          </LikeSurface>
+        )}
         {post.media.length > 0 && <Carousel post={post} />}
       </View>
       <Responses post={post} />

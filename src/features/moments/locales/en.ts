@@ -8,6 +8,4 @@ export const momentsEn = {
   photoCount: 'Photos · {{count}} of {{most}}',
   removePhoto: 'Remove {{name}}',
   photo: 'Photo {{number}} of {{count}}',
-  readMore: 'Read more',
-  readLess: 'Show less',
 };

@@ -10,6 +10,4 @@ export const momentsHi: typeof momentsEn = {
   photoCount: 'फ़ोटो · {{most}} में से {{count}}',
   removePhoto: '{{name}} हटाएँ',
   photo: '{{count}} में से फ़ोटो {{number}}',
-  readMore: 'और पढ़ें',
-  readLess: 'कम दिखाएँ',
 };

@@ -192,6 +192,17 @@ test('a Moment of many lines is folded until it is opened', async () => {
   expect(screen.getByText('Show less')).toBeVisible();
 });
 
+test("the count follows someone else's comment", async () => {
+  const post = aPost();
+  const answers = { [`GET /posts/${post.id}`]: { ...post, comment_count: 1 } };
+  const { server } = await openFeed([post], answers);
+
+  server.socket.push('post.changed', { id: post.id });
+  await wait();
+
+  expect(screen.getByRole('button', { name: '1 comment' })).toBeVisible();
+});
+
 test('a half-written comment is still there after Back', async () => {
   await openFeed([aPost()]);
   await tap('0 comments');

@@ -8,7 +8,6 @@ import { View } from 'react-native';
 import { useReportAction } from '@features/moderation';
 import { useDialogs } from '@shared/components/Dialogs';
 import { IconButton } from '@shared/components/IconButton';
-import { LinkedText } from '@shared/components/LinkedText';
 import { Text } from '@shared/components/Text';
 import { useNameText } from '@shared/i18n/useNameText';
 import { EntryFailure } from '@shared/outbox/EntryFailure';
@@ -17,6 +16,7 @@ import { useSession } from '@shared/session/useSession';
 import type { ShownComment } from '../hooks/useComments';
 import { useDeleteAction } from '../hooks/useDeleteAction';
 import { AuthorLine } from './AuthorLine';
+import { FoldedText } from './FoldedText';
 
 interface Props {
   comment: ShownComment;
@@ -60,7 +60,7 @@ export function CommentRow({ comment, post, onDelete }: Props): ReactNode {
             {t('posts.comments.inReplyTo', { name: nameText(comment.reply_to.author_name) })}
           </Text>
         )}
-        <LinkedText mentions={comment.mentions}>{comment.body}</LinkedText>
+        <FoldedText mentions={comment.mentions}>{comment.body}</FoldedText>
         {comment.entry?.failure === null && (
           <Text variant="caption" color="secondary">
             {t('posts.waiting.comment')}

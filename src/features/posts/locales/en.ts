@@ -10,6 +10,8 @@ export const postsEn = {
     edit_other: '{{count}} people',
     note: 'Only you see this list, and nobody is told when it changes. Whoever is on it sees all your close friends posts, earlier ones too.',
   },
+  readMore: 'Read more',
+  readLess: 'Show less',
   newPosts: 'New posts',
   none: 'Nothing here yet',
   noneHint: 'Posts are shared between friends.',

@@ -49,6 +49,12 @@ test('an open thread loses a comment that is deleted', async () => {
   expect(screen.getByText('No comments yet')).toBeVisible();
 });
 
+test('a comment of 600 lines is folded', async () => {
+  await openThread([aComment(post, CHITRA, { body: 'a\n'.repeat(600) })]);
+
+  expect(screen.getByRole('button', { name: 'Read more' })).toBeVisible();
+});
+
 test('a reply names the comment that it answers', async () => {
   const first = aComment(post, CHITRA);
   const { server } = await openThread([first]);
