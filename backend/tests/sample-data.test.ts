@@ -17,7 +17,7 @@ test('the first sample member has each of the scripted groups', async () => {
   const chats = await itemsOf(await signInAsAarav(), '/conversations');
 
   expect(chats.flatMap(chat => chat.title ?? []).sort()).toEqual(
-    CHAT_SCRIPTS.flatMap(script => script.title ?? []).sort(),
+    ['B Wing', ...CHAT_SCRIPTS.flatMap(script => script.title ?? [])].sort(),
   );
 });
 
@@ -37,4 +37,10 @@ test('a second start adds nothing', async () => {
   await loadSampleDataOnce(server);
 
   expect(await itemsOf(aarav, '/conversations')).toEqual(before);
+});
+
+test('the first sample member has two plans and a poll to answer', async () => {
+  const open = await itemsOf(await signInAsAarav(), '/open-cards');
+
+  expect(open.map(({ card }) => card.kind)).toEqual(['plan', 'plan', 'poll']);
 });

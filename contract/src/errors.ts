@@ -47,6 +47,10 @@ export const ERRORS = {
 
   not_yourself: { status: 400, message: 'Pick someone other than yourself.' },
   not_friends: { status: 403, message: 'You can only do that with a friend.' },
+  too_many_friends: {
+    status: 409,
+    message: 'You can have 1,000 friends, counting requests you sent.',
+  },
   member_unavailable: { status: 403, message: "This person isn't available." },
 
   file_missing: { status: 400, message: 'Choose a file to send.' },

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { idSchema, timeSchema } from './common';
 import { publicProfileSchema } from './profiles';
 
+export const MAX_FRIENDS = 1000;
 export const MAX_NUMBERS_PER_MATCH = 1000;
 
 export const otherMemberSchema = z.object({ profile_id: idSchema });

@@ -1,17 +1,21 @@
 import { aMember, aPhoneNumber, twoFriends } from './support/api';
 import { expect, test } from './support/fixtures';
-import { openTab, press, sendMessage, shown, signIn, startChatWith, tap } from './support/steps';
+import {
+  openTab,
+  press,
+  sendMessage,
+  setUpProfile,
+  shown,
+  signIn,
+  startChatWith,
+  tap,
+} from './support/steps';
 
 test('a new number goes through Profile setup to Home and its tiles', async ({ newPhone }) => {
   const phone = await newPhone();
   await signIn(phone, aPhoneNumber());
 
-  await phone.getByLabel('Display name').fill('Asha Rao');
-  await phone.getByLabel('Handle', { exact: true }).fill(`asha${Date.now()}`);
-  await tap(phone, /Birth date/);
-  await phone.getByLabel('Date', { exact: true }).fill('2005-03-09');
-  await tap(phone, 'Done');
-  await tap(phone, 'Save');
+  await setUpProfile(phone, 'Asha Rao');
 
   await expect(shown(phone, 'Hey, Asha')).toBeVisible();
   await expect(shown(phone, 'Investing')).toBeVisible();
@@ -25,7 +29,7 @@ test('two strangers find each other by handle and become friends', async ({ phon
     await tap(phone, 'Friends');
   }
 
-  await ashaPhone.getByLabel('Search by handle').fill(bilal.handle);
+  await ashaPhone.getByLabel('Search by name or handle').fill(bilal.handle);
   await tap(ashaPhone, 'Add friend');
   await tap(ashaPhone, 'Clear');
   await press(shown(bilalPhone, 'Requests · 1'));

@@ -1,4 +1,4 @@
-import { MESSAGE_PAGE_SIZE, withoutContent } from '@tapri/contract';
+import { ballotOf, MESSAGE_PAGE_SIZE, withoutContent } from '@tapri/contract';
 
 import { responseOf, withResponse } from '@features/messages/store/responses';
 import { ApiError } from '@shared/services/apiError';
@@ -130,6 +130,13 @@ export function serveChats(routes, socket) {
     server_time: new Date().toISOString(),
   });
 
+  routes['GET /open-cards'] = () =>
+    pageOf(
+      chats
+        .flatMap(chat => chat.messages)
+        .filter(({ card, closed }) => card && ballotOf(card) && !closed),
+    );
+
   socket.handlers['conversation.arrange'] = ({ conversation_id, preference, value }) => {
     const { conversation } = chats.find(({ id }) => id === conversation_id);
 
@@ -161,6 +168,7 @@ export function serveChats(routes, socket) {
     chatOf(message).respond(ME, message, JSON.parse(JSON.stringify(fields)));
     return message;
   };
+  socket.handlers['message.close'] = ({ message_id }) => change(find(message_id), { closed: true });
   socket.handlers['message.edit'] = ({ message_id, body }) =>
     change(find(message_id), { body, edited_at: new Date().toISOString() });
   socket.handlers['message.delete'] = ({ message_id, scope }) => {

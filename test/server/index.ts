@@ -32,7 +32,6 @@ export function aServer(answers = {}) {
     'GET /activity/unseen': { count: 0 },
     'GET /close-friends': aList(),
     'GET /stars': aList(),
-    'GET /open-cards': aList(),
     'GET /balances': aList(),
     'POST /auth/sign-out': {},
     'GET /stars/ids': aList(),

@@ -85,3 +85,11 @@ describe('a database from format 1', () => {
     expect(await itemsOf(asha, path)).toMatchObject([expected]);
   });
 });
+
+test('a split and a paid mark from before count in the balances', async () => {
+  const group = (await itemsOf(asha, '/conversations')).find(chat => chat.kind === 'group');
+
+  const balances = await itemsOf(asha, `/conversations/${group.id}/balances`);
+
+  expect(balances.map(balance => balance.paise)).toEqual([0, -8300, 8300]);
+});

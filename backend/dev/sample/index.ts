@@ -5,6 +5,7 @@ import { loadSampleChats } from './chats';
 import { loadSampleChatTools } from './chatTools';
 import { loadSampleDevotionals } from './devotionals';
 import { loadSampleHealth } from './health';
+import { loadSampleHostel } from './hostel';
 import { loadSamplePeople } from './people';
 import { loadSamplePosts } from './posts';
 import { loadSamplePrices } from './prices';
@@ -16,6 +17,7 @@ export async function loadSampleDataOnce(server: ServerOptions): Promise<void> {
   const people = await loadSamplePeople(server);
   await loadSampleChats(server, people);
   await loadSampleChatTools(server, people);
+  await loadSampleHostel(server, people);
   await loadSampleCalls(server, people);
   await loadSamplePrices(server);
   await loadSampleDevotionals(server);

@@ -55,6 +55,12 @@ export const PEOPLE_ROUTES: Route[] = [
     answer: listOf(friendshipSchema),
   },
   {
+    method: 'get',
+    path: '/friend-suggestions',
+    summary: "List the strangers in the caller's groups",
+    answer: listOf(publicProfileSchema),
+  },
+  {
     method: 'post',
     path: '/friendships',
     summary: 'Send a friend request',

@@ -1,3 +1,4 @@
+export { BefriendAllRow } from './components/BefriendAllRow';
 export { CircleList } from './components/CircleList';
 export { FriendList } from './components/FriendList';
 export { FriendshipButtons } from './components/FriendshipButtons';

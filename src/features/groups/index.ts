@@ -1,7 +1,12 @@
+export { createGroupEngine } from './engine/groupEngine';
+export { JOINING_KEY } from './hooks/useGroupLink';
 export { useStartGroupRow } from './hooks/useStartGroupRow';
 export { groupsEn } from './locales/en';
 export { groupsHi } from './locales/hi';
 export { AddMembersScreen } from './screens/AddMembersScreen';
+export { EditGroupScreen } from './screens/EditGroupScreen';
 export { GroupInfoScreen } from './screens/GroupInfoScreen';
+export { GroupLinkScreen } from './screens/GroupLinkScreen';
+export { JoinGroupScreen } from './screens/JoinGroupScreen';
 export { NewGroupScreen } from './screens/NewGroupScreen';
 export { ReadByScreen } from './screens/ReadByScreen';

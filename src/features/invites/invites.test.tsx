@@ -67,6 +67,25 @@ test('an invite waits for sign-in', async () => {
   expect(screen.getByText('@bilal')).toBeVisible();
 });
 
+test('an invite outlives a restart during sign-up', async () => {
+  const { device, server } = await renderApp({
+    device: aDeviceLaunchedBy(INVITE),
+    server: aServerThatKnowsBilal(),
+  });
+  device.links.onIncoming.mockImplementation(() => () => {});
+
+  await renderSignedIn({ device, server });
+  await wait();
+
+  expect(screen.getByText('@bilal')).toBeVisible();
+});
+
+test("the link to the server's own page opens the profile too", async () => {
+  await openWhileRunning(`https://tapri.test/invite/${BILAL.id}?lang=hi`);
+
+  expect(screen.getByText('@bilal')).toBeVisible();
+});
+
 test.each(['tapri://invite/../me', 'tapri://settings', `https://example.in/invite/${BILAL.id}`])(
   '%s opens nothing',
   async link => {

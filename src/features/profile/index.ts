@@ -1,3 +1,4 @@
+export { AvatarPicker } from './components/AvatarPicker';
 export { useProfileChange } from './hooks/useProfileChange';
 export { profileEn } from './locales/en';
 export { profileHi } from './locales/hi';

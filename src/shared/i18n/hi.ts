@@ -67,6 +67,7 @@ export const errorsHi: typeof errorsEn = {
 
   not_yourself: 'अपने अलावा किसी और को चुनें।',
   not_friends: 'यह सिर्फ़ दोस्तों के साथ कर सकते हैं।',
+  too_many_friends: 'भेजी गई रिक्वेस्ट मिलाकर 1,000 दोस्त तक हो सकते हैं।',
   member_unavailable: 'यह व्यक्ति उपलब्ध नहीं है।',
 
   file_missing: 'भेजने के लिए फ़ाइल चुनें।',

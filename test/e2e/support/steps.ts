@@ -44,6 +44,15 @@ export async function signIn(phone: Page, number: string) {
   await phone.getByLabel('6-digit code').fill(await codeSentTo(number));
 }
 
+export async function setUpProfile(phone: Page, name: string) {
+  await phone.getByLabel('Display name').fill(name);
+  await phone.getByLabel('Handle', { exact: true }).fill(`${name.slice(0, 3)}${Date.now()}`);
+  await tap(phone, /Birth date/);
+  await phone.getByLabel('Date', { exact: true }).fill('2005-03-09');
+  await tap(phone, 'Done');
+  await tap(phone, 'Save');
+}
+
 export async function startChatWith(phone: Page, friend) {
   await openTab(phone, 'Chats');
   await tap(phone, 'New chat');

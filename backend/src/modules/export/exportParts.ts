@@ -3,6 +3,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { Actor } from '../../actor';
 import { activities } from '../activity/activity.tables';
 import { accounts, sessions } from '../auth/auth.tables';
+import { balances } from '../bills/bills.tables';
 import { listBlockedMembers } from '../blocks/blocks.service';
 import { callParticipants, calls } from '../calls/calls.tables';
 import { listCloseFriends } from '../close-friends/close-friends.service';
@@ -34,6 +35,9 @@ export const EXPORT_PARTS: Record<string, Reader> = {
   'blocked.json': answerOf(listBlockedMembers),
   'chats.json': answerOf(listChats),
   'chat-preferences.json': answerOf(me => me.db.select().from(chatPreferences)),
+  'balances.json': answerOf(me =>
+    me.db.select().from(balances).where(eq(balances.profile_id, me.id)),
+  ),
   'calls.json': answerOf(listCalls),
   'fare-reports.json': answerOf(me => me.db.select().from(fareReports)),
   'vitals.json': answerOf(me => me.db.select().from(vitalEntries).orderBy(vitalEntries.day)),

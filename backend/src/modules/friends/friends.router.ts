@@ -7,16 +7,21 @@ import { limitPerMember } from '../../middlewares/rateLimit.middleware';
 import {
   acceptFriendship,
   endFriendship,
-  listFriendships,
+  listFriendsAndRequests,
   requestFriendship,
 } from './friends.service';
+import { listSuggestions } from './suggestions.service';
 
 export function friendsRouter({ rateLimits }: Context): Router {
   const router = Router();
   const limitRequests = limitPerMember(rateLimits.friendRequestsPerMember);
 
   router.get('/friendships', async (request, response) => {
-    response.json(wholeList(await request.asMember(listFriendships)));
+    response.json(wholeList(await request.asMember(listFriendsAndRequests)));
+  });
+
+  router.get('/friend-suggestions', async (request, response) => {
+    response.json(wholeList(await request.asMember(listSuggestions)));
   });
 
   router.post('/friendships', limitRequests, async (request, response) => {

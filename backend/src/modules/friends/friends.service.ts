@@ -1,5 +1,5 @@
-import type { Friendship } from '@tapri/contract';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { MAX_FRIENDS, type Friendship } from '@tapri/contract';
+import { and, desc, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { isMyFriend, ME } from '../../db/policies';
@@ -10,9 +10,12 @@ import { assertAnotherMember, publicProfile } from '../profiles/profiles.service
 import { profiles } from '../profiles/profiles.tables';
 import { friendships } from './friends.tables';
 
+const MOST_REQUESTS_SHOWN = 200;
+
 const { id, requester_id, addressee_id, status, created_at } = friendships;
 
 const otherPerson = sql<string>`case when ${requester_id} = ${ME} then ${addressee_id} else ${requester_id} end`;
+const awaitsMyAnswer = sql`(${addressee_id} = ${ME} and ${status} = 'pending')`;
 
 export function listFriendships(me: Actor, filter?: SQL): Promise<Friendship[]> {
   return me.db
@@ -21,6 +24,18 @@ export function listFriendships(me: Actor, filter?: SQL): Promise<Friendship[]> 
     .innerJoin(profiles, eq(profiles.id, otherPerson))
     .where(filter)
     .orderBy(sql`lower(${profiles.display_name})`);
+}
+
+/** Nobody chooses how many requests they get, so only the newest are listed. */
+export function listFriendsAndRequests(me: Actor): Promise<Friendship[]> {
+  const newestRequests = me.db
+    .select({ id })
+    .from(friendships)
+    .where(awaitsMyAnswer)
+    .orderBy(desc(created_at))
+    .limit(MOST_REQUESTS_SHOWN);
+
+  return listFriendships(me, or(not(awaitsMyAnswer), inArray(id, newestRequests)));
 }
 
 /** Asking twice changes nothing, and asking someone who has asked already accepts. */
@@ -38,6 +53,7 @@ export async function requestFriendship(me: Actor, otherId: string): Promise<Fri
     .where(and(eq(requester_id, otherId), eq(status, 'pending')))
     .returning();
 
+  if (asked.rowCount || accepted) await assertWithinLimit(me);
   if (accepted) await recordAcceptance(me, accepted);
   if (asked.rowCount || accepted) announceChange(me, otherId);
   return firstOrNotFound(await listFriendships(me, eq(profiles.id, otherId)));
@@ -51,6 +67,7 @@ export async function acceptFriendship(me: Actor, friendshipId: string): Promise
     .returning()
     .then(firstOrNotFound);
 
+  await assertWithinLimit(me);
   await recordAcceptance(me, accepted);
   announceChange(me, accepted.requester_id);
   return firstOrNotFound(await listFriendships(me, eq(id, friendshipId)));
@@ -91,6 +108,12 @@ export async function assertFriends(me: Actor, otherIds: string[]): Promise<void
   );
 
   if (friendsAmongThem < new Set(otherIds).size) throw new Refusal('not_friends');
+}
+
+/** A request that the member sent holds a place, so that its acceptance cannot pass their limit. */
+async function assertWithinLimit(me: Actor): Promise<void> {
+  if ((await me.db.$count(friendships, not(awaitsMyAnswer))) > MAX_FRIENDS)
+    throw new Refusal('too_many_friends');
 }
 
 async function assertNotBlocked(me: Actor, otherId: string): Promise<void> {

@@ -11,7 +11,7 @@ import { useSession } from '@shared/session/useSession';
 import { blankOr } from '@shared/utils/blankOr';
 
 import { typedAmountSchema } from '../store/amounts';
-import { divide, EQUALLY, type Division, type Outcome } from '../store/division';
+import { divide, EQUALLY, inTurnFrom, type Division, type Outcome } from '../store/division';
 
 const ownBillSchema = splitSchema
   .pick({ title: true })
@@ -33,6 +33,7 @@ export function useSplitForm(chat: Chat, title: string): SplitForm {
   const [savedUpiId, saveUpiId] = useSaved('upiId', upiIdSchema);
   const [payerId, setPayerId] = useState(memberId);
   const [division, setDivision] = useState(EQUALLY);
+  const [draw] = useState(Math.random);
   const [isSent, setIsSent] = useState(false);
   const schema = payerId === memberId ? ownBillSchema : othersBillSchema;
   const { control, handleSubmit, formState } = useForm({
@@ -42,8 +43,9 @@ export function useSplitForm(chat: Chat, title: string): SplitForm {
   });
   useLeaveWhenSaved({ isStarted: formState.isDirty || division !== EQUALLY, isSaved: isSent });
 
+  const memberIds = chat.members.map(member => member.profile_id);
   const total = typedAmountSchema.safeParse(useWatch({ control, name: 'amount' })).data ?? 0;
-  const { shares, problem } = divide(total, useTurnOrder(chat), payerId, division);
+  const { shares, problem } = divide(total, inTurnFrom(draw, memberIds), payerId, division);
 
   const submit = handleSubmit(typed => {
     if (problem) return;
@@ -68,13 +70,4 @@ export function useSplitForm(chat: Chat, title: string): SplitForm {
     submit,
     isBusy: formState.isSubmitting || isSent,
   };
-}
-
-/** The members from a random one on, so that the odd rupees do not always fall on the same people. */
-function useTurnOrder({ members }: Chat): string[] {
-  const [draw] = useState(Math.random);
-  const ids = members.map(member => member.profile_id);
-  const first = Math.floor(draw * ids.length);
-
-  return [...ids.slice(first), ...ids.slice(0, first)];
 }

@@ -40,6 +40,13 @@ export function typedFor(division: Division, way: 'exact' | 'shares', id: string
   return division[way][id] ?? UNTYPED[way];
 }
 
+/** A `draw` from 0 up to 1 picks who is first, so the odd rupees do not always fall on the same people. */
+export function inTurnFrom(draw: number, ids: string[]): string[] {
+  const first = Math.floor(draw * ids.length);
+
+  return [...ids.slice(first), ...ids.slice(0, first)];
+}
+
 /** The odd rupees go to the first of `ids`. */
 export function divide(total: number, ids: string[], payerId: string, division: Division): Outcome {
   const { shares, problem } = shareOut(total, ids, division);

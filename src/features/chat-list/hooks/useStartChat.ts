@@ -5,8 +5,13 @@ import { useMessageEngine } from '@features/messages';
 import { useToast } from '@shared/components/Toast';
 import { useAppNavigation } from '@shared/navigation/routes';
 
+interface ChatStart {
+  start: (fields: NewConversation, onOpen?: () => void) => void;
+  isStarting: boolean;
+}
+
 /** Opens a new or existing chat, so that Back leads to the list of chats. */
-export function useStartChat(): { start: (fields: NewConversation) => void; isStarting: boolean } {
+export function useStartChat(): ChatStart {
   const engine = useMessageEngine();
   const navigation = useAppNavigation();
   const toast = useToast();
@@ -16,14 +21,18 @@ export function useStartChat(): { start: (fields: NewConversation) => void; isSt
     onError: toast.showError,
   });
 
-  function show(conversationId: string): void {
+  function show(conversationId: string, onOpen?: () => void): void {
     if (!navigation.isFocused()) return;
 
     navigation.popTo('Tabs', { screen: 'Chats' });
     navigation.navigate('Conversation', { conversationId });
+    onOpen?.();
   }
 
-  return { start: fields => mutate(fields, { onSuccess: show }), isStarting: isPending };
+  return {
+    start: (fields, onOpen) => mutate(fields, { onSuccess: id => show(id, onOpen) }),
+    isStarting: isPending,
+  };
 }
 
 export function useOpenDirectChat(): { open: (profileId: string) => void; isOpening: boolean } {

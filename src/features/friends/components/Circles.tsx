@@ -5,16 +5,21 @@ import { View } from 'react-native';
 import { ChipRow } from '@shared/components/Chip';
 
 import { useCircle } from '../hooks/useCircle';
-import { CIRCLES, type Circle } from '../store/relations';
+import type { Circle } from '../store/relations';
 import { CircleList } from './CircleList';
+import { Suggestions } from './Suggestions';
+
+type Tab = Circle | 'suggested';
+
+const TABS: Tab[] = ['friend', 'received', 'suggested', 'sent', 'blocked'];
 
 /** The people that the member knows, a list at a time. It opens on requests if any are waiting. */
 export function Circles({ opensOn }: { opensOn?: Circle }): ReactNode {
   const { t } = useTranslation();
   const waiting = useCircle('received').data?.length ?? 0;
-  const [circle, setCircle] = useState<Circle>(opensOn ?? (waiting > 0 ? 'received' : 'friend'));
+  const [circle, setCircle] = useState<Tab>(opensOn ?? (waiting > 0 ? 'received' : 'friend'));
 
-  function labelOf(option: Circle): string {
+  function labelOf(option: Tab): string {
     if (option === 'received' && waiting > 0)
       return t('friends.requestsWaiting', { count: waiting });
 
@@ -24,9 +29,9 @@ export function Circles({ opensOn }: { opensOn?: Circle }): ReactNode {
   return (
     <>
       <View className="px-4 pb-1">
-        <ChipRow options={CIRCLES} selected={circle} labelOf={labelOf} onSelect={setCircle} />
+        <ChipRow options={TABS} selected={circle} labelOf={labelOf} onSelect={setCircle} />
       </View>
-      <CircleList key={circle} circle={circle} />
+      {circle === 'suggested' ? <Suggestions /> : <CircleList key={circle} circle={circle} />}
     </>
   );
 }

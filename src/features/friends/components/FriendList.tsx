@@ -10,6 +10,7 @@ import { SearchField } from '@shared/components/SearchField';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import { useCircle } from '../hooks/useCircle';
+import { peopleNamed } from '../store/relations';
 
 interface Props {
   exceptIds?: string[];
@@ -24,11 +25,7 @@ export function FriendList({ exceptIds = [], header, renderFriend }: Props): Rea
   const navigation = useAppNavigation();
   const query = useCircle('friend');
   const [typed, setTyped] = useState('');
-  const search = typed.trim().toLowerCase();
-
-  function matches({ display_name, handle }: PublicProfile): boolean {
-    return `${display_name} @${handle}`.toLowerCase().includes(search);
-  }
+  const search = typed.trim();
 
   function whyEmpty(friends: PublicProfile[]): 'noFriends' | 'noSuchFriend' | 'allFriendsHere' {
     if (friends.length === 0) return 'noFriends';
@@ -43,8 +40,10 @@ export function FriendList({ exceptIds = [], header, renderFriend }: Props): Rea
       <QueryView query={query} skeleton="rows">
         {friends => (
           <List
-            data={friends.filter(friend => matches(friend) && !exceptIds.includes(friend.id))}
-            ListHeaderComponent={friends.length > 0 && !search ? header : null}
+            data={(search ? peopleNamed(search, friends) : friends).filter(
+              friend => !exceptIds.includes(friend.id),
+            )}
+            ListHeaderComponent={search ? null : header}
             keyExtractor={friend => friend.id}
             renderItem={({ item }) => renderFriend(item)}
             ListEmptyComponent={

@@ -1,12 +1,21 @@
 import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import type { PublicProfile } from '@tapri/contract';
 
+import { entriesOf } from '@shared/outbox/entry';
+import { useWaiting } from '@shared/outbox/useOutbox';
 import type { Api } from '@shared/services/api';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useSession } from '@shared/session/useSession';
 
 import { friendService } from '../services/friendService';
-import { toRelations, type Circle, type Relation } from '../store/relations';
+import { REQUEST } from '../store/kinds';
+import {
+  strangersAmong,
+  toRelations,
+  withRequestsTo,
+  type Circle,
+  type Relation,
+} from '../store/relations';
 
 export const RELATIONS_KEY = ['relations'];
 
@@ -29,8 +38,14 @@ function useRelations<Selected>(
   select: (relations: Relation[]) => Selected,
 ): UseQueryResult<Selected> {
   const { api } = useSession();
+  const asked = useWaiting(entries =>
+    entriesOf(REQUEST, entries).map(entry => entry.payload.profile),
+  );
 
-  return useQuery({ ...relationsQuery(api), select });
+  return useQuery({
+    ...relationsQuery(api),
+    select: relations => select(withRequestsTo(asked, relations)),
+  });
 }
 
 export function useCircle(circle: Circle): UseQueryResult<PublicProfile[]> {
@@ -48,4 +63,11 @@ export function useRelation(profileId: string | undefined): AnyRelation | undefi
 
     return relations.find(({ profile }) => profile.id === profileId) ?? { kind: 'stranger' };
   }).data;
+}
+
+export function useStrangersAmong(people: PublicProfile[]): PublicProfile[] {
+  const { memberId } = useSession();
+  const others = people.filter(person => person.id !== memberId);
+
+  return useRelations(relations => strangersAmong(others, relations)).data ?? [];
 }

@@ -4,10 +4,9 @@ import { useOptimisticMutation } from '@shared/hooks/useOptimisticMutation';
 import { useSession } from '@shared/session/useSession';
 
 import { friendService } from '../services/friendService';
+import { REQUEST } from '../store/kinds';
 import { withoutPerson, type Circle, type Relation } from '../store/relations';
 import { RELATIONS_KEY } from './useCircle';
-
-const DOUBLE_TAP_MS = 300;
 
 interface Move {
   /** Where the person ends up; null for nowhere. */
@@ -24,9 +23,9 @@ interface FriendActions {
 }
 
 export function useFriendActions(profile: PublicProfile): FriendActions {
-  const { api, queryClient } = useSession();
+  const { api, outbox } = useSession();
 
-  const { mutate } = useOptimisticMutation<Relation[], Move>({
+  const { mutate: move } = useOptimisticMutation<Relation[], Move>({
     queryKey: RELATIONS_KEY,
     mutationFn: ({ send }) => send(),
     predict(relations, { to }) {
@@ -35,15 +34,8 @@ export function useFriendActions(profile: PublicProfile): FriendActions {
     },
   });
 
-  // A row goes at once, so a double tap's second half lands on the next person's button.
-  function move(next: Move): void {
-    const last = queryClient.getMutationCache().findAll({ mutationKey: RELATIONS_KEY }).at(-1);
-
-    if (!last || Math.abs(Date.now() - last.state.submittedAt) >= DOUBLE_TAP_MS) mutate(next);
-  }
-
   return {
-    request: () => move({ to: 'sent', send: () => friendService.request(api, profile.id) }),
+    request: () => outbox.add(REQUEST, { profile }),
     accept: id => move({ to: 'friend', send: () => friendService.accept(api, id) }),
     end: id => move({ to: null, send: () => friendService.end(api, id) }),
     block: () => move({ to: 'blocked', send: () => friendService.block(api, profile.id) }),

@@ -1,8 +1,8 @@
 export const friendsEn = {
   title: 'Friends',
-  search: 'Search by handle',
-  noMatch: 'Nobody has that handle',
-  noMatchHint: 'Check the spelling, or ask your friend for theirs.',
+  search: 'Search by name or handle',
+  noMatch: 'Nobody found',
+  noMatchHint: 'Check the spelling. To find someone new, ask for their handle.',
   searchFriends: 'Search friends',
   noFriends: 'No friends to show',
   noFriendsHint: 'Add someone by their handle or from your contacts.',
@@ -20,6 +20,11 @@ export const friendsEn = {
       empty: 'No requests',
       hint: 'When someone asks to be your friend, it shows here.',
     },
+    suggested: {
+      label: 'Suggested',
+      empty: 'Nobody to suggest',
+      hint: "People in your groups who aren't your friends yet show here.",
+    },
     sent: {
       label: 'Sent',
       empty: 'Nothing waiting',
@@ -30,6 +35,13 @@ export const friendsEn = {
       empty: 'Nobody is blocked',
       hint: 'You can block someone from their profile.',
     },
+  },
+  all: {
+    add: 'Add everyone as a friend',
+    hint_one: 'Sends 1 request',
+    hint_other: 'Sends {{count}} requests',
+    asking_one: 'Sending 1 friend request',
+    asking_other: 'Sending {{count}} friend requests',
   },
   requestsWaiting: 'Requests · {{count}}',
   add: 'Add friend',

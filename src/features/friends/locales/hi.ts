@@ -2,8 +2,8 @@ import type { friendsEn } from './en';
 
 export const friendsHi: typeof friendsEn = {
   title: 'दोस्त',
-  search: 'हैंडल से खोजें',
-  noMatch: 'यह हैंडल किसी का नहीं है',
+  search: 'नाम या हैंडल से खोजें',
+  noMatch: 'कोई नहीं मिला',
   noMatchHint: 'स्पेलिंग चेक करें, या दोस्त से उनका हैंडल पूछें।',
   searchFriends: 'दोस्तों में खोजें',
   noFriends: 'कोई दोस्त नहीं मिला',
@@ -22,6 +22,11 @@ export const friendsHi: typeof friendsEn = {
       empty: 'कोई रिक्वेस्ट नहीं',
       hint: 'कोई फ़्रेंड रिक्वेस्ट भेजेगा तो यहाँ दिखेगी।',
     },
+    suggested: {
+      label: 'सुझाव',
+      empty: 'अभी कोई सुझाव नहीं',
+      hint: 'आपके ग्रुप के जो लोग अभी दोस्त नहीं हैं, वे यहाँ दिखते हैं।',
+    },
     sent: {
       label: 'भेजी गईं',
       empty: 'कोई रिक्वेस्ट बाकी नहीं',
@@ -32,6 +37,13 @@ export const friendsHi: typeof friendsEn = {
       empty: 'कोई ब्लॉक नहीं है',
       hint: 'आप किसी को उनकी प्रोफ़ाइल से ब्लॉक कर सकते हैं।',
     },
+  },
+  all: {
+    add: 'सबको दोस्त बनाएँ',
+    hint_one: '{{count}} रिक्वेस्ट जाएगी',
+    hint_other: '{{count}} रिक्वेस्ट जाएँगी',
+    asking_one: '{{count}} फ़्रेंड रिक्वेस्ट भेज रहे हैं',
+    asking_other: '{{count}} फ़्रेंड रिक्वेस्ट भेज रहे हैं',
   },
   requestsWaiting: 'रिक्वेस्ट · {{count}}',
   add: 'दोस्त बनाएँ',

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { aFriendship, aPerson, BILAL } from '@test/builders';
-import { fillIn, renderAlone, tap, wait } from '@test/render';
+import { fillIn, quickTap, renderAlone, tap } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
 
 import { FriendsScreen } from './FriendsScreen';
@@ -10,7 +10,7 @@ async function addBilal(answer) {
   const server = aServer({ 'GET /profiles': aList([BILAL]), 'POST /friendships': answer });
 
   await renderAlone(FriendsScreen, { server });
-  await fillIn('Search by handle', 'bil');
+  await fillIn('Search by name or handle', 'bil');
   await tap('Add friend');
 }
 
@@ -30,7 +30,7 @@ test('a refused request rolls back with a toast', async () => {
 test('a search that matches nobody says what to do', async () => {
   await renderAlone(FriendsScreen, { server: aServer({ 'GET /profiles': aList() }) });
 
-  await fillIn('Search by handle', 'nobody');
+  await fillIn('Search by name or handle', 'nobody');
 
   expect(screen.getByText(/Check the spelling/)).toBeVisible();
 });
@@ -50,13 +50,32 @@ test('a double tap on Accept does not accept the next person too', async () => {
   const requests = [BILAL, aPerson('Chitra Nair')].map(person => aFriendship(person, 'pending'));
   const server = aServer({
     'GET /friendships': aList(requests),
-    [`POST /friendships/${requests[0].id}/accept`]: () => new Promise(() => {}),
+    [`POST /friendships/${requests[1].id}/accept`]: () => new Promise(() => {}),
   });
   await renderAlone(FriendsScreen, { server, params: { list: 'received' } });
 
-  fireEvent.press(screen.getAllByRole('button', { name: 'Accept' })[0]);
-  await wait(100);
-  await tap('Accept');
+  await quickTap('Accept');
+  await quickTap('Accept');
 
-  expect(screen.getByText('Chitra Nair')).toBeVisible();
+  expect(screen.getByText('Bilal Khan')).toBeVisible();
+});
+
+test('a friend is found by any word of their name, also offline', async () => {
+  const server = aServer({ 'GET /friendships': aList([aFriendship(BILAL)]) });
+  await renderAlone(FriendsScreen, { server });
+  server.goDown();
+
+  await fillIn('Search by name or handle', 'KHA');
+
+  expect(screen.getByText('Bilal Khan')).toBeVisible();
+});
+
+test('someone from a shared group can be added from the suggestions', async () => {
+  const server = aServer({ 'GET /friend-suggestions': aList([BILAL]) });
+  await renderAlone(FriendsScreen, { server });
+
+  await tap('Suggested', 'radio');
+  await tap('Add friend');
+
+  expect(server.received('POST /friendships')).toEqual([{ profile_id: BILAL.id }]);
 });

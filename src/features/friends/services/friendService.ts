@@ -14,6 +14,11 @@ export const friendService = {
     return readList(friendshipSchema, response.data).items;
   },
 
+  async listSuggestions(api: Api): Promise<PublicProfile[]> {
+    const response = await api.get('/friend-suggestions');
+    return readList(publicProfileSchema, response.data).items;
+  },
+
   async listBlocked(api: Api): Promise<PublicProfile[]> {
     const response = await api.get('/blocks');
     return readList(publicProfileSchema, response.data).items;

@@ -1,7 +1,6 @@
-import type { Friendship, PublicProfile } from '@tapri/contract';
+import { matcherFor, type Friendship, type PublicProfile } from '@tapri/contract';
 
-export const CIRCLES = ['friend', 'received', 'sent', 'blocked'] as const;
-export type Circle = (typeof CIRCLES)[number];
+export type Circle = 'friend' | 'received' | 'sent' | 'blocked';
 
 /** How the member stands with one other person. */
 export interface Relation {
@@ -29,6 +28,27 @@ export function toRelations(friendships: Friendship[], blocked: PublicProfile[])
 
 export function withoutPerson(relations: Relation[], profile: PublicProfile): Relation[] {
   return relations.filter(relation => relation.profile.id !== profile.id);
+}
+
+/** Those in whose name or handle every typed word starts a word. */
+export function peopleNamed(typed: string, people: PublicProfile[]): PublicProfile[] {
+  const matches = matcherFor(typed);
+
+  return people.filter(({ display_name, handle }) => matches(`${display_name} ${handle}`));
+}
+
+export function strangersAmong(people: PublicProfile[], relations: Relation[]): PublicProfile[] {
+  return people.filter(({ id }) => !relations.some(relation => relation.profile.id === id));
+}
+
+/** Adds the requests that are still in the outbox. */
+export function withRequestsTo(people: PublicProfile[], relations: Relation[]): Relation[] {
+  const unsent = strangersAmong(people, relations).map((profile): Relation => ({
+    kind: 'sent',
+    profile,
+  }));
+
+  return [...relations, ...unsent];
 }
 
 function circleOf({ status, requester_id, profile }: Friendship): Circle {

@@ -1,67 +1,46 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { groupTitleSchema } from '@tapri/contract';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useChatFace, type Chat } from '@features/messages';
+import { LocalPreview } from '@features/media';
+import type { Chat } from '@features/messages';
 import { Avatar } from '@shared/components/Avatar';
-import { Button } from '@shared/components/Button';
-import { FormField } from '@shared/components/FormField';
+import { LinkedText } from '@shared/components/LinkedText';
 import { Text } from '@shared/components/Text';
-import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
 
-import { useGroupChange } from '../hooks/useGroupChange';
-import { groupService } from '../services/groupService';
+import { useGroupDetails } from '../hooks/useGroupEdit';
 
-export function GroupTitle({ group, canRename }: { group: Chat; canRename: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const { avatar } = useChatFace(group);
-  const [isRenaming, setIsRenaming] = useState(false);
-
-  if (isRenaming) return <RenameForm group={group} onDone={() => setIsRenaming(false)} />;
+export function GroupTitle({ group }: { group: Chat }): ReactNode {
+  const { title, description, photo } = useGroupDetails(group);
+  const isStored = typeof photo === 'string';
 
   return (
-    <View className="items-center gap-3">
-      <Avatar of={avatar} size="large" />
-      <Text role="heading" variant="display" className="text-center">
-        {group.title}
-      </Text>
-      {canRename && (
-        <Button
-          size="small"
-          variant="secondary"
-          icon="edit"
-          label={t('groups.rename')}
-          onPress={() => setIsRenaming(true)}
-        />
-      )}
+    <View className="items-center gap-2">
+      <GroupPortrait id={group.id} title={title} avatarUrl={isStored ? photo : null}>
+        {photo && !isStored && <LocalPreview file={photo} />}
+      </GroupPortrait>
+      {description !== '' && <LinkedText>{description}</LinkedText>}
     </View>
   );
 }
 
-function RenameForm({ group, onDone }: { group: Chat; onDone: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const change = useGroupChange();
-  const form = useForm({
-    resolver: zodResolver(groupTitleSchema),
-    defaultValues: { title: group.title ?? '' },
-  });
+interface PortraitProps {
+  id: string;
+  title: string;
+  avatarUrl?: string | null;
+  /** A photo that is not a file on the server. */
+  children: ReactNode;
+}
 
-  useDiscardGuard(form.formState.isDirty);
-
-  const save = form.handleSubmit(({ title }) =>
-    change.mutate(api => groupService.rename(api, group.id, title), { onSuccess: onDone }),
-  );
-
+export function GroupPortrait({ id, title, avatarUrl, children }: PortraitProps): ReactNode {
   return (
-    <View className="gap-3">
-      <FormField autoFocus control={form.control} name="title" label={t('groups.name')} />
-      <View className="flex-row justify-end gap-2">
-        <Button variant="secondary" label={t('common.cancel')} onPress={onDone} />
-        <Button label={t('messages.save')} isBusy={change.isPending} onPress={() => void save()} />
+    <View className="items-center gap-3">
+      <View>
+        <Avatar of={{ id, display_name: title, avatar_url: avatarUrl }} size="large" />
+        <View className="absolute inset-0 overflow-hidden rounded-full">{children}</View>
       </View>
+      <Text role="heading" variant="display" className="text-center">
+        {title}
+      </Text>
     </View>
   );
 }

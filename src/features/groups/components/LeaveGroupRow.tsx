@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStandingIn } from '@features/bills';
 import { useDialogs } from '@shared/components/Dialogs';
 import { Icon } from '@shared/components/Icon';
 import { ListRow } from '@shared/components/ListRow';
@@ -17,6 +18,7 @@ export function LeaveGroupRow({ groupId }: { groupId: string }): ReactNode {
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
   const change = useGroupChange();
+  const standing = useStandingIn(groupId);
 
   async function leave(api: Api): Promise<void> {
     await groupService.remove(api, groupId, memberId);
@@ -26,7 +28,7 @@ export function LeaveGroupRow({ groupId }: { groupId: string }): ReactNode {
   function ask(): void {
     dialogs.confirm({
       title: t('groups.leaveTitle'),
-      message: t('groups.leaveMessage'),
+      message: standing ? t('groups.leaveUnsettled', { standing }) : t('groups.leaveMessage'),
       confirmLabel: t('groups.leave'),
       onConfirm: () => change.mutate(leave),
     });

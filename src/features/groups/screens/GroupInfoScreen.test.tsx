@@ -1,26 +1,29 @@
 import { screen } from '@testing-library/react-native';
 
 import { aFriendship, aPerson, BILAL, ME } from '@test/builders';
-import { openGroup } from '@test/chats';
+import { CHITRA, openGroup } from '@test/chats';
 import { fillIn, tap, wait } from '@test/render';
 import { aList } from '@test/server';
 
 const DEV = aPerson('Dev Patel');
 
-async function openInfoAs(role) {
-  const { server, chat } = await openGroup(
-    ({ conversation }) => (conversation.members[0].role = role),
+async function openInfoAs(role, routesFor = () => ({})) {
+  const { server, device, chat } = await openGroup(
+    ({ id, conversation }, { routes }) => {
+      conversation.members[0].role = role;
+      Object.assign(routes, routesFor(`/conversations/${id}`, id));
+    },
     { 'GET /friendships': aList([aFriendship(DEV)]) },
   );
   await tap(/3 members/);
 
-  return { server, path: `/conversations/${chat.id}` };
+  return { server, device, path: `/conversations/${chat.id}` };
 }
 
 test('an admin renames the group', async () => {
   const { server, path } = await openInfoAs('admin');
 
-  await tap('Rename');
+  await tap('Edit group');
   await fillIn('Group name', 'Gokarna');
   await tap('Save');
 
@@ -51,7 +54,7 @@ test('an admin removes a member after a question', async () => {
 test("a member is offered none of an admin's controls", async () => {
   await openInfoAs('member');
 
-  expect(screen.queryByRole('button', { name: /Rename|Add people/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Edit group|Add people|Invite/ })).toBeNull();
 });
 
 test('leaving leads back to the list of chats', async () => {
@@ -63,4 +66,67 @@ test('leaving leads back to the list of chats', async () => {
   await wait();
 
   expect(screen.getByLabelText('Search chats and messages')).toBeVisible();
+});
+
+test('a description that is saved offline shows at once, and goes later', async () => {
+  const { server, path } = await openInfoAs('admin');
+  server.goDown();
+
+  await tap('Edit group');
+  await fillIn('Description', 'Second floor');
+  await tap('Save');
+  expect(screen.getByText('Second floor')).toBeVisible();
+  server.comeBack();
+  await wait();
+
+  expect(server.received(`PATCH ${path}`)).toEqual([{ description: 'Second floor' }]);
+});
+
+test('an admin makes a link and shares it', async () => {
+  const code = 'a'.repeat(22);
+  const { device } = await openInfoAs('admin', path => ({
+    [`POST ${path}/invite`]: { code, url: '', needs_approval: false },
+  }));
+
+  await tap(/Invite with a link/);
+  await tap('Make a link');
+  await tap('Share link');
+
+  expect(device.links.shareText).toHaveBeenCalledWith(
+    `Join “Goa Plan” on Tapri: https://tapri.test/join/${code}`,
+  );
+});
+
+test('an admin lets in someone who asked', async () => {
+  const { server, path } = await openInfoAs('admin', group => ({
+    [`GET ${group}/join-requests`]: aList([DEV]),
+  }));
+
+  await tap('Let in');
+
+  expect(server.received(`PUT ${path}/members/${DEV.id}`)).toHaveLength(1);
+});
+
+test('one tap, also offline, asks each stranger in the group to be friends', async () => {
+  const { server } = await openInfoAs('member', () => ({ 'POST /friendships': {} }));
+  server.goDown();
+
+  await tap(/Add everyone as a friend/);
+  server.comeBack();
+  await wait();
+
+  expect(server.received('POST /friendships')).toEqual([
+    { profile_id: BILAL.id },
+    { profile_id: CHITRA.id },
+  ]);
+});
+
+test('someone who owes money is told before they leave', async () => {
+  await openInfoAs('member', (_path, conversation_id) => ({
+    'GET /balances': aList([{ conversation_id, paise: -135_000 }]),
+  }));
+
+  await tap('Leave group');
+
+  expect(screen.getByText(/You owe ₹1,350\. That stays on the group's books/)).toBeOnTheScreen();
 });

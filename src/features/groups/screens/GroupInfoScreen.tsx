@@ -1,21 +1,21 @@
-import { MAX_GROUP_MEMBERS } from '@tapri/contract';
-import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatActionRows } from '@features/chat-list';
 import { ChatScreenFrame, memberOf, type Chat } from '@features/messages';
+import { useReportAction } from '@features/moderation';
 import { Header } from '@shared/components/Header';
-import { IconBadge } from '@shared/components/IconBadge';
+import { Icon } from '@shared/components/Icon';
+import { IconButton } from '@shared/components/IconButton';
 import { ListRow } from '@shared/components/ListRow';
 import { RowGroup } from '@shared/components/RowGroup';
 import { ScrollBody } from '@shared/components/ScrollBody';
-import { Section } from '@shared/components/Section';
 import { useAppNavigation, type ScreenProps } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
-import { GroupMemberRow } from '../components/GroupMemberRow';
+import { GroupMembers } from '../components/GroupMembers';
 import { GroupTitle } from '../components/GroupTitle';
+import { JoinRequests } from '../components/JoinRequests';
 import { LeaveGroupRow } from '../components/LeaveGroupRow';
 
 export function GroupInfoScreen({ route }: ScreenProps<'GroupInfo'>): ReactNode {
@@ -29,39 +29,24 @@ export function GroupInfoScreen({ route }: ScreenProps<'GroupInfo'>): ReactNode 
 function GroupInfo({ group }: { group: Chat }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const report = useReportAction()({ target_type: 'group', target_id: group.id });
   const isAdmin = memberOf(group, useSession().memberId)?.role === 'admin';
-  const members = sortBy(group.members, [
-    'role',
-    member => member.profile.display_name.toLowerCase(),
-  ]);
 
   return (
     <>
-      <Header title={t('groups.info')} />
+      <Header title={t('groups.info')}>
+        {isAdmin && (
+          <IconButton icon="edit" label={t('groups.edit')} onPress={() => navigation.navigate('EditGroup', { conversationId: group.id })} />
+        )}
+      </Header>
 
       <ScrollBody>
-        <GroupTitle group={group} canRename={isAdmin} />
+        <GroupTitle group={group} />
+        {isAdmin && <JoinRequests groupId={group.id} />}
         <ChatActionRows chat={group} />
-        <Section title={t('groups.members', { count: members.length })}>
-          <RowGroup>
-            {isAdmin && members.length < MAX_GROUP_MEMBERS && (
-              <ListRow
-                title={t('groups.add')}
-                leading={<IconBadge icon="person-add" size={52} />}
-                onPress={() => navigation.navigate('AddMembers', { conversationId: group.id })}
-              />
-            )}
-            {members.map(member => (
-              <GroupMemberRow
-                key={member.profile_id}
-                groupId={group.id}
-                member={member}
-                canManage={isAdmin}
-              />
-            ))}
-          </RowGroup>
-        </Section>
+        <GroupMembers group={group} isAdmin={isAdmin} />
         <RowGroup>
+          <ListRow title={report.label} leading={<Icon name={report.icon} color="secondary" />} onPress={report.onPress} />
           <LeaveGroupRow groupId={group.id} />
         </RowGroup>
       </ScrollBody>

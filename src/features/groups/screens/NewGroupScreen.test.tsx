@@ -68,3 +68,12 @@ test('Back asks before it drops what was filled in', async () => {
 
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
+
+test('a group that starts with nobody else leads to its link', async () => {
+  await fillInGroup();
+
+  await tap(/Bilal/, 'checkbox');
+  await tap('Create, then invite with a link');
+
+  expect(screen.getByRole('button', { name: 'Make a link' })).toBeVisible();
+});

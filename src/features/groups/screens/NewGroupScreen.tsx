@@ -13,11 +13,12 @@ import { FormField } from '@shared/components/FormField';
 import { Header } from '@shared/components/Header';
 import { Screen } from '@shared/components/Screen';
 import { useDiscardGuard } from '@shared/hooks/useDiscardGuard';
+import type { ScreenProps } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
 import { FriendPicker } from '../components/FriendPicker';
 
-export function NewGroupScreen(): ReactNode {
+export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const { start, isStarting } = useStartChat();
@@ -29,8 +30,12 @@ export function NewGroupScreen(): ReactNode {
 
   useDiscardGuard((form.formState.isDirty || pickedIds.length > 0) && !isStarting);
 
+  function offerLinkIfAlone(): void {
+    if (pickedIds.length === 0) navigation.navigate('GroupLink', { conversationId: id });
+  }
+
   const create = form.handleSubmit(({ title }) =>
-    start({ kind: 'group', id, title, member_ids: pickedIds }),
+    start({ kind: 'group', id, title, member_ids: pickedIds }, offerLinkIfAlone),
   );
 
   return (
@@ -46,7 +51,6 @@ export function NewGroupScreen(): ReactNode {
         <Button
           size="large"
           label={t('groups.create', { count: pickedIds.length })}
-          disabled={pickedIds.length === 0}
           isBusy={isStarting}
           onPress={() => void create()}
         />

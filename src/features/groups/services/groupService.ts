@@ -1,8 +1,10 @@
+import type { GroupChanges } from '@tapri/contract';
+
 import type { Api } from '@shared/services/api';
 
 export const groupService = {
-  async rename(api: Api, groupId: string, title: string): Promise<void> {
-    await api.patch(`/conversations/${groupId}`, { title });
+  async change(api: Api, groupId: string, changes: GroupChanges): Promise<void> {
+    await api.patch(`/conversations/${groupId}`, changes);
   },
 
   async add(api: Api, groupId: string, profileIds: string[]): Promise<void> {

@@ -14,11 +14,13 @@ import type { LocalFile } from '@shared/device/media';
 export type Photo = LocalFile | string | null;
 
 interface Props {
+  /** Of its menu, for a photo that is not the member's own. */
+  title?: string;
   photo: Photo;
   onChange: (photo: LocalFile | null) => void;
 }
 
-export function AvatarPicker({ photo, onChange }: Props): ReactNode {
+export function AvatarPicker({ title, photo, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const dialogs = useDialogs();
   const pick = usePickFiles();
@@ -48,7 +50,7 @@ export function AvatarPicker({ photo, onChange }: Props): ReactNode {
         onPress: () => onChange(null),
       });
 
-    dialogs.showMenu({ title: t('profile.photo'), actions });
+    dialogs.showMenu({ title: title ?? t('profile.photo'), actions });
   }
 
   return (

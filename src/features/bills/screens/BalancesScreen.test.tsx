@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+import { transfersFor } from '@tapri/contract';
+
+import { BILAL, ME } from '@test/builders';
+import { aPayment, aSplit } from '@test/cards';
+import { openGroup } from '@test/chats';
+import { fillIn, tap, wait } from '@test/render';
+import { aList } from '@test/server';
+
+import { ledgerEntryOf } from '../store/ledger';
+
+/** Opens Balances after one bill of ₹250, of which `debtor` owes `payer` half. */
+async function openBalances(payer, debtor) {
+  const items = [
+    { profile_id: payer.id, paise: 12_500 },
+    { profile_id: debtor.id, paise: -12_500 },
+  ];
+  const accounts = {
+    items,
+    transfers: transfersFor(items),
+    bill_count: 1,
+    upi_ids: { [BILAL.id]: 'bilal@okbank' },
+    reminded_ids: [],
+    counted_ids: [],
+  };
+  const scene = await openGroup(chat => chat.write(payer, null, { card: aSplit([payer, debtor]) }));
+  const path = `/conversations/${scene.chat.id}`;
+  scene.server.routes[`GET ${path}/accounts`] = accounts;
+  scene.server.routes[`GET ${path}/ledger`] = aList([ledgerEntryOf(scene.message)]);
+
+  await tap('See balances');
+  return { ...scene, path };
+}
+
+async function startPaying() {
+  const scene = await openBalances(BILAL, ME);
+  await tap('Pay');
+
+  return scene;
+}
+
+test('Pay opens a UPI app, and records nothing until the member says that it went through', async () => {
+  const { device, chat } = await startPaying();
+
+  await tap('Open a UPI app');
+
+  expect(device.links.open).toHaveBeenCalledWith(
+    'upi://pay?pa=bilal@okbank&pn=Bilal%20Khan&am=125.00&cu=INR&tn=Tapri',
+  );
+  expect(screen.getByText('Did the payment go through?')).toBeVisible();
+  expect(chat.messages).toHaveLength(1);
+});
+
+test('Pay always offers a QR code and Copy', async () => {
+  const { device } = await startPaying();
+
+  await tap('Copy');
+
+  expect(device.clipboard.copy).toHaveBeenCalledWith('bilal@okbank');
+  expect(screen.getByLabelText('UPI QR code for Bilal Khan')).toBeVisible();
+});
+
+test('a part that is paid offline counts at once, and is sent later', async () => {
+  const { server, chat } = await startPaying();
+  server.goDown();
+
+  await fillIn('Amount', '100');
+  await tap("I've already paid");
+  expect(screen.getByText('You owe ₹25')).toBeVisible();
+  server.comeBack();
+  await wait();
+
+  expect(chat.messages[0].card).toEqual(aPayment(ME, BILAL, 10_000));
+});
+
+test('a payment stays counted, once, before the balances are fetched again', async () => {
+  await startPaying();
+
+  await tap("I've already paid");
+  await wait();
+
+  expect(screen.getByText('All square')).toBeVisible();
+});
+
+test('a payee records cash', async () => {
+  const { chat } = await openBalances(ME, BILAL);
+
+  await tap(/₹125 from Bilal/);
+  await tap('Record payment');
+
+  expect(chat.messages[0].card).toEqual(aPayment(BILAL, ME, 12_500));
+});
+
+test('a reminder that waits to go cannot be sent again', async () => {
+  const { server } = await openBalances(ME, BILAL);
+  server.goDown();
+
+  await tap('Remind');
+
+  expect(screen.getByRole('button', { name: 'Reminded' })).toBeDisabled();
+});
+
+test('a payee gives their UPI ID', async () => {
+  const { server, path } = await openBalances(ME, BILAL);
+
+  await tap(/Your UPI ID/);
+  await fillIn('Your UPI ID', 'Asha@OKBank');
+  await tap('Save');
+
+  expect(server.received(`PUT ${path}/upi-id`)).toEqual([{ upi_id: 'asha@okbank' }]);
+});
+
+test('a bill that is cancelled offline leaves the balance at once', async () => {
+  const { server } = await openBalances(ME, BILAL);
+  server.goDown();
+
+  await tap(/You paid ₹250/);
+  await tap('Cancel bill');
+  await wait();
+  await tap('Cancel bill');
+  await wait();
+
+  expect(screen.getByText('All square')).toBeVisible();
+});
+
+test('someone who only has a share is not offered to cancel', async () => {
+  await openBalances(BILAL, ME);
+
+  await tap(/Bilal Khan paid ₹250/);
+
+  expect(screen.getByText(/Bilal Khan added this on/)).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel bill')).toBeNull();
+});
