@@ -15,13 +15,20 @@ export function listSuggestions(me: Actor): Promise<PublicProfile[]> {
     .select({ id: members.profile_id, groups: count().as('groups') })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, members.conversation_id))
-    .where(and(inArray(conversations.id, sql`(select conversation_ids())`), eq(conversations.kind, 'group')))
+    .where(
+      and(
+        inArray(conversations.id, sql`(select conversation_ids())`),
+        eq(conversations.kind, 'group'),
+      ),
+    )
     .groupBy(members.profile_id)
     .as('groupmates');
   const tie = me.db
     .select({ id: friendships.id })
     .from(friendships)
-    .where(or(eq(friendships.requester_id, profiles.id), eq(friendships.addressee_id, profiles.id)));
+    .where(
+      or(eq(friendships.requester_id, profiles.id), eq(friendships.addressee_id, profiles.id)),
+    );
 
   return me.db
     .select(publicProfile)

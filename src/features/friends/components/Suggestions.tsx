@@ -22,7 +22,13 @@ export function Suggestions(): ReactNode {
   return (
     <PeopleList
       query={query}
-      empty={<EmptyState icon="groups" title={t('friends.lists.suggested.empty')} hint={t('friends.lists.suggested.hint')} />}
+      empty={
+        <EmptyState
+          icon="groups"
+          title={t('friends.lists.suggested.empty')}
+          hint={t('friends.lists.suggested.hint')}
+        />
+      }
     />
   );
 }

@@ -16,7 +16,10 @@ import { GroupMemberRow } from './GroupMemberRow';
 export function GroupMembers({ group, isAdmin }: { group: Chat; isAdmin: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const members = sortBy(group.members, ['role', member => member.profile.display_name.toLowerCase()]);
+  const members = sortBy(group.members, [
+    'role',
+    member => member.profile.display_name.toLowerCase(),
+  ]);
 
   return (
     <Section title={t('groups.members', { count: members.length })}>
@@ -38,7 +41,12 @@ export function GroupMembers({ group, isAdmin }: { group: Chat; isAdmin: boolean
         )}
         <BefriendAllRow people={members.map(member => member.profile)} />
         {members.map(member => (
-          <GroupMemberRow key={member.profile_id} groupId={group.id} member={member} canManage={isAdmin} />
+          <GroupMemberRow
+            key={member.profile_id}
+            groupId={group.id}
+            member={member}
+            canManage={isAdmin}
+          />
         ))}
       </RowGroup>
     </Section>

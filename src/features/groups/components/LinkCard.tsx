@@ -40,7 +40,13 @@ export function LinkCard({ groupId, code }: { groupId: string; code: string }): 
       </HeroCard>
       <View className="flex-row flex-wrap gap-2">
         <Button icon="share" label={t('groups.link.share')} onPress={share} className="grow" />
-        <Button variant="secondary" icon="content-copy" label={t('groups.link.copy')} onPress={copy} className="grow" />
+        <Button
+          variant="secondary"
+          icon="content-copy"
+          label={t('groups.link.copy')}
+          onPress={copy}
+          className="grow"
+        />
       </View>
     </>
   );

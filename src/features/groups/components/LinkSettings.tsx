@@ -13,7 +13,12 @@ interface Props extends Omit<GroupLink, 'query'> {
   needsApproval: boolean;
 }
 
-export function LinkSettings({ needsApproval, setApproval, isChanging, ...changes }: Props): ReactNode {
+export function LinkSettings({
+  needsApproval,
+  setApproval,
+  isChanging,
+  ...changes
+}: Props): ReactNode {
   const { t } = useTranslation();
   const dialogs = useDialogs();
 
@@ -28,7 +33,12 @@ export function LinkSettings({ needsApproval, setApproval, isChanging, ...change
 
   return (
     <RowGroup>
-      <SwitchRow title={t('groups.link.approval')} hint={t('groups.link.approvalHint')} isOn={needsApproval} onChange={setApproval} />
+      <SwitchRow
+        title={t('groups.link.approval')}
+        hint={t('groups.link.approvalHint')}
+        isOn={needsApproval}
+        onChange={setApproval}
+      />
       <ListRow
         title={t('groups.link.replace.label')}
         leading={<Icon name="refresh" color="secondary" />}

@@ -33,7 +33,11 @@ export function useGroupDetails(group: Chat): GroupDetails {
       description: changes.description ?? details.description,
       photo: changes.avatar_id === null ? null : (files[0] ?? details.photo),
     }),
-    { title: group.title ?? '', description: group.description ?? '', photo: group.avatar_url ?? null },
+    {
+      title: group.title ?? '',
+      description: group.description ?? '',
+      photo: group.avatar_url ?? null,
+    },
   );
 }
 
@@ -50,7 +54,10 @@ export function useGroupEdit(group: Chat): GroupEdit {
   const { photo, ...words } = useGroupDetails(group);
   const [newPhoto, setPhoto] = useState<LocalFile | null>();
   const { queue, phase } = useQueueFiles();
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(groupWordsSchema), defaultValues: words });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(groupWordsSchema),
+    defaultValues: words,
+  });
   const { isDirty, dirtyFields } = formState;
 
   useLeaveWhenSaved({ isStarted: isDirty || newPhoto !== undefined, isSaved: phase === 'queued' });
@@ -60,11 +67,21 @@ export function useGroupEdit(group: Chat): GroupEdit {
     queue(newPhoto ? [newPhoto] : [], kept => {
       const chatId = group.id;
 
-      if (isDirty) outbox.add(CHANGE_GROUP, { chatId, changes: pickBy(typed, (_, name) => name in dirtyFields) });
+      if (isDirty)
+        outbox.add(CHANGE_GROUP, {
+          chatId,
+          changes: pickBy(typed, (_, name) => name in dirtyFields),
+        });
       if (newPhoto) outbox.add(CHANGE_GROUP, { chatId, changes: {} }, kept);
       if (newPhoto === null) outbox.add(CHANGE_GROUP, { chatId, changes: { avatar_id: null } });
     }),
   );
 
-  return { control, photo: newPhoto === undefined ? photo : newPhoto, setPhoto, save, isBusy: phase !== 'idle' };
+  return {
+    control,
+    photo: newPhoto === undefined ? photo : newPhoto,
+    setPhoto,
+    save,
+    isBusy: phase !== 'idle',
+  };
 }

@@ -36,7 +36,11 @@ function GroupInfo({ group }: { group: Chat }): ReactNode {
     <>
       <Header title={t('groups.info')}>
         {isAdmin && (
-          <IconButton icon="edit" label={t('groups.edit')} onPress={() => navigation.navigate('EditGroup', { conversationId: group.id })} />
+          <IconButton
+            icon="edit"
+            label={t('groups.edit')}
+            onPress={() => navigation.navigate('EditGroup', { conversationId: group.id })}
+          />
         )}
       </Header>
 
@@ -46,7 +50,11 @@ function GroupInfo({ group }: { group: Chat }): ReactNode {
         <ChatActionRows chat={group} />
         <GroupMembers group={group} isAdmin={isAdmin} />
         <RowGroup>
-          <ListRow title={report.label} leading={<Icon name={report.icon} color="secondary" />} onPress={report.onPress} />
+          <ListRow
+            title={report.label}
+            leading={<Icon name={report.icon} color="secondary" />}
+            onPress={report.onPress}
+          />
           <LeaveGroupRow groupId={group.id} />
         </RowGroup>
       </ScrollBody>

@@ -36,7 +36,11 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactNode 
           group ? (
             <Invitation code={code} group={group} />
           ) : (
-            <EmptyState icon="link-off" title={t('groups.joining.dead')} hint={t('groups.joining.deadHint')} />
+            <EmptyState
+              icon="link-off"
+              title={t('groups.joining.dead')}
+              hint={t('groups.joining.deadHint')}
+            />
           )
         }
       </QueryView>
@@ -60,7 +64,9 @@ function Invitation({ code, group }: { code: string; group: InvitedGroup }): Rea
               {t('groups.joining.invited')}
             </Text>
             <GroupPortrait id={group.id} title={group.title}>
-              {group.photo !== null && <Image aria-hidden source={{ uri: group.photo }} style={StyleSheet.absoluteFill} />}
+              {group.photo !== null && (
+                <Image aria-hidden source={{ uri: group.photo }} style={StyleSheet.absoluteFill} />
+              )}
             </GroupPortrait>
             <Text color="secondary">{t('groups.members', { count: group.member_count })}</Text>
           </View>
