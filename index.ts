@@ -5,6 +5,4 @@ import { registerApp } from '@core/registerApp';
 import { createNativeDevice } from '@native/device';
 import { serverAt } from '@shared/services/server';
 
-const url = releaseServerUrl();
-
-registerApp({ device: createNativeDevice(url), server: serverAt(url) });
+registerApp({ device: createNativeDevice(), server: serverAt(releaseServerUrl()) });

@@ -34,6 +34,7 @@ import { miniAppPagesRouter, miniAppsRouter } from './modules/mini-apps/mini-app
 import { moderationRouter } from './modules/moderation/moderation.router';
 import { notificationsRouter } from './modules/notifications/notifications.router';
 import { deletionPageRouter } from './modules/pages/deletion.router';
+import { appLinksRouter } from './modules/app-links/app-links.router';
 import { pagesRouter } from './modules/pages/pages.router';
 import { placesRouter } from './modules/places/places.router';
 import { postsRouter } from './modules/posts/posts.router';
@@ -63,6 +64,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   // Open to anyone.
   app.use(probesRouter(context));
   app.use(authRouter(context));
+  app.use(appLinksRouter(context));
   app.use(pagesRouter(context));
   app.use(deletionPageRouter(context));
   app.use(miniAppPagesRouter());

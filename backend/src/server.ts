@@ -19,6 +19,8 @@ import { createRealtime } from './socket/realtime';
 import { reconnectEveryone } from './socket/reconnect';
 
 const MAX_EVENT_BYTES = 256 * 1024;
+// This is most of what an idle phone spends. It must be short enough to keep a seat in a call.
+const HEARTBEAT_MS = 30_000;
 // After a restart every phone reconnects at once, and the default of 511 would turn many away.
 const WAITING_CONNECTIONS = 4096;
 
@@ -41,6 +43,7 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     ...cluster.socketOptions,
     transports: ['websocket'],
     serveClient: false,
+    pingInterval: HEARTBEAT_MS,
     maxHttpBufferSize: MAX_EVENT_BYTES,
   });
   const pusher = createPusher(options);

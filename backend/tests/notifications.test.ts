@@ -5,6 +5,7 @@ import { accept, aGroupOf, aRingingCall, dial, hangUp } from './support/calls';
 import { RIDE } from './support/cards';
 import { aPhoto, upload } from './support/files';
 import { startGroup } from './support/groups';
+import { anUploadedPhoto } from './support/posts';
 import { openChannel, registerToken } from './support/pushes';
 import { withServer } from './support/server';
 
@@ -82,6 +83,18 @@ describe("a chat's push", () => {
     await ashaPhone.send(chat, null, { card: RIDE });
 
     expect((await channel.last('chat')).unread[0].card_kind).toBe(kind);
+  });
+
+  test.each([
+    [{}, 'image'],
+    [{ show_previews: false }, null],
+  ])('with %j says that a photo is of the kind %j', async (preferences, file_kind) => {
+    const { asha, chat, ashaPhone, channel } = await aChatWithPushes(preferences);
+    const photo = await anUploadedPhoto(asha);
+
+    const { id } = await ashaPhone.send(chat, null, { attachment_id: photo.id });
+
+    expect((await channel.last('chat')).unread).toMatchObject([{ id, file_kind }]);
   });
 
   test("is not sent for the member's own message", async () => {
@@ -232,4 +245,13 @@ test("one member's preferences change nobody else's", async () => {
     calls: true,
     show_previews: true,
   });
+});
+
+test('a test push goes to the phone that asked for it', async () => {
+  const phone = await (await aMember()).connect();
+  const push = new Promise(resolve => phone.socket.once('push', resolve));
+
+  await phone.ask('push.test', { delay_s: 0 });
+
+  expect(await push).toEqual({ kind: 'test' });
 });

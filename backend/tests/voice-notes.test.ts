@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 
 import { synthesise } from '../dev/sample/tunes';
 import { aChat, aMember, historyOf } from './support/builders';
+import { openChannel } from './support/pushes';
 import { withServer } from './support/server';
 
 withServer();
@@ -47,3 +48,13 @@ test.each(['', 'loud', '1,2,3', WAVEFORM.map(() => 101).join()])(
     });
   },
 );
+
+test('its notification calls it a voice note', async () => {
+  const { asha, bilal, chat, ashaPhone } = await aChat();
+  const channel = await openChannel(bilal);
+  const note = await uploadNote(asha, await fourSeconds);
+
+  await ashaPhone.send(chat, null, { attachment_id: note.id });
+
+  expect((await channel.last('chat')).unread).toMatchObject([{ file_kind: 'voice' }]);
+});

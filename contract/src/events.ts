@@ -16,7 +16,7 @@ import {
   sentMessageSchema,
 } from './messages';
 import { heardMessageSchema } from './newerServer';
-import { pushSchema, pushWishSchema } from './notifications';
+import { pushSchema, pushWishSchema, testPushSchema } from './notifications';
 import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
@@ -36,6 +36,7 @@ const clientEvents = {
   typing: { input: z.object({ conversation_id: idSchema }), result: emptySchema },
   'conversation.arrange': { input: chatArrangementSchema, result: emptySchema },
   'presence.ping': { input: emptySchema.nullish(), result: emptySchema },
+  'push.test': { input: testPushSchema, result: emptySchema },
   'push.listen': { input: pushWishSchema, result: emptySchema },
 };
 

@@ -21,6 +21,13 @@ export const pushWishSchema = z.object({
   since: timeSchema.optional(),
 });
 
+/** Time for the member to close the app before a test notification is sent. */
+export const TEST_PUSH_SECONDS = 10;
+/** How many of a chat's unread messages its notification shows. */
+export const PUSHED_MESSAGES = 6;
+
+export const testPushSchema = z.object({ delay_s: z.int().min(0).max(TEST_PUSH_SECONDS) });
+
 export const notificationPreferencesSchema = z.object({
   messages: z.boolean(),
   calls: z.boolean(),
@@ -29,11 +36,14 @@ export const notificationPreferencesSchema = z.object({
 });
 
 const unreadMessageSchema = z.object({
+  id: idSchema,
   sender_name: z.string(),
   sent_at: timeSchema,
   /** Null when previews are off, and empty for a card or a file without a caption. */
   preview: z.string().nullable(),
   card_kind: z.string().nullish(),
+  /** An attachment's kind, `voice` for a voice note, or `post` for a shared one. */
+  file_kind: z.string().nullish(),
 });
 
 /** All that a push can carry. */
@@ -52,6 +62,7 @@ export const pushSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('ring_over'), call_id: idSchema }),
   z.object({ kind: z.literal('missed_call'), call: callSchema }),
   z.object({ kind: z.literal('calls_seen') }),
+  z.object({ kind: z.literal('test') }),
   z.object({
     kind: z.literal('friend_request'),
     profile_id: idSchema,
@@ -70,5 +81,7 @@ export const pushSchema = z.discriminatedUnion('kind', [
 
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 export type NotificationPreferences = z.infer<typeof notificationPreferencesSchema>;
+export type PushWish = z.infer<typeof pushWishSchema>;
+export type UnreadMessage = z.infer<typeof unreadMessageSchema>;
 export type PushPayload = z.infer<typeof pushSchema>;
 export type PushOf<Kind extends PushPayload['kind']> = Extract<PushPayload, { kind: Kind }>;

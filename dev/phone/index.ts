@@ -24,7 +24,7 @@ DevSettings.addMenuItem('Show sign-in code', async () => {
   Alert.alert(newest?.to ?? 'No code yet', newest?.text);
 });
 
-const device = createNativeDevice(url);
+const device = createNativeDevice();
 const push = createFakePush(device.push);
 
 DevSettings.addMenuItem('Fire an incoming call', push.fireIncomingCall);

@@ -109,6 +109,13 @@ textarea {
   white-space: pre-line;
 }
 
+#shade button:not(.open) {
+  width: 50%;
+  background: none;
+  color: theme('colors.accent');
+  text-align: center;
+}
+
 /* A phone's pager stops at each screenful. A browser has to be shown the pages. */
 [data-testid='page'] {
   scroll-snap-align: start;

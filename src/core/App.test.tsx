@@ -128,6 +128,20 @@ test('a token left in the keychain by an earlier install is cleared', async () =
   expect(await device.secureStore.readToken()).toBeNull();
 });
 
+test('a keystore that keeps failing offers sign-in, and what was saved stays', async () => {
+  const { device } = await renderSignedIn();
+  const { readToken } = device.secureStore;
+  device.secureStore.readToken = async () =>
+    (await readToken()) && Promise.reject(new Error('No key'));
+  screen.unmount();
+  await renderApp({ device });
+
+  await tap('Sign in again');
+
+  expect(screen.getByRole('button', { name: 'Send code' })).toBeVisible();
+  expect(await device.storage.getItem('account')).not.toBeNull();
+});
+
 test('a session that the server has ended returns to sign-in', async () => {
   await renderSignedIn({ server: aServer({ 'GET /me': aRefusal('unauthorized') }) });
 

@@ -1,10 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { UpdateRequiredScreen } from '@features/auth';
-import { NotifierContext } from '@features/notifications';
-import { ErrorState } from '@shared/components/ErrorState';
-import { Screen } from '@shared/components/Screen';
+import { AccountFailedScreen, UpdateRequiredScreen } from '@features/auth';
 import { useAccount } from '@shared/session/useSession';
 
 import { MemberNavigator } from './navigation/MemberNavigator';
@@ -13,7 +10,7 @@ import { PhoneProviders } from './providers/PhoneProviders';
 import { SessionProviders } from './providers/SessionProviders';
 import type { RunningApp } from './startApp';
 
-export function App({ device, account, i18n, notifier }: RunningApp): ReactNode {
+export function App({ device, account, i18n }: RunningApp): ReactNode {
   const isReady = useStore(account.store, state => state.status !== 'changing');
 
   useEffect(() => {
@@ -22,9 +19,7 @@ export function App({ device, account, i18n, notifier }: RunningApp): ReactNode 
 
   return (
     <PhoneProviders device={device} account={account} i18n={i18n}>
-      <NotifierContext value={notifier}>
-        <AccountGate />
-      </NotifierContext>
+      <AccountGate />
     </PhoneProviders>
   );
 }
@@ -38,11 +33,7 @@ function AccountGate(): ReactNode {
     case 'changing':
       return null;
     case 'failed':
-      return (
-        <Screen>
-          <ErrorState error={state.error} onRetry={() => void account.restore()} />
-        </Screen>
-      );
+      return <AccountFailedScreen error={state.error} />;
     case 'outdated':
       return <UpdateRequiredScreen />;
     case 'signedOut':

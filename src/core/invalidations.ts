@@ -14,6 +14,7 @@ import type { Engine, Session } from '@shared/session/session';
 /** Turns each event that says "this changed" into a refetch of what is on screen. */
 export function createInvalidations(session: Session): Engine {
   const { socket, scope, queryClient } = session;
+  const isInFront = (): boolean => session.device.lifecycle.getState().isInFront;
 
   const staleAfter: [ServerEvent, QueryKey[]][] = [
     ['activity.changed', [ACTIVITY_KEY]],
@@ -22,14 +23,17 @@ export function createInvalidations(session: Session): Engine {
     ['call.missed', [UNSEEN_CALLS_KEY]],
     ['calls.seen', [UNSEEN_CALLS_KEY]],
     ['close_friends.changed', [CLOSE_FRIENDS_KEY]],
-    ['conversation.changed', [FOUND_KEY, MONEY_KEY, OPEN_CARDS_KEY]],
+    ['conversation.changed', [CALL_HISTORY_KEY, FOUND_KEY, MONEY_KEY, OPEN_CARDS_KEY]],
     ['friendship.changed', [RELATIONS_KEY, ACTIVITY_KEY, POSTS_KEY]],
     ['message.updated', [FOUND_KEY]],
     ['star.changed', [STARS_KEY]],
   ];
 
   function invalidate(keys: QueryKey[]): void {
-    for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey });
+    // In the background it is only marked as stale, and fetched when the app returns.
+    const refetchType = isInFront() ? 'active' : 'none';
+
+    for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey, refetchType });
   }
 
   return {
@@ -37,7 +41,11 @@ export function createInvalidations(session: Session): Engine {
       for (const [event, keys] of staleAfter)
         scope.onClose(socket.on(event, () => invalidate(keys)));
       // One post is fetched, rather than every feed that shows it.
-      scope.onClose(socket.on('post.changed', ({ id }) => refreshPost(session, id)));
+      scope.onClose(
+        socket.on('post.changed', ({ id }) =>
+          isInFront() ? refreshPost(session, id) : invalidate([POSTS_KEY]),
+        ),
+      );
       // Any of them may have been missed during a gap in the connection.
       scope.onClose(
         socket.onConnect(() => invalidate(uniq(staleAfter.flatMap(([, keys]) => keys)))),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { BILAL } from '@test/builders';
 import { hold } from '@test/chats';
@@ -66,4 +66,25 @@ test('a new star shows in Starred at once, and is sent on reconnect', async () =
   await wait();
 
   expect(server.received(`PUT /stars/${id}`)).toHaveLength(1);
+});
+
+describe('when the system finds no internet', () => {
+  test('a live socket stays, and the app is not offline', async () => {
+    const { device, server } = await renderSignedIn();
+    const reconnect = jest.spyOn(server.socket, 'reconnect');
+
+    act(() => device.network.setState({ lacksInternet: true }));
+
+    expect(reconnect).not.toHaveBeenCalled();
+    expect(screen.queryByText("You're offline")).toBeNull();
+  });
+
+  test('a phone with no socket is offline', async () => {
+    const { device, server } = await renderSignedIn();
+    server.goDown();
+
+    act(() => device.network.setState({ lacksInternet: true }));
+
+    expect(screen.getByText("You're offline")).toBeVisible();
+  });
 });

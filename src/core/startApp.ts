@@ -7,7 +7,12 @@ import { createCallEngine } from '@features/calls';
 import { createFriendEngine } from '@features/friends';
 import { createCacheEngine } from '@features/media';
 import { createMessageEngine } from '@features/messages';
-import { createPushEngine, startNotifier, type Notifier } from '@features/notifications';
+import {
+  createNotifier,
+  createPushEngine,
+  createReachability,
+  followSystemEvents,
+} from '@features/notifications';
 import { createPlanReminders } from '@features/plans';
 import { createPostEngine } from '@features/posts';
 import { createRideEngine } from '@features/rides';
@@ -23,14 +28,12 @@ import { createInvalidations } from './invalidations';
 export interface RunningApp extends Pick<Surroundings, 'device'> {
   account: Account;
   i18n: I18n;
-  notifier: Notifier;
 }
 
 /** Starts all that lives outside React. On Android it goes on after the screens are destroyed. */
 export function startApp({ device, server }: Surroundings): RunningApp {
   const i18n = createI18n(device);
   const process = { device, server, log: createLog(device.storage), t: i18n.t };
-  const notifier = startNotifier(process, i18n);
   const account = createAccount({
     ...process,
     engines: [
@@ -46,6 +49,8 @@ export function startApp({ device, server }: Surroundings): RunningApp {
       createRideEngine,
       createActivityEngine,
       createPushEngine,
+      createNotifier,
+      createReachability,
       createInvalidations,
     ],
   });
@@ -56,12 +61,10 @@ export function startApp({ device, server }: Surroundings): RunningApp {
   device.lifecycle.subscribe(followLanguage);
 
   account.store.subscribe(({ status }) => {
-    if (status !== 'signedOut') return;
-
-    followLanguage();
-    notifier.reset();
+    if (status === 'signedOut') followLanguage();
   });
+  followSystemEvents(process, account, i18n);
   void account.restore();
 
-  return { device, account, i18n, notifier };
+  return { device, account, i18n };
 }

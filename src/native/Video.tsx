@@ -1,5 +1,12 @@
-import { useImperativeHandle, useMemo, useRef, type ReactNode } from 'react';
-import NativeVideo, { ViewType, type VideoRef } from 'react-native-video';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
+import NativeVideo, { type VideoRef } from 'react-native-video';
 
 import type { VideoProps } from '@shared/device/media';
 
@@ -11,29 +18,59 @@ const BUFFER = {
   bufferForPlaybackAfterRebufferMs: 2000,
 };
 
-export function Video({ ref, source, onLoad, onProgress, ...props }: VideoProps): ReactNode {
+export function Video({
+  ref,
+  source,
+  isPaused,
+  isMuted,
+  onLoad,
+  onProgress,
+  ...props
+}: VideoProps): ReactNode {
   const player = useRef<VideoRef>(null);
   const { uri, headers } = source;
   const nativeSource = useMemo(() => ({ uri, headers, bufferConfig: BUFFER }), [uri, headers]);
 
   useImperativeHandle(ref, () => ({ seek: seconds => player.current?.seek(seconds) }));
 
+  // Android takes the sound from other apps only as a player starts.
+  const takeSound = useEffectEvent(() => {
+    if (isPaused) return;
+
+    player.current?.pause();
+    player.current?.resume();
+  });
+
+  useEffect(() => {
+    if (isMuted === false) takeSound();
+  }, [isMuted]);
+
+  function interrupt(): void {
+    if (isMuted) return;
+
+    player.current?.pause();
+    props.onInterrupted?.();
+  }
+
   return (
     <NativeVideo
       ref={player}
       source={nativeSource}
-      paused={props.isPaused}
-      muted={props.isMuted}
+      paused={isPaused}
+      muted={isMuted}
       rate={props.speed ?? 1}
       repeat={props.loops}
       controls={props.hasControls}
       resizeMode={props.fit ?? 'contain'}
-      // Unlike a surface, a texture follows its parent's rounded corners and movement.
-      viewType={ViewType.TEXTURE}
+      // Android would otherwise stop the member's music for a silent video.
+      disableFocus={isMuted}
+      preventsDisplaySleepDuringVideoPlayback={!isPaused}
       ignoreSilentSwitch="ignore"
       style={props.style}
       onLoad={({ duration }) => onLoad?.(duration)}
       onProgress={({ currentTime }) => onProgress?.(currentTime)}
+      onAudioBecomingNoisy={interrupt}
+      onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || interrupt()}
       onEnd={props.onEnd}
       onError={props.onError}
     />

@@ -37,7 +37,10 @@ export function createCallAudio(): CallAudio {
     available: ['earpiece', 'speaker'],
     selected: 'earpiece',
   }));
-  const events = new NativeEventEmitter(NativeModules.InCallManager as NativeModule);
+  // Only iOS's module has to be told that someone listens.
+  const events = new NativeEventEmitter(
+    Platform.select({ ios: NativeModules.InCallManager as NativeModule }),
+  );
   let sessionMedia: CallMedia | null = null;
 
   events.addListener('onAudioDeviceChanged', (devices: AndroidDevices) =>

@@ -1,11 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import { getSystemName } from 'react-native-device-info';
 
 import type { Device } from '@shared/device/types';
 import { createPushChannel } from '@shared/services/pushChannel';
 
+import { background } from './background';
 import { createCallAudio } from './callAudio';
 import { calling } from './calling';
 import { contacts } from './contacts';
@@ -26,16 +27,14 @@ import { PinMap } from './PinMap';
 import { recorder } from './recorder';
 import { screenLock } from './screenLock';
 import { createSecureStore } from './secureStore';
+import { shares } from './shares';
 import { shrinker } from './shrinker';
 import { Video } from './Video';
 import { WebView } from './WebView';
 
-export function createNativeDevice(serverUrl: string): Device {
-  const network = watchNetwork(serverUrl);
-  const secureStore = createSecureStore('app.tapri.session');
-
+export function createNativeDevice(): Device {
   return {
-    network,
+    network: watchNetwork(),
     lifecycle: watchLifecycle(),
     locale,
     info,
@@ -48,18 +47,20 @@ export function createNativeDevice(serverUrl: string): Device {
     shrinker,
     recorder,
     Video,
-    secureStore,
+    secureStore: createSecureStore('app.tapri.session'),
     farewellStore: createSecureStore('app.tapri.farewell'),
     storage: createAsyncStorage('tapri'),
     historyStorage: createAsyncStorage('tapri-history'),
     permissions,
     contacts,
     links,
+    shares,
     calling,
     callAudio: createCallAudio(),
     foregroundService: createForegroundService(),
     notifications,
-    push: createPushChannel({ serverUrl, platform: getSystemName(), network, secureStore, info }),
+    push: createPushChannel(),
+    background: Platform.OS === 'android' ? background : null,
     locator: createLocator(),
     PinMap,
     DatePicker,

@@ -2,62 +2,50 @@ import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { noop } from 'es-toolkit';
 import { Platform } from 'react-native';
 
-import type { ForegroundService, ServiceUse } from '@shared/device/foregroundService';
+import { shareService, type ForegroundService } from '@shared/device/foregroundService';
 
 import { ANDROID_LOOK } from './notificationLayout';
 
-const {
-  FOREGROUND_SERVICE_TYPE_CAMERA: CAMERA,
-  FOREGROUND_SERVICE_TYPE_MICROPHONE: MICROPHONE,
-  FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING: REMOTE_MESSAGING,
-} = AndroidForegroundServiceType;
-
 // Android 14 throws for a type whose permission is not granted, so only those in use are named.
-const TYPES = { audio: [MICROPHONE], video: [MICROPHONE, CAMERA], messages: [REMOTE_MESSAGING] };
+// Remote messaging may start at boot and has no time limit, unlike data sync.
+const TYPES = {
+  audio: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
+  video: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CAMERA,
+  uploads: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING,
+  messages: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING,
+};
 
-/** Notifee has one service, which calls and "Stay connected" share. */
 export function createForegroundService(): ForegroundService {
-  if (Platform.OS !== 'android') return { isAvailable: false, hold: () => noop };
+  if (Platform.OS !== 'android')
+    return { hold: () => noop, isRunning: () => Promise.resolve(false) };
 
-  const holds = new Set<{ use: ServiceUse; title: string }>();
-  let updates = Promise.resolve();
+  // JavaScript's timers run in the background for as long as this task does.
+  let task: Promise<void> | null = null;
+  let endTask = noop;
+  notifee.registerForegroundService(() => task ?? Promise.resolve());
 
-  // The task never ends by itself, and while it runs, so do JavaScript's timers.
-  notifee.registerForegroundService(() => new Promise(noop));
+  return shareService({
+    async run(uses, title) {
+      task ??= new Promise(resolve => (endTask = resolve));
 
-  async function applyHolds(): Promise<void> {
-    const newest = [...holds].at(-1);
-    if (!newest) return notifee.stopForegroundService();
-
-    await notifee.displayNotification({
-      id: 'service',
-      title: newest.title,
-      android: {
-        ...ANDROID_LOOK,
-        channelId: 'service',
-        ongoing: true,
-        autoCancel: false,
-        asForegroundService: true,
-        foregroundServiceTypes: [...holds].flatMap(({ use }) => TYPES[use]),
-      },
-    });
-  }
-
-  function update(): void {
-    updates = updates.then(applyHolds, applyHolds);
-  }
-
-  return {
-    isAvailable: true,
-
-    hold(use, title) {
-      const hold = { use, title };
-      holds.add(hold);
-      update();
-
-      return () => {
-        if (holds.delete(hold)) update();
-      };
+      await notifee.displayNotification({
+        id: 'service',
+        title,
+        android: {
+          ...ANDROID_LOOK,
+          channelId: 'service',
+          ongoing: true,
+          autoCancel: false,
+          asForegroundService: true,
+          foregroundServiceTypes: uses.map(use => TYPES[use]),
+        },
+      });
     },
-  };
+
+    stop() {
+      endTask();
+      task = null;
+      return notifee.stopForegroundService();
+    },
+  });
 }

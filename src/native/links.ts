@@ -1,10 +1,9 @@
-import { Linking, NativeModules, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
 
 import type { Links } from '@shared/device/types';
 
-/** `AppLauncherModule.kt`, on Android only. */
-const appLauncher = NativeModules.AppLauncher as { launch(packageName: string): Promise<boolean> };
+import { androidModules } from './androidModules';
 
 async function open(url: string): Promise<void> {
   await Linking.openURL(url);
@@ -17,7 +16,7 @@ export const links: Links = {
     // iOS hands a site's address to its app when that is installed.
     if (Platform.OS === 'ios' || !android_package) return open(url);
 
-    const isInstalled = await appLauncher.launch(android_package);
+    const isInstalled = await androidModules.AppLauncher.launch(android_package);
     if (!isInstalled) await open(url);
   },
 

@@ -19,7 +19,10 @@ const LOCATION_PERMISSIONS: Permission[] =
     : [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION];
 
 // On Android high accuracy means GPS alone, which fails indoors and with approximate access.
-const OPTIONS = { enableHighAccuracy: false, timeout: 15_000, maximumAge: 60_000 };
+const OPTIONS = {
+  gps: { enableHighAccuracy: true, timeout: 6000, maximumAge: 10_000 },
+  network: { enableHighAccuracy: false, timeout: 15_000, maximumAge: 60_000 },
+};
 
 function isAnyGranted(statuses: Record<string, PermissionStatus>): boolean {
   return Object.values(statuses).includes(RESULTS.GRANTED);
@@ -34,12 +37,12 @@ export function createLocator(): Locator {
   return {
     hasAccess: () => checkMultiple(LOCATION_PERMISSIONS).then(isAnyGranted),
     requestAccess: () => requestMultiple(LOCATION_PERMISSIONS).then(isAnyGranted),
-    readPosition: () =>
+    readPosition: (source = 'network') =>
       new Promise((resolve, reject) =>
         Geolocation.getCurrentPosition(
           ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
           error => reject(new Error(error.message)),
-          OPTIONS,
+          OPTIONS[source],
         ),
       ),
   };

@@ -1,13 +1,21 @@
 import {
   AndroidCategory,
+  AndroidImportance,
   AndroidStyle,
+  type AndroidAction,
+  type IOSNotificationCategory,
   type Notification,
   type NotificationAndroid,
 } from '@notifee/react-native';
 import { escape } from 'es-toolkit';
 import { Platform } from 'react-native';
 
-import type { Notice, NoticeSubject } from '@shared/device/notifications';
+import {
+  NOTICE_KINDS,
+  type Notice,
+  type NoticeKind,
+  type NoticeSubject,
+} from '@shared/device/notifications';
 import { colors } from '@shared/theme/tokens';
 
 export const ANDROID_LOOK = {
@@ -16,21 +24,38 @@ export const ANDROID_LOOK = {
   pressAction: { id: 'open', launchActivity: 'default' },
 } satisfies NotificationAndroid;
 
+const { HIGH, DEFAULT } = AndroidImportance;
+
+/** These go on a channel, and for Android 7, which has no channels, on each notification. */
+export const ALERTS = {
+  ring: { importance: HIGH, sound: 'content://settings/system/ringtone' },
+  banner: { importance: HIGH, sound: 'default' },
+  sound: { importance: DEFAULT, sound: 'default' },
+  silent: { importance: DEFAULT },
+};
+
+/** A channel's volume cannot be changed, and `ring` is at notification volume where 1.1 made it. */
+export function channelIdOf(kind: NoticeKind): string {
+  return kind === 'ring' ? 'incoming_call' : kind;
+}
+
 export function notificationIdOf({ kind, id }: NoticeSubject): string {
   return `${kind}:${id}`;
 }
 
 export function toNotification(notice: Notice): Notification {
-  const { kind, id, isQuiet = false } = notice;
+  const { kind, id, messageId, isQuiet = false } = notice;
 
   return {
     id: notificationIdOf(notice),
     title: asPlainText(notice.title),
     body: asPlainText(notice.body),
-    data: { kind, id },
+    data: { kind, id, ...(messageId && { messageId }) },
     android: {
       ...ANDROID_LOOK,
-      channelId: kind,
+      ...ALERTS[NOTICE_KINDS[kind]],
+      channelId: channelIdOf(kind),
+      actions: androidButtons(notice),
       onlyAlertOnce: isQuiet,
       showTimestamp: true,
       ...threadLayout(notice),
@@ -42,6 +67,28 @@ export function toNotification(notice: Notice): Notification {
       foregroundPresentationOptions: { banner: !isQuiet },
       ...(isQuiet ? { interruptionLevel: 'passive' } : { sound: 'default' }),
     },
+  };
+}
+
+function androidButtons({ buttons = [] }: Notice): AndroidAction[] {
+  return buttons.map(({ action, label }) => ({
+    title: label,
+    pressAction: { id: action, ...(action === 'accept' && { launchActivity: 'default' }) },
+    ...(action === 'reply' && { input: { placeholder: label } }),
+  }));
+}
+
+/** iOS takes a notification's buttons from its category. */
+export function toCategory({ kind, buttons = [] }: Notice): IOSNotificationCategory {
+  return {
+    id: kind,
+    actions: buttons.map(({ action, label }) => ({
+      id: action,
+      title: label,
+      foreground: action === 'accept',
+      destructive: action === 'decline',
+      ...(action === 'reply' && { input: true, authenticationRequired: true }),
+    })),
   };
 }
 
@@ -78,10 +125,5 @@ function ringLayout({ ring }: Notice): NotificationAndroid {
     loopSound: true,
     timeoutAfter: ring.durationMs,
     fullScreenAction: { id: 'ringer', launchActivity: 'app.tapri.RingerActivity' },
-    // RingerActivity presses these two by their order.
-    actions: [
-      { title: ring.labels.decline, pressAction: { id: 'decline' } },
-      { title: ring.labels.accept, pressAction: { id: 'accept', launchActivity: 'default' } },
-    ],
   };
 }

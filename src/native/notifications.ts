@@ -6,35 +6,51 @@ import notifee, {
   TriggerType,
   type Event,
   type EventDetail,
+  type IOSNotificationCategory,
 } from '@notifee/react-native';
+import { without } from 'es-toolkit';
+import { Platform } from 'react-native';
 import * as z from 'zod';
 
-import { NOTICE_KINDS, type NoticeKind, type Notifications } from '@shared/device/notifications';
+import {
+  NOTICE_ACTIONS,
+  NOTICE_KINDS,
+  type NoticeKind,
+  type Notifications,
+} from '@shared/device/notifications';
 
-import { notificationIdOf, toNotification } from './notificationLayout';
-
-const SYSTEM_RINGTONE = 'content://settings/system/ringtone';
+import { androidModules } from './androidModules';
+import {
+  ALERTS,
+  channelIdOf,
+  notificationIdOf,
+  toCategory,
+  toNotification,
+} from './notificationLayout';
 
 const KINDS = Object.keys(NOTICE_KINDS) as NoticeKind[];
 
-const subjectSchema = z.object({ kind: z.enum(KINDS), id: z.string() });
-const actionSchema = z.enum(['open', 'accept', 'decline']).catch('open');
+const subjectSchema = z.object({
+  kind: z.enum(KINDS),
+  id: z.string(),
+  messageId: z.string().optional(),
+});
+const actionSchema = z.enum(NOTICE_ACTIONS).catch('open');
 
-const { HIGH, DEFAULT, LOW } = AndroidImportance;
-
-const CHANNELS = {
-  ring: { importance: HIGH, sound: SYSTEM_RINGTONE, vibrationPattern: [1000, 1000] },
-  banner: { importance: HIGH, sound: 'default' },
-  sound: { importance: DEFAULT, sound: 'default' },
-  silent: { importance: DEFAULT },
-};
+const categories = new Map<NoticeKind, IOSNotificationCategory>();
 
 export const notifications: Notifications = {
-  createChannels: names =>
-    notifee.createChannels([
-      ...KINDS.map(id => ({ id, name: names[id], ...CHANNELS[NOTICE_KINDS[id]] })),
-      { id: 'service', name: names.service, importance: LOW, badge: false },
-    ]),
+  async createChannels(names) {
+    if (Platform.OS !== 'android') return;
+
+    // Notifee gives every channel the notification volume.
+    androidModules.Background.createRingChannel(channelIdOf('ring'), names.ring);
+    await notifee.createChannels([
+      ...without(KINDS, 'ring').map(id => ({ id, name: names[id], ...ALERTS[NOTICE_KINDS[id]] })),
+      { id: 'service', name: names.service, importance: AndroidImportance.LOW, badge: false },
+    ]);
+    await notifee.deleteChannel('ring');
+  },
 
   async requestPermission() {
     await notifee.requestPermission();
@@ -47,15 +63,10 @@ export const notifications: Notifications = {
   },
 
   async show(notice) {
-    // iOS takes a notification's buttons from its category.
-    if (notice.ring) {
-      const { accept, decline } = notice.ring.labels;
-      const actions = [
-        { id: 'accept', title: accept, foreground: true },
-        { id: 'decline', title: decline, destructive: true },
-      ];
-
-      await notifee.setNotificationCategories([{ id: notice.kind, actions }]);
+    if (notice.buttons && Platform.OS === 'ios') {
+      // Setting categories replaces them all.
+      categories.set(notice.kind, toCategory(notice));
+      await notifee.setNotificationCategories([...categories.values()]);
     }
 
     await notifee.displayNotification(toNotification(notice));
@@ -88,10 +99,11 @@ export const notifications: Notifications = {
   clear: () => notifee.cancelAllNotifications(),
 
   onPress(handler) {
-    async function report({ notification, pressAction }: EventDetail): Promise<void> {
+    async function report({ notification, pressAction, input }: EventDetail): Promise<void> {
       const subject = subjectSchema.safeParse(notification?.data).data;
 
-      if (subject) await handler({ ...subject, action: actionSchema.parse(pressAction?.id) });
+      if (subject)
+        await handler({ ...subject, action: actionSchema.parse(pressAction?.id), text: input });
     }
 
     async function onEvent({ type, detail }: Event): Promise<void> {
@@ -100,6 +112,9 @@ export const notifications: Notifications = {
 
     notifee.onBackgroundEvent(onEvent);
     notifee.onForegroundEvent(event => void onEvent(event));
-    void notifee.getInitialNotification().then(initial => initial && report(initial));
+    // This press may come as an event too, and a reply must not be sent twice.
+    void notifee
+      .getInitialNotification()
+      .then(initial => initial && report({ ...initial, input: undefined }));
   },
 };

@@ -61,6 +61,7 @@ function aPeerConnection(events) {
 /** `inUse` names whatever the app holds of the phone right now. */
 export function callStandIns() {
   const inUse = new Set();
+  const services = new Set();
   const peers = [];
   const tracks = {};
   const interruptions = createStore(() => false);
@@ -75,7 +76,7 @@ export function callStandIns() {
   }
 
   return {
-    inUse: () => [...inUse],
+    inUse: () => [...inUse, ...[...services].map(({ name }) => name)],
     calling: {
       openPeers: () => peers.filter(peer => !peer.isClosed),
       track: kind => tracks[kind],
@@ -101,10 +102,12 @@ export function callStandIns() {
       setRingback: isOn => hold('ringback', isOn),
     },
     foregroundService: {
-      isAvailable: false,
+      isRunning: async () => services.size > 0,
       hold(use) {
-        hold(`service for ${use}`, true);
-        return () => hold(`service for ${use}`, false);
+        const service = { name: `service for ${use}` };
+
+        services.add(service);
+        return () => services.delete(service);
       },
     },
   };

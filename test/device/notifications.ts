@@ -1,3 +1,5 @@
+import { createPushChannel } from '@shared/services/pushChannel';
+
 /** A push channel that a test feeds, and a notification shade that it reads and presses. */
 export function notificationStandIns() {
   const pushHandlers = new Set();
@@ -6,22 +8,24 @@ export function notificationStandIns() {
   const launchPresses = [];
   let onPress = async press => void launchPresses.push(press);
 
+  const channel = createPushChannel();
   const push = {
-    isRegistered: false,
+    ...channel,
     deliver: payload => pushHandlers.forEach(handler => handler(payload)),
 
-    registerToken: async () => void (push.isRegistered = true),
-    unregister: () => void (push.isRegistered = false),
     onIncoming(handler) {
+      const stopListening = channel.onIncoming(handler);
       pushHandlers.add(handler);
-      return () => pushHandlers.delete(handler);
+
+      return () => pushHandlers.delete(handler) && stopListening();
     },
   };
 
   const notifications = {
     shown: () => [...shade.values()],
     scheduled: () => [...scheduled.values()],
-    press: (kind, id, action = 'open') => onPress({ kind, id, action }),
+    press: (kind, id, action = 'open', text?) =>
+      onPress({ kind, id, action, text, messageId: shade.get(kind + id)?.messageId }),
 
     createChannels: async () => {},
     requestPermission: async () => {},
@@ -40,4 +44,26 @@ export function notificationStandIns() {
   };
 
   return { push, notifications };
+}
+
+/** Android's side of running while closed. `wake` is a reboot, an update or the alarm. */
+export function aBackground(access = {}) {
+  const background = {
+    isWaking: false,
+    access: {
+      hasChannelsOn: true,
+      mayRingFullScreen: true,
+      isBatteryOptimised: false,
+      hasAutostartList: false,
+      ...access,
+    },
+    wake: async () => {},
+
+    setWaking: isOn => void (background.isWaking = isOn),
+    onWake: handler => void (background.wake = handler),
+    readAccess: async () => background.access,
+    openSetting: jest.fn(async () => {}),
+  };
+
+  return background;
 }

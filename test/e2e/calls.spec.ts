@@ -50,6 +50,22 @@ test('a video call carries sound and pictures both ways, also behind the chat', 
   await expect(shown(bilalPhone, / · \d+ s$/)).toBeVisible();
 });
 
+test('each side of an audio call can turn its camera on', async ({ phoneOf }) => {
+  const { asha, bilal } = await twoFriends();
+  const ashaPhone = await watchingPeers(await phoneOf(asha));
+  const bilalPhone = await watchingPeers(await phoneOf(bilal));
+  await startChatWith(ashaPhone, bilal);
+  await tap(ashaPhone, 'Audio call');
+  await tap(bilalPhone, 'Accept');
+  await expect(shown(ashaPhone, /^00:\d\d$/)).toBeVisible();
+
+  await tap(ashaPhone, 'Turn camera on');
+  await expectMediaFrom(bilalPhone, 1);
+
+  await tap(bilalPhone, 'Turn camera on');
+  await expectMediaFrom(ashaPhone, 1);
+});
+
 test('a call outlasts a gap in the network', async ({ phoneOf }) => {
   const { asha, bilal } = await twoFriends();
   const [ashaPhone, bilalPhone] = [await watchingPeers(await phoneOf(asha)), await phoneOf(bilal)];

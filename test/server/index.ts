@@ -28,6 +28,12 @@ export function aServer(answers = {}) {
     'GET /friendships': aList(),
     'GET /blocks': aList(),
     'GET /presence': aList(),
+    'GET /notification-preferences': {
+      messages: true,
+      calls: true,
+      show_previews: true,
+      activity: true,
+    },
     'GET /calls/unseen': { count: 0 },
     'GET /activity/unseen': { count: 0 },
     'GET /close-friends': aList(),

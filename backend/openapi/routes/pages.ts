@@ -15,4 +15,18 @@ export const PAGE_ROUTES: Route[] = [
   page('get', PAGE_PATHS.deletion, 'The form that deletes an account from a browser'),
   page('post', PAGE_PATHS.deletion, 'Its first step, which sends a code'),
   page('post', `${PAGE_PATHS.deletion}/confirm`, 'Its second step, which deletes the account'),
+  {
+    method: 'get',
+    path: '/.well-known/assetlinks.json',
+    summary: 'For App Links',
+    isOpen: true,
+    answer: 'application/json',
+  },
+  {
+    method: 'get',
+    path: '/.well-known/apple-app-site-association',
+    summary: 'For Universal Links',
+    isOpen: true,
+    answer: 'application/json',
+  },
 ];

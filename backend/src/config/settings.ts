@@ -55,6 +55,15 @@ const databaseSchema = z.object({
     .refine(isSecureDatabase, 'must have ?sslmode=verify-full, except on loopback'),
 });
 
+const fingerprintsSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(
+    list => list.split(',').every(one => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(one.trim())),
+    'must be SHA-256 fingerprints such as AB:01:…, with commas between them',
+  );
+
 const storeUrlSchema = z.url({ protocol: /^https$/ });
 
 /** What the public pages say about whoever runs this server. */
@@ -67,6 +76,12 @@ export const operatorSchema = z
     GRIEVANCE_EMAIL: z.email(),
     PLAY_STORE_URL: storeUrlSchema,
     APP_STORE_URL: storeUrlSchema,
+    ANDROID_CERT_FINGERPRINTS: fingerprintsSchema,
+    APPLE_TEAM_ID: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[A-Z\d]{10}$/, 'must be 10 letters and digits'),
   })
   .partial();
 

@@ -1,11 +1,13 @@
 import { noop } from 'es-toolkit';
 
+import { shareService } from '@shared/device/foregroundService';
 import type { Device } from '@shared/device/types';
 import { createPushChannel } from '@shared/services/pushChannel';
 
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { version } from '../../../package.json';
 import { SERVER_URL } from '../serverUrl';
+import { createBackground } from './background';
 import { calling, createCallAudio } from './calling';
 import { DatePicker, TimePicker } from './DatePicker';
 import { files } from './files';
@@ -15,6 +17,7 @@ import { createShade } from './notifications';
 import { pickers } from './pickers';
 import { PinMap } from './PinMap';
 import { recorder } from './recorder';
+import { createShares } from './shares';
 import { shrinker } from './shrinker';
 import { watchLifecycle, watchNetwork } from './status';
 import { historyStorage, secureStoreAt, storage } from './storage';
@@ -28,18 +31,15 @@ async function open(url: string): Promise<void> {
 /** A browser tab standing in for a phone. */
 export function createBrowserDevice(): Device {
   const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
-  const network = watchNetwork();
-  const secureStore = secureStoreAt('keychain');
-  const info = { name: 'Browser preview', appVersion: version };
 
   return {
-    network,
+    network: watchNetwork(),
     lifecycle: watchLifecycle(),
     locale: {
       language: () => (navigator.language.startsWith('hi') ? 'hi' : 'en'),
       uses24HourClock: () => !hour12,
     },
-    info,
+    info: { name: 'Browser preview', appVersion: version },
     clipboard: { copy: text => void navigator.clipboard.writeText(text) },
     splash: { hide: noop },
     screenLock: { isSet: async () => true, confirmOwner: async title => confirm(title) },
@@ -49,7 +49,7 @@ export function createBrowserDevice(): Device {
     shrinker,
     recorder,
     Video,
-    secureStore,
+    secureStore: secureStoreAt('keychain'),
     farewellStore: secureStoreAt('keychain-farewell'),
     storage,
     historyStorage,
@@ -59,21 +59,17 @@ export function createBrowserDevice(): Device {
     },
     calling,
     callAudio: createCallAudio(),
-    foregroundService: { isAvailable: false, hold: () => noop },
+    foregroundService: shareService({ run: async () => undefined, stop: async () => undefined }),
+    background: createBackground(),
     notifications: createShade(),
-    push: createPushChannel({
-      serverUrl: SERVER_URL,
-      platform: 'browser',
-      network,
-      secureStore,
-      info,
-    }),
+    push: createPushChannel(),
     links: {
       open,
       openApp: app => open(app.url),
       shareText: text => navigator.clipboard.writeText(text),
       onIncoming: onIncomingLink,
     },
+    shares: createShares(),
     locator,
     PinMap,
     DatePicker,

@@ -6,23 +6,22 @@ export function createShade(): Notifications {
   let notices: Notice[] = [];
   let handler: ((press: NoticePress) => Promise<void>) | undefined;
 
-  function button(notice: Notice, action: NoticePress['action'], text: string): HTMLElement {
+  function button(notice: Notice, action: NoticePress['action'], label: string): HTMLElement {
     return Object.assign(document.createElement('button'), {
-      textContent: text,
+      textContent: label,
+      className: action,
       onclick() {
         document.getElementById('shade')?.hidePopover();
         void shade.dismiss(notice);
-        void handler?.({ kind: notice.kind, id: notice.id, action });
+        void handler?.({ ...notice, action, text: (action === 'reply' && prompt(label)) || '' });
       },
     });
   }
 
   function buttonsOf(notice: Notice): HTMLElement[] {
-    const main = button(notice, 'open', `${notice.title}\n${notice.body}`);
-    if (!notice.ring) return [main];
+    const others = notice.buttons?.map(({ action, label }) => button(notice, action, label));
 
-    const { accept, decline } = notice.ring.labels;
-    return [main, button(notice, 'decline', decline), button(notice, 'accept', accept)];
+    return [button(notice, 'open', `${notice.title}\n${notice.body}`), ...(others ?? [])];
   }
 
   function draw(next: Notice[]): void {

@@ -15,7 +15,11 @@ import { DataAndStorageScreen, ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
 import { ModerationScreen, ReportScreen } from '@features/moderation';
 import { MomentScreen, NewMomentScreen } from '@features/moments';
-import { MemberNotifications, NotificationSettingsScreen } from '@features/notifications';
+import {
+  MemberNotifications,
+  NeverMissScreen,
+  NotificationSettingsScreen,
+} from '@features/notifications';
 import {
   CaptionScreen,
   CloseFriendsScreen,
@@ -37,7 +41,7 @@ import {
   SettingsScreen,
   StoredDataScreen,
 } from '@features/settings';
-import { ShareScreen } from '@features/sharing';
+import { IncomingShares, ShareScreen } from '@features/sharing';
 import { NewUpdateScreen, UpdateScreen } from '@features/updates';
 import {
   BehindLock,
@@ -125,6 +129,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
         <Stack.Screen name="About" getComponent={() => AboutScreen} />
         <Stack.Screen name="StoredData" getComponent={() => StoredDataScreen} />
+        <Stack.Screen name="NeverMiss" getComponent={() => NeverMissScreen} />
         <Stack.Screen name="NotificationSettings" getComponent={() => NotificationSettingsScreen} />
         <Stack.Screen name="Investing" getComponent={() => InvestingScreen} />
         <Stack.Screen name="Prices" getComponent={() => PricesScreen} />
@@ -145,6 +150,7 @@ export function MemberNavigator(): ReactNode {
         </Stack.Group>
       </Stack.Navigator>
       <MemberNotifications />
+      <IncomingShares />
       <VitalsReminders />
     </NavigationRoot>
   );

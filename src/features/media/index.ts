@@ -10,6 +10,7 @@ export { useDownloadsByItself, useNetwork } from './hooks/useAutoDownload';
 export { useDownload } from './hooks/useDownload';
 export { useFileActions } from './hooks/useFileActions';
 export { usePickFiles } from './hooks/usePickFiles';
+export { useSilenceInCall } from './hooks/useSilenceInCall';
 export { useVoiceNoteRecorder, type VoiceRecorder } from './hooks/useVoiceNoteRecorder';
 export { mediaEn } from './locales/en';
 export { mediaHi } from './locales/hi';

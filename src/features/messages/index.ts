@@ -34,7 +34,7 @@ export { messagesHi } from './locales/hi';
 export { type Chat, memberOf } from './store/chat';
 export { type ChatView, chatsNamed, CHAT_FILTERS } from './store/chatList';
 export { hasContent, isShowable } from './store/content';
-export { SEND, type OutgoingMessage, ARRANGE, DELETE, EDIT, STAR } from './store/kinds';
+export { SEND, type OutgoingMessage, ARRANGE, DELETE, EDIT, READ, STAR } from './store/kinds';
 export { unreadCountOf, tickOf, unreadAfterOf, type Tick, recipientsByTick } from './store/marks';
 export { afterChanges, type MessageChange } from './store/messageChanges';
 export { unsentMessagesIn, toForward, withWaitingChanges } from './store/outgoing';

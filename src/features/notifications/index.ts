@@ -1,11 +1,13 @@
 export { AccessCard } from './components/AccessCard';
 export { MemberNotifications } from './components/MemberNotifications';
 export { NotificationOffers } from './components/NotificationOffers';
-export { startNotifier, type Notifier } from './engine/notifier';
+export { createNotifier } from './engine/notifier';
 export { createPushEngine } from './engine/pushEngine';
+export { createReachability } from './engine/reachability';
 export { createReminders, type Reminder } from './engine/reminders';
-export { NotifierContext } from './hooks/useNotifier';
 export { useAllowNotificationsRow } from './hooks/useAllowNotificationsRow';
+export { followSystemEvents } from './engine/systemEvents';
 export { notificationsEn } from './locales/en';
 export { notificationsHi } from './locales/hi';
+export { NeverMissScreen } from './screens/NeverMissScreen';
 export { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';

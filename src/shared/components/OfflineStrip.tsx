@@ -1,14 +1,30 @@
-import type { ReactNode } from 'react';
+import { noop } from 'es-toolkit';
+import { use, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { useIsOnline } from '../device/useDevice';
+import { useDevice } from '../device/useDevice';
+import { SessionContext } from '../session/useSession';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+const NO_SOCKET = { onConnect: () => noop, isConnected: () => false };
+
+/** A live socket overrules a system that finds no internet. */
+function useIsCutOff(): boolean {
+  const { isOnline, lacksInternet = false } = useStore(useDevice().network);
+  const socket = use(SessionContext)?.socket ?? NO_SOCKET;
+
+  return useSyncExternalStore(
+    socket.onConnect,
+    () => !isOnline || (lacksInternet && !socket.isConnected()),
+  );
+}
+
 export function OfflineStrip(): ReactNode {
   const { t } = useTranslation();
-  if (useIsOnline()) return null;
+  if (!useIsCutOff()) return null;
 
   return (
     <View

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +32,8 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
         <TapArea aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
       }
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      // On iOS the sheet is still presented at `onModalHide`, and a picker opened then is lost.
+      {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       animationInTiming={200}
       animationOutTiming={150}
       backdropTransitionOutTiming={1}

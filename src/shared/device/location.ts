@@ -5,8 +5,8 @@ export interface Locator {
   /** Never prompts. */
   hasAccess(): Promise<boolean>;
   requestAccess(): Promise<boolean>;
-  /** Rejects when location is switched off or no position arrives in time. */
-  readPosition(): Promise<Point>;
+  /** Rejects when location is switched off or no position arrives in time. `gps` fails indoors. */
+  readPosition(source?: 'gps' | 'network'): Promise<Point>;
 }
 
 export interface PinMapProps {

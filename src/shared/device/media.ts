@@ -118,6 +118,8 @@ export interface VideoProps {
   style?: StyleProp<ViewStyle>;
   onLoad?: (durationSeconds: number) => void;
   onProgress?: (seconds: number) => void;
+  /** It has paused by itself, for unplugged earphones or another app's sound, such as a call. */
+  onInterrupted?: () => void;
   onEnd?: () => void;
   onError?: () => void;
 }

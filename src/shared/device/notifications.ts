@@ -1,10 +1,11 @@
-import type { PushPayload } from '@tapri/contract';
+import type { PushPayload, PushWish } from '@tapri/contract';
+
+import type { Socket } from '../services/socket';
 
 export interface Push {
-  /** Has the signed-in member's pushes sent to this install. Safe to call again. */
-  registerToken(): Promise<void>;
+  /** Has pushes sent to the session whose token opened the socket. Safe to call again. */
+  registerToken(socket: Socket, wish: PushWish): Promise<void>;
   onIncoming(handler: (push: PushPayload) => void): () => void;
-  unregister(): void;
 }
 
 /** Each kind of notification, and how it gets attention. On Android each has its own channel. */
@@ -14,6 +15,8 @@ export const NOTICE_KINDS = {
   missed_call: 'silent',
   friend_request: 'sound',
   activity: 'sound',
+  group_added: 'sound',
+  test: 'banner',
   plan_reminder: 'banner',
   vitals_reminder: 'sound',
 } as const;
@@ -26,17 +29,27 @@ export interface NoticeSubject {
   id: string;
 }
 
+export const NOTICE_ACTIONS = ['open', 'accept', 'decline', 'reply', 'markRead'] as const;
+
+export type NoticeAction = (typeof NOTICE_ACTIONS)[number];
+
 export interface Notice extends NoticeSubject {
   title: string;
   body: string;
   /** Replaces the notification that is showing without a sound. */
   isQuiet?: boolean;
   thread?: { isGroup: boolean; lines: { sender: string; text: string; sentAt: number }[] };
-  ring?: { durationMs: number; labels: Record<'accept' | 'decline', string> };
+  /** The newest message that it shows, which a press hands back. */
+  messageId?: string;
+  ring?: { durationMs: number };
+  buttons?: { action: NoticeAction; label: string }[];
 }
 
 export interface NoticePress extends NoticeSubject {
-  action: 'open' | 'accept' | 'decline';
+  action: NoticeAction;
+  messageId?: string;
+  /** What was typed as a reply. */
+  text?: string;
 }
 
 export interface Notifications {

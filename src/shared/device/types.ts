@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Background } from './background';
 import type { CallAudio, Calling } from './calling';
 import type { ForegroundService } from './foregroundService';
 import type { DeviceInfo } from './info';
@@ -10,10 +11,14 @@ import type { Files, Pickers, Shrinker, VideoProps } from './media';
 import type { Notifications, Push } from './notifications';
 import type { Recorder } from './recorder';
 import type { ScreenLock } from './screenLock';
+import type { Shares } from './shares';
 import type { WebViewProps } from './webView';
 
 export interface NetworkState {
+  /** Whether the phone is on any network. */
   isOnline: boolean;
+  /** The system finds no internet there, as behind a Wi-Fi sign-in page. It can be wrong. */
+  lacksInternet?: boolean;
   /** Such as `wifi` or `cellular`. Open connections do not survive a change of it. */
   kind: string;
 }
@@ -94,9 +99,13 @@ export interface Device {
   permissions: Permissions;
   contacts: Contacts;
   links: Links;
+  shares: Shares;
   calling: Calling;
   callAudio: CallAudio;
+  /** On iOS a hold does nothing. */
   foregroundService: ForegroundService;
+  /** Null on iOS, which suspends an app that is closed. */
+  background: Background | null;
   notifications: Notifications;
   push: Push;
   locator: Locator;

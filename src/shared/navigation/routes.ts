@@ -58,8 +58,14 @@ export type Routes = {
   Visitors: { postId: string; visits: 'likes' | 'views' };
   Update: { postId: string };
   Clip: { postId: string };
-  /** A clip, a card, or messages to forward. */
-  Share: { post_id?: string; card?: Card; originals?: Message[] };
+  /** Another app's text and files, a clip, a card, or messages to forward. */
+  Share: {
+    body?: string;
+    files?: LocalFile[];
+    post_id?: string;
+    card?: Card;
+    originals?: Message[];
+  };
   NewCard: { kind: Card['kind']; conversationId: string; source?: Card };
   Report: { target: ReportTarget; authorId: string };
   Moderation: undefined;
@@ -75,6 +81,7 @@ export type Routes = {
   About: undefined;
   StoredData: undefined;
   NotificationSettings: undefined;
+  NeverMiss: undefined;
   Investing: undefined;
   Prices: { search: string } | undefined;
   Faith: undefined;

@@ -67,7 +67,10 @@ export function createConnection(
 export function stayConnected({ device, socket, scope }: Connection): void {
   scope.onClose(
     device.network.subscribe((network, before) => {
-      if (network.isOnline !== before.isOnline || network.kind !== before.kind) socket.reconnect();
+      const hasChanged = network.isOnline !== before.isOnline || network.kind !== before.kind;
+      const hasRecovered = before.lacksInternet && !network.lacksInternet;
+
+      if (hasChanged || (hasRecovered && !socket.isConnected())) socket.reconnect();
     }),
   );
   scope.onClose(

@@ -12,7 +12,7 @@ export function createQueryClient(): QueryClient {
       // A request fails when offline instead of waiting. Whatever must wait goes in the outbox.
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: true,
+        refetchOnReconnect: () => focusManager.isFocused(),
         staleTime: 30_000,
         retry: (tries, error) => tries < 1 && isTemporary(error) && onlineManager.isOnline(),
       },

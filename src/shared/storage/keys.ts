@@ -4,6 +4,7 @@ export type ChoiceKey =
   | 'language'
   | 'miniApps'
   | 'notificationsRefused'
+  | 'phoneCheckRefused'
   | 'recentPlaces'
   | 'stayConnected'
   | 'traditions'
@@ -17,7 +18,13 @@ type KeptKey =
 
 /** A copy of the server's data. A migration may drop it, and it is then fetched again. */
 type CopyKey =
-  'clockOffset' | 'epoch' | 'health' | 'marksCursor' | `chat:${string}` | `query:${string}`;
+  | 'clockOffset'
+  | 'epoch'
+  | 'health'
+  | 'pushedUntil'
+  | 'marksCursor'
+  | `chat:${string}`
+  | `query:${string}`;
 
 export type StorageKey = KeptKey | CopyKey;
 

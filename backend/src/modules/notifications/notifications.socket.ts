@@ -8,13 +8,20 @@ import { inFrontRoomOf } from '../../socket/realtime';
 import { reconnectEveryone } from '../../socket/reconnect';
 import { prepareFindDevice } from './tokens.service';
 
-export function notificationsEvents({ pusher }: Context): EventHandlers<'push.listen'> {
+export function notificationsEvents({
+  pusher,
+}: Context): EventHandlers<'push.listen' | 'push.test'> {
   return {
     async 'push.listen'(wish, { id, socket }) {
       await (wish.in_front ? socket.join(inFrontRoomOf(id)) : socket.leave(inFrontRoomOf(id)));
 
       pusher.listen(socket, wish);
       return {};
+    },
+
+    'push.test'({ delay_s }, { socket }) {
+      setTimeout(() => socket.emit('push', { kind: 'test' }), delay_s * 1000).unref();
+      return Promise.resolve({});
     },
   };
 }

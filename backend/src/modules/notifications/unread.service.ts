@@ -1,4 +1,4 @@
-import type { Card, PushOf } from '@tapri/contract';
+import { PUSHED_MESSAGES, type Card, type PushOf } from '@tapri/contract';
 import { and, desc, eq, gt, notExists, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
@@ -8,6 +8,7 @@ import { ME } from '../../db/policies';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
 import { isUnread } from '../messages/unread.service';
+import { attachments } from '../media/media.tables';
 import { messages } from '../messages/messages.tables';
 import { profiles } from '../profiles/profiles.tables';
 import { prefers } from './preferences.service';
@@ -20,7 +21,6 @@ interface UnreadRow extends Pick<ChatPush, 'conversation_id' | 'title'> {
   message: ChatPush['unread'][number] | null;
 }
 
-const MESSAGES_SHOWN = 6;
 const PREVIEW_LENGTH = 200;
 const CHATS_CAUGHT_UP = 40;
 
@@ -69,27 +69,34 @@ function unreadIn(db: Queries, name: string, whichChats: SQL): Prepared<UnreadRo
     .from(chatPreferences)
     .where(and(eq(chatPreferences.conversation_id, conversation_id), chatPreferences.muted));
   const preview = sql`left(coalesce(${messages.body}, ''), ${PREVIEW_LENGTH})`;
+  const fileKind = sql`case
+    when ${messages.post_id} is not null then 'post'
+    when ${messages.attachment_id} is not null then (
+      select case when ${attachments.waveform} is null then ${attachments.kind}::text else 'voice' end
+      from ${attachments} where ${attachments.id} = ${messages.attachment_id}) end`;
 
   const unread = db
     .select({
+      id: messages.id,
       sender_name: profiles.display_name,
       sent_at: messages.sent_at,
       preview: ifPreviewsAreOn<string>(preview).as('preview'),
       card_kind: ifPreviewsAreOn<Card['kind']>(sql`${messages.card} ->> 'kind'`).as('card_kind'),
+      file_kind: ifPreviewsAreOn<string>(fileKind).as('file_kind'),
     })
     .from(messages)
     .innerJoin(profiles, eq(profiles.id, messages.sender_id))
     .where(and(isUnread, prefers('messages'), notExists(mute)))
     .orderBy(desc(messages.sent_at))
-    .limit(MESSAGES_SHOWN)
+    .limit(PUSHED_MESSAGES)
     .as('unread');
-  const { sender_name, sent_at, card_kind } = unread;
+  const { id, sender_name, sent_at, card_kind, file_kind } = unread;
 
   return db
     .select({
       conversation_id,
       title: conversations.title,
-      message: { sender_name, sent_at, card_kind, preview: unread.preview },
+      message: { id, sender_name, sent_at, card_kind, file_kind, preview: unread.preview },
     })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, conversation_id))

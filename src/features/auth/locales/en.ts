@@ -1,4 +1,5 @@
 export const authEn = {
+  signInAgain: 'Sign in again',
   headline: 'Your people.\nYour day.',
   headlineEnd: 'One Tapri.',
   pitch: 'Chat, call, share and get around, all in one place.',

@@ -1,6 +1,7 @@
 import type { authEn } from './en';
 
 export const authHi: typeof authEn = {
+  signInAgain: 'फिर से साइन इन करें',
   headline: 'आपके लोग,\nआपका दिन,',
   headlineEnd: 'एक Tapri',
   pitch: 'चैट, कॉल, शेयर और आना-जाना, सब एक जगह।',

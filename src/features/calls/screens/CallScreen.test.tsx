@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { Player } from '@features/media';
+import { Player, ViewerScreen } from '@features/media';
 import { ApiError } from '@shared/services/apiError';
-import { aPerson, BILAL, ME } from '@test/builders';
+import { anAttachment, aPerson, BILAL, ME } from '@test/builders';
 import { aCallPhone } from '@test/callEngine';
 import { quickTap, renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
@@ -228,6 +228,21 @@ test('a call unmounts every player', async () => {
   await tap('Audio call');
 
   expect(screen.queryByTestId('video')).toBeNull();
+});
+
+test('a video that is opened during a call says why it does not play', async () => {
+  const Subject = props => (
+    <>
+      <ViewerScreen {...props} />
+      <CallButtons conversationId="the chat" />
+    </>
+  );
+  const params = { files: [anAttachment({ kind: 'video', mime: 'video/mp4' })], index: 0 };
+  await renderAlone(Subject, { params, server: linesFor(ME, BILAL)[0].server });
+
+  await tap('Audio call');
+
+  expect(screen.getByText('You can play this once your call ends.')).toBeVisible();
 });
 
 test("a group's call in progress can be joined from its chat", async () => {

@@ -37,6 +37,7 @@ export function ClipPage({ clip, isCurrent, hasPlayer, mayFetch, isMuted }: Prop
           isPaused={isPaused || !isCurrent}
           isMuted={isMuted}
           onProgress={setShare}
+          onInterrupted={() => setIsPaused(true)}
         >
           <LikeSurface
             post={clip}

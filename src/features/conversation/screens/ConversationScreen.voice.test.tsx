@@ -173,6 +173,25 @@ describe('playing', () => {
     expect(screen.getAllByLabelText('Pause voice note')).toHaveLength(1);
   });
 
+  test('unplugging the earphones pauses it', async () => {
+    await inAChatWith(aVoiceNote());
+    await tap('Play voice note');
+
+    fireEvent(screen.getByTestId('video'), 'interrupted');
+
+    expect(screen.getByLabelText('Play voice note')).toBeVisible();
+  });
+
+  test('during a call, it says why nothing plays', async () => {
+    const { device } = await inAChatWith(aVoiceNote());
+    device.permissions.request.mockReturnValue(new Promise(() => {}));
+    await tap('Audio call');
+
+    await tap('Play voice note');
+
+    expect(screen.getByText('You can play this once your call ends.')).toBeVisible();
+  });
+
   test('the speed steps through 1.5×, 2× and 1×', async () => {
     await inAChatWith(aVoiceNote());
     await tap('Play voice note');

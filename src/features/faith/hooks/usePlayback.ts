@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSilenceInCall } from '@features/media';
 import { useToast } from '@shared/components/Toast';
 import type { VideoHandle, VideoProps } from '@shared/device/media';
 import { useSession } from '@shared/session/useSession';
@@ -23,6 +24,9 @@ export function usePlayback({ url, duration_s }: Devotional, onStop: () => void)
   const ref = useRef<VideoHandle>(null);
   const [isPaused, setIsPaused] = useState(false);
   const [position, setPosition] = useState(0);
+  const pause = (): void => setIsPaused(true);
+
+  useSilenceInCall(!isPaused, pause);
 
   function seek(seconds: number): void {
     const target = clamp(seconds, 0, duration_s);
@@ -39,6 +43,7 @@ export function usePlayback({ url, duration_s }: Devotional, onStop: () => void)
       // A call unmounts the player, and the next one would start from the beginning.
       onLoad: () => seek(position),
       onProgress: setPosition,
+      onInterrupted: pause,
       onEnd: onStop,
       onError() {
         toast.show(t('faith.playFailed'));

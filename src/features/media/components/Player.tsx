@@ -18,11 +18,21 @@ export function usePlayersAllowed(): boolean {
 }
 
 /** The phone's player. It falls silent when its screen is covered or the app is left. */
-export function Player({ isPaused, ...props }: VideoProps): ReactNode {
+export function Player({ isPaused, onInterrupted, ...props }: VideoProps): ReactNode {
   const { Video } = useDevice();
   const isAllowed = usePlayersAllowed();
   const isFocused = useIsFocused();
   const isInFront = useIsInFront();
+  const isPlaying = !isPaused && isFocused && isInFront;
 
-  return isAllowed && <Video {...props} isPaused={isPaused || !isFocused || !isInFront} />;
+  // A paused player too hears that it has lost the sound, such as to the next clip.
+  return (
+    isAllowed && (
+      <Video
+        {...props}
+        isPaused={!isPlaying}
+        onInterrupted={isPlaying ? onInterrupted : undefined}
+      />
+    )
+  );
 }

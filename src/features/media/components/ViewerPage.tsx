@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { EmptyState } from '@shared/components/EmptyState';
 import { ErrorState } from '@shared/components/ErrorState';
 import { Header } from '@shared/components/Header';
 import { IconButton } from '@shared/components/IconButton';
@@ -11,7 +12,7 @@ import { RemoteImage } from '@shared/components/RemoteImage';
 
 import { useDownload } from '../hooks/useDownload';
 import { DownloadBar } from './DownloadBar';
-import { Player } from './Player';
+import { Player, usePlayersAllowed } from './Player';
 import { Still } from './Still';
 import { Swipeable } from './Swipeable';
 import { toggleZoom, Zoomable } from './Zoomable';
@@ -64,8 +65,14 @@ export function ViewerPage({ file, onSwipe, children }: Props): ReactNode {
 }
 
 function FullVideo({ uri }: { uri: string }): ReactNode {
+  const { t } = useTranslation();
+  const mayPlay = usePlayersAllowed();
   const [hasFailed, setHasFailed] = useState(false);
 
+  if (!mayPlay)
+    return (
+      <EmptyState icon="phone-in-talk" title={t('media.kinds.video')} hint={t('media.inCall')} />
+    );
   if (hasFailed) return <ErrorState error={null} onRetry={() => setHasFailed(false)} />;
 
   return (

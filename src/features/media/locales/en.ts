@@ -22,6 +22,7 @@ export const mediaEn = {
     inCall: "You can't record during a call.",
     tooShort: 'That was too short. Hold the mic while you talk.',
   },
+  inCall: 'You can play this once your call ends.',
   downloading: 'Downloading',
   share: 'Open or share',
   open: 'Open',

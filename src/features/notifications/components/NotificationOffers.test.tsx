@@ -1,16 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { aDevice } from '@test/device';
+import { anAndroid } from '@test/pocketedPhone';
 import { renderAlone, tap, wait } from '@test/render';
 
 import { NotificationOffers } from './NotificationOffers';
 
 /** A new Android phone, whose owner will give this answer to the system's prompt. */
 async function aNewPhone({ allows }) {
-  const device = aDevice();
+  const device = anAndroid({ isBatteryOptimised: true });
   const isAllowed = jest.fn(async () => false);
 
-  device.foregroundService.isAvailable = true;
   device.notifications.isAllowed = isAllowed;
   device.notifications.requestPermission = jest.fn(async () => isAllowed.mockResolvedValue(allows));
 
@@ -25,12 +24,20 @@ test("the reason comes before the system's prompt", async () => {
   expect(device.notifications.requestPermission).not.toHaveBeenCalled();
 });
 
-test('"Stay connected" is offered once notifications are on', async () => {
+test('allowing notifications is enough to stay connected', async () => {
+  const device = await aNewPhone({ allows: true });
+
+  await tap('Turn on');
+
+  expect(device.inUse()).toEqual(['service for messages']);
+});
+
+test('a phone that would hold messages back is offered the check', async () => {
   await aNewPhone({ allows: true });
 
   await tap('Turn on');
 
-  expect(screen.getByRole('button', { name: 'Stay connected' })).toBeVisible();
+  expect(screen.getByText('Never miss a message')).toBeVisible();
 });
 
 test('a denial leads to the settings', async () => {

@@ -1,19 +1,20 @@
-import { isCardKind, type Call, type PushOf } from '@tapri/contract';
+import { isCardKind, type Call, type PushOf, type UnreadMessage } from '@tapri/contract';
 import type { TFunction } from 'i18next';
 
 import { describeRing, faceOf } from '@features/calls';
 import type { Notice } from '@shared/device/notifications';
+
+const FILE_KINDS = ['image', 'video', 'voice', 'audio', 'file', 'post'] as const;
 
 /** Null when the chat has nothing unread. */
 export function chatNotice(
   { conversation_id, title, unread }: PushOf<'chat'>,
   t: TFunction,
 ): Notice | null {
-  const lines = unread.map(({ sender_name, preview, card_kind, sent_at }) => ({
-    sender: sender_name,
-    text:
-      preview === null ? t('notifications.newMessage') : preview || describeWordless(card_kind, t),
-    sentAt: Date.parse(sent_at),
+  const lines = unread.map(message => ({
+    sender: message.sender_name,
+    text: message.preview || describeWordless(message, t),
+    sentAt: Date.parse(message.sent_at),
   }));
 
   const newest = lines.at(-1);
@@ -25,13 +26,19 @@ export function chatNotice(
     title: title ?? newest.sender,
     body: title === null ? newest.text : `${newest.sender}: ${newest.text}`,
     thread: { isGroup: title !== null, lines },
+    messageId: unread.at(-1)?.id,
+    buttons: [
+      { action: 'reply', label: t('notifications.reply') },
+      { action: 'markRead', label: t('notifications.markRead') },
+    ],
   };
 }
 
-function describeWordless(cardKind: string | null | undefined, t: TFunction): string {
-  if (!cardKind) return t('notifications.sentFile');
+function describeWordless({ card_kind, file_kind }: UnreadMessage, t: TFunction): string {
+  if (card_kind && isCardKind(card_kind)) return t(`cards.${card_kind}.sent`);
 
-  return isCardKind(cardKind) ? t(`cards.${cardKind}.sent`) : t('notifications.newMessage');
+  const known = FILE_KINDS.find(kind => kind === file_kind);
+  return known ? t(`notifications.sent.${known}`) : t('notifications.newMessage');
 }
 
 export function ringNotice(call: Call, durationMs: number, t: TFunction): Notice {
@@ -40,7 +47,12 @@ export function ringNotice(call: Call, durationMs: number, t: TFunction): Notice
     id: call.id,
     title: faceOf(call).display_name,
     body: describeRing(call, t),
-    ring: { durationMs, labels: { accept: t('calls.accept'), decline: t('calls.decline') } },
+    ring: { durationMs },
+    // Android's RingerActivity presses these two by their order.
+    buttons: [
+      { action: 'decline', label: t('calls.decline') },
+      { action: 'accept', label: t('calls.accept') },
+    ],
   };
 }
 
@@ -59,5 +71,14 @@ export function friendRequestNotice(push: PushOf<'friend_request'>, t: TFunction
     id: push.profile_id,
     title: push.name,
     body: t('notifications.friendRequest'),
+  };
+}
+
+export function testNotice(t: TFunction): Notice {
+  return {
+    kind: 'test',
+    id: 'test',
+    title: t('notifications.test.title'),
+    body: t('notifications.test.arrived'),
   };
 }

@@ -1,27 +1,6 @@
-import { createLog } from '@shared/storage/log';
 import { settle } from '@test/chatEngine';
-import { aDevice } from '@test/device';
-import { anI18n } from '@test/render';
-import { aServer } from '@test/server';
+import { aPocketedPhone } from '@test/pocketedPhone';
 import { aCall } from '@test/server/calls';
-
-import { startNotifier } from './notifier';
-
-/** A signed-in phone whose app is in the background, with no screen at all. */
-async function aPocketedPhone() {
-  const [device, server] = [aDevice(), aServer()];
-
-  await device.secureStore.saveToken('token');
-  device.lifecycle.setState({ isInFront: false });
-  startNotifier({ device, server, log: createLog(device.storage) }, anI18n(device));
-
-  function deliver(push) {
-    device.push.deliver(push);
-    return settle();
-  }
-
-  return { device, server, deliver, shown: device.notifications.shown };
-}
 
 function aChatPush(previews, fields = {}) {
   const unread = previews.map((preview, index) => ({
@@ -70,12 +49,16 @@ describe('messages', () => {
   });
 
   test.each([
-    [null, 'New message'],
-    ['', 'Sent a file'],
-  ])('with the preview %j read "%s"', async (preview, body) => {
+    [{ preview: null }, 'New message'],
+    [{ file_kind: 'image' }, 'Sent a photo'],
+    [{ file_kind: 'voice' }, 'Sent a voice note'],
+    [{ file_kind: 'file' }, 'Sent a file'],
+    [{ file_kind: 'hologram' }, 'New message'],
+  ])('with %j read "%s"', async (fields, body) => {
     const { deliver, shown } = await aPocketedPhone();
+    const push = aChatPush(['']);
 
-    await deliver(aChatPush([preview]));
+    await deliver({ ...push, unread: [{ ...push.unread[0], ...fields }] });
 
     expect(shown()).toMatchObject([{ body }]);
   });
@@ -144,6 +127,16 @@ describe('a call', () => {
 
     expect(shown()).toMatchObject([{ title: 'Bilal Khan', ring: { durationMs: 40_000 } }]);
     expect(server.received(`POST /calls/${ring.call.id}/ringing`)).toHaveLength(1);
+  });
+
+  test('is not reported as ringing by a phone whose notifications are off', async () => {
+    const { device, server, deliver } = await aPocketedPhone();
+    const ring = aRingPush();
+    device.notifications.isAllowed = async () => false;
+
+    await deliver(ring);
+
+    expect(server.received(`POST /calls/${ring.call.id}/ringing`)).toEqual([]);
   });
 
   test('is declined without a screen', async () => {

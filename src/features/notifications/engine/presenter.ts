@@ -1,22 +1,30 @@
-import type { Call, PushOf, PushPayload } from '@tapri/contract';
+import type { Call, PushOf, PushPayload, UnreadMessage } from '@tapri/contract';
 import { isEqual } from 'es-toolkit';
-import type { TFunction } from 'i18next';
 
 import { ACTIVITY_SUBJECT, activityNotice } from '@features/activity';
+import { callService } from '@features/calls';
 import type { Notice, NoticeKind } from '@shared/device/notifications';
-import type { Device } from '@shared/device/types';
+import type { Session } from '@shared/session/session';
 
-import { chatNotice, friendRequestNotice, missedCallNotice, ringNotice } from './notices';
+import {
+  chatNotice,
+  friendRequestNotice,
+  missedCallNotice,
+  ringNotice,
+  testNotice,
+} from './notices';
 
 /** Decides what each push does to the phone's notifications. */
 export interface Presenter {
   present(push: PushPayload, chatOnScreen: string | null): Promise<void>;
   /** A call rings as a notification only while the app, with its own ringer, is not in front. */
   refreshRings(): Promise<void>;
-  clear(): Promise<void>;
+  /** The lines of a chat's notification. */
+  unreadIn(chatId: string): UnreadMessage[];
 }
 
-export function createPresenter({ notifications, lifecycle }: Device, t: TFunction): Presenter {
+export function createPresenter({ device, api, log, t }: Session): Presenter {
+  const { notifications, lifecycle } = device;
   const rings = new Map<string, { call: Call; endsAt: number }>();
   /** The newest push of each chat. */
   const chats = new Map<string, PushOf<'chat'>>();
@@ -79,8 +87,15 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
 
       if (timeLeft <= 0) await endRing(id);
       else if (lifecycle.getState().isInFront) await notifications.dismiss({ kind: 'ring', id });
-      else await notifications.show(ringNotice(call, timeLeft, t));
+      else await ring(call, timeLeft);
     }
+  }
+
+  async function ring(call: Call, timeLeft: number): Promise<void> {
+    if (!(await notifications.isAllowed())) return;
+
+    await notifications.show(ringNotice(call, timeLeft, t));
+    callService.reportRinging(api, call.id).catch(log.failureOf('reporting a ring'));
   }
 
   function endRing(id: string): Promise<void> {
@@ -96,6 +111,7 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
 
   return {
     refreshRings,
+    unreadIn: chatId => chats.get(chatId)?.unread ?? [],
 
     present(push, chatOnScreen) {
       switch (push.kind) {
@@ -110,6 +126,8 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
           return endRing(push.call_id);
         case 'missed_call':
           return announce(missedCallNotice(push.call, t), push.call.started_at);
+        case 'test':
+          return notifications.show(testNotice(t));
         case 'calls_seen':
           return dismissAll('missed_call');
         case 'activity':
@@ -119,13 +137,6 @@ export function createPresenter({ notifications, lifecycle }: Device, t: TFuncti
         case 'friend_request_over':
           return notifications.dismiss({ kind: 'friend_request', id: push.profile_id });
       }
-    },
-
-    clear() {
-      rings.clear();
-      chats.clear();
-      announced.clear();
-      return notifications.clear();
     },
   };
 }

@@ -1,6 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useDevice } from '@shared/device/useDevice';
+import { useSession } from '@shared/session/useSession';
+
+import { createReachability } from '../engine/reachability';
+
+/** What the phone's own settings allow. */
+export const ACCESS_KEY = ['notifications', 'access'];
 
 interface NotificationAccess {
   /** Undefined until it is known. Checked again on every return to the app. */
@@ -11,16 +16,23 @@ interface NotificationAccess {
 }
 
 export function useNotificationAccess(): NotificationAccess {
-  const { notifications } = useDevice();
+  const {
+    device: { notifications },
+    queryClient,
+    engineOf,
+  } = useSession();
 
   const access = useQuery({
-    queryKey: ['notifications', 'allowed'],
+    queryKey: [...ACCESS_KEY, 'allowed'],
     queryFn: notifications.isAllowed,
     staleTime: 0,
   });
   const asking = useMutation({
     mutationFn: () => notifications.requestPermission(),
-    onSuccess: () => access.refetch(),
+    async onSuccess() {
+      await engineOf(createReachability).refresh();
+      await queryClient.invalidateQueries({ queryKey: ACCESS_KEY });
+    },
   });
 
   return { isAllowed: access.data, hasAsked: asking.isSuccess, ask: () => asking.mutate() };

@@ -1,11 +1,7 @@
-import { createContext } from 'react';
+import { useSession } from '@shared/session/useSession';
 
-import { useProvided } from '@shared/hooks/useProvided';
-
-import type { Notifier } from '../engine/notifier';
-
-export const NotifierContext = createContext<Notifier | null>(null);
+import { createNotifier, type Notifier } from '../engine/notifier';
 
 export function useNotifier(): Notifier {
-  return useProvided(NotifierContext);
+  return useSession().engineOf(createNotifier);
 }

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Header } from '@shared/components/Header';
+import { Icon } from '@shared/components/Icon';
+import { ListRow } from '@shared/components/ListRow';
 import { Note } from '@shared/components/Note';
 import { QueryView } from '@shared/components/QueryView';
 import { RowGroup } from '@shared/components/RowGroup';
@@ -9,19 +12,23 @@ import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { Section } from '@shared/components/Section';
 import { SwitchRow } from '@shared/components/SwitchRow';
-import { useDevice } from '@shared/device/useDevice';
+import { useAppNavigation } from '@shared/navigation/routes';
+import { useSession } from '@shared/session/useSession';
 
 import { AccessCard } from '../components/AccessCard';
-import { useChangePreferences, usePreferences, useStayConnected } from '../hooks/usePreferences';
+import { createReachability } from '../engine/reachability';
+import { useChangePreferences, usePreferences } from '../hooks/usePreferences';
 
 const PREFERENCES = ['messages', 'show_previews', 'calls', 'activity'] as const;
 
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { foregroundService } = useDevice();
+  const navigation = useAppNavigation();
+  const { device, engineOf } = useSession();
   const query = usePreferences();
   const change = useChangePreferences();
-  const [staysConnected, setStaysConnected] = useStayConnected();
+  const reachability = engineOf(createReachability);
+  const { staysConnected } = useStore(reachability.store);
 
   return (
     <Screen>
@@ -48,20 +55,25 @@ export function NotificationSettingsScreen(): ReactNode {
           </QueryView>
         </Section>
 
-        {foregroundService.isAvailable ? (
-          <Section title={t('notifications.thisPhone')}>
-            <RowGroup>
+        <Section title={t('notifications.thisPhone')}>
+          <RowGroup>
+            {device.background && (
               <SwitchRow
                 title={t('notifications.stayConnected.title')}
                 hint={t('notifications.stayConnected.hint')}
-                isOn={staysConnected ?? false}
-                onChange={setStaysConnected}
+                isOn={staysConnected}
+                onChange={reachability.choose}
               />
-            </RowGroup>
-          </Section>
-        ) : (
-          <Note>{t('notifications.onlyWhileOpen')}</Note>
-        )}
+            )}
+            <ListRow
+              title={t('notifications.neverMiss.title')}
+              subtitle={t('notifications.neverMiss.hint')}
+              trailing={<Icon name="chevron-right" color="secondary" />}
+              onPress={() => navigation.navigate('NeverMiss', undefined, { pop: true })}
+            />
+          </RowGroup>
+          {!device.background && <Note>{t('notifications.onlyWhileOpen')}</Note>}
+        </Section>
       </ScrollBody>
     </Screen>
   );

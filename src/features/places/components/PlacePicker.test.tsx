@@ -93,6 +93,16 @@ test('my location keeps its position and is named after a place nearby', async (
   expect(onPick.mock.calls).toMatchObject([[{ name: 'Near Koramangala', lat: 12.9361 }]]);
 });
 
+test('indoors, where GPS fails, my location comes from the network', async () => {
+  const { device, onPick } = await showPicker();
+  device.locator.readPosition.mockRejectedValueOnce(new Error('Timed out'));
+
+  await tap('Use my location');
+
+  expect(device.locator.readPosition.mock.calls).toEqual([['gps'], ['network']]);
+  expect(onPick).toHaveBeenCalled();
+});
+
 test('my location is picked even when it cannot be named', async () => {
   const { onPick, server } = await showPicker();
   server.goDown();

@@ -57,7 +57,11 @@ export function useLocateMe(): UseMutationResult<PickedPlace | 'denied', Error, 
     async mutationFn() {
       if (!(await locator.requestAccess())) return 'denied';
 
-      return placeAt(await locator.readPosition(), 'device');
+      // A pickup has to be at the right gate, and the network's position is only near it.
+      const position = await locator
+        .readPosition('gps')
+        .catch(() => locator.readPosition('network'));
+      return placeAt(position, 'device');
     },
   });
 }

@@ -26,7 +26,7 @@ const OVERSIZED_BYTES = 15 * 1024 * 1024;
 
 export interface PostVideoProps extends Pick<
   VideoProps,
-  'isPaused' | 'isMuted' | 'loops' | 'onEnd'
+  'isPaused' | 'isMuted' | 'loops' | 'onInterrupted' | 'onEnd'
 > {
   file: Attachment;
   /** False for a video that is ready only in case the phone holds it. */

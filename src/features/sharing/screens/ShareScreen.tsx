@@ -20,13 +20,14 @@ import { useToast } from '@shared/components/Toast';
 import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import type { ScreenProps } from '@shared/navigation/routes';
 
+import { SharedPreview } from '../components/SharedPreview';
 import { useDestinations, type Destination } from '../hooks/useDestinations';
 
 const MAX_CHATS = 5;
 
-/** Picks the chats for a clip, a card or forwarded messages. */
+/** Picks the chats for a clip, a card, forwarded messages or another app's share. */
 export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
-  const { originals, ...content } = route.params;
+  const { originals, files, ...content } = route.params;
   const { t } = useTranslation();
   const toast = useToast();
   const sendTo = useSendTo();
@@ -45,7 +46,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
 
     try {
       for (const message of originals?.map(toForward) ?? [{ content }])
-        await sendTo(recipients, message);
+        await sendTo(recipients, message, files);
       toast.show(t('sharing.sending', { count: picked.length }));
       setPhase('sent');
     } catch (error) {
@@ -78,6 +79,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
     <Screen>
       <Header title={t(originals ? 'sharing.forwardTitle' : 'sharing.title')} />
       <View className="gap-3 px-4 pb-2">
+        {files && <SharedPreview body={content.body} files={files} />}
         <SearchField label={t('sharing.search')} value={typed} onChangeText={setTyped} />
         {content.post_id && <Note>{t('sharing.clipNote')}</Note>}
         {cardNote !== undefined && <Note>{cardNote}</Note>}

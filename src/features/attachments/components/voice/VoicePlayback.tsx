@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
-import { Player, useDownload, usePlayersAllowed } from '@features/media';
+import { Player, useDownload, usePlayersAllowed, useSilenceInCall } from '@features/media';
 import { useHoldsFile } from '@features/messages';
 import { useToast } from '@shared/components/Toast';
 import type { VideoHandle } from '@shared/device/media';
@@ -57,6 +57,9 @@ function NotePlayer({ note, playback, player }: NotePlayerProps): ReactNode {
   const isFocused = useIsFocused();
   const isInFront = useIsInFront();
   const isInterrupted = isPlaying && !(isAllowed && isFocused && isInFront);
+  const pause = (): void => playback.setState({ isPlaying: false });
+
+  useSilenceInCall(isPlaying, pause);
 
   // A private note must not start again by itself, wherever the member is by then.
   useEffect(() => {
@@ -79,6 +82,7 @@ function NotePlayer({ note, playback, player }: NotePlayerProps): ReactNode {
         speed={speed}
         onLoad={() => player.current?.seek(seconds)}
         onProgress={reached => playback.setState({ seconds: reached })}
+        onInterrupted={pause}
         onEnd={unload}
         onError={() => {
           toast.showError('internal_error');

@@ -1,0 +1,61 @@
+import { BILAL, ME } from '@test/builders';
+import { settle } from '@test/chatEngine';
+import { aPocketedPhone } from '@test/pocketedPhone';
+import { aServer } from '@test/server';
+
+async function anOpenApp({ preferences = {}, chatFields = {} } = {}) {
+  const server = aServer();
+  const chat = server.addChat(BILAL, chatFields);
+  Object.assign(server.routes['GET /notification-preferences'], preferences);
+  const phone = await aPocketedPhone({ server });
+  phone.device.lifecycle.setState({ isInFront: true });
+
+  async function write(person, body) {
+    const message = chat.write(person, body);
+    await settle(100);
+    return message;
+  }
+
+  return { ...phone, chat, write };
+}
+
+test("another's messages notify, and the member's own do not", async () => {
+  const { write, shown } = await anOpenApp();
+
+  await write(ME, 'hi');
+  await write(BILAL, 'chai?');
+
+  expect(shown()).toMatchObject([{ title: 'Bilal Khan', thread: { lines: [{ text: 'chai?' }] } }]);
+});
+
+test('with previews off, the words stay out', async () => {
+  const { write, shown } = await anOpenApp({ preferences: { show_previews: false } });
+
+  await write(BILAL, 'chai?');
+
+  expect(shown()).toMatchObject([{ body: 'New message' }]);
+});
+
+test.each([
+  ['messages are turned off', { preferences: { messages: false } }],
+  [
+    'the chat is muted',
+    { chatFields: { preferences: { muted: true, pinned: false, archived: false } } },
+  ],
+])('nothing shows when %s', async (_, setUp) => {
+  const { write, shown } = await anOpenApp(setUp);
+
+  await write(BILAL, 'chai?');
+
+  expect(shown()).toEqual([]);
+});
+
+test('a message that is deleted for everyone leaves the shade', async () => {
+  const { server, write, shown } = await anOpenApp();
+  const message = await write(BILAL, 'oops');
+
+  server.socket.push('message.updated', { ...message, body: null, deleted_for_all: true });
+  await settle();
+
+  expect(shown()).toEqual([]);
+});
