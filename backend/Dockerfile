@@ -1,5 +1,5 @@
 # Build from the repository's root: docker build -f backend/Dockerfile -t tapri .
-FROM node:20-bookworm-slim AS manifests
+FROM node:24-bookworm-slim AS manifests
 WORKDIR /app
 COPY package.json package-lock.json ./
 COPY contract/package.json contract/
@@ -14,6 +14,10 @@ RUN npm run build --workspace backend
 
 FROM manifests
 ENV NODE_ENV=production
+# ExifTool, which takes the location out of files, runs on Perl.
+RUN apt-get update \
+  && apt-get install --yes --no-install-recommends perl \
+  && rm -rf /var/lib/apt/lists/*
 # `--omit dev` alone keeps those that the phone app's dependencies also use.
 RUN npm pkg delete devDependencies --workspace backend \
   && npm install --workspace backend --omit dev --ignore-scripts \

@@ -1,5 +1,5 @@
-# Tapri on one Linux machine. The containers share its network, so that all but Caddy listen on
-# loopback alone, and Caddy sees each caller's own address. Settings come from .env beside this file.
+# Tapri on one Linux machine. The containers share its network, so that all but Caddy and coturn
+# listen on loopback alone, and Caddy sees each caller's own address. Settings come from .env.
 name: tapri
 
 x-service: &service
@@ -23,6 +23,7 @@ x-settings: &settings
   REDIS_URL: redis://127.0.0.1:6379
   MEDIA_DIR: /var/lib/tapri
   TRUSTED_PROXIES: 1
+  TURN_URLS: ${TURN_URLS:-turn:${TAPRI_DOMAIN}:3478,turn:${TAPRI_DOMAIN}:3478?transport=tcp}
 
 services:
   server-1:
@@ -40,6 +41,22 @@ services:
       TAPRI_DOMAIN: ${TAPRI_DOMAIN:?}
       TAPRI_UPSTREAMS: 127.0.0.1:4001 127.0.0.1:4002
     volumes: [./Caddyfile:/etc/caddy/Caddyfile:ro, certificates:/data]
+
+  coturn:
+    <<: *service
+    image: coturn/coturn:4
+    command: ['--realm=${TAPRI_DOMAIN:?}', '--static-auth-secret=${TURN_SECRET:?}']
+    volumes: [./turnserver.conf:/etc/coturn/turnserver.conf:ro]
+
+  open-meteo:
+    <<: *service
+    profiles: [weather]
+    image: ghcr.io/open-meteo/open-meteo
+    command: serve --env production --hostname 127.0.0.1 --port 8080
+    environment:
+      REMOTE_DATA_DIRECTORY: https://openmeteo.s3.amazonaws.com/data/
+      CACHE_SIZE: 8GB
+    volumes: [forecasts:/app/data]
 
   postgres:
     <<: *service
@@ -63,4 +80,5 @@ services:
 volumes:
   certificates:
   database:
+  forecasts:
   media:

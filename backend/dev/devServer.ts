@@ -7,6 +7,7 @@ import { SINGLE_PROCESS } from '../src/adapters/cluster';
 import { createFolderStore } from '../src/adapters/mediaStore';
 import { createLogger } from '../src/config/logger';
 import { RATE_LIMITS } from '../src/config/rateLimits';
+import { smsRulesSchema } from '../src/config/smsSettings';
 import type { ServerOptions } from '../src/context';
 import { openDatabase } from '../src/db/database';
 import { RIDE_PROVIDERS } from '../src/modules/rides/providers';
@@ -16,12 +17,19 @@ import { allowFramedMiniApps } from './framing';
 import { createInbox, inboxRouter, type Inbox } from './inbox';
 import { miniAppScriptsRouter } from './miniAppScripts';
 import { SAMPLE_OPERATOR } from './sample/operator';
-import { devSettings } from './settings';
+import { DEV_CODE_SECRET, devSettings } from './settings';
 import { fakeWeather } from './weather';
 
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
-export const LOOSE_RATE_LIMITS = mapValues(RATE_LIMITS, limit => ({ ...limit, count: 10_000_000 }));
+const PLENTY = 10_000_000;
+
+export const LOOSE_SMS_RULES = smsRulesSchema.parse({
+  SMS_DAILY_BUDGET: PLENTY,
+  SMS_DAILY_PER_NUMBER: PLENTY,
+  SMS_DAILY_PER_ADDRESS: PLENTY,
+});
+export const LOOSE_RATE_LIMITS = mapValues(RATE_LIMITS, limit => ({ ...limit, count: PLENTY }));
 
 export interface DevOverrides extends Partial<ServerOptions> {
   host?: string;
@@ -52,12 +60,13 @@ export async function startDevServer(
     cluster: SINGLE_PROCESS,
     mail: inbox,
     sms: inbox,
+    smsRules: LOOSE_SMS_RULES,
     rideProviders: RIDE_PROVIDERS,
     weatherSource: fakeWeather,
     mediaStore: createFolderStore(devSettings.MEDIA_DIR),
     rateLimits: LOOSE_RATE_LIMITS,
     operator: SAMPLE_OPERATOR,
-    codeSecret: 'a secret for development only',
+    codeSecret: DEV_CODE_SECRET,
     trustedProxies: 0,
     ...overrides,
   };

@@ -8,6 +8,8 @@ import * as z from 'zod';
 
 import { appVersionSchema } from '../src/config/settings';
 
+export const DEV_CODE_SECRET = 'a secret that is for development only';
+
 const ENV_FILE = path.join(__dirname, '../../.env');
 
 // `process.loadEnvFile` would miss the copy of `process.env` that Jest gives a test file.

@@ -48,6 +48,8 @@ import { starsRouter } from './modules/stars/stars.router';
 import { tilesRouter } from './modules/tiles/tiles.router';
 import { weatherRouter } from './modules/weather/weather.router';
 import { probesRouter } from './probes';
+import { bulletinsRouter } from './modules/bulletins/bulletins.router';
+import { standingRouter } from './modules/moderation/standing.router';
 
 const MAX_BODY_SIZE = '256kb';
 
@@ -76,7 +78,7 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use('/media', takeTurns(IN_FLIGHT.files));
   app.use(mediaRouter(context));
   app.use(takeTurns(IN_FLIGHT.requests));
-  app.use(profileSetupRouter());
+  app.use(profileSetupRouter(context));
 
   // Open to members.
   app.use(requireProfile);
@@ -103,7 +105,9 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(responsesRouter(context));
   app.use(closeFriendsRouter());
   app.use(activityRouter());
+  app.use(standingRouter(context));
   app.use(moderationRouter(context));
+  app.use(bulletinsRouter());
   app.use(tilesRouter());
   app.use(investingRouter());
   app.use(pricesRouter());

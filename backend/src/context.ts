@@ -8,6 +8,7 @@ import type { WeatherSource } from './adapters/weather';
 import type { Logger } from './config/logger';
 import type { RateLimits } from './config/rateLimits';
 import type { OperatorSettings } from './config/settings';
+import type { SmsRules } from './config/smsSettings';
 import type { Database } from './db/database';
 import type { Session } from './modules/auth/sessions.service';
 import type { TurnServer } from './modules/calls/ice.service';
@@ -23,6 +24,7 @@ export interface ServerOptions {
   cluster: Cluster;
   mail: Mail;
   sms: Sms;
+  smsRules: SmsRules;
   rideProviders: RideProvider[];
   /** The operator's own, which are searched beside the bundled list. */
   extraPlaces?: ListedPlace[];

@@ -15,6 +15,8 @@ import { sweepScratchFolders } from './modules/media/scratchFolder';
 import { purgeOldUpdates, purgeOldWithdrawals } from './modules/posts/posts.jobs';
 import { purgeOldFareReports } from './modules/rides/reports.service';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
+import { keepDailyCounts } from './modules/counts/counts.jobs';
+import { purgeOldDecisions } from './modules/moderation/moderation.jobs';
 
 interface Job {
   cron: string;
@@ -32,6 +34,9 @@ const JOBS: Record<string, Job> = {
   'purge-spent-forecasts': { cron: '0 22 * * *', run: purgeSpentForecasts },
   'purge-abandoned-sign-ins': { cron: '30 * * * *', run: purgeAbandonedSignIns },
   'purge-old-activity': { cron: '45 22 * * *', run: purgeOldActivity },
+  'purge-old-decisions': { cron: '45 22 * * *', run: purgeOldDecisions },
+  // One of its runs falls in the last minute of India's day.
+  'keep-daily-counts': { cron: '29 * * * *', run: keepDailyCounts },
   'purge-old-updates': { cron: '0 * * * *', run: purgeOldUpdates },
   'purge-old-withdrawals': { cron: '15 22 * * *', run: purgeOldWithdrawals },
   'purge-old-fare-reports': { cron: '20 22 * * *', run: purgeOldFareReports },

@@ -10,6 +10,7 @@ import { createOpenMeteo } from './adapters/weather';
 import { createLogger } from './config/logger';
 import { RATE_LIMITS } from './config/rateLimits';
 import { operatorSchema, readSettings, type Settings } from './config/settings';
+import { whatIsSwitchedOff } from './config/switchedOff';
 import type { ServerOptions } from './context';
 import { openDatabase } from './db/database';
 import { exitWithReason } from './exit';
@@ -27,11 +28,13 @@ async function main(): Promise<void> {
   const options = await connect(settings);
   const { logger, database, cluster } = options;
 
+  for (const gap of whatIsSwitchedOff(settings)) logger.warn('switched off', gap);
+
   const jobs = await startJobs(settings.DATABASE_URL, options);
   const server = createServer(options);
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 
-  if (settings.METRICS_PORT) await serveMetrics(server, logger, settings.METRICS_PORT);
+  if (settings.METRICS_PORT) await serveMetrics(server, options, settings.METRICS_PORT);
   const port = await server.listen(settings.PORT, settings.HOST);
   logger.info('listening', { host: settings.HOST, port });
   await warnOfFewFestivals(options);
@@ -59,7 +62,8 @@ async function connect(settings: Settings): Promise<ServerOptions> {
     logger,
     cluster: REDIS_URL ? await joinRedisCluster(REDIS_URL, logger) : SINGLE_PROCESS,
     mail: createSmtpMail({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
-    sms: createGatewaySms({ url: settings.SMS_GATEWAY_URL, token: settings.SMS_GATEWAY_TOKEN }),
+    sms: createGatewaySms(settings),
+    smsRules: settings,
     mediaStore: createChosenStore(settings),
     rideProviders: RIDE_PROVIDERS,
     extraPlaces: settings.PLACES_FILE ? await readPlacesFile(settings.PLACES_FILE) : [],

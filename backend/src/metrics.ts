@@ -8,18 +8,21 @@ import type { Server as SocketServer } from 'socket.io';
 import type { LogEntry } from 'winston';
 
 import type { Logger } from './config/logger';
+import type { ServerOptions } from './context';
 import { routeOf } from './middlewares/log.middleware';
+import { countTodaysTexts } from './modules/counts/counts.service';
 
 /** Measures a server for Prometheus. Only this machine can read the figures. */
 export async function serveMetrics(
   { http, io }: { http: HttpServer; io: SocketServer },
-  logger: Logger,
+  options: ServerOptions,
   port: number,
 ): Promise<void> {
   collectDefaultMetrics();
   measureRequests(http);
   measureSockets(io);
-  countProblems(logger);
+  measureTexts(options);
+  countProblems(options.logger);
 
   const app = express().get('/metrics', async (_request, response) => {
     response.type(register.contentType).send(await register.metrics());
@@ -59,6 +62,18 @@ function measureSockets(io: SocketServer): void {
     if (Object.hasOwn(CLIENT_EVENTS, event)) events.inc({ event });
   }
   io.on('connection', socket => socket.onAny(count));
+}
+
+function measureTexts({ database, smsRules }: ServerOptions): void {
+  const sent: Gauge = new Gauge({
+    name: 'tapri_sms_sent_today',
+    help: 'Texts sent by all processes since midnight in India',
+    // The other figures matter most when the database is away.
+    collect: async () => sent.set(await countTodaysTexts(database.asOwner).catch(() => NaN)),
+  });
+  const budget = new Gauge({ name: 'tapri_sms_daily_budget', help: 'Texts allowed in a day' });
+
+  budget.set(smsRules.SMS_DAILY_BUDGET);
 }
 
 function countProblems(logger: Logger): void {

@@ -17,6 +17,8 @@ import { createPusher } from './modules/notifications/pusher';
 import { acceptMembers } from './socket/gateway';
 import { createRealtime } from './socket/realtime';
 import { reconnectEveryone } from './socket/reconnect';
+import { everySecond } from './everySecond';
+import { announceActions } from './modules/moderation/announcements.service';
 
 const MAX_EVENT_BYTES = 256 * 1024;
 // This is most of what an idle phone spends. It must be short enough to keep a seat in a call.
@@ -64,6 +66,9 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
   acceptPushChannels(io, context);
   cluster.onEventsLost(() => reconnectEveryone(io.sockets));
   const stopWatchingCalls = watchCallDeadlines(context);
+  const stopAnnouncing = everySecond('announcement', options.logger, () =>
+    announceActions(context),
+  );
 
   return {
     http,
@@ -76,7 +81,7 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     },
     async close() {
       stopKeepingAlive(http);
-      await Promise.all([stopWatchingCalls(), io.close()]);
+      await Promise.all([stopWatchingCalls(), stopAnnouncing(), io.close()]);
     },
   };
 }

@@ -10,6 +10,7 @@ import { verifyCode } from './support/builders';
 import { anonymous } from './support/clients';
 import { captureLogs } from './support/logs';
 import { withServer } from './support/server';
+import { smsRequestSchema } from '../src/config/smsSettings';
 
 const UNREACHABLE_NUMBER = '+919800000000';
 const UNKNOWN_ADDRESS = 'nobody@example.com';
@@ -47,7 +48,11 @@ beforeAll(async () => {
       url: `smtp://127.0.0.1:${smtp.server.address().port}`,
       from: 'hello@tapri.example',
     }),
-    sms: createGatewaySms({ url: `http://127.0.0.1:${gateway.address().port}`, token: 'key' }),
+    sms: createGatewaySms({
+      ...smsRequestSchema.parse({}),
+      SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}`,
+      SMS_GATEWAY_TOKEN: 'key',
+    }),
   });
 });
 

@@ -112,7 +112,8 @@ test('it holds an Update that has expired and is still stored', async () => {
 test('it holds nothing that is private to someone else', async () => {
   const { asha, bilal, chat, ashaPhone, bilalPhone } = await aChat();
   const file = await upload(bilal, Buffer.from('secret file'));
-  await bilal.http.patch('/me').send({ birth_date: '1999-09-09', cycle_tracking: true });
+  await queryAsOwner(sql`update profiles set birth_date = '1999-09-09' where id = ${bilal.id}`);
+  await bilal.http.patch('/me').send({ cycle_tracking: true });
   await logPeriod(bilal, { symptoms: ['secret symptom'] }).expect(200);
   await report(
     asha,

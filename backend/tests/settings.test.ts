@@ -1,4 +1,5 @@
 import { readSettings } from '../src/config/settings';
+import { whatIsSwitchedOff } from '../src/config/switchedOff';
 
 const COMPLETE = {
   DATABASE_URL: 'postgres://tapri@localhost/tapri',
@@ -46,4 +47,24 @@ test.each([
 
 test('half an S3 setup is named, not passed over for the folder', () => {
   expect(() => readSettings({ ...COMPLETE, S3_BUCKET: 'tapri' })).toThrow('S3_URL: is missing');
+});
+
+test.each([
+  ['SMS_COUNTRIES', 'India'],
+  ['SMS_DAILY_BUDGET', '-1'],
+  ['SMS_TEXT', 'Your code is {#var#}'],
+  ['SMS_GATEWAY_HEADER', 'authkey'],
+  ['SMS_GATEWAY_BODY', 'to={to}&text={text}'],
+  ['SMS_GATEWAY_BODY', '{"to":"{to}"}'],
+  ['SUPPORT_EMAIL', 'help'],
+  ['PLAY_STORE_URL', 'javascript:alert(1)'],
+])('%s=%s is named as wrong', (setting, value) => {
+  expect(() => readSettings({ ...COMPLETE, [setting]: value })).toThrow(`${setting}: `);
+});
+
+test('what is switched off is named with its cost, and what is set is not', () => {
+  const gaps = whatIsSwitchedOff(readSettings({ ...COMPLETE, OPERATOR_NAME: 'Chai Labs' }));
+
+  expect(gaps).toContainEqual({ setting: 'TURN_URLS', cost: expect.stringContaining('calls') });
+  expect(gaps.map(gap => gap.setting)).not.toContain('OPERATOR_NAME');
 });

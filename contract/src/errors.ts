@@ -42,6 +42,11 @@ export const ERRORS = {
   birth_date_fixed: { status: 403, message: 'To correct your birth date, write to us from Help.' },
 
   suspended: { status: 403, message: 'Your account is suspended.' },
+  identifier_banned: {
+    status: 403,
+    message: "That number or email belongs to a suspended account, and can't be used.",
+  },
+  nothing_to_hide: { status: 400, message: 'Only a post, comment or message can be hidden.' },
   already_appealed: { status: 409, message: "You've already appealed this." },
   already_decided: { status: 409, message: 'That has already been decided.' },
 

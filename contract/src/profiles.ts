@@ -13,6 +13,7 @@ import {
 import { refuseAs } from './errors';
 
 const MIN_AGE = 13;
+const ADULT_AGE = 18;
 const MAX_NAME_LENGTH = 40;
 const MAX_BIO_LENGTH = 120;
 const EARLIEST_BIRTH_DATE = '1900-01-01';
@@ -22,10 +23,19 @@ const INDIA_OFFSET_MS = 330 * 60_000;
 const MAX_NAME_CODE_UNITS = 640;
 const MAX_BIO_CODE_UNITS = 1920;
 
-/** Birthdays follow India's calendar, so the phone and the server agree on who is 13. */
 export function isOldEnough(birthDate: string, now: Date): boolean {
+  return hasTurned(MIN_AGE, birthDate, now);
+}
+
+/** Its twin is in the SQL function `may_discover`. */
+export function isAdult(birthDate: string, now: Date): boolean {
+  return hasTurned(ADULT_AGE, birthDate, now);
+}
+
+/** Birthdays follow India's calendar, so the phone and the server agree on them. */
+function hasTurned(age: number, birthDate: string, now: Date): boolean {
   const today = new Date(now.getTime() + INDIA_OFFSET_MS).toISOString().slice(0, 10);
-  const latestBirthYear = Number(today.slice(0, 4)) - MIN_AGE;
+  const latestBirthYear = Number(today.slice(0, 4)) - age;
 
   return birthDate <= `${latestBirthYear}${today.slice(4)}`;
 }
@@ -60,6 +70,11 @@ export const newProfileSchema = z.object({
   birth_date: birthDateSchema,
   avatar_id: idSchema.nullish(),
   bio: bioSchema.optional(),
+});
+
+export const signUpSchema = newProfileSchema.extend({
+  /** The server then records the version of the terms that it shows. */
+  accepts_terms: z.boolean().optional(),
 });
 
 export const profileChangesSchema = newProfileSchema

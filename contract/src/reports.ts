@@ -1,43 +1,54 @@
 import * as z from 'zod';
 
-import { idSchema, textSchema, timeSchema } from './common';
+import { growingEnum, idSchema, textSchema } from './common';
 import { refuseAs } from './errors';
-import { attachmentSchema } from './media';
-import { publicProfileSchema } from './profiles';
 
 const MAX_REASON_LENGTH = 500;
 
-const reportTargetSchema = z.object({
-  target_type: z.enum(['post', 'message', 'comment']),
-  target_id: idSchema,
-});
+/** The reasons that the app offers. A report carries the English, so that like reports add up. */
+export const REPORT_REASONS = {
+  childSafety: 'Child safety',
+  selfHarm: 'Suicide or self-harm',
+  harassment: 'Bullying or harassment',
+  hate: 'Hate or violence',
+  sexual: 'Nudity or sexual content',
+  scam: 'Scam or fraud',
+  impersonation: 'Posing as someone else',
+  spam: 'Spam',
+  other: 'Something else',
+} as const;
+
+export const reasonSchema = textSchema
+  .min(1, refuseAs('invalid_reason'))
+  .max(MAX_REASON_LENGTH, refuseAs('invalid_reason'));
+
+/** What can be hidden. A member or a group can only be reported. */
+export const contentTypeSchema = z.enum(['post', 'message', 'comment']);
+export const targetTypeSchema = z.enum([...contentTypeSchema.options, 'profile', 'group']);
+
+export const reportTargetSchema = z.object({ target_type: targetTypeSchema, target_id: idSchema });
 
 export const newReportSchema = reportTargetSchema.extend({
-  reason: textSchema
-    .min(1, refuseAs('invalid_reason'))
-    .max(MAX_REASON_LENGTH, refuseAs('invalid_reason')),
+  reason: reasonSchema,
+  /** Also shows the moderator the five messages before it, or the chat's last five. */
+  include_context: z.boolean().optional(),
+  /** Also blocks its author, or leaves and blocks the group. */
+  block: z.boolean().optional(),
 });
 
-export const reportSchema = newReportSchema.extend({
+export const reportSchema = reportTargetSchema.extend({
   id: idSchema,
   reporter_id: idSchema,
-  status: z.enum(['open', 'hidden', 'dismissed']),
+  reason: z.string(),
+  /** `actioned` means that its author was warned, suspended or banned, and nothing was hidden. */
+  status: growingEnum(['open', 'hidden', 'dismissed'], 'actioned'),
 });
 
-/** All the open reports on one target, as a moderator sees them. It names no reporter. */
-export const caseSchema = reportTargetSchema.extend({
-  /** The id and time of the first report. */
-  id: idSchema,
-  created_at: timeSchema,
-  author: publicProfileSchema,
-  /** Each wording that was reported, oldest first. */
-  texts: z.array(z.string()),
-  files: z.array(attachmentSchema),
-  reasons: z.array(z.object({ reason: z.string(), count: z.int() })),
-  reporter_count: z.int(),
-});
-
+export type ContentType = z.infer<typeof contentTypeSchema>;
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 export type NewReport = z.infer<typeof newReportSchema>;
 export type Report = z.infer<typeof reportSchema>;
-export type Case = z.infer<typeof caseSchema>;
+
+export function isContent(type: string | null): type is ContentType {
+  return contentTypeSchema.safeParse(type).success;
+}

@@ -5,6 +5,7 @@ import { AccountFailedScreen, UpdateRequiredScreen } from '@features/auth';
 import { useAccount } from '@shared/session/useSession';
 
 import { MemberNavigator } from './navigation/MemberNavigator';
+import { SuspendedNavigator } from './navigation/SuspendedNavigator';
 import { WelcomeNavigator } from './navigation/WelcomeNavigator';
 import { PhoneProviders } from './providers/PhoneProviders';
 import { SessionProviders } from './providers/SessionProviders';
@@ -40,6 +41,8 @@ function AccountGate(): ReactNode {
       return <WelcomeNavigator />;
     case 'needsProfile':
       return <WelcomeNavigator token={state.token} />;
+    case 'suspended':
+      return <SuspendedNavigator session={state.session} />;
     case 'signedIn':
       return (
         <SessionProviders session={state.session}>

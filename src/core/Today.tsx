@@ -7,6 +7,7 @@ import { useFestivalRow } from '@features/faith';
 import { useFindFriendsRow, useFriendRequestRow } from '@features/friends';
 import { useStartGroupRow } from '@features/groups';
 import { TodayList } from '@features/home';
+import { useBulletinRow, useQueueRow, useStandingRow } from '@features/moderation';
 import { NotificationOffers, useAllowNotificationsRow } from '@features/notifications';
 import { usePlanRow } from '@features/plans';
 import { usePollRow } from '@features/polls';
@@ -18,6 +19,9 @@ const NEWCOMER_DAYS = 7;
 /** What each feature has waiting for the member, the most pressing first. */
 export function Today(): ReactNode {
   const rows = [
+    useBulletinRow(),
+    useStandingRow(),
+    useQueueRow(),
     usePlanRow(),
     useMissedCallRow(),
     useMoneyRow(),

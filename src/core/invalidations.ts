@@ -10,6 +10,8 @@ import { RELATIONS_KEY } from '@features/friends';
 import { FOUND_KEY, STARS_KEY } from '@features/messages';
 import { CLOSE_FRIENDS_KEY, POSTS_KEY, refreshPost } from '@features/posts';
 import type { Engine, Session } from '@shared/session/session';
+import { BULLETINS_KEY, MODERATION_KEY, STANDING_KEY } from '@features/moderation';
+import { OWN_PROFILE_KEY } from '@shared/session/useSession';
 
 /** Turns each event that says "this changed" into a refetch of what is on screen. */
 export function createInvalidations(session: Session): Engine {
@@ -26,6 +28,9 @@ export function createInvalidations(session: Session): Engine {
     ['conversation.changed', [CALL_HISTORY_KEY, FOUND_KEY, MONEY_KEY, OPEN_CARDS_KEY]],
     ['friendship.changed', [RELATIONS_KEY, ACTIVITY_KEY, POSTS_KEY]],
     ['message.updated', [FOUND_KEY]],
+    ['bulletins.changed', [BULLETINS_KEY]],
+    ['moderation.changed', [MODERATION_KEY]],
+    ['standing.changed', [STANDING_KEY, OWN_PROFILE_KEY]],
     ['star.changed', [STARS_KEY]],
   ];
 

@@ -24,6 +24,7 @@ import { createLog } from '@shared/storage/log';
 
 import { createI18n } from './i18n';
 import { createInvalidations } from './invalidations';
+import { createReportEngine } from '@features/moderation';
 
 export interface RunningApp extends Pick<Surroundings, 'device'> {
   account: Account;
@@ -51,6 +52,7 @@ export function startApp({ device, server }: Surroundings): RunningApp {
       createPushEngine,
       createNotifier,
       createReachability,
+      createReportEngine,
       createInvalidations,
     ],
   });

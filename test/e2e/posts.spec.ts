@@ -27,32 +27,6 @@ test('a Moment is posted, liked and commented on', async ({ phoneOf }) => {
   await expect(shown(ashaPhone, 'That sky!')).toBeVisible();
 });
 
-test('a reported Moment that a moderator hides leaves the open feed', async ({ phoneOf }) => {
-  const [{ asha, bilal }, moderator] = [await twoFriends(), await aMember('Nisha Menon')];
-  await runSql(
-    process.env.JOURNEY_DATABASE_URL,
-    "update profiles set role = 'moderator' where id = $1",
-    [moderator.id],
-  );
-  await asha.http.post('/posts', { kind: 'moment', text: 'Free money' });
-  const [bilalPhone, moderatorPhone] = [await phoneOf(bilal), await phoneOf(moderator)];
-
-  await openTab(bilalPhone, 'Moments');
-  await tap(bilalPhone, 'More');
-  await tap(bilalPhone, 'Report');
-  await press(bilalPhone.getByRole('radio', { name: 'Scam or fraud' }));
-  await tap(bilalPhone, 'Send report');
-  await tap(bilalPhone, 'Done');
-  await expect(shown(bilalPhone, 'Free money')).toBeVisible();
-
-  await tap(moderatorPhone, /Settings/);
-  await tap(moderatorPhone, 'Moderation queue');
-  await tap(moderatorPhone, 'Hide');
-  await expect(shown(moderatorPhone, 'Hide this for everyone?')).toBeVisible();
-  await tap(moderatorPhone, 'Hide');
-  await expect(shown(bilalPhone, 'No Moments yet')).toBeVisible();
-});
-
 test('an Update posted 25 hours ago no longer appears to friends', async ({ phoneOf }) => {
   const { asha, bilal } = await twoFriends();
   const [ashaPhone, bilalPhone] = [await phoneOf(asha), await phoneOf(bilal)];

@@ -5,6 +5,8 @@ import { ME } from '../builders';
 import { serveChats } from './chats';
 import { inMemorySocket } from './socket';
 
+export const GOOD_STANDING = { suspension: null, sanctions: [], reports: [], unseen_count: 0 };
+
 export function aList(items = []) {
   return { items, next_cursor: null };
 }
@@ -24,6 +26,8 @@ export function aServer(answers = {}) {
   const requests = [];
   const routes = {
     'GET /me': ME,
+    'GET /me/standing': GOOD_STANDING,
+    'GET /bulletins': aList(),
     'GET /tiles': aList(),
     'GET /friendships': aList(),
     'GET /blocks': aList(),

@@ -7,7 +7,7 @@ import {
   handleStatusSchema,
   idParamsSchema,
   listOf,
-  newProfileSchema,
+  signUpSchema,
   notificationPreferencesSchema,
   profileChangesSchema,
   profileSchema,
@@ -53,7 +53,7 @@ export const ACCOUNT_ROUTES: Route[] = [
     method: 'post',
     path: '/me',
     summary: 'Create your profile',
-    body: newProfileSchema,
+    body: signUpSchema,
     answer: profileSchema,
   },
   {

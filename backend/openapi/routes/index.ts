@@ -6,6 +6,7 @@ import { CHAT_ROUTES } from './chats';
 import { FILE_ROUTES } from './files';
 import { GROUP_INVITE_ROUTES } from './groupInvites';
 import { HEALTH_ROUTES } from './health';
+import { MODERATOR_ROUTES, SAFETY_ROUTES } from './moderation';
 import { PAGE_ROUTES } from './pages';
 import { PEOPLE_ROUTES } from './people';
 import { POST_ROUTES } from './posts';
@@ -21,6 +22,8 @@ export const ROUTES_BY_TAG: Record<string, Route[]> = {
   Files: FILE_ROUTES,
   Calls: CALL_ROUTES,
   Posts: POST_ROUTES,
+  Safety: SAFETY_ROUTES,
+  Moderators: MODERATOR_ROUTES,
   Vitals: HEALTH_ROUTES,
   Tiles: TILE_ROUTES,
   Pages: PAGE_ROUTES,

@@ -1,7 +1,6 @@
 import {
   activityMarkSchema,
   activitySchema,
-  caseSchema,
   clientIdSchema,
   commentSchema,
   feedQuerySchema,
@@ -9,12 +8,10 @@ import {
   listOf,
   newCommentSchema,
   newPostSchema,
-  newReportSchema,
   postSchema,
   postTextSchema,
   postVisitorSchema,
   publicProfileSchema,
-  reportSchema,
   unseenActivitySchema,
 } from '@tapri/contract';
 
@@ -130,31 +127,5 @@ export const POST_ROUTES: Route[] = [
     path: '/activity/seen',
     summary: 'Mark activity as seen, up to a time',
     body: activityMarkSchema,
-  },
-  {
-    method: 'post',
-    path: '/reports',
-    summary: 'Report a post, comment or message',
-    body: newReportSchema,
-    answer: reportSchema,
-  },
-  {
-    method: 'get',
-    path: '/reports',
-    summary: 'List open cases, as a moderator',
-    query: cursorQuerySchema,
-    answer: listOf(caseSchema),
-  },
-  {
-    method: 'post',
-    path: '/reports/:id/hide',
-    summary: 'Hide what was reported, as a moderator',
-    params: idParamsSchema,
-  },
-  {
-    method: 'post',
-    path: '/reports/:id/dismiss',
-    summary: 'Dismiss a case, as a moderator',
-    params: idParamsSchema,
   },
 ];

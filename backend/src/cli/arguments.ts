@@ -1,6 +1,8 @@
 import path from 'node:path';
 
+import { idSchema } from '@tapri/contract';
 import { InvalidArgumentError } from 'commander';
+import * as z from 'zod';
 
 const MAX_NAME_LENGTH = 80;
 
@@ -16,4 +18,22 @@ export function parseName(typed: string): string {
     throw new InvalidArgumentError(`Give 1 to ${MAX_NAME_LENGTH} characters.`);
   }
   return name;
+}
+
+export function parseWith<Value>(
+  schema: z.ZodType<Value>,
+  advice: string,
+): (typed: string) => Value {
+  return typed => {
+    const parsed = schema.safeParse(typed.trim());
+    if (!parsed.success) throw new InvalidArgumentError(advice);
+
+    return parsed.data;
+  };
+}
+
+export const parseId = parseWith(idSchema, 'Give the whole id, which is a UUID.');
+
+export function parseDaysUpTo(most: number): (typed: string) => number {
+  return parseWith(z.coerce.number().int().min(1).max(most), `Give 1 to ${most} days.`);
 }

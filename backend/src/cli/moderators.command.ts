@@ -1,18 +1,29 @@
-import { handleSchema, type Profile } from '@tapri/contract';
-import { Command, InvalidArgumentError } from 'commander';
+import type { Profile } from '@tapri/contract';
+import { Command } from 'commander';
 import { eq } from 'drizzle-orm';
 
+import { correctProfile } from '../modules/profiles/corrections.service';
 import { profiles } from '../modules/profiles/profiles.tables';
+import { act, byOption, findMember, MEMBER_HELP, reasonOption, type Signed } from './officially';
 import type { WithOwner } from './withOwner';
 
 export function moderatorsCommand(withOwner: WithOwner): Command {
   const command = new Command('moderators').description('choose who reviews reports');
 
-  function setRole(handle: string, role: Profile['role']): Promise<void> {
-    return withOwner(async ({ db }) => {
-      const changed = await db.update(profiles).set({ role }).where(eq(profiles.handle, handle));
-      if (!changed.rowCount) throw new Error(`There is no member @${handle}.`);
-    });
+  function addRoleChange(name: string, description: string, role: Profile['role']): void {
+    command
+      .command(name)
+      .description(description)
+      .argument('<member>', MEMBER_HELP)
+      .addOption(reasonOption().default(`Made a ${role}`))
+      .addOption(byOption())
+      .action((typed: string, { by, reason }: Signed) =>
+        withOwner(async operator => {
+          const { id } = (await findMember(operator.db, typed)).profiles;
+
+          await act(operator, by, official => correctProfile(official, id, { role }, reason));
+        }),
+      );
   }
 
   command
@@ -29,25 +40,8 @@ export function moderatorsCommand(withOwner: WithOwner): Command {
         for (const { handle } of moderators) print(`@${handle}`);
       }),
     );
-
-  command
-    .command('grant')
-    .description('make a member a moderator')
-    .argument('<handle>', "the member's handle", parseHandle)
-    .action((handle: string) => setRole(handle, 'moderator'));
-
-  command
-    .command('remove')
-    .description('take the role away')
-    .argument('<handle>', "the member's handle", parseHandle)
-    .action((handle: string) => setRole(handle, 'member'));
+  addRoleChange('grant', 'make a member a moderator', 'moderator');
+  addRoleChange('remove', 'take the role away', 'member');
 
   return command;
-}
-
-function parseHandle(typed: string): string {
-  const handle = handleSchema.safeParse(typed);
-  if (!handle.success) throw new InvalidArgumentError('Give a handle, such as @meera.');
-
-  return handle.data;
 }

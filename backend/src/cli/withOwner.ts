@@ -1,12 +1,13 @@
 import { createChosenStore } from '../adapters/chosenStore';
-import type { MediaStore } from '../adapters/mediaStore';
 import { createLogger } from '../config/logger';
-import { readStorageSettings } from '../config/settings';
+import { readCodeSecret, readStorageSettings } from '../config/settings';
 import { openDatabase, type Queries } from '../db/database';
+import type { Stores } from '../modules/journal/journal.service';
 
-export interface Operator {
+export interface Operator extends Stores {
   db: Queries;
-  mediaStore: MediaStore;
+  /** Only a suspension or a ban needs it. */
+  readCodeSecret: () => string;
   print: (line: string) => void;
 }
 
@@ -15,11 +16,15 @@ export type WithOwner = (work: (operator: Operator) => Promise<void>) => Promise
 
 export const withOwner: WithOwner = async work => {
   const settings = readStorageSettings(process.env);
-  const database = await openDatabase(settings.DATABASE_URL, createLogger('warn', process.stderr));
+  const logger = createLogger('warn', process.stderr);
+  const database = await openDatabase(settings.DATABASE_URL, logger);
 
   try {
     await work({
+      database,
+      logger,
       db: database.asOwner,
+      readCodeSecret: () => readCodeSecret(process.env),
       mediaStore: createChosenStore(settings),
       print: line => process.stdout.write(`${line}\n`),
     });

@@ -3,6 +3,8 @@ import { Client } from 'pg';
 import { coerce } from 'semver';
 import * as z from 'zod';
 
+import { smsRequestSchema, smsRulesSchema } from './smsSettings';
+
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]', '::1'];
 
 export function isLoopback(url: string): boolean {
@@ -88,6 +90,8 @@ export const operatorSchema = z
 const serverSchema = databaseSchema
   .extend({
     ...operatorSchema.shape,
+    ...smsRulesSchema.shape,
+    ...smsRequestSchema.shape,
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(4000),
     METRICS_PORT: portSchema.optional(),
@@ -124,6 +128,10 @@ export function readStorageSettings(
   environment: NodeJS.ProcessEnv,
 ): z.infer<typeof databaseSchema> & StoreSettings {
   return read(databaseSchema, environment);
+}
+
+export function readCodeSecret(environment: NodeJS.ProcessEnv): string {
+  return read(z.object({ CODE_SECRET: secretSchema }), environment).CODE_SECRET;
 }
 
 /** Throws one error that names every setting that is missing or wrong. An empty one is unset. */

@@ -16,3 +16,7 @@ export const NOW = sql`now()`;
 export function minutesFromNow(minutes: number): SQL {
   return sql`now() + make_interval(mins => ${minutes})`;
 }
+
+export function daysFromNow(days: number): SQL {
+  return minutesFromNow(days * 24 * 60);
+}

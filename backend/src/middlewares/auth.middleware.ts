@@ -12,10 +12,23 @@ declare module 'express-serve-static-core' {
   }
 }
 
+const OPEN_WHILE_SUSPENDED = [
+  'GET /me',
+  'GET /me/standing',
+  'POST /appeals',
+  'GET /me/export',
+  'GET /me/export/size',
+  'DELETE /me',
+  'POST /auth/sign-out',
+];
+
 export function requireSession(context: Context): RequestHandler {
   return async (request, response, next) => {
     const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
     const session = await context.authenticate(token);
+
+    const isOpen = OPEN_WHILE_SUSPENDED.includes(`${request.method} ${request.path}`);
+    if (session.is_suspended && !isOpen) throw new Refusal('suspended');
 
     request.session = session;
     request.asMember = actAs(session.account_id, context, context.realtime);

@@ -19,6 +19,6 @@ export function limitPerMember(limiter: RateLimiterAbstract): RequestHandler {
 }
 
 /** An IPv6 caller has a whole subnet to send from, which counts as one address. */
-function addressOf(request: Request): string {
+export function addressOf(request: Request): string {
   return ipKeyGenerator(request.ip ?? '');
 }

@@ -33,6 +33,7 @@ export function acceptMembers(io: Server, context: Context): void {
     const session = await context.authenticate(socket.handshake.auth.token);
 
     if (!session.has_profile) throw new Refusal('profile_required');
+    if (session.is_suspended) throw new Refusal('suspended');
     return session;
   }
 

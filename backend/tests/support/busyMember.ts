@@ -1,4 +1,6 @@
-import { aChat, aFriendOf, aMember, requestCode } from './builders';
+import { sql } from 'drizzle-orm';
+
+import { aChat, aFriendOf, aMember, queryAsOwner, requestCode } from './builders';
 import { dial, hangUp } from './calls';
 import { aSplit } from './cards';
 import { beginUpload, upload } from './files';
@@ -7,6 +9,7 @@ import { checkIn, logPeriod, logSymptoms } from './health';
 import { anUploadedPhoto, comment, publish, report } from './posts';
 import { registerToken } from './pushes';
 import { reportFare } from './rides';
+import { withReport } from './moderation';
 
 /** Asha, who has used every feature that stores something. A new feature adds its use here. */
 export async function aBusyMember() {
@@ -20,6 +23,7 @@ export async function aBusyMember() {
     fillCalls,
     fillPosts,
     fillHealth,
+    fillModeration,
   ])
     await fill(people);
   return people;
@@ -105,4 +109,16 @@ async function fillHealth({ asha }) {
   await checkIn(asha);
   await logPeriod(asha);
   await logSymptoms(asha);
+}
+
+async function fillModeration({ asha, bilal }) {
+  const setRole = role =>
+    queryAsOwner(sql`update profiles set role = ${role} where id = ${asha.id}`);
+  const { body: group } = await startGroup(bilal, [asha]);
+  const filed = await report(asha, 'group', group, 'Spam', { block: true });
+
+  await setRole('moderator');
+  await asha.http.post(`/reports/${filed.id}/dismiss`);
+  await setRole('member');
+  await (await withReport({ bilal }, 'profile', asha)).settle('warn');
 }

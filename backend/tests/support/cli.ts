@@ -8,8 +8,9 @@ import { server } from './server';
 export async function runCommand(createCommand, ...words: string[]) {
   const lines = [];
   const operator = {
+    ...server,
     db: server.database.asOwner,
-    mediaStore: server.mediaStore,
+    readCodeSecret: () => server.codeSecret,
     print: line => lines.push(line),
   };
 

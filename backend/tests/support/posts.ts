@@ -26,10 +26,10 @@ export async function comment(member, post, body = 'Lovely') {
   return response.body;
 }
 
-export async function report(member, target_type, target, reason = 'Spam') {
+export async function report(member, target_type, target, reason = 'Spam', fields = {}) {
   const { body } = await member.http
     .post('/reports')
-    .send({ target_type, target_id: target.id, reason });
+    .send({ target_type, target_id: target.id, reason, ...fields });
 
   return body;
 }

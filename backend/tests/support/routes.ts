@@ -1,3 +1,5 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+
 import { createApp } from '../../src/app';
 import { RATE_LIMITS } from '../../src/config/rateLimits';
 
@@ -12,4 +14,6 @@ function routesOf(router) {
 }
 
 /** Every route, read from the app itself. */
-export const ROUTES = routesOf(createApp({ rateLimits: RATE_LIMITS }, []).router);
+export const ROUTES = routesOf(
+  createApp({ rateLimits: RATE_LIMITS, database: { hot: drizzle.mock() } }, []).router,
+);

@@ -13,7 +13,14 @@ import { AddMembersScreen, GroupInfoScreen, NewGroupScreen, ReadByScreen } from 
 import { InvestingScreen } from '@features/investing';
 import { DataAndStorageScreen, ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
-import { ModerationScreen, ReportScreen } from '@features/moderation';
+import {
+  AppealScreen,
+  ModerationScreen,
+  ReportScreen,
+  ReviewScreen,
+  SanctionScreen,
+  StandingScreen,
+} from '@features/moderation';
 import { MomentScreen, NewMomentScreen } from '@features/moments';
 import {
   MemberNotifications,
@@ -36,6 +43,7 @@ import {
   DeleteAccountScreen,
   DevicesScreen,
   DownloadDataScreen,
+  HelpScreen,
   LanguageScreen,
   PrivacyScreen,
   SettingsScreen,
@@ -119,6 +127,11 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="NewCard" getComponent={() => NewCardScreen} />
         <Stack.Screen name="Report" getComponent={() => ReportScreen} />
         <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
+        <Stack.Screen name="Sanction" getComponent={() => SanctionScreen} />
+        <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+        <Stack.Screen name="Standing" getComponent={() => StandingScreen} />
+        <Stack.Screen name="Appeal" getComponent={() => AppealScreen} />
+        <Stack.Screen name="Help" getComponent={() => HelpScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
         <Stack.Screen name="Language" getComponent={() => LanguageScreen} />

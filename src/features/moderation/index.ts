@@ -1,6 +1,15 @@
 export { ModerationRow } from './components/ModerationRow';
+export { Suspension } from './components/Suspension';
+export { createReportEngine } from './engine/reportEngine';
+export { useBulletinRow } from './hooks/useBulletinRow';
 export { useReportAction } from './hooks/useReportAction';
+export { useQueueRow, useStandingRow } from './hooks/useTodayRows';
 export { moderationEn } from './locales/en';
 export { moderationHi } from './locales/hi';
+export { AppealScreen } from './screens/AppealScreen';
 export { ModerationScreen } from './screens/ModerationScreen';
 export { ReportScreen } from './screens/ReportScreen';
+export { ReviewScreen } from './screens/ReviewScreen';
+export { SanctionScreen } from './screens/SanctionScreen';
+export { StandingScreen } from './screens/StandingScreen';
+export { BULLETINS_KEY, MODERATION_KEY, STANDING_KEY } from './store/keys';

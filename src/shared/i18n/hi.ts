@@ -62,6 +62,8 @@ export const errorsHi: typeof errorsEn = {
   birth_date_fixed: 'जन्म की तारीख सुधरवाने के लिए मदद में जाकर हमें लिखें।',
 
   suspended: 'आपका अकाउंट सस्पेंड है।',
+  identifier_banned: 'यह नंबर या ईमेल एक सस्पेंड अकाउंट का है, और इस्तेमाल नहीं हो सकता।',
+  nothing_to_hide: 'सिर्फ़ पोस्ट, कमेंट या मैसेज छिपाया जा सकता है।',
   already_appealed: 'आप इस पर अपील कर चुके हैं।',
   already_decided: 'इस पर फ़ैसला हो चुका है।',
 

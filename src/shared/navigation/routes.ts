@@ -4,7 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Attachment, Card, Message, ReportTarget, RideCard } from '@tapri/contract';
+import type { Attachment, Card, Case, Message, ReportTarget, RideCard } from '@tapri/contract';
 
 import type { LocalFile } from '../device/media';
 
@@ -67,8 +67,13 @@ export type Routes = {
     originals?: Message[];
   };
   NewCard: { kind: Card['kind']; conversationId: string; source?: Card };
-  Report: { target: ReportTarget; authorId: string };
+  Report: { target: ReportTarget; authorId?: string };
+  Standing: undefined;
+  Appeal: { sanctionId: string };
+  Suspended: undefined;
   Moderation: undefined;
+  Sanction: { item: Case };
+  Review: { decisionId: string; outcome: 'undo' | 'uphold' };
   Settings: undefined;
   EditProfile: undefined;
   Privacy: undefined;
@@ -78,6 +83,7 @@ export type Routes = {
   Devices: undefined;
   DownloadData: undefined;
   DeleteAccount: undefined;
+  Help: undefined;
   About: undefined;
   StoredData: undefined;
   NotificationSettings: undefined;

@@ -44,7 +44,9 @@ export function reasonOf(error: unknown): ErrorCode {
 
 /** Whether the same request could succeed later. */
 export function isTemporary(error: unknown): boolean {
-  return ['offline', 'rate_limited', 'internal_error', 'update_required'].includes(codeOf(error));
+  return ['offline', 'rate_limited', 'internal_error', 'update_required', 'suspended'].includes(
+    codeOf(error),
+  );
 }
 
 /** For `catch`, where a record that has gone is an answer and not a failure. */

@@ -7,7 +7,7 @@ import type { Credentials } from '../services/credentials';
 import { createTurns } from '../utils/turns';
 import { prepareFarewell } from './farewell';
 import { createSavedAccount } from './savedAccount';
-import { openSession, type Session, type SessionPlan } from './session';
+import { createSession, openSession, type Session, type SessionPlan } from './session';
 
 export type AccountState =
   | { status: 'changing' }
@@ -16,6 +16,8 @@ export type AccountState =
   | { status: 'outdated' }
   | { status: 'signedOut' }
   | { status: 'needsProfile'; token: string }
+  /** All that is saved stays, and waits for the suspension to end. */
+  | { status: 'suspended'; session: Session }
   | { status: 'signedIn'; token: string; session: Session };
 
 /** Who is signed in on this phone. */
@@ -44,6 +46,7 @@ export function createAccount(plan: SessionPlan): Account {
     const onRefused = (code: ErrorCode): void =>
       void inTurn(async () => {
         if (code === 'unauthorized' && token && token === currentToken) await forget();
+        if (code === 'suspended' && token === currentToken) await standStill();
         if (code === 'update_required') await leaveSession({ status: 'outdated' });
       });
 
@@ -60,11 +63,19 @@ export function createAccount(plan: SessionPlan): Account {
     await leaveSession({ status: 'signedIn', token, session });
   }
 
+  async function standStill(): Promise<void> {
+    const state = store.getState();
+    if (state.status !== 'signedIn') return;
+
+    const session = createSession(plan, credentialsFor(state.token), state.session.profileAtSignIn);
+    await leaveSession({ status: 'suspended', session });
+  }
+
   async function leaveSession(next: AccountState): Promise<void> {
     const state = store.getState();
     store.setState(next, true);
 
-    if (state.status === 'signedIn') await state.session.close();
+    if ('session' in state) await state.session.close();
   }
 
   async function forget(): Promise<void> {

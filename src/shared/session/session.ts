@@ -41,8 +41,28 @@ export async function openSession(
   credentials: Credentials,
   profile: Profile,
 ): Promise<Session> {
+  const session = createSession(plan, credentials, profile);
+  const engines = plan.engines.map(session.engineOf);
+  const parts = [session.clock, session.drafts, session.outbox, ...engines];
+
+  await Promise.all([
+    keepQueries(session, session.queryClient),
+    ...parts.map(async part => part.restore?.()),
+  ]);
+
+  followDevice(session);
+  for (const engine of engines) engine.start?.();
+  session.onResume(session.outbox.flush);
+  session.outbox.flush();
+  stayConnected(session);
+
+  return session;
+}
+
+/** By itself it reads nothing that was saved, and opens no socket. That suits a suspended member. */
+export function createSession(plan: Process, credentials: Credentials, profile: Profile): Session {
   const connection = createConnection(plan, credentials);
-  const { storage, scope, clock, log } = connection;
+  const { storage, scope, log } = connection;
   const made = new Map<CreateEngine, Engine>();
 
   const session: Session = {
@@ -60,26 +80,13 @@ export async function openSession(
 
     async close() {
       scope.close();
-      await Promise.all(engines.map(async engine => engine.close?.()));
+      await Promise.all([...made.values()].map(async engine => engine.close?.()));
       await storage.close();
       // Last, so that an engine can still say goodbye, as a call does by hanging up.
       connection.socket.close();
       session.queryClient.clear();
     },
   };
-  const engines = plan.engines.map(session.engineOf);
-  const parts = [clock, session.drafts, session.outbox, ...engines];
-
-  await Promise.all([
-    keepQueries(connection, session.queryClient),
-    ...parts.map(async part => part.restore?.()),
-  ]);
-
-  followDevice(connection);
-  for (const engine of engines) engine.start?.();
-  session.onResume(session.outbox.flush);
-  session.outbox.flush();
-  stayConnected(connection);
 
   return session;
 }

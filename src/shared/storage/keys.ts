@@ -1,6 +1,7 @@
 /** A choice that stays on the phone. */
 export type ChoiceKey =
   | 'autoDownload'
+  | 'bulletinsRead'
   | 'language'
   | 'miniApps'
   | 'notificationsRefused'

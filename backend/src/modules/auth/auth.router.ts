@@ -3,7 +3,8 @@ import { Router, type Request, type RequestHandler } from 'express';
 
 import type { Context } from '../../context';
 import { requireSession } from '../../middlewares/auth.middleware';
-import { limitRate } from '../../middlewares/rateLimit.middleware';
+import { addressOf, limitRate } from '../../middlewares/rateLimit.middleware';
+import { assertMayJoin } from '../moderation/suspensions.service';
 import { issueCode, redeemCode } from './codes.service';
 import { endSession, repeatSignIn, startSession } from './sessions.service';
 
@@ -21,6 +22,7 @@ export function authRouter(context: Context): Router {
     if (repeated) return void response.json(repeated);
 
     await redeemCode(context, attempt);
+    await assertMayJoin(context.database.asOwner, context.codeSecret, attempt.identifier);
     response.json(await startSession(context.database, attempt.identifier, attempt));
   });
 
@@ -38,7 +40,7 @@ export function sendCode(context: Context): RequestHandler[] {
     limitRate(context.rateLimits.signInsPerAddress),
     limitRate(context.rateLimits.codesPerIdentifier, identifierOf),
     async (request, _response, next) => {
-      await issueCode(context, identifierOf(request));
+      await issueCode(context, identifierOf(request), addressOf(request));
       next();
     },
   ];

@@ -9,6 +9,8 @@ export const accounts = pgTable('accounts', {
   id: uuid().primaryKey().defaultRandom(),
   identifier: text().notNull().unique(),
   created_at: instant().notNull().default(NOW),
+  terms_version: text(),
+  terms_accepted_at: instant(),
 }).enableRLS();
 
 export const signInCodes = pgTable('sign_in_codes', {

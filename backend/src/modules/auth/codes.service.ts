@@ -4,10 +4,12 @@ import { CODE_LENGTH, CODE_LIFETIME_MINUTES, isEmail, type CodeAttempt } from '@
 import { eq, sql } from 'drizzle-orm';
 
 import { describeError } from '../../config/logger';
+import { CODE_TEXT } from '../../config/smsSettings';
 import type { Context } from '../../context';
 import { minutesFromNow } from '../../db/columns';
 import type { Queries } from '../../db/database';
 import { Refusal, Wait } from '../../errors';
+import { textCode, type CodeDelivery } from '../sms/sms.service';
 import { signInCodes } from './auth.tables';
 
 const MAX_WRONG_TRIES = 5;
@@ -17,7 +19,11 @@ const LOCK_MINUTES = 10;
 const lockedFor = sql<number>`greatest(ceil(extract(epoch from ${signInCodes.locked_until} - now())), 0)::int`;
 
 /** A new code replaces the last one, and leaves the count of wrong tries alone. */
-export async function issueCode(context: Context, identifier: string): Promise<void> {
+export async function issueCode(
+  context: Context,
+  identifier: string,
+  address: string,
+): Promise<void> {
   await refuseWhileLocked(context.database.asOwner, identifier);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -27,7 +33,7 @@ export async function issueCode(context: Context, identifier: string): Promise<v
   };
 
   // A code that could not be sent must not replace one that was.
-  await deliverCode(context, identifier, code);
+  await deliverCode(context, { to: identifier, code, address });
   await context.database.asOwner
     .insert(signInCodes)
     .values({ identifier, ...fresh })
@@ -86,19 +92,19 @@ async function checkCode(db: Queries, identifier: string, hash: string): Promise
   return new Wait('identifier_locked', LOCK_MINUTES * 60);
 }
 
-async function deliverCode(
-  { mail, sms, logger, rateLimits }: Context,
-  to: string,
-  code: string,
-): Promise<void> {
-  const text = `${code} is your Tapri code. It works for ${CODE_LIFETIME_MINUTES} minutes. Never share it.`;
+async function deliverCode(context: Context, delivery: CodeDelivery): Promise<void> {
+  const { mail, logger, rateLimits } = context;
+  const { to, code } = delivery;
+  const text = CODE_TEXT.replace('{code}', code);
 
   try {
     if (isEmail(to)) await mail.send({ to, subject: 'Your Tapri code', text });
-    else await sms.send({ to, text });
+    else await textCode(context, delivery);
   } catch (error) {
-    logger.error('sign-in code not sent', describeError(error));
     await rateLimits.codesPerIdentifier.reward(to);
+    if (error instanceof Refusal) throw error;
+
+    logger.error('sign-in code not sent', describeError(error));
     throw new Refusal('code_not_sent');
   }
 }

@@ -10,6 +10,7 @@ import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import type { Realtime } from '../../socket/realtime';
 import { record, type Stores } from '../journal/journal.service';
+import { isSuspended } from '../moderation/suspensions.service';
 import { ownProfileFields, profiles } from '../profiles/profiles.tables';
 import { accounts, sessions } from './auth.tables';
 
@@ -19,6 +20,7 @@ export interface Session {
   id: string;
   account_id: string;
   has_profile: boolean;
+  is_suspended: boolean;
 }
 
 /** Signs in someone who has proved their identifier, and opens an account if they have none. */
@@ -89,6 +91,7 @@ export function prepareAuthenticate({ hot }: Database): (token: unknown) => Prom
         id: sessions.id,
         account_id: sessions.account_id,
         has_profile: sql<boolean>`${profiles.id} is not null`,
+        is_suspended: isSuspended(sessions.account_id),
       },
     })
     .from(sessions)

@@ -1,7 +1,6 @@
 import { CALL_AWAY_SECONDS, CALL_PING_SECONDS } from '@tapri/contract';
 import { and, eq, isNotNull, lt, or, sql } from 'drizzle-orm';
 
-import { describeError } from '../../config/logger';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/rows';
 import type { Realtime } from '../../socket/realtime';
@@ -9,8 +8,9 @@ import { blocks } from '../blocks/blocks.tables';
 import { members } from '../conversations/conversations.tables';
 import { callParticipants, calls } from './calls.tables';
 import { dropParticipants, lockCall, secondsFromNow, settleCall } from './changes.service';
+import { everySecond } from '../../everySecond';
+import { isSuspended } from '../moderation/suspensions.service';
 
-const CHECK_EVERY_MS = 1000;
 // A connection may have lasted until just before its next ping.
 const SEAT_SECONDS = CALL_AWAY_SECONDS + CALL_PING_SECONDS;
 
@@ -33,22 +33,11 @@ const hasBlockedSinceJoining = sql`exists (
 const hasSignedOut = sql`${state} = 'joined' and ${session_id} is null`;
 const isGone = sql`(
   ${deadline} <= now() or (${hasSignedOut}) or not ${isStillInChat}
-  or ${hasBlockedTheOther} or ${hasBlockedSinceJoining})`;
+  or ${hasBlockedTheOther} or ${hasBlockedSinceJoining} or ${isSuspended(profile_id)})`;
 
 /** Checks the stored deadlines every second, until the function that it returns is called. */
 export function watchCallDeadlines(context: Context): () => Promise<void> {
-  let check: Promise<unknown> | null = null;
-
-  const timer = setInterval(() => {
-    check ??= enforceDeadlines(context)
-      .catch((error: unknown) => context.logger.error('call check failed', describeError(error)))
-      .finally(() => (check = null));
-  }, CHECK_EVERY_MS);
-
-  return async () => {
-    clearInterval(timer);
-    await check;
-  };
+  return everySecond('call check', context.logger, () => enforceDeadlines(context));
 }
 
 async function enforceDeadlines(context: Context): Promise<void> {

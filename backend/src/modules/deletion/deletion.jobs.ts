@@ -1,4 +1,4 @@
-import { and, eq, lte, ne, or, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 
 import { describeError } from '../../config/logger';
 import type { ServerOptions } from '../../context';
@@ -41,11 +41,10 @@ export async function purgeDeletedAccounts({ database, logger }: ServerOptions):
 async function purge(db: Queries, { id, mayHoldReports }: DuePurge): Promise<void> {
   for (const step of PURGE_STEPS) await step(db, id);
 
-  // Leaving neither erases evidence nor withdraws a complaint, so an open report gets time.
-  const byOrAboutThem = or(eq(reports.reporter_id, id), eq(reports.target_author_id, id));
-  const isReleased = mayHoldReports ? ne(reports.status, 'open') : undefined;
-  await db.delete(reports).where(and(byOrAboutThem, isReleased));
-  if ((await db.$count(reports, byOrAboutThem)) > 0) return;
+  // Leaving does not erase evidence at once, because a moderator or the police may yet need it.
+  const isAboutThem = eq(reports.target_author_id, id);
+  if (mayHoldReports && (await db.$count(reports, isAboutThem)) > 0) return;
+  await db.delete(reports).where(isAboutThem);
 
   await db.delete(profiles).where(eq(profiles.id, id)).catch(keepAnonymousSender);
   await db.delete(pendingPurges).where(eq(pendingPurges.profile_id, id));

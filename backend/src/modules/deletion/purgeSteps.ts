@@ -24,6 +24,8 @@ import { comments, reactions, updateViews } from '../posts/responses.tables';
 import { withdrawals } from '../posts/withdrawals.tables';
 import { fareReports } from '../rides/rides.tables';
 import { stars } from '../stars/stars.tables';
+import { groupBlocks } from '../blocks/groupBlocks.tables';
+import { takeOutOfModeration } from '../moderation/moderation.jobs';
 
 /** Removes one kind of a deleted member's data. It must be safe to run twice. */
 type PurgeStep = (db: Queries, memberId: string) => Promise<unknown>;
@@ -38,6 +40,8 @@ export const PURGE_STEPS: PurgeStep[] = [
   deleteRows(blocks.blocked_id),
   deleteRows(joinRequests.profile_id),
   deleteRows(groupRemovals.profile_id),
+  deleteRows(groupBlocks.profile_id),
+  takeOutOfModeration,
   deleteRows(stars.profile_id),
   deleteRows(fareReports.profile_id),
   deleteRows(hiddenMessages.profile_id),

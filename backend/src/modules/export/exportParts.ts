@@ -23,7 +23,9 @@ import { getOwnProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { fareReports } from '../rides/rides.tables';
 import { stars } from '../stars/stars.tables';
-import { answerOf, ownRows, type Reader } from './readers';
+import { answerOf, ownRows, toJson, type Reader } from './readers';
+import { groupBlocks } from '../blocks/groupBlocks.tables';
+import { listSanctions } from '../moderation/standing.service';
 
 /** The JSON files of an export, by name. */
 export const EXPORT_PARTS: Record<string, Reader> = {
@@ -33,6 +35,7 @@ export const EXPORT_PARTS: Record<string, Reader> = {
   'close-friends.json': answerOf(listCloseFriends),
   'activity.json': answerOf(me => me.db.select().from(activities).orderBy(activities.created_at)),
   'blocked.json': answerOf(listBlockedMembers),
+  'blocked-groups.json': answerOf(me => me.db.select().from(groupBlocks)),
   'chats.json': answerOf(listChats),
   'chat-preferences.json': answerOf(me => me.db.select().from(chatPreferences)),
   'balances.json': answerOf(me =>
@@ -47,7 +50,12 @@ export const EXPORT_PARTS: Record<string, Reader> = {
   'account.json': ownRows({
     owner: accounts.id,
     order: [accounts.created_at, accounts.id],
-    columns: [accounts.identifier, accounts.created_at],
+    columns: [
+      accounts.identifier,
+      accounts.created_at,
+      accounts.terms_version,
+      accounts.terms_accepted_at,
+    ],
   }),
   'devices.json': ownRows({
     owner: sessions.account_id,
@@ -128,6 +136,9 @@ export const EXPORT_PARTS: Record<string, Reader> = {
     order: [updateViews.viewed_at, updateViews.post_id],
     columns: [updateViews.post_id, updateViews.viewed_at],
   }),
+  'decisions.json': async function* ({ database, session }) {
+    yield toJson(await listSanctions(database.asOwner, session.account_id));
+  },
   'reports.json': ownRows({
     owner: reports.reporter_id,
     order: [reports.created_at, reports.id],

@@ -50,7 +50,7 @@ export async function addMember(me: Actor, id: string, profile_id: string): Prom
 
   if (group.members.some(member => member.profile_id === profile_id)) return;
   if (group.members.length >= MAX_GROUP_MEMBERS) throw new Refusal('group_full');
-  if (!(await hasAsked(me, id, profile_id))) await assertFriends(me, [profile_id]);
+  if (!(await hasAsked(me, id, profile_id))) await assertMayAdd(me, id, profile_id);
 
   // The line that says they were added is the first that they can read.
   const { sent_at, revision } = await postNotice(me, id, { kind: 'added', profile_id });
@@ -60,6 +60,15 @@ export async function addMember(me: Actor, id: string, profile_id: string): Prom
   await forgetOutsider(me, id, profile_id);
 
   me.emit([profile_id], 'conversation.changed', { conversation_id: id, revision });
+}
+
+async function assertMayAdd(me: Actor, id: string, profileId: string): Promise<void> {
+  await assertFriends(me, [profileId]);
+
+  const { rowCount } = await me.db.execute(
+    sql`select where has_blocked_group(${id}, ${profileId})`,
+  );
+  if (rowCount) throw new Refusal('member_unavailable');
 }
 
 export async function removeMember(me: Actor, id: string, profile_id: string): Promise<void> {

@@ -15,6 +15,9 @@ export interface JournalKinds {
   'health-cleared': [memberId: string];
   'cycles-cleared': [memberId: string];
   'cycle-deleted': [cycleLogId: string];
+  suspended: [actionId: string, memberId: string, identifierHash: string, endMs: string];
+  'content-hidden': [actionId: string, contentType: string, contentId: string];
+  'action-undone': [actionId: string];
 }
 
 export type JournalKind = keyof JournalKinds;

@@ -19,6 +19,7 @@ import { posts } from '../posts/posts.tables';
 import { comments } from '../posts/responses.tables';
 import { profiles } from '../profiles/profiles.tables';
 import type { JournalKind } from './entries';
+import { replayHiding, replaySuspension, replayUndoing } from '../moderation/replays.service';
 
 /** Takes an entry's ids. It must be safe to run twice, and where they name nothing. */
 type Replay = (database: Database, ...ids: string[]) => Promise<unknown>;
@@ -43,6 +44,9 @@ export const REPLAYS: Record<JournalKind, Replay> = {
   'health-cleared': asTheMember(deleteHealthData),
   'cycles-cleared': asTheMember(deleteAllCycleLogs),
   'cycle-deleted': deleteRow(cycleLogs.id),
+  suspended: replaySuspension,
+  'content-hidden': replayHiding,
+  'action-undone': replayUndoing,
 };
 
 function deleteRow(key: PgColumn): Replay {

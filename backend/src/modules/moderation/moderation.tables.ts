@@ -1,6 +1,9 @@
-import { sql } from 'drizzle-orm';
+import type { ContextLine } from '@tapri/contract';
+import { eq, sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
+  jsonb,
   pgEnum,
   pgPolicy,
   pgTable,
@@ -16,40 +19,53 @@ import { ME, memberRole } from '../../db/policies';
 import { attachments } from '../media/media.tables';
 import { profiles } from '../profiles/profiles.tables';
 
-const I_MODERATE = sql`(select is_moderator())`;
+export const I_MODERATE = sql`(select is_moderator())`;
 
-export const reportTargetType = pgEnum('report_target_type', ['post', 'message', 'comment']);
-export const reportStatus = pgEnum('report_status', ['open', 'hidden', 'dismissed']);
+export const reportTargetType = pgEnum('report_target_type', [
+  'post',
+  'message',
+  'comment',
+  'profile',
+  'group',
+]);
+export const reportStatus = pgEnum('report_status', ['open', 'hidden', 'dismissed', 'actioned']);
 
 export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    reporter_id: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: 'cascade' }),
+    /** Null once the reporter has deleted their account. */
+    reporter_id: uuid().references(() => profiles.id),
     target_type: reportTargetType().notNull(),
     /** No foreign key, because a report outlives its target. */
     target_id: uuid().notNull(),
     target_author_id: uuid()
       .notNull()
       .references(() => profiles.id, { onDelete: 'cascade' }),
-    /** The target's words when it was reported. Erased when the report is settled. */
+    /** The target's words when it was reported. */
     snapshot_text: text().notNull(),
+    context: jsonb().$type<ContextLine[]>().notNull().default([]),
     reason: text().notNull(),
+    is_urgent: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`reason ~* 'child.?safety|self.?harm|suicide'`),
     status: reportStatus().notNull().default('open'),
     created_at: instant().notNull().default(NOW),
+    decided_at: instant(),
+    /** Whether the reporter has seen the outcome. */
+    is_seen: boolean().notNull().default(false),
   },
-  ({ reporter_id, target_id, target_author_id, snapshot_text, status, created_at }) => {
+  ({ reporter_id, target_id, target_author_id, snapshot_text, is_urgent, status, created_at }) => {
     // A moderator has no say over reports on themselves, and could tell who had made them.
     const isMineToJudge = sql`${I_MODERATE} and ${target_author_id} <> ${ME}`;
-    const isOpen = sql`${status} = 'open'`;
+    const isWaiting = sql`${status} = 'open'`;
 
     return [
       uniqueIndex('reports_once_per_wording')
-        .on(target_id, reporter_id, sql`md5(${snapshot_text})`)
-        .where(isOpen),
-      index().on(created_at).where(isOpen),
+        .on(target_id, reporter_id, sql`md5(${snapshot_text})`, is_urgent)
+        .where(isWaiting),
+      index().on(created_at).where(isWaiting),
+      index().on(target_id),
       index().on(reporter_id),
       index().on(target_author_id),
       pgPolicy('the reporter and moderators see it', {
@@ -60,14 +76,15 @@ export const reports = pgTable(
       pgPolicy('a member reports in their own name', {
         for: 'insert',
         to: memberRole,
-        withCheck: sql`${reporter_id} = ${ME} and ${isOpen}`,
+        withCheck: sql`${reporter_id} = ${ME} and ${isWaiting}`,
       }),
-      pgPolicy('moderators settle it', { for: 'update', to: memberRole, using: isMineToJudge }),
     ];
   },
 );
 
-/** Holds on to a reported thing's files until the report is settled. */
+export const isOpen = eq(reports.status, 'open');
+
+/** Holds on to a reported thing's files for as long as the report is kept. */
 export const reportFiles = pgTable(
   'report_files',
   {
@@ -87,7 +104,6 @@ export const reportFiles = pgTable(
       primaryKey({ columns: [report_id, position] }),
       index().on(attachment_id),
       pgPolicy('moderators see it', { for: 'select', to: memberRole, using: isMineToJudge }),
-      pgPolicy('moderators release it', { for: 'delete', to: memberRole, using: isMineToJudge }),
       pgPolicy('the reporter adds it', {
         for: 'insert',
         to: memberRole,

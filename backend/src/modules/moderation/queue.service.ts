@@ -1,112 +1,121 @@
-import type { Case, ConversationRevision, List } from '@tapri/contract';
-import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
-import { uniq, uniqBy } from 'es-toolkit';
+import {
+  idSchema,
+  sanctionKindSchema,
+  timeSchema,
+  type Case,
+  type List,
+  type QueueSize,
+  type ReportTarget,
+} from '@tapri/contract';
+import { and, count, countDistinct, eq, isNull, ne, sql } from 'drizzle-orm';
+import * as z from 'zod';
 
 import type { Actor } from '../../actor';
-import { olderThan, toCursor, type Cursor } from '../../db/cursor';
 import { firstOrNotFound, isAnyOf, pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
-import { attachmentFields } from '../media/media.service';
-import { attachments } from '../media/media.tables';
 import { getOwnProfile, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
-import { reportFiles, reports } from './moderation.tables';
+import { actions, isByAModerator } from './actions.tables';
+import { withEvidence } from './evidence.service';
+import { isOpen, reports } from './moderation.tables';
+import { isAppealWaiting } from './reviews.service';
 
-type FirstReport = Pick<Case, 'id' | 'target_type' | 'target_id' | 'created_at' | 'author'>;
+/** A case's target, and its author. */
+export interface OpenCase extends ReportTarget {
+  profile_id: string;
+}
 
-/** Where a hidden thing showed, and to whom. */
-type Hidden = { audience: string[]; post_id: string | null; chat: ConversationRevision | null };
+export const PAGE_SIZE = 20;
 
-const PAGE_SIZE = 20;
+export const queueQuerySchema = z.object({
+  cursor: z
+    .string()
+    .transform(cursor => cursor.split('_'))
+    .pipe(z.tuple([z.enum(['true', 'false']), timeSchema, idSchema]))
+    .optional(),
+});
 
-const { id, target_type, target_id, target_author_id, created_at } = reports;
-const isOpen = eq(reports.status, 'open');
+const { id, target_type, target_id, target_author_id, created_at, is_urgent } = reports;
 
-export async function listCases(me: Actor, cursor?: Cursor): Promise<List<Case>> {
+/** Child safety and self-harm come first, and then whatever has waited longest. */
+export async function listCases(
+  me: Actor,
+  { cursor }: z.infer<typeof queueQuerySchema>,
+): Promise<List<Case>> {
   await assertModerator(me);
 
-  const firstOnEachTarget = me.db
-    .selectDistinctOn([target_id], { id })
+  const anyIsUrgent = sql<boolean>`bool_or(${is_urgent}) over (partition by ${target_id})`;
+  const first = me.db
+    .selectDistinctOn([target_id], { id, is_urgent: anyIsUrgent.as('any_is_urgent') })
     .from(reports)
     .where(and(isOpen, ne(target_author_id, me.id)))
-    .orderBy(target_id, created_at, id);
+    .orderBy(target_id, created_at, id)
+    .as('first');
+  const place = sql`(not ${first.is_urgent}, ${created_at}, ${id})`;
+
   const rows = await me.db
-    .select({ id, target_type, target_id, created_at, author: publicProfile })
+    .select({
+      id,
+      target_type,
+      target_id,
+      created_at,
+      is_urgent: first.is_urgent,
+      author: publicProfile,
+    })
     .from(reports)
+    .innerJoin(first, eq(first.id, id))
     .innerJoin(profiles, eq(profiles.id, target_author_id))
-    .where(and(inArray(id, firstOnEachTarget), olderThan(cursor, created_at, id)))
-    .orderBy(desc(created_at), desc(id))
+    .where(cursor && sql`${place} > (not ${cursor[0]}, ${cursor[1]}, ${cursor[2]})`)
+    .orderBy(place)
     .limit(PAGE_SIZE + 1);
 
-  const page = pageOf(rows, PAGE_SIZE, row => toCursor(row.created_at, row.id));
-  return { ...page, items: await withEvidence(me, page.items) };
+  const page = pageOf(rows, PAGE_SIZE, row => [row.is_urgent, row.created_at, row.id].join('_'));
+  return { ...page, items: await withRecords(me, await withEvidence(me, page.items, isOpen)) };
 }
 
-/** Settles every open report on the same target as this one, and lets go of their snapshots. */
-export async function settleCase(
-  me: Actor,
-  reportId: string,
-  status: 'hidden' | 'dismissed',
-): Promise<void> {
+export async function measureQueue(me: Actor): Promise<QueueSize> {
   await assertModerator(me);
 
-  const report = await me.db
-    .select()
+  const { cases } = await me.db
+    .select({ cases: countDistinct(target_id) })
     .from(reports)
-    .where(and(eq(id, reportId), isOpen))
-    .for('update')
+    .where(and(isOpen, ne(target_author_id, me.id)))
     .then(firstOrNotFound);
-  if (status === 'hidden') await hideTargetOf(me, reportId);
 
-  const settled = await me.db
-    .update(reports)
-    .set({ status, snapshot_text: '' })
-    .where(and(eq(target_id, report.target_id), isOpen))
-    .returning({ id });
-  const settledIds = settled.map(row => row.id);
-  await me.db.delete(reportFiles).where(isAnyOf(reportFiles.report_id, settledIds));
+  return { cases, appeals: await me.db.$count(actions, and(isByAModerator, isAppealWaiting)) };
 }
 
-async function hideTargetOf(me: Actor, reportId: string): Promise<void> {
-  const { rows } = await me.db.execute<Hidden>(sql`select * from hide_reported(${reportId})`);
-  const { audience, post_id, chat } = firstOrNotFound(rows);
+/** Refuses unless this moderator may settle the report's case. */
+export async function findOpenCase(me: Actor, reportId: string): Promise<OpenCase> {
+  await assertModerator(me);
 
-  if (post_id) me.emit(audience, 'post.changed', { id: post_id });
-  if (chat) me.emit(audience, 'conversation.changed', chat);
-}
-
-async function withEvidence(me: Actor, firstReports: FirstReport[]): Promise<Case[]> {
-  const targetIds = firstReports.map(first => first.target_id);
-  const onTheseTargets = and(isOpen, isAnyOf(target_id, targetIds));
-
-  const allReports = await me.db.select().from(reports).where(onTheseTargets).orderBy(created_at);
-  const allFiles = await me.db
-    .selectDistinct({ target_id, position: reportFiles.position, file: attachmentFields })
+  return me.db
+    .select({ target_type, target_id, profile_id: target_author_id })
     .from(reports)
-    .innerJoin(reportFiles, eq(reportFiles.report_id, id))
-    .innerJoin(attachments, eq(attachments.id, reportFiles.attachment_id))
-    .where(onTheseTargets)
-    .orderBy(reportFiles.position);
-
-  return firstReports.map(first => {
-    const its = allReports.filter(report => report.target_id === first.target_id);
-    const reasons = its.map(report => report.reason);
-
-    return {
-      ...first,
-      texts: uniq(its.map(report => report.snapshot_text)).filter(text => text !== ''),
-      files: allFiles.filter(row => row.target_id === first.target_id).map(row => row.file),
-      reasons: uniq(reasons).map(reason => ({
-        reason,
-        count: reasons.filter(given => given === reason).length,
-      })),
-      reporter_count: uniqBy(its, report => report.reporter_id).length,
-    };
-  });
+    .where(and(eq(id, reportId), isOpen, ne(target_author_id, me.id)))
+    .then(firstOrNotFound);
 }
 
-async function assertModerator(me: Actor): Promise<void> {
+export async function assertModerator(me: Actor): Promise<void> {
   const { role } = await getOwnProfile(me);
 
   if (role !== 'moderator') throw new Refusal('not_found');
+}
+
+async function withRecords(me: Actor, cases: Omit<Case, 'record'>[]): Promise<Case[]> {
+  const { profile_id, kind, undone_at } = actions;
+  const authorIds = cases.map(({ author }) => author.id);
+  const counts = await me.db
+    .select({ profile_id, kind, count: count() })
+    .from(actions)
+    .where(and(isAnyOf(profile_id, authorIds), isNull(undone_at)))
+    .groupBy(profile_id, kind);
+
+  return cases.map(item => ({
+    ...item,
+    record: sanctionKindSchema.options.flatMap(sanction => {
+      const found = counts.find(row => row.profile_id === item.author.id && row.kind === sanction);
+      return found ? { kind: sanction, count: found.count } : [];
+    }),
+  }));
 }

@@ -1,82 +1,82 @@
-import {
-  wordsOnCard,
-  type Attachment,
-  type NewReport,
-  type Report,
-  type ReportTarget,
-} from '@tapri/contract';
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
-import { compact, omit } from 'es-toolkit';
+import type { NewReport, Report } from '@tapri/contract';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound } from '../../db/rows';
-import { Refusal } from '../../errors';
-import { getMessage } from '../messages/messages.service';
-import { getComment } from '../posts/comments.service';
-import { getPost, readPosts } from '../posts/feed.service';
+import { blockMember } from '../blocks/blocks.service';
+import { groupBlocks } from '../blocks/groupBlocks.tables';
+import { removeMember } from '../groups/groups.service';
+import { profiles } from '../profiles/profiles.tables';
 import { reportFiles, reports } from './moderation.tables';
+import { contextOf, snapshotOf, type Snapshot } from './snapshots.service';
 
-interface Snapshot {
-  author_id: string;
-  text: string | null;
-  media: Attachment[];
+/** Reporting a thing again changes nothing, unless its words have changed or it is now urgent. */
+export async function fileReport(me: Actor, report: NewReport): Promise<Report> {
+  if (await hasLeftAndBlocked(me, report.target_id)) return getOwnReportOn(me, report.target_id);
+
+  const snapshot = await snapshotOf(me, report);
+  const { clip, text, fileIds } = snapshot;
+
+  // Whoever shared a clip answers only for what they added to it.
+  if (clip) await keepSnapshot(me, report, clip);
+  if (!clip || text !== '' || fileIds.length > 0) await keepSnapshot(me, report, snapshot);
+  if (report.block) await blockSourceOf(me, snapshot);
+
+  return getOwnReportOn(me, (clip ?? snapshot).target_id);
 }
 
-const reportFields = omit(getTableColumns(reports), [
-  'snapshot_text',
-  'target_author_id',
-  'created_at',
-]);
-
-/** Reporting a thing again changes nothing, unless its words have changed since. */
-export async function fileReport(me: Actor, report: NewReport): Promise<Report> {
-  const { author_id, text, media } = await snapshotOf(me, report);
-
+async function keepSnapshot(me: Actor, report: NewReport, snapshot: Snapshot): Promise<void> {
   const [filed] = await me.db
     .insert(reports)
     .values({
-      ...report,
       reporter_id: me.id,
-      target_author_id: author_id,
-      snapshot_text: text ?? '',
+      reason: report.reason,
+      target_type: snapshot.target_type,
+      target_id: snapshot.target_id,
+      target_author_id: snapshot.author_id,
+      snapshot_text: snapshot.text,
+      context: report.include_context ? await contextOf(me, snapshot) : [],
     })
     .onConflictDoNothing()
-    .returning(reportFields);
-  if (!filed) return getOwnReportOn(me, report.target_id);
+    .returning({ report_id: reports.id });
+  if (!filed) return;
 
-  for (const [position, { id }] of media.entries()) {
-    await me.db.insert(reportFiles).values({ report_id: filed.id, attachment_id: id, position });
+  for (const [position, attachment_id] of snapshot.fileIds.entries()) {
+    await me.db.insert(reportFiles).values({ ...filed, attachment_id, position });
+  }
+}
+
+async function blockSourceOf(
+  me: Actor,
+  { target_type, target_id, author_id }: Snapshot,
+): Promise<void> {
+  if (target_type === 'group') {
+    await me.db
+      .insert(groupBlocks)
+      .values({ profile_id: me.id, conversation_id: target_id })
+      .onConflictDoNothing();
+    return removeMember(me, target_id, me.id);
   }
 
-  return filed;
+  const hasLeft = and(eq(profiles.id, author_id), profiles.is_deleted);
+  if ((await me.db.$count(profiles, hasLeft)) === 0) await blockMember(me, author_id);
 }
 
-/** Reads the target as the reporter, so nobody reports what they may not see. */
-async function snapshotOf(me: Actor, { target_type, target_id }: ReportTarget): Promise<Snapshot> {
-  if (target_type === 'post') return getPost(me, target_id);
-  if (target_type === 'message') return snapshotOfMessage(me, target_id);
+/** Such a group can no longer be read, so a report whose answer was lost has to be recognised. */
+async function hasLeftAndBlocked(me: Actor, groupId: string): Promise<boolean> {
+  const isLeft = and(eq(groupBlocks.conversation_id, groupId), sql`not is_member(${groupId})`);
 
-  const { author_id, body } = await getComment(me, target_id);
-  return { author_id, text: body, media: [] };
+  return (await me.db.$count(groupBlocks, isLeft)) > 0;
 }
 
-async function snapshotOfMessage(me: Actor, id: string): Promise<Snapshot> {
-  const { sender_id, body, attachment, post_id, card, deleted_for_all } = await getMessage(me, id);
-  if (deleted_for_all) throw new Refusal('message_deleted');
-
-  const [shared] = await readPosts(me, compact([post_id]));
-  return {
-    author_id: sender_id,
-    text: compact([body, card && wordsOnCard(card)]).join('\n'),
-    media: compact([attachment, ...(shared?.media ?? [])]),
-  };
-}
-
-function getOwnReportOn(me: Actor, targetId: string): Promise<Report> {
-  return me.db
-    .select(reportFields)
+async function getOwnReportOn(me: Actor, targetId: string): Promise<Report> {
+  const { id, target_type, target_id, reason, status } = reports;
+  const report = await me.db
+    .select({ id, target_type, target_id, reason, status })
     .from(reports)
-    .where(and(eq(reports.reporter_id, me.id), eq(reports.target_id, targetId)))
+    .where(and(eq(reports.reporter_id, me.id), eq(target_id, targetId)))
     .orderBy(desc(reports.created_at))
     .then(firstOrNotFound);
+
+  return { ...report, reporter_id: me.id };
 }

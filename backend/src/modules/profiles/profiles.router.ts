@@ -2,15 +2,16 @@ import {
   contactMatchSchema,
   handleQuerySchema,
   idParamsSchema,
-  newProfileSchema,
   profileChangesSchema,
   profileSearchSchema,
+  signUpSchema,
 } from '@tapri/contract';
 import { Router } from 'express';
 
 import type { Context } from '../../context';
 import { wholeList } from '../../db/rows';
 import { limitPerMember } from '../../middlewares/rateLimit.middleware';
+import { acceptTerms } from '../auth/accounts.service';
 import {
   changeProfile,
   createProfile,
@@ -22,7 +23,7 @@ import {
 } from './profiles.service';
 
 /** What someone needs between signing in and having a profile. */
-export function profileSetupRouter(): Router {
+export function profileSetupRouter({ database }: Context): Router {
   const router = Router();
 
   router.get('/me', async (request, response) => {
@@ -30,8 +31,9 @@ export function profileSetupRouter(): Router {
   });
 
   router.post('/me', async (request, response) => {
-    const fields = newProfileSchema.parse(request.body);
+    const { accepts_terms, ...fields } = signUpSchema.parse(request.body);
 
+    if (accepts_terms) await acceptTerms(database.asOwner, request.session.account_id);
     response.json(await request.asMember(me => createProfile(me, fields)));
   });
 

@@ -16,6 +16,7 @@ import { Refusal } from '../../errors';
 import { announceProfileChange } from '../conversations/revisions.service';
 import { getOwnAttachment } from '../media/media.service';
 import { ownProfileFields, profiles, UNIQUE_HANDLE } from './profiles.tables';
+import { isReservedName } from './reservedNames';
 
 const MAX_SEARCH_RESULTS = 20;
 const SHOWN_IN_CHATS = ['display_name', 'handle', 'avatar_id'];
@@ -32,6 +33,8 @@ export const publicProfile = {
 };
 
 export async function createProfile(me: Actor, fields: NewProfile): Promise<Profile> {
+  assertPosesAsNobody(fields);
+
   const inserted = await me.db
     .insert(profiles)
     .values({ ...fields, id: me.id, avatar_url: await avatarUrlFor(me, fields) })
@@ -50,7 +53,13 @@ export function getOwnProfile(me: Actor): Promise<Profile> {
 }
 
 export async function changeProfile(me: Actor, changes: ProfileChanges): Promise<Profile> {
-  if (Object.keys(changes).length === 0) return getOwnProfile(me);
+  const before = await getOwnProfile(me);
+  if (Object.keys(changes).length === 0) return before;
+
+  assertPosesAsNobody(changes, before);
+  if (changes.birth_date && changes.birth_date !== before.birth_date) {
+    throw new Refusal('birth_date_fixed', { birth_date: 'birth_date_fixed' });
+  }
   if (SHOWN_IN_CHATS.some(field => field in changes)) await announceProfileChange(me);
 
   await me.db
@@ -65,7 +74,7 @@ export async function changeProfile(me: Actor, changes: ProfileChanges): Promise
 export async function isHandleAvailable(me: Actor, handle: string): Promise<boolean> {
   const takenByAnother = and(eq(profiles.handle, handle), ne(profiles.id, me.id));
 
-  return (await me.db.$count(profiles, takenByAnother)) === 0;
+  return !isReservedName(handle) && (await me.db.$count(profiles, takenByAnother)) === 0;
 }
 
 export function getPublicProfile(me: Actor, id: string): Promise<ProfilePage> {
@@ -87,10 +96,11 @@ export async function assertAnotherMember(me: Actor, id: string): Promise<void> 
 export async function searchByHandle(me: Actor, start: string): Promise<PublicProfile[]> {
   if (start === '') return [];
 
+  const isShown = sql`(${profiles.handle} = ${start} or may_discover(${profiles.id}))`;
   return me.db
     .select(publicProfile)
     .from(profiles)
-    .where(and(sql`starts_with(${profiles.handle}, ${start})`, findableBy(me)))
+    .where(and(sql`starts_with(${profiles.handle}, ${start})`, isShown, findableBy(me)))
     .orderBy(profiles.handle)
     .limit(MAX_SEARCH_RESULTS);
 }
@@ -117,6 +127,16 @@ export async function avatarUrlFor(
   const file = await getOwnAttachment(me, avatar_id);
   if (file.kind !== 'image') throw new Refusal('not_a_photo');
   return file.url;
+}
+
+function assertPosesAsNobody(fields: ProfileChanges, before?: Profile): void {
+  for (const field of ['display_name', 'handle'] as const) {
+    const name = fields[field];
+
+    if (name && name !== before?.[field] && isReservedName(name)) {
+      throw new Refusal('reserved_name', { [field]: 'reserved_name' });
+    }
+  }
 }
 
 function findableBy(me: Actor): SQL {

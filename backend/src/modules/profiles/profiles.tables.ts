@@ -45,6 +45,9 @@ export const profiles = pgTable(
     // The operator class lets the same index serve a search by the start of a handle.
     uniqueIndex(UNIQUE_HANDLE).on(table.handle.op('text_pattern_ops')),
     index().on(table.avatar_id),
+    index('profiles_moderators_index')
+      .on(table.id)
+      .where(sql`${table.role} = 'moderator'`),
     check('profiles_handle_lower_case', sql`${table.handle} = lower(${table.handle})`),
     pgPolicy('members find each other', {
       for: 'select',

@@ -20,6 +20,7 @@ export const authEn = {
   verify: 'Continue',
   resend: 'Send a new code',
   resendIn: 'Send a new code in {{seconds}} s',
+  noText: "No text? They can run out on a busy day. If you're new, go back and join by email.",
   resent: 'A new code is on its way.',
   update: {
     title: 'Time to update Tapri',

@@ -22,6 +22,7 @@ export const authHi: typeof authEn = {
   verify: 'आगे बढ़ें',
   resend: 'नया कोड भेजें',
   resendIn: 'नया कोड {{seconds}} सेकंड बाद',
+  noText: 'SMS नहीं आया? भीड़ वाले दिन SMS खत्म हो सकते हैं। नए हैं, तो वापस जाकर ईमेल से जुड़ें।',
   resent: 'नया कोड भेज दिया है।',
   update: {
     title: 'Tapri अपडेट करें',

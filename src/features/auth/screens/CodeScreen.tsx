@@ -1,4 +1,4 @@
-import { formatIdentifier } from '@tapri/contract';
+import { formatIdentifier, isEmail } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { Button } from '@shared/components/Button';
 import { FieldError } from '@shared/components/FieldError';
 import { Footer } from '@shared/components/Footer';
 import { Header } from '@shared/components/Header';
+import { Note } from '@shared/components/Note';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import { Text } from '@shared/components/Text';
@@ -43,6 +44,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
         ) : (
           <Button variant="quiet" label={t('auth.resend')} isBusy={isSending} onPress={resend} />
         )}
+        {secondsLeft === 0 && !isEmail(identifier) && <Note>{t('auth.noText')}</Note>}
       </ScrollBody>
 
       <Footer>

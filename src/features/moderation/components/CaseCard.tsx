@@ -1,86 +1,75 @@
-import type { Case } from '@tapri/contract';
+import { isContent, type Case } from '@tapri/contract';
+import { formatDistanceToNow } from 'date-fns';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PersonRow } from '@features/friends';
 import { Button } from '@shared/components/Button';
 import { useDialogs } from '@shared/components/Dialogs';
 import { Note } from '@shared/components/Note';
-import { Text } from '@shared/components/Text';
-import { useDates } from '@shared/i18n/useDates';
+import { useToast } from '@shared/components/Toast';
+import { useAppNavigation } from '@shared/navigation/routes';
 
-import { useReasons } from '../hooks/useReasons';
-import { useSettleCase } from '../hooks/useReports';
-import { EvidenceFile } from './EvidenceFile';
+import { useSettleCase } from '../hooks/useQueue';
+import { EvidenceCard } from './EvidenceCard';
 
 export function CaseCard({ item }: { item: Case }): ReactNode {
   const { t } = useTranslation();
-  const reasons = useReasons();
-  const dates = useDates();
+  const navigation = useAppNavigation();
   const dialogs = useDialogs();
-  const settle = useSettleCase();
+  const toast = useToast();
+  const settling = useSettleCase(item.id);
 
-  const facts = [
+  const facts = compact([
+    item.is_urgent && t('moderation.urgent'),
     t(`moderation.targets.${item.target_type}`),
     t('moderation.reportCount', { count: item.reporter_count }),
-    dates.timeOrDay(item.created_at),
-  ];
+    formatDistanceToNow(item.created_at, { addSuffix: true }),
+  ]);
+  const record = item.record
+    .map(({ kind, count }) => t(`moderation.record.${kind}`, { count }))
+    .join(', ');
 
-  function askToHide(): void {
+  function askTo(verdict: 'hide' | 'dismiss'): void {
     dialogs.confirm({
-      title: t('moderation.hideTitle'),
-      message: t('moderation.hideMessage'),
-      confirmLabel: t('moderation.hide'),
-      onConfirm: () => settle({ caseId: item.id, verdict: 'hide' }),
+      title: t(`moderation.${verdict}Title`),
+      message: t(`moderation.${verdict}Message`),
+      confirmLabel: t(`moderation.${verdict}`),
+      variant: verdict === 'hide' ? 'danger' : 'primary',
+      onConfirm: () => void settling.mutateAsync({ verdict }).catch(toast.showError),
     });
   }
 
   return (
-    <View className="mx-4 mb-3 rounded-card bg-surface py-4">
-      <Text variant="overline" color="accent" className="px-4">
-        {facts.join(' · ')}
-      </Text>
-      <PersonRow profile={item.author} />
-
-      <View className="gap-3 px-4">
-        {item.texts.map(text => (
-          <View key={text} className="rounded-xl bg-raised p-3">
-            <Text selectable>{text}</Text>
-          </View>
-        ))}
-        {item.texts.length + item.files.length === 0 && <Note>{t('moderation.blank')}</Note>}
-        {item.files.length > 0 && (
-          <View className="flex-row flex-wrap gap-2">
-            {item.files.map((file, index) => (
-              <EvidenceFile key={index} file={file} />
-            ))}
-          </View>
-        )}
-        <View className="flex-row flex-wrap gap-2">
-          {item.reasons.map(({ reason, count }) => (
-            <View key={reason} className="max-w-full rounded-xl bg-danger/15 px-3 py-1">
-              <Text variant="badge" color="danger">
-                {reasons.get(reason) ?? reason} · {count}
-              </Text>
-            </View>
-          ))}
-        </View>
-        <View className="flex-row gap-2">
-          <Button
-            variant="secondary"
-            label={t('moderation.dismiss')}
-            onPress={() => settle({ caseId: item.id, verdict: 'dismiss' })}
-            className="flex-1"
-          />
+    <EvidenceCard item={item} facts={facts} color={item.is_urgent ? 'danger' : 'accent'}>
+      {item.target_type === 'group' && <Note>{t('moderation.groupAdmin')}</Note>}
+      <Note>{record ? t('moderation.record.some', { record }) : t('moderation.record.none')}</Note>
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          label={t('moderation.dismiss')}
+          disabled={settling.isPending}
+          onPress={() => askTo('dismiss')}
+          className="flex-1"
+        />
+        {isContent(item.target_type) && (
           <Button
             variant="danger"
             label={t('moderation.hide')}
-            onPress={askToHide}
+            disabled={settling.isPending}
+            onPress={() => askTo('hide')}
             className="flex-1"
           />
-        </View>
+        )}
       </View>
-    </View>
+      <Button
+        variant="secondary"
+        icon="gavel"
+        label={t('moderation.sanction.title')}
+        disabled={settling.isPending}
+        onPress={() => navigation.navigate('Sanction', { item })}
+      />
+    </EvidenceCard>
   );
 }

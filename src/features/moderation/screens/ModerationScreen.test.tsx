@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { BILAL, LONG_AGO } from '@test/builders';
-import { renderAlone, tap } from '@test/render';
+import { renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { ModerationScreen } from './ModerationScreen';
@@ -16,6 +16,9 @@ const CASE = {
   author: BILAL,
   texts: ['Free money'],
   files: [],
+  context: [],
+  is_urgent: false,
+  record: [{ kind: 'warn', count: 2 }],
   reasons: [{ reason: 'Spam', count: 2 }],
   reporter_count: 2,
 };
@@ -34,6 +37,8 @@ test('Dismiss takes a case off the queue', async () => {
   await openQueue();
 
   await tap('Dismiss');
+  await tap('Dismiss');
+  await wait();
 
   expect(screen.getByText('Nothing to review')).toBeVisible();
 });
@@ -52,6 +57,15 @@ test('a case that could not be settled comes back', async () => {
   server.goDown();
 
   await tap('Dismiss');
+  await tap('Dismiss');
+  await wait();
 
   expect(screen.getByText('Free money')).toBeVisible();
+});
+
+test("a case shows its age and its author's record", async () => {
+  await openQueue();
+
+  expect(screen.getByText(/2 reports · .+ ago/)).toBeVisible();
+  expect(screen.getByText('On their record: 2 warnings.')).toBeVisible();
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePublicProfile } from '@features/friends';
 import { Button } from '@shared/components/Button';
 import { Card } from '@shared/components/Card';
 import { Footer } from '@shared/components/Footer';
@@ -13,44 +12,47 @@ import { ScrollBody } from '@shared/components/ScrollBody';
 import { Text } from '@shared/components/Text';
 import type { ScreenProps } from '@shared/navigation/routes';
 
-import { BlockOffer } from '../components/BlockOffer';
-import { ReasonForm } from '../components/ReasonForm';
-import { useFileReport } from '../hooks/useReports';
+import { Helpline } from '../components/Helpline';
+import { ReportForm } from '../components/ReportForm';
+import { useFileReport } from '../hooks/useFileReport';
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactNode {
   const { t } = useTranslation();
-  const { target, authorId } = route.params;
-  const report = useFileReport(target);
-  const { data: author } = usePublicProfile(authorId);
+  const { filed, isWaiting, file } = useFileReport();
+
+  function close(): void {
+    const hasLeftGroup = filed?.block && filed.target_type === 'group';
+
+    if (hasLeftGroup) navigation.popToTop();
+    else navigation.goBack();
+  }
 
   return (
     <Screen>
-      <Header title={t('moderation.report')} />
+      <Header title={t('moderation.report')} onBack={close} />
 
-      {report.isSuccess ? (
+      {filed ? (
         <>
           <ScrollBody>
             <Card className="flex-row items-center gap-3">
-              <IconBadge icon="check" color="success" size={52} />
+              <IconBadge icon={isWaiting ? 'schedule' : 'check'} color="success" size={52} />
               <View className="flex-1">
                 <Text role="alert" variant="title">
                   {t('moderation.thanks')}
                 </Text>
-                <Text color="secondary">{t('moderation.thanksHint')}</Text>
+                <Text color="secondary">
+                  {t(isWaiting ? 'moderation.unsent' : 'moderation.thanksHint')}
+                </Text>
               </View>
             </Card>
-            {author && <BlockOffer profile={author} />}
+            <Helpline reason={filed.reason} />
           </ScrollBody>
           <Footer>
-            <Button size="large" label={t('common.done')} onPress={() => navigation.goBack()} />
+            <Button size="large" label={t('common.done')} onPress={close} />
           </Footer>
         </>
       ) : (
-        <ReasonForm
-          question={t(`moderation.question.${target.target_type}`)}
-          isSending={report.isPending}
-          onSend={report.mutate}
-        />
+        <ReportForm {...route.params} onSend={file} />
       )}
     </Screen>
   );

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@shared/components/FormField';
 
-import { BirthDateField } from './BirthDateField';
 import { HandleField } from './HandleField';
 
 export function ProfileFields({ control }: { control: Control<NewProfile> }): ReactNode {
@@ -21,7 +20,6 @@ export function ProfileFields({ control }: { control: Control<NewProfile> }): Re
         autoCapitalize="words"
       />
       <HandleField control={control} />
-      <BirthDateField control={control} />
     </>
   );
 }

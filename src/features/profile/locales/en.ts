@@ -12,7 +12,12 @@ export const profileEn = {
   handleAvailable: 'Handle available',
   birthDate: 'Birth date',
   birthDatePlaceholder: 'Pick a date',
-  birthDateHint: 'Only you can see this.',
+  birthDateHint: "Only you can see this. You can't change it later.",
+  consent: {
+    text: 'By saving, you accept our terms and privacy policy.',
+    terms: 'Terms',
+    privacy: 'Privacy policy',
+  },
   save: 'Save',
   startOver: 'Use another number or email',
   message: 'Message',

@@ -14,7 +14,12 @@ export const profileHi: typeof profileEn = {
   handleAvailable: 'यह हैंडल उपलब्ध है',
   birthDate: 'जन्म की तारीख',
   birthDatePlaceholder: 'तारीख चुनें',
-  birthDateHint: 'यह सिर्फ़ आपको दिखती है।',
+  birthDateHint: 'यह सिर्फ़ आपको दिखती है। इसे बाद में बदल नहीं सकेंगे।',
+  consent: {
+    text: 'सेव करके आप हमारी शर्तें और प्राइवेसी पॉलिसी मानते हैं।',
+    terms: 'शर्तें',
+    privacy: 'प्राइवेसी पॉलिसी',
+  },
   save: 'सेव करें',
   startOver: 'दूसरा नंबर या ईमेल डालें',
   message: 'मैसेज',

@@ -5,6 +5,7 @@ import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
 import { FormField } from '@shared/components/FormField';
 import { Header } from '@shared/components/Header';
+import { Note } from '@shared/components/Note';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 
@@ -30,6 +31,7 @@ export function EditProfileScreen(): ReactNode {
           hint={t('profile.page.bioHint')}
           multiline
         />
+        <Note>{t('errors.birth_date_fixed')}</Note>
       </ScrollBody>
 
       <Footer>

@@ -10,7 +10,9 @@ import { Text } from '@shared/components/Text';
 import { useAccount } from '@shared/session/useSession';
 
 import { AvatarPicker } from '../components/AvatarPicker';
+import { BirthDateField } from '../components/BirthDateField';
 import { ProfileFields } from '../components/ProfileFields';
+import { TermsNotice } from '../components/TermsNotice';
 import { useProfileSetup } from '../hooks/useProfileSetup';
 
 export function ProfileSetupScreen({ token }: { token: string }): ReactNode {
@@ -26,6 +28,7 @@ export function ProfileSetupScreen({ token }: { token: string }): ReactNode {
         <Text color="secondary">{t('profile.setupHint')}</Text>
         <AvatarPicker photo={photo} onChange={setPhoto} />
         <ProfileFields control={form.control} />
+        <BirthDateField control={form.control} />
         <Button
           variant="quiet"
           label={t('profile.startOver')}
@@ -34,6 +37,7 @@ export function ProfileSetupScreen({ token }: { token: string }): ReactNode {
       </ScrollBody>
 
       <Footer>
+        <TermsNotice />
         <Button
           size="large"
           label={t('profile.save')}

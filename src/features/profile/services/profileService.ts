@@ -5,17 +5,21 @@ import {
   type Profile,
   type ProfileChanges,
 } from '@tapri/contract';
+import { omit } from 'es-toolkit';
 
 import type { Api } from '@shared/services/api';
 import { codeOf } from '@shared/services/apiError';
 
 export const profileService = {
   async create(api: Api, fields: NewProfile): Promise<Profile> {
-    const response = await api.post('/me', fields).catch((error: unknown) => {
-      // An earlier try was saved, but its answer never arrived.
-      if (codeOf(error) === 'profile_exists') return api.patch('/me', fields);
-      throw error;
-    });
+    const response = await api
+      .post('/me', { ...fields, accepts_terms: true })
+      .catch((error: unknown) => {
+        // An earlier try was saved, but its answer never arrived.
+        if (codeOf(error) === 'profile_exists')
+          return api.patch('/me', omit(fields, ['birth_date']));
+        throw error;
+      });
 
     return profileSchema.parse(response.data);
   },

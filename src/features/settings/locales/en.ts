@@ -70,6 +70,24 @@ export const settingsEn = {
     done: 'Your account has been deleted',
   },
 
+  help: {
+    title: 'Help',
+    pages: {
+      help: 'Questions and contact',
+      safety: 'Safety and helplines',
+      terms: 'Terms',
+      privacy: 'Privacy policy',
+    },
+    shareLog: "Share this phone's log",
+    logHint: 'The log lists when something failed. It holds none of your messages or health data.',
+    emptyLog: 'Nothing has failed.',
+  },
+
+  suspended: {
+    title: 'Your account is suspended',
+    hint: "You can't chat, call or post, and your posts are hidden.",
+  },
+
   about: {
     title: 'About',
     appName: 'Tapri',

@@ -5,21 +5,18 @@ import { PersonRow } from '@features/friends';
 import { ModerationRow } from '@features/moderation';
 import { Header } from '@shared/components/Header';
 import { Icon } from '@shared/components/Icon';
-import { IconBadge } from '@shared/components/IconBadge';
-import { ListRow } from '@shared/components/ListRow';
 import { RowGroup } from '@shared/components/RowGroup';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useOwnProfile } from '@shared/session/useSession';
 
+import { AccountRows } from '../components/AccountRows';
 import { LinkRow } from '../components/LinkRow';
-import { useAskToSignOut } from '../hooks/useAskToSignOut';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const profile = useOwnProfile();
-  const askToSignOut = useAskToSignOut();
 
   return (
     <Screen>
@@ -73,36 +70,22 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             title={t('settings.devices.title')}
             onPress={() => navigation.navigate('Devices')}
           />
+          <LinkRow
+            icon="gavel"
+            color="violet"
+            title={t('moderation.standing.title')}
+            onPress={() => navigation.navigate('Standing')}
+          />
         </RowGroup>
 
-        <RowGroup>
-          <LinkRow
-            icon="download"
-            color="violet"
-            title={t('settings.export.title')}
-            onPress={() => navigation.navigate('DownloadData')}
-          />
+        <AccountRows>
           <LinkRow
             icon="info"
             color="pink"
             title={t('settings.about.title')}
             onPress={() => navigation.navigate('About')}
           />
-        </RowGroup>
-
-        <RowGroup>
-          <ListRow
-            title={t('settings.signOut')}
-            leading={<IconBadge icon="logout" color="secondary" size={36} />}
-            onPress={askToSignOut}
-          />
-          <LinkRow
-            icon="delete-forever"
-            color="danger"
-            title={t('settings.deletion.title')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </RowGroup>
+        </AccountRows>
       </ScrollBody>
     </Screen>
   );

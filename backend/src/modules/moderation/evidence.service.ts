@@ -1,0 +1,48 @@
+import type { Evidence } from '@tapri/contract';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { uniq, uniqBy } from 'es-toolkit';
+
+import type { Actor } from '../../actor';
+import { isAnyOf } from '../../db/rows';
+import { attachmentFields } from '../media/media.service';
+import { attachments } from '../media/media.tables';
+import { reportFiles, reports } from './moderation.tables';
+
+/** Adds to each row what the reports on its target hold. `filter` narrows those reports. */
+export async function withEvidence<Row extends { target_id: string | null }>(
+  me: Actor,
+  rows: Row[],
+  filter?: SQL,
+): Promise<(Row & Evidence)[]> {
+  const { id, target_id, created_at } = reports;
+  const targetIds = rows.flatMap(row => row.target_id ?? []);
+  const onTheseTargets = and(filter, isAnyOf(target_id, targetIds));
+
+  const allReports = await me.db.select().from(reports).where(onTheseTargets).orderBy(created_at);
+  const allFiles = await me.db
+    .selectDistinct({ target_id, position: reportFiles.position, file: attachmentFields })
+    .from(reports)
+    .innerJoin(reportFiles, eq(reportFiles.report_id, id))
+    .innerJoin(attachments, eq(attachments.id, reportFiles.attachment_id))
+    .where(onTheseTargets)
+    .orderBy(reportFiles.position);
+
+  return rows.map(row => {
+    const its = allReports.filter(report => report.target_id === row.target_id);
+    const reasons = its.map(report => report.reason);
+
+    return {
+      ...row,
+      texts: uniq(its.map(report => report.snapshot_text)).filter(text => text !== ''),
+      files: allFiles.filter(found => found.target_id === row.target_id).map(({ file }) => file),
+      context: uniqBy(its, report => JSON.stringify(report.context)).flatMap(
+        report => report.context,
+      ),
+      reasons: uniq(reasons).map(reason => ({
+        reason,
+        count: reasons.filter(given => given === reason).length,
+      })),
+      reporter_count: uniqBy(its, report => report.reporter_id ?? report.id).length,
+    };
+  });
+}

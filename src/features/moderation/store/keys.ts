@@ -1,0 +1,3 @@
+export const MODERATION_KEY = ['moderation'];
+export const STANDING_KEY = ['standing'];
+export const BULLETINS_KEY = ['bulletins'];
