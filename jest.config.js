@@ -1,8 +1,9 @@
 const { availableParallelism } = require('node:os');
 
-// These packages ship JSX, Flow or only ES modules, so Babel has to compile them.
+// These packages ship JSX, Flow, pictures or only ES modules, so Jest has to transform them.
 const UNCOMPILED_APP_PACKAGES = [
   '@?react-native',
+  '@lobehub/fluent-emoji-3d',
   '@react-navigation',
   '@shopify/flash-list',
   'd3-',

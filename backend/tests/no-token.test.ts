@@ -13,6 +13,8 @@ const OPEN_PATHS = [
   '/readyz',
   '/auth/request',
   '/auth/verify',
+  '/.well-known/assetlinks.json',
+  '/.well-known/apple-app-site-association',
   '/',
   '/terms',
   '/privacy',

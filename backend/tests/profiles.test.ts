@@ -1,4 +1,4 @@
-import { aHandle, aMember, aNewcomer, itemsOf } from './support/builders';
+import { aHandle, aMember, aNewcomer, itemsOf, twoFriends } from './support/builders';
 import { withServer } from './support/server';
 
 withServer();
@@ -112,4 +112,13 @@ describe('matching contacts', () => {
 
     expect(body.items).toEqual([]);
   });
+});
+
+test('a friend hears of a new name, also without a chat', async () => {
+  const { asha, bilal } = await twoFriends();
+  const phone = await bilal.connect();
+
+  await asha.http.patch('/me').send({ display_name: 'Asha R' });
+
+  expect(await phone.received('profile.changed')).toEqual([{ profile_id: asha.id }]);
 });

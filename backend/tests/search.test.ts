@@ -156,3 +156,12 @@ describe('it does not find a message', () => {
     expect(await found(bilal, 'secret')).toEqual([]);
   });
 });
+
+test('a search within one chat leaves the others out', async () => {
+  const { asha, bilal, group } = await aGroupThatSays('train at six');
+  await (await asha.connect()).send((await startChat(asha, bilal)).body, 'train is late');
+
+  const messages = await itemsOf(asha, `/messages/search?q=train&conversation_id=${group.id}`);
+
+  expect(messages).toMatchObject([{ body: 'train at six' }]);
+});

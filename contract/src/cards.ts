@@ -7,6 +7,7 @@ import { isPlanOver, placeCardSchema, PLAN_ANSWERS, planSchema } from './plans';
 import { pollSchema } from './polls';
 import { VEHICLES } from './rides';
 import { PAISE_PER_RUPEE, paymentReminderSchema, paymentSchema, splitSchema } from './splits';
+import { stickerSchema } from './stickers';
 
 const figureSchema = z.int32().nonnegative();
 
@@ -38,6 +39,7 @@ export const cardSchema = z.discriminatedUnion('kind', [
   pollSchema,
   planSchema,
   placeCardSchema,
+  stickerSchema,
 ]);
 
 export type RideCard = z.infer<typeof rideCardSchema>;
@@ -70,6 +72,7 @@ export const CARD_RULES: { [Kind in Card['kind']]: CardRules<CardOf<Kind>> } = {
   ride: { wordsOf: card => [card.drop.name], isForwardable: true },
   price: { wordsOf: card => [card.title], smallPrintOf: card => card.store, isForwardable: true },
   place: { wordsOf: card => [card.name], isForwardable: true },
+  sticker: { wordsOf: () => [], smallPrintOf: card => card.emoji, isForwardable: true },
   split: {
     wordsOf: card => [card.title],
     smallPrintOf: card => card.upi_id,
@@ -124,7 +127,7 @@ export function ballotOf(card: Card): Ballot | undefined {
 }
 
 export function isInAccounts(card: Card | null | undefined): boolean {
-  return Boolean(card && rulesOf(card).isInAccounts);
+  return Boolean(card && isCardKind(card.kind) && rulesOf(card).isInAccounts);
 }
 
 export function isCardKind(word: string): word is Card['kind'] {

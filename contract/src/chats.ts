@@ -71,10 +71,18 @@ export const conversationSchema = z.object({
   members: z.array(memberSchema),
   last_message: messageSchema.nullable(),
   unread_count: z.int(),
+  // Most chats have neither of these, so each is left out rather than sent empty.
+  /** The unread messages that mention the member, oldest first. */
+  unread_mentions: z.array(messageSchema.pick({ id: true, sent_at: true })).optional(),
+  /** The pinned messages that the member may see, the latest pin first. */
+  pinned_ids: z.array(idSchema).optional(),
   preferences: chatPreferencesSchema,
 });
 
-export const messageSearchSchema = z.object({ q: textSchema.max(100) });
+export const messageSearchSchema = z.object({
+  q: textSchema.max(100),
+  conversation_id: idSchema.optional(),
+});
 
 export const SHELVES = ['pictures', 'documents'] as const;
 export const sharedFilesQuerySchema = z.object({
@@ -102,6 +110,7 @@ export type Member = z.infer<typeof memberSchema>;
 export type Conversation = z.infer<typeof conversationSchema>;
 export type ChatPreferences = z.infer<typeof chatPreferencesSchema>;
 export type ChatArrangement = z.infer<typeof chatArrangementSchema>;
+export type MessageSearch = z.infer<typeof messageSearchSchema>;
 export type Shelf = (typeof SHELVES)[number];
 export type SharedFilesQuery = z.infer<typeof sharedFilesQuerySchema>;
 export type ConversationRevision = z.infer<typeof conversationRevisionSchema>;

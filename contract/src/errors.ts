@@ -118,6 +118,7 @@ export const ERRORS = {
   invalid_option: { status: 400, message: 'Use 1 to 100 characters for an option.' },
   invalid_option_count: { status: 400, message: 'Give 2 to 12 options.' },
   repeated_option: { status: 400, message: 'Two options say the same thing.' },
+  not_an_emoji: { status: 400, message: 'Pick one emoji.' },
   invalid_choice: { status: 400, message: "That isn't one of the answers." },
   nothing_to_close: { status: 400, message: 'Only a poll or a plan can be closed.' },
   poll_closed: { status: 409, message: 'That poll is closed.' },

@@ -14,6 +14,10 @@ export const mentionSchema = z.object({
   display_name: z.string(),
 });
 
+/** In a message. The phone has the names of a chat's members already. */
+export const chatMentionSchema = mentionSchema.omit({ display_name: true });
+
+export type ChatMention = z.infer<typeof chatMentionSchema>;
 export type Mention = z.infer<typeof mentionSchema>;
 
 /** A handle may end in a dot, and so may a sentence. The longer reading comes first. */

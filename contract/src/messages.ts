@@ -2,28 +2,17 @@ import * as z from 'zod';
 
 import { CARD_RULES, cardSchema, searchTextOfCard, type Card } from './cards';
 import { idSchema, textSchema, timeSchema } from './common';
+import { emojiSchema } from './emoji';
 import { refuseAs } from './errors';
 import { attachmentSchema, type Attachment } from './media';
+import { chatMentionSchema } from './mentions';
 import { MAX_POLL_OPTIONS } from './polls';
 import type { Share } from './splits';
 
 export const MESSAGE_PAGE_SIZE = 50;
 export const EDIT_WINDOW_MINUTES = 15;
 export const DELETE_WINDOW_MINUTES = 24 * 60;
-export const REACTIONS = [
-  '👍',
-  '❤️',
-  '😂',
-  '😮',
-  '😢',
-  '🙏',
-  '😍',
-  '🔥',
-  '🎉',
-  '💯',
-  '☕',
-  '👎',
-] as const;
+export const MAX_PINS = 3;
 
 const MAX_BODY_LENGTH = 4096;
 
@@ -55,6 +44,7 @@ export const newMessageSchema = z
 export const messageIdSchema = z.object({ message_id: idSchema });
 export const messageEditSchema = messageIdSchema.extend({ body: bodySchema });
 export const messageDeletionSchema = messageIdSchema.extend({ scope: z.enum(['me', 'everyone']) });
+export const messagePinSchema = messageIdSchema.extend({ pinned: z.boolean() });
 export const messageMarkSchema = messageIdSchema.extend({ conversation_id: idSchema });
 export const messageForwardSchema = messageIdSchema.extend({
   conversation_id: idSchema,
@@ -74,7 +64,7 @@ export const responseSchema = z.object({
 
 /** What is left out stays as it was. A null `emoji` or empty `choices` take it back. */
 export const responseChangeSchema = messageIdSchema.extend({
-  emoji: z.enum(REACTIONS).nullish(),
+  emoji: emojiSchema.nullish(),
   paid: z.boolean().optional(),
   choices: z
     .array(z.int().nonnegative(refuseAs('invalid_choice')))
@@ -108,6 +98,7 @@ const noticeSchema = z.object({
     'joined',
     'asked',
     'succeeded',
+    'pinned',
     'bill_cancelled',
     'payment_cancelled',
   ]),
@@ -130,6 +121,7 @@ export const messageSchema = z.object({
   post_id: idSchema.nullable(),
   // Most messages have none of these, so each is left out rather than sent empty.
   card: cardSchema.optional(),
+  mentions: z.array(chatMentionSchema).optional(),
   forwarded: z.literal(true).optional(),
   /** Its poll is closed, or its plan, bill or payment is cancelled. */
   closed: z.literal(true).optional(),
@@ -156,7 +148,7 @@ export type NewMessage = z.infer<typeof newMessageSchema>;
 export type MessageEdit = z.infer<typeof messageEditSchema>;
 export type MessageMark = z.infer<typeof messageMarkSchema>;
 export type MessageForward = z.infer<typeof messageForwardSchema>;
-export type Reaction = (typeof REACTIONS)[number];
+export type MessagePin = z.infer<typeof messagePinSchema>;
 export type MessageResponse = z.infer<typeof responseSchema>;
 export type ResponseChange = z.infer<typeof responseChangeSchema>;
 export type ResponseEvent = z.infer<typeof responseEventSchema>;
@@ -195,6 +187,7 @@ export function withoutContent(message: Message): Message {
     attachment: null,
     post_id: null,
     card: undefined,
+    mentions: undefined,
     forwarded: undefined,
     responses: undefined,
     edited_at: null,

@@ -4,6 +4,11 @@
 }
 
 @font-face {
+  font-family: 'Inter-Italic';
+  src: url('../../assets/fonts/Inter-Italic.ttf');
+}
+
+@font-face {
   font-family: 'Inter-SemiBold';
   src: url('../../assets/fonts/Inter-SemiBold.ttf');
 }

@@ -4,6 +4,7 @@ import { planCard } from '@features/plans';
 import { pollCard } from '@features/polls';
 import { priceCard } from '@features/prices';
 import { rideCard } from '@features/rides';
+import { stickerCard } from '@features/stickers';
 import type { CardKinds } from '@shared/cards/cardKind';
 
 /** Menus list them in this order. */
@@ -16,4 +17,5 @@ export const CARD_KINDS = {
   payment: paymentCard,
   reminder: reminderCard,
   place: placeCard,
+  sticker: stickerCard,
 } satisfies CardKinds;

@@ -24,10 +24,12 @@ import { miniAppsEn, miniAppsHi } from '@features/mini-apps';
 import { moderationEn, moderationHi } from '@features/moderation';
 import { momentsEn, momentsHi } from '@features/moments';
 import { notificationsEn, notificationsHi } from '@features/notifications';
+import { pinsEn, pinsHi } from '@features/pins';
 import { placesEn, placesHi } from '@features/places';
 import { postsEn, postsHi } from '@features/posts';
 import { pricesEn, pricesHi } from '@features/prices';
 import { profileEn, profileHi } from '@features/profile';
+import { reactionsEn, reactionsHi } from '@features/reactions';
 import { ridesEn, ridesHi } from '@features/rides';
 import { settingsEn, settingsHi } from '@features/settings';
 import { sharingEn, sharingHi } from '@features/sharing';
@@ -69,10 +71,12 @@ const en = {
   miniApps: miniAppsEn,
   moderation: moderationEn,
   moments: momentsEn,
+  pins: pinsEn,
   places: placesEn,
   posts: postsEn,
   prices: pricesEn,
   profile: profileEn,
+  reactions: reactionsEn,
   rides: ridesEn,
   settings: settingsEn,
   sharing: sharingEn,
@@ -104,10 +108,12 @@ const hi: typeof en = {
   miniApps: miniAppsHi,
   moderation: moderationHi,
   moments: momentsHi,
+  pins: pinsHi,
   places: placesHi,
   posts: postsHi,
   prices: pricesHi,
   profile: profileHi,
+  reactions: reactionsHi,
   rides: ridesHi,
   settings: settingsHi,
   sharing: sharingHi,

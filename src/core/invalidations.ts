@@ -6,12 +6,15 @@ import { ACTIVITY_KEY } from '@features/activity';
 import { OPEN_CARDS_KEY } from '@features/answers';
 import { MONEY_KEY } from '@features/bills';
 import { CALL_HISTORY_KEY, UNSEEN_CALLS_KEY } from '@features/calls';
-import { RELATIONS_KEY } from '@features/friends';
+import { PEOPLE_KEY, RELATIONS_KEY } from '@features/friends';
+import { JOINING_KEY } from '@features/groups';
 import { FOUND_KEY, STARS_KEY } from '@features/messages';
-import { CLOSE_FRIENDS_KEY, POSTS_KEY, refreshPost } from '@features/posts';
-import type { Engine, Session } from '@shared/session/session';
 import { BULLETINS_KEY, MODERATION_KEY, STANDING_KEY } from '@features/moderation';
+import { CLOSE_FRIENDS_KEY, forgetPostsBy, POSTS_KEY, refreshPost } from '@features/posts';
+import type { Engine, Session } from '@shared/session/session';
 import { OWN_PROFILE_KEY } from '@shared/session/useSession';
+
+const SHOWING_PEOPLE = [RELATIONS_KEY, PEOPLE_KEY, ACTIVITY_KEY, POSTS_KEY];
 
 /** Turns each event that says "this changed" into a refetch of what is on screen. */
 export function createInvalidations(session: Session): Engine {
@@ -25,8 +28,9 @@ export function createInvalidations(session: Session): Engine {
     ['call.missed', [UNSEEN_CALLS_KEY]],
     ['calls.seen', [UNSEEN_CALLS_KEY]],
     ['close_friends.changed', [CLOSE_FRIENDS_KEY]],
-    ['conversation.changed', [CALL_HISTORY_KEY, FOUND_KEY, MONEY_KEY, OPEN_CARDS_KEY]],
-    ['friendship.changed', [RELATIONS_KEY, ACTIVITY_KEY, POSTS_KEY]],
+    ['conversation.changed', [CALL_HISTORY_KEY, FOUND_KEY, JOINING_KEY, MONEY_KEY, OPEN_CARDS_KEY]],
+    ['friendship.changed', SHOWING_PEOPLE],
+    ['profile.changed', [...SHOWING_PEOPLE, CALL_HISTORY_KEY, OWN_PROFILE_KEY]],
     ['message.updated', [FOUND_KEY]],
     ['bulletins.changed', [BULLETINS_KEY]],
     ['moderation.changed', [MODERATION_KEY]],
@@ -43,6 +47,11 @@ export function createInvalidations(session: Session): Engine {
 
   return {
     start() {
+      // It may be a block, so their posts go without waiting for the refetch.
+      scope.onClose(
+        socket.on('friendship.changed', ({ profile_id }) => forgetPostsBy(session, profile_id)),
+      );
+
       for (const [event, keys] of staleAfter)
         scope.onClose(socket.on(event, () => invalidate(keys)));
       // One post is fetched, rather than every feed that shows it.

@@ -5,14 +5,17 @@ import { createAnswerEngine } from '@features/answers';
 import { createBillEngine } from '@features/bills';
 import { createCallEngine } from '@features/calls';
 import { createFriendEngine } from '@features/friends';
+import { createGroupEngine } from '@features/groups';
 import { createCacheEngine } from '@features/media';
 import { createMessageEngine } from '@features/messages';
+import { createReportEngine } from '@features/moderation';
 import {
   createNotifier,
   createPushEngine,
   createReachability,
   followSystemEvents,
 } from '@features/notifications';
+import { createPinEngine } from '@features/pins';
 import { createPlanReminders } from '@features/plans';
 import { createPostEngine } from '@features/posts';
 import { createRideEngine } from '@features/rides';
@@ -24,7 +27,6 @@ import { createLog } from '@shared/storage/log';
 
 import { createI18n } from './i18n';
 import { createInvalidations } from './invalidations';
-import { createReportEngine } from '@features/moderation';
 
 export interface RunningApp extends Pick<Surroundings, 'device'> {
   account: Account;
@@ -39,6 +41,8 @@ export function startApp({ device, server }: Surroundings): RunningApp {
     ...process,
     engines: [
       createMessageEngine,
+      createGroupEngine,
+      createPinEngine,
       createAnswerEngine,
       createPlanReminders,
       createBillEngine,

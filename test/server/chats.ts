@@ -168,6 +168,12 @@ export function serveChats(routes, socket) {
     chatOf(message).respond(ME, message, JSON.parse(JSON.stringify(fields)));
     return message;
   };
+  socket.handlers['message.pin'] = ({ message_id, pinned }) => {
+    const { conversation } = chatOf(find(message_id));
+
+    conversation.pinned_ids = pinned ? [message_id] : undefined;
+    conversation.revision++;
+  };
   socket.handlers['message.close'] = ({ message_id }) => change(find(message_id), { closed: true });
   socket.handlers['message.edit'] = ({ message_id, body }) =>
     change(find(message_id), { body, edited_at: new Date().toISOString() });

@@ -1,9 +1,7 @@
-import type { Reaction } from '@tapri/contract';
-
 import type { SampleHandle } from '../testLogins';
 import { backpackPrice, printoutsSplit, rideToChurchStreet, type SampleCard } from './cards';
 
-type Response = [by: SampleHandle, response: Reaction | 'paid'];
+type Response = [by: SampleHandle, emojiOrPaid: string];
 
 /** A reply quotes the line before it. */
 type Extra = 'reply' | 'photo' | Response;

@@ -7,18 +7,20 @@ import { noop } from 'es-toolkit';
 import { actAs, type AsMember } from '../../src/actor';
 import type { ServerOptions } from '../../src/context';
 import { firstOrNotFound } from '../../src/db/rows';
+import { pinMessage } from '../../src/modules/conversations/pins.service';
 import { joinGroup } from '../../src/modules/group-invites/joining.service';
 import { replaceLink, setApproval } from '../../src/modules/group-invites/links.service';
 import { changeGroup } from '../../src/modules/groups/details.service';
 import { createGroup } from '../../src/modules/groups/groups.service';
 import { messages } from '../../src/modules/messages/messages.tables';
 import { respond } from '../../src/modules/messages/responses.service';
+import type { Draft } from '../../src/modules/messages/send.service';
 import type { SamplePeople } from './people';
 import { storeSunset } from './sunset';
 
 type Line = [sender: string, card: Card, choices?: Record<string, number>];
 
-/** A group that moved in by its link, with bills, a poll, plans and someone who asks to join. */
+/** A group that moved in by its link, with a pin, bills, a poll, plans and someone who asks to join. */
 export async function loadSampleHostel(server: ServerOptions, people: SamplePeople): Promise<void> {
   const { aarav, meera, zoya, rohan, kabir, anna } = people;
   const db = server.database.asOwner;
@@ -38,15 +40,29 @@ export async function loadSampleHostel(server: ServerOptions, people: SamplePeop
   await as(aarav)(me => setApproval(me, id, true));
   await as(anna)(me => joinGroup(me, code));
 
-  for (const [sender_id, card, choices = {}] of [...billsOf(people), ...questionsOf(people)]) {
-    const draft = { sender_id, conversation_id: id, client_id: randomUUID(), card };
-    await db.execute(sql`select send_message(${JSON.stringify(draft)})`);
+  async function send(sender_id: string, content: Partial<Draft>): Promise<string> {
+    const draft = { ...content, sender_id, conversation_id: id, client_id: randomUUID() };
 
-    const sent = firstOrNotFound(
-      await db.select().from(messages).where(eq(messages.client_id, draft.client_id)),
-    );
+    await db.execute(sql`select send_message(${JSON.stringify(draft)})`);
+    const sent = await db.select().from(messages).where(eq(messages.client_id, draft.client_id));
+
+    return firstOrNotFound(sent).id;
+  }
+
+  const train = await send(meera, { body: 'Train at 6:40, platform 2. Carry your ID' });
+  await as(meera)(me => pinMessage(me, { message_id: train, pinned: true }));
+  await send(zoya, {
+    body: "@aarav you're booking, ~maybe~ *final*. _No_ excuses",
+    mentions: [{ handle: 'aarav', profile_id: aarav }],
+  });
+  await send(rohan, { body: '😂' });
+  await send(kabir, { card: { kind: 'sticker', emoji: '🛺' } });
+
+  for (const [sender, card, choices = {}] of [...billsOf(people), ...questionsOf(people)]) {
+    const message_id = await send(sender, { card });
+
     for (const [voter, choice] of Object.entries(choices))
-      await as(voter)(me => respond(me, { message_id: sent.id, choices: [choice] }));
+      await as(voter)(me => respond(me, { message_id, choices: [choice] }));
   }
 }
 

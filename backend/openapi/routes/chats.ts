@@ -1,4 +1,5 @@
 import {
+  attachmentSchema,
   catchUpRequestSchema,
   catchUpSchema,
   changesQuerySchema,
@@ -97,6 +98,12 @@ export const CHAT_ROUTES: Route[] = [
     summary: 'Search your chats',
     query: messageSearchSchema.extend(cursorQuerySchema.shape),
     answer: listOf(messageSchema),
+  },
+  {
+    method: 'get',
+    path: '/stickers',
+    summary: 'List the pictures that you have sent as stickers',
+    answer: listOf(attachmentSchema),
   },
   {
     method: 'get',

@@ -15,5 +15,6 @@ function routesOf(router) {
 
 /** Every route, read from the app itself. */
 export const ROUTES = routesOf(
-  createApp({ rateLimits: RATE_LIMITS, database: { hot: drizzle.mock() } }, []).router,
+  createApp({ rateLimits: RATE_LIMITS, operator: {}, database: { hot: drizzle.mock() } }, [])
+    .router,
 );

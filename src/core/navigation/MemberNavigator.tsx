@@ -1,15 +1,28 @@
 import type { ReactNode } from 'react';
 
-import { SharedFilesScreen } from '@features/attachments';
 import { ActivityScreen } from '@features/activity';
+import { SharedFilesScreen } from '@features/attachments';
 import { BalancesScreen, EveryonesBalancesScreen, SettleScreen } from '@features/bills';
 import { CallFrame, CallScreen, NewCallScreen } from '@features/calls';
-import { ArchivedScreen, NewChatScreen, StarredScreen } from '@features/chat-list';
+import {
+  ArchivedScreen,
+  ChatSearchScreen,
+  NewChatScreen,
+  StarredScreen,
+} from '@features/chat-list';
 import { ClipScreen } from '@features/clips';
 import { ConversationScreen, NewCardScreen, SendFilesScreen } from '@features/conversation';
 import { FaithScreen } from '@features/faith';
 import { ContactsScreen, FriendsScreen } from '@features/friends';
-import { AddMembersScreen, GroupInfoScreen, NewGroupScreen, ReadByScreen } from '@features/groups';
+import {
+  AddMembersScreen,
+  EditGroupScreen,
+  GroupInfoScreen,
+  GroupLinkScreen,
+  JoinGroupScreen,
+  NewGroupScreen,
+  ReadByScreen,
+} from '@features/groups';
 import { InvestingScreen } from '@features/investing';
 import { DataAndStorageScreen, ViewerScreen } from '@features/media';
 import { MiniAppScreen, MiniAppsScreen } from '@features/mini-apps';
@@ -36,6 +49,7 @@ import {
 } from '@features/posts';
 import { PricesScreen } from '@features/prices';
 import { EditProfileScreen, MemberProfileScreen } from '@features/profile';
+import { PickReactionScreen } from '@features/reactions';
 import { RidesScreen } from '@features/rides';
 import {
   AboutScreen,
@@ -85,10 +99,15 @@ export function MemberNavigator(): ReactNode {
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="GroupInfo" getComponent={() => GroupInfoScreen} />
+        <Stack.Screen name="EditGroup" getComponent={() => EditGroupScreen} />
+        <Stack.Screen name="GroupLink" getComponent={() => GroupLinkScreen} />
+        <Stack.Screen name="JoinGroup" getComponent={() => JoinGroupScreen} />
         <Stack.Screen name="AddMembers" getComponent={() => AddMembersScreen} />
         <Stack.Screen name="Balances" getComponent={() => BalancesScreen} />
         <Stack.Screen name="EveryonesBalances" getComponent={() => EveryonesBalancesScreen} />
         <Stack.Screen name="Settle" getComponent={() => SettleScreen} />
+        <Stack.Screen name="ChatSearch" getComponent={() => ChatSearchScreen} />
+        <Stack.Screen name="PickReaction" getComponent={() => PickReactionScreen} />
         <Stack.Screen name="ReadBy" getComponent={() => ReadByScreen} />
         <Stack.Screen name="SendFiles" getComponent={() => SendFilesScreen} />
         <Stack.Screen name="Starred" getComponent={() => StarredScreen} />

@@ -6,7 +6,6 @@ export { PersonRow } from './components/PersonRow';
 export { createFriendEngine } from './engine/friendEngine';
 export { RELATIONS_KEY, useCircle, useRelation } from './hooks/useCircle';
 export { useFindFriendsRow } from './hooks/useFindFriendsRow';
-export { useFriendActions } from './hooks/useFriendActions';
 export { useFriendRequestRow } from './hooks/useFriendRequestRow';
 export { useNameOf } from './hooks/useNameOf';
 export { usePartingActions } from './hooks/usePartingActions';

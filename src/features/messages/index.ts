@@ -14,7 +14,8 @@ export {
   useUnreadChatCount,
 } from './hooks/useChatList';
 export { FOUND_KEY, useMessageSearch, useSharedFiles } from './hooks/useFoundMessages';
-export { useChatTitle, useMemberName, useNameAs } from './hooks/useMemberName';
+export { useChatTitle, useMemberName, useMemberTint, useNameAs } from './hooks/useMemberName';
+export { useMentionable, useMentions } from './hooks/useMentions';
 export { useChatState, useMessageEngine } from './hooks/useMessageEngine';
 export { useQuoted } from './hooks/useQuoted';
 export { useRespond } from './hooks/useRespond';
@@ -34,8 +35,24 @@ export { messagesHi } from './locales/hi';
 export { type Chat, memberOf } from './store/chat';
 export { type ChatView, chatsNamed, CHAT_FILTERS } from './store/chatList';
 export { hasContent, isShowable } from './store/content';
-export { SEND, type OutgoingMessage, ARRANGE, DELETE, EDIT, READ, STAR } from './store/kinds';
-export { unreadCountOf, tickOf, unreadAfterOf, type Tick, recipientsByTick } from './store/marks';
+export {
+  SEND,
+  type OutgoingMessage,
+  type Send,
+  ARRANGE,
+  DELETE,
+  EDIT,
+  READ,
+  STAR,
+} from './store/kinds';
+export {
+  nextMentionIdOf,
+  unreadCountOf,
+  tickOf,
+  unreadAfterOf,
+  type Tick,
+  recipientsByTick,
+} from './store/marks';
 export { afterChanges, type MessageChange } from './store/messageChanges';
 export { unsentMessagesIn, toForward, withWaitingChanges } from './store/outgoing';
 export { responseOf } from './store/responses';

@@ -1,8 +1,9 @@
-import type { Card, CardOf, Message } from '@tapri/contract';
+import type { Card, CardOf, Message, NewMessage } from '@tapri/contract';
 import type { TFunction } from 'i18next';
 import { createContext, type ComponentType } from 'react';
 
 import type { IconName } from '../components/Icon';
+import type { LocalFile } from '../device/media';
 import { useProvided } from '../hooks/useProvided';
 
 /** Something in a few words, for the chat list or a quote. */
@@ -16,6 +17,8 @@ export interface CardProps<Shown> {
   card: Shown;
   /** Missing while the card is in the outbox. */
   message?: Message;
+  /** The file that waits with it in the outbox: one to upload, or one that the server has. */
+  unsent?: { file?: LocalFile; attachmentId?: string | null };
   onLongPress?: () => void;
 }
 
@@ -23,6 +26,10 @@ export interface CardFormProps {
   chatId: string;
   /** The card that the member started from, if they did. */
   source?: Card;
+}
+
+export interface TrayProps {
+  onSend: (content: Pick<NewMessage, 'card' | 'attachment_id'>, files?: LocalFile[]) => void;
 }
 
 type CardWords = {
@@ -35,6 +42,8 @@ export interface CardKind<Shown, Words extends CardWords = CardWords> {
   /** They are translated as `cards.<kind>`. */
   words: { en: Words; hi: Words };
   Bubble: ComponentType<CardProps<Shown>>;
+  /** It has no bubble around it, and draws its message's file itself. */
+  isBare?: boolean;
   /** Its rows in a chat's details, which lead to what would otherwise sink in the history. */
   ChatRows?: ComponentType<{ chatId: string }>;
   summarise(card: Shown, t: TFunction): Summary;
@@ -46,6 +55,8 @@ export interface CardKind<Shown, Words extends CardWords = CardWords> {
     label(t: TFunction): string;
     make(t: TFunction, now: number): Shown;
   };
+  /** Gives the kind a button in the composer, which opens a tray above it. */
+  tray?: { icon: IconName; label(t: TFunction): string; Tray: ComponentType<TrayProps> };
   /** Puts the kind in a chat's attach menu. */
   form?: {
     icon: IconName;

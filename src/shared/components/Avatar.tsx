@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { tintFor } from '../theme/tints';
-import { colors } from '../theme/tokens';
+import { colors, type Color } from '../theme/tokens';
 import { firstNameOf, initialsOf } from '../utils/names';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
@@ -15,10 +15,16 @@ interface Props {
   /** A profile, or anything else with an id and a name. */
   of: { id: string; display_name: string; avatar_url?: string | null };
   size?: keyof typeof SIZES;
+  tint?: Color;
   isOnline?: boolean;
 }
 
-export function Avatar({ of, size = 'medium', isOnline = false }: Props): ReactNode {
+export function Avatar({
+  of,
+  size = 'medium',
+  tint = tintFor(of.id),
+  isOnline = false,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const side = SIZES[size];
   const fontSize = Math.max(side * 0.35, SMALLEST_FONT);
@@ -26,7 +32,7 @@ export function Avatar({ of, size = 'medium', isOnline = false }: Props): ReactN
   return (
     <View
       className="items-center justify-center rounded-full"
-      style={{ width: side, height: side, backgroundColor: colors[tintFor(of.id)] }}
+      style={{ width: side, height: side, backgroundColor: colors[tint] }}
     >
       <Text
         aria-hidden

@@ -123,6 +123,7 @@ export const errorsHi: typeof errorsEn = {
   invalid_option: 'ऑप्शन 1 से 100 अक्षरों का रखें।',
   invalid_option_count: '2 से 12 ऑप्शन दें।',
   repeated_option: 'दो ऑप्शन एक जैसे हैं।',
+  not_an_emoji: 'एक इमोजी चुनें।',
   invalid_choice: 'यह जवाब दिए गए ऑप्शन में नहीं है।',
   nothing_to_close: 'सिर्फ़ पोल या प्लान बंद हो सकता है।',
   poll_closed: 'यह पोल बंद हो चुका है।',

@@ -34,6 +34,8 @@ export type Routes = {
   /** One of the two is the member. */
   Settle: { conversationId: string; from: string; to: string; paise: number };
   AddMembers: { conversationId: string };
+  ChatSearch: { conversationId: string };
+  PickReaction: { message: Message };
   ReadBy: { message: Message };
   SendFiles: { conversationId: string; files: LocalFile[] };
   Starred: undefined;

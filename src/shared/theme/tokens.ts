@@ -17,6 +17,13 @@ export const colors = {
   pink: '#ff7aa8',
   blue: '#8ec5ff',
   violet: '#c9a7ff',
+  lime: '#b9e86b',
+  coral: '#ffa184',
+  cyan: '#6fe3ff',
+  lemon: '#f3e56e',
+  orchid: '#f29bf0',
+  leaf: '#7fdc8c',
+  sand: '#e3c9a0',
 } as const;
 
 export type Color = keyof typeof colors;
@@ -41,6 +48,7 @@ export type Gradient = keyof typeof gradients;
 /** Each weight is a family of its own, named after its file in `assets/fonts`. */
 export const fonts = {
   body: 'Inter-Regular',
+  italic: 'Inter-Italic',
   strong: 'Inter-SemiBold',
   title: 'Manrope-Bold',
   display: 'Manrope-ExtraBold',

@@ -1,29 +1,33 @@
-import { isPlanOver, isTooFarAhead, type Card, type CardOf, type Plan } from '@tapri/contract';
+import {
+  isPlanOver,
+  isTooFarAhead,
+  type Card,
+  type CardOf,
+  type NewMessage,
+  type Plan,
+} from '@tapri/contract';
 
 import type { Actor, AsMember } from '../../actor';
 import { readClock } from '../../db/clock';
 import { Refusal } from '../../errors';
 import { checkPayment, checkReminder, checkSplit } from '../bills/cardChecks';
 import { findSentId } from '../messages/messages.service';
+import { checkSticker } from './stickers.service';
 
-type Check<Checked> = (me: Actor, chatId: string, card: Checked) => Promise<void>;
-
-interface Address {
-  conversation_id: string;
-  client_id: string;
-}
+type Check<Checked> = (me: Actor, draft: NewMessage, card: Checked) => Promise<void>;
 
 const CHECKS: { [Kind in Card['kind']]?: Check<CardOf<Kind>> } = {
   split: checkSplit,
   payment: checkPayment,
   reminder: checkReminder,
   plan: checkPlan,
+  sticker: checkSticker,
 };
 
 /** Applies those of a card's rules that depend on its chat or on the time. */
 export async function checkCard<Kind extends Card['kind']>(
   asMember: AsMember,
-  { conversation_id, client_id }: Address,
+  draft: NewMessage,
   card: CardOf<Kind> & { kind: Kind },
 ): Promise<void> {
   const check: Check<CardOf<Kind>> | undefined = CHECKS[card.kind];
@@ -31,11 +35,11 @@ export async function checkCard<Kind extends Card['kind']>(
 
   await asMember(async me => {
     // A repeat gets its first acknowledgement, whatever has changed since.
-    if (!(await findSentId(me, client_id))) await check(me, conversation_id, card);
+    if (!(await findSentId(me, draft.client_id))) await check(me, draft, card);
   });
 }
 
-async function checkPlan(me: Actor, _chatId: string, plan: Plan): Promise<void> {
+async function checkPlan(me: Actor, _draft: NewMessage, plan: Plan): Promise<void> {
   const now = Date.parse(await readClock(me.db));
 
   if (isPlanOver(plan, now)) throw new Refusal('plan_over');

@@ -11,11 +11,12 @@ import { ME } from '../../db/policies';
 import { firstOrNotFound, isAnyOfPlaceholder, pageOf } from '../../db/rows';
 import { assertFriends } from '../friends/friends.service';
 import { findMessagesById } from '../messages/messages.service';
-import { lastMessageId, unreadCount } from '../messages/unread.service';
+import { lastMessageId, unreadCount, unreadMentions } from '../messages/unread.service';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { conversations, members } from './conversations.tables';
 import { withDeletedPeer } from './deletedPeer';
+import { visiblePinIds } from './pins.service';
 import { preferenceFields } from './preferences.service';
 import { chatPreferences } from './preferences.tables';
 
@@ -24,7 +25,9 @@ const NO_PREFERENCES = { pinned: false, muted: false, archived: false };
 
 const memberFields = omit(getTableColumns(members), ['restart_revision', 'marked_in']);
 
-type ConversationRow = typeof conversations.$inferSelect & {
+type ConversationRow = Omit<typeof conversations.$inferSelect, 'pinned_ids'> & {
+  pinned_ids: string[] | null;
+  unread_mentions: Conversation['unread_mentions'] | null;
   preferences: ChatPreferences | null;
   unread_count: number;
   lastMessageId: string | null;
@@ -77,7 +80,9 @@ function conversationsWhere(db: Queries, filter?: SQL): Query<ConversationRow> {
     .select({
       ...getTableColumns(conversations),
       preferences: preferenceFields,
+      pinned_ids: visiblePinIds(db),
       unread_count: unreadCount(db),
+      unread_mentions: unreadMentions(db),
       lastMessageId: lastMessageId(db),
     })
     .from(members)
@@ -116,6 +121,8 @@ async function toConversations(me: Actor, rows: ConversationRow[]): Promise<Conv
     members: withDeletedPeer(row, membersOf[row.id] ?? []),
     last_message: lastMessageOf.get(row.id) ?? null,
     unread_count: row.unread_count,
+    unread_mentions: row.unread_mentions ?? undefined,
+    pinned_ids: row.pinned_ids ?? undefined,
     preferences: row.preferences ?? NO_PREFERENCES,
   }));
 }

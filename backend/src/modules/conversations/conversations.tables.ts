@@ -42,6 +42,8 @@ export const conversations = pgTable(
     /** When the newest message was sent. */
     active_at: instant().notNull().default(NOW),
     revision: integer().notNull().default(0),
+    /** The latest pin first. Each reader looks them up under their own access. */
+    pinned_ids: uuid().array().notNull().default([]),
   },
   table => [
     index()

@@ -1,9 +1,11 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { union } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { firstOrNotFound, isAnyOf } from '../../db/rows';
 import { Refusal } from '../../errors';
+import { friendships } from '../friends/friends.tables';
 import { conversations, members } from './conversations.tables';
 
 interface RaisedRevision {
@@ -72,10 +74,17 @@ function raiseRevisions(
 /** Phones keep each member's name and avatar with the chat, so a new one is a change to it. */
 export async function announceProfileChange(me: Actor): Promise<void> {
   const raised = await raiseRevisions(me, await lockChatsWith(me, me.id));
+  const relations = await me.db.select().from(friendships);
 
   for (const { conversation_id, revision, memberIds } of raised) {
     me.emit(memberIds, 'conversation.changed', { conversation_id, revision });
   }
+
+  const acquaintanceIds = [
+    ...raised.flatMap(chat => chat.memberIds),
+    ...relations.flatMap(({ requester_id, addressee_id }) => [requester_id, addressee_id]),
+  ];
+  me.emit(union([me.id], acquaintanceIds), 'profile.changed', { profile_id: me.id });
 }
 
 /** A block changes how old messages in a group look, so the blocker's phones fetch them afresh. */

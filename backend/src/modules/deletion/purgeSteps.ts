@@ -5,6 +5,7 @@ import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/database';
 import { activities } from '../activity/activity.tables';
 import { blocks } from '../blocks/blocks.tables';
+import { groupBlocks } from '../blocks/groupBlocks.tables';
 import { callParticipants, calls } from '../calls/calls.tables';
 import { members } from '../conversations/conversations.tables';
 import { friendships } from '../friends/friends.tables';
@@ -13,10 +14,12 @@ import { removeGroupPhotos } from '../groups/details.service';
 import { attachments, uploads } from '../media/media.tables';
 import { hiddenMessages } from '../messages/messages.tables';
 import {
-  removeUpiIds,
+  eraseMessageMentions,
   removeReactionsAndAnswers,
+  removeUpiIds,
   takeFilesOutOfMessages,
 } from '../messages/purge.service';
+import { takeOutOfModeration } from '../moderation/moderation.jobs';
 import { notificationPreferences } from '../notifications/notifications.tables';
 import { eraseCommentMentions } from '../posts/mentions.service';
 import { posts } from '../posts/posts.tables';
@@ -24,8 +27,6 @@ import { comments, reactions, updateViews } from '../posts/responses.tables';
 import { withdrawals } from '../posts/withdrawals.tables';
 import { fareReports } from '../rides/rides.tables';
 import { stars } from '../stars/stars.tables';
-import { groupBlocks } from '../blocks/groupBlocks.tables';
-import { takeOutOfModeration } from '../moderation/moderation.jobs';
 
 /** Removes one kind of a deleted member's data. It must be safe to run twice. */
 type PurgeStep = (db: Queries, memberId: string) => Promise<unknown>;
@@ -55,6 +56,7 @@ export const PURGE_STEPS: PurgeStep[] = [
   deleteRows(activities.recipient_id),
   deleteRows(activities.actor_id),
   eraseCommentMentions,
+  eraseMessageMentions,
   deleteRows(withdrawals.profile_id),
   removeReactionsAndAnswers,
   removeUpiIds,

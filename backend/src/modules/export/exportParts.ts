@@ -5,6 +5,7 @@ import { activities } from '../activity/activity.tables';
 import { accounts, sessions } from '../auth/auth.tables';
 import { balances } from '../bills/bills.tables';
 import { listBlockedMembers } from '../blocks/blocks.service';
+import { groupBlocks } from '../blocks/groupBlocks.tables';
 import { callParticipants, calls } from '../calls/calls.tables';
 import { listCloseFriends } from '../close-friends/close-friends.service';
 import { conversations, members } from '../conversations/conversations.tables';
@@ -16,6 +17,7 @@ import { listSymptomDays } from '../health/symptoms.service';
 import { messages } from '../messages/messages.tables';
 import { messageResponses } from '../messages/responses.tables';
 import { reports } from '../moderation/moderation.tables';
+import { listSanctions } from '../moderation/standing.service';
 import { readPreferences } from '../notifications/preferences.service';
 import { posts } from '../posts/posts.tables';
 import { comments, reactions, updateViews } from '../posts/responses.tables';
@@ -24,8 +26,6 @@ import { profiles } from '../profiles/profiles.tables';
 import { fareReports } from '../rides/rides.tables';
 import { stars } from '../stars/stars.tables';
 import { answerOf, ownRows, toJson, type Reader } from './readers';
-import { groupBlocks } from '../blocks/groupBlocks.tables';
-import { listSanctions } from '../moderation/standing.service';
 
 /** The JSON files of an export, by name. */
 export const EXPORT_PARTS: Record<string, Reader> = {
@@ -74,6 +74,7 @@ export const EXPORT_PARTS: Record<string, Reader> = {
       messages.attachment_id,
       messages.post_id,
       messages.card,
+      messages.mentions,
       messages.forwarded,
       messages.notice,
       messages.edited_at,

@@ -14,6 +14,7 @@ import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { raiseRevision } from '../conversations/revisions.service';
 import { audienceOf, emitMessage } from './audience';
+import { findMentions } from './mentions.service';
 import { conversationIdOf, findSentId, getMessage, lockMessage } from './messages.service';
 import { hiddenMessages, messages } from './messages.tables';
 import { wordColumnsOf } from './words.service';
@@ -27,8 +28,11 @@ export async function editMessage(me: Actor, { message_id, body }: MessageEdit):
   if (!(await wasSentWithin(me, message, EDIT_WINDOW_MINUTES)))
     throw new Refusal('edit_window_closed');
 
+  const mentions = await findMentions(me, message.conversation_id, body, message.mentions);
+
   return changeMessage(me, message, {
     body,
+    mentions: mentions ?? null,
     edited_at: NOW,
     ...wordColumnsOf({ ...message, body }),
   });

@@ -130,6 +130,7 @@ async function toMessages(me: Actor, rows: MessageRow[]): Promise<Message[]> {
       attachment: files.get(row.attachment_id) ?? null,
       ...row,
       card: row.card ?? undefined,
+      mentions: row.mentions ?? undefined,
       forwarded: row.forwarded || undefined,
       closed: row.closed || undefined,
       responses: row.responses?.map(toResponse),
@@ -202,4 +203,12 @@ export async function assertVisible(me: Actor, conversationId: string): Promise<
   const found = await me.db.$count(conversations, eq(conversations.id, conversationId));
 
   if (found === 0) throw new Refusal('not_found');
+}
+
+/** Refuses a direct chat in which either of the two has blocked the other. */
+export async function assertPeerIsNotBlocked(me: Actor, conversationId: string): Promise<void> {
+  const peerIsBlocked = sql`is_blocked_with((array_remove(${conversations.pair}, ${me.id}))[1])`;
+  const isClosed = and(eq(conversations.id, conversationId), peerIsBlocked);
+
+  if ((await me.db.$count(conversations, isClosed)) > 0) throw new Refusal('member_unavailable');
 }

@@ -1,4 +1,4 @@
-import type { Card, Notice } from '@tapri/contract';
+import type { Card, ChatMention, Notice } from '@tapri/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -40,6 +40,7 @@ export const messages = pgTable(
     /** No foreign key: it grants nothing, and stays as "unavailable" when the post has gone. */
     post_id: uuid(),
     card: jsonb().$type<Card>(),
+    mentions: jsonb().$type<ChatMention[]>(),
     forwarded: boolean().notNull().default(false),
     closed: boolean().notNull().default(false),
     notice: jsonb().$type<Notice>(),
@@ -63,6 +64,12 @@ export const messages = pgTable(
     index('messages_polls_and_plans_index')
       .on(table.conversation_id)
       .where(sql`${table.card} ->> 'kind' in ('poll', 'plan')`),
+    index('messages_with_mentions_index')
+      .on(table.conversation_id, table.sent_at)
+      .where(sql`${table.mentions} is not null`),
+    index('messages_own_stickers_index')
+      .on(table.sender_id, table.sent_at)
+      .where(sql`${table.card} ->> 'kind' = 'sticker' and ${table.attachment_id} is not null`),
     index('messages_without_words_index')
       .on(table.id)
       .where(sql`${table.words} is null and ${table.long_words} is null`),

@@ -1,8 +1,11 @@
+import { splitAtMentions } from '@tapri/contract';
 import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 
 import type { Queries } from '../../db/database';
 import { balances } from '../bills/bills.tables';
 import { raiseRevision } from '../conversations/revisions.service';
+import { mentionsMember } from './mentions.service';
 import { messages } from './messages.tables';
 import { messageResponses } from './responses.tables';
 import { fillInWords } from './words.service';
@@ -56,6 +59,28 @@ export function removeReactionsAndAnswers(db: Queries, memberId: string): Promis
     await transaction.update(messageResponses).set({ emoji: null, choices: null }).where(isTheirs);
     await transaction.delete(messageResponses).where(and(isTheirs, not(paid)));
   });
+}
+
+/** Their handle does not stay in other people's messages. */
+export async function eraseMessageMentions(db: Queries, memberId: string): Promise<void> {
+  await changeInEachChat(db, mentionsMember(memberId), async (transaction, matches, revision) => {
+    for (const message of await transaction.select().from(messages).where(matches)) {
+      const [theirs, others] = partition(
+        message.mentions ?? [],
+        one => one.profile_id === memberId,
+      );
+      const body = splitAtMentions(message.body ?? '', theirs)
+        .map(part => (typeof part === 'string' ? part : '@…'))
+        .join('');
+      const mentions = others.length > 0 ? others : null;
+
+      await transaction
+        .update(messages)
+        .set({ body, mentions, words: null, long_words: null, revision })
+        .where(eq(messages.id, message.id));
+    }
+  });
+  await fillInWords(db);
 }
 
 const erase: Change = (db, matches, revision) =>

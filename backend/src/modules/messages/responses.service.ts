@@ -1,5 +1,4 @@
 import { debtOf, type Message, type ResponseChange } from '@tapri/contract';
-import { and, eq, sql } from 'drizzle-orm';
 import { difference, intersection } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
@@ -7,10 +6,15 @@ import { NOW } from '../../db/columns';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { assertMayAnswer } from '../cards/answers.service';
-import { conversations } from '../conversations/conversations.tables';
 import { raiseRevision } from '../conversations/revisions.service';
 import { audienceOf } from './audience';
-import { assertHasContent, getMessage, lockMessage, toResponse } from './messages.service';
+import {
+  assertHasContent,
+  assertPeerIsNotBlocked,
+  getMessage,
+  lockMessage,
+  toResponse,
+} from './messages.service';
 import { messageResponses } from './responses.tables';
 
 /** Sets the member's reaction or answer to a message, or whether they have paid their share of it. */
@@ -22,7 +26,7 @@ export async function respond(
   const { conversation_id, sent_at } = message;
 
   assertHasContent(message);
-  if (await isBlockedChat(me, conversation_id)) throw new Refusal('member_unavailable');
+  await assertPeerIsNotBlocked(me, conversation_id);
   if (paid && (message.closed || !debtOf(message, me.id))) throw new Refusal('no_share');
   if (choices) await assertMayAnswer(me, message, choices);
 
@@ -49,10 +53,4 @@ export async function respond(
   me.emit(intersection(recipients, blockers), 'message.responded', { ...event, emoji: null });
   if (paid !== undefined) me.emit(memberIds, 'balances.changed', { conversation_id });
   return getMessage(me, message_id);
-}
-
-async function isBlockedChat(me: Actor, id: string): Promise<boolean> {
-  const peerIsBlocked = sql`is_blocked_with((array_remove(${conversations.pair}, ${me.id}))[1])`;
-
-  return (await me.db.$count(conversations, and(eq(conversations.id, id), peerIsBlocked))) > 0;
 }

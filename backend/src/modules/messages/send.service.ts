@@ -14,12 +14,13 @@ import type { Sender } from '../../socket/events';
 import { checkCard } from '../cards/checks.service';
 import { findAttachments } from '../media/media.service';
 import { emitMessage, type Audience } from './audience';
+import { findMentions, mayMention } from './mentions.service';
 import { findMessagesById } from './messages.service';
 import { wordColumnsOf } from './words.service';
 
 const SEND_GROUPS_IN_FLIGHT = 4;
 
-export type Draft = NewMessage & Pick<Message, 'sender_id' | 'forwarded'>;
+export type Draft = NewMessage & Pick<Message, 'sender_id' | 'forwarded' | 'mentions'>;
 
 type Send = (draft: Draft, sender: Sender) => Promise<SentMessage>;
 
@@ -42,8 +43,9 @@ export function prepareSend({ database, realtime }: Context): Send {
     if (card) await checkCard(asMember, draft, card);
 
     const attachment = await fileOf(draft, asMember);
-    const stored = await store({ ...draft, ...wordColumnsOf({ ...draft, attachment }) });
-    const message = toNewMessage(draft, stored);
+    const mentions = await mentionsOf(draft, asMember);
+    const stored = await store({ ...draft, mentions, ...wordColumnsOf({ ...draft, attachment }) });
+    const message = { ...toNewMessage(draft, stored), mentions };
     const { id, sent_at } = message;
 
     if (!stored.repeated_in) {
@@ -71,6 +73,15 @@ async function fileOf(
 
   const files = await asMember(me => findAttachments(me, [attachment_id]));
   return files.get(attachment_id);
+}
+
+async function mentionsOf(
+  { conversation_id, body, forwarded }: Draft,
+  asMember: AsMember,
+): Promise<Message['mentions']> {
+  if (!body || forwarded || !mayMention(body)) return undefined;
+
+  return asMember(me => findMentions(me, conversation_id, body));
 }
 
 function toNewMessage(draft: Draft, stored: Stored): Message {

@@ -1,5 +1,5 @@
 import { PUSHED_MESSAGES, type Card, type PushOf } from '@tapri/contract';
-import { and, desc, eq, gt, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
@@ -7,9 +7,10 @@ import type { Prepared, Queries } from '../../db/database';
 import { ME } from '../../db/policies';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
-import { isUnread } from '../messages/unread.service';
 import { attachments } from '../media/media.tables';
+import { mentionsMember } from '../messages/mentions.service';
 import { messages } from '../messages/messages.tables';
+import { isUnread } from '../messages/unread.service';
 import { profiles } from '../profiles/profiles.tables';
 import { prefers } from './preferences.service';
 
@@ -86,7 +87,7 @@ function unreadIn(db: Queries, name: string, whichChats: SQL): Prepared<UnreadRo
     })
     .from(messages)
     .innerJoin(profiles, eq(profiles.id, messages.sender_id))
-    .where(and(isUnread, prefers('messages'), notExists(mute)))
+    .where(and(isUnread, prefers('messages'), or(notExists(mute), mentionsMember(ME))))
     .orderBy(desc(messages.sent_at))
     .limit(PUSHED_MESSAGES)
     .as('unread');

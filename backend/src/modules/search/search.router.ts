@@ -9,10 +9,10 @@ export function searchRouter(): Router {
   const router = Router();
 
   router.get('/messages/search', async (request, response) => {
-    const { q } = messageSearchSchema.parse(request.query);
+    const search = messageSearchSchema.parse(request.query);
     const { cursor } = cursorQuerySchema.parse(request.query);
 
-    response.json(await request.asMember(me => searchMessages(me, q, cursor), ONE_SNAPSHOT));
+    response.json(await request.asMember(me => searchMessages(me, search, cursor), ONE_SNAPSHOT));
   });
 
   router.get('/conversations/:id/files', async (request, response) => {

@@ -3,6 +3,7 @@ import {
   readingsOf,
   type List,
   type Message,
+  type MessageSearch,
   type SharedFilesQuery,
 } from '@tapri/contract';
 import { and, eq, exists, inArray, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
@@ -22,14 +23,15 @@ const BELONGS_ON = {
 /** A function finds the ids without asking the policy about every message. The policy then reads them. */
 export async function searchMessages(
   me: Actor,
-  typed: string,
+  { q, conversation_id }: MessageSearch,
   cursor?: Cursor,
 ): Promise<List<Message>> {
   const [time = null, id = null] = cursor ?? [];
   const limit = MESSAGE_PAGE_SIZE + 1;
-  const { joined, apart } = readingsOf(typed);
+  const { joined, apart } = readingsOf(q);
   const isFound = sql`${messages.id} = any(array(
-    select search_message_ids(${sql.param(joined)}, ${sql.param(apart)}, ${time}, ${id}, ${limit})))`;
+    select search_message_ids(
+      ${sql.param(joined)}, ${sql.param(apart)}, ${conversation_id ?? null}, ${time}, ${id}, ${limit})))`;
   const rows = await findMessages(
     me,
     isFound,

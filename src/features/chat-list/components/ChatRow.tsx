@@ -2,7 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { unreadCountOf, useChatFace, useChatPreferences, type Chat } from '@features/messages';
+import {
+  nextMentionIdOf,
+  unreadCountOf,
+  useChatFace,
+  useChatPreferences,
+  type Chat,
+} from '@features/messages';
 import { Avatar } from '@shared/components/Avatar';
 import { CountBadge } from '@shared/components/CountBadge';
 import { useDialogs } from '@shared/components/Dialogs';
@@ -11,6 +17,7 @@ import { ListRow } from '@shared/components/ListRow';
 import { Text } from '@shared/components/Text';
 import { useDates } from '@shared/i18n/useDates';
 import { useAppNavigation } from '@shared/navigation/routes';
+import { useSession } from '@shared/session/useSession';
 
 import { useChatActions } from '../hooks/useChatActions';
 import { ChatPreview } from './ChatPreview';
@@ -24,6 +31,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactNod
   const { pinned, muted } = useChatPreferences(chat);
   const { avatar, isOnline, typingText } = useChatFace(chat);
   const unread = unreadCountOf(chat);
+  const isMentioned = nextMentionIdOf(chat, useSession().memberId) !== undefined;
 
   return (
     <ListRow
@@ -62,6 +70,14 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }): ReactNod
                 size={16}
                 color="secondary"
                 label={t('chatList.preferences.pinned.label')}
+              />
+            )}
+            {isMentioned && (
+              <Icon
+                name="alternate-email"
+                size={16}
+                color="accent"
+                label={t('chatList.mentioned')}
               />
             )}
             <CountBadge count={unread} label={t('chatList.unread', { count: unread })} />

@@ -15,12 +15,14 @@ import { MessageLink } from './MessageLink';
 
 const MOST_CHATS_SHOWN = 10;
 
-export function SearchResults({ typed }: { typed: string }): ReactNode {
+/** What one chat holds or, without one, the chats and messages that match. */
+export function SearchResults({ typed, chatId }: { typed: string; chatId?: string }): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const asked = useDebounced(typed);
-  const messages = useMessageSearch(asked);
-  const chats = chatsNamed(typed, useHeldChats(), memberId).slice(0, MOST_CHATS_SHOWN);
+  const messages = useMessageSearch(asked, chatId);
+  const held = useHeldChats();
+  const chats = chatId ? [] : chatsNamed(typed, held, memberId).slice(0, MOST_CHATS_SHOWN);
   const isOnline = useIsOnline();
 
   return (

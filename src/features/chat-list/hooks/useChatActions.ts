@@ -32,6 +32,11 @@ export function useChatActions(chat: Chat): MenuAction[] {
 
   return [
     {
+      label: t('chatList.search.inChat'),
+      icon: 'search',
+      onPress: () => navigation.navigate('ChatSearch', { conversationId: chat.id }),
+    },
+    {
       label: t('messages.files.title'),
       icon: 'perm-media',
       onPress: () => navigation.navigate('SharedFiles', { conversationId: chat.id }),

@@ -3,6 +3,7 @@ export const chatListEn = {
   newChat: 'New chat',
   start: 'Start a chat',
   unread: '{{count}} unread',
+  mentioned: 'Mentions you',
   starredTitle: 'Starred messages',
   noStars: 'Nothing starred yet',
   noStarsHint: 'Hold a message and tap Star to keep it here.',
@@ -29,6 +30,8 @@ export const chatListEn = {
   },
   search: {
     label: 'Search chats and messages',
+    inChat: 'Search this chat',
+    inChatHint: 'Find a message, a file, a poll or a bill by any of its words.',
     messages: 'Messages',
     onThisPhone: 'Messages on this phone',
     empty: 'No messages found',

@@ -5,6 +5,7 @@ export const chatListHi: typeof chatListEn = {
   newChat: 'नई चैट',
   start: 'चैट शुरू करें',
   unread: '{{count}} अनरीड',
+  mentioned: 'आपका ज़िक्र है',
   starredTitle: 'स्टार वाले मैसेज',
   noStars: 'अभी कुछ स्टार नहीं किया',
   noStarsHint: 'मैसेज यहाँ रखने के लिए उसे दबाए रखें और “स्टार करें” चुनें।',
@@ -27,6 +28,8 @@ export const chatListHi: typeof chatListEn = {
   },
   search: {
     label: 'चैट और मैसेज खोजें',
+    inChat: 'इस चैट में खोजें',
+    inChatHint: 'मैसेज, फ़ाइल, पोल या बिल को उसके किसी भी शब्द से खोजें।',
     messages: 'मैसेज',
     onThisPhone: 'इस फ़ोन के मैसेज',
     empty: 'कोई मैसेज नहीं मिला',

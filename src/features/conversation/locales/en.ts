@@ -5,6 +5,7 @@ export const conversationEn = {
   pageFailed: "More messages didn't load. Retry",
   unreadDivider: 'Unread messages',
   jumpToLatest: 'Jump to latest',
+  jumpToMention: 'Next mention of you',
   composer: 'Message',
   send: 'Send',
   youBlocked: 'You blocked {{name}}.',
@@ -52,14 +53,6 @@ export const conversationEn = {
   toGo: '{{step}} · {{count}} to go',
   uploading: 'Uploading',
   cancelUpload: 'Cancel upload',
-  reactions: {
-    title: 'Reactions',
-    reactWith: 'React with {{emoji}}',
-    takeBack: 'Remove your {{emoji}}',
-    remove: 'Remove',
-    summary_one: '1 reaction: {{emojis}}',
-    summary_other: '{{count}} reactions: {{emojis}}',
-  },
   deleteUnsent_one: "It won't be sent.",
   deleteUnsent_other: "They won't be sent.",
 };

@@ -7,6 +7,7 @@ export const conversationHi: typeof conversationEn = {
   pageFailed: 'और मैसेज लोड नहीं हुए। फिर कोशिश करें',
   unreadDivider: 'अनरीड मैसेज',
   jumpToLatest: 'सबसे नए मैसेज पर जाएँ',
+  jumpToMention: 'आपका अगला ज़िक्र',
   composer: 'मैसेज',
   send: 'भेजें',
   youBlocked: 'आपने {{name}} को ब्लॉक किया है।',
@@ -54,14 +55,6 @@ export const conversationHi: typeof conversationEn = {
   toGo: '{{step}} · {{count}} बाकी',
   uploading: 'अपलोड हो रहा है',
   cancelUpload: 'अपलोड रद्द करें',
-  reactions: {
-    title: 'रिएक्शन',
-    reactWith: '{{emoji}} से रिएक्ट करें',
-    takeBack: 'अपना {{emoji}} हटाएँ',
-    remove: 'हटाएँ',
-    summary_one: '{{count}} रिएक्शन: {{emojis}}',
-    summary_other: '{{count}} रिएक्शन: {{emojis}}',
-  },
   deleteUnsent_one: 'यह भेजा नहीं जाएगा।',
   deleteUnsent_other: 'ये भेजे नहीं जाएँगे।',
 };

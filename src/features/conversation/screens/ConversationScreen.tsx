@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { VoicePlayback } from '@features/attachments';
 import { ChatScreenFrame } from '@features/messages';
+import { PinnedBar } from '@features/pins';
 import type { Routes, ScreenProps } from '@shared/navigation/routes';
 
 import { ConversationBody } from '../components/conversation/ConversationBody';
@@ -26,6 +27,7 @@ function Conversation({ conversationId, messageId }: Routes['Conversation']): Re
       {chat => (
         <ConversationContext value={controls}>
           {isSelecting ? <SelectionHeader chat={chat} /> : <ConversationHeader chat={chat} />}
+          <PinnedBar chat={chat} onJump={controls.jumpTo} />
           <VoicePlayback chatId={chat.id}>
             <ConversationBody chat={chat} place={place} separatedIds={separatedIds} />
           </VoicePlayback>

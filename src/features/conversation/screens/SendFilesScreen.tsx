@@ -39,6 +39,7 @@ export function SendFilesScreen({ route }: ScreenProps<'SendFiles'>): ReactNode 
 
       <Footer>
         <ComposerBar
+          chatId={route.params.conversationId}
           mayBeEmpty
           label={t('conversation.caption')}
           value={caption}

@@ -12,6 +12,7 @@ export type MessageAction =
   | 'forward'
   | 'newCard'
   | 'star'
+  | 'pin'
   | 'select'
   | 'separate'
   | 'copy'
@@ -41,7 +42,7 @@ export function allowedActions(
   const actions: MessageAction[] = ['reply'];
   if (isForwardable(message)) actions.push('forward');
   if (message.card) actions.push('newCard');
-  actions.push('star');
+  actions.push('star', 'pin');
   if (hasText) actions.push('copy');
   if (isOwn && hasText && !message.forwarded && minutesOld <= EDIT_WINDOW_MINUTES)
     actions.push('edit');

@@ -3,11 +3,18 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { bundleMessages, bundleUnsent, type Bundle } from '@features/attachments';
 import type { OutgoingMessage, Transcript } from '@features/messages';
 
+/** How a bubble in a group says who sent it. */
+export interface SenderMarks {
+  isIndented: boolean;
+  showsName: boolean;
+  showsAvatar: boolean;
+}
+
 /** One line of a conversation. A message keeps its key from the outbox into history. */
 export type Row = { key: string; time: string } & (
   | { kind: 'day' }
   | { kind: 'unread' }
-  | ({ kind: 'message'; showsSender: boolean } & Bundle)
+  | ({ kind: 'message'; marks: SenderMarks } & Bundle)
   | { kind: 'outgoing'; outgoing: OutgoingMessage; album?: OutgoingMessage[] }
 );
 
@@ -32,10 +39,13 @@ export function toRows(
 
   const stored = bundles.flatMap((bundle, index): Row[] => {
     const { sender_id, sent_at: time } = bundle.message;
-    const previous = bundles[index - 1]?.message;
-    const startsRun = previous?.sender_id !== sender_id || previous.notice !== null;
-    const showsSender = isGroup && sender_id !== memberId && startsRun;
-    const row: Row = { ...bundle, kind: 'message', time, showsSender };
+    const isIndented = isGroup && sender_id !== memberId;
+    const marks = {
+      isIndented,
+      showsName: isIndented && !isBubbleOf(sender_id, bundles[index - 1]),
+      showsAvatar: isIndented && !isBubbleOf(sender_id, bundles[index + 1]),
+    };
+    const row: Row = { ...bundle, kind: 'message', time, marks };
 
     return bundle.message === firstUnread ? [{ kind: 'unread', key: 'unread', time }, row] : [row];
   });
@@ -53,6 +63,10 @@ export function toRows(
   }));
 
   return withDays([...stored, ...waiting], from);
+}
+
+function isBubbleOf(senderId: string, bundle: Bundle | undefined): boolean {
+  return bundle?.message.sender_id === senderId && bundle.message.notice === null;
 }
 
 /**

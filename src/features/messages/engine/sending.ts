@@ -34,7 +34,7 @@ export function handleSending(context: EngineContext, live: LiveEvents, catchUp:
           message_id: original.message_id,
           body: content.body,
         })
-      : socket.request('message.send', { ...address, ...content, attachment_id: uploadIds[0] });
+      : socket.request('message.send', { ...address, attachment_id: uploadIds[0], ...content });
   }
 
   outbox.handle(SEND, async entry => {

@@ -17,7 +17,7 @@ import {
   type HeldChats,
 } from '../store/chatList';
 import { ARRANGE, SEND } from '../store/kinds';
-import { unreadCountOf } from '../store/marks';
+import { nextMentionIdOf, unreadCountOf } from '../store/marks';
 import { useChatState, useMessageEngine } from './useMessageEngine';
 
 export function useHeldChats(): HeldChats {
@@ -52,12 +52,14 @@ export function useChatPreferences(chat: Chat): ChatPreferences {
   return useWaiting(entries => preferencesOf(entries, chat));
 }
 
-/** Muted and archived chats ask for no attention, so they are not counted. */
+/** Muted and archived chats ask for no attention, unless they mention the member. */
 export function useUnreadChatCount(): number {
+  const { memberId } = useSession();
   const arrangements = useWaiting(entries => entriesOf(ARRANGE, entries));
 
   function wantsAttention(chat: Chat): boolean {
     if (unreadCountOf(chat) === 0) return false;
+    if (nextMentionIdOf(chat, memberId)) return true;
 
     const { muted, archived } = preferencesOf(arrangements, chat);
     return !muted && !archived;

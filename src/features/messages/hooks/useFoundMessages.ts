@@ -1,3 +1,4 @@
+import type { QueryKey } from '@tanstack/react-query';
 import {
   matcherFor,
   searchTextOf,
@@ -17,19 +18,20 @@ import { useMessageEngine } from './useMessageEngine';
 
 export const FOUND_KEY = ['found-messages'];
 
-export function useMessageSearch(typed: string): PagedList<Message> {
+/** In one chat, or in all. */
+export function useMessageSearch(typed: string, chatId?: string): PagedList<Message> {
   const { api } = useSession();
   const { findHeld } = useMessageEngine();
 
   function searchThePhone(): Promise<Message[]> {
     const matches = matcherFor(typed);
 
-    return findHeld(message => matches(searchTextOf(message)));
+    return findHeld(message => matches(searchTextOf(message)), chatId);
   }
 
   return useFound(
-    ['words', typed],
-    cursor => searchService.messages(api, typed, cursor),
+    ['words', typed, chatId],
+    cursor => searchService.messages(api, { q: typed, conversation_id: chatId }, cursor),
     searchThePhone,
   );
 }
@@ -59,7 +61,7 @@ function shelfOf({ kind, waveform }: Attachment): Shelf | null {
 
 /** Asks the server or, offline, looks through what the phone holds. */
 function useFound(
-  key: string[],
+  key: QueryKey,
   fetchPage: (cursor?: string) => Promise<List<Message>>,
   searchThePhone: () => Promise<Message[]>,
 ): PagedList<Message> {

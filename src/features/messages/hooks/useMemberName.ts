@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useNameOf } from '@features/friends';
 import { useNameText } from '@shared/i18n/useNameText';
 import { useSession } from '@shared/session/useSession';
+import { tintAt, tintFor } from '@shared/theme/tints';
+import type { Color } from '@shared/theme/tokens';
 
 import { memberOf } from '../store/chat';
 import { useChatState } from './useMessageEngine';
@@ -19,6 +21,15 @@ export function useMemberName(chatId: string, profileId: string | undefined): st
 
   if (profileId === memberId) return t('messages.you');
   return nameText(current ?? former ?? t('messages.someone'));
+}
+
+/** The colour of someone's name and avatar in a chat. */
+export function useMemberTint(chatId: string, profileId: string): Color {
+  return useChatState(({ chats: { [chatId]: chat } }) =>
+    chat?.kind === 'group'
+      ? tintAt(chat.members.findIndex(member => member.profile_id === profileId))
+      : tintFor(profileId),
+  );
 }
 
 /** Someone's part in a sentence, in the form that the language's grammar gives it. */

@@ -43,6 +43,7 @@ export const messagesEn = {
     joined: '{{actor}} joined by the link',
     asked: '{{actor}} asked to join. Admins answer in Group info',
     succeeded: 'The new admin is {{subject}}',
+    pinned: '{{actor}} pinned a message',
     bill_cancelled: '{{actor}} cancelled a bill of {{amount}}',
     payment_cancelled: '{{actor}} undid a payment of {{amount}}',
   },

@@ -46,6 +46,7 @@ export const messagesHi: typeof messagesEn = {
     joined: '{{actor}} लिंक से ग्रुप जॉइन किया',
     asked: '{{actor}} जुड़ने की रिक्वेस्ट भेजी। एडमिन ग्रुप की जानकारी में जवाब दें',
     succeeded: 'अब {{subject}} एडमिन बनाया गया है',
+    pinned: '{{actor}} एक मैसेज पिन किया',
     bill_cancelled: '{{actor}} {{amount}} का बिल रद्द किया',
     payment_cancelled: '{{actor}} {{amount}} का पेमेंट हटाया',
   },

@@ -2,6 +2,7 @@ import {
   heardMessageSchema,
   type List,
   type Message,
+  type MessageSearch,
   type SharedFilesQuery,
 } from '@tapri/contract';
 
@@ -9,8 +10,8 @@ import type { Api } from '@shared/services/api';
 import { readList } from '@shared/services/lists';
 
 export const searchService = {
-  async messages(api: Api, q: string, cursor?: string): Promise<List<Message>> {
-    const response = await api.get('/messages/search', { params: { q, cursor } });
+  async messages(api: Api, search: MessageSearch, cursor?: string): Promise<List<Message>> {
+    const response = await api.get('/messages/search', { params: { ...search, cursor } });
     return readList(heardMessageSchema, response.data);
   },
 

@@ -36,6 +36,8 @@ export function afterEvent(chat: Chat, event: LiveEvent, memberId: string): Chat
 function afterMessage(chat: Chat, message: Message, memberId: string): Chat | null {
   const isIncoming = message.sender_id !== memberId;
 
+  if (changesPinsOrMentions(chat, message, memberId)) return null;
+
   if (message.sent_at <= chat.active_at) {
     const isRead = reaches(memberOf(chat, memberId)?.last_read_at, message);
     return isIncoming && !isRead && message.deleted_for_all ? null : chat;
@@ -44,4 +46,15 @@ function afterMessage(chat: Chat, message: Message, memberId: string): Chat | nu
   if (message.notice || !isShowable(message)) return null;
   const unread = isIncoming ? unreadWith(chat, message) : {};
   return { ...chat, ...unread, last_message: message, active_at: message.sent_at };
+}
+
+function changesPinsOrMentions(chat: Chat, message: Message, memberId: string): boolean {
+  const { pinned_ids = [], unread_mentions = [] } = chat;
+  const { id, mentions = [] } = message;
+
+  return (
+    pinned_ids.includes(id) ||
+    unread_mentions.some(mention => mention.id === id) ||
+    mentions.some(mention => mention.profile_id === memberId)
+  );
 }

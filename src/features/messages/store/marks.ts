@@ -47,6 +47,11 @@ export function unreadCountOf(chat: Chat | undefined): number {
   return chat.last_message && reaches(chat.seenAt, chat.last_message) ? 0 : chat.unread_count;
 }
 
+/** The oldest message that mentions the member and that they have not seen. */
+export function nextMentionIdOf(chat: Chat | undefined, memberId: string): string | undefined {
+  return chat?.unread_mentions?.find(mention => !hasRead(chat, mention, memberId))?.id;
+}
+
 /** The time after which a chat's unread messages start. Null if it has none. */
 export function unreadAfterOf(chat: Chat, memberId: string): string | null {
   const member = memberOf(chat, memberId);

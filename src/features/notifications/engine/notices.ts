@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { describeRing, faceOf } from '@features/calls';
 import type { Notice } from '@shared/device/notifications';
+import { withoutEmphasis } from '@shared/utils/emphasis';
 
 const FILE_KINDS = ['image', 'video', 'voice', 'audio', 'file', 'post'] as const;
 
@@ -13,7 +14,7 @@ export function chatNotice(
 ): Notice | null {
   const lines = unread.map(message => ({
     sender: message.sender_name,
-    text: message.preview || describeWordless(message, t),
+    text: withoutEmphasis(message.preview ?? '') || describeWordless(message, t),
     sentAt: Date.parse(message.sent_at),
   }));
 

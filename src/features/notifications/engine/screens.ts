@@ -10,6 +10,8 @@ export const SCREENS: Record<NoticeKind, ((id: string) => Screen) | null> = {
   ring: null,
   missed_call: () => ({ name: 'Tabs', params: { screen: 'Calls' } }),
   friend_request: () => ({ name: 'Friends', params: { list: 'received' } }),
+  group_added: conversationId => ({ name: 'Conversation', params: { conversationId } }),
+  test: () => ({ name: 'NeverMiss', params: undefined }),
   activity: () => ({ name: 'Activity', params: undefined }),
   plan_reminder: conversationId => ({ name: 'Conversation', params: { conversationId } }),
   vitals_reminder: () => ({ name: 'Vitals', params: undefined }),

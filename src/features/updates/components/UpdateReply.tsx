@@ -6,10 +6,9 @@ import { Keyboard, View } from 'react-native';
 
 import { useSendTo } from '@features/messages';
 import { ReplyBox } from '@features/posts';
+import { EmojiButton } from '@shared/components/EmojiButton';
 import { useToast } from '@shared/components/Toast';
 import { useSession } from '@shared/session/useSession';
-
-import { EmojiButton } from './EmojiButton';
 
 const QUICK_REACTIONS = ['❤️', '😂', '😮', '😢', '🔥', '👏'];
 

@@ -1,6 +1,6 @@
 import { captionSchema } from '@tapri/contract';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@shared/components/Icon';
@@ -9,7 +9,10 @@ import { Input, type InputProps } from '@shared/components/Input';
 import { Text } from '@shared/components/Text';
 import { useErrorText } from '@shared/i18n/useErrorText';
 
+import { MemberSuggestions } from './MemberSuggestions';
+
 interface Props extends InputProps {
+  chatId: string;
   label: string;
   value: string;
   /** A file's caption may be. */
@@ -26,6 +29,7 @@ interface Props extends InputProps {
 
 /** The pill and round button that writing, editing and captioning share. */
 export function ComposerBar({
+  chatId,
   label,
   mayBeEmpty,
   leading,
@@ -37,11 +41,20 @@ export function ComposerBar({
   ...input
 }: Props): ReactNode {
   const errorText = useErrorText();
+  const [caret, setCaret] = useState<number>();
   const { data: text, error } = captionSchema.safeParse(input.value);
   const canSubmit = !error && (text !== '' || mayBeEmpty) && !button.isBusy;
 
   return (
     <>
+      {input.onChangeText && (
+        <MemberSuggestions
+          chatId={chatId}
+          text={input.value}
+          caret={caret ?? input.value.length}
+          onChangeText={input.onChangeText}
+        />
+      )}
       {error && (
         <Text role="alert" variant="caption" color="danger">
           {errorText(error.issues[0]?.message)}
@@ -60,6 +73,7 @@ export function ComposerBar({
             aria-label={label}
             placeholder={label}
             {...input}
+            onSelectionChange={event => setCaret(event.nativeEvent.selection.end)}
             className="max-h-32 self-center"
           />
           <View className="pb-0.5">{trailing}</View>

@@ -9,7 +9,7 @@ import { useConversationControls, type Editing } from '../../hooks/conversation/
 import { ComposerBar } from './ComposerBar';
 import { TargetBar } from './TargetBar';
 
-export function Editor({ editing }: { editing: Editing }): ReactNode {
+export function Editor({ chatId, editing }: { chatId: string; editing: Editing }): ReactNode {
   const { t } = useTranslation();
   const { edit } = useConversationControls();
   const [text, setText] = useState(editing.body);
@@ -30,6 +30,7 @@ export function Editor({ editing }: { editing: Editing }): ReactNode {
       </TargetBar>
       <ComposerBar
         autoFocus
+        chatId={chatId}
         label={t('conversation.editing')}
         value={text}
         onChangeText={setText}

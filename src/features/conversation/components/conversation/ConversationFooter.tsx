@@ -56,7 +56,7 @@ export function ConversationFooter({
           <Quote chatId={chat.id} messageId={replyToId} />
         </TargetBar>
       )}
-      {editing && <Editor key={editing.id} editing={editing} />}
+      {editing && <Editor key={editing.id} chatId={chat.id} editing={editing} />}
       {/* It stays mounted under an edit, so that a voice note in the making is not lost. */}
       <Composer chatId={chat.id} replyToId={replyToId} isHidden={editing !== null} />
     </Footer>

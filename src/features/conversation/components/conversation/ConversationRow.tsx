@@ -39,7 +39,7 @@ export function ConversationRow({ row, isHighlighted }: Props): ReactNode {
     <View>
       {isHighlighted && <Highlight />}
       <Selectable message={row.message} album={row.album}>
-        <MessageRow message={row.message} album={row.album} showsSender={row.showsSender} />
+        <MessageRow message={row.message} album={row.album} {...row.marks} />
       </Selectable>
     </View>
   );

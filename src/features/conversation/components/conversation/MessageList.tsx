@@ -1,19 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { unreadCountOf, useChatState, type Transcript } from '@features/messages';
-import { IconButton } from '@shared/components/IconButton';
-import { shadows } from '@shared/theme/tokens';
 
 import { useJumpOnBacklog, useJumpOnSend } from '../../hooks/conversation/useAutoJumps';
-import { useConversationControls } from '../../hooks/conversation/useConversation';
 import { useHistoryPaging } from '../../hooks/conversation/useHistoryPaging';
 import { useMarkRead } from '../../hooks/conversation/useMarkRead';
 import type { Place, Target } from '../../hooks/conversation/usePlace';
 import type { Row } from '../../store/rows';
 import { ConversationRow } from './ConversationRow';
+import { JumpButtons } from './JumpButtons';
 import { PagingStatus } from './PagingStatus';
 
 /** Within this share of a screen from the end, the list follows new messages. */
@@ -33,8 +30,6 @@ export const MessageList = memo(function MessageList({
   rows,
   place,
 }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { jumpToNewest } = useConversationControls();
   const { older, newer } = useHistoryPaging(transcript, rows.length);
   const list = useRef<FlashListRef<Row>>(null);
   const height = useRef(0);
@@ -94,17 +89,7 @@ export const MessageList = memo(function MessageList({
         ListFooterComponent={newer.hasMore ? <PagingStatus {...newer} /> : null}
         keyboardShouldPersistTaps="handled"
       />
-      {isAway && (
-        <View className="absolute bottom-2 right-4 rounded-full" style={shadows.floating}>
-          <IconButton
-            icon="keyboard-double-arrow-down"
-            variant="tonal"
-            label={t('conversation.jumpToLatest')}
-            count={unreadCount}
-            onPress={jumpToNewest}
-          />
-        </View>
-      )}
+      {isAway && <JumpButtons chatId={chatId} unreadCount={unreadCount} />}
     </View>
   );
 });

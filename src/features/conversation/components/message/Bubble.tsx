@@ -9,6 +9,10 @@ interface Props {
   isOwn: boolean;
   /** A caption then wraps at the picture's width. */
   holdsPicture: boolean;
+  isBare?: boolean;
+  /** Leaves room for an avatar, which only the last of a sender's run has. */
+  isIndented?: boolean;
+  avatar?: ReactNode;
   /** What sits above the words: the sender, a quote, a file. */
   children?: ReactNode;
   words: ReactNode;
@@ -21,6 +25,9 @@ interface Props {
 export function Bubble({
   isOwn,
   holdsPicture,
+  isBare,
+  isIndented,
+  avatar,
   children,
   words,
   stamp,
@@ -28,9 +35,16 @@ export function Bubble({
   onMenu,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const sideLook = isOwn ? 'rounded-br-tail bg-bubble' : 'rounded-bl-tail bg-raised';
 
   return (
-    <View className={clsx('px-4 py-[3px]', isOwn ? 'items-end' : 'items-start')}>
+    <View
+      className={clsx(
+        'py-[3px] pr-4',
+        isIndented ? 'pl-12' : 'pl-4',
+        isOwn ? 'items-end' : 'items-start',
+      )}
+    >
       {/* Not one element to screen readers, which must reach the quote and the file inside. */}
       <Pressable
         accessible={false}
@@ -40,7 +54,7 @@ export function Bubble({
         className={clsx(
           'rounded-bubble p-1',
           holdsPicture ? 'max-w-[248px]' : 'max-w-[85%]',
-          isOwn ? 'rounded-br-tail bg-bubble' : 'rounded-bl-tail bg-raised',
+          isBare ? 'bg-transparent' : sideLook,
         )}
       >
         {children}
@@ -55,6 +69,7 @@ export function Bubble({
           {words}
           {stamp}
         </View>
+        {avatar && <View className="absolute -left-8 bottom-0">{avatar}</View>}
       </Pressable>
       {reactions}
     </View>

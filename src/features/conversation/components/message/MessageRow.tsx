@@ -4,38 +4,43 @@ import { memo, type ReactNode } from 'react';
 import { Album, isPicture, MessageFile } from '@features/attachments';
 import {
   isShowable,
+  MemberAvatar,
   SummaryLine,
   tickOf,
   useChatState,
   useIsStarred,
+  useMentions,
   useSummary,
 } from '@features/messages';
 import { SharedPost } from '@features/posts';
-import { LinkedText } from '@shared/components/LinkedText';
+import { Reactions } from '@features/reactions';
+import { useCardKinds } from '@shared/cards/cardKind';
 import { useSession } from '@shared/session/useSession';
 
 import { useConversationControls } from '../../hooks/conversation/useConversation';
 import { useMessageMenu } from '../../hooks/message/useMessageMenu';
+import type { SenderMarks } from '../../store/rows';
 import { Bubble } from './Bubble';
 import { ForwardedLabel } from './ForwardedLabel';
 import { MessageCard } from './MessageCard';
 import { Quote } from './Quote';
-import { Reactions } from './Reactions';
 import { SenderName } from './SenderName';
 import { Stamp } from './Stamp';
 import { SwipeToReply } from './SwipeToReply';
+import { Words } from './Words';
 
-interface Props {
+interface Props extends SenderMarks {
   message: Message;
   /** All the messages of the album that this one begins. */
   album?: Message[];
-  showsSender: boolean;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
   album,
-  showsSender,
+  isIndented,
+  showsName,
+  showsAvatar,
 }: Props): ReactNode {
   const { conversation_id: chatId, reply_to_id, post_id, card, attachment, body } = message;
   const { replyTo } = useConversationControls();
@@ -43,6 +48,9 @@ export const MessageRow = memo(function MessageRow({
   const isWhole = isShowable(message);
   const isStarred = useIsStarred(message.id) && isWhole;
   const openMenu = useMessageMenu(message, isStarred, album);
+  const mentions = useMentions(chatId, message.mentions);
+  const kinds = useCardKinds();
+  const isBare = card && kinds[card.kind].isBare;
   const tick = useChatState(({ chats }) =>
     isOwn && isWhole ? tickOf(album?.at(-1) ?? message, chats[chatId]?.members ?? []) : null,
   );
@@ -52,12 +60,13 @@ export const MessageRow = memo(function MessageRow({
       <Bubble
         isOwn={isOwn}
         holdsPicture={isPicture(attachment)}
+        isBare={isBare}
+        isIndented={isIndented}
+        avatar={
+          showsAvatar && <MemberAvatar chatId={chatId} profileId={message.sender_id} size="tiny" />
+        }
         words={
-          isWhole ? (
-            body !== null && <LinkedText>{body}</LinkedText>
-          ) : (
-            <Placeholder message={message} />
-          )
+          isWhole ? <Words body={body} mentions={mentions} /> : <Placeholder message={message} />
         }
         stamp={
           <Stamp
@@ -70,7 +79,7 @@ export const MessageRow = memo(function MessageRow({
         reactions={message.responses && <Reactions key={message.id} message={message} />}
         onMenu={openMenu}
       >
-        {showsSender && <SenderName message={message} className="px-2 pb-0.5 pt-1" />}
+        {showsName && <SenderName message={message} className="px-2 pb-0.5 pt-1" />}
         {message.forwarded && <ForwardedLabel />}
         {reply_to_id && <Quote chatId={chatId} messageId={reply_to_id} onLongPress={openMenu} />}
         {card && (
@@ -80,7 +89,7 @@ export const MessageRow = memo(function MessageRow({
         {album && (
           <Album files={album.flatMap(each => each.attachment ?? [])} onLongPress={openMenu} />
         )}
-        {attachment && !album && (
+        {attachment && !album && !isBare && (
           <MessageFile key={attachment.id} file={attachment} onLongPress={openMenu} />
         )}
       </Bubble>

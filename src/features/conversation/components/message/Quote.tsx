@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SummaryLine, useQuoted, useSummary } from '@features/messages';
+import { SummaryLine, useMemberTint, useQuoted, useSummary } from '@features/messages';
 import { Touchable } from '@shared/components/Touchable';
-import { tintFor } from '@shared/theme/tints';
 import { colors, type Color } from '@shared/theme/tokens';
 
 import { useConversationControls } from '../../hooks/conversation/useConversation';
@@ -42,7 +41,7 @@ export function Quote({ chatId, messageId, onLongPress }: Props): ReactNode {
 
 function Quoted({ message }: { message: Message }): ReactNode {
   return (
-    <Frame color={tintFor(message.sender_id)}>
+    <Frame color={useMemberTint(message.conversation_id, message.sender_id)}>
       <SenderName message={message} />
       <SummaryLine {...useSummary(message)} />
     </Frame>

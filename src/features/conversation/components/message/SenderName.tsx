@@ -1,9 +1,8 @@
 import type { Message } from '@tapri/contract';
 import type { ReactNode } from 'react';
 
-import { useMemberName } from '@features/messages';
+import { useMemberName, useMemberTint } from '@features/messages';
 import { Text } from '@shared/components/Text';
-import { tintFor } from '@shared/theme/tints';
 
 export function SenderName({
   message,
@@ -13,14 +12,10 @@ export function SenderName({
   className?: string;
 }): ReactNode {
   const name = useMemberName(message.conversation_id, message.sender_id);
+  const tint = useMemberTint(message.conversation_id, message.sender_id);
 
   return (
-    <Text
-      variant="badge"
-      color={tintFor(message.sender_id)}
-      numberOfLines={1}
-      className={className}
-    >
+    <Text variant="badge" color={tint} numberOfLines={1} className={className}>
       {name}
     </Text>
   );

@@ -1,14 +1,15 @@
 import type { Message } from '@tapri/contract';
 import { useTranslation } from 'react-i18next';
 
-import { EDIT, hasContent, responseOf, useMessageEngine, useRespond } from '@features/messages';
+import { EDIT, hasContent, useMessageEngine } from '@features/messages';
 import { useReportAction } from '@features/moderation';
+import { usePinAction } from '@features/pins';
+import { ReactionPicker } from '@features/reactions';
 import { useDialogs, type MenuAction } from '@shared/components/Dialogs';
 import { useDevice } from '@shared/device/useDevice';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { useSession } from '@shared/session/useSession';
 
-import { ReactionPicker } from '../../components/message/ReactionPicker';
 import { allowedActions, type MessageAction } from '../../store/messageActions';
 import { useCardForms } from '../composer/useCardForms';
 import { useConversationControls } from '../conversation/useConversation';
@@ -30,7 +31,7 @@ export function useMessageMenu(
   const dialogs = useDialogs();
   const copy = useCopyAction(message.body);
   const reportAction = useReportAction();
-  const respond = useRespond(message);
+  const pinAction = usePinAction(message);
   const { id: messageId, conversation_id: chatId } = message;
   const cardForms = useCardForms(chatId);
   const messages = album ?? [message];
@@ -49,6 +50,7 @@ export function useMessageMenu(
     const choices: Record<MessageAction, MenuAction | MenuAction[]> = {
       reply: { label: t('conversation.reply'), icon: 'reply', onPress: () => replyTo(messageId) },
       newCard: message.card ? cardForms(message.card) : [],
+      pin: pinAction(),
       copy,
       edit: { label: t('conversation.edit'), icon: 'edit', onPress: startEditing },
       readBy: {
@@ -74,12 +76,7 @@ export function useMessageMenu(
     dialogs.showMenu({
       title: t('conversation.menuTitle'),
       Header: ({ close }) =>
-        hasContent(message) && (
-          <ReactionPicker
-            current={responseOf(message, memberId).emoji}
-            onPick={emoji => close(() => respond({ emoji }))}
-          />
-        ),
+        hasContent(message) && <ReactionPicker message={message} close={close} />,
       actions: allowed.flatMap(action => choices[action]),
     });
   };

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EmojiButton } from '@shared/components/EmojiButton';
 import { IconButton } from '@shared/components/IconButton';
 import { Sheet } from '@shared/components/Sheet';
 import { useAppNavigation } from '@shared/navigation/routes';
 
 import type { CanvasEditor } from '../../hooks/useCanvasEditor';
-import { EmojiButton } from '../EmojiButton';
 
 const EMOJI = '😂 😍 🥳 😎 😭 😴 🤯 🙏 👀 💀 ❤️ 🔥 ✨ 🎉 💯 ☕ 🍕 🎂 🏏 🎧 📚 🛵 🌧️ 🪔'.split(' ');
 

@@ -27,7 +27,7 @@ export function Reactions({ message }: { message: Message }): ReactNode {
   return (
     <>
       <Touchable
-        aria-label={t('conversation.reactions.summary', { count: reactions.length, emojis })}
+        aria-label={t('reactions.summary', { count: reactions.length, emojis })}
         hitSlop={8}
         className="mx-2 -mt-1.5 min-h-7 flex-row items-center gap-1 rounded-full border-2 border-ground bg-highest px-2"
         onPress={() => setSheet('open')}
@@ -39,7 +39,7 @@ export function Reactions({ message }: { message: Message }): ReactNode {
       {/* Removing the last reaction unmounts the sheet, so that waits until it has slid away. */}
       <Sheet
         isOpen={sheet === 'open'}
-        title={t('conversation.reactions.title')}
+        title={t('reactions.title')}
         onClose={() => setSheet('closed')}
         onHidden={() => sheet === 'closedToRemove' && respond({ emoji: null })}
       >
@@ -82,7 +82,7 @@ function ReactionRow({ chatId, reaction, onRemove }: RowProps): ReactNode {
           <Button
             size="small"
             variant="secondary"
-            label={t('conversation.reactions.remove')}
+            label={t('reactions.remove')}
             onPress={onRemove}
           />
         )

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Text } from '@shared/components/Text';
-import { Touchable } from '@shared/components/Touchable';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export function EmojiButton({ emoji, onPress }: { emoji: string; onPress: () => void }): ReactNode {
   return (

@@ -1,0 +1,8 @@
+export const pinsEn = {
+  pin: 'Pin',
+  unpin: 'Unpin',
+  pinned: 'Pinned message',
+  place: '{{place}} of {{count}}',
+  replaceTitle: 'Replace the oldest pin?',
+  replaceMessage: 'A chat holds {{count}} pinned messages.',
+};

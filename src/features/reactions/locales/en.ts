@@ -1,0 +1,20 @@
+export const reactionsEn = {
+  title: 'Reactions',
+  reactWith: 'React with {{emoji}}',
+  takeBack: 'Remove your {{emoji}}',
+  remove: 'Remove',
+  summary_one: '1 reaction: {{emojis}}',
+  summary_other: '{{count}} reactions: {{emojis}}',
+  more: 'More emoji',
+  groups: {
+    smileys: 'Smileys',
+    people: 'People',
+    nature: 'Nature',
+    food: 'Food',
+    places: 'Places',
+    activities: 'Activities',
+    objects: 'Objects',
+    symbols: 'Symbols',
+    flags: 'Flags',
+  },
+};

@@ -1,0 +1,1 @@
+export { stickerCard } from './card';
