@@ -18,7 +18,11 @@ export function GroupTitle({ group }: { group: Chat }): ReactNode {
       <GroupPortrait id={group.id} title={title} avatarUrl={isStored ? photo : null}>
         {photo && !isStored && <LocalPreview file={photo} />}
       </GroupPortrait>
-      {description !== '' && <LinkedText>{description}</LinkedText>}
+      {description !== '' && (
+        <Text className="text-center">
+          <LinkedText>{description}</LinkedText>
+        </Text>
+      )}
     </View>
   );
 }

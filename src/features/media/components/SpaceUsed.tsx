@@ -47,7 +47,7 @@ export function SpaceUsed(): ReactNode {
   }
 
   return (
-    <Card>
+    <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="overline" color="secondary">

@@ -10,8 +10,8 @@ async function anOpenApp({ preferences = {}, chatFields = {} } = {}) {
   const phone = await aPocketedPhone({ server });
   phone.device.lifecycle.setState({ isInFront: true });
 
-  async function write(person, body) {
-    const message = chat.write(person, body);
+  async function write(person, body, fields?) {
+    const message = chat.write(person, body, fields);
     await settle(100);
     return message;
   }
@@ -48,6 +48,15 @@ test.each([
   await write(BILAL, 'chai?');
 
   expect(shown()).toEqual([]);
+});
+
+test('a mention notifies through mute', async () => {
+  const preferences = { muted: true, pinned: false, archived: false };
+  const { write, shown } = await anOpenApp({ chatFields: { preferences } });
+
+  await write(BILAL, `@${ME.handle}`, { mentions: [{ handle: ME.handle, profile_id: ME.id }] });
+
+  expect(shown()).toHaveLength(1);
 });
 
 test('a message that is deleted for everyone leaves the shade', async () => {

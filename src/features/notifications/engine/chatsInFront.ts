@@ -38,8 +38,9 @@ export function followChatsInFront(
 
   function isNews(message: Message, chat: Chat): boolean {
     const isFromAnother = message.sender_id !== memberId && !message.notice;
+    const isMention = message.mentions?.some(({ profile_id }) => profile_id === memberId) ?? false;
 
-    return isFromAnother && hasContent(message) && !chat.preferences.muted;
+    return isFromAnother && hasContent(message) && (isMention || !chat.preferences.muted);
   }
 
   function presentInFront(make: () => Promise<PushPayload | null>): void {

@@ -21,6 +21,7 @@ const SOURCES = [
     name: 'Material Icons',
     url: 'https://github.com/google/material-design-icons',
   },
+  { gives: 'stickers', name: 'Fluent Emoji', url: 'https://github.com/microsoft/fluentui-emoji' },
 ] as const;
 
 export function Credits(): ReactNode {

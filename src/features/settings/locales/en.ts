@@ -99,6 +99,7 @@ export const settingsEn = {
       airports: 'Airports',
       festivals: 'Festival dates',
       typeface: 'Typeface · SIL Open Font License',
+      stickers: 'Stickers · © Microsoft, MIT License',
       icons: 'Icons · Apache License 2.0',
     },
     modelWritten:

@@ -96,6 +96,7 @@ export const settingsHi: typeof settingsEn = {
       airports: 'एयरपोर्ट',
       festivals: 'त्योहारों की तारीखें',
       typeface: 'फ़ॉन्ट · SIL Open Font License',
+      stickers: 'स्टिकर · © Microsoft, MIT License',
       icons: 'आइकन · Apache License 2.0',
     },
     modelWritten:

@@ -3,11 +3,9 @@ import { clsx } from 'clsx';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, Pressable, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-
-import { TapArea } from '@shared/components/TapArea';
 
 import { PieceText } from './PieceText';
 import type { StageSize } from './Stage';
@@ -57,19 +55,19 @@ export function MovablePiece({ piece, stage, isSelected, onSelect, onMove }: Pro
     <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, CENTRED, placed]}>
       <GestureDetector gesture={drag}>
         <View collapsable={false}>
-          <TapArea
-            role="button"
-            onPress={onSelect}
-            className={clsx(
-              'rounded-card border border-dashed p-1',
-              isSelected ? 'border-text' : 'border-transparent',
-            )}
-          >
-            <PieceText
-              piece={{ ...piece, text: piece.text || t('updates.editor.words') }}
-              stage={stage}
-            />
-          </TapArea>
+          <Pressable role="button" onPress={onSelect}>
+            <View
+              className={clsx(
+                'rounded-card border border-dashed p-1',
+                isSelected ? 'border-text' : 'border-transparent',
+              )}
+            >
+              <PieceText
+                piece={{ ...piece, text: piece.text || t('updates.editor.words') }}
+                stage={stage}
+              />
+            </View>
+          </Pressable>
         </View>
       </GestureDetector>
     </Animated.View>
