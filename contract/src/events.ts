@@ -58,6 +58,7 @@ const serverEvents = {
   'profile.changed': otherMemberSchema,
   'standing.changed': emptySchema,
   'moderation.changed': emptySchema,
+  'notifications.changed': emptySchema,
   'bulletins.changed': emptySchema,
   'health.cleared': emptySchema,
   'post.new': postEventSchema,

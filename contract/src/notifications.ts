@@ -15,7 +15,7 @@ export const deviceTokenSchema = z.object({
 });
 
 export const pushWishSchema = z.object({
-  /** In front a phone gets no pushes about chats. Behind, it gets no presence or typing. */
+  /** An app that is behind gets no presence or typing. */
   in_front: z.boolean(),
   /** Asks for the pushes that were missed after this time. */
   since: timeSchema.optional(),

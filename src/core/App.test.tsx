@@ -186,7 +186,7 @@ describe('signing out while offline', () => {
   test('first names whatever waits', async () => {
     const { app } = await withAWaitingMessage();
     const health = app.account.store.getState().session.engineOf(createHealthEngine);
-    await health.saveCheckIn('2027-01-07', CHECK_IN);
+    await act(() => health.saveCheckIn('2027-01-07', CHECK_IN));
 
     await tap('Home', 'tab');
     await tap('Settings');

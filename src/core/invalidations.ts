@@ -10,6 +10,7 @@ import { PEOPLE_KEY, RELATIONS_KEY } from '@features/friends';
 import { JOINING_KEY } from '@features/groups';
 import { FOUND_KEY, STARS_KEY } from '@features/messages';
 import { BULLETINS_KEY, MODERATION_KEY, STANDING_KEY } from '@features/moderation';
+import { PREFERENCES_KEY } from '@features/notifications';
 import { CLOSE_FRIENDS_KEY, forgetPostsBy, POSTS_KEY, refreshPost } from '@features/posts';
 import type { Engine, Session } from '@shared/session/session';
 import { OWN_PROFILE_KEY } from '@shared/session/useSession';
@@ -34,6 +35,7 @@ export function createInvalidations(session: Session): Engine {
     ['message.updated', [FOUND_KEY]],
     ['bulletins.changed', [BULLETINS_KEY]],
     ['moderation.changed', [MODERATION_KEY]],
+    ['notifications.changed', [PREFERENCES_KEY]],
     ['standing.changed', [STANDING_KEY, OWN_PROFILE_KEY]],
     ['star.changed', [STARS_KEY]],
   ];

@@ -14,7 +14,7 @@ import { changeGroup } from '../../src/modules/groups/details.service';
 import { createGroup } from '../../src/modules/groups/groups.service';
 import { messages } from '../../src/modules/messages/messages.tables';
 import { respond } from '../../src/modules/messages/responses.service';
-import type { Draft } from '../../src/modules/messages/send.service';
+import type { NewRow } from '../../src/modules/messages/send.service';
 import type { SamplePeople } from './people';
 import { storeSunset } from './sunset';
 
@@ -40,7 +40,7 @@ export async function loadSampleHostel(server: ServerOptions, people: SamplePeop
   await as(aarav)(me => setApproval(me, id, true));
   await as(anna)(me => joinGroup(me, code));
 
-  async function send(sender_id: string, content: Partial<Draft>): Promise<string> {
+  async function send(sender_id: string, content: Partial<NewRow>): Promise<string> {
     const draft = { ...content, sender_id, conversation_id: id, client_id: randomUUID() };
 
     await db.execute(sql`select send_message(${JSON.stringify(draft)})`);

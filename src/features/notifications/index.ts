@@ -11,3 +11,4 @@ export { notificationsEn } from './locales/en';
 export { notificationsHi } from './locales/hi';
 export { NeverMissScreen } from './screens/NeverMissScreen';
 export { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
+export { PREFERENCES_KEY } from './services/preferenceService';

@@ -12,7 +12,7 @@ export async function draftForward(
   asMember: AsMember,
   store: MediaStore,
   { message_id, body: bodyAsSeen, ...address }: MessageForward,
-): Promise<Omit<Draft, 'sender_id'>> {
+): Promise<Draft> {
   // A repeat needs only its first acknowledgement, even if the original has gone since.
   if (await asMember(me => findSentId(me, address.client_id))) return address;
 

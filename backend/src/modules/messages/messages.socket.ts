@@ -13,12 +13,12 @@ export function messagesEvents(context: Context): EventHandlers<MessageEvent> {
   const send = prepareSend(context);
 
   return {
-    'message.send': (draft, sender) => send({ ...draft, sender_id: sender.id }, sender),
+    'message.send': send,
 
     async 'message.forward'(forward, sender) {
       const draft = await draftForward(sender.asMember, context.mediaStore, forward);
 
-      return send({ ...draft, sender_id: sender.id }, sender);
+      return send(draft, sender);
     },
 
     'message.respond': (change, sender) => sender.asMember(me => respond(me, change)),

@@ -20,7 +20,10 @@ import { wordColumnsOf } from './words.service';
 
 const SEND_GROUPS_IN_FLIGHT = 4;
 
-export type Draft = NewMessage & Pick<Message, 'sender_id' | 'forwarded' | 'mentions'>;
+export type Draft = NewMessage & Pick<Message, 'forwarded'>;
+
+/** What the SQL function takes. */
+export type NewRow = Draft & Pick<Message, 'sender_id' | 'mentions'>;
 
 type Send = (draft: Draft, sender: Sender) => Promise<SentMessage>;
 
@@ -31,21 +34,24 @@ interface Stored extends Audience, Pick<Message, 'id' | 'sent_at' | 'revision' |
 
 /** A card's own rules aside, the rules of sending are in the SQL function `send_message`. */
 export function prepareSend({ database, realtime }: Context): Send {
-  const store = prepareHotPath<Draft, Stored>(
+  const store = prepareHotPath<NewRow, Stored>(
     database,
     'send_message',
     draft => draft.conversation_id,
     SEND_GROUPS_IN_FLIGHT,
   );
 
-  return async (draft, { asMember, socket }) => {
-    const { conversation_id, card } = draft;
+  return async (draft, { id: senderId, asMember, socket }) => {
+    const { conversation_id, body, card } = draft;
     if (card) await checkCard(asMember, draft, card);
 
     const attachment = await fileOf(draft, asMember);
     const mentions = await mentionsOf(draft, asMember);
-    const stored = await store({ ...draft, mentions, ...wordColumnsOf({ ...draft, attachment }) });
-    const message = { ...toNewMessage(draft, stored), mentions };
+    const { words, long_words } = wordColumnsOf({ body, card, attachment });
+    // V8 is several times slower at adding fields after a spread than before one.
+    const row = { mentions, words, long_words, sender_id: senderId, ...draft };
+    const stored = await store(row);
+    const message = toNewMessage(row, stored);
     const { id, sent_at } = message;
 
     if (!stored.repeated_in) {
@@ -84,7 +90,7 @@ async function mentionsOf(
   return asMember(me => findMentions(me, conversation_id, body));
 }
 
-function toNewMessage(draft: Draft, stored: Stored): Message {
+function toNewMessage(draft: NewRow, stored: Stored): Message {
   return {
     id: stored.id,
     conversation_id: draft.conversation_id,
@@ -96,6 +102,7 @@ function toNewMessage(draft: Draft, stored: Stored): Message {
     attachment: stored.attachment,
     post_id: draft.post_id ?? null,
     card: draft.card ?? undefined,
+    mentions: draft.mentions,
     forwarded: draft.forwarded,
     notice: null,
     edited_at: null,

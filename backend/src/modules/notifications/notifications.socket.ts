@@ -15,7 +15,7 @@ export function notificationsEvents({
     async 'push.listen'(wish, { id, socket }) {
       await (wish.in_front ? socket.join(inFrontRoomOf(id)) : socket.leave(inFrontRoomOf(id)));
 
-      pusher.listen(socket, wish);
+      pusher.listen(socket, wish.in_front ? 'appInFront' : 'appBehind', wish.since);
       return {};
     },
 
@@ -44,7 +44,7 @@ export function acceptPushChannels(io: Server, context: Context): void {
     void channel.join(channel.data.id);
 
     findDevice(channel.handshake.auth.token).then(
-      device => context.pusher.listen(channel, { in_front: false, since: device.registered_at }),
+      device => context.pusher.listen(channel, 'channel', device.registered_at),
       () => channel.conn.close(),
     );
   });

@@ -27,6 +27,7 @@ export function changePreferences(
 ): Promise<NotificationPreferences> {
   const row = { ...changes, profile_id: me.id };
 
+  me.emit([me.id], 'notifications.changed', {});
   return me.db
     .insert(notificationPreferences)
     .values(row)

@@ -11,17 +11,19 @@ import { about, PUSH_TRIGGERS, pushesSince, type Pushes, type PushQuery } from '
 // Fewer than the pool has, so that requests always find room.
 const QUERIES_AT_ONCE = 3;
 
-/** A phone in front has these events themselves, and needs no push about them. */
-const CHAT_EVENTS: ServerEvent[] = [
-  'message.new',
-  'message.updated',
-  'receipt',
-  'conversation.changed',
-];
+/** The app makes its own notifications from these, as they arrive on its socket. */
+const LIVE_CHAT_EVENTS: ServerEvent[] = ['message.new', 'message.updated', 'receipt'];
+
+/** The events about which each kind of listener needs no push. */
+const UNNEEDED = {
+  channel: [],
+  appBehind: LIVE_CHAT_EVENTS,
+  appInFront: [...LIVE_CHAT_EVENTS, 'conversation.changed'],
+} satisfies Record<string, ServerEvent[]>;
 
 interface Listener {
   socket: CallerSocket;
-  isInFront: boolean;
+  unneeded: ServerEvent[];
   /** The subjects of the queries that are queued and have not begun. */
   waiting: Set<string | undefined>;
   /** Settles once all that is queued has been sent. */
@@ -30,7 +32,7 @@ interface Listener {
 
 export interface Pusher {
   /** Sends pushes to a socket from now on, and first those that it has missed `since`. */
-  listen(socket: CallerSocket, wish: { in_front: boolean; since?: string }): void;
+  listen(socket: CallerSocket, kind: keyof typeof UNNEEDED, since?: string): void;
   /** Turns an event into pushes. A recipient who is not listening costs one map lookup. */
   push: Realtime['emit'];
 }
@@ -66,7 +68,7 @@ export function createPusher(options: ServerOptions): Pusher {
 
     const added: Listener = {
       socket,
-      isInFront: false,
+      unneeded: [],
       waiting: new Set(),
       sent: Promise.resolve(),
     };
@@ -87,7 +89,7 @@ export function createPusher(options: ServerOptions): Pusher {
 
     for (const memberId of memberIds) {
       for (const listener of listenersOf.get(memberId) ?? []) {
-        const isNeeded = !listener.isInFront || !CHAT_EVENTS.includes(event);
+        const isNeeded = !listener.unneeded.includes(event);
         if (trigger && isNeeded) send(listener, trigger(payload, memberId));
       }
     }
@@ -96,11 +98,11 @@ export function createPusher(options: ServerOptions): Pusher {
   const pushEverywhere = cluster.everywhere('push', pushHere);
 
   return {
-    listen(socket, { in_front, since }) {
+    listen(socket, kind, since) {
       if (!socket.connected) return;
       const listener = listenerOn(socket);
 
-      listener.isInFront = in_front;
+      listener.unneeded = UNNEEDED[kind];
       if (since)
         send(
           listener,

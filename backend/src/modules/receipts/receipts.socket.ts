@@ -40,7 +40,7 @@ export function receiptsEvents({
   }
 
   return {
-    delivered: (target, sender) => report({ ...target, profile_id: sender.id, is_read: false }),
-    read: (target, sender) => report({ ...target, profile_id: sender.id, is_read: true }),
+    delivered: (target, sender) => report({ profile_id: sender.id, is_read: false, ...target }),
+    read: (target, sender) => report({ profile_id: sender.id, is_read: true, ...target }),
   };
 }

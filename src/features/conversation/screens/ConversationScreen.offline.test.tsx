@@ -90,7 +90,7 @@ test('a forward made offline sends what the forwarder saw', async () => {
 test('a message that comes to the open chat of a locked phone is read only once it unlocks', async () => {
   const { device, server, chat } = await openGroup(() => {});
   act(() => device.lifecycle.setState({ isInFront: false }));
-  const { id } = chat.write(BILAL, 'hi');
+  const { id } = await act(async () => chat.write(BILAL, 'hi'));
   await wait();
   expect(server.socket.sent('read')).toEqual([]);
 

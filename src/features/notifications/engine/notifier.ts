@@ -6,7 +6,7 @@ import type { NoticePress } from '@shared/device/notifications';
 import type { Engine, Session } from '@shared/session/session';
 import { createTurns } from '@shared/utils/turns';
 
-import { followChatsInFront } from './chatsInFront';
+import { followLiveChats } from './liveChats';
 import { followNewGroups } from './newGroups';
 import { createPresenter } from './presenter';
 import { answerFromShade } from './shade';
@@ -57,7 +57,7 @@ export function createNotifier(session: Session): Notifier {
     start() {
       scope.onClose(push.onIncoming(present));
       scope.onClose(lifecycle.subscribe(() => inTurn(presenter.refreshRings)));
-      followChatsInFront(session, presenter, presentLater);
+      followLiveChats(session, presenter, presentLater);
       followNewGroups(session, notice => inTurn(() => notifications.show(notice)));
     },
 

@@ -67,6 +67,7 @@ export function createPushEngine(session: Session): PushEngine {
         }),
         device.lifecycle.subscribe(keepRegistered.nudge),
         device.push.onIncoming(() => markHeard(justNow())),
+        socket.on('message.new', () => hasGap || markHeard(justNow())),
       ];
       subscriptions.forEach(scope.onClose);
     },

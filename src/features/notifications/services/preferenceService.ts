@@ -6,9 +6,6 @@ import { KEPT_OFFLINE } from '@shared/session/queryClient';
 
 export const PREFERENCES_KEY = ['notifications', 'preferences'];
 
-// Each message that comes while the app is in front looks at them.
-const FRESH_MS = 10 * 60_000;
-
 export const preferenceService = {
   async read(api: Api): Promise<NotificationPreferences> {
     const response = await api.get('/notification-preferences');
@@ -25,6 +22,7 @@ export function preferencesQuery(api: Api): FetchQueryOptions<NotificationPrefer
     ...KEPT_OFFLINE,
     queryKey: PREFERENCES_KEY,
     queryFn: () => preferenceService.read(api),
-    staleTime: FRESH_MS,
+    // Every message looks at them, and the server says when they change.
+    staleTime: Infinity,
   };
 }

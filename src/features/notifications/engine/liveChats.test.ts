@@ -1,14 +1,13 @@
-import { BILAL, ME } from '@test/builders';
+import { anAttachment, BILAL, ME } from '@test/builders';
 import { settle } from '@test/chatEngine';
 import { aPocketedPhone } from '@test/pocketedPhone';
-import { aServer } from '@test/server';
+import { aRefusal, aServer } from '@test/server';
 
-async function anOpenApp({ preferences = {}, chatFields = {} } = {}) {
+async function aPhoneWithAChat({ preferences = {}, chatFields = {} } = {}) {
   const server = aServer();
   const chat = server.addChat(BILAL, chatFields);
   Object.assign(server.routes['GET /notification-preferences'], preferences);
   const phone = await aPocketedPhone({ server });
-  phone.device.lifecycle.setState({ isInFront: true });
 
   async function write(person, body, fields?) {
     const message = chat.write(person, body, fields);
@@ -20,7 +19,7 @@ async function anOpenApp({ preferences = {}, chatFields = {} } = {}) {
 }
 
 test("another's messages notify, and the member's own do not", async () => {
-  const { write, shown } = await anOpenApp();
+  const { write, shown } = await aPhoneWithAChat();
 
   await write(ME, 'hi');
   await write(BILAL, 'chai?');
@@ -29,7 +28,7 @@ test("another's messages notify, and the member's own do not", async () => {
 });
 
 test('with previews off, the words stay out', async () => {
-  const { write, shown } = await anOpenApp({ preferences: { show_previews: false } });
+  const { write, shown } = await aPhoneWithAChat({ preferences: { show_previews: false } });
 
   await write(BILAL, 'chai?');
 
@@ -43,7 +42,7 @@ test.each([
     { chatFields: { preferences: { muted: true, pinned: false, archived: false } } },
   ],
 ])('nothing shows when %s', async (_, setUp) => {
-  const { write, shown } = await anOpenApp(setUp);
+  const { write, shown } = await aPhoneWithAChat(setUp);
 
   await write(BILAL, 'chai?');
 
@@ -52,7 +51,7 @@ test.each([
 
 test('a mention notifies through mute', async () => {
   const preferences = { muted: true, pinned: false, archived: false };
-  const { write, shown } = await anOpenApp({ chatFields: { preferences } });
+  const { write, shown } = await aPhoneWithAChat({ chatFields: { preferences } });
 
   await write(BILAL, `@${ME.handle}`, { mentions: [{ handle: ME.handle, profile_id: ME.id }] });
 
@@ -60,11 +59,40 @@ test('a mention notifies through mute', async () => {
 });
 
 test('a message that is deleted for everyone leaves the shade', async () => {
-  const { server, write, shown } = await anOpenApp();
+  const { server, write, shown } = await aPhoneWithAChat();
   const message = await write(BILAL, 'oops');
 
   server.socket.push('message.updated', { ...message, body: null, deleted_for_all: true });
   await settle();
 
   expect(shown()).toEqual([]);
+});
+
+test("only an album's first picture makes a sound", async () => {
+  const { chat, write, shown } = await aPhoneWithAChat();
+
+  await write(BILAL, null, { attachment: anAttachment({ album_id: chat.id }) });
+  await write(BILAL, null, { attachment: anAttachment({ album_id: chat.id }) });
+
+  expect(shown()).toMatchObject([{ body: 'Sent a photo', isQuiet: true }]);
+});
+
+test('previews that are turned off on another phone stop on this one', async () => {
+  const { server, write, shown } = await aPhoneWithAChat();
+  await write(BILAL, 'chai?');
+
+  server.routes['GET /notification-preferences'].show_previews = false;
+  server.socket.push('notifications.changed', {});
+  await write(BILAL, 'a secret');
+
+  expect(shown()).toMatchObject([{ body: 'New message' }]);
+});
+
+test('a message notifies without its words when the preferences cannot be had', async () => {
+  const { server, write, shown } = await aPhoneWithAChat();
+  server.routes['GET /notification-preferences'] = aRefusal('not_found');
+
+  await write(BILAL, 'chai?');
+
+  expect(shown()).toMatchObject([{ body: 'New message' }]);
 });
