@@ -43,6 +43,7 @@ test.each([
   'Acme Nova 5 128 GB Plus: 5G Mobile Phone',
   'Acme Nova 5s 5G (8GB RAM, 128GB, Sea Blue)',
   'Zenith Nova 5 5G (8GB RAM, 128GB, Sea Blue)',
+  'Acme Nova 5 5G - Locked with Airtel Prepaid (8GB RAM, 128GB)',
   `(Renewed) ${PLAIN}`,
   `${PLAIN} (Refurbished)`,
   `Case for ${PLAIN}`,
@@ -69,6 +70,7 @@ test('colours with barcodes of their own are one product', () => {
 
 test.each([
   ['Acme Buds 3 with 32dB ANC Bluetooth (White, True Wireless)', 'ACME Buds 3 TWS Earbuds (Black)'],
+  ['Samsung Galaxy M05 (4GB RAM, 64 GB)', 'SAMSUNG M05 (Mint Green, 64 GB)'],
   ['Acme CrownR Pro 1.43" AMOLED, Smartwatch (Black Strap)', 'Acme Crown R Pro Smart Watch'],
   ['HP 15s-fq5329TU Intel Core i5 Laptop (8GB, 512GB SSD)', 'HP Intel i5 (8 GB/512 GB) fq5329tu'],
 ])('"%s" is "%s"', (one, other) => {

@@ -1,9 +1,11 @@
-import type { FeedQuery, List, Post } from '@tapri/contract';
+import type { Attachment, FeedQuery, List, Post } from '@tapri/contract';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
-import { firstOrNotFound, isAnyOf, pageOf } from '../../db/rows';
+import type { Prepared, Queries } from '../../db/database';
+import { ME } from '../../db/policies';
+import { firstOrNotFound, isAnyOfPlaceholder, pageOf } from '../../db/rows';
 import { attachmentFields } from '../media/media.service';
 import { attachments } from '../media/media.tables';
 import { publicProfile } from '../profiles/profiles.service';
@@ -82,37 +84,46 @@ function newestPosts(
 
 /** Two queries, however many posts there are. */
 export async function readPosts(me: Actor, ids: string[]): Promise<Post[]> {
-  const itsLikes = eq(reactions.post_id, posts.id);
-  const itsViews = eq(updateViews.post_id, posts.id);
-  const forAuthor = (count: SQL): SQL<number | null> =>
-    sql`case when ${posts.author_id} = ${me.id} then ${count}::int end`;
-
-  const rows = await me.db
-    .select({
-      ...getTableColumns(posts),
-      author: publicProfile,
-      like_count: me.db.$count(reactions, itsLikes),
-      comment_count: me.db.$count(comments, eq(comments.post_id, posts.id)),
-      view_count: forAuthor(me.db.$count(updateViews, itsViews)),
-      liked: sql<boolean>`exists (
-        select from ${reactions} where ${itsLikes} and ${reactions.profile_id} = ${me.id})`,
-      viewed: sql<boolean>`exists (
-        select from ${updateViews} where ${itsViews} and ${updateViews.viewer_id} = ${me.id})`,
-    })
-    .from(posts)
-    .innerJoin(profiles, eq(profiles.id, posts.author_id))
-    .where(isAnyOf(posts.id, ids))
-    .orderBy(...NEWEST_FIRST);
-
-  const files = await me.db
-    .select({ post_id: postFiles.post_id, file: attachmentFields })
-    .from(postFiles)
-    .innerJoin(attachments, eq(attachments.id, postFiles.attachment_id))
-    .where(isAnyOf(postFiles.post_id, ids))
-    .orderBy(postFiles.position);
+  const rows = await me.prepared(postsWithIds).execute({ ids });
+  const files = await me.prepared(filesOfPosts).execute({ ids });
 
   return rows.map(post => ({
     ...post,
     media: files.filter(({ post_id }) => post_id === post.id).map(({ file }) => file),
   }));
+}
+
+function postsWithIds(db: Queries): Prepared<Omit<Post, 'media'>> {
+  const itsLikes = eq(reactions.post_id, posts.id);
+  const itsViews = eq(updateViews.post_id, posts.id);
+  const forAuthor = (count: SQL): SQL<number | null> =>
+    sql`case when ${posts.author_id} = ${ME} then ${count}::int end`;
+
+  return db
+    .select({
+      ...getTableColumns(posts),
+      author: publicProfile,
+      like_count: db.$count(reactions, itsLikes),
+      comment_count: db.$count(comments, eq(comments.post_id, posts.id)),
+      view_count: forAuthor(db.$count(updateViews, itsViews)),
+      liked: sql<boolean>`exists (
+        select from ${reactions} where ${itsLikes} and ${reactions.profile_id} = ${ME})`,
+      viewed: sql<boolean>`exists (
+        select from ${updateViews} where ${itsViews} and ${updateViews.viewer_id} = ${ME})`,
+    })
+    .from(posts)
+    .innerJoin(profiles, eq(profiles.id, posts.author_id))
+    .where(isAnyOfPlaceholder(posts.id, 'ids'))
+    .orderBy(...NEWEST_FIRST)
+    .prepare('posts_by_id');
+}
+
+function filesOfPosts(db: Queries): Prepared<{ post_id: string; file: Attachment }> {
+  return db
+    .select({ post_id: postFiles.post_id, file: attachmentFields })
+    .from(postFiles)
+    .innerJoin(attachments, eq(attachments.id, postFiles.attachment_id))
+    .where(isAnyOfPlaceholder(postFiles.post_id, 'ids'))
+    .orderBy(postFiles.position)
+    .prepare('files_of_posts');
 }

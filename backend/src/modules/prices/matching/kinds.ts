@@ -13,11 +13,14 @@ const NAMED_KINDS: [Kind, RegExp][] = [
     'accessory',
     /\b(case|cover|tempered|protector|screen guard|skin|sticker|pouch|sleeve|bag|backpack|strap|charger|adapt[eo]r|cable|stand|holder|mount|eartip|compatible|replacement)s?\b/,
   ],
-  ['other', /\b(pen ?drive|flash drive|hard (disk|drive)|card|micro ?sd\w*|power ?bank|tv)s?\b/],
+  [
+    'other',
+    /\b(pen ?drive|flash drive|hard (disk|drive)|card|micro ?sd\w*|power ?bank|tv|speaker)s?\b/,
+  ],
   ['laptop', /\b(laptop|(mac|chrome|vivo|zen|prime|galaxy )book|(idea|think)pad)s?\b/],
   ['tablet', /\b(tablet|tab|i?pad)s?\b/],
   ['watch', /\b(smart)?watch(es)?\b/],
-  ['earphones', /\b((ear|head)phone|(ear)?bud|headset|neckband|airpod|tw)s?\b/],
+  ['earphones', /\b((ear|head)phone|(ear)?bud|headset|neckband|airpod|airdope|rockerz|tw)s?\b/],
   ['phone', /\b((smart|i)?phone|mobile)s?\b/],
 ];
 
@@ -25,9 +28,10 @@ const NAMED_KINDS: [Kind, RegExp][] = [
 const DESCRIBED_KINDS: [Kind, RegExp][] = [
   ['laptop', /\b(intel|ryzen|celeron|core i \d|macos)\b/],
   ['watch', /\bsmart ?watch\b/],
-  ['other', /\b(ssd|hdd|(pen|flash) ?drive|memory card|tablet|laptop|console|ddr \d)\b/],
+  ['other', /\b(ssd|hdd|(pen|flash) ?drive|memory card|tablet|laptop|console|speaker|ddr \d)\b/],
   ['phone', /\d [gt]b\b/],
   ['earphones', /\b(true wireless|(in|on|over) (the )?ear|earbuds|earphones|headphones)\b/],
+  ['earphones', /\b(anc|enc|noise cancel\w+|spatial audio)\b/],
 ];
 
 /** "Nova 5 (Blue) | 50MP" is named "Nova 5". The brackets of "Phone (3a)" are part of a name. */

@@ -10,6 +10,7 @@ const NETWORK = /\b([45])g\b/i;
 const AFTER_NETWORK = /(?<=\b[45]g) .*/i;
 const TIER = / (?:plus|pro|max|ultra|lite|mini|prime|fe)\b/gi;
 const USED = /\b(renewed|refurb\w*|pre-? ?owned|used|open box|unboxed|second hand)\b/i;
+const CARRIER_LOCKED = /\blocked (with|to)\b/i;
 const BUNDLED = /\b(combo|bundle|pack of|set of)\b|\bwith [\w +]{0,20}\b(buds|watch)\b/i;
 
 /** Details after the name that make another product of it. */
@@ -28,7 +29,10 @@ const DESCRIPTIONS = new Set(
   ),
 );
 const SALES_TALK = /\b(newly launched|new launch|all-new)\b/i;
-const BRAND_SPELLINGS = new Map([['moto', 'motorola']]);
+const BRAND_SPELLINGS = new Map([
+  ['moto', 'motorola'],
+  ['galaxy', 'samsung'],
+]);
 
 /** How HP, ASUS, Lenovo and MSI number one configuration of a laptop. */
 const PART_NUMBERS = [
@@ -66,12 +70,13 @@ function phoneIn(title: string): Model | undefined {
   if (!memory.storage || words.length < 2) return undefined;
 
   const [beforeFeatures = ''] = title.toLowerCase().split('|');
+  const edition = /\w+ edition\b/.exec(beforeFeatures);
 
   return {
     ...memory,
     name,
     words,
-    variant: [memory.storage, /\w+ edition\b/.exec(beforeFeatures)].join(),
+    variant: [memory.storage, edition, CARRIER_LOCKED.test(title)].join(),
     network: NETWORK.exec(title)?.[1],
     isUsed: USED.test(title),
   };
