@@ -14,6 +14,32 @@ const UNTYPED = [...JEST_TESTS, 'test/**', 'backend/tests/**', '**/*.{js,mjs}', 
 
 const features = readdirSync(`${import.meta.dirname}/src/features`);
 
+// A backend module imports only from the layers before its own. Any module may use any table.
+const moduleLayers = [
+  'activity app-links counts journal media mini-apps places presence prices revisions tiles weather',
+  'auth faith messages rides',
+  'bills profiles receipts search stars',
+  'cards friends health investing posts',
+  'blocks calls close-friends conversations sending',
+  'catch-up groups notifications',
+  'activity-list moderation',
+  'bulletins deletion export',
+  'pages restore',
+  'invites',
+].map(layer => layer.split(' '));
+
+const moduleZones = moduleLayers.flatMap((layer, depth) =>
+  layer.map(name => ({
+    target: `./backend/src/modules/${name}`,
+    from: './backend/src/modules/**',
+    except: [
+      '**/*.tables.ts',
+      ...[name, ...moduleLayers.slice(0, depth).flat()].map(lower => `**/modules/${lower}/**`),
+    ],
+    message: 'A module imports only from earlier layers.',
+  })),
+);
+
 // Imports run one way: entry → core → features → shared → contract.
 const zones = [
   { target: './contract', from: ['./src', './backend'] },
@@ -32,6 +58,7 @@ const zones = [
     from: ['./dev', './backend/dev'],
     message: 'Stand-ins are handed in by a dev entry.',
   },
+  ...moduleZones,
   ...features.map(feature => ({
     target: [
       './src/core',

@@ -8,17 +8,17 @@ import { Server as SocketServer } from 'socket.io';
 
 import { createApp } from './app';
 import type { Context, ServerOptions } from './context';
+import { everySecond } from './everySecond';
 import { prepareAuthenticate } from './modules/auth/sessions.service';
 import { watchCallDeadlines } from './modules/calls/deadlines.service';
-import { replayJournal } from './modules/journal/replay.service';
 import { fillInWords } from './modules/messages/words.service';
+import { announceActions } from './modules/moderation/announcements.service';
 import { acceptPushChannels } from './modules/notifications/notifications.socket';
 import { createPusher } from './modules/notifications/pusher';
+import { replayJournal } from './modules/restore/replay.service';
 import { acceptMembers } from './socket/gateway';
 import { createRealtime } from './socket/realtime';
 import { reconnectEveryone } from './socket/reconnect';
-import { everySecond } from './everySecond';
-import { announceActions } from './modules/moderation/announcements.service';
 
 const MAX_EVENT_BYTES = 256 * 1024;
 // This is most of what an idle phone spends. It must be short enough to keep a seat in a call.

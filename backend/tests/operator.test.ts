@@ -7,7 +7,7 @@ import { actionsCommand, takeDownCommand } from '../src/cli/actions.command';
 import { countsCommand } from '../src/cli/counts.command';
 import { membersCommand } from '../src/cli/members.command';
 import { noticeCommand } from '../src/cli/notice.command';
-import { TERMS_VERSION } from '../src/modules/pages/words/passage';
+import { TERMS_VERSION } from '../src/modules/auth/termsVersion';
 import {
   aHandle,
   aMember,

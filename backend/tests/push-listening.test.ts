@@ -53,3 +53,12 @@ test.each([
 
   expect(await bilalPhone.received('presence')).toHaveLength(count);
 });
+
+test('a test push goes to the phone that asked for it', async () => {
+  const phone = await (await aMember()).connect();
+  const push = new Promise(resolve => phone.socket.once('push', resolve));
+
+  await phone.ask('push.test', { delay_s: 0 });
+
+  expect(await push).toEqual({ kind: 'test' });
+});

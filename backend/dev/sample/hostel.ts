@@ -8,13 +8,13 @@ import { actAs, type AsMember } from '../../src/actor';
 import type { ServerOptions } from '../../src/context';
 import { firstOrNotFound } from '../../src/db/rows';
 import { pinMessage } from '../../src/modules/conversations/pins.service';
-import { joinGroup } from '../../src/modules/group-invites/joining.service';
-import { replaceLink, setApproval } from '../../src/modules/group-invites/links.service';
 import { changeGroup } from '../../src/modules/groups/details.service';
 import { createGroup } from '../../src/modules/groups/groups.service';
+import { joinGroup } from '../../src/modules/groups/joining.service';
+import { replaceLink, setApproval } from '../../src/modules/groups/links.service';
 import { messages } from '../../src/modules/messages/messages.tables';
-import { respond } from '../../src/modules/messages/responses.service';
-import type { NewRow } from '../../src/modules/messages/send.service';
+import { respond } from '../../src/modules/sending/responses.service';
+import type { NewRow } from '../../src/modules/sending/send.service';
 import type { SamplePeople } from './people';
 import { storeSunset } from './sunset';
 

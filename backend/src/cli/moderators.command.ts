@@ -2,7 +2,7 @@ import type { Profile } from '@tapri/contract';
 import { Command } from 'commander';
 import { eq } from 'drizzle-orm';
 
-import { correctProfile } from '../modules/profiles/corrections.service';
+import { correctProfile } from '../modules/moderation/corrections.service';
 import { profiles } from '../modules/profiles/profiles.tables';
 import { act, byOption, findMember, MEMBER_HELP, reasonOption, type Signed } from './officially';
 import type { WithOwner } from './withOwner';

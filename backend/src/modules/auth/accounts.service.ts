@@ -2,8 +2,8 @@ import { eq } from 'drizzle-orm';
 
 import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/database';
-import { TERMS_VERSION } from '../pages/words/passage';
 import { accounts } from './auth.tables';
+import { TERMS_VERSION } from './termsVersion';
 
 export async function findAccountId(db: Queries, identifier: string): Promise<string | undefined> {
   const [account] = await db.select().from(accounts).where(eq(accounts.identifier, identifier));

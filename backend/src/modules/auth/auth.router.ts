@@ -4,9 +4,9 @@ import { Router, type Request, type RequestHandler } from 'express';
 import type { Context } from '../../context';
 import { requireSession } from '../../middlewares/auth.middleware';
 import { addressOf, limitRate } from '../../middlewares/rateLimit.middleware';
-import { assertMayJoin } from '../moderation/suspensions.service';
 import { issueCode, redeemCode } from './codes.service';
 import { endSession, repeatSignIn, startSession } from './sessions.service';
+import { assertMayJoin } from './suspensions.service';
 
 export function authRouter(context: Context): Router {
   const router = Router();

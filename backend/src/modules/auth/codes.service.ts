@@ -9,8 +9,8 @@ import type { Context } from '../../context';
 import { minutesFromNow } from '../../db/columns';
 import type { Queries } from '../../db/database';
 import { Refusal, Wait } from '../../errors';
-import { textCode, type CodeDelivery } from '../sms/sms.service';
 import { signInCodes } from './auth.tables';
+import { textCode, type CodeDelivery } from './sms.service';
 
 const MAX_WRONG_TRIES = 5;
 const LOCK_MINUTES = 10;

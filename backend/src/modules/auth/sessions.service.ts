@@ -10,9 +10,9 @@ import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import type { Realtime } from '../../socket/realtime';
 import { record, type Stores } from '../journal/journal.service';
-import { isSuspended } from '../moderation/suspensions.service';
 import { ownProfileFields, profiles } from '../profiles/profiles.tables';
 import { accounts, sessions } from './auth.tables';
+import { isSuspended } from './suspensions.service';
 
 const TOKEN_BYTES = 32;
 

@@ -10,9 +10,9 @@ import { sumBy, union } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { minutesFromNow } from '../../db/columns';
-import { memberIdsOf } from '../conversations/revisions.service';
 import { messages } from '../messages/messages.tables';
 import { profiles } from '../profiles/profiles.tables';
+import { memberIdsOf } from '../revisions/revisions.service';
 import { balances, ledgerEntries } from './bills.tables';
 
 const REMINDER_GAP_MINUTES = 24 * 60;

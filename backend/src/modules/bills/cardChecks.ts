@@ -8,7 +8,7 @@ import {
 
 import type { Actor } from '../../actor';
 import { Refusal } from '../../errors';
-import { memberIdsOf } from '../conversations/revisions.service';
+import { memberIdsOf } from '../revisions/revisions.service';
 import { getBalances, listRemindedIds } from './balances.service';
 
 export async function checkSplit(

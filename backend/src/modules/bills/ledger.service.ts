@@ -6,10 +6,10 @@ import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
 import { firstOrNotFound, pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
-import { postNotice } from '../conversations/notices.service';
-import { lockConversation } from '../conversations/revisions.service';
 import { assertVisible, isWithheld } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
+import { postNotice } from '../revisions/notices.service';
+import { lockConversation } from '../revisions/revisions.service';
 import { ledgerEntries } from './bills.tables';
 
 const PAGE_SIZE = 30;

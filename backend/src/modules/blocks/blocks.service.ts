@@ -2,10 +2,10 @@ import type { PublicProfile } from '@tapri/contract';
 import { desc, eq } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { restartGroupsWith } from '../conversations/revisions.service';
 import { announceBlockChange, dropRequestWith } from '../friends/friends.service';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
+import { restartGroupsWith } from '../revisions/revisions.service';
 import { blocks } from './blocks.tables';
 
 export function listBlockedMembers(me: Actor): Promise<PublicProfile[]> {

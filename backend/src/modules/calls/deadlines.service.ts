@@ -3,13 +3,13 @@ import { and, eq, isNotNull, lt, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/rows';
+import { everySecond } from '../../everySecond';
 import type { Realtime } from '../../socket/realtime';
+import { isSuspended } from '../auth/suspensions.service';
 import { blocks } from '../blocks/blocks.tables';
 import { members } from '../conversations/conversations.tables';
 import { callParticipants, calls } from './calls.tables';
 import { dropParticipants, lockCall, secondsFromNow, settleCall } from './changes.service';
-import { everySecond } from '../../everySecond';
-import { isSuspended } from '../moderation/suspensions.service';
 
 // A connection may have lasted until just before its next ping.
 const SEAT_SECONDS = CALL_AWAY_SECONDS + CALL_PING_SECONDS;

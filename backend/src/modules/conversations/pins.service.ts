@@ -13,9 +13,9 @@ import {
   lockMessage,
 } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
+import { postNotice } from '../revisions/notices.service';
+import { raiseRevision } from '../revisions/revisions.service';
 import { conversations } from './conversations.tables';
-import { postNotice } from './notices.service';
-import { raiseRevision } from './revisions.service';
 
 /** Any member may pin or unpin. One pin too many takes the place of the oldest. */
 export async function pinMessage(me: Actor, { message_id, pinned }: MessagePin): Promise<void> {

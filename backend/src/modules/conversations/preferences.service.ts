@@ -2,8 +2,8 @@ import type { ChatArrangement } from '@tapri/contract';
 import { pick } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
+import { lockConversation, raiseRevision } from '../revisions/revisions.service';
 import { chatPreferences } from './preferences.tables';
-import { lockConversation, raiseRevision } from './revisions.service';
 
 export const preferenceFields = pick(chatPreferences, ['pinned', 'muted', 'archived']);
 

@@ -4,11 +4,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import { actAs, type Actor } from '../../actor';
 import type { Context } from '../../context';
 import { conversations, members } from '../conversations/conversations.tables';
-import { announceProfileChange } from '../conversations/revisions.service';
 import { friendships } from '../friends/friends.tables';
 import { removeMember } from '../groups/groups.service';
 import { deleteHealthData } from '../health/health.service';
 import { profiles } from '../profiles/profiles.tables';
+import { announceProfileChange } from '../revisions/revisions.service';
 
 const BLANK_PRIVATE_FIELDS = {
   avatar_id: null,

@@ -9,8 +9,8 @@ import { groupBlocks } from '../blocks/groupBlocks.tables';
 import { callParticipants, calls } from '../calls/calls.tables';
 import { members } from '../conversations/conversations.tables';
 import { friendships } from '../friends/friends.tables';
-import { groupRemovals, joinRequests } from '../group-invites/group-invites.tables';
 import { removeGroupPhotos } from '../groups/details.service';
+import { groupRemovals, joinRequests } from '../groups/links.tables';
 import { attachments, uploads } from '../media/media.tables';
 import { hiddenMessages } from '../messages/messages.tables';
 import {

@@ -11,7 +11,7 @@ import { listCloseFriends } from '../close-friends/close-friends.service';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
 import { listFriendships } from '../friends/friends.service';
-import { joinRequests } from '../group-invites/group-invites.tables';
+import { joinRequests } from '../groups/links.tables';
 import { cycleLogs, vitalEntries } from '../health/health.tables';
 import { listSymptomDays } from '../health/symptoms.service';
 import { messages } from '../messages/messages.tables';

@@ -6,9 +6,9 @@ import type { Actor } from '../../actor';
 import type { Queries } from '../../db/database';
 import { getConversation } from '../conversations/conversations.service';
 import { conversations } from '../conversations/conversations.tables';
-import { postNotice } from '../conversations/notices.service';
 import { attachments } from '../media/media.tables';
 import { avatarUrlFor } from '../profiles/profiles.service';
+import { postNotice } from '../revisions/notices.service';
 import { assertAdmin, lockGroup } from './groupRules';
 
 /** Each of the name, the description and the photo that changes gets a line in the chat. */

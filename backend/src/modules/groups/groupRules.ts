@@ -3,7 +3,7 @@ import type { Conversation, Member } from '@tapri/contract';
 import type { Actor } from '../../actor';
 import { Refusal } from '../../errors';
 import { getConversation } from '../conversations/conversations.service';
-import { lockConversation } from '../conversations/revisions.service';
+import { lockConversation } from '../revisions/revisions.service';
 
 export async function getGroup(me: Actor, id: string): Promise<Conversation> {
   const conversation = await getConversation(me, id);

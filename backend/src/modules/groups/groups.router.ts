@@ -1,11 +1,27 @@
-import { groupChangesSchema, groupMemberSchema, idParamsSchema } from '@tapri/contract';
+import {
+  groupChangesSchema,
+  groupMemberSchema,
+  idParamsSchema,
+  newConversationSchema,
+} from '@tapri/contract';
 import { Router } from 'express';
 
+import { openDirectChat } from '../conversations/conversations.service';
 import { changeGroup } from './details.service';
-import { addMember, makeAdmin, removeMember } from './groups.service';
+import { addMember, createGroup, makeAdmin, removeMember } from './groups.service';
 
 export function groupsRouter(): Router {
   const router = Router();
+
+  // One route starts both kinds of chat.
+  router.post('/conversations', async (request, response) => {
+    const fields = newConversationSchema.parse(request.body);
+
+    const conversation = await request.asMember(me =>
+      fields.kind === 'group' ? createGroup(me, fields) : openDirectChat(me, fields.member_ids[0]),
+    );
+    response.json(conversation);
+  });
 
   router.patch('/conversations/:id', async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);

@@ -14,11 +14,11 @@ import type { Actor } from '../../actor';
 import { Refusal } from '../../errors';
 import { getConversation } from '../conversations/conversations.service';
 import { conversations, members } from '../conversations/conversations.tables';
-import { postNotice } from '../conversations/notices.service';
-import { isMembership } from '../conversations/revisions.service';
 import { assertFriends } from '../friends/friends.service';
-import { forgetOutsider, hasAsked, keepOut } from '../group-invites/outsiders.service';
+import { postNotice } from '../revisions/notices.service';
+import { isMembership } from '../revisions/revisions.service';
 import { assertAdmin, lockGroup, memberOf } from './groupRules';
+import { forgetOutsider, hasAsked, keepOut } from './outsiders.service';
 
 export async function createGroup(
   me: Actor,

@@ -12,7 +12,7 @@ import type { Actor } from '../../actor';
 import { minutesFromNow, NOW } from '../../db/columns';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
-import { raiseRevision } from '../conversations/revisions.service';
+import { raiseRevision } from '../revisions/revisions.service';
 import { audienceOf, emitMessage } from './audience';
 import { findMentions } from './mentions.service';
 import { conversationIdOf, findSentId, getMessage, lockMessage } from './messages.service';

@@ -27,8 +27,8 @@ import { firstOrNotFound, pageOf } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { blocks } from '../blocks/blocks.tables';
 import { conversations } from '../conversations/conversations.tables';
-import { lockConversation } from '../conversations/revisions.service';
 import { findAttachments } from '../media/media.service';
+import { lockConversation } from '../revisions/revisions.service';
 import { hiddenMessages, messages } from './messages.tables';
 import { messageResponses } from './responses.tables';
 

@@ -4,7 +4,7 @@ import { partition } from 'es-toolkit';
 
 import type { Queries } from '../../db/database';
 import { balances } from '../bills/bills.tables';
-import { raiseRevision } from '../conversations/revisions.service';
+import { raiseRevision } from '../revisions/revisions.service';
 import { mentionsMember } from './mentions.service';
 import { messages } from './messages.tables';
 import { messageResponses } from './responses.tables';

@@ -5,6 +5,7 @@ import { compact } from 'es-toolkit';
 import type { Context } from '../../context';
 import { minutesFromNow } from '../../db/columns';
 import { sessions } from '../auth/auth.tables';
+import { isSuspended } from '../auth/suspensions.service';
 import { members } from '../conversations/conversations.tables';
 import { messages } from '../messages/messages.tables';
 import { posts } from '../posts/posts.tables';
@@ -12,7 +13,6 @@ import { comments } from '../posts/responses.tables';
 import { profiles } from '../profiles/profiles.tables';
 import { actions, type Action } from './actions.tables';
 import { reports } from './moderation.tables';
-import { isSuspended } from './suspensions.service';
 
 // Anyone who has been away for longer asks for the notices on coming back.
 const RECENTLY_SEEN_MINUTES = 5;

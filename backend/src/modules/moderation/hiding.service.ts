@@ -3,12 +3,12 @@ import { and, eq, not } from 'drizzle-orm';
 
 import type { Queries } from '../../db/database';
 import { isAnyOf } from '../../db/rows';
-import { raiseRevision } from '../conversations/revisions.service';
 import { messages } from '../messages/messages.tables';
 import { messageResponses } from '../messages/responses.tables';
 import { posts } from '../posts/posts.tables';
 import { comments } from '../posts/responses.tables';
 import { profiles } from '../profiles/profiles.tables';
+import { raiseRevision } from '../revisions/revisions.service';
 import { logAction, type Official } from './actions.service';
 import type { Action } from './actions.tables';
 

@@ -1,13 +1,12 @@
-import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { daysFromNow } from '../../db/columns';
-import type { Queries } from '../../db/database';
 import { Refusal } from '../../errors';
 import { accounts } from '../auth/auth.tables';
 import { keyedHash } from '../auth/keyedHash';
 import { deviceTokens } from '../notifications/notifications.tables';
 import { logAction, type Official } from './actions.service';
-import { actions, isSuspending, type Action } from './actions.tables';
+import type { Action } from './actions.tables';
 
 interface Suspension extends Partial<Pick<Action, 'target_type' | 'target_id'>> {
   profile_id: string;
@@ -37,21 +36,4 @@ export async function suspend(
   const end = action.ends_at ? String(Date.parse(action.ends_at)) : 'never';
   await official.record('suspended', action.id, account.id, identifier_hash, end);
   return action;
-}
-
-export function isSuspended(memberId: Column): SQL<boolean> {
-  return sql`exists (select from ${actions} where ${and(eq(actions.profile_id, memberId), isSuspending)})`;
-}
-
-/** Refuses the number or email of an account that was deleted while it was suspended. */
-export async function assertMayJoin(
-  db: Queries,
-  codeSecret: string,
-  identifier: string,
-): Promise<void> {
-  const isTheirs = eq(actions.identifier_hash, keyedHash(codeSecret, identifier));
-  if ((await db.$count(actions, and(isTheirs, isSuspending))) === 0) return;
-
-  const hasAccount = (await db.$count(accounts, eq(accounts.identifier, identifier))) > 0;
-  if (!hasAccount) throw new Refusal('identifier_banned');
 }

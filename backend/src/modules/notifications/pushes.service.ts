@@ -9,11 +9,11 @@ import {
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { activityPush } from '../activity/summary.service';
 import { listCallsInProgress } from '../calls/calls.service';
 import { listUnseenCalls } from '../calls/history.service';
 import { listFriendships } from '../friends/friends.service';
 import { friendships } from '../friends/friends.tables';
+import { activityPush } from './activity.service';
 import { continuesAlbum } from './albums.service';
 import { readPreferences } from './preferences.service';
 import { chatPush, chatPushesSince } from './unread.service';

@@ -13,8 +13,8 @@ import { toIsoTime } from '../../db/columns';
 import { MY_FRIENDS } from '../../db/policies';
 import { firstOrNotFound, violates } from '../../db/rows';
 import { Refusal } from '../../errors';
-import { announceProfileChange } from '../conversations/revisions.service';
 import { getOwnAttachment } from '../media/media.service';
+import { announceProfileChange } from '../revisions/revisions.service';
 import { ownProfileFields, profiles, UNIQUE_HANDLE } from './profiles.tables';
 import { isReservedName } from './reservedNames';
 

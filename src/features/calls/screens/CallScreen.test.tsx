@@ -1,39 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { Player, ViewerScreen } from '@features/media';
-import { ApiError } from '@shared/services/apiError';
-import { anAttachment, aPerson, BILAL, ME } from '@test/builders';
+import { BILAL, ME } from '@test/builders';
 import { aCallPhone } from '@test/callEngine';
-import { quickTap, renderAlone, renderSignedIn, tap, wait } from '@test/render';
-import { aList, aServer } from '@test/server';
-import { aCall, loopCallsBetween } from '@test/server/calls';
-
-import { CallButtons } from '../components/CallButtons';
-
-function linesFor(...people) {
-  const lines = people.map(person => ({ person, server: aServer() }));
-
-  loopCallsBetween(lines);
-  return lines;
-}
-
-/** The whole app, with Bilal calling. */
-async function aRingingApp(media = 'video') {
-  const [mine, his] = linesFor(ME, BILAL);
-  const bilal = await aCallPhone(his);
-  const app = await renderSignedIn({ server: mine.server });
-
-  await act(() => bilal.dial(media));
-  await wait();
-  return { ...app, bilal };
-}
-
-async function anAppInCall(media?) {
-  const app = await aRingingApp(media);
-
-  await tap('Accept');
-  return app;
-}
+import { anAppInCall, aRingingApp, linesFor } from '@test/calls';
+import { quickTap, renderSignedIn, tap, wait } from '@test/render';
+import { aList } from '@test/server';
+import { aCall } from '@test/server/calls';
 
 test('the ringer says who is calling', async () => {
   await aRingingApp();
@@ -178,15 +150,6 @@ test('a call shrinks to a bar and goes on', async () => {
   expect(bilal.phase()).toBe('connected');
 });
 
-test('the ninth person is told that the call is full', async () => {
-  const { server } = await aRingingApp();
-  server.socket.handlers['call.accept'] = () => Promise.reject(new ApiError('call_full'));
-
-  await tap('Accept');
-
-  expect(screen.getByText('Call is full')).toBeVisible();
-});
-
 describe('without a permission', () => {
   test.each([
     ['microphone', 'Calls need your microphone'],
@@ -215,71 +178,6 @@ describe('without a permission', () => {
   });
 });
 
-test('a call unmounts every player', async () => {
-  const Subject = () => (
-    <>
-      <Player source={{ uri: 'clip.mp4' }} />
-      <CallButtons conversationId="the chat" />
-    </>
-  );
-  await renderAlone(Subject, { server: linesFor(ME, BILAL)[0].server });
-  expect(screen.getByTestId('video')).toBeVisible();
-
-  await tap('Audio call');
-
-  expect(screen.queryByTestId('video')).toBeNull();
-});
-
-test('a video that is opened during a call says why it does not play', async () => {
-  const Subject = props => (
-    <>
-      <ViewerScreen {...props} />
-      <CallButtons conversationId="the chat" />
-    </>
-  );
-  const params = { files: [anAttachment({ kind: 'video', mime: 'video/mp4' })], index: 0 };
-  await renderAlone(Subject, { params, server: linesFor(ME, BILAL)[0].server });
-
-  await tap('Audio call');
-
-  expect(screen.getByText('You can play this once your call ends.')).toBeVisible();
-});
-
-test("a group's call in progress can be joined from its chat", async () => {
-  const [mine, his] = linesFor(ME, BILAL, aPerson('Chitra Nair'));
-  const bilal = await aCallPhone(his);
-  await bilal.dial('audio', 'the group');
-  await renderAlone(() => <CallButtons conversationId="the group" />, { server: mine.server });
-
-  await tap('Join');
-
-  expect(bilal.phase()).toBe('connected');
-});
-
-test('someone who is added to a group during its call is offered Join', async () => {
-  const { server } = await renderAlone(() => <CallButtons conversationId="the group" />);
-  const call = aCall({ conversation_id: 'the group', kind: 'group', status: 'active' });
-  server.socket.handlers['call.sync'] = () => ({ calls: [call], server_time: call.started_at });
-
-  act(() =>
-    server.socket.push('conversation.changed', { conversation_id: 'the group', revision: 1 }),
-  );
-  await wait();
-
-  expect(screen.getByRole('button', { name: 'Join' })).toBeVisible();
-});
-
-test('a group call shows who is still being rung', async () => {
-  const [mine, his] = linesFor(ME, BILAL, aPerson('Chitra Nair'));
-  await (await aCallPhone(his)).dial();
-  await renderSignedIn({ server: mine.server });
-
-  await tap('Accept');
-
-  expect(screen.getByText('Chitra')).toBeVisible();
-  expect(screen.getByText('Calling…')).toBeVisible();
-});
-
 test('someone on hold is marked', async () => {
   const { bilal } = await anAppInCall('audio');
 
@@ -306,35 +204,4 @@ test('an audio call whose camera is denied explains, and goes on', async () => {
 
   expect(screen.getByText('Video calls need your camera')).toBeVisible();
   expect(bilal.phase()).toBe('connected');
-});
-
-describe('a call that holds someone whom the member has blocked', () => {
-  async function accepting() {
-    const app = await aRingingApp();
-    const { handlers } = app.server.socket;
-    const join = handlers['call.accept'];
-    handlers['call.accept'] = ({ despite_block }) =>
-      despite_block ? join() : Promise.reject(new ApiError('blocked_in_call'));
-
-    await tap('Accept');
-    await wait(10_000);
-    return app;
-  }
-
-  test('is joined only after a question', async () => {
-    const { bilal } = await accepting();
-    expect(screen.getByText(/Someone you blocked is in this call/)).toBeVisible();
-
-    await tap('Join anyway');
-
-    expect(bilal.phase()).toBe('connected');
-  });
-
-  test('is declined by closing the question', async () => {
-    const { bilal } = await accepting();
-
-    await tap('Close');
-
-    expect(bilal.phase()).toBe('declined');
-  });
 });

@@ -2,50 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { RIDE } from '@test/cards';
 import { aDevice } from '@test/device';
-import { CHURCH_STREET, KORAMANGALA, pickPlace, PLACE_ROUTES } from '@test/places';
-import { anI18n, fillIn, renderAlone, tap, wait } from '@test/render';
-import { aList, aRefusal, aServer } from '@test/server';
+import { anI18n, tap, wait } from '@test/render';
+import { BIKE, compare, COMPARISON, ROUTE } from '@test/rides';
+import { aRefusal } from '@test/server';
 
 import { rideCard } from '../card';
-import { RidesScreen } from './RidesScreen';
-
-const ROUTE = 'POST /rides/quotes';
-
-const REPORT = 'PUT /rides/fare-report';
-
-const BIKE = {
-  provider: 'Rapido',
-  product: 'Bike',
-  vehicle: 'bike',
-  fare_min: 65,
-  fare_max: 90,
-  eta_min: 4,
-  trip_min: 22,
-  basis: 'assumed',
-  is_night_rate: false,
-  deep_link: 'https://rapido.bike',
-  android_package: 'com.rapido.passenger',
-};
-const AUTO = {
-  ...BIKE,
-  product: 'Auto',
-  vehicle: 'auto',
-  fare_min: 115,
-  fare_max: 165,
-  basis: 'official',
-  tariff_fare: 119,
-};
-const COMPARISON = { ...aList([BIKE, AUTO]), distance_km: 6.6, city: 'Bengaluru' };
-
-async function compare(answer = COMPARISON) {
-  const shown = await renderAlone(RidesScreen, {
-    server: aServer({ ...PLACE_ROUTES, [ROUTE]: answer, [REPORT]: {} }),
-  });
-  await pickPlace(/Where from/, KORAMANGALA);
-  await pickPlace(/Where to/, CHURCH_STREET);
-
-  return shown;
-}
 
 test('a quote shows its fare range, arrival time and trip time', async () => {
   await compare();
@@ -96,12 +57,6 @@ test('a trip across the sea has a warning in place of the meter fare', async () 
   expect(screen.queryByText('Auto ₹119')).toBeNull();
 });
 
-test('a corrected quote says so', async () => {
-  await compare({ ...COMPARISON, items: [{ ...AUTO, report_count: 7 }] });
-
-  expect(screen.getByText('Corrected by what 7 members were quoted')).toBeVisible();
-});
-
 test('the drop is copied for a provider whose link cannot carry it', async () => {
   const { device } = await compare();
 
@@ -116,48 +71,6 @@ test('the clipboard is left alone when the link carries the trip', async () => {
   await tap(/Rapido Bike/, 'link');
 
   expect(device.clipboard.copy).not.toHaveBeenCalled();
-});
-
-describe('back from a provider', () => {
-  async function report(fare: string) {
-    await tap(/Rapido Auto/, 'link');
-    await fillIn('What did Rapido quote?', fare);
-    await tap('Send fare');
-  }
-
-  test.each(['142', '₹141.60', ' Rs. 142/- ', '१४२'])(
-    '"%s" is reported, with no position',
-    async typed => {
-      const { server } = await compare();
-
-      await report(typed);
-
-      expect(server.received(REPORT)).toEqual([
-        { provider: 'Rapido', vehicle: 'auto', city: 'Bengaluru', tariff_fare: 119, fare: 142 },
-      ]);
-    },
-  );
-
-  test.each(['1420', '', 'lots'])('"%s" is questioned and not sent', async typed => {
-    const { server } = await compare();
-
-    await report(typed);
-
-    expect(screen.getByText(/doesn't look like this trip's fare/)).toBeVisible();
-    expect(server.received(REPORT)).toEqual([]);
-  });
-
-  test('a report that fails is sent again', async () => {
-    const { server } = await compare();
-    server.routes[REPORT] = aRefusal('internal_error');
-    await report('142');
-    const accept = jest.fn(() => ({}));
-
-    server.routes[REPORT] = accept;
-    await wait(10_000);
-
-    expect(accept).toHaveBeenCalledTimes(1);
-  });
 });
 
 test('quotes that could not be refreshed show their age', async () => {

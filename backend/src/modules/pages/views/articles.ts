@@ -1,8 +1,8 @@
 import { WHAT_IS_STORED } from '@tapri/contract';
 
+import { TERMS_VERSION } from '../../auth/termsVersion';
 import { html, type Html } from '../html';
 import type { Visit } from '../visit';
-import { TERMS_VERSION } from '../words/passage';
 import { hero, layout } from './layout';
 import { contactCard, factsCard, helplinesCard, passageCard, storeButtons } from './parts';
 

@@ -6,8 +6,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { Actor } from '../../actor';
 import type { Queries } from '../../db/database';
 import { firstOrNotFound } from '../../db/rows';
-import { assertAdmin, getGroup, lockGroup } from '../groups/groupRules';
-import { groupInvites } from './group-invites.tables';
+import { assertAdmin, getGroup, lockGroup } from './groupRules';
+import { groupInvites } from './links.tables';
 
 export type Link = Omit<GroupInvite, 'url'>;
 

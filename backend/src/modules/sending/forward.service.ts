@@ -4,7 +4,7 @@ import type { AsMember } from '../../actor';
 import type { MediaStore } from '../../adapters/mediaStore';
 import { Refusal } from '../../errors';
 import { copyFile } from '../media/copy.service';
-import { assertHasContent, findSentId, getMessage } from './messages.service';
+import { assertHasContent, findSentId, getMessage } from '../messages/messages.service';
 import type { Draft } from './send.service';
 
 /** Reads the original as the forwarder, and gives them a copy of its file for their own. */

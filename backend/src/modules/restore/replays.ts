@@ -9,17 +9,17 @@ import { blockMember, unblockMember } from '../blocks/blocks.service';
 import { removeCloseFriend } from '../close-friends/close-friends.service';
 import { deleteAccount } from '../deletion/deletion.service';
 import { friendships } from '../friends/friends.tables';
-import { deleteLinkByHash } from '../group-invites/links.service';
 import { removeMember } from '../groups/groups.service';
+import { deleteLinkByHash } from '../groups/links.service';
 import { deleteAllCycleLogs, deleteHealthData } from '../health/health.service';
 import { cycleLogs } from '../health/health.tables';
+import type { JournalKind } from '../journal/entries';
 import { deleteForMe } from '../messages/edits.service';
 import { eraseMessage } from '../messages/purge.service';
+import { replayHiding, replaySuspension, replayUndoing } from '../moderation/replays.service';
 import { posts } from '../posts/posts.tables';
 import { comments } from '../posts/responses.tables';
 import { profiles } from '../profiles/profiles.tables';
-import type { JournalKind } from './entries';
-import { replayHiding, replaySuspension, replayUndoing } from '../moderation/replays.service';
 
 /** Takes an entry's ids. It must be safe to run twice, and where they name nothing. */
 type Replay = (database: Database, ...ids: string[]) => Promise<unknown>;

@@ -13,10 +13,10 @@ import { prepareHotPath } from '../../db/hotPath';
 import type { Sender } from '../../socket/events';
 import { checkCard } from '../cards/checks.service';
 import { findAttachments } from '../media/media.service';
-import { emitMessage, type Audience } from './audience';
-import { findMentions, mayMention } from './mentions.service';
-import { findMessagesById } from './messages.service';
-import { wordColumnsOf } from './words.service';
+import { emitMessage, type Audience } from '../messages/audience';
+import { findMentions, mayMention } from '../messages/mentions.service';
+import { findMessagesById } from '../messages/messages.service';
+import { wordColumnsOf } from '../messages/words.service';
 
 const SEND_GROUPS_IN_FLIGHT = 4;
 

@@ -2,10 +2,10 @@ import type { PublicProfile } from '@tapri/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { assertAdmin, getGroup, lockGroup } from '../groups/groupRules';
 import { publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
-import { groupRemovals, joinRequests } from './group-invites.tables';
+import { assertAdmin, getGroup, lockGroup } from './groupRules';
+import { groupRemovals, joinRequests } from './links.tables';
 
 type Outsiders = typeof joinRequests | typeof groupRemovals;
 

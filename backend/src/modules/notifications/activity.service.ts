@@ -3,9 +3,9 @@ import { and, desc, eq, gt, not, type SQL } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
-import { prefers } from '../notifications/preferences.service';
+import { activities } from '../activity/activity.tables';
 import { profiles } from '../profiles/profiles.tables';
-import { activities } from './activity.tables';
+import { prefers } from './preferences.service';
 
 // A badge stops at "99+".
 const MOST_COUNTED = 100;

@@ -2,9 +2,9 @@ import { gte, max } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { Refusal } from '../../errors';
-import type { JournalKind, SavedEntry } from './entries';
-import { readJournal, type Stores } from './journal.service';
-import { journalEntries } from './journal.tables';
+import type { JournalKind, SavedEntry } from '../journal/entries';
+import { readJournal, type Stores } from '../journal/journal.service';
+import { journalEntries } from '../journal/journal.tables';
 import { REPLAYS } from './replays';
 
 // Entries commit a little out of order, but never by this much.

@@ -1,7 +1,12 @@
 import type { Context } from '../../context';
 import type { EventHandlers } from '../../socket/events';
 import { closeCard } from '../cards/answers.service';
-import { deleteForEveryone, deleteForMe, editMessage, withdrawMessage } from './edits.service';
+import {
+  deleteForEveryone,
+  deleteForMe,
+  editMessage,
+  withdrawMessage,
+} from '../messages/edits.service';
 import { draftForward } from './forward.service';
 import { respond } from './responses.service';
 import { prepareSend } from './send.service';

@@ -6,16 +6,16 @@ import { NOW } from '../../db/columns';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import { assertMayAnswer } from '../cards/answers.service';
-import { raiseRevision } from '../conversations/revisions.service';
-import { audienceOf } from './audience';
+import { audienceOf } from '../messages/audience';
 import {
   assertHasContent,
   assertPeerIsNotBlocked,
   getMessage,
   lockMessage,
   toResponse,
-} from './messages.service';
-import { messageResponses } from './responses.tables';
+} from '../messages/messages.service';
+import { messageResponses } from '../messages/responses.tables';
+import { raiseRevision } from '../revisions/revisions.service';
 
 /** Sets the member's reaction or answer to a message, or whether they have paid their share of it. */
 export async function respond(

@@ -5,13 +5,13 @@ import { compact, pick } from 'es-toolkit';
 import type { Actor } from '../../actor';
 import { olderThan, toCursor, type Cursor } from '../../db/cursor';
 import { isAnyOf, pageOf } from '../../db/rows';
+import { activities } from '../activity/activity.tables';
+import { isItsActor } from '../notifications/activity.service';
 import { readComments } from '../posts/comments.service';
 import { readPosts } from '../posts/feed.service';
 import { comments } from '../posts/responses.tables';
 import { publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
-import { activities } from './activity.tables';
-import { isItsActor } from './summary.service';
 
 const PAGE_SIZE = 30;
 

@@ -2,8 +2,8 @@ import { activityMarkSchema } from '@tapri/contract';
 import { Router } from 'express';
 
 import { cursorQuerySchema } from '../../db/cursor';
-import { listActivity, markActivitySeen } from './activity.service';
-import { countUnseenActivity } from './summary.service';
+import { countUnseenActivity } from '../notifications/activity.service';
+import { listActivity, markActivitySeen } from './activity-list.service';
 
 export function activityRouter(): Router {
   const router = Router();

@@ -4,9 +4,9 @@ import { describeError } from '../../config/logger';
 import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
 import { Refusal } from '../../errors';
-import { findAccountId } from '../auth/accounts.service';
-import { keyedHash } from '../auth/keyedHash';
 import { addTexts } from '../counts/counts.service';
+import { findAccountId } from './accounts.service';
+import { keyedHash } from './keyedHash';
 
 const RESERVED_SHARE = 0.25;
 const WARNING_SHARE = 0.5;

@@ -2,9 +2,9 @@ import type { Profile } from '@tapri/contract';
 import { eq } from 'drizzle-orm';
 
 import { firstOrNotFound } from '../../db/rows';
-import { logAction, type Official } from '../moderation/actions.service';
-import type { Action } from '../moderation/actions.tables';
-import { profiles } from './profiles.tables';
+import { profiles } from '../profiles/profiles.tables';
+import { logAction, type Official } from './actions.service';
+import type { Action } from './actions.tables';
 
 type Correction = Pick<Profile, 'birth_date'> | Pick<Profile, 'role'>;
 

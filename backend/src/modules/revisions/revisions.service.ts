@@ -5,8 +5,8 @@ import { union } from 'es-toolkit';
 import type { Actor } from '../../actor';
 import { firstOrNotFound, isAnyOf } from '../../db/rows';
 import { Refusal } from '../../errors';
+import { conversations, members } from '../conversations/conversations.tables';
 import { friendships } from '../friends/friends.tables';
-import { conversations, members } from './conversations.tables';
 
 interface RaisedRevision {
   conversation_id: string;

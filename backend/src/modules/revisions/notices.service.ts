@@ -4,8 +4,8 @@ import type { Notice } from '@tapri/contract';
 import { sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
+import { conversations } from '../conversations/conversations.tables';
 import { messages } from '../messages/messages.tables';
-import { conversations } from './conversations.tables';
 import { raiseRevision } from './revisions.service';
 
 /** Writes a line in the chat, and tells the members to catch up with it and with what it says. */
