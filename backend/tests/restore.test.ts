@@ -10,7 +10,6 @@ import { purgeUnusedFiles } from '../src/modules/media/media.jobs';
 import { replayJournal } from '../src/modules/restore/replay.service';
 import { backUp, dump, restore } from './support/backups';
 import { aChat, aMember, historyOf, itemsOf, twoFriends } from './support/builders';
-import { httpWith } from './support/clients';
 import { download, upload } from './support/files';
 import { aGroup } from './support/groups';
 import { captureLogs } from './support/logs';

@@ -1,5 +1,6 @@
 export { BefriendAllRow } from './components/BefriendAllRow';
 export { CircleList } from './components/CircleList';
+export { FriendChecklist } from './components/FriendChecklist';
 export { FriendList } from './components/FriendList';
 export { FriendshipButtons } from './components/FriendshipButtons';
 export { PersonRow } from './components/PersonRow';

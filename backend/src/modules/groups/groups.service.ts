@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  MAX_GROUP_MEMBERS,
-  type Conversation,
-  type Member,
-  type NewGroup,
-  type Notice,
-} from '@tapri/contract';
+import { MAX_GROUP_MEMBERS, type Conversation, type Member, type NewGroup } from '@tapri/contract';
 import { sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 

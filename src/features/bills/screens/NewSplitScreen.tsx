@@ -15,6 +15,7 @@ import { formatPaise } from '@shared/utils/money';
 
 import { DivisionFields } from '../components/form/DivisionFields';
 import { PayerField } from '../components/form/PayerField';
+import { UpiIdField } from '../components/UpiIdField';
 import { useSplitForm } from '../hooks/useSplitForm';
 
 export function NewSplitScreen({ chatId, source }: CardFormProps): ReactNode {
@@ -56,17 +57,7 @@ function SplitForm({ chat, title }: { chat: Chat; title: string }): ReactNode {
         />
         <FormField control={control} name="title" label={t('bills.form.title')} />
         <PayerField people={people} payerId={payerId} onChange={form.setPayerId} />
-        {payerId === memberId && (
-          <FormField
-            control={control}
-            name="upi_id"
-            label={t('bills.upiId.label')}
-            hint={t('bills.upiId.hint')}
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        )}
+        {payerId === memberId && <UpiIdField control={control} name="upi_id" />}
         <DivisionFields
           people={people}
           division={form.division}

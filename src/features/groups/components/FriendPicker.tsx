@@ -2,9 +2,7 @@ import { MAX_GROUP_MEMBERS } from '@tapri/contract';
 import { union, xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { FriendList } from '@features/friends';
-import { Avatar } from '@shared/components/Avatar';
-import { ChoiceRow } from '@shared/components/ChoiceRow';
+import { FriendChecklist } from '@features/friends';
 import { useToast } from '@shared/components/Toast';
 
 interface Props {
@@ -24,19 +22,5 @@ export function FriendPicker({ pickedIds, memberIds, onChange }: Props): ReactNo
     else onChange(ids);
   }
 
-  return (
-    <FriendList
-      exceptIds={memberIds}
-      renderFriend={friend => (
-        <ChoiceRow
-          role="checkbox"
-          title={friend.display_name}
-          subtitle={`@${friend.handle}`}
-          leading={<Avatar of={friend} />}
-          isChosen={pickedIds.includes(friend.id)}
-          onPress={() => toggle(friend.id)}
-        />
-      )}
-    />
-  );
+  return <FriendChecklist chosenIds={pickedIds} exceptIds={memberIds} onToggle={toggle} />;
 }

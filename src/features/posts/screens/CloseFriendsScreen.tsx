@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FriendList } from '@features/friends';
-import { Avatar } from '@shared/components/Avatar';
-import { ChoiceRow } from '@shared/components/ChoiceRow';
+import { FriendChecklist } from '@features/friends';
 import { Header } from '@shared/components/Header';
 import { Note } from '@shared/components/Note';
 import { QueryView } from '@shared/components/QueryView';
@@ -28,22 +26,11 @@ export function CloseFriendsScreen(): ReactNode {
 
       <QueryView query={query} skeleton="rows">
         {closeIds => (
-          <FriendList
-            renderFriend={friend => (
-              <ChoiceRow
-                role="checkbox"
-                title={friend.display_name}
-                subtitle={`@${friend.handle}`}
-                leading={<Avatar of={friend} />}
-                isChosen={closeIds.includes(friend.id)}
-                onPress={() =>
-                  outbox.add(CLOSE_FRIEND, {
-                    friendId: friend.id,
-                    isClose: !closeIds.includes(friend.id),
-                  })
-                }
-              />
-            )}
+          <FriendChecklist
+            chosenIds={closeIds}
+            onToggle={friendId =>
+              outbox.add(CLOSE_FRIEND, { friendId, isClose: !closeIds.includes(friendId) })
+            }
           />
         )}
       </QueryView>

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import * as z from 'zod';
 
 import { Button } from '@shared/components/Button';
-import { FormField } from '@shared/components/FormField';
 import { Icon } from '@shared/components/Icon';
 import { IconBadge } from '@shared/components/IconBadge';
 import { ListRow } from '@shared/components/ListRow';
@@ -17,6 +16,7 @@ import { useSession } from '@shared/session/useSession';
 import { blankOr } from '@shared/utils/blankOr';
 
 import { SET_UPI_ID } from '../../store/kinds';
+import { UpiIdField } from '../UpiIdField';
 
 const formSchema = z.object({ upi_id: blankOr(upiIdSchema) });
 
@@ -50,15 +50,7 @@ export function UpiIdRow({ chatId, upiId }: { chatId: string; upiId?: string }):
       />
       <Sheet isOpen={isEditing} title={t('bills.upiId.title')} onClose={() => setIsEditing(false)}>
         <View className="gap-4 px-4">
-          <FormField
-            control={control}
-            name="upi_id"
-            label={t('bills.upiId.label')}
-            hint={t('bills.upiId.hint')}
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
+          <UpiIdField control={control} name="upi_id" />
           <Button size="large" label={t('messages.save')} onPress={() => void save()} />
         </View>
       </Sheet>
