@@ -64,7 +64,7 @@ export function createInvalidations(session: Session): Engine {
       );
       // Any of them may have been missed during a gap in the connection.
       scope.onClose(
-        socket.onConnect(() => invalidate(uniq(staleAfter.flatMap(([, keys]) => keys)))),
+        socket.afterConnect(() => invalidate(uniq(staleAfter.flatMap(([, keys]) => keys)))),
       );
     },
   };

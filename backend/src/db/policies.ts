@@ -14,3 +14,8 @@ export const MY_FRIENDS = sql`(select friend_ids())`;
 export function isMyFriend(profileId: Column): SQL {
   return sql`${profileId} = any(array${MY_FRIENDS})`;
 }
+
+/** For a `where`, for the same reason. */
+export function isMyChat(conversationId: Column): SQL {
+  return sql`${conversationId} = any(array(select conversation_ids()))`;
+}

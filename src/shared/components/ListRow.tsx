@@ -1,9 +1,12 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View, type PressableProps } from 'react-native';
+import { PixelRatio, View, type PressableProps } from 'react-native';
 
 import type { Color } from '../theme/tokens';
 import { TapArea } from './TapArea';
 import { Text } from './Text';
+
+const LARGE_TEXT_SCALE = 1.5;
 
 interface Props extends Omit<PressableProps, 'children' | 'style'> {
   title: string;
@@ -27,6 +30,10 @@ export function ListRow({
   actions,
   ...press
 }: Props): ReactNode {
+  // Beside large text, buttons would leave no room for a name.
+  const isStacked = actions !== undefined && PixelRatio.getFontScale() >= LARGE_TEXT_SCALE;
+  const width = isStacked ? 'w-full' : 'flex-1';
+
   const content = (
     <View className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
       {leading}
@@ -47,13 +54,13 @@ export function ListRow({
   );
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row flex-wrap items-center justify-end">
       {press.onPress ? (
-        <TapArea role="button" {...press} className="flex-1 active:bg-raised">
+        <TapArea role="button" {...press} className={clsx(width, 'active:bg-raised')}>
           {content}
         </TapArea>
       ) : (
-        <View className="flex-1">{content}</View>
+        <View className={width}>{content}</View>
       )}
       {actions !== undefined && <View className="flex-row items-center gap-2 pr-4">{actions}</View>}
     </View>

@@ -2,8 +2,9 @@ import { isRinging, type Call, type CallSwitches, type EventResult } from '@tapr
 import { and, eq, inArray, isNull, not, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import type { Prepared, Queries } from '../../db/database';
 import { readClock } from '../../db/clock';
+import type { Prepared, Queries } from '../../db/database';
+import { isMyChat } from '../../db/policies';
 import { Refusal } from '../../errors';
 import { callParticipants, calls } from './calls.tables';
 import { dropParticipants, lockCall, settleCall } from './changes.service';
@@ -78,7 +79,7 @@ function seatOfSession(db: Queries): Prepared<{ call_id: string }> {
 }
 
 function callsInProgress(db: Queries): Prepared<typeof calls.$inferSelect> {
-  const isInMyChats = sql`${calls.conversation_id} = any(array(select conversation_ids()))`;
+  const isInMyChats = isMyChat(calls.conversation_id);
 
   return db
     .select()

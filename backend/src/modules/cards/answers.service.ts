@@ -1,9 +1,10 @@
 import { ballotOf, PLAN_MINUTES, type Message } from '@tapri/contract';
-import { and, gt, inArray, not, sql } from 'drizzle-orm';
+import { and, gt, not, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { readClock } from '../../db/clock';
 import { minutesFromNow } from '../../db/columns';
+import { isMyChat } from '../../db/policies';
 import { Refusal } from '../../errors';
 import { changeMessage, lockOwnMessage } from '../messages/edits.service';
 import { assertHasContent, findMessages, isWithheld } from '../messages/messages.service';
@@ -42,7 +43,7 @@ export async function closeCard(me: Actor, messageId: string): Promise<Message> 
 export async function listOpenCards(me: Actor): Promise<Message[]> {
   const startsAt = sql`(${messages.card} ->> 'starts_at')::timestamptz`;
   const isOpen = and(
-    inArray(messages.conversation_id, sql`(select conversation_ids())`),
+    isMyChat(messages.conversation_id),
     sql`${messages.card} ->> 'kind' in ('poll', 'plan')`,
     not(messages.closed),
     not(isWithheld),

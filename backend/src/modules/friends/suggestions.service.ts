@@ -1,7 +1,8 @@
 import type { PublicProfile } from '@tapri/contract';
-import { and, count, desc, eq, inArray, ne, notExists, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, ne, notExists, or, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
+import { isMyChat } from '../../db/policies';
 import { conversations, members } from '../conversations/conversations.tables';
 import { publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
@@ -15,12 +16,7 @@ export function listSuggestions(me: Actor): Promise<PublicProfile[]> {
     .select({ id: members.profile_id, groups: count().as('groups') })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, members.conversation_id))
-    .where(
-      and(
-        inArray(conversations.id, sql`(select conversation_ids())`),
-        eq(conversations.kind, 'group'),
-      ),
-    )
+    .where(and(isMyChat(conversations.id), eq(conversations.kind, 'group')))
     .groupBy(members.profile_id)
     .as('groupmates');
   const tie = me.db

@@ -18,7 +18,7 @@ export function AmountRow({ chatId, profileId, amount, color }: Props): ReactNod
       title={useMemberName(chatId, profileId)}
       leading={<MemberAvatar chatId={chatId} profileId={profileId} />}
       trailing={
-        <Text variant="label" color={color}>
+        <Text variant="label" color={color} className="max-w-[40%] text-right">
           {amount}
         </Text>
       }

@@ -10,6 +10,7 @@ import { Avatar } from '@shared/components/Avatar';
 import { Header } from '@shared/components/Header';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useIsInFront } from '@shared/device/useDevice';
 import { useDates } from '@shared/i18n/useDates';
 import { useAppNavigation } from '@shared/navigation/routes';
 
@@ -59,7 +60,8 @@ function LastSeen({ profileId }: { profileId: string }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const heard = useChatState(state => state.presence[profileId]);
-  const fetched = usePublicProfile(profileId).data;
+  // "Online" lapses in the background too, where nothing should be fetched.
+  const fetched = usePublicProfile(useIsInFront() ? profileId : undefined).data;
 
   // The profile says whether the time may be shown; a ping may have brought a newer one.
   if (!fetched?.last_seen) return null;
