@@ -17,7 +17,9 @@ async function writeUpdate(phone, words: string) {
   await tap(phone, 'Done');
 }
 
-test('a reply reaches an open thread, and the Activity of the one it mentions', async ({ phoneOf }) => {
+test('a reply reaches an open thread, and the Activity of the one it mentions', async ({
+  phoneOf,
+}) => {
   const { asha, bilal } = await twoFriends();
   const { data: post } = await asha.http.post('/posts', { kind: 'moment', text: 'Chai?' });
   await bilal.http.post(`/posts/${post.id}/comments`, { body: 'When?' });
@@ -38,7 +40,9 @@ test('a reply reaches an open thread, and the Activity of the one it mentions', 
   await expect(shown(bilalPhone, 'Asha Rao mentioned you')).toBeVisible();
 });
 
-test('words that are dragged on an Update show at the same spot to a friend', async ({ phoneOf }) => {
+test('words that are dragged on an Update show at the same spot to a friend', async ({
+  phoneOf,
+}) => {
   const { asha, bilal } = await twoFriends();
   const [ashaPhone, bilalPhone] = [await phoneOf(asha), await phoneOf(bilal)];
   await writeUpdate(ashaPhone, 'Exams over');
@@ -47,7 +51,9 @@ test('words that are dragged on an Update show at the same spot to a friend', as
   await ashaPhone.mouse.down();
   await ashaPhone.mouse.move(160, 560, { steps: 10 });
   await ashaPhone.mouse.up();
-  await expect.poll(async () => (await shown(ashaPhone, 'Exams over').boundingBox()).y).toBeGreaterThan(480);
+  await expect
+    .poll(async () => (await shown(ashaPhone, 'Exams over').boundingBox()).y)
+    .toBeGreaterThan(480);
   const placed = await shown(ashaPhone, 'Exams over').boundingBox();
   await tap(ashaPhone, 'Post');
   await openTab(bilalPhone, 'Moments');
@@ -77,7 +83,11 @@ test('the time on a white Update has a dark ground', async ({ phoneOf }) => {
   const phone = await phoneOf((await twoFriends()).asha);
   const white = sharp({ create: { width: 90, height: 180, channels: 3, background: 'white' } });
   await startUpdate(phone);
-  await pickWith(phone, 'Gallery', { name: 'white.jpg', mimeType: 'image/jpeg', buffer: await white.jpeg().toBuffer() });
+  await pickWith(phone, 'Gallery', {
+    name: 'white.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await white.jpeg().toBuffer(),
+  });
   await tap(phone, 'Post');
 
   await tap(phone, 'Your Updates');
@@ -85,6 +95,9 @@ test('the time on a white Update has a dark ground', async ({ phoneOf }) => {
   await phone.waitForLoadState('networkidle');
 
   // Secondary text keeps a contrast of 4.5 on a grey of up to 76.
-  const [corner] = await sharp(await shown(phone, 'Just now').screenshot()).greyscale().raw().toBuffer();
+  const [corner] = await sharp(await shown(phone, 'Just now').screenshot())
+    .greyscale()
+    .raw()
+    .toBuffer();
   expect(corner).toBeLessThan(76);
 });
