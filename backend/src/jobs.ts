@@ -5,6 +5,7 @@ import type { ServerOptions } from './context';
 import { withSetupLock } from './db/locks';
 import { purgeOldActivity } from './modules/activity/activity.jobs';
 import { purgeAbandonedSignIns } from './modules/auth/auth.jobs';
+import { keepDailyCounts } from './modules/counts/counts.jobs';
 import { purgeDeletedAccounts } from './modules/deletion/deletion.jobs';
 import { warnOfFewFestivals } from './modules/faith/festivals.service';
 import { purgeOldJournal } from './modules/journal/journal.jobs';
@@ -12,11 +13,10 @@ import { saveUnsaved } from './modules/journal/journal.service';
 import { cleanStoredFiles } from './modules/media/cleaning.service';
 import { purgeUnusedFiles } from './modules/media/media.jobs';
 import { sweepScratchFolders } from './modules/media/scratchFolder';
+import { purgeOldDecisions } from './modules/moderation/moderation.jobs';
 import { purgeOldUpdates, purgeOldWithdrawals } from './modules/posts/posts.jobs';
 import { purgeOldFareReports } from './modules/rides/reports.service';
 import { purgeSpentForecasts } from './modules/weather/weather.jobs';
-import { keepDailyCounts } from './modules/counts/counts.jobs';
-import { purgeOldDecisions } from './modules/moderation/moderation.jobs';
 
 interface Job {
   cron: string;

@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { pickBy, range, sumBy } from 'es-toolkit';
+import fc from 'fast-check';
 
 import { aFriendOf, aMember } from './support/builders';
 import { aPayment } from './support/cards';

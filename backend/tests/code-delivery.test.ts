@@ -6,11 +6,11 @@ import { SMTPServer } from 'smtp-server';
 
 import { createSmtpMail } from '../src/adapters/mail';
 import { createGatewaySms } from '../src/adapters/sms';
+import { smsRequestSchema } from '../src/config/smsSettings';
 import { verifyCode } from './support/builders';
 import { anonymous } from './support/clients';
 import { captureLogs } from './support/logs';
 import { withServer } from './support/server';
-import { smsRequestSchema } from '../src/config/smsSettings';
 
 const UNREACHABLE_NUMBER = '+919800000000';
 const UNKNOWN_ADDRESS = 'nobody@example.com';

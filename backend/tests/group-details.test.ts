@@ -34,17 +34,20 @@ test('a description of 501 characters is refused', async () => {
 
 test("only members can fetch a group's photo", async () => {
   const { asha, bilal, group } = await aGroup();
+  const stranger = await aMember();
 
   const { body } = await change(asha, group, { avatar_id: (await anUploadedPhoto(asha)).id });
 
-  await bilal.http.get(body.avatar_url).expect(200);
-  await (await aMember()).http.get(body.avatar_url).expect(404);
+  expect((await bilal.http.get(body.avatar_url)).status).toBe(200);
+  expect((await stranger.http.get(body.avatar_url)).status).toBe(404);
 });
 
 test("somebody else's file cannot become the photo", async () => {
   const { asha, bilal, group } = await aGroup();
 
-  await change(asha, group, { avatar_id: (await anUploadedPhoto(bilal)).id }).expect(404);
+  const { status } = await change(asha, group, { avatar_id: (await anUploadedPhoto(bilal)).id });
+
+  expect(status).toBe(404);
 });
 
 test('a line says who took over from the last admin', async () => {

@@ -75,7 +75,7 @@ test.each([
 
   await asha.http[method](linkPath);
 
-  await join(dev).expect(404);
+  expect((await join(dev)).status).toBe(404);
 });
 
 test.each(['get', 'post', 'delete'])('only an admin may %s the link', async method => {
@@ -103,7 +103,7 @@ test('someone who was removed cannot come back by the link', async () => {
 
   await asha.http.delete(pathTo(bilal));
 
-  await join(bilal).expect(404);
+  expect((await join(bilal)).status).toBe(404);
 });
 
 test('someone who was added again, and then left, can come back', async () => {
@@ -113,7 +113,7 @@ test('someone who was added again, and then left, can come back', async () => {
 
   await bilal.http.delete(pathTo(bilal));
 
-  await join(bilal).expect(200);
+  expect((await join(bilal)).status).toBe(200);
 });
 
 test('someone whom an admin has blocked cannot join', async () => {
@@ -121,7 +121,7 @@ test('someone whom an admin has blocked cannot join', async () => {
 
   await asha.http.put(`/blocks/${dev.id}`);
 
-  await join(dev).expect(404);
+  expect((await join(dev)).status).toBe(404);
 });
 
 test('of two who join a group of 31 at once, one finds it full', async () => {

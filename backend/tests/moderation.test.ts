@@ -5,9 +5,9 @@ import { purgeUnusedFiles } from '../src/modules/media/media.jobs';
 import { aFriendOf, aMember, itemsOf, queryAsOwner } from './support/builders';
 import { runCommand } from './support/cli';
 import { download } from './support/files';
+import { aReportedPost } from './support/moderation';
 import { aPost, comment, report } from './support/posts';
 import { server, withServer } from './support/server';
-import { aReportedPost } from './support/moderation';
 
 withServer();
 beforeEach(() => queryAsOwner(sql`delete from reports`));

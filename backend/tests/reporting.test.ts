@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 
+import { insertFriendship } from '../dev/members';
 import { aChat, aFriendOf, aMember, itemsOf, queryAsOwner } from './support/builders';
 import { aVideo, upload } from './support/files';
 import { aGroup } from './support/groups';
 import { withReport } from './support/moderation';
 import { publish, report } from './support/posts';
 import { server, withServer } from './support/server';
-import { insertFriendship } from '../dev/members';
 
 withServer();
 beforeEach(() => queryAsOwner(sql`delete from reports`));

@@ -1,6 +1,6 @@
 import { aPhoto } from '../../backend/tests/support/files';
 import { aFriendOf, twoFriends } from './support/api';
-import { aLongChat, directChatOf, holdMessage, swipeRight, writeAs } from './support/chats';
+import { aLongChat, holdMessage, swipeRight, writeAs } from './support/chats';
 import { expect, test } from './support/fixtures';
 import { openTab, press, sendMessage, shown, startChatWith, tap } from './support/steps';
 

@@ -1,5 +1,5 @@
 import { runSql } from '../../backend/dev/runSql';
-import { aMember, twoFriends } from './support/api';
+import { twoFriends } from './support/api';
 import { expect, test } from './support/fixtures';
 import { aPicture, pickWith, VIDEO } from './support/posts';
 import { openTab, press, shown, tap } from './support/steps';

@@ -2,15 +2,15 @@ import { Command } from 'commander';
 
 import { actionsCommand, takeDownCommand } from './actions.command';
 import { backupCommand } from './backup.command';
+import { countsCommand } from './counts.command';
 import { devotionalsCommand } from './devotionals.command';
+import { membersCommand } from './members.command';
 import { moderatorsCommand } from './moderators.command';
+import { noticeCommand } from './notice.command';
 import { pricesCommand } from './prices.command';
 import { tilesCommand } from './tiles.command';
-import { withOwner } from './withOwner';
-import { countsCommand } from './counts.command';
-import { membersCommand } from './members.command';
-import { noticeCommand } from './notice.command';
 import { versesCommand } from './verses.command';
+import { withOwner } from './withOwner';
 
 export function createProgram(): Command {
   return new Command('tapri')

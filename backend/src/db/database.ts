@@ -14,9 +14,9 @@ import { IN_FLIGHT } from '../config/inFlight';
 import type { Logger } from '../config/logger';
 import { MIGRATIONS_FOLDER } from '../folders';
 import { createTurns } from '../turns';
+import { withSetupLock } from './locks';
 import { memberRole } from './policies';
 import { createPool, GENERAL_POOL, HOT_POOL, STATEMENT_DEADLINE_MS } from './pools';
-import { withSetupLock } from './locks';
 
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 

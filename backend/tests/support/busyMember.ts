@@ -6,10 +6,10 @@ import { aSplit } from './cards';
 import { beginUpload, upload } from './files';
 import { startGroup } from './groups';
 import { checkIn, logPeriod, logSymptoms } from './health';
+import { withReport } from './moderation';
 import { anUploadedPhoto, comment, publish, report } from './posts';
 import { registerToken } from './pushes';
 import { reportFare } from './rides';
-import { withReport } from './moderation';
 
 /** Asha, who has used every feature that stores something. A new feature adds its use here. */
 export async function aBusyMember() {

@@ -6,7 +6,6 @@ import { createPushChannel } from '@shared/services/pushChannel';
 
 import { TEST_LOGINS } from '../../../backend/dev/testLogins';
 import { version } from '../../../package.json';
-import { SERVER_URL } from '../serverUrl';
 import { createBackground } from './background';
 import { calling, createCallAudio } from './calling';
 import { DatePicker, TimePicker } from './DatePicker';

@@ -11,13 +11,13 @@ import { and, eq } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { NOW } from '../../db/columns';
+import type { Queries } from '../../db/database';
 import { Refusal } from '../../errors';
 import { logAction, type Official } from './actions.service';
 import { hideContent } from './hiding.service';
 import { isOpen, reports } from './moderation.tables';
 import type { OpenCase } from './queue.service';
 import { suspend } from './suspensions.service';
-import type { Queries } from '../../db/database';
 
 // A reporter's own words could say who they are, so only these are passed on to the author.
 const TELLABLE_REASONS: string[] = Object.values(omit(REPORT_REASONS, ['other']));

@@ -9,7 +9,7 @@ import { colourIn } from './matching/details';
 import { kindNamed, nameIn, type Kind } from './matching/kinds';
 import { offers, products } from './prices.tables';
 import { guessesFor } from './spelling.service';
-import { isNumber, wordsOf } from './words';
+import { isNumber } from './words';
 
 const MAX_PRODUCTS = 20;
 const SHORTEST_PART = 3;

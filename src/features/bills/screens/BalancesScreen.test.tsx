@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { transfersFor } from '@tapri/contract';
+import { screen } from '@testing-library/react-native';
 
 import { BILAL, ME } from '@test/builders';
 import { aPayment, aSplit } from '@test/cards';

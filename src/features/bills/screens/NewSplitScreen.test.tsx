@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { amountOf } from '@tapri/contract';
+import { screen } from '@testing-library/react-native';
 
 import { BILAL, ME } from '@test/builders';
 import { CHITRA, openGroup } from '@test/chats';

@@ -40,7 +40,7 @@ const PAST_THE_END = { from: END, to: END };
 const NEIGHBOURS_WANTED = 20;
 
 export function createHistory(
-  { store, api, socket, log }: EngineContext,
+  { api, socket, log }: EngineContext,
   held: HeldHistories,
   sync: HistorySync,
 ): ChatHistory {

@@ -10,7 +10,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { useErrorText } from '@shared/i18n/useErrorText';
 import { useAppNavigation } from '@shared/navigation/routes';
 
-import { useWeatherReport, useWeatherPlace, type Report } from '../hooks/useWeather';
+import { useWeatherReport, useWeatherPlace } from '../hooks/useWeather';
 import { skyOf } from '../sky';
 import { CurrentWeather } from './CurrentWeather';
 
