@@ -28,6 +28,8 @@ const WAITING_CONNECTIONS = 4096;
 
 // Time for 100 MB over a slow mobile network.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
+// The proxy must close an idle connection first, or a request sent just then would fail.
+const KEEP_ALIVE_MS = 75_000;
 
 export interface Server {
   http: HttpServer;
@@ -57,7 +59,7 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     pusher,
   };
   const http = createHttpServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS },
+    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_MS },
     createApp(context, entryRouters),
   );
 
