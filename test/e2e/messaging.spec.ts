@@ -111,6 +111,8 @@ test('the list holds still when an older page and a new message arrive', async (
     await phone.mouse.wheel(0, -3000);
     await expect(phone.getByRole('progressbar')).toBeInViewport({ ratio: 1, timeout: 500 });
   }).toPass();
+  await expect(shown(phone, 'line 100')).toBeInViewport();
+  await expect(shown(phone, 'line 105')).toBeInViewport();
   const before = await shown(phone, 'line 105').boundingBox();
 
   await (await heldPage).continue();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
+  useAnimatedStyle,
   useSharedValue,
   withDelay,
   withTiming,
@@ -61,6 +62,7 @@ function UnreadDivider(): ReactNode {
 
 function Highlight(): ReactNode {
   const opacity = useSharedValue(0.25);
+  const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(
     () => opacity.set(withDelay(HIGHLIGHT_MS, withTiming(0), ReduceMotion.Never)),
@@ -70,7 +72,7 @@ function Highlight(): ReactNode {
   return (
     <Animated.View
       testID="highlight"
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.accent, opacity }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.accent }, fading]}
     />
   );
 }
