@@ -21,6 +21,11 @@ import { pushSchema, pushWishSchema, testPushSchema } from './notifications';
 import { postEventSchema } from './posts';
 import { presenceSchema } from './presence';
 
+/** A delivered or read mark covers all before it, so a phone reports no more often than this. */
+export const REPORT_EVERY_MS = 1000;
+/** Phones that lost the server spread their refresh, about ten requests each, over this long. */
+export const REFRESH_SPREAD_MS = 60_000;
+
 const sentSchema = sentMessageSchema.extend({ message: heardMessageSchema.optional() });
 
 const clientEvents = {

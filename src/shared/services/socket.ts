@@ -1,5 +1,6 @@
 import {
   CLIENT_EVENTS,
+  REFRESH_SPREAD_MS,
   SERVER_EVENTS,
   type ClientEvent,
   type EventInput,
@@ -17,8 +18,6 @@ const ACK_TIMEOUT_MS = 10_000;
 
 // Phones that lose the server together come back over 0.5 to 4.5 seconds, and then further apart.
 const BACKOFF = { reconnectionDelay: 2500, randomizationFactor: 0.8, reconnectionDelayMax: 20_000 };
-// A refresh is about ten requests, and a server process may have thousands of phones in front.
-const REFRESH_SPREAD_MS = 60_000;
 
 export type Unsubscribe = () => void;
 

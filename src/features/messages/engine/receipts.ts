@@ -1,4 +1,4 @@
-import type { Message, MessageMark } from '@tapri/contract';
+import { REPORT_EVERY_MS, type Message, type MessageMark } from '@tapri/contract';
 
 import type { Kind } from '@shared/outbox/entry';
 import { paced } from '@shared/utils/paced';
@@ -11,8 +11,6 @@ import type { EngineContext } from './context';
 
 // Time for an open chat to report a message as read, which says that it was delivered too.
 const DELIVERY_DELAY_MS = 300;
-// A mark covers all before it, so a busy chat needs no more reports than this.
-const REPORT_EVERY_MS = 1000;
 
 export interface Receipts {
   start(): void;
