@@ -35,6 +35,7 @@ export { messagesHi } from './locales/hi';
 export { type Chat, memberOf } from './store/chat';
 export { type ChatView, chatsNamed, CHAT_FILTERS } from './store/chatList';
 export { hasContent, isShowable } from './store/content';
+export { isLocalPicture, MAX_FILES_AT_ONCE, queueWithFiles } from './store/files';
 export {
   SEND,
   type OutgoingMessage,

@@ -1,9 +1,11 @@
 import { mapAsync } from 'es-toolkit';
 
 import type { LocalFile } from '@shared/device/media';
+import { ApiError } from '@shared/services/apiError';
 import { useSession } from '@shared/session/useSession';
 
-import { SEND, type Send } from '../store/kinds';
+import { queueWithFiles } from '../store/files';
+import type { Send } from '../store/kinds';
 import { useMessageEngine } from './useMessageEngine';
 
 export type Recipient = { chatId: string } | { friendId: string };
@@ -11,30 +13,38 @@ export type Recipient = { chatId: string } | { friendId: string };
 /** `files` are another app's, and the message goes with the first. */
 type SendTo = (recipients: Recipient[], message: Send, files?: LocalFile[]) => Promise<void>;
 
-/** Puts a message in the outbox for every recipient or, if a direct chat can't start, for none. */
+interface Parcel {
+  chatId: string;
+  kept: LocalFile[];
+}
+
+/** Puts a message in the outbox for every recipient, or for none. */
 export function useSendTo(): SendTo {
   const { findOrStart } = useMessageEngine();
-  const { outbox, device } = useSession();
+  const { outbox, device, log } = useSession();
 
   async function chatIdOf(to: Recipient): Promise<string> {
     return 'chatId' in to ? to.chatId : findOrStart({ kind: 'direct', member_ids: [to.friendId] });
   }
 
   /** Each entry erases its own file once it has gone, so each chat needs its own copies. */
-  async function prepare(
-    to: Recipient,
-    files: LocalFile[],
-  ): Promise<{ chatId: string; kept: LocalFile[] }> {
-    return {
-      chatId: await chatIdOf(to),
-      kept: await mapAsync(files, file => device.files.keep(file)),
-    };
+  async function pack(chatIds: string[], files: LocalFile[]): Promise<Parcel[]> {
+    const parcels = chatIds.map((chatId): Parcel => ({ chatId, kept: [] }));
+
+    try {
+      for (const { kept } of parcels)
+        for (const file of files) kept.push(await device.files.keep(file));
+      return parcels;
+    } catch (error) {
+      log.record('keeping a file', error);
+      for (const copy of parcels.flatMap(({ kept }) => kept)) await device.files.discard(copy);
+      throw new ApiError('not_saved');
+    }
   }
 
   return async (recipients, message, files = []) => {
-    for (const { chatId, kept } of await mapAsync(recipients, to => prepare(to, files))) {
-      outbox.add(SEND, { ...message, chatId }, kept.slice(0, 1));
-      for (const file of kept.slice(1)) outbox.add(SEND, { content: {}, chatId }, [file]);
-    }
+    const parcels = await pack(await mapAsync(recipients, chatIdOf), files);
+
+    for (const { chatId, kept } of parcels) queueWithFiles(outbox, { ...message, chatId }, kept);
   };
 }

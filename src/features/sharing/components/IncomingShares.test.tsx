@@ -30,6 +30,8 @@ function launchWith(share) {
   return renderSignedIn({ device, server });
 }
 
+const waitingIn = app => app.account.store.getState().session.outbox.store.getState().entries;
+
 test('a shared link goes to the chat that is picked', async () => {
   const { server } = await launchWith({ text: 'https://example.in/menu' });
 
@@ -58,15 +60,51 @@ test('offline, every chat gets every file, with the text on the first', async ()
   await tap(/Chitra Nair/, 'checkbox');
   await tap('Send to 2 chats');
 
-  const { entries } = app.account.store.getState().session.outbox.store.getState();
   const oneChat = [
     ['notes.pdf', 'unit 3'],
     ['lab.pdf', undefined],
   ];
-  expect(entries.map(({ files, payload }) => [files[0].name, payload.content.body])).toEqual([
-    ...oneChat,
-    ...oneChat,
-  ]);
+  expect(waitingIn(app).map(({ files, payload }) => [files[0].name, payload.content.body])).toEqual(
+    [...oneChat, ...oneChat],
+  );
+});
+
+test('shared photos go as one album', async () => {
+  const photo = aSharedFile({ name: 'trek.jpg', mime: 'image/jpeg' });
+  const { app, server } = await launchWith({ files: [photo, photo] });
+  server.goDown();
+
+  await tap(/Bilal Khan/, 'checkbox');
+  await tap('Send to 1 chat');
+
+  const [first, second] = waitingIn(app).map(({ files }) => files[0].album_id);
+  expect([first, second]).toEqual([expect.any(String), first]);
+});
+
+describe('on a phone that fills up with the second file', () => {
+  async function shareTwoFiles() {
+    const { device } = await launchWith({ files: [aSharedFile(), aSharedFile()] });
+    jest
+      .spyOn(device.files, 'keep')
+      .mockResolvedValueOnce({ uri: 'kept://first' })
+      .mockRejectedValueOnce(new Error('ENOSPC'));
+
+    await tap(/Bilal Khan/, 'checkbox');
+    await tap('Send to 1 chat');
+    return device;
+  }
+
+  test('the copy of the first is erased', async () => {
+    const { files } = await shareTwoFiles();
+
+    expect(files.discard.mock.calls).toEqual([[{ uri: 'kept://first' }]]);
+  });
+
+  test('the member is told why', async () => {
+    await shareTwoFiles();
+
+    expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+  });
 });
 
 test.each([

@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_FILES_AT_ONCE } from '@features/messages';
 import { useToast } from '@shared/components/Toast';
 import type { IncomingShare } from '@shared/device/shares';
 import { useAppNavigation } from '@shared/navigation/routes';
 import { useCurrentRoute } from '@shared/navigation/useCurrentRoute';
 import { useSession } from '@shared/session/useSession';
 
-import { MAX_SHARED_FILES, readShare } from '../store/incoming';
+import { readShare } from '../store/incoming';
 
 /** Opens the chat picker with what another app has shared. It sits beside the navigator. */
 export function IncomingShares(): ReactNode {
@@ -22,7 +23,7 @@ export function IncomingShares(): ReactNode {
 
     const share = readShare(incoming);
     if ('problem' in share)
-      toast.show(t(`sharing.problems.${share.problem}`, { limit: MAX_SHARED_FILES }));
+      toast.show(t(`sharing.problems.${share.problem}`, { limit: MAX_FILES_AT_ONCE }));
     else navigation.navigate('Share', share);
   }
 

@@ -1,9 +1,8 @@
 import { fitsInMessage, MAX_FILE_BYTES } from '@tapri/contract';
 
+import { isLocalPicture, MAX_FILES_AT_ONCE } from '@features/messages';
 import type { LocalFile } from '@shared/device/media';
 import type { IncomingShare } from '@shared/device/shares';
-
-export const MAX_SHARED_FILES = 30;
 
 type SharedFile = IncomingShare['files'][number];
 type Problem = 'unreadable' | 'tooMany' | 'tooLarge' | 'tooLong';
@@ -16,7 +15,7 @@ export function readShare(
   const files = share.files.map(toLocalFile);
 
   if (share.files.some(isOurOwn) || (!body && files.length === 0)) return { problem: 'unreadable' };
-  if (files.length > MAX_SHARED_FILES) return { problem: 'tooMany' };
+  if (files.length > MAX_FILES_AT_ONCE) return { problem: 'tooMany' };
   if (files.some(file => file.isOriginal && file.size_bytes > MAX_FILE_BYTES))
     return { problem: 'tooLarge' };
   if (!fitsInMessage(body)) return { problem: 'tooLong' };
@@ -39,7 +38,5 @@ function toLocalFile({ uri, name, mime, size = 0, width, height }: SharedFile): 
     height,
   };
 
-  return /^(image|video)\//.test(file.mime)
-    ? { ...file, shrinkTo: 'standard' }
-    : { ...file, isOriginal: true };
+  return isLocalPicture(file) ? { ...file, shrinkTo: 'standard' } : { ...file, isOriginal: true };
 }

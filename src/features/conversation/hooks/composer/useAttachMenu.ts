@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePickFiles } from '@features/media';
+import { MAX_FILES_AT_ONCE } from '@features/messages';
 import { useDialogs } from '@shared/components/Dialogs';
 import { useToast } from '@shared/components/Toast';
 import type { LocalFile } from '@shared/device/media';
@@ -8,8 +9,6 @@ import { useAppNavigation } from '@shared/navigation/routes';
 
 import { useJumpOnReturn } from '../conversation/useJumpOnReturn';
 import { useCardForms } from './useCardForms';
-
-const MAX_FILES = 30;
 
 interface AttachMenu {
   open: () => void;
@@ -28,9 +27,10 @@ export function useAttachMenu(conversationId: string): AttachMenu {
   function preview(files: LocalFile[]): void {
     if (files.length === 0) return;
     // Older Androids' pickers take no limit.
-    if (files.length > MAX_FILES) toast.show(t('conversation.tooManyFiles', { count: MAX_FILES }));
+    if (files.length > MAX_FILES_AT_ONCE)
+      toast.show(t('conversation.tooManyFiles', { count: MAX_FILES_AT_ONCE }));
 
-    navigation.navigate('SendFiles', { conversationId, files: files.slice(0, MAX_FILES) });
+    navigation.navigate('SendFiles', { conversationId, files: files.slice(0, MAX_FILES_AT_ONCE) });
     jumpOnReturn();
   }
 
@@ -51,7 +51,7 @@ export function useAttachMenu(conversationId: string): AttachMenu {
         {
           label: t('media.gallery'),
           icon: 'image',
-          onPress: () => void pick.gallery('mixed', MAX_FILES).then(preview),
+          onPress: () => void pick.gallery('mixed', MAX_FILES_AT_ONCE).then(preview),
         },
         {
           label: t('media.documents'),

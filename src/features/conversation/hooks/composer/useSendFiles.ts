@@ -1,6 +1,4 @@
-import { v4 as randomUuid } from 'uuid';
-
-import { SEND } from '@features/messages';
+import { queueWithFiles } from '@features/messages';
 import type { LocalFile } from '@shared/device/media';
 import { useQueueFiles } from '@shared/outbox/useQueueFiles';
 import { useSession } from '@shared/session/useSession';
@@ -22,21 +20,15 @@ export function useSendFiles(chatId: string): SendFiles {
     phase,
     send(files, { body, isHd }) {
       queue(files, kept => {
-        asAlbum(kept).forEach((file, index) => {
-          const content = index === 0 ? { body, reply_to_id } : {};
-          const shrinkTo = isHd && file.shrinkTo ? 'hd' : file.shrinkTo;
+        const toSend = isHd ? kept.map(inHd) : kept;
 
-          outbox.add(SEND, { chatId, content }, [{ ...file, shrinkTo }]);
-        });
+        queueWithFiles(outbox, { chatId, content: { body, reply_to_id } }, toSend);
         drafts.change(chatId, { replyToId: undefined });
       });
     },
   };
 }
 
-function asAlbum(files: LocalFile[]): LocalFile[] {
-  const pictures = files.filter(file => /^(image|video)\//.test(file.mime));
-  const album_id = pictures.length > 1 ? randomUuid() : undefined;
-
-  return files.map(file => (pictures.includes(file) ? { ...file, album_id } : file));
+function inHd(file: LocalFile): LocalFile {
+  return file.shrinkTo ? { ...file, shrinkTo: 'hd' } : file;
 }
