@@ -1,4 +1,4 @@
-import type { PublicProfile } from '@tapri/contract';
+import { matcherFor, type PublicProfile } from '@tapri/contract';
 
 import { useCircle } from '@features/friends';
 import { useChatList, type Recipient } from '@features/messages';
@@ -6,6 +6,7 @@ import type { Loadable } from '@shared/components/QueryView';
 
 export interface Destination extends Pick<PublicProfile, 'id' | 'display_name'> {
   handle?: string;
+  avatar_url?: string | null;
   to: Recipient;
 }
 
@@ -16,12 +17,18 @@ export function useDestinations(typed: string): Loadable<Destination[]> {
 
   const groups = chats
     .filter(chat => chat.kind === 'group')
-    .map(({ id, title }): Destination => ({ id, display_name: title ?? '', to: { chatId: id } }));
+    .map(({ id, title, avatar_url }): Destination => ({
+      id,
+      display_name: title ?? '',
+      avatar_url,
+      to: { chatId: id },
+    }));
   const people = friends?.map(friend => ({ ...friend, to: { friendId: friend.id } }));
+  const matches = matcherFor(typed);
 
-  function matches({ display_name, handle = '' }: Destination): boolean {
-    return `${display_name} @${handle}`.toLowerCase().includes(typed.trim().toLowerCase());
+  function isWanted({ display_name, handle = '' }: Destination): boolean {
+    return typed.trim() === '' || matches(`${display_name} ${handle}`);
   }
 
-  return { data: people && [...groups, ...people].filter(matches), error, refetch };
+  return { data: people && [...groups, ...people].filter(isWanted), error, refetch };
 }

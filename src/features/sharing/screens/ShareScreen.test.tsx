@@ -3,7 +3,10 @@ import { range } from 'es-toolkit';
 
 import { anAttachment, BILAL } from '@test/builders';
 import { hold, openGroup } from '@test/chats';
-import { aTouch, tap, wait } from '@test/render';
+import { aTouch, fillIn, renderAlone, tap, wait } from '@test/render';
+import { aServer } from '@test/server';
+
+import { ShareScreen } from './ShareScreen';
 
 async function startForwarding() {
   const batches = [];
@@ -33,6 +36,32 @@ async function forwardOffline() {
 
   return shown;
 }
+
+function showPickerWith(group) {
+  const server = aServer();
+  server.addChat([BILAL], { kind: 'group', title: 'Goa Plan', ...group });
+
+  return renderAlone(ShareScreen, { server, params: { body: 'notes' } });
+}
+
+test.each([
+  ['plan goa', 'Goa Plan'],
+  ['जरूरी', 'ज़रूरी बातें'],
+])('"%s" finds the group %s, as it does in the list of chats', async (typed, title) => {
+  await showPickerWith({ title });
+
+  await fillIn('Search friends and groups', typed);
+
+  expect(screen.getByText(title)).toBeVisible();
+});
+
+test('a group shows its photo', async () => {
+  const photo = anAttachment();
+
+  const { device } = await showPickerWith({ avatar_url: photo.url });
+
+  expect(device.files.download.mock.calls).toMatchObject([[{ id: photo.id }]]);
+});
 
 test('a phone that goes offline before it has shown its friends still offers chats', async () => {
   const { server } = await openGroup(chat => chat.write(BILAL, 'notes'));
