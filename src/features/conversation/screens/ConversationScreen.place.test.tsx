@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { BILAL, ME } from '@test/builders';
 import { renderAlone, tap, wait } from '@test/render';
@@ -26,7 +28,7 @@ function aChatOf(count, sender = BILAL) {
     return chat.messages.find(({ id }) => id === mark?.message_id)?.body;
   }
 
-  return { chat, lines, open, lastRead };
+  return { server, chat, lines, open, lastRead };
 }
 
 test('a chat with more than a page unread opens at the first of them', async () => {
@@ -78,6 +80,33 @@ test('what piles up while the app is away is shown from its start', async () => 
 
   expect(screen.getByText('Unread messages')).toBeVisible();
   expect(lastRead()).not.toBe('new 29');
+});
+
+test('a long absence does not lead back to a message that the member has moved on from', async () => {
+  const { server, chat, lines, open } = aChatOf(40, ME);
+  await open(lines[3].id);
+  await tap('Jump to latest');
+  server.goDown();
+  range(60).forEach(line => chat.write(BILAL, `new ${line}`));
+
+  act(() => server.comeBack());
+  await wait(1000);
+
+  expect(screen.getByText('Unread messages')).toBeVisible();
+});
+
+test('a highlight that has faded stays faded when a message arrives', async () => {
+  const { chat, lines, open } = aChatOf(3, ME);
+  await open(lines[0].id);
+  await wait(2000);
+
+  act(() => void chat.write(BILAL, 'new'));
+  await wait();
+
+  const highlight = screen.getByTestId('highlight');
+  expect(getAnimatedStyle(highlight)).toMatchObject({ opacity: 0 });
+  // A view that renders again without an opacity of its own turns solid.
+  expect(StyleSheet.flatten(highlight.props.style).opacity).toBeLessThan(1);
 });
 
 test('a message that has gone leaves the chat open at its end', async () => {

@@ -39,6 +39,8 @@ export function usePlace(chatId: string, openAtId: string | undefined): [Place |
   const restarts = useChatState(({ histories }) => histories[chatId]?.restarts ?? 0);
   const [place, setPlace] = useState<Place | null>(null);
   const visits = useRef(0);
+  /** The message that the chat was opened at, until the member goes to its end. */
+  const wantedId = useRef(openAtId);
 
   const { openAt, jumps } = useMemo(() => {
     async function moveTo(
@@ -66,6 +68,7 @@ export function usePlace(chatId: string, openAtId: string | undefined): [Place |
     }
 
     function jumpToNewest(): void {
+      wantedId.current = undefined;
       moveTo({ kind: 'newest' }, history.showNewest(chatId)).catch(toast.showError);
     }
 
@@ -94,8 +97,11 @@ export function usePlace(chatId: string, openAtId: string | undefined): [Place |
   }, [history, store, log, toast, chatId, memberId]);
 
   useOpenChat(chatId);
+  useEffect(() => {
+    wantedId.current = openAtId;
+  }, [openAtId]);
   // A catch-up that replaces the transcript takes the place with it.
-  useEffect(() => openAt(openAtId), [openAt, openAtId, restarts]);
+  useEffect(() => openAt(wantedId.current), [openAt, openAtId, restarts]);
 
   return [place?.restarts === restarts ? place : null, jumps];
 }
