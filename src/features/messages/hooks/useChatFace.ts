@@ -5,7 +5,7 @@ import { useNameText } from '@shared/i18n/useNameText';
 import { useSession } from '@shared/session/useSession';
 import { firstNameOf } from '@shared/utils/names';
 
-import { memberOf, type Chat } from '../store/chat';
+import { memberOf, peerOf, type Chat } from '../store/chat';
 import { useChatState } from './useMessageEngine';
 
 interface ChatFace {
@@ -22,8 +22,7 @@ export function useChatFace(chat: Chat): ChatFace {
   const { t } = useTranslation();
   const nameText = useNameText();
   const { memberId } = useSession();
-  const other = chat.members.find(member => member.profile_id !== memberId);
-  const profile = chat.kind === 'direct' ? other?.profile : undefined;
+  const profile = peerOf(chat, memberId);
   const peer = profile && { ...profile, display_name: nameText(profile.display_name) };
 
   const isOnline = useChatState(({ presence }) => presence[peer?.id ?? '']?.isOnline ?? false);

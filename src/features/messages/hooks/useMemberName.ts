@@ -6,7 +6,7 @@ import { useSession } from '@shared/session/useSession';
 import { tintAt, tintFor } from '@shared/theme/tints';
 import type { Color } from '@shared/theme/tokens';
 
-import { memberOf } from '../store/chat';
+import { memberOf, peerOf } from '../store/chat';
 import { useChatState } from './useMessageEngine';
 
 /** What to call someone in a chat, also after they have left it. */
@@ -48,8 +48,7 @@ export function useChatTitle(chatId: string | undefined): string {
 
   return useChatState(({ chats }) => {
     const chat = chats[chatId ?? ''];
-    const other = chat?.members.find(member => member.profile_id !== memberId);
 
-    return chat?.title ?? nameText(other?.profile.display_name ?? '');
+    return chat?.title ?? nameText(peerOf(chat, memberId)?.display_name ?? '');
   });
 }

@@ -1,4 +1,4 @@
-import type { Conversation, Member } from '@tapri/contract';
+import type { Conversation, Member, PublicProfile } from '@tapri/contract';
 
 /** A chat's row in the list, exact as of its `revision`. Its history is held apart from it. */
 export interface Chat extends Conversation {
@@ -12,4 +12,11 @@ export interface Chat extends Conversation {
 
 export function memberOf(chat: Chat | undefined, profileId: string): Member | undefined {
   return chat?.members.find(member => member.profile_id === profileId);
+}
+
+/** The other person, in a direct chat. */
+export function peerOf(chat: Chat | undefined, memberId: string): PublicProfile | undefined {
+  if (chat?.kind !== 'direct') return undefined;
+
+  return chat.members.find(member => member.profile_id !== memberId)?.profile;
 }

@@ -3,7 +3,7 @@ import { orderBy } from 'es-toolkit';
 
 import { entriesOf, type Entry } from '@shared/outbox/entry';
 
-import type { Chat } from './chat';
+import { peerOf, type Chat } from './chat';
 import { ARRANGE } from './kinds';
 import { unreadCountOf } from './marks';
 import { unsentMessagesIn } from './outgoing';
@@ -64,7 +64,7 @@ export function chatsNamed(typed: string, held: HeldChats, memberId: string): Ch
   const matches = matcherFor(typed);
 
   return listedChats(held, chat => {
-    const peer = chat.members.find(member => member.profile_id !== memberId)?.profile;
+    const peer = peerOf(chat, memberId);
 
     return matches(chat.title ?? [peer?.display_name, peer?.handle].join(' '));
   });
