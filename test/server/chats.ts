@@ -138,13 +138,13 @@ export function serveChats(routes, socket) {
     );
 
   socket.handlers['conversation.arrange'] = ({ conversation_id, preference, value }) => {
-    const { conversation } = chats.find(({ id }) => id === conversation_id);
+    const { conversation } = chatOf({ conversation_id });
 
     conversation.preferences[preference] = value;
     conversation.revision++;
   };
   socket.handlers['message.send'] = ({ conversation_id, body, ...fields }) => {
-    const chat = chats.find(({ id }) => id === conversation_id);
+    const chat = chatOf({ conversation_id });
     const earlier = chat.messages.find(message => message.client_id === fields.client_id);
 
     return sent(earlier ?? chat.write(ME, body || null, JSON.parse(JSON.stringify(fields))));

@@ -17,8 +17,7 @@ export function aRefusal(code, fields?) {
 
 /**
  * A backend that lives in memory. Each of `answers` is keyed like `GET /tiles` or `PUT /stars/*`,
- * and is a body or
- * a function from the request's body or query to one.
+ * and is a body or a function from the request's body or query to one.
  */
 export function aServer(answers = {}) {
   const link = { isUp: true };

@@ -13,14 +13,25 @@ function openWithPins(...bodies) {
   });
 }
 
-test('a pin made offline shows at once, and goes on reconnect', async () => {
-  const { server, message } = await openWithPins();
-  server.goDown();
+async function pinOffline() {
+  const group = await openWithPins();
+  group.server.goDown();
   await hold('Carry your ID');
-
   await tap('Pin');
   await wait();
+
+  return group;
+}
+
+test('a pin made offline shows at once', async () => {
+  await pinOffline();
+
   expect(bar()).toHaveTextContent(/Carry your ID/);
+});
+
+test('a pin made offline is sent on reconnect', async () => {
+  const { server, message } = await pinOffline();
+
   await act(async () => server.comeBack());
   await wait();
 
