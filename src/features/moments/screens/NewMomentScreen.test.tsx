@@ -129,6 +129,18 @@ test('cancelling does not wait behind a slow post', async () => {
   expect(server.received(`PUT /withdrawals/${client_id}`)).toHaveLength(1);
 });
 
+test('a cancelled post stays out of the feed when its answer comes late', async () => {
+  const answerLate = draft => new Promise(resolve => setTimeout(resolve, 5000, aPostOf(draft)));
+  await aDraftWith(1, { 'POST /posts': answerLate, 'PUT /withdrawals/*': {} });
+  await tap('Post');
+
+  await tap('Cancel');
+  await tap('Discard');
+  await wait(5000);
+
+  expect(screen.getByText('No Moments yet')).toBeVisible();
+});
+
 test('a typo that is fixed after a lost answer edits the same post', async () => {
   const { server } = await aDraftWith(1);
   const posts = loseFirstAnswer(server);

@@ -32,6 +32,11 @@ export function createPostEngine(session: Session): Engine {
   return {};
 }
 
+/** The answer to a post or a comment can come after the member has withdrawn it. */
+function wasCancelled({ outbox }: Session, id: string): boolean {
+  return !outbox.store.getState().entries.some(entry => entry.id === id);
+}
+
 function handlePosts(session: Session): void {
   const { outbox, api, queryClient, memberId } = session;
 
@@ -51,6 +56,7 @@ function handlePosts(session: Session): void {
     const hasOldWords = isEdited && (stored.text ?? '') !== text;
     const post = hasOldWords ? await postService.edit(api, stored.id, { text }) : stored;
 
+    if (wasCancelled(session, id)) return;
     for (const key of [feedKey(kind), feedKey(kind, memberId)])
       await putFirst(queryClient, key, post);
   });
@@ -91,7 +97,7 @@ function handleComments(session: Session): void {
         reply_to_id: replyToId,
         client_id: id,
       });
-      await putFirst(queryClient, commentsKey(postId), comment);
+      if (!wasCancelled(session, id)) await putFirst(queryClient, commentsKey(postId), comment);
     } catch (error) {
       if (codeOf(error) !== 'not_found') throw error;
 

@@ -26,6 +26,13 @@ async function send(text) {
   await tap('Send');
 }
 
+async function deleteOwnComment() {
+  await tap("Asha Rao's comment");
+  await tap('Delete');
+  await tap('Delete');
+  await wait();
+}
+
 function clientIdsOf(addComment) {
   return new Set(addComment.mock.calls.map(([draft]) => draft.client_id));
 }
@@ -74,14 +81,25 @@ test('a waiting comment that is deleted is never sent', async () => {
   server.goDown();
   await send('Regret');
 
-  await tap("Asha Rao's comment");
-  await tap('Delete');
-  await tap('Delete');
-  await wait();
+  await deleteOwnComment();
   server.comeBack();
   await wait();
 
   expect(addComment).not.toHaveBeenCalled();
+});
+
+test('a deleted comment stays out of the thread when its answer comes late', async () => {
+  const { post, server, addComment } = await openComments();
+  const stored = aComment(post, ME, { body: 'Regret' });
+  addComment.mockImplementation(() => new Promise(resolve => setTimeout(resolve, 5000, stored)));
+  server.routes['PUT /withdrawals/*'] = {};
+  await send('Regret');
+  await deleteOwnComment();
+  server.routes[`GET /posts/${post.id}/comments`] = () => new Promise(() => {});
+
+  await wait(5000);
+
+  expect(screen.queryByText('Regret')).toBeNull();
 });
 
 test("the post's author may delete anyone's comment", async () => {
