@@ -142,6 +142,20 @@ test('deleting a period that the server no longer has takes it off the phone', a
   expect(await onDisk()).not.toContain('cramps');
 });
 
+test('symptoms that are still unsent when the logs are deleted do not come back', async () => {
+  const { server, engine } = await launch();
+  answerSlowly(server, `PUT /symptoms/${DAY}`);
+  answerSlowly(server, 'DELETE /health-data/cycles');
+  engine.saveSymptoms(DAY, ['cramps']);
+  engine.saveSymptoms('2027-01-06', ['acne']);
+  await settle();
+
+  void engine.deleteAllPeriods();
+  await settle(3000);
+
+  expect(server.health.symptoms).toEqual([]);
+});
+
 describe('a deletion on another phone', () => {
   test("erases this phone's copy", async () => {
     const { server, onDisk } = await withADownloadedCopy();

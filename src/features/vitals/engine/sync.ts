@@ -69,11 +69,13 @@ export async function upload(
 }
 
 export async function uploadSymptoms(
-  { api }: Session,
+  { api, outbox }: Session,
   copy: HealthCopy,
-  { payload }: EntryOf<typeof SYMPTOMS>,
+  { id, payload }: EntryOf<typeof SYMPTOMS>,
 ): Promise<void> {
   const { day, symptoms, clearedAt } = payload;
+  // A deletion may have discarded the entry while it waited for its turn.
+  if (!outbox.store.getState().entries.some(entry => entry.id === id)) return;
 
   await healthService.saveSymptoms(api, day, { symptoms, health_cleared_at: clearedAt });
   await copy.change({ symptoms: { ...copy.store.getState().symptoms, [day]: symptoms } });
