@@ -1,5 +1,6 @@
-import { CancelledError, useMutation } from '@tanstack/react-query';
+import { CancelledError, QueryObserver, useMutation } from '@tanstack/react-query';
 import type { Attachment } from '@tapri/contract';
+import { noop } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@shared/components/Toast';
@@ -31,34 +32,39 @@ export function useFileActions(): FileActions {
     return { uri, name: file.name, mime: file.mime };
   }
 
-  function showFailure(error: unknown): void {
-    if (!(error instanceof CancelledError)) toast.showError(error);
+  function handOver(file: Attachment, to: 'open' | 'share'): void {
+    copyOf(file)
+      .then(copy => files[to](copy))
+      .catch((error: unknown) => {
+        if (!(error instanceof CancelledError)) toast.showError(error);
+      });
+  }
+
+  async function save(picture: Attachment): Promise<void> {
+    // A download stops once nothing watches it, and the member may swipe on while this one runs.
+    const query = { ...downloadQuery(session, picture, 'full'), enabled: false };
+    const unwatch = new QueryObserver(session.queryClient, query).subscribe(noop);
+    const copy = await copyOf(picture).finally(unwatch);
+
+    await files.saveToGallery(copy).catch((error: unknown) => {
+      session.log.record('saving to the gallery', error);
+      throw new ApiError('not_saved');
+    });
   }
 
   const saving = useMutation({
     async mutationFn(pictures: Attachment[]) {
       if (!(await askFor('gallery'))) return;
 
-      for (const picture of pictures) {
-        await files.saveToGallery(await copyOf(picture)).catch((error: unknown) => {
-          session.log.record('saving to the gallery', error);
-          throw new ApiError('not_saved');
-        });
-      }
+      for (const picture of pictures) await save(picture);
       toast.show(t('media.saved', { count: pictures.length }));
     },
     onError: toast.showError,
   });
 
   return {
-    open: file =>
-      void copyOf(file)
-        .then(copy => files.open(copy))
-        .catch(showFailure),
-    share: file =>
-      void copyOf(file)
-        .then(copy => files.share(copy))
-        .catch(showFailure),
+    open: file => handOver(file, 'open'),
+    share: file => handOver(file, 'share'),
     saveToGallery: saving.mutate,
     isSaving: saving.isPending,
   };

@@ -23,6 +23,22 @@ test('a photo that fails to load shows after Retry', async () => {
   expect(screen.getByRole('img', { name: 'sunset.jpg' })).toBeVisible();
 });
 
+test('a photo that is still downloading is saved after the member moves on to the next', async () => {
+  const device = aDevice();
+  device.files.download.mockImplementation(
+    ({ id }) => new Promise(resolve => setTimeout(resolve, 5000, `downloaded://${id}`)),
+  );
+  await renderAlone(ViewerScreen, { device, params: { files: [PHOTO, anAttachment()], index: 0 } });
+
+  await tap('Save to gallery');
+  await tap('Next');
+  await wait(5000);
+
+  expect(device.files.saveToGallery.mock.calls).toMatchObject([
+    [{ uri: `downloaded://${PHOTO.id}` }],
+  ]);
+});
+
 test('a photo that is deleted for everyone leaves the open viewer', async () => {
   const server = aServer();
   const chat = server.addChat(BILAL);
