@@ -2,15 +2,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { anAttachment, BILAL } from '@test/builders';
 import { aDevice } from '@test/device';
+import { aPost, aServerWithPosts } from '@test/posts';
 import { renderAlone, renderSignedIn, tap, wait } from '@test/render';
-import { aServer } from '@test/server';
 
 import { MAX_CACHE_BYTES, TRIM_DELAY_MS } from '../engine/cacheEngine';
 import { DataAndStorageScreen } from './DataAndStorageScreen';
 
-async function openChatWithPhoto(device) {
-  const server = aServer();
-  server.addChat(BILAL).write(BILAL, null, { attachment: anAttachment() });
+const MOMENT = aPost();
+const WITH_PHOTO = { attachment: anAttachment() };
+
+async function openChat(device, content) {
+  const server = aServerWithPosts([MOMENT]);
+  server.addChat(BILAL).write(BILAL, null, content);
 
   await renderSignedIn({ server, device });
   await tap(/Chats/, 'tab');
@@ -18,13 +21,16 @@ async function openChatWithPhoto(device) {
   await wait();
 }
 
-test('a photo that is switched off for mobile data waits for Wi-Fi, also after a restart', async () => {
+test.each([
+  ['a photo', WITH_PHOTO],
+  ["a shared Moment's photo", { post_id: MOMENT.id }],
+])('with photos off for mobile data, %s waits for Wi-Fi after a restart', async (_, content) => {
   const { device } = await renderAlone(DataAndStorageScreen);
   fireEvent(screen.getAllByLabelText('Photos')[0], 'valueChange', false);
   await wait();
   screen.unmount();
   device.network.setState({ kind: 'cellular' });
-  await openChatWithPhoto(device);
+  await openChat(device, content);
   expect(device.files.download).not.toHaveBeenCalled();
 
   act(() => device.network.setState({ kind: 'wifi' }));
@@ -53,7 +59,7 @@ test('a cache that outgrows its cap loses what was used longest ago', async () =
     [2, 1, 3].map(usedAt => ({ id: `day ${usedAt}`, bytes, usedAt })),
   );
 
-  await openChatWithPhoto(device);
+  await openChat(device, WITH_PHOTO);
   await wait(TRIM_DELAY_MS);
 
   expect(device.files.forgetDownloads.mock.calls).toEqual([['day 1']]);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Still } from '@features/media';
+import { Thumbnail } from '@features/media';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
@@ -45,7 +45,7 @@ export function SharedPost({ id, onLongPress }: Props): ReactNode {
     <Frame
       picture={
         photo ? (
-          <Still file={photo} />
+          <Thumbnail file={photo} isBare />
         ) : (
           <Icon name={post.media.length > 0 ? 'play-circle' : 'notes'} size={32} color="accent" />
         )
