@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useFeed } from '@features/posts';
 import type { PagedList } from '@shared/hooks/usePagedList';
@@ -13,21 +13,24 @@ const REFRESH_MS = 60_000;
 export function useRings(): PagedList<Ring> {
   const { memberId, socket, clock } = useSession();
   const feed = useFeed('update');
-  const { refetch } = feed;
+  const isFocused = useIsFocused();
+  const { refetch, isFetching } = feed;
+  const refreshIfIdle = useEffectEvent(() => {
+    if (!isFetching) void refetch();
+  });
 
-  useFocusEffect(
-    useCallback(() => {
-      const refresh = (): void => void refetch();
-      const timer = setInterval(refresh, REFRESH_MS);
-      const unsubscribe = socket.on('post.new', ({ kind }) => kind === 'update' && refresh());
+  useEffect(() => {
+    if (!isFocused) return;
 
-      refresh();
-      return () => {
-        clearInterval(timer);
-        unsubscribe();
-      };
-    }, [socket, refetch]),
-  );
+    const timer = setInterval(() => refreshIfIdle(), REFRESH_MS);
+    const unsubscribe = socket.on('post.new', ({ kind }) => kind === 'update' && void refetch());
+
+    refreshIfIdle();
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [isFocused, socket, refetch]);
 
   // An Update ends on time on a phone that is offline, too.
   const live = feed.data?.filter(

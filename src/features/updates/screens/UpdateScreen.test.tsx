@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { anAttachment, BILAL, ME } from '@test/builders';
 import { aPost, aServerWithPosts } from '@test/posts';
-import { fillIn, renderAlone, tap, wait } from '@test/render';
+import { fillIn, renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aRefusal } from '@test/server';
 
 import { UpdateScreen } from './UpdateScreen';
@@ -103,6 +103,18 @@ test('leaving the app pauses', async () => {
   await wait(6000);
 
   expect(screen.getByText('First')).toBeVisible();
+});
+
+test("opening a ring fetches the day's Updates only once more", async () => {
+  const { server } = await renderSignedIn({
+    server: aServerWithPosts([aPost({ kind: 'update' })]),
+  });
+  await tap('Moments', 'tab');
+  const before = server.received('GET /posts').length;
+
+  await tap('New Updates from Bilal Khan');
+
+  expect(server.received('GET /posts')).toHaveLength(before + 1);
 });
 
 test('the next Update loads ahead', async () => {
