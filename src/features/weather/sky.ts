@@ -1,4 +1,4 @@
-import type { Condition, Weather } from '@tapri/contract';
+import type { Condition, Weather, WeatherHour } from '@tapri/contract';
 
 import type { Gradient } from '@shared/theme/tokens';
 
@@ -21,4 +21,9 @@ export function skyOf({ current, utc_offset_s }: Weather): Gradient {
 
   const hour = new Date(Date.parse(current.time) + utc_offset_s * 1000).getUTCHours();
   return hour < LOW_SUN_HOURS.until || hour >= LOW_SUN_HOURS.from ? 'dawn' : 'day';
+}
+
+/** A clear sky is called sunny by day. */
+export function conditionOf({ condition, is_day }: WeatherHour): Condition | 'sunny' {
+  return condition === 'clear' && is_day ? 'sunny' : condition;
 }

@@ -10,6 +10,7 @@ import { useNow } from '@shared/hooks/useNow';
 import { useSession } from '@shared/session/useSession';
 
 import { weatherService } from '../services/weatherService';
+import { conditionOf } from '../sky';
 import { SkyIcon } from './SkyIcon';
 
 const HOUR_MS = 3_600_000;
@@ -33,10 +34,10 @@ export function HourForecast({ point, time }: { point: Point; time: string }): R
   });
   if (!hour) return null;
 
-  const { condition, is_day, temperature_c, rain_percent } = hour;
+  const { temperature_c, rain_percent } = hour;
   const parts = compact([
     t('weather.units.degrees', { value: Math.round(temperature_c) }),
-    t(`weather.conditions.${condition === 'clear' && is_day ? 'sunny' : condition}`),
+    t(`weather.conditions.${conditionOf(hour)}`),
     rain_percent && t('weather.chanceOfRain', { value: Math.round(rain_percent) }),
   ]);
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDates } from '@shared/i18n/useDates';
 
+import { conditionOf } from '../sky';
 import type { Report } from './useWeather';
 
 const WET_CONDITIONS = ['drizzle', 'rain', 'storm'];
@@ -39,8 +40,7 @@ export function useWeatherWords(report: Report): WeatherWords {
       value === null
         ? t('weather.unknown')
         : t(`weather.units.${unit}`, { value: Math.round(value) }),
-    condition: ({ condition, is_day }) =>
-      t(`weather.conditions.${condition === 'clear' && is_day ? 'sunny' : condition}`),
+    condition: hour => t(`weather.conditions.${conditionOf(hour)}`),
     hour: hour => dates.time(wallClockOf(hour)).replace(':00 ', ' '),
     weekday: hour => format(wallClockOf(hour), 'EEE'),
     summary() {
