@@ -155,3 +155,17 @@ test('logs deleted on another phone go from this one', async () => {
 
   expect(screen.queryByText('Cramps')).toBeNull();
 });
+
+test("a day's symptoms that are logged offline show at once, and are sent on reconnect", async () => {
+  const server = await openCycle();
+  server.goDown();
+
+  await tap(/Log how you feel/);
+  await tap('Cramps', 'checkbox');
+  await tap('Save');
+  expect(screen.getByText('Cramps')).toBeVisible();
+  server.comeBack();
+  await wait();
+
+  expect(server.health.symptoms).toEqual([{ day: '2027-01-07', symptoms: ['cramps'] }]);
+});
