@@ -47,13 +47,15 @@ test('a reply written offline outlives the process, and is sent once', async () 
   expect(sent('message.send')).toMatchObject([{ body: 'coming' }]);
 });
 
-test('a reply that is too long to send waits as a draft', async () => {
+test("a reply that is too long to send is added to the chat's draft", async () => {
   const { app, chat, press } = await aNotifiedPhone();
+  const { drafts } = app.account.store.getState().session;
   const text = 'a'.repeat(4097);
+  drafts.change(chat.id, { text: 'half a thought' });
 
   await press('reply', text);
 
-  expect(app.account.store.getState().session.drafts.store.getState()[chat.id].text).toBe(text);
+  expect(drafts.store.getState()[chat.id].text).toBe(`half a thought\n${text}`);
 });
 
 test.each(['markRead', 'reply'])(

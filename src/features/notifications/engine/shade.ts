@@ -20,7 +20,7 @@ export async function answerFromShade(
     entryIds.push(outbox.add(READ, { conversation_id: chatId, message_id: messageId }));
 
   // The composer can say that it is too long, and the shade cannot.
-  if (!fitsInMessage(body)) drafts.change(chatId, { text: body });
+  if (!fitsInMessage(body)) drafts.append(chatId, body);
   else if (body) entryIds.push(outbox.add(SEND, { chatId, content: { body } }));
 
   await untilSent(session, entryIds);
