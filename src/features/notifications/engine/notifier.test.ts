@@ -1,5 +1,7 @@
+import { BILAL } from '@test/builders';
 import { settle } from '@test/chatEngine';
 import { aPocketedPhone } from '@test/pocketedPhone';
+import { aServer } from '@test/server';
 import { aCall } from '@test/server/calls';
 
 function aChatPush(previews, fields = {}) {
@@ -39,17 +41,9 @@ describe('messages', () => {
     ]);
   });
 
-  test('say what kind of card was sent', async () => {
-    const { deliver, shown } = await aPocketedPhone();
-    const push = aChatPush(['']);
-
-    await deliver({ ...push, unread: [{ ...push.unread[0], card_kind: 'split' }] });
-
-    expect(shown()).toMatchObject([{ body: 'Split a bill' }]);
-  });
-
   test.each([
     [{ preview: null }, 'New message'],
+    [{ card_kind: 'split' }, 'Split a bill'],
     [{ file_kind: 'image' }, 'Sent a photo'],
     [{ file_kind: 'voice' }, 'Sent a voice note'],
     [{ file_kind: 'file' }, 'Sent a file'],
@@ -148,6 +142,32 @@ describe('a call', () => {
 
     expect(server.received(`POST /calls/${ring.call.id}/decline`)).toHaveLength(1);
     expect(shown()).toEqual([]);
+  });
+
+  test('that was declined without a connection is declined once there is one', async () => {
+    const { device, server, deliver } = await aPocketedPhone();
+    const ring = aRingPush();
+    const { id, started_at } = ring.call;
+    server.socket.handlers['call.sync'] = () => ({ calls: [ring.call], server_time: started_at });
+    await deliver(ring);
+    server.goDown();
+    await device.notifications.press('ring', id, 'decline');
+
+    server.comeBack();
+    await settle();
+
+    expect(server.socket.sent('call.decline')).toContainEqual({ call_id: id });
+  });
+
+  test("rings while a message's notification still waits for the server", async () => {
+    const server = aServer({ 'GET /notification-preferences': () => new Promise(() => {}) });
+    const chat = server.addChat(BILAL);
+    const { deliver, shown } = await aPocketedPhone({ server });
+    chat.write(BILAL, 'pick up!');
+
+    await deliver(aRingPush());
+
+    expect(shown()).toMatchObject([{ kind: 'ring' }]);
   });
 
   test('stops ringing when it is settled elsewhere', async () => {

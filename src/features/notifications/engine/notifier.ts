@@ -1,7 +1,7 @@
 import type { PushPayload } from '@tapri/contract';
 import { createStore, type StoreApi } from 'zustand';
 
-import { callService } from '@features/calls';
+import { callService, createCallEngine } from '@features/calls';
 import type { NoticePress } from '@shared/device/notifications';
 import type { Engine, Session } from '@shared/session/session';
 import { createTurns } from '@shared/utils/turns';
@@ -25,18 +25,15 @@ export function createNotifier(session: Session): Notifier {
   const { notifications, push, lifecycle } = session.device;
   const store = createStore<{ press: NoticePress | null }>(() => ({ press: null }));
   const presenter = createPresenter(session);
-  const takeTurn = createTurns();
+  const inTurn = createQueue(session);
+  // A message's notification may wait for the server, which must not hold up a ring.
+  const inRingTurn = createQueue(session);
   let chatOnScreen: string | null = null;
 
-  /** In order, so that a removal never overtakes what it removes. */
-  function inTurn(step: () => Promise<void>): void {
-    takeTurn(() => (scope.isClosed() ? undefined : step())).catch(
-      log.failureOf('showing a notification'),
-    );
-  }
-
   function present(payload: PushPayload): void {
-    inTurn(() => presenter.present(payload, chatOnScreen));
+    const queue = payload.kind === 'ring' || payload.kind === 'ring_over' ? inRingTurn : inTurn;
+
+    queue(() => presenter.present(payload, chatOnScreen));
   }
 
   function presentLater(make: () => Promise<PushPayload | null>): void {
@@ -50,13 +47,23 @@ export function createNotifier(session: Session): Notifier {
     present({ kind: 'ring_over', call_id });
   }
 
+  /** The call engine repeats a decline that did not get through, once there is a connection. */
+  async function decline(callId: string): Promise<void> {
+    try {
+      await callService.decline(api, callId);
+    } catch (error) {
+      log.record('declining a call', error);
+      session.engineOf(createCallEngine).decline(callId);
+    }
+  }
+
   return {
     store,
     stopRinging,
 
     start() {
       scope.onClose(push.onIncoming(present));
-      scope.onClose(lifecycle.subscribe(() => inTurn(presenter.refreshRings)));
+      scope.onClose(lifecycle.subscribe(() => inRingTurn(presenter.refreshRings)));
       followLiveChats(session, presenter, presentLater);
       followNewGroups(session, notice => inTurn(() => notifications.show(notice)));
     },
@@ -66,8 +73,7 @@ export function createNotifier(session: Session): Notifier {
 
       switch (press.action) {
         case 'decline':
-          // Offline there is nobody to tell, and the call rings out by itself.
-          return callService.decline(api, press.id).catch(log.failureOf('declining a call'));
+          return decline(press.id);
         case 'reply':
         case 'markRead':
           inTurn(() => notifications.dismiss(press));
@@ -85,4 +91,14 @@ export function createNotifier(session: Session): Notifier {
       inTurn(() => notifications.dismiss({ kind: 'group_added', id }));
     },
   };
+}
+
+/** Runs steps in order, so that a removal never overtakes what it removes. */
+function createQueue({ scope, log }: Session): (step: () => Promise<void>) => void {
+  const inTurn = createTurns();
+
+  return step =>
+    void inTurn(() => (scope.isClosed() ? undefined : step())).catch(
+      log.failureOf('showing a notification'),
+    );
 }
