@@ -70,6 +70,16 @@ describe('the camera', () => {
     expect(people[viewer].device.inUse()).not.toContain('video capture');
   });
 
+  test('that is turned on while an audio call is starting stays on', async () => {
+    const { asha } = await somePhones(2);
+
+    const dialling = asha.dial('audio');
+    asha.engine.setSwitches({ isCameraOn: true });
+    await dialling;
+
+    expect(asha.device.calling.track('video').enabled).toBe(true);
+  });
+
   test('that cannot open leaves the audio call going', async () => {
     const { asha } = await aCallOf(2, 'audio');
     asha.device.calling.openCamera = () => Promise.reject(new Error('In use'));

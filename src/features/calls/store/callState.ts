@@ -104,7 +104,7 @@ function changeOf(
       const joined = { call: newestCopy(state, event.call), hasJoined: true };
 
       // Asking for video can land in an audio call that the other side started a moment earlier.
-      return event.call.media === 'audio'
+      return current.media === 'video' && event.call.media === 'audio'
         ? { ...joined, media: 'audio', isCameraOn: false }
         : joined;
     }
