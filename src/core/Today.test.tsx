@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { toDay } from '@shared/utils/days';
 import { aFriendship, BILAL, ME } from '@test/builders';
@@ -56,6 +56,23 @@ test('a missed call shows offline after a restart', async () => {
   await renderApp({ device, server });
 
   expect(screen.getByRole('button', { name: 'Call back' })).toBeVisible();
+});
+
+test('a new missed call never offers to call the one before it back', async () => {
+  const { server } = await openHome({
+    'GET /calls/unseen': { count: 1 },
+    'GET /calls': aList([aCall({ status: 'missed' })]),
+  });
+  server.routes['GET /calls/unseen'] = { count: 0 };
+  act(() => server.socket.push('calls.seen', {}));
+  await wait();
+
+  server.routes['GET /calls/unseen'] = { count: 1 };
+  server.routes['GET /calls'] = () => new Promise(() => {});
+  act(() => server.socket.push('call.missed', aCall({ status: 'missed' })));
+  await wait();
+
+  expect(screen.queryByRole('button', { name: 'Call back' })).toBeNull();
 });
 
 test.each([

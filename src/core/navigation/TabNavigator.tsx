@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUnseenActivityCount } from '@features/activity';
-import { CallsScreen, useUnseenCallCount } from '@features/calls';
+import { CallsScreen, useUnseenCalls } from '@features/calls';
 import { ChatsScreen } from '@features/chat-list';
 import { ClipsScreen } from '@features/clips';
 import { HomeScreen } from '@features/home';
@@ -24,7 +24,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const unreadChats = useUnreadChatCount();
-  const missedCalls = useUnseenCallCount();
+  const missedCalls = useUnseenCalls().count;
   const unseenActivity = useUnseenActivityCount();
 
   useOpenInvites();

@@ -4,7 +4,7 @@ export { QuietDuringCalls } from './components/QuietDuringCalls';
 export { createCallEngine } from './engine/callEngine';
 export { useCallEngine, useCallState, useRing } from './hooks/useCallEngine';
 export { useCallFriend } from './hooks/useCallFriend';
-export { CALL_HISTORY_KEY, UNSEEN_CALLS_KEY, useUnseenCallCount } from './hooks/useCallHistory';
+export { CALL_HISTORY_KEY, UNSEEN_CALLS_KEY, useUnseenCalls } from './hooks/useCallHistory';
 export { useMissedCallRow } from './hooks/useMissedCallRow';
 export { describeRing } from './locales/describe';
 export { callsEn } from './locales/en';

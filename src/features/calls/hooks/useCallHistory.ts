@@ -8,10 +8,12 @@ import { usePagedList, type PagedList } from '@shared/hooks/usePagedList';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useSession } from '@shared/session/useSession';
 
-import { callService } from '../services/callService';
+import { callService, type UnseenCalls } from '../services/callService';
 
 export const CALL_HISTORY_KEY = ['calls', 'history'];
-export const UNSEEN_CALLS_KEY = ['calls', 'unseen'];
+export const UNSEEN_CALLS_KEY = ['unseenCalls'];
+
+const NONE_UNSEEN: UnseenCalls = { count: 0 };
 
 export function useCallHistory(filter: CallFilter): PagedList<Call> {
   const { api } = useSession();
@@ -28,15 +30,15 @@ export function useCallHistory(filter: CallFilter): PagedList<Call> {
 }
 
 /** Missed calls since the member last looked at the Calls tab, on any of their devices. */
-export function useUnseenCallCount(): number {
+export function useUnseenCalls(): UnseenCalls {
   const { api } = useSession();
 
   return (
     useQuery({
       ...KEPT_OFFLINE,
       queryKey: UNSEEN_CALLS_KEY,
-      queryFn: () => callService.countUnseen(api),
-    }).data ?? 0
+      queryFn: () => callService.readUnseen(api),
+    }).data ?? NONE_UNSEEN
   );
 }
 
@@ -45,14 +47,14 @@ export function useSeeCalls(): () => void {
 
   return useMutation({
     mutationFn: () => callService.markSeen(api),
-    onSuccess: () => queryClient.setQueryData(UNSEEN_CALLS_KEY, 0),
+    onSuccess: () => queryClient.setQueryData(UNSEEN_CALLS_KEY, NONE_UNSEEN),
   }).mutate;
 }
 
 export function useMarkCallsSeen(): void {
   const isFocused = useIsFocused();
   const isInFront = useIsInFront();
-  const unseen = useUnseenCallCount();
+  const unseen = useUnseenCalls().count;
   const markSeen = useSeeCalls();
 
   useEffect(() => {

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { Call } from '@tapri/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -6,37 +5,23 @@ import { IconBadge } from '@shared/components/IconBadge';
 import { useDates } from '@shared/i18n/useDates';
 import { useNameText } from '@shared/i18n/useNameText';
 import { useAppNavigation } from '@shared/navigation/routes';
-import { KEPT_OFFLINE } from '@shared/session/queryClient';
-import { useSession } from '@shared/session/useSession';
 import { TodayButton } from '@shared/today/TodayButton';
 import type { TodayRow } from '@shared/today/todayRow';
 
-import { callService } from '../services/callService';
 import { faceOf } from '../store/selectors';
-import { UNSEEN_CALLS_KEY, useSeeCalls, useUnseenCallCount } from './useCallHistory';
+import { useSeeCalls, useUnseenCalls } from './useCallHistory';
 import { useEnterCall } from './useEnterCall';
 
 /** One missed call can be returned from its row. Several open the Calls tab. */
 export function useMissedCallRow(): TodayRow | null {
   const { t } = useTranslation();
-  const { api } = useSession();
   const navigation = useAppNavigation();
   const dates = useDates();
   const nameText = useNameText();
   const enter = useEnterCall();
   const markSeen = useSeeCalls();
-  const count = useUnseenCallCount();
-
-  const { data: call } = useQuery({
-    ...KEPT_OFFLINE,
-    queryKey: [...UNSEEN_CALLS_KEY, 'newest'],
-    async queryFn() {
-      const { items } = await callService.list(api, 'missed');
-      return items.find(({ direction }) => direction === 'incoming') ?? null;
-    },
-    enabled: count > 0,
-  });
-  if (count === 0 || !call) return null;
+  const { count, newest: call } = useUnseenCalls();
+  if (!call) return null;
 
   const openCalls = (): void => navigation.navigate('Tabs', { screen: 'Calls' });
 

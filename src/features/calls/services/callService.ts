@@ -12,15 +12,24 @@ import {
 import type { Api } from '@shared/services/api';
 import { readList } from '@shared/services/lists';
 
+export interface UnseenCalls {
+  count: number;
+  newest?: Call;
+}
+
 export const callService = {
   async list(api: Api, filter: CallFilter, cursor?: string): Promise<List<Call>> {
     const response = await api.get('/calls', { params: { filter, cursor } });
     return readList(callSchema, response.data);
   },
 
-  async countUnseen(api: Api): Promise<number> {
+  async readUnseen(api: Api): Promise<UnseenCalls> {
     const response = await api.get('/calls/unseen');
-    return unseenCallsSchema.parse(response.data).count;
+    const { count } = unseenCallsSchema.parse(response.data);
+    if (count === 0) return { count };
+
+    const { items } = await callService.list(api, 'missed');
+    return { count, newest: items.find(({ direction }) => direction === 'incoming') };
   },
 
   async markSeen(api: Api): Promise<void> {
