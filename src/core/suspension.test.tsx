@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { LONG_AGO } from '@test/builders';
+import { aDevice } from '@test/device';
 import { fillIn, renderApp, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer, GOOD_STANDING } from '@test/server';
 
@@ -19,13 +20,13 @@ const BAN = {
   answer: null,
 };
 
-async function launchSuspended() {
+async function launchSuspended(device = aDevice()) {
   const server = aServer({ 'POST /appeals': {} });
   const serving = { ...server.routes };
 
   server.routes['POST /catch-up'] = aRefusal('suspended');
   server.routes['GET /me/standing'] = { ...GOOD_STANDING, suspension: BAN };
-  await renderSignedIn({ server });
+  await renderSignedIn({ device, server });
 
   return { server, lift: () => Object.assign(server.routes, serving) };
 }
@@ -47,6 +48,17 @@ test('a suspended member can appeal', async () => {
   expect(server.received('POST /appeals')).toEqual([
     { sanction_id: BAN.id, reason: 'It was a quote' },
   ]);
+});
+
+test("the lock on Vitals still guards a suspended member's download", async () => {
+  const device = aDevice();
+  device.screenLock.confirmOwner.mockResolvedValue(false);
+  await device.storage.setItem('vitalsChoices', JSON.stringify({ hasLock: true }));
+  await launchSuspended(device);
+
+  await tap('Download my data');
+
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeVisible();
 });
 
 test('the app comes back by itself when the suspension is lifted', async () => {

@@ -8,6 +8,7 @@ import {
   HelpScreen,
   SuspendedScreen,
 } from '@features/settings';
+import { BehindLock } from '@features/vitals';
 import type { Session } from '@shared/session/session';
 import { SessionContext } from '@shared/session/useSession';
 
@@ -24,7 +25,11 @@ export function SuspendedNavigator({ session }: { session: Session }): ReactNode
             <Stack.Screen name="Suspended" component={SuspendedScreen} />
             <Stack.Screen name="Appeal" component={AppealScreen} />
             <Stack.Screen name="Help" component={HelpScreen} />
-            <Stack.Screen name="DownloadData" component={DownloadDataScreen} />
+            <Stack.Screen
+              name="DownloadData"
+              component={DownloadDataScreen}
+              layout={({ children }) => <BehindLock>{children}</BehindLock>}
+            />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </Stack.Navigator>
         </NavigationRoot>
