@@ -34,7 +34,7 @@ export const ALERTS = {
   silent: { importance: DEFAULT },
 };
 
-/** A channel's volume cannot be changed, and `ring` is at notification volume where 1.1 made it. */
+/** A channel's volume cannot be changed, and the `ring` that 1.0 made is at notification volume. */
 export function channelIdOf(kind: NoticeKind): string {
   return kind === 'ring' ? 'incoming_call' : kind;
 }

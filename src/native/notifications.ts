@@ -49,6 +49,7 @@ export const notifications: Notifications = {
       ...without(KINDS, 'ring').map(id => ({ id, name: names[id], ...ALERTS[NOTICE_KINDS[id]] })),
       { id: 'service', name: names.service, importance: AndroidImportance.LOW, badge: false },
     ]);
+    // See `channelIdOf`.
     await notifee.deleteChannel('ring');
   },
 

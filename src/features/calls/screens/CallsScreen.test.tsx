@@ -3,9 +3,10 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 
 import { aConversation, aFriendship, BILAL, ME } from '@test/builders';
+import { linesFor } from '@test/calls';
 import { renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
-import { aCall, loopCallsBetween } from '@test/server/calls';
+import { aCall } from '@test/server/calls';
 
 import { CallsScreen } from './CallsScreen';
 import { NewCallScreen } from './NewCallScreen';
@@ -13,12 +14,9 @@ import { NewCallScreen } from './NewCallScreen';
 const AT_SIX = new Date(2026, 0, 7, 18, 5).toISOString();
 
 function aCallServer(answers) {
-  const server = aServer(answers);
+  const [{ server }] = linesFor(ME, BILAL);
 
-  loopCallsBetween([
-    { person: ME, server },
-    { person: BILAL, server: aServer() },
-  ]);
+  Object.assign(server.routes, answers);
   return server;
 }
 

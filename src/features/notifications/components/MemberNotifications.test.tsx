@@ -2,11 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { aFriendship, BILAL, LONG_AGO, ME } from '@test/builders';
 import { aCallPhone } from '@test/callEngine';
+import { linesFor } from '@test/calls';
 import { aDevice } from '@test/device';
 import { anAndroid } from '@test/pocketedPhone';
 import { renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer } from '@test/server';
-import { aCall, loopCallsBetween } from '@test/server/calls';
+import { aCall } from '@test/server/calls';
 
 function aChatPush(conversation_id) {
   const unread = [{ sender_name: 'Bilal Khan', sent_at: LONG_AGO, preview: 'hi' }];
@@ -50,8 +51,7 @@ describe('from a cold start', () => {
   });
 
   test('Accept joins the call', async () => {
-    const [mine, his] = [ME, BILAL].map(person => ({ person, server: aServer() }));
-    loopCallsBetween([mine, his]);
+    const [mine, his] = linesFor(ME, BILAL);
     const bilal = await aCallPhone(his);
     await bilal.dial();
 

@@ -88,7 +88,7 @@ export const settingsHi: typeof settingsEn = {
   about: {
     title: 'ऐप के बारे में',
     appName: 'Tapri',
-    version: 'वर्ज़न {{version}}',
+    version: 'वर्शन {{version}}',
     credits: 'आभार',
     sources: {
       weather: 'मौसम · CC BY 4.0',
