@@ -71,7 +71,7 @@ const zones = [
 ];
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', '**/build', 'test-results']),
+  globalIgnores(['android', 'ios', '**/build', 'backend/.bench', 'test-results']),
   js.configs.recommended,
   typescript.configs.recommendedTypeChecked,
   {

@@ -3,22 +3,17 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
-import { dependencies } from '../package.json';
 import { exitWithReason } from '../src/exit';
 import { MINI_APP_BUNDLING } from './miniAppBundling';
+import { SERVER_BUNDLING } from './serverBundling';
 
 async function main(): Promise<void> {
   await rm('build', { recursive: true, force: true });
 
   await build({
+    ...SERVER_BUNDLING,
     entryPoints: { server: 'src/main.ts', cli: 'src/cli/main.ts' },
     outdir: 'build/bin',
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    sourcemap: true,
-    // The contract is TypeScript, which Node cannot load.
-    external: Object.keys(dependencies).filter(name => name !== '@tapri/contract'),
   });
   await cp('drizzle', 'build/drizzle', { recursive: true });
   await cp('public', 'build/public', { recursive: true });
