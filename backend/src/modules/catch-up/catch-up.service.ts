@@ -12,6 +12,7 @@ import { difference, groupBy, keyBy, partition } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { readClock } from '../../db/clock';
+import { HIGHEST_ID, LOWEST_ID } from '../../db/cursor';
 import type { Prepared, Queries } from '../../db/database';
 import { ME } from '../../db/policies';
 import { pageOf } from '../../db/rows';
@@ -25,9 +26,6 @@ import { findGaps, type Gap, type Position } from './gaps.service';
 // These keep one answer small enough for a slow network. The phone asks again while `has_more`.
 const MAX_CHATS_PER_ANSWER = 20;
 const MAX_ROWS_PER_ANSWER = 100;
-
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
-const HIGHEST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 /** What changed after the revisions that a phone holds, most recently active chats first. */
 export async function catchUp(

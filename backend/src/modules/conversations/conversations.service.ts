@@ -5,7 +5,7 @@ import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { groupBy, mapValues, omit } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
-import { olderThan, toCursor, type Cursor } from '../../db/cursor';
+import { olderThanPlaceholder, placeholdersOf, toCursor, type Cursor } from '../../db/cursor';
 import type { Prepared, Queries, Query } from '../../db/database';
 import { ME } from '../../db/policies';
 import { firstOrNotFound, isAnyOfPlaceholder, pageOf } from '../../db/rows';
@@ -65,17 +65,14 @@ export async function findConversationsById(me: Actor, ids: string[]): Promise<C
 }
 
 export async function listConversations(me: Actor, cursor?: Cursor): Promise<List<Conversation>> {
-  const rows = await conversationsWhere(
-    me.db,
-    olderThan(cursor, conversations.active_at, conversations.id),
-  );
+  const rows = await me.prepared(afterCursor).execute(placeholdersOf(cursor));
   const found = await toConversations(me, rows);
 
   return pageOf(found, PAGE_SIZE, last => toCursor(last.active_at, last.id));
 }
 
 /** The member's conversations, most recently active first. */
-function conversationsWhere(db: Queries, filter?: SQL): Query<ConversationRow> {
+function conversationsWhere(db: Queries, filter: SQL): Query<ConversationRow> {
   return db
     .select({
       ...getTableColumns(conversations),
@@ -91,6 +88,12 @@ function conversationsWhere(db: Queries, filter?: SQL): Query<ConversationRow> {
     .where(and(eq(members.profile_id, ME), filter))
     .orderBy(desc(conversations.active_at), desc(conversations.id))
     .limit(PAGE_SIZE + 1);
+}
+
+function afterCursor(db: Queries): Prepared<ConversationRow> {
+  const isOlder = olderThanPlaceholder(conversations.active_at, conversations.id);
+
+  return conversationsWhere(db, isOlder).prepare('conversations_page');
 }
 
 function withIds(db: Queries): Prepared<ConversationRow> {

@@ -1,9 +1,9 @@
 import type { Attachment, FeedQuery, List, Post } from '@tapri/contract';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { olderThan, toCursor, type Cursor } from '../../db/cursor';
-import type { Prepared, Queries } from '../../db/database';
+import { olderThanPlaceholder, placeholdersOf, toCursor, type Cursor } from '../../db/cursor';
+import type { Prepared, Queries, Query } from '../../db/database';
 import { ME } from '../../db/policies';
 import { firstOrNotFound, isAnyOfPlaceholder, pageOf } from '../../db/rows';
 import { attachmentFields } from '../media/media.service';
@@ -13,18 +13,13 @@ import { profiles } from '../profiles/profiles.tables';
 import { postFiles, posts } from './posts.tables';
 import { comments, reactions, updateViews } from './responses.tables';
 
-interface Search {
-  /** A query for the authors' ids. */
-  authors: SQL;
-  filter: SQL | undefined;
-  perAuthor: number;
-  limit: number;
-}
+type Found = Pick<Post, 'id' | 'author_id' | 'created_at'>;
 
 // The rings are sorted on the phone, so a whole day of Updates comes at once.
 const PAGE_SIZES = { moment: 20, clip: 20, update: 500 };
 
 const NEWEST_FIRST = [desc(posts.created_at), desc(posts.id)];
+const LIMIT = sql.placeholder('limit');
 
 /** Works author by author through the index, so strangers' posts cost nothing. */
 export async function listFeed(
@@ -33,16 +28,13 @@ export async function listFeed(
   cursor?: Cursor,
 ): Promise<List<Post>> {
   const size = PAGE_SIZES[kind];
-  const limit = size + 1;
-  const filter = and(eq(posts.kind, kind), olderThan(cursor, posts.created_at, posts.id));
-  const everyone = author_id
-    ? sql`select ${author_id}::uuid`
-    : sql`select friend_ids() union all select ${me.id}::uuid`;
+  const search = { kind, limit: size + 1, ...placeholdersOf(cursor) };
 
   // A page of 20 can only come from the 20 people who posted last, however many friends there are.
-  const latest = await newestPosts(me, { authors: everyone, filter, perAuthor: 1, limit });
-  const recent = sql`select unnest(${sql.param(latest.map(post => post.author_id))}::uuid[])`;
-  const rows = await newestPosts(me, { authors: recent, filter, perAuthor: limit, limit });
+  const authors = author_id
+    ? [author_id]
+    : (await me.prepared(latestOfEachFriend).execute(search)).map(post => post.author_id);
+  const rows = await me.prepared(newestOfAuthors).execute({ ...search, authors });
 
   const page = pageOf(rows, size, row => toCursor(row.created_at, row.id));
   const ids = page.items.map(row => row.id);
@@ -62,24 +54,39 @@ export function findPost(me: Actor, id: string): Promise<Pick<Post, 'author_id' 
     .then(firstOrNotFound);
 }
 
-function newestPosts(
-  me: Actor,
-  { authors, filter, perAuthor, limit }: Search,
-): Promise<Pick<Post, 'id' | 'author_id' | 'created_at'>[]> {
-  const theirs = me.db
+function latestOfEachFriend(db: Queries): Prepared<Found> {
+  const everyone = sql`select friend_ids() union all select ${ME}`;
+
+  return newestPosts(db, everyone, 1).prepare('latest_post_of_each_friend');
+}
+
+function newestOfAuthors(db: Queries): Prepared<Found> {
+  const authors = sql`select unnest((select ${sql.placeholder('authors')}::uuid[]))`;
+
+  return newestPosts(db, authors, LIMIT).prepare('newest_posts_of_authors');
+}
+
+function newestPosts(db: Queries, authors: SQL, perAuthor: number | Placeholder): Query<Found> {
+  const theirs = db
     .select({ id: posts.id, author_id: posts.author_id, created_at: posts.created_at })
     .from(posts)
-    .where(and(eq(posts.author_id, sql`authors.id`), filter))
+    .where(
+      and(
+        eq(posts.author_id, sql`authors.id`),
+        eq(posts.kind, sql.placeholder('kind')),
+        olderThanPlaceholder(posts.created_at, posts.id),
+      ),
+    )
     .orderBy(...NEWEST_FIRST)
     .limit(perAuthor)
     .as('theirs');
 
-  return me.db
+  return db
     .select({ id: theirs.id, author_id: theirs.author_id, created_at: theirs.created_at })
     .from(sql`(${authors}) as authors (id)`)
     .crossJoinLateral(theirs)
     .orderBy(desc(theirs.created_at), desc(theirs.id))
-    .limit(limit);
+    .limit(LIMIT);
 }
 
 /** Two queries, however many posts there are. */
