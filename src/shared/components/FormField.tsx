@@ -4,18 +4,18 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useErrorText } from '../i18n/useErrorText';
 import { Field, type FieldProps } from './Field';
 
-interface Props<Values extends FieldValues> extends FieldProps {
-  control: Control<Values>;
+interface Props<Values extends FieldValues, Parsed> extends FieldProps {
+  control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
 }
 
 /** A `Field` bound to a react-hook-form value, with that value's error beside it. */
-export function FormField<Values extends FieldValues>({
+export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
   error,
   ...props
-}: Props<Values>): ReactNode {
+}: Props<Values, Parsed>): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@shared/components/FormField';
 
-interface Props<Values extends FieldValues> {
-  control: Control<Values>;
+interface Props<Values extends FieldValues, Parsed> {
+  control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
 }
 
-export function UpiIdField<Values extends FieldValues>(props: Props<Values>): ReactNode {
+export function UpiIdField<Values extends FieldValues, Parsed>(
+  props: Props<Values, Parsed>,
+): ReactNode {
   const { t } = useTranslation();
 
   return (

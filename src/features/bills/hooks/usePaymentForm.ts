@@ -12,7 +12,7 @@ import { typedPaymentSchema } from '../store/amounts';
 const formSchema = z.object({ amount: typedPaymentSchema });
 
 interface PaymentForm {
-  control: Control<z.input<typeof formSchema>>;
+  control: Control<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>;
   /** Undefined while the amount cannot be read. */
   paise: number | undefined;
   record: () => void;
@@ -24,7 +24,7 @@ export function usePaymentForm(chatId: string, { from, to, paise }: Transfer): P
   const { outbox, device } = useSession();
   const exit = useEditorExit(false);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema, undefined, { raw: true }),
+    resolver: zodResolver(formSchema),
     defaultValues: {
       amount: (Math.min(paise, MAX_PAISE) / PAISE_PER_RUPEE).toFixed(2).replace('.00', ''),
     },
@@ -32,7 +32,7 @@ export function usePaymentForm(chatId: string, { from, to, paise }: Transfer): P
   });
 
   const record = handleSubmit(({ amount }) => {
-    const card = { kind: 'payment' as const, from, to, paise: typedPaymentSchema.parse(amount) };
+    const card = { kind: 'payment' as const, from, to, paise: amount };
 
     outbox.add(SEND, { chatId, content: { card } });
     device.haptics.tick();

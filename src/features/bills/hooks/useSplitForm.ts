@@ -19,7 +19,7 @@ const ownBillSchema = splitSchema
 const othersBillSchema = ownBillSchema.extend({ upi_id: blankOr(z.string()) });
 
 interface SplitForm extends Outcome {
-  control: Control<z.input<typeof ownBillSchema>>;
+  control: Control<z.input<typeof ownBillSchema>, unknown, z.output<typeof ownBillSchema>>;
   payerId: string;
   setPayerId: (id: string) => void;
   division: Division;
@@ -35,9 +35,8 @@ export function useSplitForm(chat: Chat, title: string): SplitForm {
   const [division, setDivision] = useState(EQUALLY);
   const [draw] = useState(Math.random);
   const [isSent, setIsSent] = useState(false);
-  const schema = payerId === memberId ? ownBillSchema : othersBillSchema;
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schema, undefined, { raw: true }),
+    resolver: zodResolver(payerId === memberId ? ownBillSchema : othersBillSchema),
     values: { amount: '', title, upi_id: savedUpiId ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
@@ -47,10 +46,9 @@ export function useSplitForm(chat: Chat, title: string): SplitForm {
   const total = typedAmountSchema.safeParse(useWatch({ control, name: 'amount' })).data ?? 0;
   const { shares, problem } = divide(total, inTurnFrom(draw, memberIds), payerId, division);
 
-  const submit = handleSubmit(typed => {
+  const submit = handleSubmit(words => {
     if (problem) return;
 
-    const words = schema.parse(typed);
     const payer = payerId === memberId ? { upi_id: words.upi_id } : { paid_by: payerId };
     const card: Split = { kind: 'split', title: words.title, ...payer, shares };
 

@@ -34,7 +34,7 @@ const formSchema = planSchema
 
 type PlanValues = z.input<typeof formSchema>;
 
-export type PlanControl = Control<PlanValues>;
+export type PlanControl = Control<PlanValues, unknown, z.output<typeof formSchema>>;
 
 interface PlanForm {
   control: PlanControl;
@@ -46,13 +46,12 @@ export function usePlanForm(chatId: string, source?: Card): PlanForm {
   const { outbox } = useSession();
   const [defaultValues] = useState(() => firstValuesFrom(source));
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema, undefined, { raw: true }),
+    resolver: zodResolver(formSchema),
     defaultValues,
   });
   const exit = useEditorExit(formState.isDirty);
 
-  const submit = handleSubmit(typed => {
-    const { placeName: name, point, ...rest } = formSchema.parse(typed);
+  const submit = handleSubmit(({ placeName: name, point, ...rest }) => {
     const place = name ? { name, point: point ?? undefined } : undefined;
     const card: Plan = { kind: 'plan', ...rest, place };
 

@@ -29,7 +29,7 @@ const formSchema = pollSchema.omit({ kind: true }).extend({
 });
 
 interface PollForm {
-  control: Control<z.input<typeof formSchema>>;
+  control: Control<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>;
   /** There is always one more to type in, until the poll is full. */
   shownOptions: number;
   submit: () => Promise<void>;
@@ -39,7 +39,7 @@ interface PollForm {
 export function usePollForm(chatId: string): PollForm {
   const { outbox } = useSession();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema, undefined, { raw: true }),
+    resolver: zodResolver(formSchema),
     defaultValues: {
       question: '',
       options: Array<string>(MAX_POLL_OPTIONS).fill(''),
@@ -49,8 +49,7 @@ export function usePollForm(chatId: string): PollForm {
   const exit = useEditorExit(formState.isDirty);
   const started = dropRightWhile(useWatch({ control, name: 'options' }), option => option === '');
 
-  const submit = handleSubmit(typed => {
-    const { options, ...rest } = formSchema.parse(typed);
+  const submit = handleSubmit(({ options, ...rest }) => {
     const card = { kind: 'poll' as const, ...rest, options: compact(options) };
 
     outbox.add(SEND, { chatId, content: { card } });

@@ -27,13 +27,11 @@ export function UpiIdRow({ chatId, upiId }: { chatId: string; upiId?: string }):
   const [savedUpiId, saveUpiId] = useSaved('upiId', upiIdSchema);
   const [isEditing, setIsEditing] = useState(false);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema, undefined, { raw: true }),
+    resolver: zodResolver(formSchema),
     values: { upi_id: upiId ?? savedUpiId ?? '' },
   });
 
-  const save = handleSubmit(typed => {
-    const { upi_id = null } = formSchema.parse(typed);
-
+  const save = handleSubmit(({ upi_id = null }) => {
     outbox.add(SET_UPI_ID, { chatId, upi_id });
     if (upi_id) saveUpiId(upi_id);
     setIsEditing(false);
