@@ -11,11 +11,13 @@ import { ledgerEntryOf } from '../store/ledger';
 
 export function createBillEngine(session: Session): Engine {
   const { api, outbox, queryClient } = session;
+  const messageEngine = session.engineOf(createMessageEngine);
   const refetch = (): Promise<void> => queryClient.invalidateQueries({ queryKey: MONEY_KEY });
 
-  outbox.handle(CANCEL, ({ payload }) =>
-    billService.cancel(api, payload.chatId, payload.entry.id).then(refetch),
-  );
+  outbox.handle(CANCEL, async ({ payload }) => {
+    await billService.cancel(api, payload.chatId, payload.entry.id);
+    await Promise.all([refetch(), messageEngine.catchUp.run()]);
+  });
   outbox.handle(SET_UPI_ID, ({ payload }) =>
     billService.setUpiId(api, payload.chatId, payload.upi_id).then(refetch),
   );
@@ -25,11 +27,11 @@ export function createBillEngine(session: Session): Engine {
     const entry = ledgerEntryOf({ ...message, id: message.client_id });
     if (!entry || !outbox.store.getState().entries.some(({ id }) => id === entry.id)) return;
 
-    queryClient.setQueryData<Accounts>(
-      accountsKeyOf(message.conversation_id),
-      accounts => accounts && withEntry(accounts, entry, 1),
-    );
+    const queryKey = accountsKeyOf(message.conversation_id);
+    queryClient.setQueryData<Accounts>(queryKey, held => held && withEntry(held, entry, 1));
+    // Setting them marks them as fresh, although they may lack someone else's entry.
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
   }
 
-  return { start: () => session.engineOf(createMessageEngine).onStored(countOwnEntry) };
+  return { start: () => messageEngine.onStored(countOwnEntry) };
 }

@@ -1,6 +1,7 @@
 import { transfersFor } from '@tapri/contract';
 import { screen } from '@testing-library/react-native';
 
+import { ApiError } from '@shared/services/apiError';
 import { BILAL, ME } from '@test/builders';
 import { aPayment, aSplit } from '@test/cards';
 import { openGroup } from '@test/chats';
@@ -82,6 +83,22 @@ test('a payment stays counted, once, before the balances are fetched again', asy
   expect(screen.getByText('All square')).toBeVisible();
 });
 
+test("a bill of the member's own does not hide one that came while Balances was closed", async () => {
+  const { server, chat, path } = await openBalances(BILAL, ME);
+  await tap('Back');
+  server.routes[`GET ${path}/accounts`].bill_count = 3;
+  server.socket.push('balances.changed', { conversation_id: chat.id });
+  await tap('Attach');
+  await tap('Split a bill');
+  await fillIn('Total', '300');
+  await fillIn('What was it for?', 'Chai');
+  await tap('Send split');
+
+  await tap('See balances');
+
+  expect(screen.getByText('Goa Plan · 3 bills')).toBeVisible();
+});
+
 test('a payee records cash', async () => {
   const { chat } = await openBalances(ME, BILAL);
 
@@ -98,6 +115,15 @@ test('a reminder that waits to go cannot be sent again', async () => {
   await tap('Remind');
 
   expect(screen.getByRole('button', { name: 'Reminded' })).toBeDisabled();
+});
+
+test('a reminder that was refused does not count as given', async () => {
+  const { server } = await openBalances(ME, BILAL);
+  server.socket.handlers['message.send'] = () => Promise.reject(new ApiError('not_owed'));
+
+  await tap('Remind');
+
+  expect(screen.getByRole('button', { name: 'Remind' })).toBeEnabled();
 });
 
 test('a payee gives their UPI ID', async () => {
@@ -121,6 +147,21 @@ test('a bill that is cancelled offline leaves the balance at once', async () => 
   await wait();
 
   expect(screen.getByText('All square')).toBeVisible();
+});
+
+test("a bill's card stays cancelled while its chat catches up", async () => {
+  const { server, path, message } = await openBalances(ME, BILAL);
+  server.routes[`DELETE ${path}/ledger/${message.id}`] = {};
+  server.routes['POST /catch-up'] = () => new Promise(() => {});
+  await tap('Back');
+
+  await tap(/Auto · ₹250/);
+  await tap('Cancel bill');
+  await wait();
+  await tap('Cancel bill');
+  await wait();
+
+  expect(screen.getByText('Cancelled')).toBeVisible();
 });
 
 test('someone who only has a share is not offered to cancel', async () => {

@@ -1,11 +1,10 @@
 import { amountOf, totalOf, transfersFor, type Accounts, type LedgerEntry } from '@tapri/contract';
 import { omit, uniq } from 'es-toolkit';
 
-import { unsentMessagesIn } from '@features/messages';
 import { entriesOf, type Entry } from '@shared/outbox/entry';
 
 import { CANCEL, SET_UPI_ID } from './kinds';
-import { unsentEntriesIn } from './ledger';
+import { messagesOnTheirWay, unsentEntriesIn } from './ledger';
 
 /** How much an entry adds to someone's balance. */
 export function effectOn(profileId: string, { payer_id, shares }: LedgerEntry): number {
@@ -51,7 +50,7 @@ export function withWaiting(
       ? { ...upi_ids, [memberId]: payload.upi_id }
       : omit(upi_ids, [memberId]);
 
-  const remindedIds = unsentMessagesIn(waiting, chatId).flatMap(({ payload: { content } }) =>
+  const remindedIds = messagesOnTheirWay(waiting, chatId).flatMap(({ payload: { content } }) =>
     content.card?.kind === 'reminder' ? content.card.profile_id : [],
   );
   return { ...accounts, upi_ids, reminded_ids: [...stored.reminded_ids, ...remindedIds] };

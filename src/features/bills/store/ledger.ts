@@ -1,6 +1,6 @@
 import type { Card, LedgerEntry, Message } from '@tapri/contract';
 
-import { unsentMessagesIn } from '@features/messages';
+import { unsentMessagesIn, type OutgoingMessage } from '@features/messages';
 import type { Entry } from '@shared/outbox/entry';
 
 interface Sent extends Pick<Message, 'id' | 'sender_id' | 'sent_at'> {
@@ -21,17 +21,15 @@ export function ledgerEntryOf({ id, sender_id, sent_at, card }: Sent): LedgerEnt
   return { ...entry, kind: 'payment', title: null, payer_id: card.from, shares };
 }
 
+/** A refused message stays in the outbox, but counts for nothing. */
+export function messagesOnTheirWay(waiting: Entry[], chatId: string): OutgoingMessage[] {
+  return unsentMessagesIn(waiting, chatId).filter(({ failure }) => !failure);
+}
+
 /** The member's bills and payments that are on their way, each under its client id. */
 export function unsentEntriesIn(waiting: Entry[], chatId: string, memberId: string): LedgerEntry[] {
-  return unsentMessagesIn(waiting, chatId)
-    .filter(({ failure }) => !failure)
-    .flatMap(
-      ({ id, writtenAt, payload }) =>
-        ledgerEntryOf({
-          id,
-          sender_id: memberId,
-          sent_at: writtenAt,
-          card: payload.content.card,
-        }) ?? [],
-    );
+  return messagesOnTheirWay(waiting, chatId).flatMap(
+    ({ id, writtenAt, payload: { content } }) =>
+      ledgerEntryOf({ id, sender_id: memberId, sent_at: writtenAt, card: content.card }) ?? [],
+  );
 }
