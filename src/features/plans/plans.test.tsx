@@ -86,6 +86,19 @@ test.each([
   expect(scene.device.notifications.scheduled()).toEqual([]);
 });
 
+test('a phone in a pocket drops the reminders of a plan that was called off while it was offline', async () => {
+  const { server, device, chat, message } = await openPlan();
+  await tap("I'm in", 'radio');
+  act(() => device.lifecycle.setState({ isInFront: false }));
+  server.goDown();
+  chat.change(message, { closed: true });
+
+  server.comeBack();
+  await wait();
+
+  expect(device.notifications.scheduled()).toEqual([]);
+});
+
 test('a plan with a point shows the forecast for its hour', async () => {
   const hourIn = (minutes, condition) => ({
     time: aPlan(minutes).starts_at,

@@ -87,6 +87,18 @@ test('a vote renders its own poll, and no other', async () => {
   expect(Bubble.mock.calls.map(([{ card }]) => card.question)).toEqual(['Second?']);
 });
 
+test('text in a busy chat does not restart the fetch of the open cards', async () => {
+  const { server, chat } = await openGroup(({ write }) => write(BILAL, 'anyone up?'), {
+    'GET /open-cards': () => new Promise(() => {}),
+  });
+  const fetches = server.received('GET /open-cards').length;
+
+  act(() => void chat.write(BILAL, 'hello'));
+  await wait();
+
+  expect(server.received('GET /open-cards')).toHaveLength(fetches);
+});
+
 test('everyone can see who voted', async () => {
   const { chat, message } = await openPoll();
   act(() => chat.respond(CHITRA, message, { choices: [0] }));

@@ -14,7 +14,7 @@ interface AnswerEngine extends Engine {
 }
 
 export function createAnswerEngine(session: Session): AnswerEngine {
-  const { api, socket, scope, outbox, queryClient, memberId } = session;
+  const { api, device, socket, scope, outbox, queryClient, memberId } = session;
   const messageEngine = session.engineOf(createMessageEngine);
   const queryKey = OPEN_CARDS_KEY;
   const held = (): Message[] | undefined => queryClient.getQueryData(queryKey);
@@ -46,12 +46,18 @@ export function createAnswerEngine(session: Session): AnswerEngine {
         const { id, card } = message;
 
         if (card && ballotOf(card) && !holds(id)) refetch();
-        else apply(id, { kind: 'stored', message });
+        else if (holds(id) || message.deleted_for_all) apply(id, { kind: 'stored', message });
       });
       scope.onClose(
         socket.on('message.responded', event =>
           apply(event.message_id, { kind: 'responded', event }),
         ),
+      );
+      // In the background other queries wait for the app's return, but reminders hang on this one.
+      scope.onClose(
+        socket.afterConnect(() => {
+          if (!device.lifecycle.getState().isInFront && held()?.length) refetch();
+        }),
       );
     },
 
