@@ -22,7 +22,7 @@ export function LeaveGroupRow({ groupId }: { groupId: string }): ReactNode {
 
   async function leave(api: Api): Promise<void> {
     await groupService.remove(api, groupId, memberId);
-    navigation.popTo('Tabs', { screen: 'Chats' });
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Chats' });
   }
 
   function ask(): void {

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
-import { aFriendship, aPerson, BILAL, ME } from '@test/builders';
+import { aFriendship, anAttachment, aPerson, BILAL, ME } from '@test/builders';
 import { CHITRA, openGroup } from '@test/chats';
+import { aLocalPhoto } from '@test/device/media';
 import { fillIn, tap, wait } from '@test/render';
 import { aList } from '@test/server';
 
@@ -18,6 +20,14 @@ async function openInfoAs(role, routesFor = () => ({})) {
   await tap(/3 members/);
 
   return { server, device, path: `/conversations/${chat.id}` };
+}
+
+async function savePhoto(button, choice) {
+  await tap('Edit group');
+  await tap(button);
+  await tap(choice);
+  await wait();
+  await tap('Save');
 }
 
 test('an admin renames the group', async () => {
@@ -66,6 +76,34 @@ test('leaving leads back to the list of chats', async () => {
   await wait();
 
   expect(screen.getByLabelText('Search chats and messages')).toBeVisible();
+});
+
+test('a slow answer to leaving does not close what the member has opened since', async () => {
+  const { server, path } = await openInfoAs('member');
+  server.routes[`DELETE ${path}/members/${ME.id}`] = () => delay(5000);
+  await tap('Leave group');
+  await tap('Leave group');
+
+  await tap(/Bilal Khan/);
+  await wait(5000);
+
+  expect(screen.queryByLabelText('Search chats and messages')).toBeNull();
+});
+
+test('a photo that is removed before its upload does not come back', async () => {
+  const { server, device, path } = await openInfoAs('admin', group => ({
+    'POST /media': anAttachment(),
+    [`PATCH ${group}`]: {},
+  }));
+  device.pickers.gallery.mockResolvedValue([aLocalPhoto()]);
+  server.goDown();
+  await savePhoto('Add a photo', /gallery/i);
+
+  await savePhoto('Change photo', 'Remove photo');
+  server.comeBack();
+  await wait();
+
+  expect(server.received(`PATCH ${path}`)).toEqual([{ avatar_id: null }]);
 });
 
 test('a description that is saved offline shows at once, and goes later', async () => {
