@@ -16,6 +16,15 @@ export function useQueueFiles(): QueueFiles {
   const [phase, setPhase] = useState<QueueFiles['phase']>('idle');
   // State comes a moment too late to stop a double tap.
   const hasBegun = useRef(false);
+  // Keeping moves a file, so a second try must not look for it at its old address.
+  const keptByPicked = useRef(new Map<LocalFile, LocalFile>());
+
+  async function keep(picked: LocalFile): Promise<LocalFile> {
+    const kept = keptByPicked.current.get(picked) ?? (await device.files.keep(picked));
+
+    keptByPicked.current.set(picked, kept);
+    return kept;
+  }
 
   async function queue(files: LocalFile[], add: (kept: LocalFile[]) => void): Promise<void> {
     if (hasBegun.current) return;
@@ -23,7 +32,10 @@ export function useQueueFiles(): QueueFiles {
     setPhase('copying');
 
     try {
-      add(await Promise.all(files.map(file => device.files.keep(file))));
+      const kept: LocalFile[] = [];
+      for (const file of files) kept.push(await keep(file));
+
+      add(kept);
       setPhase('queued');
     } catch (error) {
       log.record('keeping a file', error);
