@@ -10,6 +10,7 @@ export function MemberMenu({ profile }: { profile: PublicProfile }): ReactNode {
   const { t } = useTranslation();
   const dialogs = useDialogs();
   const actions = usePartingActions(profile);
+  if (actions.length === 0) return null;
 
   return (
     <IconButton

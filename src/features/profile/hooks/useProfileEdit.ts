@@ -4,11 +4,8 @@ import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
-import { useDevice } from '@shared/device/useDevice';
 import { useEditorExit } from '@shared/hooks/useDiscardGuard';
 import { useSubmitFailure } from '@shared/hooks/useSubmitFailure';
-import { shrink } from '@shared/services/shrink';
-import { uploadFile } from '@shared/services/upload';
 import { OWN_PROFILE_KEY, useOwnProfile, useSession } from '@shared/session/useSession';
 
 import type { Photo } from '../components/AvatarPicker';
@@ -24,8 +21,7 @@ interface ProfileEdit {
 
 /** Edits the member's own profile, and closes its screen once that is saved. */
 export function useProfileEdit(): ProfileEdit {
-  const { api, queryClient } = useSession();
-  const { files, shrinker } = useDevice();
+  const { api, device, queryClient } = useSession();
   const [{ display_name, handle, birth_date, bio, avatar_url }] = useState(useOwnProfile());
   const [photo, setPhoto] = useState<Photo>(avatar_url);
   const hasNewPhoto = photo !== avatar_url;
@@ -43,10 +39,8 @@ export function useProfileEdit(): ProfileEdit {
       fields,
       (_value, name) => form.getFieldState(name).isDirty,
     );
-    if (hasNewPhoto && typeof photo !== 'string') {
-      changes.avatar_id =
-        photo && (await uploadFile(api, files, { file: await shrink(shrinker, photo) })).id;
-    }
+    if (hasNewPhoto && typeof photo !== 'string')
+      changes.avatar_id = photo && (await profileService.uploadAvatar(api, device, photo));
 
     queryClient.setQueryData(OWN_PROFILE_KEY, await profileService.change(api, changes));
     close();

@@ -6,8 +6,6 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { LocalFile } from '@shared/device/media';
 import { useDevice } from '@shared/device/useDevice';
 import { useSubmitFailure } from '@shared/hooks/useSubmitFailure';
-import { shrink } from '@shared/services/shrink';
-import { uploadFile } from '@shared/services/upload';
 import { useAccount } from '@shared/session/useSession';
 
 import { profileService } from '../services/profileService';
@@ -21,7 +19,7 @@ interface ProfileSetup {
 
 export function useProfileSetup(token: string): ProfileSetup {
   const account = useAccount();
-  const { files, shrinker } = useDevice();
+  const device = useDevice();
   const [photo, setPhoto] = useState<LocalFile | null>(null);
   const form = useForm({
     resolver: zodResolver(newProfileSchema),
@@ -30,12 +28,9 @@ export function useProfileSetup(token: string): ProfileSetup {
   const showFailure = useSubmitFailure(form);
 
   async function save(fields: NewProfile): Promise<void> {
-    const avatar =
-      photo && (await uploadFile(account.api(), files, { file: await shrink(shrinker, photo) }));
-    const profile = await profileService.create(account.api(), {
-      ...fields,
-      avatar_id: avatar?.id,
-    });
+    const api = account.api();
+    const avatar_id = photo ? await profileService.uploadAvatar(api, device, photo) : undefined;
+    const profile = await profileService.create(api, { ...fields, avatar_id });
 
     await account.signIn({ token, profile });
   }

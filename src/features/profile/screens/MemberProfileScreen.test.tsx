@@ -26,6 +26,15 @@ test("a friend's profile leads with their bio, Message and Call, and not with Bl
   expect(screen.queryByText('Block')).toBeNull();
 });
 
+test('a blocked member has no menu, which would be empty', async () => {
+  const server = aServer({ [`GET /profiles/${BILAL.id}`]: BILAL, 'GET /blocks': aList([BILAL]) });
+
+  await renderAlone(MemberProfileScreen, { server, params: { profileId: BILAL.id } });
+
+  expect(screen.getByRole('button', { name: 'Unblock' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Options' })).toBeNull();
+});
+
 test("one's own profile has a QR code", async () => {
   await renderAlone(MemberProfileScreen, { params: { profileId: ME.id } });
 
