@@ -6,12 +6,10 @@ import { Stack } from '@core/navigation/stack';
 import { PhoneProviders } from '@core/providers/PhoneProviders';
 import { SessionProviders } from '@core/providers/SessionProviders';
 import { startApp } from '@core/startApp';
-import { createSavedAccount } from '@shared/session/savedAccount';
-import { createLog } from '@shared/storage/log';
 
-import { ME } from './builders';
 import { aDevice } from './device';
 import { aServer } from './server';
+import { saveSignIn } from './session';
 
 /** Lets fake time pass, and with it whatever requests, pauses and animations were waiting. */
 export async function wait(ms = 300) {
@@ -74,12 +72,6 @@ export async function renderApp({ device = aDevice(), server = aServer() } = {})
   render(<App {...app} />);
   await wait();
   return { device, server, app };
-}
-
-function saveSignIn(device) {
-  const log = createLog(device.storage);
-
-  return createSavedAccount({ device, log }).write({ token: 'token', profile: ME });
 }
 
 /** Launches the whole app with `ME` signed in. */

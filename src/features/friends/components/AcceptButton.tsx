@@ -13,5 +13,5 @@ export function AcceptButton({ profile }: { profile: PublicProfile }): ReactNode
   const { accept } = useFriendActions(profile);
   if (!friendshipId) return null;
 
-  return <TodayButton label={t('friends.today.accept')} onPress={() => accept(friendshipId)} />;
+  return <TodayButton label={t('friends.accept')} onPress={() => accept(friendshipId)} />;
 }

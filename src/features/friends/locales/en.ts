@@ -70,7 +70,6 @@ export const friendsEn = {
   today: {
     asks_one: 'Wants to be friends',
     asks_other: 'One of {{count}} friend requests',
-    accept: 'Accept',
     findFriends: 'Find your friends',
     findFriendsHint: 'By handle or contacts',
     find: 'Find',

@@ -72,7 +72,6 @@ export const friendsHi: typeof friendsEn = {
   today: {
     asks_one: 'दोस्ती की रिक्वेस्ट भेजी है',
     asks_other: '{{count}} फ़्रेंड रिक्वेस्ट में से एक',
-    accept: 'स्वीकारें',
     findFriends: 'अपने दोस्त ढूँढें',
     findFriendsHint: 'हैंडल या कॉन्टैक्ट से',
     find: 'ढूँढें',

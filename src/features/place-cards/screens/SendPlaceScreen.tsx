@@ -26,6 +26,7 @@ export function SendPlaceScreen({ chatId }: CardFormProps): ReactNode {
   const [card, setCard] = useState<PlaceCard | null>(null);
   const [isPicking, setIsPicking] = useState(true);
 
+  // Nothing is left to show once the card has gone, or the picker was closed without a place.
   useLeaveWhenSaved({ isStarted: false, isSaved: !card && !isPicking });
 
   function pick(place: PickedPlace): void {
