@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { aChat, aMember, queryAsOwner } from './support/builders';
+import { aChat, aHandle, aMember, queryAsOwner } from './support/builders';
 import { accept, aGroupOf, aRingingCall, dial, hangUp } from './support/calls';
 import { RIDE } from './support/cards';
 import { aPhoto, upload } from './support/files';
@@ -72,6 +72,17 @@ describe("a chat's push", () => {
     await ashaPhone.send(chat, 'chai?');
 
     expect(await previewsOn(channel)).toEqual(['hi', 'chai?']);
+  });
+
+  test('calls a mentioned member by the name that they have now', async () => {
+    const { chat, people, phones } = await aGroupOf(3);
+    const token = await registerToken(people[2]);
+    await phones[0].send(chat, `ask @${people[1].handle}, not @nobody`);
+    await people[1].http.patch('/me').send({ display_name: 'Bilal Khan', handle: aHandle() });
+
+    const channel = await openChannel(people[2], token);
+
+    expect(await previewsOn(channel)).toEqual(['ask @Bilal Khan, not @nobody']);
   });
 
   test.each([

@@ -1,10 +1,18 @@
-import { PUSHED_MESSAGES, type Card, type PushOf } from '@tapri/contract';
+import {
+  PUSHED_MESSAGES,
+  withNames,
+  type Card,
+  type ChatMention,
+  type PushOf,
+  type UnreadMessage,
+} from '@tapri/contract';
 import { and, desc, eq, gt, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import type { Prepared, Queries } from '../../db/database';
 import { ME } from '../../db/policies';
+import { isAnyOf } from '../../db/rows';
 import { conversations, members } from '../conversations/conversations.tables';
 import { chatPreferences } from '../conversations/preferences.tables';
 import { attachments } from '../media/media.tables';
@@ -17,9 +25,15 @@ import { prefers } from './preferences.service';
 type ChatPush = PushOf<'chat'>;
 type Chat = Pick<ChatPush, 'conversation_id' | 'has_news'>;
 
+type Names = Map<string, string>;
+
+interface StoredMessage extends UnreadMessage {
+  mentions: ChatMention[] | null;
+}
+
 /** A chat with nothing unread has one row, without a message. */
 interface UnreadRow extends Pick<ChatPush, 'conversation_id' | 'title'> {
-  message: ChatPush['unread'][number] | null;
+  message: StoredMessage | null;
 }
 
 const PREVIEW_LENGTH = 200;
@@ -31,21 +45,43 @@ const { conversation_id } = members;
 export async function chatPush(me: Actor, chat: Chat): Promise<ChatPush> {
   const rows = await me.prepared(unreadInChat).execute({ chat: chat.conversation_id });
 
-  return toPush(chat, rows);
+  return toPush(chat, rows, await namesMentionedIn(me, rows));
 }
 
 export async function chatPushesSince(me: Actor, since: string): Promise<ChatPush[]> {
   const rows = await me.prepared(unreadInActiveChats).execute({ since });
+  const names = await namesMentionedIn(me, rows);
 
   return Object.entries(groupBy(rows, row => row.conversation_id)).map(([id, itsRows]) =>
-    toPush({ conversation_id: id, has_news: true }, itsRows),
+    toPush({ conversation_id: id, has_news: true }, itsRows, names),
   );
 }
 
-function toPush(chat: Chat, rows: UnreadRow[]): ChatPush {
-  const unread = rows.flatMap(row => row.message ?? []);
+function toPush(chat: Chat, rows: UnreadRow[], names: Names): ChatPush {
+  const unread = rows.flatMap(({ message }) => (message ? toLine(message, names) : []));
 
   return { kind: 'chat', ...chat, title: rows[0]?.title ?? null, unread };
+}
+
+function toLine({ mentions, preview, ...line }: StoredMessage, names: Names): UnreadMessage {
+  const people = (mentions ?? []).map(mention => ({
+    ...mention,
+    display_name: names.get(mention.profile_id) ?? mention.handle,
+  }));
+
+  return { ...line, preview: preview && withNames(preview, people) };
+}
+
+async function namesMentionedIn(me: Actor, rows: UnreadRow[]): Promise<Names> {
+  const ids = rows.flatMap(row => row.message?.mentions ?? []).map(mention => mention.profile_id);
+  if (ids.length === 0) return new Map();
+
+  const people = await me.db
+    .select({ id: profiles.id, name: profiles.display_name })
+    .from(profiles)
+    .where(isAnyOf(profiles.id, ids));
+
+  return new Map(people.map(({ id, name }) => [id, name]));
 }
 
 function unreadInChat(db: Queries): Prepared<UnreadRow> {
@@ -81,6 +117,7 @@ function unreadIn(db: Queries, name: string, whichChats: SQL): Prepared<UnreadRo
       id: messages.id,
       sender_name: profiles.display_name,
       sent_at: messages.sent_at,
+      mentions: messages.mentions,
       preview: ifPreviewsAreOn<string>(preview).as('preview'),
       card_kind: ifPreviewsAreOn<Card['kind']>(sql`${messages.card} ->> 'kind'`).as('card_kind'),
       file_kind: ifPreviewsAreOn<string>(fileKind).as('file_kind'),
@@ -91,13 +128,21 @@ function unreadIn(db: Queries, name: string, whichChats: SQL): Prepared<UnreadRo
     .orderBy(desc(messages.sent_at))
     .limit(PUSHED_MESSAGES)
     .as('unread');
-  const { id, sender_name, sent_at, card_kind, file_kind } = unread;
+  const { id, sender_name, sent_at, mentions, card_kind, file_kind } = unread;
 
   return db
     .select({
       conversation_id,
       title: conversations.title,
-      message: { id, sender_name, sent_at, card_kind, file_kind, preview: unread.preview },
+      message: {
+        id,
+        sender_name,
+        sent_at,
+        mentions,
+        card_kind,
+        file_kind,
+        preview: unread.preview,
+      },
     })
     .from(members)
     .innerJoin(conversations, eq(conversations.id, conversation_id))
