@@ -26,16 +26,24 @@ export function listFriendships(me: Actor, filter?: SQL): Promise<Friendship[]> 
     .orderBy(sql`lower(${profiles.display_name})`);
 }
 
-/** Nobody chooses how many requests they get, so only the newest are listed. */
 export function listFriendsAndRequests(me: Actor): Promise<Friendship[]> {
-  const newestRequests = me.db
+  return listFriendships(me, or(not(awaitsMyAnswer), isShownRequest(me)));
+}
+
+export function listRequests(me: Actor, filter: SQL): Promise<Friendship[]> {
+  return listFriendships(me, and(isShownRequest(me), filter));
+}
+
+/** Nobody chooses how many requests they get, so only the newest are shown. */
+function isShownRequest(me: Actor): SQL {
+  const newest = me.db
     .select({ id })
     .from(friendships)
     .where(awaitsMyAnswer)
     .orderBy(desc(created_at))
     .limit(MOST_REQUESTS_SHOWN);
 
-  return listFriendships(me, or(not(awaitsMyAnswer), inArray(id, newestRequests)));
+  return inArray(id, newest);
 }
 
 /** Asking twice changes nothing, and asking someone who has asked already accepts. */
@@ -53,9 +61,11 @@ export async function requestFriendship(me: Actor, otherId: string): Promise<Fri
     .where(and(eq(requester_id, otherId), eq(status, 'pending')))
     .returning();
 
-  if (asked.rowCount || accepted) await assertWithinLimit(me);
+  if (asked.rowCount || accepted) {
+    await assertWithinLimit(me);
+    announceChange(me, otherId);
+  }
   if (accepted) await recordAcceptance(me, accepted);
-  if (asked.rowCount || accepted) announceChange(me, otherId);
   return firstOrNotFound(await listFriendships(me, eq(profiles.id, otherId)));
 }
 

@@ -6,12 +6,12 @@ import {
   type PushPayload,
   type ServerEvent,
 } from '@tapri/contract';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { eq, gt, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { listCallsInProgress } from '../calls/calls.service';
 import { listUnseenCalls } from '../calls/history.service';
-import { listFriendships } from '../friends/friends.service';
+import { listRequests } from '../friends/friends.service';
 import { friendships } from '../friends/friends.tables';
 import { activityPush } from './activity.service';
 import { continuesAlbum } from './albums.service';
@@ -122,11 +122,7 @@ async function rings(me: Actor): Promise<PushPayload[]> {
 }
 
 async function friendRequests(me: Actor, which: SQL): Promise<PushPayload[]> {
-  const { addressee_id, status } = friendships;
-  const requests = await listFriendships(
-    me,
-    and(eq(addressee_id, me.id), eq(status, 'pending'), which),
-  );
+  const requests = await listRequests(me, which);
 
   return requests.map(({ profile, created_at }) => ({
     kind: 'friend_request',
