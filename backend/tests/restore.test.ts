@@ -9,15 +9,15 @@ import { readJournal, saveUnsaved } from '../src/modules/journal/journal.service
 import { purgeUnusedFiles } from '../src/modules/media/media.jobs';
 import { replayJournal } from '../src/modules/restore/replay.service';
 import { backUp, dump, restore } from './support/backups';
-import { aChat, aMember, historyOf, itemsOf, twoFriends } from './support/builders';
+import { aChat, aFriendOf, aMember, historyOf, itemsOf, twoFriends } from './support/builders';
 import { download, upload } from './support/files';
 import { aGroup } from './support/groups';
+import { aMemberWithHealthData, checkIn } from './support/health';
 import { captureLogs } from './support/logs';
+import { publish } from './support/posts';
 import { server, withServer } from './support/server';
 
 withServer({ logger: captureLogs().logger });
-
-const CHECK_IN = { sleep_h: 7.5, mood: 4, energy: 3, water_glasses: 6 };
 
 /** Takes a backup, does the work, and restores that backup. */
 async function thenRestore(work) {
@@ -28,9 +28,7 @@ async function thenRestore(work) {
 }
 
 async function aPostBy(member) {
-  const { body } = await member.http
-    .post('/posts')
-    .send({ kind: 'moment', text: 'hi', media_ids: [] });
+  const { body } = await publish(member, 'moment', [], { text: 'hi' });
 
   return body;
 }
@@ -67,21 +65,17 @@ describe('a restore', () => {
   });
 
   test('brings back no deleted health data', async () => {
-    const asha = await aMember();
-    await asha.http.put('/vitals/2026-03-01').send(CHECK_IN).expect(200);
+    const { asha } = await aMemberWithHealthData();
 
     await thenRestore(() => asha.http.delete('/health-data').expect(204));
 
-    expect(await itemsOf(asha, '/vitals?from=2026-03-01')).toEqual([]);
+    expect(await itemsOf(asha, '/vitals')).toEqual([]);
   });
 
   test('brings back no deleted period', async () => {
-    const asha = await aMember({ cycle_tracking: true });
-    const { body } = await asha.http
-      .post('/cycles')
-      .send({ start_date: '2026-03-01', symptoms: [] });
+    const { asha, log } = await aMemberWithHealthData();
 
-    await thenRestore(() => asha.http.delete(`/cycles/${body.id}`).expect(204));
+    await thenRestore(() => asha.http.delete(`/cycles/${log.id}`).expect(204));
 
     expect(await itemsOf(asha, '/cycles')).toEqual([]);
   });
@@ -113,11 +107,22 @@ describe('a restore', () => {
     expect(await itemsOf(bilal, '/conversations')).toEqual([]);
   });
 
+  test('lets nobody who was removed come back by the link', async () => {
+    const { asha, bilal, group, pathTo } = await aGroup();
+    const { body: link } = await asha.http.post(`/conversations/${group.id}/invite`).expect(200);
+
+    await thenRestore(() => asha.http.delete(pathTo(bilal)).expect(204));
+
+    expect((await bilal.http.post(`/group-invites/${link.code}/join`)).status).toBe(404);
+  });
+
   test('passes over people who joined after the backup', async () => {
-    const asha = await aMember();
+    const { asha, pathTo } = await aGroup();
 
     await thenRestore(async () => {
-      const newcomer = await aMember();
+      const newcomer = await aFriendOf(asha);
+      await asha.http.put(pathTo(newcomer)).expect(204);
+      await asha.http.delete(pathTo(newcomer)).expect(204);
       await asha.http.put(`/blocks/${newcomer.id}`);
       await newcomer.http.delete('/me');
     });
@@ -142,14 +147,11 @@ test('an ordinary start deletes nothing again', async () => {
   const asha = await aMember();
   await asha.http.delete('/health-data');
   const { health_cleared_at } = (await asha.http.get('/me')).body;
-  await asha.http
-    .put('/vitals/2026-03-01')
-    .send({ ...CHECK_IN, health_cleared_at })
-    .expect(200);
+  await checkIn(asha, { health_cleared_at }).expect(200);
 
   await replayJournal(server);
 
-  expect(await itemsOf(asha, '/vitals?from=2026-03-01')).toHaveLength(1);
+  expect(await itemsOf(asha, '/vitals')).toHaveLength(1);
 });
 
 test('the journal names a deleted message by its id alone', async () => {

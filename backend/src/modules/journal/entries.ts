@@ -7,6 +7,7 @@ export interface JournalKinds {
   'friendship-ended': [friendshipId: string];
   'close-friend-removed': [memberId: string, friendId: string];
   'group-left': [memberId: string, conversationId: string];
+  'kept-out-of-group': [memberId: string, conversationId: string];
   'group-link-revoked': [codeHash: string];
   'message-deleted': [messageId: string];
   'message-deleted-for-one': [memberId: string, messageId: string];

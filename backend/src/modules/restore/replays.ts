@@ -11,6 +11,7 @@ import { deleteAccount } from '../deletion/deletion.service';
 import { friendships } from '../friends/friends.tables';
 import { removeMember } from '../groups/groups.service';
 import { deleteLinkByHash } from '../groups/links.service';
+import { keepOutAgain } from '../groups/outsiders.service';
 import { deleteAllCycleLogs, deleteHealthData } from '../health/health.service';
 import { cycleLogs } from '../health/health.tables';
 import type { JournalKind } from '../journal/entries';
@@ -36,6 +37,7 @@ export const REPLAYS: Record<JournalKind, Replay> = {
   'friendship-ended': deleteRow(friendships.id),
   'close-friend-removed': asTheMember(removeCloseFriend),
   'group-left': asTheMember((me, groupId) => removeMember(me, groupId, me.id)),
+  'kept-out-of-group': ({ asOwner }, memberId, groupId) => keepOutAgain(asOwner, memberId, groupId),
   'group-link-revoked': ({ asOwner }, hash) => deleteLinkByHash(asOwner, hash),
   'message-deleted': (database, id) => database.withConnection(db => eraseMessage(db, id)),
   'message-deleted-for-one': asTheMember(deleteForMe),
