@@ -34,6 +34,15 @@ test('a bill is owed to whoever it names as its payer', async () => {
   expect(await rupees()).toEqual([-125, -125, 250]);
 });
 
+test('a bill whose shares add up to over ₹1,00,000 is refused', async () => {
+  const { asha, bilal, send } = await aLivelyGroup();
+  const shares = [asha, bilal].map(({ id }) => ({ profile_id: id, paise: 5_000_001 }));
+
+  const answer = await send(asha, aSplit([asha, bilal], { shares }));
+
+  expect(answer.error?.code).toBe('invalid_amount');
+});
+
 test("nobody gives a UPI ID on another's behalf", async () => {
   const { asha, bilal, send } = await aLivelyGroup();
 

@@ -1,5 +1,7 @@
 import {
   amountOf,
+  MAX_PAISE,
+  totalOf,
   type NewMessage,
   type Payment,
   type PaymentReminder,
@@ -17,6 +19,7 @@ export async function checkSplit(
   split: Split,
 ): Promise<void> {
   const { paid_by = me.id, upi_id, shares } = split;
+  if (totalOf(shares) > MAX_PAISE) throw new Refusal('invalid_amount');
 
   assertAmong(await memberIdsOf(me, conversation_id), [
     paid_by,
