@@ -101,6 +101,19 @@ test("a friend's phone is told to fetch again after a block and after an unblock
   expect(await bilalPhone.received('friendship.changed')).toEqual([event, event]);
 });
 
+test.each([
+  ['block', 'put'],
+  ['unblock', 'delete'],
+])('a repeated %s makes no phone fetch its groups afresh', async (_name, method) => {
+  const { asha, bilal } = await aGroup();
+  await asha.http[method](`/blocks/${bilal.id}`).expect(204);
+  const phone = await asha.connect();
+
+  await asha.http[method](`/blocks/${bilal.id}`).expect(204);
+
+  expect(await phone.received('conversation.changed')).toEqual([]);
+});
+
 test('a stranger hears nothing of a block', async () => {
   const [asha, stranger] = [await aMember(), await aMember()];
   const phone = await stranger.connect();

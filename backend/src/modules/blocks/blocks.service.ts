@@ -20,10 +20,12 @@ export function listBlockedMembers(me: Actor): Promise<PublicProfile[]> {
 export async function blockMember(me: Actor, otherId: string): Promise<void> {
   await assertAnotherMember(me, otherId);
 
-  await me.db
+  const added = await me.db
     .insert(blocks)
     .values({ blocker_id: me.id, blocked_id: otherId })
     .onConflictDoNothing();
+  if (!added.rowCount) return;
+
   await me.record('blocked', me.id, otherId);
   await dropRequestWith(me, otherId);
   await restartGroupsWith(me, otherId);
@@ -33,7 +35,9 @@ export async function blockMember(me: Actor, otherId: string): Promise<void> {
 
 export async function unblockMember(me: Actor, otherId: string): Promise<void> {
   const lifted = await me.db.delete(blocks).where(eq(blocks.blocked_id, otherId));
-  if (lifted.rowCount) await me.record('unblocked', me.id, otherId);
+  if (!lifted.rowCount) return;
+
+  await me.record('unblocked', me.id, otherId);
   await restartGroupsWith(me, otherId);
 
   await announceBlockChange(me, otherId);
