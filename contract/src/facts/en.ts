@@ -1,7 +1,7 @@
 export const factsEn = {
   account: {
     title: 'Your account',
-    text: 'Your number or email, birth date, settings, devices, friends, blocks and call history. Any member can see your name, handle and photo. Only friends can see your last seen.',
+    text: 'Your number or email, birth date, settings, devices, friends, blocks and call history. Any member can see your name, handle, photo and bio. Only friends can see your last seen.',
   },
   messages: {
     title: 'Messages and files',

@@ -1,2 +1,2 @@
 /** Recorded with each sign-up. Change it whenever the terms or the privacy policy change. */
-export const TERMS_VERSION = '2027-01-08';
+export const TERMS_VERSION = '2027-01-10';
