@@ -56,7 +56,7 @@ const codeSchema = z
   .length(CODE_LENGTH, refuseAs('invalid_code'))
   .regex(/^\d*$/, refuseAs('invalid_code'));
 
-export const deviceNameSchema = textSchema.min(1).max(MAX_DEVICE_NAME_LENGTH);
+const deviceNameSchema = textSchema.min(1).max(MAX_DEVICE_NAME_LENGTH);
 
 export const codeRequestSchema = z.object({ identifier: identifierSchema });
 export const codeAttemptSchema = z.object({

@@ -1,13 +1,13 @@
 import { lte } from 'drizzle-orm';
 
 import type { ServerOptions } from '../../context';
-import { minutesFromNow } from '../../db/columns';
+import { daysFromNow } from '../../db/columns';
 import { activities } from './activity.tables';
 
-const KEPT_MINUTES = 90 * 24 * 60;
+const KEPT_DAYS = 90;
 
 export async function purgeOldActivity({ database }: ServerOptions): Promise<void> {
   await database.asOwner
     .delete(activities)
-    .where(lte(activities.created_at, minutesFromNow(-KEPT_MINUTES)));
+    .where(lte(activities.created_at, daysFromNow(-KEPT_DAYS)));
 }

@@ -1,11 +1,11 @@
 import { and, eq, gt, lte, notExists } from 'drizzle-orm';
 
 import type { ServerOptions } from '../../context';
-import { minutesFromNow } from '../../db/columns';
+import { daysFromNow } from '../../db/columns';
 import { profiles } from '../profiles/profiles.tables';
 import { accounts, sessions, signInCodes } from './auth.tables';
 
-const A_DAY_AGO = minutesFromNow(-24 * 60);
+const A_DAY_AGO = daysFromNow(-1);
 
 /** Forgets the number or email of anyone who never used their code, or never made a profile. */
 export async function purgeAbandonedSignIns({ database }: ServerOptions): Promise<void> {

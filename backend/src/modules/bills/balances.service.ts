@@ -9,13 +9,13 @@ import { and, desc, eq, gt, isNotNull, ne, sql } from 'drizzle-orm';
 import { sumBy, union } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
-import { minutesFromNow } from '../../db/columns';
+import { daysFromNow } from '../../db/columns';
 import { messages } from '../messages/messages.tables';
 import { profiles } from '../profiles/profiles.tables';
 import { memberIdsOf } from '../revisions/revisions.service';
 import { balances, ledgerEntries } from './bills.tables';
 
-const REMINDER_GAP_MINUTES = 24 * 60;
+const REMINDER_GAP_DAYS = 1;
 // A phone sends a chat's entries one at a time, so only the latest can be in doubt.
 const LATEST_COUNTED = 20;
 
@@ -85,7 +85,7 @@ export async function listRemindedIds(me: Actor, chatId: string): Promise<string
     .where(
       and(
         eq(messages.conversation_id, chatId),
-        gt(messages.sent_at, minutesFromNow(-REMINDER_GAP_MINUTES)),
+        gt(messages.sent_at, daysFromNow(-REMINDER_GAP_DAYS)),
         eq(messages.sender_id, me.id),
         sql`${messages.card} ->> 'kind' = 'reminder'`,
       ),

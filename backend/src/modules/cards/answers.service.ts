@@ -3,7 +3,7 @@ import { and, gt, not, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { readClock } from '../../db/clock';
-import { minutesFromNow } from '../../db/columns';
+import { daysFromNow, minutesFromNow } from '../../db/columns';
 import { isMyChat } from '../../db/policies';
 import { Refusal } from '../../errors';
 import { changeMessage, lockOwnMessage } from '../messages/edits.service';
@@ -12,7 +12,7 @@ import { messages } from '../messages/messages.tables';
 
 const MOST_PLANS = 30;
 const MOST_POLLS = 20;
-const POLL_NEWS_MINUTES = 7 * 24 * 60;
+const POLL_NEWS_DAYS = 7;
 
 /** No choices at all take an answer back. */
 export async function assertMayAnswer(
@@ -51,7 +51,7 @@ export async function listOpenCards(me: Actor): Promise<Message[]> {
   const isComingPlan = gt(startsAt, minutesFromNow(-PLAN_MINUTES));
   const isRecentPoll = and(
     sql`${messages.card} ->> 'kind' = 'poll'`,
-    gt(messages.sent_at, minutesFromNow(-POLL_NEWS_MINUTES)),
+    gt(messages.sent_at, daysFromNow(-POLL_NEWS_DAYS)),
   );
 
   return [

@@ -2,7 +2,7 @@ import { eq, lte, sql } from 'drizzle-orm';
 
 import { describeError } from '../../config/logger';
 import type { ServerOptions } from '../../context';
-import { minutesFromNow } from '../../db/columns';
+import { daysFromNow, minutesFromNow } from '../../db/columns';
 import type { Queries } from '../../db/database';
 import { isStillReferenced } from '../../db/rows';
 import { reports } from '../moderation/moderation.tables';
@@ -12,7 +12,7 @@ import { PURGE_STEPS } from './purgeSteps';
 
 // By then, any request or call that was under way at the deletion has ended.
 const WAIT_MINUTES = 1;
-const MAX_REPORT_HOLD_MINUTES = 14 * 24 * 60;
+const MAX_REPORT_HOLD_DAYS = 14;
 
 interface DuePurge {
   id: string;
@@ -24,7 +24,7 @@ export async function purgeDeletedAccounts({ database, logger }: ServerOptions):
   const due: DuePurge[] = await database.asOwner
     .select({
       id: profile_id,
-      mayHoldReports: sql<boolean>`${deleted_at} > ${minutesFromNow(-MAX_REPORT_HOLD_MINUTES)}`,
+      mayHoldReports: sql<boolean>`${deleted_at} > ${daysFromNow(-MAX_REPORT_HOLD_DAYS)}`,
     })
     .from(pendingPurges)
     .where(lte(deleted_at, minutesFromNow(-WAIT_MINUTES)))

@@ -15,7 +15,7 @@ const SERVER_COMMAND = [process.execPath, 'backend/build/bin/server.js'];
 export const cluster = { processes: [], redis: null };
 
 /** Settings for a release. Nothing listens where mail and texts go, unless a test says otherwise. */
-export async function settingsFor(scratch) {
+async function settingsFor(scratch) {
   return {
     NODE_ENV: 'production',
     PGAPPNAME: 'release',
