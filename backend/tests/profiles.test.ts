@@ -80,6 +80,32 @@ test("another member's profile holds only the public fields", async () => {
   expect(body).toEqual({ id, handle, display_name, avatar_url: null, last_seen: null, bio: '' });
 });
 
+test('others read a bio as one paragraph', async () => {
+  const { asha, bilal } = await twoFriends();
+
+  await asha.http.patch('/me').send({ bio: ' Chai first.\n\n\nCOEP ' });
+
+  expect((await bilal.http.get(`/profiles/${asha.id}`)).body.bio).toBe('Chai first. COEP');
+});
+
+test('a bio does not cross a block', async () => {
+  const { asha, bilal } = await twoFriends();
+  await asha.http.patch('/me').send({ bio: 'Chai first' });
+
+  await asha.http.put(`/blocks/${bilal.id}`);
+
+  expect((await bilal.http.get(`/profiles/${asha.id}`)).body.bio).toBe('');
+});
+
+test.each([
+  [120, 200],
+  [121, 400],
+])('a bio of %i family emoji gets %i', async (length, status) => {
+  const asha = await aMember();
+
+  expect((await asha.http.patch('/me').send({ bio: '👨‍👩‍👧'.repeat(length) })).status).toBe(status);
+});
+
 describe('searching by handle', () => {
   test('matches the start of a handle, however it is typed', async () => {
     const [asha, bilal] = [await aMember(), await aMember({ handle: 'bilal_k' })];

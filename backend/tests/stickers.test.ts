@@ -1,5 +1,5 @@
 import { aChat, historyOf, itemsOf } from './support/builders';
-import { aPhoto, upload } from './support/files';
+import { anUploadedPhoto } from './support/posts';
 import { withServer } from './support/server';
 
 withServer();
@@ -8,7 +8,7 @@ const card = { kind: 'sticker' };
 
 async function anOwnSticker() {
   const scene = await aChat();
-  const picture = await upload(scene.asha, await aPhoto());
+  const picture = await anUploadedPhoto(scene.asha);
   const send = () => scene.ashaPhone.send(scene.chat, null, { card, attachment_id: picture.id });
 
   return { ...scene, picture, send, message: await send() };

@@ -101,17 +101,11 @@ test('more than a year comes in pages', async () => {
 });
 
 test('a measure that was left untouched does not replace a stored one', async () => {
-  const { http } = await aMember();
+  const asha = await aMember();
   const real = { sleep_h: 5, mood: 1, energy: 1, water_glasses: 9 };
-  await http.put('/vitals/2026-01-07').send(real);
+  await checkIn(asha, real);
 
-  const { body } = await http.put('/vitals/2026-01-07').send({
-    sleep_h: 7,
-    mood: 4,
-    energy: 3,
-    water_glasses: 4,
-    untouched: ['sleep_h', 'water_glasses'],
-  });
+  const { body } = await checkIn(asha, { untouched: ['sleep_h', 'water_glasses'] });
 
-  expect(body).toMatchObject({ ...real, mood: 4, energy: 3 });
+  expect(body).toMatchObject({ ...real, mood: CHECK_IN.mood, energy: CHECK_IN.energy });
 });
