@@ -109,6 +109,15 @@ export default defineConfig(
   { files: ['src/**', 'dev/**'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['src/**', 'contract/**', 'backend/src/**'], rules: { 'no-console': 'error' } },
   {
+    files: ['src/**', 'contract/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Metro bundles all of it. Import date-fns/<function>.' },
+      ],
+    },
+  },
+  {
     files: UNTYPED,
     extends: [typescript.configs.disableTypeChecked],
     languageOptions: { globals: globals.node },
