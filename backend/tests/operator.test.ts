@@ -114,6 +114,18 @@ describe('taking content down', () => {
     expect((await standingOf(bilal)).reports).toMatchObject([{ status: 'hidden' }]);
   });
 
+  test("outlasts a moderator's hiding it too, and undoing that", async () => {
+    const { bilal, post, path, settle, review } = await aReportedPost();
+    await settle('dismiss');
+    await runCommand(takeDownCommand, post.id, ...WHY);
+    await review('undo', 'dismiss');
+    await settle('hide');
+
+    await review('undo', 'hide');
+
+    expect((await bilal.http.get(path)).status).toBe(404);
+  });
+
   test('says so when nothing has the id', async () => {
     await expect(runCommand(takeDownCommand, randomUUID(), ...WHY)).rejects.toThrow(
       'No post, comment or message',

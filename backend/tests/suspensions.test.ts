@@ -3,6 +3,7 @@ import { once } from 'node:events';
 
 import { sql } from 'drizzle-orm';
 
+import { replayHiding } from '../src/modules/moderation/replays.service';
 import { backUp } from './support/backups';
 import { aMember, itemsOf, queryAsOwner, signIn } from './support/builders';
 import { anActiveCall, updateAfter } from './support/calls';
@@ -18,7 +19,7 @@ import {
 } from './support/moderation';
 import { registerToken } from './support/pushes';
 import { ROUTES } from './support/routes';
-import { withServer } from './support/server';
+import { server, withServer } from './support/server';
 import { columnsHolding } from './support/tables';
 
 withServer();
@@ -163,6 +164,14 @@ describe('after a restore from an earlier backup', () => {
 
     expect((await standingOf(asha)).sanctions).toMatchObject([{ id, ends_at }, { kind: 'hide' }]);
     expect((await asha.http.get('/conversations')).status).toBe(403);
+  });
+
+  test('the report on a post that was hidden does not wait again', async () => {
+    const { bilal, post } = await aReportedPost();
+
+    await replayHiding(server.database, randomUUID(), 'post', post.id);
+
+    expect((await standingOf(bilal)).reports).toMatchObject([{ status: 'hidden' }]);
   });
 
   test('a ban that was undone stays undone', async () => {

@@ -4,9 +4,8 @@ import { eq } from 'drizzle-orm';
 
 import { actOfficially, type Official } from '../modules/moderation/actions.service';
 import { actions, type Action } from '../modules/moderation/actions.tables';
-import { hideContent } from '../modules/moderation/hiding.service';
 import { isAppealWaiting, undoAction, upholdAction } from '../modules/moderation/reviews.service';
-import { closeReports } from '../modules/moderation/verdicts.service';
+import { takeDown } from '../modules/moderation/verdicts.service';
 import { parseId } from './arguments';
 import { describeActions } from './describeActions';
 import { act, byOption, reasonOption, type Signed } from './officially';
@@ -19,7 +18,7 @@ export function takeDownCommand(withOwner: WithOwner): Command {
     .addOption(reasonOption())
     .addOption(byOption())
     .action((id: string, { by, reason }: Signed) =>
-      withOwner(operator => act(operator, by, official => takeDown(official, id, reason))),
+      withOwner(operator => act(operator, by, official => takeDownById(official, id, reason))),
     );
 }
 
@@ -62,13 +61,14 @@ export function actionsCommand(withOwner: WithOwner): Command {
   return command;
 }
 
-async function takeDown(official: Official, target_id: string, reason: string): Promise<Action> {
+async function takeDownById(
+  official: Official,
+  target_id: string,
+  reason: string,
+): Promise<Action> {
   for (const target_type of contentTypeSchema.options) {
-    const action = await hideContent(official, { target_type, target_id, reason });
-    if (!action) continue;
-
-    await closeReports(official.db, target_id, 'hidden');
-    return action;
+    const action = await takeDown(official, { target_type, target_id, reason });
+    if (action) return action;
   }
 
   throw new Error(`No post, comment or message with the id ${target_id} is showing.`);

@@ -1,5 +1,5 @@
 import type { ContentType } from '@tapri/contract';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, isNull, not } from 'drizzle-orm';
 
 import type { Queries } from '../../db/database';
 import { isAnyOf } from '../../db/rows';
@@ -10,9 +10,9 @@ import { comments } from '../posts/responses.tables';
 import { profiles } from '../profiles/profiles.tables';
 import { raiseRevision } from '../revisions/revisions.service';
 import { logAction, type Official } from './actions.service';
-import type { Action } from './actions.tables';
+import { actions, type Action } from './actions.tables';
 
-interface Hiding {
+export interface Hiding {
   id?: string;
   target_type: ContentType;
   target_id: string;
@@ -48,12 +48,16 @@ export async function hideContent(official: Official, hiding: Hiding): Promise<A
   return action;
 }
 
+/** For an action that has been undone. What another action hides too stays hidden. */
 export async function showAgain(
   db: Queries,
   { target_type, target_id, replaced }: Action,
 ): Promise<void> {
   if (!target_id) return;
   if (target_type === 'message') return restoreMessage(db, replaced ?? {});
+
+  const stillHides = and(eq(actions.kind, 'hide'), isNull(actions.undone_at));
+  if (await db.$count(actions, and(eq(actions.target_id, target_id), stillHides))) return;
 
   const table = target_type === 'post' ? posts : comments;
   await db.update(table).set({ hidden: false }).where(eq(table.id, target_id));

@@ -7,8 +7,8 @@ import { deviceTokens } from '../notifications/notifications.tables';
 import { profiles } from '../profiles/profiles.tables';
 import type { Official } from './actions.service';
 import { actions } from './actions.tables';
-import { hideContent } from './hiding.service';
 import { undoAction } from './reviews.service';
+import { takeDown } from './verdicts.service';
 
 // The journal holds no words, so an action that it brings back has lost its signature and reason.
 const SIGNATURE = { operator: 'journal' };
@@ -54,7 +54,7 @@ export function replayHiding(
     reason: GENERAL_REASON,
   };
 
-  return asTheJournal(database, official => hideContent(official, hiding));
+  return asTheJournal(database, official => takeDown(official, hiding));
 }
 
 export function replayUndoing(database: Database, id: string): Promise<unknown> {

@@ -14,7 +14,8 @@ import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/database';
 import { Refusal } from '../../errors';
 import { logAction, type Official } from './actions.service';
-import { hideContent } from './hiding.service';
+import type { Action } from './actions.tables';
+import { hideContent, type Hiding } from './hiding.service';
 import { isOpen, reports } from './moderation.tables';
 import type { OpenCase } from './queue.service';
 import { suspend } from './suspensions.service';
@@ -52,7 +53,15 @@ export async function settleCase(
   }
 }
 
-export function closeReports(
+/** Hides something without a case, and settles any reports on it. Undefined unless it was showing. */
+export async function takeDown(official: Official, hiding: Hiding): Promise<Action | undefined> {
+  const action = await hideContent(official, hiding);
+
+  if (action) await closeReports(official.db, hiding.target_id, 'hidden');
+  return action;
+}
+
+function closeReports(
   db: Queries,
   targetId: string,
   status: Report['status'],
