@@ -1,6 +1,6 @@
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
-import { mkdir, readdir, utimes } from 'node:fs/promises';
+import fs, { mkdir, readdir, utimes } from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
@@ -13,13 +13,25 @@ import { STALL_MS } from '../src/modules/media/form.http';
 import { inScratchFolder, sweepScratchFolders } from '../src/modules/media/scratchFolder';
 import { aMember } from './support/builders';
 import { aPhoto, aVideo, upload } from './support/files';
+import { aSample } from './support/locations';
 import { server, withServer } from './support/server';
 
 withServer();
 
+const CLOSED = -1;
+
+function nextRequest() {
+  return new Promise(resolve => {
+    subscribe('http.server.request.start', function hear(arrival) {
+      unsubscribe('http.server.request.start', hear);
+      resolve(arrival);
+    });
+  });
+}
+
 /** Sends the start of a file, and resolves once the server has the request. */
 async function aStalledUpload({ token }) {
-  const arrival = new Promise(resolve => subscribe('http.server.request.start', resolve));
+  const arrival = nextRequest();
   const headers = {
     Authorization: `Bearer ${token}`,
     'Content-Type': 'multipart/form-data; boundary=x',
@@ -70,6 +82,16 @@ test('a video that claims to last for days is stored at its real size', async ()
 
   expect(file.kind).toBe('video');
   expect(file.size_bytes).toBeLessThan(10_000);
+});
+
+test('a video that cannot be copied leaves no file open', async () => {
+  const open = jest.spyOn(fs, 'open');
+
+  await upload(await aMember(), await aSample('part2.mp4'));
+
+  const files = await Promise.all(open.mock.results.map(({ value }) => value));
+  open.mockRestore();
+  expect(new Set(files.map(file => file.fd))).toEqual(new Set([CLOSED]));
 });
 
 test('a PNG that would take 300 MB to decode passes unread, as a download', async () => {

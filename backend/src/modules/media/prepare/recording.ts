@@ -100,9 +100,16 @@ export function copyWithoutTags(from: string, to: string): Promise<void> {
 
 async function copyTracks(input: Input, format: OutputFormat, path: string): Promise<void> {
   const target = new FilePathTarget(path, { chunkSize: BUFFER_BYTES });
+  const output = new Output({ format, target });
+
+  // The target opens its file at once, and a copy that is refused would leave it open.
+  await convert(input, output).finally(() => output.cancel());
+}
+
+async function convert(input: Input, output: Output): Promise<void> {
   const conversion = await Conversion.init({
     input,
-    output: new Output({ format, target }),
+    output,
     tracks: 'primary',
     video: roomForIndex,
     audio: roomForIndex,
