@@ -40,12 +40,16 @@ test.each([
   expect(await titlesFor(words)).toEqual([NOVA, COVER]);
 });
 
-test.each(['phone above 20k', 'phone between 50000 and 1 lakh'])(
+test.each(['phone above 20k', 'phone between 50000 and 1 lakh', 'phone between 50-70k'])(
   '"%s" finds the dearer phone',
   async words => {
     expect(await titlesFor(words)).toEqual([ULTRA]);
   },
 );
+
+test('a range that starts in rupees may end in thousands', async () => {
+  expect(await titlesFor('mobile between 100 and 20k')).toEqual([NOVA, COVER]);
+});
 
 test('a price alone finds all that is within it', async () => {
   expect(await titlesFor('under 500')).toEqual([COVER]);

@@ -33,9 +33,19 @@ export function readBudget(search: string): { budget: Budget; words: string[] } 
   const [, below, belowInHindi] = AT_MOST.exec(text) ?? [];
 
   return {
-    budget: { least: toRupees(from ?? above), most: toRupees(to ?? below ?? belowInHindi) },
+    budget: {
+      least: toRupees(inFull(from, to) ?? above),
+      most: toRupees(to ?? below ?? belowInHindi),
+    },
     words: wordsOf(text.replace(BETWEEN, '').replace(AT_LEAST, '').replace(AT_MOST, '')),
   };
+}
+
+/** "10 to 15k" starts at 10k, and "500 to 2k" at 500. */
+function inFull(from?: string, to = ''): string | undefined {
+  const [figure, multiple] = to.split(' ');
+
+  return multiple && Number(from) <= Number(figure) ? `${from} ${multiple}` : from;
 }
 
 function toRupees(amount?: string): number | undefined {
