@@ -12,7 +12,7 @@ export interface ByteRange {
   end: number;
 }
 
-/** Holds files' bytes. Every key starts with a UUID, and none holds a member's text. */
+/** Holds files' bytes. Every key starts with a UUID or a folder, and none holds a member's text. */
 export interface MediaStore {
   /** Replaces what the key held only once all the bytes are in. */
   write(key: string, bytes: Readable): Promise<void>;

@@ -15,12 +15,10 @@ export function countsCommand(withOwner: WithOwner): Command {
     .action(({ days }: { days: number }) =>
       withOwner(async ({ db, print }) => {
         await noteActiveMembers(db);
+        const figures = await readFigures(db, days);
 
         print(toRow('Day', 'Sign-ups', 'Active', 'Texts', 'Files added'));
-        for (const { day, signUps, activeMembers, texts, bytesAdded } of await readFigures(
-          db,
-          days,
-        )) {
+        for (const { day, signUps, activeMembers, texts, bytesAdded } of figures) {
           print(toRow(day, signUps, activeMembers, texts, toMegabytes(bytesAdded)));
         }
         print(`Files in all: ${toMegabytes(await measureStorage(db))}`);

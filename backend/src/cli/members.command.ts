@@ -14,7 +14,7 @@ import { parseDaysUpTo, parseWith } from './arguments';
 import { toMegabytes } from './counts.command';
 import { describeActions, quote } from './describeActions';
 import {
-  act,
+  actOnMember,
   byOption,
   findMember,
   MEMBER_HELP,
@@ -32,7 +32,7 @@ const parseBirthDate = parseWith(
 export function membersCommand(withOwner: WithOwner): Command {
   const command = new Command('members').description('look a member up, or act on their account');
 
-  function actOnMember(name: string, description: string): Command {
+  function addAction(name: string, description: string): Command {
     return command
       .command(name)
       .description(description)
@@ -45,13 +45,11 @@ export function membersCommand(withOwner: WithOwner): Command {
     typed: string,
     { by, ...suspension }: Signed & { days?: number },
   ): Promise<void> {
-    return withOwner(async operator => {
-      const { id } = (await findMember(operator.db, typed)).profiles;
-
-      await act(operator, by, official =>
-        suspend(official, operator.readCodeSecret(), { ...suspension, profile_id: id }),
-      );
-    });
+    return withOwner(operator =>
+      actOnMember(operator, typed, by, (official, profile_id) =>
+        suspend(official, operator.readCodeSecret(), { ...suspension, profile_id }),
+      ),
+    );
   }
 
   command
@@ -64,20 +62,20 @@ export function membersCommand(withOwner: WithOwner): Command {
       }),
     );
 
-  actOnMember('suspend', 'shut a member out for some days')
+  addAction('suspend', 'shut a member out for some days')
     .requiredOption('--days <count>', 'for how long', parseDaysUpTo(MAX_SUSPENSION_DAYS))
     .action(shutOut);
 
-  actOnMember('ban', 'shut a member out for good').action(shutOut);
+  addAction('ban', 'shut a member out for good').action(shutOut);
 
-  actOnMember('birth-date', "correct a member's birth date")
+  addAction('birth-date', "correct a member's birth date")
     .argument('<date>', 'the right date, as YYYY-MM-DD', parseBirthDate)
     .action((typed: string, birth_date: string, { by, reason }: Signed) =>
-      withOwner(async operator => {
-        const { id } = (await findMember(operator.db, typed)).profiles;
-
-        await act(operator, by, official => correctProfile(official, id, { birth_date }, reason));
-      }),
+      withOwner(operator =>
+        actOnMember(operator, typed, by, (official, id) =>
+          correctProfile(official, id, { birth_date }, reason),
+        ),
+      ),
     );
 
   return command;

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 
 import { correctProfile } from '../modules/moderation/corrections.service';
 import { profiles } from '../modules/profiles/profiles.tables';
-import { act, byOption, findMember, MEMBER_HELP, reasonOption, type Signed } from './officially';
+import { actOnMember, byOption, MEMBER_HELP, reasonOption, type Signed } from './officially';
 import type { WithOwner } from './withOwner';
 
 export function moderatorsCommand(withOwner: WithOwner): Command {
@@ -18,11 +18,11 @@ export function moderatorsCommand(withOwner: WithOwner): Command {
       .addOption(reasonOption().default(`Made a ${role}`))
       .addOption(byOption())
       .action((typed: string, { by, reason }: Signed) =>
-        withOwner(async operator => {
-          const { id } = (await findMember(operator.db, typed)).profiles;
-
-          await act(operator, by, official => correctProfile(official, id, { role }, reason));
-        }),
+        withOwner(operator =>
+          actOnMember(operator, typed, by, (official, id) =>
+            correctProfile(official, id, { role }, reason),
+          ),
+        ),
       );
   }
 

@@ -52,6 +52,17 @@ export async function act(
   operator.print(`Done. To undo it: actions undo ${id} --reason <text>`);
 }
 
+export async function actOnMember(
+  operator: Operator,
+  typed: string,
+  by: string,
+  work: (official: Official, memberId: string) => Promise<Action>,
+): Promise<void> {
+  const { id } = (await findMember(operator.db, typed)).profiles;
+
+  await act(operator, by, official => work(official, id));
+}
+
 export async function findMember(db: Queries, typed: string): Promise<FoundMember> {
   const [member] = await db
     .select()

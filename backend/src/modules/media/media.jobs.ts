@@ -4,7 +4,7 @@ import type { MediaStore } from '../../adapters/mediaStore';
 import { describeError } from '../../config/logger';
 import type { ServerOptions } from '../../context';
 import { NOW } from '../../db/columns';
-import type { Database, Queries } from '../../db/database';
+import type { Queries } from '../../db/database';
 import { isBackupUnderWay } from '../../db/locks';
 import { isStillReferenced } from '../../db/rows';
 import { removeBytes } from './media.service';
@@ -40,14 +40,6 @@ async function purgeFile(db: Queries, store: MediaStore, id: string): Promise<vo
   if (await isBackupUnderWay(db)) return;
 
   if (await deleteUnlessUsed(db, id)) await removeBytes(store, id);
-}
-
-/** Hands an upload that failed to the next purge. From now on it takes none of its owner's room. */
-export async function abandonUpload({ asOwner }: Database, id: string): Promise<void> {
-  await asOwner
-    .update(attachments)
-    .set({ purge_at: attachments.created_at })
-    .where(eq(attachments.id, id));
 }
 
 /** Foreign keys decide what is in use, so no table that uses files can be overlooked. */

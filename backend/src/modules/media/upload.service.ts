@@ -1,11 +1,13 @@
 import { join } from 'node:path';
 
 import type { Attachment } from '@tapri/contract';
+import { eq } from 'drizzle-orm';
 
 import type { AsMember } from '../../actor';
 import type { Context } from '../../context';
-import { abandonUpload } from './media.jobs';
+import type { Database } from '../../db/database';
 import { getAttachment, recordUpload, storeFile, type IncomingFile } from './media.service';
+import { attachments } from './media.tables';
 import { getUpload, joinParts, markStored, removeParts } from './parts.service';
 import { inScratchFolder } from './scratchFolder';
 
@@ -26,6 +28,14 @@ export async function acceptFile(
     if (recordedId) await abandonUpload(database, recordedId);
     throw error;
   }
+}
+
+/** Hands an upload that failed to the next purge. From now on it takes none of its owner's room. */
+async function abandonUpload({ asOwner }: Database, id: string): Promise<void> {
+  await asOwner
+    .update(attachments)
+    .set({ purge_at: attachments.created_at })
+    .where(eq(attachments.id, id));
 }
 
 /** A repeat gets the first result. */
