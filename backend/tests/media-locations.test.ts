@@ -71,13 +71,19 @@ test('a file whose location cannot be removed is refused, with that reason', asy
 
 describe('a file that was stored with its location', () => {
   async function sentBefore(bytes) {
-    const { asha, bilal, chat, ashaPhone } = await aChat();
+    const { asha, bilal, chat, ashaPhone, bilalPhone } = await aChat();
     const file = await upload(asha, Buffer.alloc(bytes.length));
-    await ashaPhone.send(chat, null, { attachment_id: file.id });
+    const { id } = await ashaPhone.send(chat, null, { attachment_id: file.id });
     await server.mediaStore.write(file.id, Readable.from([bytes]));
     await queryAsOwner(sql`insert into unclean_files (id) values (${file.id})`);
 
-    return { asha, bilal, file };
+    const forward = () =>
+      bilalPhone.ask('message.forward', {
+        message_id: id,
+        conversation_id: chat.id,
+        client_id: crypto.randomUUID(),
+      });
+    return { asha, bilal, file, forward };
   }
 
   test('is cleaned in the store', async () => {
@@ -103,5 +109,20 @@ describe('a file that was stored with its location', () => {
     const answers = [await download(asha, file.url), await download(bilal, file.url)];
 
     expect(answers.map(answer => answer.status)).toEqual([200, 422]);
+  });
+
+  test('is cleaned first if it is forwarded', async () => {
+    const { bilal, forward } = await sentBefore(await aSample('sound.mp3'));
+
+    const { message } = await forward();
+
+    const { body } = await download(bilal, message.attachment.url).expect(200);
+    expect(await tellsLocation(body)).toBe(false);
+  });
+
+  test('cannot be forwarded if it cannot be cleaned', async () => {
+    const { forward } = await sentBefore(await aSample('part2.mkv'));
+
+    expect(await forward()).toMatchObject({ error: { code: 'location_not_removable' } });
   });
 });

@@ -19,7 +19,7 @@ import { inScratchFolder } from './scratchFolder';
 
 const FILES_PER_RUN = 100;
 
-type Stores = Pick<ServerOptions, 'database' | 'mediaStore' | 'logger'>;
+export type Stores = Pick<ServerOptions, 'database' | 'mediaStore' | 'logger'>;
 
 const isWaiting = not(uncleanFiles.is_withheld);
 
@@ -35,11 +35,14 @@ export async function cleanStoredFiles(stores: Stores): Promise<void> {
   }
 }
 
-/** A download does not wait for the job to reach its file. */
+/**
+ * A download or a copy does not wait for the job to reach its file. A copy is for others, and so
+ * has no `readerId`.
+ */
 export async function cleanBeforeServing(
   stores: Stores,
   file: Attachment,
-  readerId: string,
+  readerId?: string,
 ): Promise<Attachment> {
   if (file.kind === 'image' || file.kind === 'video') return file;
 

@@ -3,15 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { hasSmallVersion, type Attachment } from '@tapri/contract';
 
 import type { AsMember } from '../../actor';
-import type { MediaStore } from '../../adapters/mediaStore';
+import { cleanBeforeServing, type Stores } from './cleaning.service';
 import { recordUpload, smallKeyOf } from './media.service';
 
 /** Makes a copy that the member owns, and that is purged like an upload if nothing uses it. */
 export async function copyFile(
   asMember: AsMember,
-  store: MediaStore,
-  file: Attachment,
+  stores: Stores,
+  original: Attachment,
 ): Promise<Attachment> {
+  const { mediaStore: store } = stores;
+  const file = await cleanBeforeServing(stores, original);
   const id = randomUUID();
   const copy = { ...file, id, url: file.url.replace(file.id, id) };
 

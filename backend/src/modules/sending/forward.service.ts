@@ -1,7 +1,7 @@
 import { isForwardable, type MessageForward } from '@tapri/contract';
 
 import type { AsMember } from '../../actor';
-import type { MediaStore } from '../../adapters/mediaStore';
+import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { copyFile } from '../media/copy.service';
 import { assertHasContent, findSentId, getMessage } from '../messages/messages.service';
@@ -10,7 +10,7 @@ import type { Draft } from './send.service';
 /** Reads the original as the forwarder, and gives them a copy of its file for their own. */
 export async function draftForward(
   asMember: AsMember,
-  store: MediaStore,
+  context: Context,
   { message_id, body: bodyAsSeen, ...address }: MessageForward,
 ): Promise<Draft> {
   // A repeat needs only its first acknowledgement, even if the original has gone since.
@@ -24,6 +24,6 @@ export async function draftForward(
   const body = bodyAsSeen === undefined ? original.body : bodyAsSeen;
   if (!body && !post_id && !card && !attachment) throw new Refusal('empty_message');
 
-  const copy = attachment && (await copyFile(asMember, store, attachment));
+  const copy = attachment && (await copyFile(asMember, context, attachment));
   return { ...address, body, post_id, card, attachment_id: copy?.id, forwarded: true };
 }

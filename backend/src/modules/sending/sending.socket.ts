@@ -21,7 +21,7 @@ export function messagesEvents(context: Context): EventHandlers<MessageEvent> {
     'message.send': send,
 
     async 'message.forward'(forward, sender) {
-      const draft = await draftForward(sender.asMember, context.mediaStore, forward);
+      const draft = await draftForward(sender.asMember, context, forward);
 
       return send(draft, sender);
     },
