@@ -4,12 +4,14 @@ import { difference } from 'es-toolkit';
 import { smallKeyOf } from '../src/modules/media/media.service';
 import { aChat, aMember, historyOf, itemsOf, queryAsOwner } from './support/builders';
 import { aBusyMember } from './support/busyMember';
+import { aSplit } from './support/cards';
 import { download, upload } from './support/files';
 import { deleteAccount, purgeAfter } from './support/leaving';
 import { captureLogs } from './support/logs';
 import { aPost, report } from './support/posts';
 import { server, withServer } from './support/server';
 import { columnsHolding, columnsNamingMembers } from './support/tables';
+import { aLivelyGroup } from './support/together';
 
 const { logger, logText } = captureLogs();
 
@@ -161,4 +163,17 @@ test.each(['asha', 'bilal'])('an open report keeps its evidence when %s leaves',
 
   const moderator = await aMember({ role: 'moderator' });
   expect((await download(moderator, scene.photo.url)).status).toBe(200);
+});
+
+test('a purge that waits for a report changes no chat again', async () => {
+  const { asha, bilal, send, respond } = await aLivelyGroup();
+  await respond(bilal, await send(asha, aSplit([asha, bilal])), { paid: true });
+  await report(asha, 'profile', bilal);
+  await deleteAccount(bilal);
+  await purgeAfter('1 hour', bilal);
+  const [{ revision }] = await itemsOf(asha, '/conversations');
+
+  await purgeAfter('1 hour', bilal);
+
+  expect(await itemsOf(asha, '/conversations')).toMatchObject([{ revision }]);
 });

@@ -59,6 +59,24 @@ export function withNames(text: string, mentions: Mention[]): string {
     .join('');
 }
 
+/** For a deleted member, whose handle must not stay in other people's words. */
+export function withoutMentionsOf(text: string, people: { handle: string }[]): string {
+  return splitAtMentions(text, people)
+    .map(part => (typeof part === 'string' ? part : '@…'))
+    .join('');
+}
+
+/** Someone whose name is not known goes by their handle. */
+export function nameMentions(
+  mentions: ChatMention[],
+  nameOf: (profileId: string) => string | undefined,
+): Mention[] {
+  return mentions.map(mention => ({
+    ...mention,
+    display_name: nameOf(mention.profile_id) ?? mention.handle,
+  }));
+}
+
 /** What follows the @ that is being typed at the caret, or null if none is. */
 export function mentionBeingTyped(text: string, caret: number): string | null {
   return HANDLE_BEING_TYPED.exec(text.slice(0, caret))?.[1] ?? null;

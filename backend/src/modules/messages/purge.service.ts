@@ -1,5 +1,5 @@
-import { splitAtMentions } from '@tapri/contract';
-import { and, eq, inArray, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { withoutMentionsOf } from '@tapri/contract';
+import { and, eq, inArray, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
 import type { Queries } from '../../db/database';
@@ -46,11 +46,12 @@ export async function removeUpiIds(db: Queries, memberId: string): Promise<void>
 
 /** A paid mark stays, so that a settled share does not look owed again. */
 export function removeReactionsAndAnswers(db: Queries, memberId: string): Promise<void> {
-  const { message_id, profile_id, paid } = messageResponses;
+  const { message_id, profile_id, emoji, choices, paid } = messageResponses;
+  const isMoreThanPaid = or(isNotNull(emoji), isNotNull(choices), not(paid));
   const respondedTo = db
     .select({ message_id })
     .from(messageResponses)
-    .where(eq(profile_id, memberId));
+    .where(and(eq(profile_id, memberId), isMoreThanPaid));
 
   return changeInEachChat(db, inArray(messages.id, respondedTo), async (transaction, matches) => {
     const inThisChat = transaction.select({ id: messages.id }).from(messages).where(matches);
@@ -69,9 +70,7 @@ export async function eraseMessageMentions(db: Queries, memberId: string): Promi
         message.mentions ?? [],
         one => one.profile_id === memberId,
       );
-      const body = splitAtMentions(message.body ?? '', theirs)
-        .map(part => (typeof part === 'string' ? part : '@…'))
-        .join('');
+      const body = withoutMentionsOf(message.body ?? '', theirs);
       const mentions = others.length > 0 ? others : null;
 
       await transaction

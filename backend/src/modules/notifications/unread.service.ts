@@ -1,4 +1,5 @@
 import {
+  nameMentions,
   PUSHED_MESSAGES,
   withNames,
   type Card,
@@ -64,10 +65,7 @@ function toPush(chat: Chat, rows: UnreadRow[], names: Names): ChatPush {
 }
 
 function toLine({ mentions, preview, ...line }: StoredMessage, names: Names): UnreadMessage {
-  const people = (mentions ?? []).map(mention => ({
-    ...mention,
-    display_name: names.get(mention.profile_id) ?? mention.handle,
-  }));
+  const people = nameMentions(mentions ?? [], id => names.get(id));
 
   return { ...line, preview: preview && withNames(preview, people) };
 }

@@ -1,5 +1,5 @@
-import { handlesIn, splitAtMentions, type Mention } from '@tapri/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { handlesIn, splitAtMentions, withoutMentionsOf, type Mention } from '@tapri/contract';
+import { eq } from 'drizzle-orm';
 import { groupBy, mapValues } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
@@ -53,12 +53,17 @@ export async function readMentions(
 
 /** A deleted member's handle does not stay in other people's comments. */
 export async function eraseCommentMentions(db: Queries, memberId: string): Promise<void> {
-  const written = sql`'@' || replace(${handle}, '.', '[.]') || '(?![.]*[a-z0-9_])'`;
-
-  await db
-    .update(comments)
-    .set({ body: sql`regexp_replace(${comments.body}, ${written}, '@…', 'gi')` })
+  const mentioning = await db
+    .select({ id: comments.id, body: comments.body, mention: { handle } })
     .from(commentMentions)
-    .where(and(eq(comment_id, comments.id), eq(profile_id, memberId)));
+    .innerJoin(comments, eq(comments.id, comment_id))
+    .where(eq(profile_id, memberId));
+
+  for (const { id, body, mention } of mentioning) {
+    await db
+      .update(comments)
+      .set({ body: withoutMentionsOf(body, [mention]) })
+      .where(eq(comments.id, id));
+  }
   await db.delete(commentMentions).where(eq(profile_id, memberId));
 }

@@ -1,4 +1,4 @@
-import type { ChatMention, Mention, PublicProfile } from '@tapri/contract';
+import { nameMentions, type ChatMention, type Mention, type PublicProfile } from '@tapri/contract';
 
 import { memberOf } from '../store/chat';
 import { useChatState } from './useMessageEngine';
@@ -6,13 +6,12 @@ import { useChatState } from './useMessageEngine';
 /** With each member's name as it is now. Someone who has left the group goes by their handle. */
 export function useMentions(chatId: string, mentions: ChatMention[] = []): Mention[] {
   const names = useChatState(({ chats }) =>
-    mentions.map(({ profile_id }) => memberOf(chats[chatId], profile_id)?.profile.display_name),
+    Object.fromEntries(
+      mentions.map(({ profile_id: id }) => [id, memberOf(chats[chatId], id)?.profile.display_name]),
+    ),
   );
 
-  return mentions.map((mention, place) => ({
-    ...mention,
-    display_name: names[place] ?? mention.handle,
-  }));
+  return nameMentions(mentions, id => names[id]);
 }
 
 /** Everyone whom a new message could mention. */

@@ -58,6 +58,14 @@ test('a mention notifies through mute', async () => {
   expect(shown()).toHaveLength(1);
 });
 
+test("a mention shows as its member's name", async () => {
+  const { write, shown } = await aPhoneWithAChat();
+
+  await write(BILAL, `@${ME.handle}?`, { mentions: [{ handle: ME.handle, profile_id: ME.id }] });
+
+  expect(shown()).toMatchObject([{ body: `@${ME.display_name}?` }]);
+});
+
 test('a message that is deleted for everyone leaves the shade', async () => {
   const { server, write, shown } = await aPhoneWithAChat();
   const message = await write(BILAL, 'oops');

@@ -1,5 +1,7 @@
 import {
+  nameMentions,
   PUSHED_MESSAGES,
+  withNames,
   type Message,
   type NotificationPreferences,
   type PushPayload,
@@ -82,10 +84,13 @@ function isNews(message: Message, chat: Chat, memberId: string): boolean {
 }
 
 function lineOf(message: Message, chat: Chat, hasPreview: boolean): UnreadMessage {
-  const { id, sent_at, sender_id, body, card, attachment, post_id } = message;
-  const line = { id, sent_at, sender_name: memberOf(chat, sender_id)?.profile.display_name ?? '' };
+  const { id, sent_at, sender_id, body, mentions = [], card, attachment, post_id } = message;
+  const nameOf = (profileId: string): string | undefined =>
+    memberOf(chat, profileId)?.profile.display_name;
+  const line = { id, sent_at, sender_name: nameOf(sender_id) ?? '' };
   if (!hasPreview) return { ...line, preview: null };
 
+  const preview = withNames(body ?? '', nameMentions(mentions, nameOf));
   const file_kind = attachment?.waveform ? 'voice' : (attachment?.kind ?? (post_id && 'post'));
-  return { ...line, preview: body ?? '', card_kind: card?.kind, file_kind };
+  return { ...line, preview, card_kind: card?.kind, file_kind };
 }
