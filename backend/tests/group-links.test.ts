@@ -166,6 +166,15 @@ describe('where an admin approves each joiner', () => {
     expect((await asha.http.put(pathTo(dev))).body.error.code).toBe('not_friends');
   });
 
+  test("an admin's block declines them", async () => {
+    const { asha, dev, requests } = await aRequest();
+
+    await asha.http.put(`/blocks/${dev.id}`);
+    await asha.http.delete(`/blocks/${dev.id}`);
+
+    expect(await itemsOf(asha, requests)).toEqual([]);
+  });
+
   test('the database refuses a joiner who approves themselves', async () => {
     const { dev, group } = await aRequest();
 

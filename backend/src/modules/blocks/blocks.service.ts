@@ -3,6 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
 import { announceBlockChange, dropRequestWith } from '../friends/friends.service';
+import { joinRequests } from '../groups/links.tables';
 import { assertAnotherMember, publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { restartGroupsWith } from '../revisions/revisions.service';
@@ -28,6 +29,8 @@ export async function blockMember(me: Actor, otherId: string): Promise<void> {
 
   await me.record('blocked', me.id, otherId);
   await dropRequestWith(me, otherId);
+  // Their requests to join this member's groups would wait unseen, and fill the queue.
+  await me.db.delete(joinRequests).where(eq(joinRequests.profile_id, otherId));
   await restartGroupsWith(me, otherId);
 
   await announceBlockChange(me, otherId);
