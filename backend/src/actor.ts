@@ -1,8 +1,9 @@
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 
+import type { Stores } from './context';
 import type { GetPrepared, Queries } from './db/database';
 import type { JournalEntry } from './modules/journal/entries';
-import { addEntry, saveEntries, type Stores } from './modules/journal/journal.service';
+import { addEntry, saveEntries } from './modules/journal/journal.service';
 import type { Realtime } from './socket/realtime';
 
 /** The member on whose behalf a service works, for the length of one transaction. */
@@ -12,6 +13,8 @@ export interface Actor {
   db: Queries;
   /** Its queries run in the same transaction as `db`'s. */
   prepared: GetPrepared;
+  /** When the transaction began, by the database's clock. */
+  startedAt: string;
   /** Sends an event to members' devices once the transaction has committed. */
   emit: Realtime['emit'];
   /** Notes in the journal something that a restore must not undo. */
@@ -28,10 +31,11 @@ export function actAs(id: string, stores: Stores, realtime: Pick<Realtime, 'emit
     const events: Parameters<Realtime['emit']>[] = [];
     const entryIds: string[] = [];
 
-    const toActor = (db: Queries, prepared: GetPrepared): Actor => ({
+    const toActor = (db: Queries, prepared: GetPrepared, startedAt: string): Actor => ({
       id,
       db,
       prepared,
+      startedAt,
       emit: (...event) => events.push(event),
       record: async (...entry) => void entryIds.push(await addEntry(db, entry)),
     });

@@ -82,6 +82,8 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
 
   // Open to members.
   app.use(requireProfile);
+  // A request walks past every router before its own, and every reconnecting phone makes this one.
+  app.use(catchUpRouter(context));
   app.use(profilesRouter(context));
   app.use(devicesRouter(context));
   app.use(exportRouter(context));
@@ -98,7 +100,6 @@ export function createApp(context: Context, entryRouters: Router[]): Express {
   app.use(searchRouter());
   app.use(messagesRouter());
   app.use(starsRouter());
-  app.use(catchUpRouter(context));
   app.use(callsRouter(context));
   app.use(notificationsRouter(context));
   app.use(postsRouter(context));

@@ -43,6 +43,9 @@ export interface ServerOptions {
   turn?: TurnServer;
 }
 
+/** Where things are kept, and where a failure to keep them is told. */
+export type Stores = Pick<ServerOptions, 'database' | 'mediaStore' | 'logger'>;
+
 /** What the server hands to its modules. */
 export interface Context extends Omit<ServerOptions, 'rateLimits'> {
   /** Each counts across all server processes. */

@@ -4,17 +4,19 @@ import path from 'node:path';
 
 import { createFolderStore } from '../src/adapters/mediaStore';
 import { backupCommand } from '../src/cli/backup.command';
+import { moderatorsCommand } from '../src/cli/moderators.command';
 import { withBackupLock } from '../src/db/locks';
 import { readJournal, saveUnsaved } from '../src/modules/journal/journal.service';
 import { purgeUnusedFiles } from '../src/modules/media/media.jobs';
 import { replayJournal } from '../src/modules/restore/replay.service';
 import { backUp, dump, restore } from './support/backups';
 import { aChat, aFriendOf, aMember, historyOf, itemsOf, twoFriends } from './support/builders';
+import { runCommand } from './support/cli';
 import { download, upload } from './support/files';
 import { aGroup } from './support/groups';
 import { aMemberWithHealthData, checkIn } from './support/health';
 import { captureLogs } from './support/logs';
-import { publish } from './support/posts';
+import { publish, report } from './support/posts';
 import { server, withServer } from './support/server';
 
 withServer({ logger: captureLogs().logger });
@@ -114,6 +116,22 @@ describe('a restore', () => {
     await thenRestore(() => asha.http.delete(pathTo(bilal)).expect(204));
 
     expect((await bilal.http.post(`/group-invites/${link.code}/join`)).status).toBe(404);
+  });
+
+  test('undoes no block of a group', async () => {
+    const { asha, bilal, group, pathTo } = await aGroup();
+
+    await thenRestore(() => report(bilal, 'group', group, 'Spam', { block: true }));
+
+    expect((await asha.http.put(pathTo(bilal))).body.error.code).toBe('member_unavailable');
+  });
+
+  test('gives no former moderator their role back', async () => {
+    const asha = await aMember({ role: 'moderator' });
+
+    await thenRestore(() => runCommand(moderatorsCommand, 'remove', asha.handle, '--by', 'Nisha'));
+
+    expect((await asha.http.get('/me')).body.role).toBe('member');
   });
 
   test('passes over people who joined after the backup', async () => {

@@ -1,8 +1,8 @@
 import { createChosenStore } from '../adapters/chosenStore';
 import { createLogger } from '../config/logger';
 import { readCodeSecret, readStorageSettings } from '../config/settings';
+import type { Stores } from '../context';
 import { openDatabase, type Queries } from '../db/database';
-import type { Stores } from '../modules/journal/journal.service';
 
 export interface Operator extends Stores {
   db: Queries;

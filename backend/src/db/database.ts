@@ -14,9 +14,11 @@ import { IN_FLIGHT } from '../config/inFlight';
 import type { Logger } from '../config/logger';
 import { MIGRATIONS_FOLDER } from '../folders';
 import { createTurns } from '../turns';
+import { toIsoTime } from './columns';
 import { withSetupLock } from './locks';
 import { memberRole } from './policies';
 import { createPool, GENERAL_POOL, HOT_POOL, STATEMENT_DEADLINE_MS } from './pools';
+import { firstOrNotFound } from './rows';
 
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
@@ -47,12 +49,14 @@ export interface Database {
   asOwner: Queries;
   /** The same, on the connections that are kept for `hotPath.ts` and for finding sessions. */
   hot: Queries;
-  /** For the owner's transactions. On a pool, Drizzle loses a connection whose `begin` fails. */
+  /** As the owner too. On a pool, Drizzle loses a connection whose `begin` fails. */
+  inTransaction<Result>(work: (asOwner: Queries) => Promise<Result>): Promise<Result>;
+  /** The same for work that begins several transactions itself. */
   withConnection<Result>(work: (asOwner: Queries) => Promise<Result>): Promise<Result>;
   /** Runs `work` in one transaction in which the access rules bind the given member. */
   asMember<Result>(
     memberId: string,
-    work: (db: Queries, prepared: GetPrepared) => Promise<Result>,
+    work: (db: Queries, prepared: GetPrepared, startedAt: string) => Promise<Result>,
     config?: PgTransactionConfig,
   ): Promise<Result>;
   close(): Promise<unknown>;
@@ -76,13 +80,15 @@ export async function openDatabase(url: string, logger: Logger): Promise<Databas
   const database: Database = {
     asOwner: drizzle(pool),
     hot: drizzle(hotPool),
+    inTransaction: work => borrow(({ db }) => db.transaction(work)),
     withConnection: work => borrow(({ db }) => work(db)),
     asMember: (memberId, work, config) =>
       turns.take(memberId, () =>
         borrow(({ db, prepared }) =>
           db.transaction(async transaction => {
-            await prepared(becomeMember).execute({ memberId });
-            return work(transaction, prepared);
+            const rows = await prepared(becomeMember).execute({ memberId });
+
+            return work(transaction, prepared, firstOrNotFound(rows).now);
           }, config),
         ),
       ),
@@ -105,9 +111,10 @@ function toConnection(client: PoolClient): Connection {
 }
 
 /** Each setting lasts until the transaction ends. */
-function becomeMember(db: Queries): Prepared<unknown> {
+function becomeMember(db: Queries): Prepared<{ now: string }> {
   return db
     .select({
+      now: sql`now()`.mapWith(toIsoTime),
       role: sql`set_config('role', ${memberRole.name}, true)`,
       deadline: sql`set_config('statement_timeout', ${STATEMENT_DEADLINE_MS}, true)`,
     })

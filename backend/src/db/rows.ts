@@ -29,7 +29,7 @@ export function violates(error: unknown, constraint: string): boolean {
   return databaseErrorIn(error)?.constraint === constraint;
 }
 
-export function isStillReferenced(error: unknown): boolean {
+export function breaksForeignKey(error: unknown): boolean {
   return databaseErrorIn(error)?.code === FOREIGN_KEY_VIOLATION;
 }
 

@@ -44,8 +44,8 @@ export async function redeemCode(context: Context, attempt: CodeAttempt): Promis
   const hash = hashCode(context.codeSecret, attempt);
 
   // The refusal leaves the transaction as a value, because throwing would undo the wrong try.
-  const refusal = await context.database.withConnection(owner =>
-    owner.transaction(db => checkCode(db, attempt.identifier, hash)),
+  const refusal = await context.database.inTransaction(db =>
+    checkCode(db, attempt.identifier, hash),
   );
   if (refusal) throw refusal;
 }

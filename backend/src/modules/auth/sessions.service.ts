@@ -3,13 +3,14 @@ import { createHash, randomBytes } from 'node:crypto';
 import { CODE_LIFETIME_MINUTES, type CodeAttempt, type SignIn } from '@tapri/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
+import type { Stores } from '../../context';
 import { minutesFromNow } from '../../db/columns';
 import type { Database } from '../../db/database';
 import { inGroups } from '../../db/inGroups';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
 import type { Realtime } from '../../socket/realtime';
-import { record, type Stores } from '../journal/journal.service';
+import { record } from '../journal/journal.service';
 import { ownProfileFields, profiles } from '../profiles/profiles.tables';
 import { accounts, sessions } from './auth.tables';
 import { isSuspended } from './suspensions.service';

@@ -32,9 +32,7 @@ export async function textCode(context: Context, text: CodeDelivery): Promise<vo
     throw new Refusal('sms_country', { identifier: 'sms_country' });
   }
 
-  const { isOnReserve, isGranted } = await database.withConnection(owner =>
-    owner.transaction(db => claim(db, context, text)),
-  );
+  const { isOnReserve, isGranted } = await database.inTransaction(db => claim(db, context, text));
   if (!isOnReserve) return send(context, text);
   if (!isGranted) return;
 

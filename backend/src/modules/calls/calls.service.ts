@@ -2,7 +2,6 @@ import { isRinging, type Call, type CallSwitches, type EventResult } from '@tapr
 import { and, eq, inArray, isNull, not, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { readClock } from '../../db/clock';
 import type { Prepared, Queries } from '../../db/database';
 import { isMyChat } from '../../db/policies';
 import { Refusal } from '../../errors';
@@ -94,7 +93,7 @@ export async function listCallsInProgress(me: Actor): Promise<EventResult<'call.
 
   return {
     calls: inProgress.map(call => viewOf(call, me.id)),
-    server_time: await readClock(me.db),
+    server_time: me.startedAt,
   };
 }
 

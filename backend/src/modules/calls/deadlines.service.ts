@@ -84,15 +84,13 @@ async function renewSeats({ database, realtime }: Context, sessionIds: string[])
 async function dropTheGone({ database, realtime }: Context, callId: string): Promise<void> {
   const events: Parameters<Realtime['emit']>[] = [];
 
-  await database.withConnection(owner =>
-    owner.transaction(async db => {
-      const call = await lockCall(db, eq(calls.id, callId));
+  await database.inTransaction(async db => {
+    const call = await lockCall(db, eq(calls.id, callId));
 
-      if (call && (await dropParticipants(db, call, isGone))) {
-        await settleCall({ db, emit: (...event) => events.push(event) }, call);
-      }
-    }),
-  );
+    if (call && (await dropParticipants(db, call, isGone))) {
+      await settleCall({ db, emit: (...event) => events.push(event) }, call);
+    }
+  });
 
   for (const event of events) realtime.emit(...event);
 }

@@ -2,7 +2,6 @@ import { ballotOf, PLAN_MINUTES, type Message } from '@tapri/contract';
 import { and, gt, not, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { readClock } from '../../db/clock';
 import { daysFromNow, minutesFromNow } from '../../db/columns';
 import { isMyChat } from '../../db/policies';
 import { Refusal } from '../../errors';
@@ -23,7 +22,7 @@ export async function assertMayAnswer(
   const ballot = message.card && ballotOf(message.card);
   if (!ballot) throw new Refusal('invalid_choice');
 
-  const now = Date.parse(await readClock(me.db));
+  const now = Date.parse(me.startedAt);
   if (message.closed || ballot.hasEnded(now)) throw new Refusal(ballot.whenClosed);
 
   if (choices.length > ballot.mostChoices || choices.some(choice => choice >= ballot.optionCount))

@@ -8,7 +8,6 @@ import {
 } from '@tapri/contract';
 
 import type { Actor, AsMember } from '../../actor';
-import { readClock } from '../../db/clock';
 import { Refusal } from '../../errors';
 import { checkPayment, checkReminder, checkSplit } from '../bills/cardChecks';
 import { findSentId } from '../messages/messages.service';
@@ -40,7 +39,7 @@ export async function checkCard<Kind extends Card['kind']>(
 }
 
 async function checkPlan(me: Actor, _draft: NewMessage, plan: Plan): Promise<void> {
-  const now = Date.parse(await readClock(me.db));
+  const now = Date.parse(me.startedAt);
 
   if (isPlanOver(plan, now)) throw new Refusal('plan_over');
   if (isTooFarAhead(plan, now)) throw new Refusal('invalid_plan_time');

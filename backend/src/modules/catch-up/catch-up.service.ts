@@ -11,7 +11,6 @@ import { and, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import { difference, groupBy, keyBy, partition } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
-import { readClock } from '../../db/clock';
 import { HIGHEST_ID, LOWEST_ID } from '../../db/cursor';
 import type { Prepared, Queries } from '../../db/database';
 import { ME } from '../../db/policies';
@@ -51,7 +50,7 @@ export async function catchUp(
     removed_ids: difference(Object.keys(held), currentIds),
     receipts: marks_since && !has_more ? await listReceipts(me, heldIds, marks_since) : [],
     has_more,
-    server_time: await readClock(me.db),
+    server_time: me.startedAt,
   };
 }
 

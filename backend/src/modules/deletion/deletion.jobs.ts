@@ -4,7 +4,7 @@ import { describeError } from '../../config/logger';
 import type { ServerOptions } from '../../context';
 import { daysFromNow, minutesFromNow } from '../../db/columns';
 import type { Queries } from '../../db/database';
-import { isStillReferenced } from '../../db/rows';
+import { breaksForeignKey } from '../../db/rows';
 import { reports } from '../moderation/moderation.tables';
 import { profiles } from '../profiles/profiles.tables';
 import { pendingPurges } from './deletion.tables';
@@ -51,5 +51,5 @@ async function purge(db: Queries, { id, mayHoldReports }: DuePurge): Promise<voi
 }
 
 function keepAnonymousSender(error: unknown): void {
-  if (!isStillReferenced(error)) throw error;
+  if (!breaksForeignKey(error)) throw error;
 }

@@ -2,9 +2,6 @@ import type { PublicProfile } from '@tapri/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Actor } from '../../actor';
-import { NOW } from '../../db/columns';
-import type { Queries } from '../../db/database';
-import { conversations } from '../conversations/conversations.tables';
 import { publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
 import { assertAdmin, getGroup, lockGroup } from './groupRules';
@@ -46,21 +43,6 @@ export async function keepOut(
 ): Promise<void> {
   await me.db.insert(groupRemovals).values({ conversation_id, profile_id }).onConflictDoNothing();
   await me.record('kept-out-of-group', profile_id, conversation_id);
-}
-
-/** For a restored database, which may have neither the member nor the group. */
-export async function keepOutAgain(db: Queries, memberId: string, groupId: string): Promise<void> {
-  const removal = db
-    .select({
-      conversation_id: conversations.id,
-      profile_id: profiles.id,
-      created_at: NOW.as('now'),
-    })
-    .from(conversations)
-    .innerJoin(profiles, eq(profiles.id, memberId))
-    .where(eq(conversations.id, groupId));
-
-  await db.insert(groupRemovals).select(removal).onConflictDoNothing();
 }
 
 /** Someone whom an admin has added is no longer waiting, and no longer kept out. */

@@ -8,6 +8,7 @@ export interface JournalKinds {
   'close-friend-removed': [memberId: string, friendId: string];
   'group-left': [memberId: string, conversationId: string];
   'kept-out-of-group': [memberId: string, conversationId: string];
+  'group-blocked': [memberId: string, conversationId: string];
   'group-link-revoked': [codeHash: string];
   'message-deleted': [messageId: string];
   'message-deleted-for-one': [memberId: string, messageId: string];
@@ -18,6 +19,7 @@ export interface JournalKinds {
   'cycle-deleted': [cycleLogId: string];
   suspended: [actionId: string, memberId: string, identifierHash: string, endMs: string];
   'content-hidden': [actionId: string, contentType: string, contentId: string];
+  'moderator-removed': [memberId: string];
   'action-undone': [actionId: string];
 }
 

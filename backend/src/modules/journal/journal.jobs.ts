@@ -1,8 +1,9 @@
 import { lt } from 'drizzle-orm';
 
+import type { Stores } from '../../context';
 import { readClock } from '../../db/clock';
 import { toKey } from './entries';
-import { readJournal, type Stores } from './journal.service';
+import { readJournal } from './journal.service';
 import { journalEntries } from './journal.tables';
 
 const KEPT_MS = 90 * 24 * 60 * 60_000;

@@ -4,18 +4,12 @@ import { Readable } from 'node:stream';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { MediaStore } from '../../adapters/mediaStore';
-import { describeError, type Logger } from '../../config/logger';
-import type { Database, Queries } from '../../db/database';
+import { describeError } from '../../config/logger';
+import type { Stores } from '../../context';
+import type { Queries } from '../../db/database';
 import { isAnyOf } from '../../db/rows';
 import { fromKey, JOURNAL_FOLDER, toKey, type JournalEntry, type SavedEntry } from './entries';
 import { journalEntries } from './journal.tables';
-
-/** Where things are kept, and where a failure to keep them is told. */
-export interface Stores {
-  database: Database;
-  mediaStore: MediaStore;
-  logger: Logger;
-}
 
 /** Adds an entry to the transaction that it tells of. Give its id to `saveEntries` after that. */
 export async function addEntry(db: Queries, entry: JournalEntry): Promise<string> {

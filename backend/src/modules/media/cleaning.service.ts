@@ -9,7 +9,7 @@ import { limitAsync } from 'es-toolkit';
 
 import type { MediaStore } from '../../adapters/mediaStore';
 import { describeError } from '../../config/logger';
-import type { ServerOptions } from '../../context';
+import type { Stores } from '../../context';
 import type { Queries } from '../../db/database';
 import { firstOrNotFound } from '../../db/rows';
 import { Refusal } from '../../errors';
@@ -18,8 +18,6 @@ import { withoutLocation } from './prepare/location';
 import { inScratchFolder } from './scratchFolder';
 
 const FILES_PER_RUN = 100;
-
-export type Stores = Pick<ServerOptions, 'database' | 'mediaStore' | 'logger'>;
 
 const isWaiting = not(uncleanFiles.is_withheld);
 
@@ -64,7 +62,7 @@ export async function cleanBeforeServing(
 
 const cleanInTurn = limitAsync(
   ({ database, mediaStore }: Stores, id: string) =>
-    database.withConnection(owner => owner.transaction(db => cleanFile(db, mediaStore, id))),
+    database.inTransaction(db => cleanFile(db, mediaStore, id)),
   1,
 );
 

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { hasSmallVersion, type Attachment } from '@tapri/contract';
 
 import type { AsMember } from '../../actor';
-import { cleanBeforeServing, type Stores } from './cleaning.service';
+import type { Stores } from '../../context';
+import { cleanBeforeServing } from './cleaning.service';
 import { recordUpload, smallKeyOf } from './media.service';
 
 /** Makes a copy that the member owns, and that is purged like an upload if nothing uses it. */

@@ -6,7 +6,7 @@ import type { ServerOptions } from '../../context';
 import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/database';
 import { isBackupUnderWay } from '../../db/locks';
-import { isStillReferenced } from '../../db/rows';
+import { breaksForeignKey } from '../../db/rows';
 import { removeBytes } from './media.service';
 import { attachments, uploads } from './media.tables';
 import { removeParts } from './parts.service';
@@ -19,7 +19,7 @@ export async function purgeUnusedFiles(options: ServerOptions): Promise<void> {
 
   for (const { id } of due) {
     await database
-      .withConnection(owner => owner.transaction(db => purgeFile(db, mediaStore, id)))
+      .inTransaction(db => purgeFile(db, mediaStore, id))
       .catch((error: unknown) => logger.error('file purge failed', describeError(error)));
   }
 
@@ -51,7 +51,7 @@ async function deleteUnlessUsed(db: Queries, id: string): Promise<boolean> {
     await db.transaction(savepoint => savepoint.delete(attachments).where(thisFile));
     return true;
   } catch (error) {
-    if (isStillReferenced(error)) return false;
+    if (breaksForeignKey(error)) return false;
     throw error;
   }
 }

@@ -1,9 +1,10 @@
 import type { PgInsertValue } from 'drizzle-orm/pg-core';
 
+import type { Stores } from '../../context';
 import type { Queries } from '../../db/database';
 import { firstOrNotFound } from '../../db/rows';
 import type { JournalEntry } from '../journal/entries';
-import { addEntry, saveEntries, type Stores } from '../journal/journal.service';
+import { addEntry, saveEntries } from '../journal/journal.service';
 import { actions, type Action } from './actions.tables';
 
 export type Signature = { moderator_id: string } | { operator: string };
@@ -28,9 +29,7 @@ export async function actOfficially<Result>(
     record: async (...entry) => void entryIds.push(await addEntry(db, entry)),
   });
 
-  const result = await stores.database.withConnection(owner =>
-    owner.transaction(db => work(toOfficial(db))),
-  );
+  const result = await stores.database.inTransaction(db => work(toOfficial(db)));
 
   await saveEntries(stores, entryIds);
   return result;

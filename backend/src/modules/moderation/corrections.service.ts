@@ -26,6 +26,9 @@ export async function correctProfile(
   await official.db.update(profiles).set(correction).where(theirs);
 
   const isRole = 'role' in correction;
+  if (isRole && correction.role === 'member')
+    await official.record('moderator-removed', profile_id);
+
   return logAction(official, {
     kind: isRole ? 'role' : 'birth-date',
     replaced: { profile: isRole ? { role } : { birth_date } },

@@ -65,7 +65,5 @@ function asTheJournal(
   database: Database,
   work: (official: Official) => Promise<unknown>,
 ): Promise<unknown> {
-  return database.withConnection(owner =>
-    owner.transaction(db => work({ db, signature: SIGNATURE, record: asyncNoop })),
-  );
+  return database.inTransaction(db => work({ db, signature: SIGNATURE, record: asyncNoop }));
 }

@@ -50,16 +50,20 @@ async function blockSourceOf(
   me: Actor,
   { target_type, target_id, author_id }: Snapshot,
 ): Promise<void> {
-  if (target_type === 'group') {
-    await me.db
-      .insert(groupBlocks)
-      .values({ profile_id: me.id, conversation_id: target_id })
-      .onConflictDoNothing();
-    return removeMember(me, target_id, me.id);
-  }
+  if (target_type === 'group') return blockGroup(me, target_id);
 
   const hasLeft = and(eq(profiles.id, author_id), profiles.is_deleted);
   if ((await me.db.$count(profiles, hasLeft)) === 0) await blockMember(me, author_id);
+}
+
+/** Leaves a group, whose admins then cannot add the member again. */
+async function blockGroup(me: Actor, conversation_id: string): Promise<void> {
+  await me.db
+    .insert(groupBlocks)
+    .values({ profile_id: me.id, conversation_id })
+    .onConflictDoNothing();
+  await me.record('group-blocked', me.id, conversation_id);
+  await removeMember(me, conversation_id, me.id);
 }
 
 /** Such a group can no longer be read, so a report whose answer was lost has to be recognised. */

@@ -1,9 +1,10 @@
 import { gte, max } from 'drizzle-orm';
 
+import type { Stores } from '../../context';
 import type { Database } from '../../db/database';
 import { Refusal } from '../../errors';
 import type { JournalKind, SavedEntry } from '../journal/entries';
-import { readJournal, type Stores } from '../journal/journal.service';
+import { readJournal } from '../journal/journal.service';
 import { journalEntries } from '../journal/journal.tables';
 import { REPLAYS } from './replays';
 
@@ -29,13 +30,11 @@ export async function replayJournal({ database, mediaStore, logger }: Stores): P
 
 /** The new row holds back a second process until this one has finished with the entry. */
 function replayOnce(database: Database, { parts, ...row }: SavedEntry): Promise<void> {
-  return database.withConnection(owner =>
-    owner.transaction(async db => {
-      const { rowCount } = await db.insert(journalEntries).values(row).onConflictDoNothing();
+  return database.inTransaction(async db => {
+    const { rowCount } = await db.insert(journalEntries).values(row).onConflictDoNothing();
 
-      if (rowCount) await replay(database, parts).catch(skipIfRefused);
-    }),
-  );
+    if (rowCount) await replay(database, parts).catch(skipIfRefused);
+  });
 }
 
 async function replay(database: Database, [kind = '', ...ids]: string[]): Promise<void> {

@@ -4,14 +4,16 @@ import { asyncNoop, noop } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import type { Database } from '../../db/database';
+import { breaksForeignKey } from '../../db/rows';
 import { accounts, sessions } from '../auth/auth.tables';
 import { blockMember, unblockMember } from '../blocks/blocks.service';
+import { groupBlocks } from '../blocks/groupBlocks.tables';
 import { removeCloseFriend } from '../close-friends/close-friends.service';
 import { deleteAccount } from '../deletion/deletion.service';
 import { friendships } from '../friends/friends.tables';
 import { removeMember } from '../groups/groups.service';
 import { deleteLinkByHash } from '../groups/links.service';
-import { keepOutAgain } from '../groups/outsiders.service';
+import { groupRemovals } from '../groups/links.tables';
 import { deleteAllCycleLogs, deleteHealthData } from '../health/health.service';
 import { cycleLogs } from '../health/health.tables';
 import type { JournalKind } from '../journal/entries';
@@ -37,7 +39,8 @@ export const REPLAYS: Record<JournalKind, Replay> = {
   'friendship-ended': deleteRow(friendships.id),
   'close-friend-removed': asTheMember(removeCloseFriend),
   'group-left': asTheMember((me, groupId) => removeMember(me, groupId, me.id)),
-  'kept-out-of-group': ({ asOwner }, memberId, groupId) => keepOutAgain(asOwner, memberId, groupId),
+  'kept-out-of-group': addRow(groupRemovals),
+  'group-blocked': addRow(groupBlocks),
   'group-link-revoked': ({ asOwner }, hash) => deleteLinkByHash(asOwner, hash),
   'message-deleted': (database, id) => database.withConnection(db => eraseMessage(db, id)),
   'message-deleted-for-one': asTheMember(deleteForMe),
@@ -48,11 +51,24 @@ export const REPLAYS: Record<JournalKind, Replay> = {
   'cycle-deleted': deleteRow(cycleLogs.id),
   suspended: replaySuspension,
   'content-hidden': replayHiding,
+  'moderator-removed': ({ asOwner }, id) =>
+    asOwner.update(profiles).set({ role: 'member' }).where(eq(profiles.id, id)),
   'action-undone': replayUndoing,
 };
 
 function deleteRow(key: PgColumn): Replay {
   return ({ asOwner }, id) => asOwner.delete(key.table).where(eq(key, id));
+}
+
+/** The backup may have neither the member nor the group. */
+function addRow(table: typeof groupRemovals | typeof groupBlocks): Replay {
+  return async ({ asOwner }, profile_id, conversation_id) => {
+    try {
+      await asOwner.insert(table).values({ profile_id, conversation_id }).onConflictDoNothing();
+    } catch (error) {
+      if (!breaksForeignKey(error)) throw error;
+    }
+  };
 }
 
 /** Calls a service as the member whom the entry names first. Nobody is connected yet to hear. */
@@ -61,8 +77,8 @@ function asTheMember(service: (me: Actor, ...ids: string[]) => Promise<unknown>)
     const isMember = and(eq(profiles.id, id), not(profiles.is_deleted));
     if ((await database.asOwner.$count(profiles, isMember)) === 0) return;
 
-    await database.asMember(id, (db, prepared) =>
-      service({ id, db, prepared, emit: noop, record: asyncNoop }, ...ids),
+    await database.asMember(id, (db, prepared, startedAt) =>
+      service({ id, db, prepared, startedAt, emit: noop, record: asyncNoop }, ...ids),
     );
   };
 }

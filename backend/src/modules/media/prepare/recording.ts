@@ -102,8 +102,13 @@ async function copyTracks(input: Input, format: OutputFormat, path: string): Pro
   const target = new FilePathTarget(path, { chunkSize: BUFFER_BYTES });
   const output = new Output({ format, target });
 
-  // The target opens its file at once, and a copy that is refused would leave it open.
-  await convert(input, output).finally(() => output.cancel());
+  try {
+    await convert(input, output);
+  } catch (error) {
+    // The target opens its file at once, and would leave it open.
+    await output.cancel();
+    throw error;
+  }
 }
 
 async function convert(input: Input, output: Output): Promise<void> {
