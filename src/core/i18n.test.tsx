@@ -3,6 +3,7 @@ import { flattenObject, mapValues } from 'es-toolkit';
 
 import { aDevice } from '@test/device';
 import { aPhoneIn } from '@test/device/locale';
+import { contentsOf } from '@test/device/storage';
 import { renderApp, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
@@ -104,6 +105,16 @@ describe('Hindi, chosen in Settings on an English phone,', () => {
     await tap('फ़ोन की भाषा', 'radio');
 
     expect(screen.getByRole('radio', { name: 'Same as my phone' })).toBeChecked();
+  });
+
+  test('logs no failure once it has given way', async () => {
+    const device = await chooseHindi();
+    await tap('फ़ोन की भाषा', 'radio');
+
+    act(() => device.lifecycle.setState({ isInFront: false }));
+    await wait();
+
+    expect(await contentsOf(device.storage)).not.toContain('reading language');
   });
 
   test('is forgotten at sign-out', async () => {

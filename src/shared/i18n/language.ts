@@ -9,7 +9,8 @@ import { createStorage } from '../storage/storage';
 export const LANGUAGE_KEY = 'language';
 
 export async function refreshLanguage(i18n: I18n, { device, log }: Process): Promise<void> {
-  const chosen = await createStorage(device.storage, log).read(LANGUAGE_KEY, languageSchema);
+  const storage = createStorage(device.storage, log);
+  const chosen = await storage.read(LANGUAGE_KEY, languageSchema.nullable());
   const language = chosen ?? device.locale.language();
 
   if (language !== i18n.language) await i18n.changeLanguage(language);
