@@ -1,24 +1,33 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '../components/Dialogs';
 import { useAppNavigation } from '../navigation/routes';
 
-/** Asks before the member leaves a screen with changes that are not saved. */
-export function useDiscardGuard(hasChanges: boolean): void {
+/** Asks whether changes that are not saved may be dropped. */
+export function useAskToDiscard(): (onDiscard: () => void) => void {
   const { t } = useTranslation();
   const dialogs = useDialogs();
+
+  return useCallback(
+    onDiscard =>
+      dialogs.confirm({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        onConfirm: onDiscard,
+      }),
+    [t, dialogs],
+  );
+}
+
+/** Asks before the member leaves a screen with changes that are not saved. */
+export function useDiscardGuard(hasChanges: boolean): void {
+  const askToDiscard = useAskToDiscard();
   const navigation = useAppNavigation();
 
-  usePreventRemove(hasChanges, ({ data }) =>
-    dialogs.confirm({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
-  );
+  usePreventRemove(hasChanges, ({ data }) => askToDiscard(() => navigation.dispatch(data.action)));
 }
 
 /** Guards an editor's changes. The function that it returns closes the screen without asking. */

@@ -85,6 +85,41 @@ test('Back asks before it drops an edit', async () => {
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
 
+describe('in the middle of an edit', () => {
+  async function chooseOnAnother(action, text = 'fixed') {
+    await showChat(chat => ['typo', 'other'].forEach(body => chat.write(ME, body)));
+    await hold('typo');
+    await tap('Edit');
+    await fillIn('New text', text);
+    await hold('other');
+    await tap(action);
+    await wait();
+  }
+
+  test.each(['Reply', 'Edit'])('%s keeps the changed words unless told not to', async action => {
+    await chooseOnAnother(action);
+
+    await tap('Cancel');
+
+    expect(screen.getByLabelText('New text')).toHaveDisplayValue('fixed');
+  });
+
+  test('Reply goes ahead after Discard', async () => {
+    await chooseOnAnother('Reply');
+
+    await tap('Discard');
+    await wait();
+
+    expect(screen.getByRole('button', { name: 'Cancel reply' })).toBeVisible();
+  });
+
+  test('Reply does not ask if no word has changed', async () => {
+    await chooseOnAnother('Reply', 'typo');
+
+    expect(screen.getByRole('button', { name: 'Cancel reply' })).toBeVisible();
+  });
+});
+
 test.each([
   [14, 1],
   [16, 0],

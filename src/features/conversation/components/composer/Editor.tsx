@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,10 +11,17 @@ import { TargetBar } from './TargetBar';
 
 export function Editor({ chatId, editing }: { chatId: string; editing: Editing }): ReactNode {
   const { t } = useTranslation();
-  const { edit } = useConversationControls();
+  const { edit, setUnsavedId } = useConversationControls();
   const [text, setText] = useState(editing.body);
+  const hasChanges = text !== editing.body;
 
-  useDiscardGuard(text !== editing.body);
+  useDiscardGuard(hasChanges);
+  useEffect(() => {
+    if (!hasChanges) return;
+
+    setUnsavedId(editing.id);
+    return () => setUnsavedId(null);
+  }, [hasChanges, editing.id, setUnsavedId]);
 
   function save(body: string): void {
     if (body !== editing.body) editing.save(body);
