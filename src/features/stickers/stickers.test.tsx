@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { anAttachment, BILAL } from '@test/builders';
 import { openGroup } from '@test/chats';
 import { aLocalPhoto } from '@test/device/media';
-import { tap } from '@test/render';
+import { tap, wait } from '@test/render';
 import { aList } from '@test/server';
 
 const PICTURE = anAttachment();
@@ -43,6 +43,21 @@ test("one of the member's own stickers goes again without an upload", async () =
 
   expect(server.socket.sent('message.send')).toMatchObject([{ attachment_id: PICTURE.id }]);
   expect(server.received('POST /media')).toEqual([]);
+});
+
+test('a forwarded picture shows while it waits', async () => {
+  const fields = { card: { kind: 'sticker' }, attachment: PICTURE };
+  const { server } = await openGroup(chat => chat.write(BILAL, null, fields));
+  server.goDown();
+  fireEvent(screen.getByRole('img', { name: 'Sticker' }), 'longPress');
+  await wait();
+
+  await tap('Forward');
+  await tap(/Goa Plan/, 'checkbox');
+  await tap('Send to 1 chat');
+
+  const [, waiting] = screen.getAllByRole('img', { name: 'Sticker' });
+  expect(waiting).not.toBeEmptyElement();
 });
 
 test('a sticker that only a newer app has shows as its emoji', async () => {

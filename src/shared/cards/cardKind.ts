@@ -1,4 +1,4 @@
-import type { Card, CardOf, Message, NewMessage } from '@tapri/contract';
+import type { Attachment, Card, CardOf, Message, NewMessage } from '@tapri/contract';
 import type { TFunction } from 'i18next';
 import { createContext, type ComponentType } from 'react';
 
@@ -17,8 +17,8 @@ export interface CardProps<Shown> {
   card: Shown;
   /** Missing while the card is in the outbox. */
   message?: Message;
-  /** The file that waits with it in the outbox: one to upload, or one that the server has. */
-  unsent?: { file?: LocalFile; attachmentId?: string | null };
+  /** The file that waits with it in the outbox: one to upload, one sent before, or a forward's. */
+  unsent?: { file?: LocalFile; attachmentId?: string | null; forwarded?: Attachment | null };
   onLongPress?: () => void;
 }
 

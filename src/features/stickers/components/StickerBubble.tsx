@@ -13,6 +13,7 @@ import { DRAWINGS, nameOf } from '../store/drawings';
 
 export function StickerBubble({ card, message, unsent }: CardProps<Sticker>): ReactNode {
   const { t } = useTranslation();
+  const picture = message?.attachment ?? unsent?.forwarded;
 
   return (
     <View
@@ -22,7 +23,7 @@ export function StickerBubble({ card, message, unsent }: CardProps<Sticker>): Re
       className="h-32 w-32 items-center justify-center overflow-hidden rounded-card"
     >
       {card.emoji !== undefined && <Drawing emoji={card.emoji} />}
-      {message?.attachment && <RemoteImage url={message.attachment.url} fit="contain" />}
+      {picture && <RemoteImage url={picture.url} fit="contain" />}
       {unsent?.file && <LocalPreview file={unsent.file} fit="contain" />}
       {unsent?.attachmentId && <SentBefore attachmentId={unsent.attachmentId} />}
     </View>

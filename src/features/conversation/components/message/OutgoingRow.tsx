@@ -40,7 +40,7 @@ export const OutgoingRow = memo(function OutgoingRow({ outgoing, album }: Props)
   const mentions = useMentionable(chatId);
   const kinds = useCardKinds();
   const isBare = Boolean(card && kinds[card.kind].isBare);
-  const unsent = { file, attachmentId: content.attachment_id };
+  const unsent = { file, attachmentId: content.attachment_id, forwarded: original?.attachment };
 
   return (
     <View>
