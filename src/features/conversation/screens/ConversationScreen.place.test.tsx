@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { BILAL, ME } from '@test/builders';
@@ -82,17 +82,42 @@ test('what piles up while the app is away is shown from its start', async () => 
   expect(lastRead()).not.toBe('new 29');
 });
 
-test('a long absence does not lead back to a message that the member has moved on from', async () => {
-  const { server, chat, lines, open } = aChatOf(40, ME);
-  await open(lines[3].id);
-  await tap('Jump to latest');
-  server.goDown();
-  range(60).forEach(line => chat.write(BILAL, `new ${line}`));
+describe('after a long absence, a chat that was opened at an old message', () => {
+  async function scrollTo(y) {
+    const list = screen.UNSAFE_getByType(ScrollView);
 
-  act(() => server.comeBack());
-  await wait(1000);
+    fireEvent.scroll(list, {
+      nativeEvent: { contentOffset: { y }, contentSize: {}, layoutMeasurement: {} },
+    });
+    fireEvent(list, 'momentumScrollEnd');
+    await wait();
+  }
 
-  expect(screen.getByText('Unread messages')).toBeVisible();
+  async function comeBackAfter(move) {
+    const { server, chat, lines, open } = aChatOf(40, ME);
+    await open(lines[3].id);
+    await move();
+    server.goDown();
+    range(60).forEach(line => chat.write(BILAL, `new ${line}`));
+
+    act(() => server.comeBack());
+    await wait(1000);
+  }
+
+  test.each([
+    ['jumped', () => tap('Jump to latest')],
+    ['scrolled', () => scrollTo(10_000)],
+  ])('shows what is unread if the member had %s to its end', async (_how, move) => {
+    await comeBackAfter(move);
+
+    expect(screen.getByText('Unread messages')).toBeVisible();
+  });
+
+  test('stays there if the member had only scrolled around it', async () => {
+    await comeBackAfter(() => scrollTo(100));
+
+    expect(screen.getByText('line 3')).toBeVisible();
+  });
 });
 
 test('a highlight that has faded stays faded when a message arrives', async () => {

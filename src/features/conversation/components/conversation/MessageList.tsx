@@ -5,6 +5,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { unreadCountOf, useChatState, type Transcript } from '@features/messages';
 
 import { useJumpOnBacklog, useJumpOnSend } from '../../hooks/conversation/useAutoJumps';
+import { useConversationControls } from '../../hooks/conversation/useConversation';
 import { useHistoryPaging } from '../../hooks/conversation/useHistoryPaging';
 import { useMarkRead } from '../../hooks/conversation/useMarkRead';
 import type { Place, Target } from '../../hooks/conversation/usePlace';
@@ -31,6 +32,7 @@ export const MessageList = memo(function MessageList({
   place,
 }: Props): ReactNode {
   const { older, newer } = useHistoryPaging(transcript, rows.length);
+  const { forgetOpenedAt } = useConversationControls();
   const list = useRef<FlashListRef<Row>>(null);
   const height = useRef(0);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
@@ -49,6 +51,11 @@ export const MessageList = memo(function MessageList({
 
   function trackPosition(): void {
     if (list.current) setIsScrolledBack(!isNearTheEnd(list.current));
+  }
+
+  // `onScroll` would not do, as the list also scrolls by itself while it finds its target.
+  function finishScrollByHand(): void {
+    if (list.current && isNearTheEnd(list.current) && !newer.hasMore) forgetOpenedAt();
   }
 
   // The keyboard and a growing composer take room from below, where the newest message is.
@@ -82,6 +89,8 @@ export const MessageList = memo(function MessageList({
         }
         onLoad={trackPosition}
         onScroll={trackPosition}
+        onScrollEndDrag={finishScrollByHand}
+        onMomentumScrollEnd={finishScrollByHand}
         onStartReached={older.load}
         onStartReachedThreshold={1}
         onEndReached={newer.hasFailed ? undefined : newer.load}

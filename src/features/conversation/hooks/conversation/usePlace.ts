@@ -29,6 +29,8 @@ export interface Jumps {
   jumpTo: (messageId: string) => void;
   jumpToUnread: () => void;
   jumpToNewest: () => void;
+  /** The member has gone to the end, so the message that the chat was opened at is done with. */
+  forgetOpenedAt: () => void;
 }
 
 /** Opens a chat at a message, else at the first unread, else at its end. Null while it is found. */
@@ -67,8 +69,12 @@ export function usePlace(chatId: string, openAtId: string | undefined): [Place |
       return moveTo({ kind: 'message', id }, history.showAround(chatId, id));
     }
 
-    function jumpToNewest(): void {
+    function forgetOpenedAt(): void {
       wantedId.current = undefined;
+    }
+
+    function jumpToNewest(): void {
+      forgetOpenedAt();
       moveTo({ kind: 'newest' }, history.showNewest(chatId)).catch(toast.showError);
     }
 
@@ -93,7 +99,7 @@ export function usePlace(chatId: string, openAtId: string | undefined): [Place |
     }
 
     const jumpTo = (id: string): void => void moveToMessage(id).catch(toast.showError);
-    return { openAt, jumps: { jumpTo, jumpToUnread, jumpToNewest } };
+    return { openAt, jumps: { jumpTo, jumpToUnread, jumpToNewest, forgetOpenedAt } };
   }, [history, store, log, toast, chatId, memberId]);
 
   useOpenChat(chatId);
