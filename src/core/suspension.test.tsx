@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { LONG_AGO } from '@test/builders';
+import { openGroup } from '@test/chats';
 import { aDevice } from '@test/device';
 import { fillIn, renderApp, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal, aServer, GOOD_STANDING } from '@test/server';
@@ -59,6 +60,19 @@ test("the lock on Vitals still guards a suspended member's download", async () =
   await tap('Download my data');
 
   expect(screen.getByRole('button', { name: 'Unlock' })).toBeVisible();
+});
+
+test("a suspended member's Sign out names what would be lost", async () => {
+  const { device, server } = await openGroup(() => {});
+  server.socket.handlers['message.send'] = () => new Promise(() => {});
+  await fillIn('Message', 'unsent');
+  await tap('Send');
+  await fillIn('Message', 'half a thought');
+  await launchSuspended(device);
+
+  await tap('Sign out');
+
+  expect(screen.getByText(/1 message, 1 draft/)).toBeOnTheScreen();
 });
 
 test('the app comes back by itself when the suspension is lifted', async () => {

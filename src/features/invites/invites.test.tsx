@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { BILAL, ME } from '@test/builders';
 import { aDevice } from '@test/device';
 import { fillIn, renderApp, renderAlone, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
+import { saveSignIn } from '@test/session';
 
 import { InviteButton } from './components/InviteButton';
 
@@ -78,6 +80,21 @@ test('an invite outlives a restart during sign-up', async () => {
   await wait();
 
   expect(screen.getByText('@bilal')).toBeVisible();
+});
+
+test('an invite that cannot be read is logged beside another failure of that moment', async () => {
+  const device = aDevice();
+  await saveSignIn(device);
+  const { getItem, setItem } = device.storage;
+  for (const key of ['invite', 'language']) await setItem(key, 'garbled');
+  device.storage.getItem = key => getItem(key).then(value => delay(10).then(() => value));
+
+  await renderApp({ device });
+
+  expect((await getItem('log')).match(/reading \w+/g).sort()).toEqual([
+    'reading invite',
+    'reading language',
+  ]);
 });
 
 test("the link to the server's own page opens the profile too", async () => {

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createApi, type Api } from '../services/api';
 import { codeOf } from '../services/apiError';
 import type { Credentials } from '../services/credentials';
+import type { Log } from '../storage/log';
 import { createTurns } from '../utils/turns';
 import { prepareFarewell } from './farewell';
 import { createSavedAccount } from './savedAccount';
@@ -23,6 +24,8 @@ export type AccountState =
 /** Who is signed in on this phone. */
 export interface Account {
   store: StoreApi<AccountState>;
+  /** The process's one log, for what happens outside a session. */
+  log: Log;
   /** A client for the steps before there is a session. It carries the token once there is one. */
   api(): Api;
   /** Opens what the phone has saved. A failure shows in the state. */
@@ -67,8 +70,10 @@ export function createAccount(plan: SessionPlan): Account {
     const state = store.getState();
     if (state.status !== 'signedIn') return;
 
-    const session = createSession(plan, credentialsFor(state.token), state.session.profileAtSignIn);
-    await leaveSession({ status: 'suspended', session });
+    // They close with their session, and can still say what signing out would lose.
+    const { outbox, drafts, profileAtSignIn } = state.session;
+    const session = createSession(plan, credentialsFor(state.token), profileAtSignIn);
+    await leaveSession({ status: 'suspended', session: { ...session, outbox, drafts } });
   }
 
   async function leaveSession(next: AccountState): Promise<void> {
@@ -118,6 +123,7 @@ export function createAccount(plan: SessionPlan): Account {
 
   return {
     store,
+    log,
     api,
     restore: () => inTurn(() => restore().catch(showFailure)),
     close: () => inTurn(() => leaveSession({ status: 'changing' })),

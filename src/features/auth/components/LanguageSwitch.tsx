@@ -7,18 +7,19 @@ import { Button } from '@shared/components/Button';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/useDevice';
 import { LANGUAGE_KEY, LANGUAGE_NAMES, useLanguage } from '@shared/i18n/language';
-import { createLog } from '@shared/storage/log';
+import { useAccount } from '@shared/session/useSession';
 import { createStorage } from '@shared/storage/storage';
 
 /** Offers each other language to someone who cannot reach Settings yet. */
 export function LanguageSwitch(): ReactNode {
   const { i18n } = useTranslation();
   const { storage } = useDevice();
+  const { log } = useAccount();
   const toast = useToast();
   const others = without(LANGUAGES, useLanguage());
 
   function choose(language: Language): void {
-    createStorage(storage, createLog(storage)).write(LANGUAGE_KEY, language).catch(toast.showError);
+    createStorage(storage, log).write(LANGUAGE_KEY, language).catch(toast.showError);
     void i18n.changeLanguage(language);
   }
 

@@ -11,7 +11,7 @@ import { createWaitingInvite } from '../store/waitingInvite';
 export function InvitesProvider({ children }: { children: ReactNode }): ReactNode {
   const device = useDevice();
   const account = useAccount();
-  const [waiting] = useState(() => createWaitingInvite(device));
+  const [waiting] = useState(() => createWaitingInvite(device, account.log));
 
   useEffect(() => {
     void waiting.restore();

@@ -2,7 +2,7 @@ import { invitationSchema, type Invitation } from '@tapri/contract';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Device } from '@shared/device/types';
-import { createLog } from '@shared/storage/log';
+import type { Log } from '@shared/storage/log';
 import { createStorage } from '@shared/storage/storage';
 
 /** An invite that opened the app. It is saved, since Android may end the app during sign-up. */
@@ -13,8 +13,7 @@ export interface WaitingInvite {
   release(): void;
 }
 
-export function createWaitingInvite(device: Device): WaitingInvite {
-  const log = createLog(device.storage);
+export function createWaitingInvite(device: Device, log: Log): WaitingInvite {
   const storage = createStorage(device.storage, log);
   const store = createStore<{ invitation: Invitation | null }>(() => ({ invitation: null }));
   let hasNewer = false;
