@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES, UPLOAD_PART_BYTES } from '@tapri/contract';
-import { range } from 'es-toolkit';
+import { delay, range } from 'es-toolkit';
 import { v5 as uuidFrom } from 'uuid';
 
 import { anAttachment } from '@test/builders';
@@ -73,6 +73,18 @@ test.each([
   await send(phone, aLocalPhoto({ ...fields, size_bytes: 900_000 }));
 
   expect(formsOf(phone)).toMatchObject([{ file: { size_bytes: 900_000 } }]);
+});
+
+test('a video keeps its original if the session closes while it is made smaller', async () => {
+  const phone = await aPhone();
+  const smaller = { uri: 'picked://small.mp4', size_bytes: 1024 };
+  phone.device.shrinker.video.mockImplementation(() => delay(5000).then(() => smaller));
+  await send(phone, CLIP);
+
+  await phone.kill();
+  await settle(5000);
+
+  expect(phone.device.files.discard).not.toHaveBeenCalled();
 });
 
 describe('when a conversion fails', () => {

@@ -68,6 +68,9 @@ export function createUploads(connection: Connection, saved: SavedEntries): Uplo
   async function makeSmaller(step: Step): Promise<void> {
     const { entry, file } = step;
     const smaller = await smallerVersionOf(step);
+    // A closed session saves nothing, so the entry on disk goes on needing the original.
+    if (scope.isClosed()) return;
+
     saved.update(entry.id, { files: entry.files.map(held => (held === file ? smaller : held)) });
 
     const updated = saved.find(entry.id);
