@@ -89,11 +89,12 @@ export async function renderAlone(
   await saveSignIn(device);
   const { account, i18n } = await launch(device, server);
   await account.restore();
+  const { session } = account.store.getState();
   const navigations = [];
 
   render(
     <PhoneProviders device={device} account={account} i18n={i18n}>
-      <SessionProviders session={account.store.getState().session}>
+      <SessionProviders session={session}>
         <NavigationRoot onUnhandledAction={action => navigations.push(action.payload)}>
           <Stack.Navigator>
             <Stack.Screen name="Subject" component={Component} initialParams={params} />
@@ -104,5 +105,5 @@ export async function renderAlone(
   );
   await wait();
 
-  return { device, server, navigations };
+  return { device, server, session, navigations };
 }

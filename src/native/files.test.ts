@@ -1,8 +1,10 @@
-import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 import { CachesDirectoryPath, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
 
+import { LONG_AGO } from '@test/builders';
+import { anEngine } from '@test/chatEngine';
 import { aDevice } from '@test/device';
 import { aLocalPhoto } from '@test/device/media';
 import { renderSignedIn, tap } from '@test/render';
@@ -58,4 +60,40 @@ test('signing out erases what was picked, kept and downloaded', async () => {
   await tap('Sign out');
 
   expect(filesOnThePhone()).toEqual([]);
+});
+
+describe('at launch, a kept file', () => {
+  const anEntry = fields => ({
+    id: 'waiting',
+    kind: 'send',
+    payload: { chatId: 'chat', content: { body: 'look' } },
+    position: 1,
+    writtenAt: LONG_AGO,
+    failure: 'upload_failed',
+    files: [],
+    uploadIds: [],
+    ...fields,
+  });
+
+  async function isThereAfterLaunchWith(entryFor) {
+    const device = { ...aDevice(), files };
+    const kept = await files.keep(aPickedFile('kept.jpg'));
+    await device.storage.setItem('outbox:waiting', JSON.stringify(entryFor(kept)));
+
+    await anEngine({ device });
+
+    return existsSync(new URL(kept.uri));
+  }
+
+  test('that no entry names is erased', async () => {
+    expect(await isThereAfterLaunchWith(() => anEntry())).toBe(false);
+  });
+
+  test.each([
+    ['an entry', file => anEntry({ files: [file] })],
+    ['an entry of an unknown kind', file => anEntry({ kind: 'newer', payload: { file } })],
+    ['an entry that cannot be read', file => ({ file })],
+  ])('stays for %s', async (_what, entryFor) => {
+    expect(await isThereAfterLaunchWith(entryFor)).toBe(true);
+  });
 });

@@ -50,6 +50,8 @@ export const files: Files = {
     await Promise.all([pathOf(uri), partPathOf(uri)].map(remove));
   },
 
+  discardAllKept: () => remove(KEPT),
+
   async toForm(fields) {
     const form = new FormData();
 

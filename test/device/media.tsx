@@ -30,6 +30,7 @@ export function mediaStandIns() {
     files: {
       keep: async file => ({ ...file, uri: file.uri.replace('picked:', 'kept:') }),
       discard: jest.fn(async () => {}),
+      discardAllKept: async () => {},
       toForm: jest.fn(async () => new FormData()),
       download: jest.fn(async place => hold(place)),
       findDownload: async place => (held.has(`${place.id}/${place.name}`) ? hold(place) : null),

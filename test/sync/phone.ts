@@ -17,7 +17,7 @@ export function aBareDevice() {
     secureStore: inMemoryKeychain(),
     farewellStore: inMemoryKeychain(),
     info: { appVersion: '1.0' },
-    files: { forgetDownloads: async () => {} },
+    files: { forgetDownloads: async () => {}, discardAllKept: async () => {} },
     network: createStore(() => ({ isOnline: true })),
     lifecycle: createStore(() => ({ isInFront: true })),
   };

@@ -67,6 +67,7 @@ export const files: Files = {
     return { ...file, uri };
   },
   discard: file => del(file.uri, keptFiles),
+  discardAllKept: () => clear(keptFiles),
 
   async toForm(fields) {
     const form = new FormData();

@@ -88,9 +88,10 @@ export interface Downloads {
 }
 
 export interface Files extends Downloads {
-  /** Moves a temporary file to where the system will not clear it. */
+  /** Moves a temporary file to where the system will not clear it, for an outbox entry to name. */
   keep(file: LocalFile): Promise<LocalFile>;
   discard(file: Pick<LocalFile, 'uri'>): Promise<void>;
+  discardAllKept(): Promise<void>;
   /** A form that holds these files, by the names of their fields. */
   toForm(fields: Record<string, FormFile>): Promise<FormData>;
   /** Shows a document in the phone's viewer or, if it has none for it, offers it to other apps. */

@@ -23,6 +23,7 @@ export interface Outbox {
   add<Payload>(kind: Kind<Payload>, payload: Payload, files?: LocalFile[]): string;
   /** Sends an entry with another payload, also if the first has gone by now. */
   amend<Payload>(kind: Kind<Payload>, id: string, payload: Payload): void;
+  has(id: string): boolean;
   retry(id: string): void;
   /** A `refusal` is shown to the member. */
   discard(id: string, refusal?: unknown): void;
@@ -96,7 +97,7 @@ export function createOutbox(connection: Connection): Outbox {
   function discard(id: string, refusal?: unknown): void {
     void saved.remove(id);
     uploads.cancel(id);
-    if (refusal) store.setState({ refusal });
+    if (refusal) store.setState(({ refusedIds }) => ({ refusal, refusedIds: [...refusedIds, id] }));
   }
 
   function put(id: string, { name }: Kind, payload: unknown, files: LocalFile[]): void {
@@ -116,6 +117,7 @@ export function createOutbox(connection: Connection): Outbox {
     discard,
     handle: (kind, send) => void handlers.set(kind.name, { kind, send }),
     amend: (kind, id, payload) => put(id, kind, payload, []),
+    has: id => saved.find(id) !== undefined,
     count: () => countBy(store.getState().entries, natureOf),
     flush: () => wake(store.getState().entries),
 

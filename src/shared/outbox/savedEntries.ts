@@ -13,12 +13,17 @@ export interface OutboxState {
   progress: Record<string, number>;
   /** Why a change was last undone. */
   refusal: unknown;
+  /** The entries that have been undone in this session. */
+  refusedIds: string[];
 }
 
 /** The outbox's contents, kept the same in memory and on disk. */
 export interface SavedEntries {
   store: StoreApi<OutboxState>;
-  /** An entry that this build cannot read stays on disk, for one that can. */
+  /**
+   * An entry that this build cannot read stays on disk, for one that can. It erases files that were
+   * left behind, so it must finish before any new one is kept.
+   */
   restore(kindNamed: (name: string) => Kind | undefined): Promise<void>;
   find(id: string): Entry | undefined;
   put(entry: Entry): void;
@@ -36,7 +41,12 @@ interface Parts {
 }
 
 export function createSavedEntries({ storage, device, log }: Parts): SavedEntries {
-  const store = createStore<OutboxState>(() => ({ entries: [], progress: {}, refusal: null }));
+  const store = createStore<OutboxState>(() => ({
+    entries: [],
+    progress: {},
+    refusal: null,
+    refusedIds: [],
+  }));
   const writes = new WeakMap<Entry, Promise<boolean>>();
 
   const find = (id: string): Entry | undefined =>
@@ -64,6 +74,14 @@ export function createSavedEntries({ storage, device, log }: Parts): SavedEntrie
     await Promise.all(files.map(file => device.files.discard(file)));
   }
 
+  /** A file is kept before its entry is saved, so an app that dies in between leaves it behind. */
+  async function sweepFiles(entries: Entry[]): Promise<void> {
+    const hasUnreadable = (await storage.keys('outbox:')).length > entries.length;
+    const mayNeedFiles = hasUnreadable || entries.some(({ files }) => files.length > 0);
+
+    if (!mayNeedFiles) await device.files.discardAllKept();
+  }
+
   return {
     store,
     find,
@@ -80,6 +98,7 @@ export function createSavedEntries({ storage, device, log }: Parts): SavedEntrie
         return [];
       });
 
+      await sweepFiles(entries).catch(log.failureOf('sweeping kept files'));
       store.setState({ entries: sortBy(entries, ['position']) });
     },
 

@@ -25,7 +25,7 @@ export function createBillEngine(session: Session): Engine {
   // A payment leaves the outbox before the accounts are fetched again, and must not look unpaid.
   function countOwnEntry(message: Message): void {
     const entry = ledgerEntryOf({ ...message, id: message.client_id });
-    if (!entry || !outbox.store.getState().entries.some(({ id }) => id === entry.id)) return;
+    if (!entry || !outbox.has(entry.id)) return;
 
     const queryKey = accountsKeyOf(message.conversation_id);
     queryClient.setQueryData<Accounts>(queryKey, held => held && withEntry(held, entry, 1));

@@ -16,12 +16,12 @@ interface Filing {
 
 export function useFileReport(): Filing {
   const { outbox } = useSession();
-  const refusal = useStore(outbox.store, state => state.refusal);
-  const [sent, setSent] = useState<{ id: string; report: NewReport; refusalBefore: unknown }>();
+  const [sent, setSent] = useState<{ id: string; report: NewReport }>();
+  const isRefused = useStore(outbox.store, state => state.refusedIds.some(id => id === sent?.id));
 
   return {
-    filed: sent?.refusalBefore === refusal ? sent?.report : undefined,
+    filed: isRefused ? undefined : sent?.report,
     isWaiting: useWaiting(entries => entries.some(entry => entry.id === sent?.id)),
-    file: report => setSent({ id: outbox.add(REPORT, report), report, refusalBefore: refusal }),
+    file: report => setSent({ id: outbox.add(REPORT, report), report }),
   };
 }

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { ApiError } from '@shared/services/apiError';
 import { BILAL } from '@test/builders';
 import { aPhoneIn } from '@test/device/locale';
 import { flip, renderAlone, tap, wait } from '@test/render';
@@ -62,4 +63,14 @@ test('a refused report is not thanked for', async () => {
   await tap('Send report');
 
   expect(screen.queryByText('Thanks for telling us')).toBeNull();
+});
+
+test('the thanks stay when something else is refused', async () => {
+  const { session } = await reportBilal();
+  await tap('Spam', 'radio');
+  await tap('Send report');
+
+  act(() => session.outbox.discard('a like', new ApiError('not_found')));
+
+  expect(screen.getByText('Thanks for telling us')).toBeVisible();
 });

@@ -37,7 +37,7 @@ function untilSent({ outbox, scope }: Session, entryIds: string[]): Promise<void
     }
 
     function finishIfSent(): void {
-      if (!outbox.store.getState().entries.some(({ id }) => entryIds.includes(id))) finish();
+      if (!entryIds.some(outbox.has)) finish();
     }
 
     scope.schedule(entryIds, PATIENCE_MS, finish);

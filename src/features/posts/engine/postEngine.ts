@@ -32,11 +32,6 @@ export function createPostEngine(session: Session): Engine {
   return {};
 }
 
-/** The answer to a post or a comment can come after the member has withdrawn it. */
-function wasCancelled({ outbox }: Session, id: string): boolean {
-  return !outbox.store.getState().entries.some(entry => entry.id === id);
-}
-
 function handlePosts(session: Session): void {
   const { outbox, api, queryClient, memberId } = session;
 
@@ -56,7 +51,8 @@ function handlePosts(session: Session): void {
     const hasOldWords = isEdited && (stored.text ?? '') !== text;
     const post = hasOldWords ? await postService.edit(api, stored.id, { text }) : stored;
 
-    if (wasCancelled(session, id)) return;
+    // The answer can come after the member has withdrawn it.
+    if (!outbox.has(id)) return;
     for (const key of [feedKey(kind), feedKey(kind, memberId)])
       await putFirst(queryClient, key, post);
   });
@@ -97,7 +93,8 @@ function handleComments(session: Session): void {
         reply_to_id: replyToId,
         client_id: id,
       });
-      if (!wasCancelled(session, id)) await putFirst(queryClient, commentsKey(postId), comment);
+      // The answer can come after the member has withdrawn it.
+      if (outbox.has(id)) await putFirst(queryClient, commentsKey(postId), comment);
     } catch (error) {
       if (codeOf(error) !== 'not_found') throw error;
 

@@ -75,7 +75,7 @@ export async function uploadSymptoms(
 ): Promise<void> {
   const { day, symptoms, clearedAt } = payload;
   // A deletion may have discarded the entry while it waited for its turn.
-  if (!outbox.store.getState().entries.some(entry => entry.id === id)) return;
+  if (!outbox.has(id)) return;
 
   await healthService.saveSymptoms(api, day, { symptoms, health_cleared_at: clearedAt });
   await copy.change({ symptoms: { ...copy.store.getState().symptoms, [day]: symptoms } });
