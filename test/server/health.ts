@@ -11,6 +11,15 @@ import { aList, aRefusal, aServer } from './index';
 
 export const CHECK_IN = { sleep_h: 7.5, mood: 4, energy: 3, water_glasses: 6 };
 
+export const VITALS_TILE = {
+  id: 'vitals',
+  title: 'Vitals',
+  icon: 'favorite',
+  route: 'Vitals',
+  order: 1,
+  enabled: true,
+};
+
 function aRow(fields) {
   return { id: randomUUID(), profile_id: ME.id, ...fields };
 }

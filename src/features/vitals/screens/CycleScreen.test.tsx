@@ -2,16 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { fillIn, renderSignedIn, tap, wait } from '@test/render';
 import { aList, aRefusal } from '@test/server';
-import { aHealthServer } from '@test/server/health';
+import { aHealthServer, VITALS_TILE } from '@test/server/health';
 
-const TILE = {
-  id: 'vitals',
-  title: 'Vitals',
-  icon: 'favorite',
-  route: 'Vitals',
-  order: 1,
-  enabled: true,
-};
 const DECEMBER = { start_date: '2026-12-05', end_date: '2026-12-07' };
 const JANUARY = { start_date: '2027-01-01', end_date: '2027-01-03', symptoms: ['cramps'] };
 
@@ -19,7 +11,7 @@ beforeEach(() => jest.setSystemTime(new Date(2027, 0, 7, 12)));
 
 async function openCycle(periods = []) {
   const server = aHealthServer({ cycle_tracking: true, periods });
-  server.routes['GET /tiles'] = aList([TILE]);
+  server.routes['GET /tiles'] = aList([VITALS_TILE]);
 
   await renderSignedIn({ server });
   await tap(/Vitals/);

@@ -2,23 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 
 import { fillIn, flip, renderApp, renderSignedIn, tap, wait } from '@test/render';
 import { aList } from '@test/server';
-import { aHealthServer, CHECK_IN } from '@test/server/health';
+import { aHealthServer, CHECK_IN, VITALS_TILE } from '@test/server/health';
 
-const TILE = {
-  id: 'vitals',
-  title: 'Vitals',
-  icon: 'favorite',
-  route: 'Vitals',
-  order: 1,
-  enabled: true,
-};
 const PERIODS = [{ start_date: '2026-11-25' }, { start_date: '2026-12-23' }];
 
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 8, 7)));
 
 async function openSettings(health?) {
   const server = aHealthServer(health);
-  server.routes['GET /tiles'] = aList([TILE]);
+  server.routes['GET /tiles'] = aList([VITALS_TILE]);
   const app = await renderSignedIn({ server });
   await tap(/Vitals/);
   await tap('Vitals settings');
