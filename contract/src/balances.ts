@@ -33,6 +33,8 @@ export const upiIdChangeSchema = z.object({ upi_id: upiIdSchema.nullable() });
 /** A payment is a bill whose only share is the payee's. */
 export const ledgerEntrySchema = z.object({
   id: idSchema,
+  /** Its message's, by which a phone knows an entry that is still in its outbox. */
+  client_id: idSchema.optional(),
   kind: z.enum(['bill', 'payment']),
   /** Its bill's, unless that is deleted or the reader has blocked its author. */
   title: z.string().nullable(),

@@ -16,6 +16,7 @@ const PAGE_SIZE = 30;
 
 const entryFields = {
   ...omit(getTableColumns(ledgerEntries), ['conversation_id', 'message_id']),
+  client_id: messages.client_id,
   title: sql<string | null>`case when not ${isWithheld} then ${messages.card} ->> 'title' end`,
 };
 

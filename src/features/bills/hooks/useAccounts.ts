@@ -34,7 +34,10 @@ export function useLedger(chatId: string): PagedList<LedgerEntry> {
     cursor => billService.ledger(api, chatId, cursor),
     KEPT_OFFLINE,
   );
-  const unsent = unsentEntriesIn(waiting, chatId, memberId).reverse();
+  // One whose acknowledgement was lost still waits, although the server lists it.
+  const unsent = unsentEntriesIn(waiting, chatId, memberId)
+    .filter(({ id }) => !list.data?.some(stored => stored.client_id === id))
+    .reverse();
 
   return { ...list, data: list.data && [...unsent, ...list.data] };
 }

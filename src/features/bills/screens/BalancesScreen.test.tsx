@@ -2,7 +2,7 @@ import { transfersFor } from '@tapri/contract';
 import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@shared/services/apiError';
-import { BILAL, ME } from '@test/builders';
+import { aMessage, BILAL, ME } from '@test/builders';
 import { aPayment, aSplit } from '@test/cards';
 import { openGroup } from '@test/chats';
 import { fillIn, tap, wait } from '@test/render';
@@ -97,6 +97,22 @@ test("a bill of the member's own does not hide one that came while Balances was 
   await tap('See balances');
 
   expect(screen.getByText('Goa Plan · 3 bills')).toBeVisible();
+});
+
+test('a payment whose acknowledgement was lost is listed once', async () => {
+  const { server, chat, path } = await startPaying();
+  server.socket.handlers['message.send'] = ({ client_id, card }) => {
+    const stored = ledgerEntryOf(aMessage({ sender_id: ME.id, card }));
+
+    server.routes[`GET ${path}/ledger`] = aList([{ ...stored, client_id }]);
+    server.socket.push('balances.changed', { conversation_id: chat.id });
+    return new Promise(() => {});
+  };
+
+  await tap("I've already paid");
+  await wait();
+
+  expect(screen.getAllByText('Payment · ₹125')).toHaveLength(1);
 });
 
 test('a payee records cash', async () => {
