@@ -41,6 +41,21 @@ test('a second try asks for the same group', async () => {
   expect(second.id).toMatch(first.id);
 });
 
+test.each([
+  ['name', () => fillIn('Group name', 'Manali Plan')],
+  ['friends', () => tap(/Bilal/, 'checkbox')],
+])('a second try with a change of %s does not ask for the first group', async (_what, change) => {
+  const { server, create } = await fillInGroup();
+  create.mockReturnValueOnce(aRefusal('internal_error'));
+  await tap('Create with 1 friend');
+
+  await change();
+  await tap(/^Create/);
+
+  const [first, second] = server.received('POST /conversations');
+  expect(second.id).not.toBe(first.id);
+});
+
 test('the form stays if the new group cannot be fetched', async () => {
   const { server } = await fillInGroup();
   server.routes['POST /catch-up'] = aRefusal('internal_error');
