@@ -17,6 +17,13 @@ async function writeUpdate(phone, words: string) {
   await tap(phone, 'Done');
 }
 
+/** From 0 for black to 255 for white, at the picture's top left corner. */
+async function firstGreyOf(picture: Buffer) {
+  const [grey] = await sharp(picture).greyscale().raw().toBuffer();
+
+  return grey;
+}
+
 test('a reply reaches an open thread, and the Activity of the one it mentions', async ({
   phoneOf,
 }) => {
@@ -92,12 +99,12 @@ test('the time on a white Update has a dark ground', async ({ phoneOf }) => {
 
   await tap(phone, 'Your Updates');
   await tap(phone, 'Pause');
-  await phone.waitForLoadState('networkidle');
+  // Until the picture has loaded, the whole screen is dark.
+  const middle = { x: 195, y: 422, width: 1, height: 1 };
+  await expect
+    .poll(async () => firstGreyOf(await phone.screenshot({ clip: middle })))
+    .toBeGreaterThan(250);
 
   // Secondary text keeps a contrast of 4.5 on a grey of up to 76.
-  const [corner] = await sharp(await shown(phone, 'Just now').screenshot())
-    .greyscale()
-    .raw()
-    .toBuffer();
-  expect(corner).toBeLessThan(76);
+  expect(await firstGreyOf(await shown(phone, 'Just now').screenshot())).toBeLessThan(76);
 });
