@@ -12,6 +12,7 @@ import { FOUND_KEY, STARS_KEY } from '@features/messages';
 import { BULLETINS_KEY, MODERATION_KEY, STANDING_KEY } from '@features/moderation';
 import { PREFERENCES_KEY } from '@features/notifications';
 import { CLOSE_FRIENDS_KEY, forgetPostsBy, POSTS_KEY, refreshPost } from '@features/posts';
+import { codeOf } from '@shared/services/apiError';
 import type { Engine, Session } from '@shared/session/session';
 import { OWN_PROFILE_KEY } from '@shared/session/useSession';
 
@@ -47,6 +48,15 @@ export function createInvalidations(session: Session): Engine {
     for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey, refetchType });
   }
 
+  function retryFailedLoads(): void {
+    if (!isInFront()) return;
+
+    void queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ state }) => state.data === undefined && codeOf(state.error) === 'offline',
+    });
+  }
+
   return {
     start() {
       // It may be a block, so their posts go without waiting for the refetch.
@@ -62,6 +72,8 @@ export function createInvalidations(session: Session): Engine {
           isInFront() ? refreshPost(session, id) : invalidate([POSTS_KEY]),
         ),
       );
+      // The phone's network may have been up all along, so React Query saw no reconnection.
+      scope.onClose(socket.onConnect(retryFailedLoads));
       // Any of them may have been missed during a gap in the connection.
       scope.onClose(
         socket.afterConnect(() => invalidate(uniq(staleAfter.flatMap(([, keys]) => keys)))),

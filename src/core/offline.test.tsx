@@ -4,7 +4,7 @@ import { BILAL } from '@test/builders';
 import { hold } from '@test/chats';
 import { aPost, aServerWithPosts } from '@test/posts';
 import { fillIn, renderApp, renderSignedIn, tap, wait } from '@test/render';
-import { aList } from '@test/server';
+import { aList, aRefusal } from '@test/server';
 
 /** A phone that has been online, seen its feed, and then been restarted with no network. */
 async function restartedOffline() {
@@ -87,4 +87,20 @@ describe('when the system finds no internet', () => {
 
     expect(screen.getByText("You're offline")).toBeVisible();
   });
+});
+
+test('Home that could not load does so when the server is back', async () => {
+  const server = aServerWithPosts([], { 'GET /tiles': aRefusal('internal_error') });
+  const { device } = await renderSignedIn({ server });
+  screen.unmount();
+  server.goDown();
+  await renderApp({ device, server });
+  await wait(5000);
+  const failure = screen.getByText("You're offline");
+
+  server.routes['GET /tiles'] = aList();
+  act(() => server.comeBack());
+  await wait();
+
+  expect(failure).not.toBeOnTheScreen();
 });
