@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePartingActions } from '@features/friends';
+import { useReportAction } from '@features/moderation';
 import { useDialogs } from '@shared/components/Dialogs';
 import { IconButton } from '@shared/components/IconButton';
 
 export function MemberMenu({ profile }: { profile: PublicProfile }): ReactNode {
   const { t } = useTranslation();
   const dialogs = useDialogs();
-  const actions = usePartingActions(profile);
-  if (actions.length === 0) return null;
+  const report = useReportAction()({ target_type: 'profile', target_id: profile.id }, profile.id);
+  const actions = [report, ...usePartingActions(profile)];
 
   return (
     <IconButton

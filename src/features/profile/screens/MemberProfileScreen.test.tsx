@@ -26,13 +26,33 @@ test("a friend's profile leads with their bio, Message and Call, and not with Bl
   expect(screen.queryByText('Block')).toBeNull();
 });
 
-test('a blocked member has no menu, which would be empty', async () => {
+test('a blocked member can still be reported', async () => {
   const server = aServer({ [`GET /profiles/${BILAL.id}`]: BILAL, 'GET /blocks': aList([BILAL]) });
 
   await renderAlone(MemberProfileScreen, { server, params: { profileId: BILAL.id } });
+  await tap('Options');
 
-  expect(screen.getByRole('button', { name: 'Unblock' })).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Options' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Report' })).toBeVisible();
+  expect(screen.queryByText('Block')).toBeNull();
+});
+
+test('a member is reported from their profile', async () => {
+  const server = aServer({ [`GET /profiles/${BILAL.id}`]: BILAL, 'POST /reports': {} });
+  server.addChat(BILAL).write(BILAL, 'chai?');
+  await renderSignedIn({ server });
+  await tap(/Chats/, 'tab');
+  await tap(/Bilal Khan/);
+  await tap(/Bilal Khan/);
+
+  await tap('Options');
+  await tap('Report');
+  await wait();
+  await tap('Spam', 'radio');
+  await tap('Send report');
+
+  expect(server.received('POST /reports')).toMatchObject([
+    { target_type: 'profile', target_id: BILAL.id },
+  ]);
 });
 
 test("one's own profile has a QR code", async () => {
