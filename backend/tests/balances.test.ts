@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'drizzle-orm';
 
-import { aFriendOf, aMember, historyOf, itemsOf } from './support/builders';
+import { aChat, aFriendOf, aMember, historyOf, itemsOf } from './support/builders';
 import { aPayment, aSplit } from './support/cards';
 import { deleteAccount, purgeAfter } from './support/leaving';
 import { withServer } from './support/server';
@@ -203,4 +203,39 @@ test('the database refuses a member who edits their own balance', async () => {
   await expect(bilal.query(sql`update balances set paise = 0`)).rejects.toThrow(
     'permission denied',
   );
+});
+
+describe("a debt in a direct chat, among the member's own balances", () => {
+  async function aDebt() {
+    const { asha, bilal, chat } = await aChat();
+    const phone = await asha.connect();
+    await phone.send(chat, null, { card: aSplit([asha, bilal]) });
+
+    return { asha, bilal };
+  }
+
+  test('goes with a block, which leaves no way to settle it', async () => {
+    const { asha, bilal } = await aDebt();
+
+    await bilal.http.put(`/blocks/${asha.id}`);
+
+    expect(await itemsOf(bilal, '/balances')).toEqual([]);
+  });
+
+  test('returns after an unblock', async () => {
+    const { asha, bilal } = await aDebt();
+    await bilal.http.put(`/blocks/${asha.id}`);
+
+    await bilal.http.delete(`/blocks/${asha.id}`);
+
+    expect(await itemsOf(bilal, '/balances')).toMatchObject([{ paise: -12_500 }]);
+  });
+
+  test("goes with the other person's account", async () => {
+    const { asha, bilal } = await aDebt();
+
+    await deleteAccount(asha);
+
+    expect(await itemsOf(bilal, '/balances')).toEqual([]);
+  });
 });

@@ -5,11 +5,12 @@ import {
   type Balances,
   type OwnBalance,
 } from '@tapri/contract';
-import { and, desc, eq, gt, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, gt, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { sumBy, union } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { daysFromNow } from '../../db/columns';
+import { conversations, members } from '../conversations/conversations.tables';
 import { messages } from '../messages/messages.tables';
 import { profiles } from '../profiles/profiles.tables';
 import { memberIdsOf } from '../revisions/revisions.service';
@@ -53,12 +54,33 @@ export async function getAccounts(me: Actor, chatId: string): Promise<Accounts> 
   };
 }
 
-/** In each of the member's chats where they owe or are owed. */
+/** In each of the member's chats where they owe or are owed, and a payment can be recorded. */
 export function listOwnBalances(me: Actor): Promise<OwnBalance[]> {
+  // A payment is a message, and a direct chat takes none after a block or a deleted account.
+  const reachesTheOther = exists(
+    me.db
+      .select({ id: members.profile_id })
+      .from(members)
+      .where(
+        and(
+          eq(members.conversation_id, conversations.id),
+          ne(members.profile_id, me.id),
+          sql`not is_blocked_with(${members.profile_id})`,
+        ),
+      ),
+  );
+
   return me.db
     .select({ conversation_id: balances.conversation_id, paise: balances.paise })
     .from(balances)
-    .where(and(eq(balances.profile_id, me.id), ne(balances.paise, 0)));
+    .innerJoin(conversations, eq(conversations.id, balances.conversation_id))
+    .where(
+      and(
+        eq(balances.profile_id, me.id),
+        ne(balances.paise, 0),
+        or(eq(conversations.kind, 'group'), reachesTheOther),
+      ),
+    );
 }
 
 export async function setUpiId(
