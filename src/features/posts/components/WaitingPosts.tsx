@@ -37,7 +37,7 @@ function WaitingCard({ entry }: { entry: WaitingPost }): ReactNode {
       <View className="flex-row items-center gap-3">
         {file && (
           <View className="h-14 w-14 overflow-hidden rounded-xl bg-raised">
-            <LocalPreview file={file} />
+            <LocalPreview file={file} isBare />
           </View>
         )}
         <View className="flex-1 gap-1">
