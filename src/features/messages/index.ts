@@ -14,7 +14,13 @@ export {
   useUnreadChatCount,
 } from './hooks/useChatList';
 export { FOUND_KEY, useMessageSearch, useSharedFiles } from './hooks/useFoundMessages';
-export { useChatTitle, useMemberName, useMemberTint, useNameAs } from './hooks/useMemberName';
+export {
+  useChatTitle,
+  useMemberFirstName,
+  useMemberName,
+  useMemberTint,
+  useNameAs,
+} from './hooks/useMemberName';
 export { useMentionable, useMentions } from './hooks/useMentions';
 export { useChatState, useMessageEngine } from './hooks/useMessageEngine';
 export { useQuoted } from './hooks/useQuoted';

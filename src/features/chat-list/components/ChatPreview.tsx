@@ -9,7 +9,7 @@ import {
   TickIcon,
   tickOf,
   unsentMessagesIn,
-  useMemberName,
+  useMemberFirstName,
   useSummary,
   useUnsentSummary,
   useWithWaitingChanges,
@@ -19,7 +19,6 @@ import {
 import { Text } from '@shared/components/Text';
 import { useWaiting } from '@shared/outbox/useOutbox';
 import { useSession } from '@shared/session/useSession';
-import { firstNameOf } from '@shared/utils/names';
 
 /** A chat's draft, or else its newest message, in one line. */
 export function ChatPreview({ chat }: { chat: Chat }): ReactNode {
@@ -53,7 +52,7 @@ function UnsentMessage({ unsent }: { unsent: OutgoingMessage }): ReactNode {
 
 function LastMessage({ chat, message }: { chat: Chat; message: Message }): ReactNode {
   const summary = useSummary(message);
-  const sender = useMemberName(chat.id, message.sender_id);
+  const sender = useMemberFirstName(chat.id, message.sender_id);
   const isOwn = message.sender_id === useSession().memberId;
   const isWritten = hasContent(message) && !message.notice;
 
@@ -62,7 +61,7 @@ function LastMessage({ chat, message }: { chat: Chat; message: Message }): React
       {isWritten && isOwn && <TickIcon tick={tickOf(message, chat.members)} />}
       {isWritten && !isOwn && chat.kind === 'group' && (
         <Text variant="detail" color="secondary" numberOfLines={1} className="max-w-[40%] shrink-0">
-          {firstNameOf(sender)}:
+          {sender}:
         </Text>
       )}
     </SummaryLine>

@@ -5,7 +5,7 @@ import {
   SummaryLine,
   useChatFace,
   useChatState,
-  useMemberName,
+  useMemberFirstName,
   useSummary,
   type Chat,
 } from '@features/messages';
@@ -14,7 +14,6 @@ import { ListRow } from '@shared/components/ListRow';
 import { Text } from '@shared/components/Text';
 import { useDates } from '@shared/i18n/useDates';
 import { useAppNavigation } from '@shared/navigation/routes';
-import { firstNameOf } from '@shared/utils/names';
 
 /** A message away from its chat, which leads to its place there. */
 export function MessageLink({ message }: { message: Message }): ReactNode {
@@ -28,7 +27,7 @@ function LinkRow({ chat, message }: { chat: Chat; message: Message }): ReactNode
   const dates = useDates();
   const { avatar } = useChatFace(chat);
   const { text, icon } = useSummary(message);
-  const sender = firstNameOf(useMemberName(chat.id, message.sender_id));
+  const sender = useMemberFirstName(chat.id, message.sender_id);
 
   return (
     <ListRow

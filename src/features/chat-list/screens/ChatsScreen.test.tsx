@@ -213,3 +213,13 @@ test("a row has the time of the message that it shows, when today's is deleted f
 
   expect(screen.getByText('Yesterday')).toBeVisible();
 });
+
+test("a deleted account's message does not read as a deleted message", async () => {
+  const server = aServer();
+  const gone = aPerson('Deleted user');
+  server.addChat([BILAL, gone], { kind: 'group', title: 'Goa Plan' }).write(gone, 'Rent is due');
+
+  await renderAlone(ChatsScreen, { server });
+
+  expect(screen.getByText('Deleted user:')).toBeVisible();
+});

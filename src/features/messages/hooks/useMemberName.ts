@@ -5,6 +5,7 @@ import { useNameText } from '@shared/i18n/useNameText';
 import { useSession } from '@shared/session/useSession';
 import { tintAt, tintFor } from '@shared/theme/tints';
 import type { Color } from '@shared/theme/tokens';
+import { firstNameOf } from '@shared/utils/names';
 
 import { memberOf, peerOf } from '../store/chat';
 import { useChatState } from './useMessageEngine';
@@ -21,6 +22,14 @@ export function useMemberName(chatId: string, profileId: string | undefined): st
 
   if (profileId === memberId) return t('messages.you');
   return nameText(current ?? former ?? t('messages.someone'));
+}
+
+/** The same for a tight spot. The words for a deleted account are no name, and stay whole. */
+export function useMemberFirstName(chatId: string, profileId: string): string {
+  const { t } = useTranslation();
+  const name = useMemberName(chatId, profileId);
+
+  return name === t('common.deletedUser') ? name : firstNameOf(name);
 }
 
 /** The colour of someone's name and avatar in a chat. */
