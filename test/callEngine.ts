@@ -61,3 +61,7 @@ export async function aCallOf(count: number, media = 'video') {
   for (const phone of people.phones.slice(1)) await phone.accept();
   return people;
 }
+
+export function connectedLinks(phone) {
+  return Object.values(phone.current().links).filter(link => link.isConnected).length;
+}

@@ -95,6 +95,8 @@ export function loopCallsBetween(lines) {
 
     Object.assign(socket.handlers, {
       'call.start'(request) {
+        if (call && !call.ended_at) return join();
+
         const participants = lines.map(line => aParticipant(line.person, 'ringing'));
 
         call = aCall({ ...chat, ...request, started_by: person.id, participants });
@@ -111,10 +113,15 @@ export function loopCallsBetween(lines) {
       'call.end': () => change(person, { state: 'left' }),
       'call.switches': ({ is_muted, is_camera_on, is_on_hold }) =>
         change(person, { is_muted, is_camera_on, is_on_hold }),
-      'call.sync': () => ({
-        calls: call && !call.ended_at ? [viewOf(person)] : [],
-        server_time: new Date().toISOString(),
-      }),
+      'call.sync'({ call_id }) {
+        if (call && call.id !== call_id && partOf(person).state === 'joined')
+          change(person, { state: 'left' });
+
+        return {
+          calls: call && !call.ended_at ? [viewOf(person)] : [],
+          server_time: new Date().toISOString(),
+        };
+      },
     });
 
     for (const event of SIGNALS) {

@@ -129,6 +129,7 @@ test('a start whose answer was lost tells the server that this phone is in no ca
   socket.handlers['call.start'] = () => Promise.reject(new ApiError('offline'));
 
   await asha.dial();
+  await settle(21_000);
 
   expect(socket.sent('call.sync').slice(earlierSyncs)).toEqual([{ call_id: null }]);
 });

@@ -5,6 +5,7 @@ import {
   type Call,
   type NewCall,
 } from '@tapri/contract';
+import { retry } from 'es-toolkit';
 
 import type { CallStream } from '@shared/device/calling';
 import { ApiError, codeOf, isTemporary } from '@shared/services/apiError';
@@ -22,6 +23,10 @@ const PERMISSIONS = { audio: ['microphone'], video: ['microphone', 'camera'] } a
 // The server ends a call that goes nowhere. A phone that cannot hear it gives up a little later.
 const GRACE_SECONDS = 5;
 
+// Long enough for a cut socket to come back, and shorter than the server keeps a silent phone's seat.
+const KEEP_TRYING_MS = 20_000;
+const RETRY_MS = 500;
+
 /** The one teardown, safe to run twice. Without an ending, the screen closes without a word. */
 export type Finish = (ending?: Ending) => void;
 
@@ -32,12 +37,14 @@ export function enterCall(context: CallContext, target: CallTarget): Finish {
   const { memberId, api, socket, device, dispatch, scope, t } = context;
   const { conversation_id, media, despite_block } = target;
   const existing = 'id' in target ? target : null;
+  const over = new AbortController();
   let isOver = false;
 
   const finish: Finish = ending => {
     if (isOver) return;
 
     isOver = true;
+    over.abort();
     scope.close();
     if (existing && !mayRingAgain(ending)) dispatch({ type: 'declined', callId: existing.id });
     dispatch(ending ? { type: 'ended', ending } : { type: 'closed' });
@@ -52,15 +59,16 @@ export function enterCall(context: CallContext, target: CallTarget): Finish {
     }
     if (isOver) return;
 
-    const [microphone, iceServers] = await Promise.all([capture(), callService.iceServers(api)]);
+    const [microphone, iceServers] = await Promise.all([
+      capture(),
+      keepTrying(() => callService.iceServers(api)),
+    ]);
     if (isOver) return;
 
     followSwitches(context, microphone);
     followCamera(context);
 
-    const call = await (existing
-      ? socket.request('call.accept', { call_id: existing.id, despite_block })
-      : socket.request('call.start', { conversation_id, media, despite_block }));
+    const call = await keepTrying(askForSeat);
     scope.onClose(() => socket.notify('call.end', { call_id: call.id }));
     if (isOver) return;
 
@@ -72,6 +80,26 @@ export function enterCall(context: CallContext, target: CallTarget): Finish {
     keepPinging();
     keepMesh(context, { call, microphone, iceServers });
     watch(context, state => state.current && phaseOf(state.current), followPhase);
+  }
+
+  /** Repeats a request that got no answer, unless the member has hung up meanwhile. */
+  function keepTrying<Answer>(request: () => Promise<Answer>): Promise<Answer> {
+    const deadline = Date.now() + KEEP_TRYING_MS;
+
+    return retry(request, {
+      delay: RETRY_MS,
+      signal: over.signal,
+      shouldRetry: error => codeOf(error) === 'offline' && Date.now() < deadline,
+    });
+  }
+
+  /** Safe to repeat: the server seats this device again in the call that the chat has. */
+  function askForSeat(): Promise<Call> {
+    if (socket.isConnected()) dispatch({ type: 'askedForSeat' });
+
+    return existing
+      ? socket.request('call.accept', { call_id: existing.id, despite_block })
+      : socket.request('call.start', { conversation_id, media, despite_block });
   }
 
   async function capture(): Promise<CallStream> {

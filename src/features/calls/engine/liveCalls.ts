@@ -2,7 +2,7 @@ import { isRinging, RING_SECONDS, ringTimeLeft, type Call } from '@tapri/contrac
 import { difference } from 'es-toolkit';
 
 import { callService } from '../services/callService';
-import { ongoingCallOf, ringOf, unheardDeclineOf } from '../store/selectors';
+import { isAwaitingSeat, ongoingCallOf, ringOf, unheardDeclineOf } from '../store/selectors';
 import { watch, type CallContext } from './context';
 
 /** Keeps the store's calls equal to the server's, across gaps in the connection. */
@@ -30,14 +30,17 @@ export function followCalls(context: CallContext): void {
 
   async function sync(): Promise<void> {
     const before = store.getState();
+    // It would give up the seat that is being taken. One follows when that is settled.
+    if (isAwaitingSeat(before)) return;
+
     const call_id = ongoingCallOf(before)?.call?.id ?? null;
 
     const { calls, server_time } = await socket.request('call.sync', { call_id });
     const liveIds = calls.map(call => call.id);
 
     clockOffset = Date.parse(server_time) - Date.now();
-    dispatch({ type: 'forgotten', callIds: difference(Object.keys(before.calls), liveIds) });
     calls.forEach(hear);
+    dispatch({ type: 'synced', goneIds: difference(Object.keys(before.calls), liveIds) });
   }
 
   // A sync fails when the connection does, and the next connection makes another.
@@ -48,24 +51,19 @@ export function followCalls(context: CallContext): void {
   scope.onClose(device.push.onIncoming(push => push.kind === 'ring' && hear(push.call)));
   scope.onClose(socket.onConnect(trySync));
 
-  // A group that the member has just joined may be in a call. A sync would give up a seat that is
-  // still being taken.
-  scope.onClose(
-    socket.on('conversation.changed', () => {
-      if (ongoingCallOf(store.getState())?.hasJoined !== false) trySync();
-    }),
-  );
+  // A group that the member has just joined may be in a call.
+  scope.onClose(socket.on('conversation.changed', trySync));
 
   // Each copy of a declined call that still rings is declined again, so a lost decline is mended.
   watch(context, unheardDeclineOf, call => {
     if (call) socket.notify('call.decline', { call_id: call.id });
   });
 
-  // A request that timed out here may still have taken a seat on the server.
-  watch(
-    context,
-    state => state.current?.ending?.reason,
-    reason => reason === 'failed' && trySync(),
+  // A request that got no answer may still have taken a seat on the server.
+  scope.onClose(
+    store.subscribe((state, before) => {
+      if (isAwaitingSeat(before) && !isAwaitingSeat(state)) trySync();
+    }),
   );
 }
 

@@ -1,8 +1,4 @@
-import { aCallOf, settle, somePhones } from '@test/callEngine';
-
-function connectedLinks(phone) {
-  return Object.values(phone.current().links).filter(link => link.isConnected).length;
-}
+import { aCallOf, connectedLinks, settle, somePhones } from '@test/callEngine';
 
 test.each([2, 3, 8])('in a call of %i, everyone connects to everyone else', async size => {
   const { phones } = await aCallOf(size);

@@ -9,6 +9,7 @@ import { videoLimitFor } from './video';
 export function keepMesh(context: CallContext, setup: MediaSetup): void {
   const { memberId, socket, scope } = context;
   const peers = new Map<string, Peer & Pick<CallParticipant, 'joined_at'>>();
+  let hasReconnected = false;
 
   function connectTo(people: CallParticipant[]): void {
     const myPlace = people.findIndex(({ profile }) => profile.id === memberId);
@@ -31,6 +32,17 @@ export function keepMesh(context: CallContext, setup: MediaSetup): void {
     for (const peer of peers.values()) peer.limitVideo(videoLimitFor(peers.size));
   }
 
+  /**
+   * The socket reconnects on every change of network, which is when the old addresses die. The
+   * restart waits for the sync, which tells who joined meanwhile and made an offer that was lost.
+   */
+  function restartAfterGap(): void {
+    if (!hasReconnected) return;
+
+    hasReconnected = false;
+    peers.forEach(peer => peer.restartIce());
+  }
+
   function senderOf({ call_id, from }: { call_id: string; from: string }): Peer | undefined {
     return call_id === setup.call.id ? peers.get(from) : undefined;
   }
@@ -40,8 +52,7 @@ export function keepMesh(context: CallContext, setup: MediaSetup): void {
     socket.on('call.answer', signal => senderOf(signal)?.takeAnswer(signal)),
     socket.on('call.candidate', signal => senderOf(signal)?.takeCandidate(signal.candidate)),
     socket.on('call.restart', signal => senderOf(signal)?.restartIce()),
-    // The socket reconnects on every change of network, which is when the old addresses die.
-    socket.onConnect(() => peers.forEach(peer => peer.restartIce())),
+    socket.onConnect(() => (hasReconnected = true)),
     () => connectTo([]),
   ];
   cleanUps.forEach(scope.onClose);
@@ -61,4 +72,5 @@ export function keepMesh(context: CallContext, setup: MediaSetup): void {
     state => state.current?.call ?? null,
     call => connectTo(peopleIn(call)),
   );
+  watch(context, state => state.syncs, restartAfterGap);
 }

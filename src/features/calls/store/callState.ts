@@ -28,6 +28,8 @@ export interface CurrentCall extends Switches {
   media: CallMedia;
   /** Null until the server has started an outgoing call. */
   call: Call | null;
+  /** The server may have seated this phone, which has yet to hear so. */
+  isAwaitingSeat: boolean;
   hasJoined: boolean;
   /** Null until the camera is first turned on. */
   camera: CallStream | null;
@@ -42,11 +44,13 @@ export interface CallState {
   /** By id, the calls that must not ring here again, and why. */
   silenced: Record<string, 'declined' | 'expired'>;
   current: CurrentCall | null;
+  /** How many times `calls` has been made equal to the server's. */
+  syncs: number;
 }
 
 export type CallEvent =
   | { type: 'heard'; call: Call }
-  | { type: 'forgotten'; callIds: string[] }
+  | { type: 'synced'; goneIds: string[] }
   | { type: 'declined' | 'expired'; callId: string }
   | { type: 'opened'; media: CallMedia; call: Call | null }
   | { type: 'closed' }
@@ -54,13 +58,14 @@ export type CallEvent =
 
 type CurrentCallEvent =
   | { type: 'cameraOpened'; camera: CallStream }
+  | { type: 'askedForSeat' }
   | { type: 'joined'; call: Call }
   | { type: 'switched'; switches: Partial<Switches> }
   | { type: 'linked'; profileId: string; link: Link; at: number }
   | { type: 'unlinked'; profileId: string }
   | { type: 'ended'; ending: Ending };
 
-export const NO_CALLS: CallState = { calls: {}, silenced: {}, current: null };
+export const NO_CALLS: CallState = { calls: {}, silenced: {}, current: null, syncs: 0 };
 
 export function reduceCalls(state: CallState, event: CallEvent): CallState {
   const { calls, current } = state;
@@ -75,8 +80,8 @@ export function reduceCalls(state: CallState, event: CallEvent): CallState {
         current: current?.call?.id === call.id ? { ...current, call } : current,
       };
     }
-    case 'forgotten':
-      return { ...state, calls: omit(calls, event.callIds) };
+    case 'synced':
+      return { ...state, calls: omit(calls, event.goneIds), syncs: state.syncs + 1 };
     case 'declined':
     case 'expired':
       return { ...state, silenced: { ...state.silenced, [event.callId]: event.type } };
@@ -100,8 +105,14 @@ function changeOf(
   switch (event.type) {
     case 'cameraOpened':
       return { camera: event.camera };
+    case 'askedForSeat':
+      return { isAwaitingSeat: true };
     case 'joined': {
-      const joined = { call: newestCopy(state, event.call), hasJoined: true };
+      const joined = {
+        call: newestCopy(state, event.call),
+        isAwaitingSeat: false,
+        hasJoined: true,
+      };
 
       // Asking for video can land in an audio call that the other side started a moment earlier.
       return current.media === 'video' && event.call.media === 'audio'
@@ -132,6 +143,7 @@ function entering(media: CallMedia, call: Call | null): CurrentCall {
   return {
     media,
     call,
+    isAwaitingSeat: false,
     hasJoined: false,
     isMuted: false,
     isCameraOn: media === 'video',

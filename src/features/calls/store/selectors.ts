@@ -9,6 +9,10 @@ export function ongoingCallOf({ current }: CallState): CurrentCall | null {
   return current?.ending ? null : current;
 }
 
+export function isAwaitingSeat(state: CallState): boolean {
+  return ongoingCallOf(state)?.isAwaitingSeat ?? false;
+}
+
 /** The call that should ring on this phone now. */
 export function ringOf(state: CallState): Call | null {
   if (ongoingCallOf(state)) return null;
