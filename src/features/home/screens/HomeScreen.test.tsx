@@ -53,6 +53,17 @@ test('the tiles show offline after a restart', async () => {
   expect(screen.getByText('Investing')).toBeVisible();
 });
 
+test('Vitals opens offline although no tiles are saved, as after an update', async () => {
+  const server = aServer();
+  server.goDown();
+  const { navigations } = await renderAlone(HomeScreen, { server });
+  await wait(2000);
+
+  await tap(/Vitals/);
+
+  expect(navigations).toMatchObject([{ name: 'Vitals' }]);
+});
+
 test('a new tile with an https address opens as a mini-app', async () => {
   const news = { ...INVESTING, title: 'News', icon: 'unheard-of', route: 'https://news.example' };
   const { navigations } = await showHome([news]);
