@@ -107,6 +107,16 @@ describe("in a friend's open chat", () => {
     expect(online).not.toBeOnTheScreen();
   });
 
+  test('"online" goes when the server is lost', async () => {
+    const server = await openChat();
+    const online = screen.getByText('online');
+
+    server.goDown();
+    await wait(10_000);
+
+    expect(online).not.toBeOnTheScreen();
+  });
+
   test('their profile says that it is gone when they delete the account', async () => {
     const server = await openChat();
     await tap(/Bilal Khan/);

@@ -89,6 +89,31 @@ describe('when the system finds no internet', () => {
   });
 });
 
+describe('with a network but no server', () => {
+  async function lostFor(ms) {
+    const { server } = await renderSignedIn();
+    server.goDown();
+    await wait(ms);
+
+    return server;
+  }
+
+  test('a short break goes unmentioned', async () => {
+    await lostFor(4500);
+
+    expect(screen.queryByText('Connecting…')).toBeNull();
+  });
+
+  test('a strip says "Connecting…" until the server is back', async () => {
+    const server = await lostFor(10_000);
+    const strip = screen.getByText('Connecting…');
+
+    act(() => server.comeBack());
+
+    expect(strip).not.toBeOnTheScreen();
+  });
+});
+
 test('Home that could not load does so when the server is back', async () => {
   const server = aServerWithPosts([], { 'GET /tiles': aRefusal('internal_error') });
   const { device } = await renderSignedIn({ server });

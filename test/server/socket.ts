@@ -14,13 +14,21 @@ export function inMemorySocket(link: { isUp: boolean }) {
     return () => events.off(event, listener);
   }
 
+  function close() {
+    if (!isConnected) return;
+
+    isConnected = false;
+    events.emit('disconnect');
+  }
+
   return {
     isConnected: () => isConnected,
     reconnect() {
+      close();
       isConnected = link.isUp;
       if (isConnected) events.emit('connect');
     },
-    close: () => void (isConnected = false),
+    close,
     async request(event, input) {
       if (!isConnected) throw new ApiError('offline');
 
@@ -30,6 +38,7 @@ export function inMemorySocket(link: { isUp: boolean }) {
     notify: (event, input) => isConnected && sent.push({ event, input }),
     on: listen,
     onConnect: listener => listen('connect', listener),
+    onDisconnect: listener => listen('disconnect', listener),
     afterConnect: listener => listen('connect', listener),
 
     handlers,

@@ -1,38 +1,32 @@
-import { noop } from 'es-toolkit';
-import { use, useSyncExternalStore, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDevice } from '../device/useDevice';
+import { createLink } from '../session/link';
 import { SessionContext } from '../session/useSession';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const NO_SOCKET = { onConnect: () => noop, isConnected: () => false };
-
-/** A live socket overrules a system that finds no internet. */
-function useIsCutOff(): boolean {
-  const { isOnline, lacksInternet = false } = useStore(useDevice().network);
-  const socket = use(SessionContext)?.socket ?? NO_SOCKET;
-
-  return useSyncExternalStore(
-    socket.onConnect,
-    () => !isOnline || (lacksInternet && !socket.isConnected()),
-  );
-}
+const SIGNED_OUT_LINK = createLink();
 
 export function OfflineStrip(): ReactNode {
   const { t } = useTranslation();
-  if (!useIsCutOff()) return null;
+  const { isOnline, lacksInternet = false } = useStore(useDevice().network);
+  const link = use(SessionContext)?.link ?? SIGNED_OUT_LINK;
+  // A live socket overrules a system that finds no internet.
+  const isOffline = useStore(link, ({ status }) => !isOnline || (lacksInternet && status !== 'up'));
+  const isLost = useStore(link, ({ status }) => status === 'lost');
+  if (!isOffline && !isLost) return null;
 
   return (
     <View
       role="alert"
       className="flex-row items-center justify-center gap-2 bg-highest px-4 py-1.5"
     >
-      <Icon name="cloud-off" size={16} />
-      <Text variant="badge">{t('errors.offline')}</Text>
+      <Icon name={isOffline ? 'cloud-off' : 'sync'} size={16} />
+      <Text variant="badge">{t(isOffline ? 'errors.offline' : 'common.connecting')}</Text>
     </View>
   );
 }

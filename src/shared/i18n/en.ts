@@ -6,6 +6,7 @@ export const commonEn = {
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
+  connecting: 'Connecting…',
   delete: 'Delete',
   deletedUser: DELETED_NAME,
   discard: {

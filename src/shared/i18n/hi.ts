@@ -5,6 +5,7 @@ export const commonHi: typeof commonEn = {
   cancel: 'रद्द करें',
   clear: 'मिटाएँ',
   close: 'बंद करें',
+  connecting: 'कनेक्ट हो रहा है…',
   delete: 'डिलीट करें',
   deletedUser: 'पूर्व सदस्य',
   discard: { title: 'बिना सेव किए जाएँ?', message: 'आपके बदलाव अभी सेव नहीं हुए हैं।', confirm: 'छोड़ दें' },

@@ -40,6 +40,7 @@ export interface Socket {
   onConnect(listener: () => void): Unsubscribe;
   /** The same for what can wait. When the server was lost, each phone waits a while of its own. */
   afterConnect(listener: () => void): Unsubscribe;
+  onDisconnect(listener: () => void): Unsubscribe;
 }
 
 export function createSocket(url: string, credentials: Credentials): Socket {
@@ -112,6 +113,7 @@ export function createSocket(url: string, credentials: Credentials): Socket {
         if (parsed.success) listener(parsed.data);
       }),
     onConnect: listener => listen('connect', listener),
+    onDisconnect: listener => listen('disconnect', listener),
 
     afterConnect(listener) {
       const later = debounce(listener, random(REFRESH_SPREAD_MS));

@@ -10,6 +10,7 @@ import type { Log } from '../storage/log';
 import { createStorage, type Storage } from '../storage/storage';
 import { createScope, type Scope } from '../utils/scope';
 import { createClock, type Clock } from './clock';
+import { createLink, followSocket, type Link } from './link';
 
 /** What an entry hands to the app. */
 export interface Surroundings {
@@ -27,6 +28,7 @@ export interface Process extends Surroundings {
 export interface Connection extends Omit<Process, 'server'> {
   api: Api;
   socket: Socket;
+  link: Link;
   storage: Storage;
   clock: Clock;
   /** Closes with the session. */
@@ -53,6 +55,7 @@ export function createConnection(
     scope,
     socket,
     storage,
+    link: createLink(),
     api: createApi(server, credentials),
     clock: createClock(storage, log),
     sourceOf: path => ({ uri: server.url + path, headers }),
@@ -64,7 +67,7 @@ export function createConnection(
 }
 
 /** Android stops timers in the background, so the socket's own backoff is not enough. */
-export function stayConnected({ device, socket, scope }: Connection): void {
+export function stayConnected({ device, socket, link, scope }: Connection): void {
   scope.onClose(
     device.network.subscribe((network, before) => {
       const hasChanged = network.isOnline !== before.isOnline || network.kind !== before.kind;
@@ -79,5 +82,6 @@ export function stayConnected({ device, socket, scope }: Connection): void {
     }),
   );
 
+  followSocket(link, socket, scope);
   socket.reconnect();
 }
