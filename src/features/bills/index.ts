@@ -1,6 +1,6 @@
 export { paymentCard, reminderCard, splitCard } from './cards';
 export { createBillEngine } from './engine/billEngine';
-export { useStandingIn } from './hooks/useOwnBalances';
+export { useOverallStanding, useStandingIn } from './hooks/useOwnBalances';
 export { useMoneyRow } from './hooks/useMoneyRow';
 export { billsEn } from './locales/en';
 export { billsHi } from './locales/hi';

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { OwnBalance } from '@tapri/contract';
+import { partition, sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
@@ -35,4 +36,14 @@ export function useStandingIn(chatId: string): string | undefined {
   const balance = useOwnBalances().find(({ conversation_id }) => conversation_id === chatId);
 
   return balance && standingText(balance.paise);
+}
+
+/** Over all chats: "You owe ₹1,350 · You get ₹200". It is empty where the member is square. */
+export function useOverallStanding(): string {
+  const standingText = useStandingText();
+
+  return partition(useOwnBalances(), ({ paise }) => paise < 0)
+    .filter(balances => balances.length > 0)
+    .map(balances => standingText(sumBy(balances, ({ paise }) => paise)))
+    .join(' · ');
 }

@@ -62,6 +62,7 @@ export const settingsEn = {
 
   deletion: {
     title: 'Delete account',
+    unsettled: '{{standing}}. Settle up first, because deleting your account clears no debt.',
     downloadFirst: 'Download my data first',
     start: 'Delete my account',
     askTitle: 'Delete @{{handle}}?',

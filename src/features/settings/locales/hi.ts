@@ -59,6 +59,7 @@ export const settingsHi: typeof settingsEn = {
 
   deletion: {
     title: 'अकाउंट डिलीट करें',
+    unsettled: 'आपको {{standing}}। पहले हिसाब बराबर कर लें, क्योंकि अकाउंट डिलीट करने से उधार नहीं मिटता।',
     downloadFirst: 'पहले मेरा डेटा डाउनलोड करें',
     start: 'मेरा अकाउंट डिलीट करें',
     askTitle: '@{{handle}} डिलीट करें?',

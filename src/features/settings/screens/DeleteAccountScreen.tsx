@@ -2,9 +2,11 @@ import { WHAT_DELETION_DOES } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOverallStanding } from '@features/bills';
 import { Button } from '@shared/components/Button';
 import { Footer } from '@shared/components/Footer';
 import { Header } from '@shared/components/Header';
+import { Note } from '@shared/components/Note';
 import { Screen } from '@shared/components/Screen';
 import { ScrollBody } from '@shared/components/ScrollBody';
 import type { ScreenProps } from '@shared/navigation/routes';
@@ -15,12 +17,14 @@ import { useAccountDeletion } from '../hooks/useAccountDeletion';
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();
   const { isDeleting, askToDelete } = useAccountDeletion();
+  const standing = useOverallStanding();
 
   return (
     <Screen>
       <Header title={t('settings.deletion.title')} />
 
       <ScrollBody>
+        {standing !== '' && <Note>{t('settings.deletion.unsettled', { standing })}</Note>}
         <Facts groups={WHAT_DELETION_DOES} />
         <Button
           variant="quiet"

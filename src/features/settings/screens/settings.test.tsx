@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import { BILAL, ME } from '@test/builders';
@@ -6,6 +8,7 @@ import { aList, aRefusal, aServer } from '@test/server';
 
 import { AboutScreen } from './AboutScreen';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { DevicesScreen } from './DevicesScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 
@@ -106,6 +109,19 @@ describe('Delete account', () => {
 
     return surroundings;
   }
+
+  test('first says what the member owes and is owed, over all chats', async () => {
+    const balances = [-400_000, -11_500, 20_000].map(paise => ({
+      conversation_id: randomUUID(),
+      paise,
+    }));
+
+    await renderAlone(DeleteAccountScreen, {
+      server: aServer({ 'GET /balances': aList(balances) }),
+    });
+
+    expect(screen.getByText(/You owe ₹4,115 · You get ₹200/)).toBeVisible();
+  });
 
   test('does nothing until it is confirmed', async () => {
     const { server } = await askToDelete();
