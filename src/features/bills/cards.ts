@@ -14,7 +14,7 @@ export const splitCard: CardKind<Split> = {
   Bubble: SplitCard,
   ChatRows: BalancesRow,
   summarise: card => ({
-    text: `${card.title} · ${formatPaise(totalOf(card.shares))}`,
+    text: `${formatPaise(totalOf(card.shares))} · ${card.title}`,
     icon: 'receipt-long',
   }),
   form: {

@@ -36,6 +36,7 @@ export {
   useOpenChat,
 } from './hooks/useTranscript';
 export { useUnsentActions } from './hooks/useUnsent';
+export { useWhyClosed } from './hooks/useWhyClosed';
 export { messagesEn } from './locales/en';
 export { messagesHi } from './locales/hi';
 export { type Chat, memberOf } from './store/chat';

@@ -10,6 +10,7 @@ export const billsEn = {
   steps_zero: 'Nothing to pay, and nothing to collect',
   steps_one: 'One payment settles it all',
   steps_other: '{{count}} payments settle it all',
+  closed: '{{why}} No payment can be recorded here.',
   andMore_one: '{{chat}} · 1 more to settle',
   andMore_other: '{{chat}} · {{count}} more to settle',
   settleUp: 'Settle up',

@@ -12,6 +12,7 @@ export const billsHi: typeof billsEn = {
   steps_zero: 'न कुछ देना है, न लेना',
   steps_one: 'एक पेमेंट में सब बराबर',
   steps_other: '{{count}} पेमेंट में सब बराबर',
+  closed: '{{why}} यहाँ कोई पेमेंट दर्ज नहीं हो सकता।',
   andMore_one: '{{chat}} · {{count}} और हिसाब बाकी',
   andMore_other: '{{chat}} · {{count}} और हिसाब बाकी',
   settleUp: 'हिसाब बराबर करें',

@@ -1,22 +1,24 @@
-import { transfersFor } from '@tapri/contract';
+import { deletedProfile, transfersFor } from '@tapri/contract';
 import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@shared/services/apiError';
 import { aMessage, BILAL, ME } from '@test/builders';
 import { aPayment, aSplit } from '@test/cards';
 import { openGroup } from '@test/chats';
-import { fillIn, tap, wait } from '@test/render';
-import { aList } from '@test/server';
+import { fillIn, renderAlone, tap, wait } from '@test/render';
+import { aList, aServer } from '@test/server';
 
 import { ledgerEntryOf } from '../store/ledger';
+import { BalancesScreen } from './BalancesScreen';
 
-/** Opens Balances after one bill of ₹250, of which `debtor` owes `payer` half. */
-async function openBalances(payer, debtor) {
+/** After one bill of ₹250, of which `debtor` owes `payer` half. */
+function accountsOf(payer, debtor) {
   const items = [
     { profile_id: payer.id, paise: 12_500 },
     { profile_id: debtor.id, paise: -12_500 },
   ];
-  const accounts = {
+
+  return {
     items,
     transfers: transfersFor(items),
     bill_count: 1,
@@ -24,9 +26,12 @@ async function openBalances(payer, debtor) {
     reminded_ids: [],
     counted_ids: [],
   };
+}
+
+async function openBalances(payer, debtor) {
   const scene = await openGroup(chat => chat.write(payer, null, { card: aSplit([payer, debtor]) }));
   const path = `/conversations/${scene.chat.id}`;
-  scene.server.routes[`GET ${path}/accounts`] = accounts;
+  scene.server.routes[`GET ${path}/accounts`] = accountsOf(payer, debtor);
   scene.server.routes[`GET ${path}/ledger`] = aList([ledgerEntryOf(scene.message)]);
 
   await tap('See balances');
@@ -115,6 +120,42 @@ test('a payment whose acknowledgement was lost is listed once', async () => {
   expect(screen.getAllByText('Payment · ₹125')).toHaveLength(1);
 });
 
+test('a payment that was refused says why', async () => {
+  const { server } = await startPaying();
+  server.socket.handlers['message.send'] = () => Promise.reject(new ApiError('member_unavailable'));
+
+  await tap("I've already paid");
+  await wait();
+
+  expect(screen.getByText("This person isn't available.")).toBeVisible();
+});
+
+describe('a direct chat that takes no message', () => {
+  async function showBalancesWith(peer, accounts, routes?) {
+    const server = aServer(routes);
+    const { id } = server.addChat(peer);
+    server.routes[`GET /conversations/${id}/accounts`] = accounts;
+    server.routes[`GET /conversations/${id}/ledger`] = aList();
+
+    await renderAlone(BalancesScreen, { server, params: { conversationId: id } });
+    await wait();
+  }
+
+  test('offers nothing to record with a deleted account', async () => {
+    await showBalancesWith(deletedProfile(BILAL.id), accountsOf(BILAL, ME));
+
+    expect(screen.queryByRole('button', { name: /Pay|Split a bill/ })).toBeNull();
+    expect(screen.getByText(/This account has been deleted/)).toBeVisible();
+  });
+
+  test('offers no reminder to someone whom the member blocked', async () => {
+    await showBalancesWith(BILAL, accountsOf(ME, BILAL), { 'GET /blocks': aList([BILAL]) });
+
+    expect(screen.queryByRole('button', { name: 'Remind' })).toBeNull();
+    expect(screen.getByText(/You blocked Bilal Khan/)).toBeVisible();
+  });
+});
+
 test('a payee records cash', async () => {
   const { chat } = await openBalances(ME, BILAL);
 
@@ -171,7 +212,7 @@ test("a bill's card stays cancelled while its chat catches up", async () => {
   server.routes['POST /catch-up'] = () => new Promise(() => {});
   await tap('Back');
 
-  await tap(/Auto · ₹250/);
+  await tap(/₹250 · Auto/);
   await tap('Cancel bill');
   await wait();
   await tap('Cancel bill');

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChatScreenFrame, type Chat } from '@features/messages';
+import { ChatScreenFrame, useWhyClosed, type Chat } from '@features/messages';
 import { Button } from '@shared/components/Button';
 import { EmptyState } from '@shared/components/EmptyState';
 import { Header } from '@shared/components/Header';
@@ -15,6 +15,7 @@ import { useAppNavigation, type ScreenProps } from '@shared/navigation/routes';
 
 import { LedgerRow } from '../components/balances/LedgerRow';
 import { OwnStanding } from '../components/balances/OwnStanding';
+import { RefusedCards } from '../components/balances/RefusedCards';
 import { useAccounts, useLedger } from '../hooks/useAccounts';
 
 export function BalancesScreen({ route }: ScreenProps<'Balances'>): ReactNode {
@@ -25,11 +26,13 @@ export function BalancesScreen({ route }: ScreenProps<'Balances'>): ReactNode {
   );
 }
 
-function Balances({ chat: { id: chatId, kind } }: { chat: Chat }): ReactNode {
+function Balances({ chat }: { chat: Chat }): ReactNode {
+  const chatId = chat.id;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useAccounts(chatId);
   const ledger = useLedger(chatId);
+  const whyClosed = useWhyClosed(chat);
   const count = ledger.data?.length ?? 0;
 
   const addBill = {
@@ -40,7 +43,7 @@ function Balances({ chat: { id: chatId, kind } }: { chat: Chat }): ReactNode {
   return (
     <>
       <Header title={t('bills.balances')}>
-        <IconButton {...addBill} icon="add" variant="primary" className="mr-2" />
+        {!whyClosed && <IconButton {...addBill} icon="add" variant="primary" className="mr-2" />}
       </Header>
 
       <QueryView query={query} skeleton="rows">
@@ -49,8 +52,9 @@ function Balances({ chat: { id: chatId, kind } }: { chat: Chat }): ReactNode {
             list={ledger}
             ListHeaderComponent={
               <View className="gap-4 px-4 pb-3">
-                <OwnStanding chatId={chatId} accounts={accounts} />
-                {kind === 'group' && accounts.transfers.length > 0 && (
+                <OwnStanding chatId={chatId} accounts={accounts} whyClosed={whyClosed} />
+                <RefusedCards chatId={chatId} />
+                {chat.kind === 'group' && accounts.transfers.length > 0 && (
                   <Button
                     variant="secondary"
                     icon="groups"
@@ -83,7 +87,7 @@ function Balances({ chat: { id: chatId, kind } }: { chat: Chat }): ReactNode {
                 icon="receipt-long"
                 title={t('bills.empty')}
                 hint={t(accounts.bill_count > 0 ? 'bills.earlier' : 'bills.emptyHint')}
-                action={addBill}
+                action={whyClosed ? undefined : addBill}
               />
             }
           />

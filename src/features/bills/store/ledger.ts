@@ -3,6 +3,8 @@ import type { Card, LedgerEntry, Message } from '@tapri/contract';
 import { unsentMessagesIn, type OutgoingMessage } from '@features/messages';
 import type { Entry } from '@shared/outbox/entry';
 
+const MONEY_CARDS: Card['kind'][] = ['split', 'payment', 'reminder'];
+
 interface Sent extends Pick<Message, 'id' | 'sender_id' | 'sent_at'> {
   card?: Card | null;
 }
@@ -24,6 +26,14 @@ export function ledgerEntryOf({ id, sender_id, sent_at, card }: Sent): LedgerEnt
 /** A refused message stays in the outbox, but counts for nothing. */
 export function messagesOnTheirWay(waiting: Entry[], chatId: string): OutgoingMessage[] {
   return unsentMessagesIn(waiting, chatId).filter(({ failure }) => !failure);
+}
+
+/** The member's bills, payments and reminders that the server would not take. */
+export function refusedCardsIn(waiting: Entry[], chatId: string): OutgoingMessage[] {
+  return unsentMessagesIn(waiting, chatId).filter(
+    ({ failure, payload: { content } }) =>
+      failure && content.card && MONEY_CARDS.includes(content.card.kind),
+  );
 }
 
 /** The member's bills and payments that are on their way, each under its client id. */

@@ -8,8 +8,6 @@ export const conversationEn = {
   jumpToMention: 'Next mention of you',
   composer: 'Message',
   send: 'Send',
-  youBlocked: 'You blocked {{name}}.',
-  accountDeleted: 'This account has been deleted.',
   pending: 'pending',
   editedAt: 'edited · {{when}}',
   unavailable: 'Message unavailable',

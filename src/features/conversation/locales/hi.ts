@@ -10,8 +10,6 @@ export const conversationHi: typeof conversationEn = {
   jumpToMention: 'आपका अगला ज़िक्र',
   composer: 'मैसेज',
   send: 'भेजें',
-  youBlocked: 'आपने {{name}} को ब्लॉक किया है।',
-  accountDeleted: 'यह अकाउंट डिलीट हो चुका है।',
   pending: 'भेजना बाकी',
   editedAt: 'एडिट किया · {{when}}',
   unavailable: 'मैसेज उपलब्ध नहीं',

@@ -2,6 +2,8 @@ export const messagesEn = {
   typing: 'typing…',
   gone: 'This chat is unavailable',
   goneHint: 'Go back to see your other chats.',
+  youBlocked: 'You blocked {{name}}.',
+  accountDeleted: 'This account has been deleted.',
   typingInGroup_one: '{{names}} is typing…',
   typingInGroup_other: '{{names}} are typing…',
   you: 'You',

@@ -4,6 +4,8 @@ export const messagesHi: typeof messagesEn = {
   typing: 'टाइप कर रहे हैं…',
   gone: 'यह चैट उपलब्ध नहीं है',
   goneHint: 'बाकी चैट देखने के लिए वापस जाएँ।',
+  youBlocked: 'आपने {{name}} को ब्लॉक किया है।',
+  accountDeleted: 'यह अकाउंट डिलीट हो चुका है।',
   typingInGroup_one: '{{names}} टाइप कर रहे हैं…',
   typingInGroup_other: '{{names}} टाइप कर रहे हैं…',
   you: 'आप',

@@ -40,7 +40,12 @@ export function LedgerRow({ chatId, entry }: { chatId: string; entry: LedgerEntr
     <ListRow
       title={isBill ? (entry.title ?? t('bills.untitled.bill')) : t('bills.paymentOf', { amount })}
       titleColor={isCancelled ? 'secondary' : 'text'}
-      subtitle={describe()}
+      subtitle={
+        // With no limit on its lines, so that a long name cannot push the amount out.
+        <Text variant="detail" color="secondary">
+          {describe()}
+        </Text>
+      }
       leading={<IconBadge {...LOOKS[entry.kind]} />}
       trailing={
         isBill &&

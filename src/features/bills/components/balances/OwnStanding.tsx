@@ -14,14 +14,15 @@ import { useStandingText } from '../../hooks/useOwnBalances';
 import { OwnTransferRow } from './OwnTransferRow';
 import { UpiIdRow } from './UpiIdRow';
 
-/** What the member owes or is owed, and the transfers that settle it. */
-export function OwnStanding({
-  chatId,
-  accounts,
-}: {
+interface Props {
   chatId: string;
   accounts: Accounts;
-}): ReactNode {
+  /** A payment and a reminder are messages, so a closed chat takes neither. */
+  whyClosed: string | undefined;
+}
+
+/** What the member owes or is owed, and the transfers that settle it. */
+export function OwnStanding({ chatId, accounts, whyClosed }: Props): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const chat = useChatTitle(chatId);
@@ -39,12 +40,14 @@ export function OwnStanding({
           </Text>
           <Text variant="display">{standingText(paise)}</Text>
           <Text variant="detail" color="secondary">
-            {t('bills.steps', { count: transfers.length })}
+            {whyClosed
+              ? t('bills.closed', { why: whyClosed })
+              : t('bills.steps', { count: transfers.length })}
           </Text>
         </View>
       </HeroCard>
 
-      {(paise !== 0 || upiId !== undefined) && (
+      {!whyClosed && (paise !== 0 || upiId !== undefined) && (
         <Section title={t('bills.settleUp')}>
           <RowGroup>
             {transfers.map(transfer => (

@@ -38,7 +38,7 @@ export function SplitCard({
     <BubbleCard
       icon="receipt-long"
       color={isCancelled ? 'secondary' : 'success'}
-      title={`${bill.title} · ${amount}`}
+      title={`${amount} · ${bill.title}`}
       detail={isCancelled ? t('bills.cancel.bill.done') : lines.join('\n')}
       onPress={message && open}
       onLongPress={onLongPress}

@@ -1,9 +1,7 @@
-import { isDeletedProfile } from '@tapri/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FriendshipButtons, useRelation } from '@features/friends';
-import { useChatFace, type Chat } from '@features/messages';
+import { useChatFace, useWhyClosed, type Chat } from '@features/messages';
 import { Footer } from '@shared/components/Footer';
 import { Text } from '@shared/components/Text';
 
@@ -22,29 +20,21 @@ export function ConversationFooter({
   chat: Chat;
   editing: Editing | null;
 }): ReactNode {
-  const { t } = useTranslation();
+  const whyClosed = useWhyClosed(chat);
   const { peer } = useChatFace(chat);
   const relation = useRelation(peer?.id);
   const { replyTo } = useConversationControls();
   const replyToId = useReplyToId(chat.id);
 
-  if (peer && isDeletedProfile(peer)) {
+  if (whyClosed) {
     return (
       <Footer>
         <Text color="secondary" className="text-center">
-          {t('conversation.accountDeleted')}
+          {whyClosed}
         </Text>
-      </Footer>
-    );
-  }
-
-  if (relation?.kind === 'blocked') {
-    return (
-      <Footer>
-        <Text color="secondary" className="text-center">
-          {t('conversation.youBlocked', { name: relation.profile.display_name })}
-        </Text>
-        <FriendshipButtons profile={relation.profile} size="medium" />
+        {relation?.kind === 'blocked' && (
+          <FriendshipButtons profile={relation.profile} size="medium" />
+        )}
       </Footer>
     );
   }
