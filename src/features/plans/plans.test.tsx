@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { BILAL } from '@test/builders';
+import { aPerson, BILAL } from '@test/builders';
 import { aPlan } from '@test/cards';
 import { openGroup } from '@test/chats';
 import { fillIn, renderApp, tap, wait } from '@test/render';
@@ -40,6 +40,12 @@ test('"Chai in 10?" is a plan in one tap, and its author is in', async () => {
 
   expect(screen.getByText('5:25 pm')).toBeVisible();
   expect(screen.getByRole('radio', { name: "I'm in" })).toBeChecked();
+});
+
+test('an author who is no longer in the chat is not coming', async () => {
+  await openGroup(chat => chat.write(aPerson('Dev Shah'), null, { card: aPlan(180) }));
+
+  expect(screen.getByText('Nobody is in yet')).toBeVisible();
 });
 
 test('a plan has the day, the time and the place that were chosen', async () => {

@@ -7,7 +7,7 @@ import { Faces, useAnswersSheet } from '@features/answers';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 
-import { idsAnswering } from '../store/answers';
+import { useWhoAnswered } from '../hooks/usePlans';
 
 interface Props {
   message: Message;
@@ -20,8 +20,9 @@ interface Props {
 export function WhoIsComing({ message, title, ending, onLongPress }: Props): ReactNode {
   const { t } = useTranslation();
   const showAnswers = useAnswersSheet();
-  const comingIds = idsAnswering(message, 'in');
-  const maybes = idsAnswering(message, 'maybe').length;
+  const whoAnswered = useWhoAnswered(message);
+  const comingIds = whoAnswered('in');
+  const maybes = whoAnswered('maybe').length;
   const counts = compact([
     t('cards.plan.coming', { count: comingIds.length }),
     maybes > 0 && t('cards.plan.maybes', { number: maybes }),
@@ -31,7 +32,7 @@ export function WhoIsComing({ message, title, ending, onLongPress }: Props): Rea
     const closing = ending ? undefined : t('cards.plan.closing', { returnObjects: true });
     const groups = PLAN_ANSWERS.map(answer => ({
       label: t(`cards.plan.groups.${answer}`),
-      profileIds: idsAnswering(message, answer),
+      profileIds: whoAnswered(answer),
     }));
 
     showAnswers(message, { title, groups, closing });

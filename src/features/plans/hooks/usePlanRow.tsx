@@ -5,7 +5,7 @@ import { useSession } from '@shared/session/useSession';
 import type { TodayRow } from '@shared/today/todayRow';
 
 import { idsAnswering } from '../store/answers';
-import { useComingPlans, useStartText } from './usePlans';
+import { useComingPlans, useStartText, useWhoAnswered } from './usePlans';
 
 /** The next plan that the member has not turned down. */
 export function usePlanRow(): TodayRow | null {
@@ -14,6 +14,7 @@ export function usePlanRow(): TodayRow | null {
   const startText = useStartText();
   const plan = useComingPlans().find(each => !idsAnswering(each, 'out').includes(memberId));
   const chatTitle = useChatTitle(plan?.conversation_id);
+  const whoAnswered = useWhoAnswered(plan);
   if (!plan) return null;
 
   return {
@@ -22,8 +23,6 @@ export function usePlanRow(): TodayRow | null {
     title: plan.card.title,
     subtitle: `${startText(plan.card)} · ${chatTitle}`,
     onPress: () => show(plan),
-    trailing: (
-      <Faces chatId={plan.conversation_id} profileIds={idsAnswering(plan, 'in')} most={3} />
-    ),
+    trailing: <Faces chatId={plan.conversation_id} profileIds={whoAnswered('in')} most={3} />,
   };
 }
