@@ -5,11 +5,18 @@ import { View } from 'react-native';
 import { Avatar } from '@shared/components/Avatar';
 import { Text } from '@shared/components/Text';
 
+// In large type, a longer word would break in two on a narrow phone.
+const LONG_WORD = /\S{15}/;
+
 export function Portrait({ profile }: { profile: PublicProfile & { bio?: string } }): ReactNode {
   return (
     <View className="items-center gap-1">
       <Avatar of={profile} size="large" />
-      <Text role="heading" variant="display" className="pt-3 text-center">
+      <Text
+        role="heading"
+        variant={LONG_WORD.test(profile.display_name) ? 'title' : 'display'}
+        className="max-w-full pt-3 text-center"
+      >
         {profile.display_name}
       </Text>
       <Text color="secondary">@{profile.handle}</Text>
