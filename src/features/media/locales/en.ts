@@ -45,7 +45,7 @@ export const mediaEn = {
     networks: { mobile: 'Auto-download on mobile data', wifi: 'Auto-download on Wi-Fi' },
     contents: {
       photos: { title: 'Photos', hint: 'Small versions in chats and Moments' },
-      videos: { title: 'Videos', hint: 'In chats, about 12 MB a minute' },
+      videos: { title: 'Videos', hint: 'In chats, about 11 MB a minute' },
       documents: { title: 'Documents', hint: 'In chats, up to 100 MB each' },
       clips: { title: 'Clips and Updates', hint: 'Videos play without a tap' },
     },

@@ -46,7 +46,7 @@ export const mediaHi: typeof mediaEn = {
     networks: { mobile: 'मोबाइल डेटा पर अपने आप डाउनलोड', wifi: 'वाई-फ़ाई पर अपने आप डाउनलोड' },
     contents: {
       photos: { title: 'फ़ोटो', hint: 'चैट और मोमेंट्स में, छोटे साइज़ में' },
-      videos: { title: 'वीडियो', hint: 'चैट में, हर मिनट के करीब 12 MB' },
+      videos: { title: 'वीडियो', hint: 'चैट में, हर मिनट के करीब 11 MB' },
       documents: { title: 'दस्तावेज़', hint: 'चैट में, हर एक 100 MB तक' },
       clips: { title: 'क्लिप और अपडेट', hint: 'वीडियो बिना टैप किए चलते हैं' },
     },

@@ -21,7 +21,7 @@ import { colors } from '@shared/theme/tokens';
 import { fitOf } from '../fit';
 import { Hitch } from './Hitch';
 
-// A minute that the app has converted is about 12 MB.
+// A minute that the app has converted is about 11 MB.
 const OVERSIZED_BYTES = 15 * 1024 * 1024;
 
 export interface PostVideoProps extends Pick<
