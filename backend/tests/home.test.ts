@@ -30,6 +30,10 @@ test('a tile that the operator disables does not show', async () => {
   expect(await tileIds()).not.toContain('investing');
 });
 
+test('a change to a tile says that it is done', async () => {
+  expect(await runCommand(tilesCommand, 'enable', 'faith')).toEqual(['Done.']);
+});
+
 test('a change to an unknown tile is refused by name', async () => {
   await expect(runCommand(tilesCommand, 'disable', 'games')).rejects.toThrow('no tile "games"');
 });

@@ -28,7 +28,10 @@ export function devotionalsCommand(withOwner: WithOwner): Command {
     .requiredOption('--title <title>', 'what members see', parseName)
     .addOption(new Option('--tradition <name>', 'leave it out to suit all').choices(TRADITIONS))
     .action((path: string, fields: { title: string; tradition?: Tradition }) =>
-      withOwner(({ db, mediaStore }) => addDevotional(db, mediaStore, { path, ...fields })),
+      withOwner(async ({ db, mediaStore, print }) => {
+        await addDevotional(db, mediaStore, { path, ...fields });
+        print('Done.');
+      }),
     );
 
   command
@@ -36,9 +39,11 @@ export function devotionalsCommand(withOwner: WithOwner): Command {
     .description('remove a recording and its file')
     .argument('<id>', 'as `list` shows it', parseId)
     .action((id: string) =>
-      withOwner(async ({ db }) => {
+      withOwner(async ({ db, print }) => {
         const removed = await db.delete(devotionals).where(eq(devotionals.id, id));
         if (!removed.rowCount) throw new Error(`There is no recording "${id}".`);
+
+        print('Done.');
       }),
     );
 

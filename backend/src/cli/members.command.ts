@@ -99,7 +99,7 @@ async function describeMember(
     Status: isShutOut ? 'suspended or banned' : 'active',
     Joined: profile.created_at,
     'Last seen': profile.last_seen ?? 'never',
-    'Terms accepted': account.terms_version ?? 'none recorded',
+    'Terms version': account.terms_version ?? 'none recorded',
     Devices: await db.$count(sessions, eq(sessions.account_id, profile.id)),
     Files: toMegabytes(await measureStorage(db, eq(attachments.owner_id, profile.id))),
     'Open reports': await db.$count(reports, and(eq(reports.target_author_id, profile.id), isOpen)),

@@ -48,11 +48,12 @@ export function pricesCommand(withOwner: WithOwner): Command {
     .description("remove all of a store's offers")
     .argument('<store>', "the store's name", parseName)
     .action((store: string) =>
-      withOwner(async ({ db }) => {
+      withOwner(async ({ db, print }) => {
         const size = await db.$count(offers, isStore(store));
         if (size === 0) throw new Error(`There is no store "${store}".`);
 
         await replaceOffers(db, store, []);
+        print('Done.');
       }),
     );
 

@@ -14,9 +14,11 @@ export function tilesCommand(withOwner: WithOwner): Command {
   const command = new Command('tiles').description('change the tiles on Home');
 
   function change(id: string, fields: Partial<TileRow>): Promise<void> {
-    return withOwner(async ({ db }) => {
+    return withOwner(async ({ db, print }) => {
       const changed = await db.update(tiles).set(fields).where(eq(tiles.id, id));
       if (!changed.rowCount) throw new Error(`There is no tile "${id}".`);
+
+      print('Done.');
     });
   }
 
@@ -41,12 +43,14 @@ export function tilesCommand(withOwner: WithOwner): Command {
     .option('--icon <name>', 'a Material icon', 'apps')
     .option('--order <number>', 'lower comes first', parseOrder, 100)
     .action((id: string, fields: Omit<TileRow, 'id' | 'enabled'>) =>
-      withOwner(async ({ db }) => {
+      withOwner(async ({ db, print }) => {
         const added = await db
           .insert(tiles)
           .values({ id, ...fields })
           .onConflictDoNothing();
         if (!added.rowCount) throw new Error(`There is already a tile "${id}".`);
+
+        print('Done.');
       }),
     );
 

@@ -48,7 +48,12 @@ export function versesCommand(withOwner: WithOwner): Command {
     .command('remove')
     .description("remove a tradition's imported verses, which brings back the bundled ones")
     .addArgument(new Argument('<tradition>').choices(TRADITIONS))
-    .action((tradition: Tradition) => withOwner(({ db }) => replaceVerses(db, tradition, [])));
+    .action((tradition: Tradition) =>
+      withOwner(async ({ db, print }) => {
+        await replaceVerses(db, tradition, []);
+        print('Done.');
+      }),
+    );
 
   return command;
 }
