@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -13,6 +13,9 @@ import { useRings } from '../hooks/useRings';
 import type { Ring } from '../store/rings';
 import { RingButton } from './RingButton';
 
+// FlatList would draw 21 screens' worth, which is over a hundred rings.
+const SCREENS_DRAWN = 5;
+
 export function RingRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -24,17 +27,12 @@ export function RingRow(): ReactNode {
     onPress: () => navigation.navigate('NewUpdate', {}),
   };
 
-  function labelOf({ author, isOwn, isUnseen }: Ring): string {
-    if (isOwn) return t('updates.own');
-
-    return t(isUnseen ? 'updates.unseen' : 'updates.seen', { name: author.display_name });
-  }
-
   return (
     <FlatList
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="px-3 pb-3"
+      windowSize={SCREENS_DRAWN}
       data={rings.data}
       keyExtractor={ring => ring.author.id}
       onEndReached={rings.loadMore}
@@ -49,16 +47,31 @@ export function RingRow(): ReactNode {
           </View>
         </RingButton>
       }
-      renderItem={({ item: ring }) => (
-        <RingButton
-          name={ring.isOwn ? t('updates.you') : firstNameOf(ring.author.display_name)}
-          label={labelOf(ring)}
-          isUnseen={ring.isUnseen}
-          onPress={() => navigation.navigate('Update', { postId: ring.start.id })}
-        >
-          <Avatar of={ring.author} />
-        </RingButton>
+      renderItem={({ item: { author, start, isOwn, isUnseen } }) => (
+        <AuthorRing author={author} start={start} isOwn={isOwn} isUnseen={isUnseen} />
       )}
     />
   );
 }
+
+const AuthorRing = memo(function AuthorRing({
+  author,
+  start,
+  isOwn,
+  isUnseen,
+}: Omit<Ring, 'updates'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const label = t(isUnseen ? 'updates.unseen' : 'updates.seen', { name: author.display_name });
+
+  return (
+    <RingButton
+      name={isOwn ? t('updates.you') : firstNameOf(author.display_name)}
+      label={isOwn ? t('updates.own') : label}
+      isUnseen={isUnseen}
+      onPress={() => navigation.navigate('Update', { postId: start.id })}
+    >
+      <Avatar of={author} />
+    </RingButton>
+  );
+});
