@@ -1,6 +1,6 @@
 import { withNames } from '@tapri/contract';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,12 +22,11 @@ const MARKS = {
   friend: { name: 'person-add', color: 'success' },
 } as const;
 
-interface Props {
-  group: ActivityGroup;
+interface Props extends ActivityGroup {
   isNew: boolean;
 }
 
-export function ActivityRow({ group, isNew }: Props): ReactNode {
+export const ActivityRow = memo(function ActivityRow({ isNew, ...group }: Props): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const navigation = useAppNavigation();
@@ -83,4 +82,4 @@ export function ActivityRow({ group, isNew }: Props): ReactNode {
       />
     </View>
   );
-}
+});

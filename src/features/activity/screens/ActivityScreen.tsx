@@ -30,7 +30,7 @@ export function ActivityScreen(): ReactNode {
 
       <PagedListView
         list={{ ...list, data: list.data && groupLikes(list.data) }}
-        renderItem={({ item }) => <ActivityRow group={item} isNew={newIds.includes(item.id)} />}
+        renderItem={({ item }) => <ActivityRow {...item} isNew={newIds.includes(item.id)} />}
         empty={
           <EmptyState icon="favorite" title={t('activity.empty')} hint={t('activity.emptyHint')} />
         }

@@ -1,5 +1,5 @@
 import type { Call } from '@tapri/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ import { MEDIA_ICONS } from './icons';
 const ARROWS = { incoming: 'call-received', outgoing: 'call-made' } as const;
 const MISSED_ARROWS = { incoming: 'call-missed', outgoing: 'call-missed-outgoing' } as const;
 
-export function CallRow({ call }: { call: Call }): ReactNode {
+export const CallRow = memo(function CallRow({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();
   const enter = useEnterCall();
   const toast = useToast();
@@ -69,4 +69,4 @@ export function CallRow({ call }: { call: Call }): ReactNode {
       onPress={callAgain}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { Message } from '@tapri/contract';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { chatsNamed, useHeldChats, useMessageSearch } from '@features/messages';
@@ -28,9 +29,7 @@ export function SearchResults({ typed, chatId }: { typed: string; chatId?: strin
   return (
     <PagedListView
       list={messages}
-      renderItem={({ item }) => (
-        <MessageLink message={{ ...item, body: fromFirstMatch(item.body ?? '', asked) }} />
-      )}
+      renderItem={({ item }) => <Match message={item} asked={asked} />}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <>
@@ -53,6 +52,16 @@ export function SearchResults({ typed, chatId }: { typed: string; chatId?: strin
     />
   );
 }
+
+const Match = memo(function Match({
+  message,
+  asked,
+}: {
+  message: Message;
+  asked: string;
+}): ReactNode {
+  return <MessageLink message={{ ...message, body: fromFirstMatch(message.body ?? '', asked) }} />;
+});
 
 function Heading({ children }: { children: string }): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import type { Post } from '@tapri/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { useAppNavigation } from '@shared/navigation/routes';
 
 import { Carousel } from './Carousel';
 
-export function MomentCard({ post }: { post: Post }): ReactNode {
+export const MomentCard = memo(function MomentCard({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const openMenu = usePostMenu(post);
 
@@ -32,7 +32,7 @@ export function MomentCard({ post }: { post: Post }): ReactNode {
       <Responses post={post} />
     </View>
   );
-}
+});
 
 function Responses({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();

@@ -25,6 +25,14 @@ test('the feed loads only the small version of a photo', async () => {
   expect(device.files.download.mock.calls).toMatchObject([[{ name: 'small.webp' }]]);
 });
 
+test("a post's age moves on while the feed stays open", async () => {
+  await openFeed([aPost({ created_at: new Date().toISOString() })]);
+
+  await wait(3.5 * 60_000);
+
+  expect(screen.getByText('3 min ago')).toBeVisible();
+});
+
 test('a double tap likes a photo without opening it', async () => {
   await openFeed([aPost()]);
 

@@ -1,7 +1,6 @@
-import type { Post } from '@tapri/contract';
 import { clsx } from 'clsx';
 import { compact } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,18 +12,16 @@ import { useNameText } from '@shared/i18n/useNameText';
 import { EntryFailure } from '@shared/outbox/EntryFailure';
 import { useSession } from '@shared/session/useSession';
 
-import type { ShownComment } from '../hooks/useComments';
+import { useRemoveComment, type ShownComment } from '../hooks/useComments';
 import { useDeleteAction } from '../hooks/useDeleteAction';
 import { AuthorLine } from './AuthorLine';
 import { FoldedText } from './FoldedText';
 
-interface Props {
-  comment: ShownComment;
-  post: Post;
-  onDelete: () => void;
+interface Props extends ShownComment {
+  postAuthorId: string;
 }
 
-export function CommentRow({ comment, post, onDelete }: Props): ReactNode {
+export const CommentRow = memo(function CommentRow({ postAuthorId, ...comment }: Props): ReactNode {
   const { t } = useTranslation();
   const nameText = useNameText();
   const { memberId, drafts } = useSession();
@@ -33,10 +30,10 @@ export function CommentRow({ comment, post, onDelete }: Props): ReactNode {
 
   const name = nameText(comment.author.display_name);
   const title = t('posts.comments.menu', { name });
-  const remove = useDeleteAction('comment', onDelete);
+  const remove = useDeleteAction('comment', useRemoveComment(comment));
   const report = reportAction({ target_type: 'comment', target_id: comment.id }, comment.author_id);
   const isMine = comment.author_id === memberId;
-  const actions = compact([!isMine && report, (isMine || post.author_id === memberId) && remove]);
+  const actions = compact([!isMine && report, (isMine || postAuthorId === memberId) && remove]);
 
   return (
     <View className={clsx('py-2 pr-2', comment.isNested ? 'pl-12' : 'pl-4')}>
@@ -45,7 +42,7 @@ export function CommentRow({ comment, post, onDelete }: Props): ReactNode {
           <IconButton
             icon="reply"
             label={t('posts.comments.reply', { name })}
-            onPress={() => drafts.change(post.id, { replyToId: comment.id })}
+            onPress={() => drafts.change(comment.post_id, { replyToId: comment.id })}
           />
         )}
         <IconButton
@@ -70,4 +67,4 @@ export function CommentRow({ comment, post, onDelete }: Props): ReactNode {
       {comment.entry?.failure && <EntryFailure entry={comment.entry} />}
     </View>
   );
-}
+});

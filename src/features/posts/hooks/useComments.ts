@@ -21,13 +21,11 @@ export interface ShownComment extends Comment {
 interface Comments {
   list: PagedList<ShownComment>;
   add: (body: string, replyToId?: string) => void;
-  remove: (comment: ShownComment) => void;
 }
 
 export function useComments(postId: string): Comments {
   const { api, outbox } = useSession();
   const author = useOwnProfile();
-  const cancel = useCancel();
   const waiting = useWaiting(postEntriesIn);
   const list = usePagedList(commentsKey(postId), cursor =>
     commentService.list(api, postId, cursor),
@@ -64,7 +62,14 @@ export function useComments(postId: string): Comments {
   return {
     list: { ...list, data: all && inThreads(all) },
     add: (body, replyToId) => outbox.add(COMMENT, { postId, body, replyToId }),
-    remove: ({ id, entry }) =>
-      entry ? cancel(entry) : outbox.add(COMMENT_DELETION, { postId, commentId: id }),
   };
+}
+
+/** Returns the function that deletes a comment, or cancels one that still waits. */
+export function useRemoveComment({ id, post_id, entry }: ShownComment): () => void {
+  const { outbox } = useSession();
+  const cancel = useCancel();
+
+  return () =>
+    entry ? cancel(entry) : outbox.add(COMMENT_DELETION, { postId: post_id, commentId: id });
 }

@@ -42,9 +42,7 @@ function Thread({ post }: { post: Post }): ReactNode {
         ref={view}
         list={comments.list}
         ListHeaderComponent={<PostHeading post={post} />}
-        renderItem={({ item }) => (
-          <CommentRow comment={item} post={post} onDelete={() => comments.remove(item)} />
-        )}
+        renderItem={({ item }) => <CommentRow {...item} postAuthorId={post.author_id} />}
         empty={
           <EmptyState
             icon="chat-bubble-outline"

@@ -1,6 +1,6 @@
 import { totalOf, type LedgerEntry } from '@tapri/contract';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNameAs } from '@features/messages';
@@ -20,7 +20,13 @@ const LOOKS = {
   payment: { icon: 'task-alt', color: 'success' },
 } as const;
 
-export function LedgerRow({ chatId, entry }: { chatId: string; entry: LedgerEntry }): ReactNode {
+export const LedgerRow = memo(function LedgerRow({
+  chatId,
+  entry,
+}: {
+  chatId: string;
+  entry: LedgerEntry;
+}): ReactNode {
   const { t } = useTranslation();
   const actor = useNameAs('actor', chatId, entry.payer_id);
   const isBill = entry.kind === 'bill';
@@ -62,4 +68,4 @@ export function LedgerRow({ chatId, entry }: { chatId: string; entry: LedgerEntr
       onPress={isUnsent ? undefined : open}
     />
   );
-}
+});
