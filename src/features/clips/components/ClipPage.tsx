@@ -1,5 +1,5 @@
 import type { Post } from '@tapri/contract';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,13 @@ interface Props {
   isMuted: boolean;
 }
 
-export function ClipPage({ clip, isCurrent, hasPlayer, mayFetch, isMuted }: Props): ReactNode {
+export const ClipPage = memo(function ClipPage({
+  clip,
+  isCurrent,
+  hasPlayer,
+  mayFetch,
+  isMuted,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomSpace();
   const [isPaused, setIsPaused] = useState(false);
@@ -55,15 +61,22 @@ export function ClipPage({ clip, isCurrent, hasPlayer, mayFetch, isMuted }: Prop
       <Scrim />
 
       <View pointerEvents="box-none" className="gap-3 px-4" style={{ paddingBottom }}>
-        <View pointerEvents="box-none" className="flex-row items-end gap-3">
-          <View className="flex-1 gap-2">
-            <AuthorLine of={clip} isOverPicture />
-            <Caption post={clip} />
-          </View>
-          <ClipActions clip={clip} />
-        </View>
+        <Details clip={clip} />
         <PlaybackBar share={share} />
       </View>
     </View>
   );
-}
+});
+
+/** Apart from the page, which renders at every step of the video. */
+const Details = memo(function Details({ clip }: { clip: Post }): ReactNode {
+  return (
+    <View pointerEvents="box-none" className="flex-row items-end gap-3">
+      <View className="flex-1 gap-2">
+        <AuthorLine of={clip} isOverPicture />
+        <Caption post={clip} />
+      </View>
+      <ClipActions clip={clip} />
+    </View>
+  );
+});

@@ -1,11 +1,11 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { colors } from '@shared/theme/tokens';
 
 /** Shades the top and foot of a full-screen picture, so that words stay readable over it. */
-export function Scrim(): ReactNode {
+export const Scrim = memo(function Scrim(): ReactNode {
   const gradientId = useId();
 
   return (
@@ -23,4 +23,4 @@ export function Scrim(): ReactNode {
       </Svg>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Post } from '@tapri/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** The caption and, under it, the views for the author or a reply for anyone else. */
-export function SlideFooter({ update, onWriting }: Props): ReactNode {
+export const SlideFooter = memo(function SlideFooter({ update, onWriting }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -38,4 +38,4 @@ export function SlideFooter({ update, onWriting }: Props): ReactNode {
       </Footer>
     </View>
   );
-}
+});
