@@ -6,13 +6,13 @@ import { useWaiting } from '@shared/outbox/useOutbox';
 import { useSession } from '@shared/session/useSession';
 
 import { isClosing } from '../store/kinds';
-import { openCardsQuery, stillOpen, type WithCard } from '../store/openCards';
+import { entriesChanging, openCardsQuery, stillOpen, type WithCard } from '../store/openCards';
 
 /** Plans come soonest first, and polls newest first. */
 export function useOpenCards<Kind extends Card['kind']>(kind: Kind): WithCard<Kind>[] {
   const { api, memberId } = useSession();
   const { data = [] } = useQuery(openCardsQuery(api));
-  const entries = useWaiting(all => (data.length > 0 ? all : []));
+  const entries = useWaiting(all => entriesChanging(data, all, memberId));
 
   return stillOpen(kind, data, entries, memberId);
 }

@@ -22,6 +22,16 @@ export function openCardsQuery(api: Api): FetchQueryOptions<Message[]> {
   };
 }
 
+export function entriesChanging(held: Message[], entries: Entry[], memberId: string): Entry[] {
+  return entries.filter(entry =>
+    held.some(
+      message =>
+        isClosing([entry], message.id) ||
+        withWaitingChanges(message, [entry], memberId) !== message,
+    ),
+  );
+}
+
 /** Those of one kind, as they will be once the server has what waits in the outbox. */
 export function stillOpen<Kind extends Card['kind']>(
   kind: Kind,

@@ -1,5 +1,5 @@
 import type { CallMedia } from '@tapri/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@shared/components/Button';
@@ -11,7 +11,11 @@ import { callInProgressIn, ongoingCallOf } from '../store/selectors';
 import { MEDIA_ICONS } from './icons';
 
 /** For a conversation's header: the two ways to call, or Join while its group is in a call. */
-export function CallButtons({ conversationId }: { conversationId: string }): ReactNode {
+export const CallButtons = memo(function CallButtons({
+  conversationId,
+}: {
+  conversationId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const enter = useEnterCall();
   const inProgress = useCallState(state => callInProgressIn(state, conversationId));
@@ -30,7 +34,7 @@ export function CallButtons({ conversationId }: { conversationId: string }): Rea
   }
 
   return <MediaButtons onPress={media => enter({ conversation_id: conversationId, media })} />;
-}
+});
 
 export function MediaButtons({ onPress }: { onPress: (media: CallMedia) => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useChatList, type ChatView } from '@features/messages';
+import { useChatList, type Chat, type ChatView } from '@features/messages';
 import { EmptyState } from '@shared/components/EmptyState';
 import { List } from '@shared/components/List';
 import { QueryView } from '@shared/components/QueryView';
@@ -37,7 +37,7 @@ export function ChatList({ view, header }: { view: ChatView; header?: ReactEleme
           key={view}
           data={chats}
           keyExtractor={chat => chat.id}
-          renderItem={({ item }) => <ChatRow chat={item} />}
+          renderItem={renderChat}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <EmptyState
@@ -51,4 +51,8 @@ export function ChatList({ view, header }: { view: ChatView; header?: ReactEleme
       )}
     </QueryView>
   );
+}
+
+function renderChat({ item }: { item: Chat }): ReactElement {
+  return <ChatRow chat={item} />;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
@@ -23,7 +23,7 @@ interface Props {
   isHidden: boolean;
 }
 
-export function Composer({ chatId, replyToId, isHidden }: Props): ReactNode {
+export const Composer = memo(function Composer({ chatId, replyToId, isHidden }: Props): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const { replyTo } = useConversationControls();
@@ -85,4 +85,4 @@ export function Composer({ chatId, replyToId, isHidden }: Props): ReactNode {
       />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { unreadCountOf, useChatState, type Transcript } from '@features/messages';
@@ -49,6 +49,14 @@ export const MessageList = memo(function MessageList({
   useJumpOnSend(chatId, isAway);
   useJumpOnBacklog(place, unreadCount, isAway);
 
+  // FlashList renders every row again when this changes.
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => (
+      <ConversationRow row={item} isHighlighted={isTarget(item, target)} />
+    ),
+    [target],
+  );
+
   function trackPosition(): void {
     if (list.current) setIsScrolledBack(!isNearTheEnd(list.current));
   }
@@ -69,9 +77,7 @@ export const MessageList = memo(function MessageList({
       <FlashList
         ref={list}
         data={rows}
-        renderItem={({ item: row }) => (
-          <ConversationRow row={row} isHighlighted={isTarget(row, target)} />
-        )}
+        renderItem={renderRow}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
         initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
