@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { PriceComparison } from '@tapri/contract';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@shared/components/EmptyState';
@@ -28,14 +29,21 @@ export function ProductResults({ search }: { search: string }): ReactNode {
 
   return (
     <QueryView query={query} skeleton="cards">
-      {({ items }) => (
-        <>
-          {toProducts(items).map(product => (
-            <ProductCard key={product.id} product={product} />
-          ))}
-          <Note>{t('prices.note')}</Note>
-        </>
-      )}
+      {({ items }) => <Products items={items} />}
     </QueryView>
   );
 }
+
+/** Apart from the search, which renders at every key. */
+const Products = memo(function Products({ items }: Pick<PriceComparison, 'items'>): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      {toProducts(items).map(product => (
+        <ProductCard key={product.id} product={product} />
+      ))}
+      <Note>{t('prices.note')}</Note>
+    </>
+  );
+});
