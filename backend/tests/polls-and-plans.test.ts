@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 
-import { historyOf, itemsOf, queryAsOwner } from './support/builders';
+import { aChat, historyOf, itemsOf, queryAsOwner } from './support/builders';
 import { aPlan, aPoll, RIDE } from './support/cards';
 import { deleteAccount, exportOf, purgeAfter } from './support/leaving';
 import { withServer } from './support/server';
@@ -109,6 +109,15 @@ test('the open cards are the coming plans, soonest first, and the open polls', a
 
 test("the open cards leave out a blocked member's", async () => {
   const { asha, bilal } = await aGroupAsked(aPlan(10));
+
+  await bilal.http.put(`/blocks/${asha.id}`);
+
+  expect(await itemsOf(bilal, '/open-cards')).toEqual([]);
+});
+
+test('the open cards leave out a direct chat that can take no answer', async () => {
+  const { asha, bilal, chat, ashaPhone } = await aChat();
+  await ashaPhone.send(chat, null, { card: aPlan(10) });
 
   await bilal.http.put(`/blocks/${asha.id}`);
 

@@ -31,7 +31,7 @@ export function createInvalidations(session: Session): Engine {
     ['calls.seen', [UNSEEN_CALLS_KEY]],
     ['close_friends.changed', [CLOSE_FRIENDS_KEY]],
     ['conversation.changed', [CALL_HISTORY_KEY, FOUND_KEY, JOINING_KEY, MONEY_KEY, OPEN_CARDS_KEY]],
-    ['friendship.changed', [...SHOWING_PEOPLE, MONEY_KEY]],
+    ['friendship.changed', [...SHOWING_PEOPLE, MONEY_KEY, OPEN_CARDS_KEY]],
     ['profile.changed', [...SHOWING_PEOPLE, CALL_HISTORY_KEY, OWN_PROFILE_KEY]],
     ['message.updated', [FOUND_KEY]],
     ['bulletins.changed', [BULLETINS_KEY]],

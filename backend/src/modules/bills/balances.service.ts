@@ -5,13 +5,13 @@ import {
   type Balances,
   type OwnBalance,
 } from '@tapri/contract';
-import { and, desc, eq, exists, gt, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, ne, sql } from 'drizzle-orm';
 import { sumBy, union } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { daysFromNow } from '../../db/columns';
-import { conversations, members } from '../conversations/conversations.tables';
 import { messages } from '../messages/messages.tables';
+import { isOpenChat } from '../messages/openChats';
 import { profiles } from '../profiles/profiles.tables';
 import { memberIdsOf } from '../revisions/revisions.service';
 import { balances, ledgerEntries } from './bills.tables';
@@ -56,31 +56,12 @@ export async function getAccounts(me: Actor, chatId: string): Promise<Accounts> 
 
 /** In each of the member's chats where they owe or are owed, and a payment can be recorded. */
 export function listOwnBalances(me: Actor): Promise<OwnBalance[]> {
-  // A payment is a message, and a direct chat takes none after a block or a deleted account.
-  const reachesTheOther = exists(
-    me.db
-      .select({ id: members.profile_id })
-      .from(members)
-      .where(
-        and(
-          eq(members.conversation_id, conversations.id),
-          ne(members.profile_id, me.id),
-          sql`not is_blocked_with(${members.profile_id})`,
-        ),
-      ),
-  );
+  const { conversation_id, profile_id, paise } = balances;
 
   return me.db
-    .select({ conversation_id: balances.conversation_id, paise: balances.paise })
+    .select({ conversation_id, paise })
     .from(balances)
-    .innerJoin(conversations, eq(conversations.id, balances.conversation_id))
-    .where(
-      and(
-        eq(balances.profile_id, me.id),
-        ne(balances.paise, 0),
-        or(eq(conversations.kind, 'group'), reachesTheOther),
-      ),
-    );
+    .where(and(eq(profile_id, me.id), ne(paise, 0), isOpenChat(conversation_id)));
 }
 
 export async function setUpiId(

@@ -8,6 +8,7 @@ import { Refusal } from '../../errors';
 import { changeMessage, lockOwnMessage } from '../messages/edits.service';
 import { assertHasContent, findMessages, isWithheld } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
+import { isOpenChat } from '../messages/openChats';
 
 const MOST_PLANS = 30;
 const MOST_POLLS = 20;
@@ -44,6 +45,7 @@ export async function listOpenCards(me: Actor): Promise<Message[]> {
   const isOpen = and(
     isMyChat(messages.conversation_id),
     sql`${messages.card} ->> 'kind' in ('poll', 'plan')`,
+    isOpenChat(messages.conversation_id),
     not(messages.closed),
     not(isWithheld),
   );

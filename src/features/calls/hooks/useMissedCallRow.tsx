@@ -39,7 +39,7 @@ export function useMissedCallRow(): TodayRow | null {
       />
     ),
     title: t('calls.today.missed', { count }),
-    subtitle: `${nameText(faceOf(call).display_name)} · ${dates.timeOrDay(call.started_at)}`,
+    subtitle: `${dates.timeOrDay(call.started_at)} · ${nameText(faceOf(call).display_name)}`,
     onPress: openCalls,
     button:
       count === 1 ? (
