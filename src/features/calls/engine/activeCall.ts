@@ -26,6 +26,7 @@ const GRACE_SECONDS = 5;
 // Long enough for a cut socket to come back, and shorter than the server keeps a silent phone's seat.
 const KEEP_TRYING_MS = 20_000;
 const RETRY_MS = 500;
+const RECONNECT_MS = 5000;
 
 /** The one teardown, safe to run twice. Without an ending, the screen closes without a word. */
 export type Finish = (ending?: Ending) => void;
@@ -59,6 +60,7 @@ export function enterCall(context: CallContext, target: CallTarget): Finish {
     }
     if (isOver) return;
 
+    keepReconnecting();
     const [microphone, iceServers] = await Promise.all([
       capture(),
       keepTrying(() => callService.iceServers(api)),
@@ -112,6 +114,13 @@ export function enterCall(context: CallContext, target: CallTarget): Finish {
 
     if (media === 'video' && !isOver) await openCamera(context);
     return microphone;
+  }
+
+  /** After a few failures the socket's own backoff would outlast the seat. */
+  function keepReconnecting(): void {
+    const timer = setInterval(() => socket.isConnected() || socket.reconnect(), RECONNECT_MS);
+
+    scope.onClose(() => clearInterval(timer));
   }
 
   /** The server counts time away from when it last heard this phone. */

@@ -111,3 +111,12 @@ test('a phone that missed someone joining again makes them no offer on the old l
   expect(bilal.server.socket.sent('call.offer')).toHaveLength(earlierOffers);
   expect(phones.map(connectedLinks)).toEqual([2, 2, 2]);
 });
+
+test("a phone in a call does not wait out the socket's backoff", async () => {
+  const { asha } = await aCallOf(2);
+  asha.server.socket.close();
+
+  await settle(5000);
+
+  expect(asha.server.socket.isConnected()).toBe(true);
+});
