@@ -74,3 +74,21 @@ test('a clip plays, and is shared to a chat where it plays too', async ({ phoneO
   await tap(bilalPhone, /Gokarna/);
   await expect.poll(secondsPlayedOn(bilalPhone)).toBeGreaterThan(0.5);
 });
+
+test('a Moment posted from far down the feed comes into view', async ({ phoneOf }) => {
+  const { asha, bilal } = await twoFriends();
+  for (let number = 1; number <= 10; number++)
+    await bilal.http.post('/posts', { kind: 'moment', text: `Day ${number}` });
+  const phone = await phoneOf(asha);
+  await openTab(phone, 'Moments');
+  await shown(phone, 'Day 10').hover();
+  await phone.mouse.wheel(0, 2000);
+  await expect(shown(phone, 'Day 1')).toBeInViewport();
+
+  await tap(phone, 'New Moment');
+  await phone.getByLabel("What's happening?").fill('Worth the alarm');
+  await tap(phone, 'Post');
+
+  await expect(phone.getByRole('button', { name: 'New Update' })).toBeInViewport();
+  await expect(shown(phone, 'Worth the alarm')).toBeInViewport();
+});

@@ -26,6 +26,7 @@ export { usePostMenu } from './hooks/usePostMenu';
 export { useFeed, usePost } from './hooks/usePosts';
 export { usePublish } from './hooks/usePublish';
 export { useRecordView } from './hooks/useRecordView';
+export { useWaitingPosts } from './hooks/useWaitingPosts';
 export { postsEn } from './locales/en';
 export { postsHi } from './locales/hi';
 export { POST_SCREENS } from './postScreens';

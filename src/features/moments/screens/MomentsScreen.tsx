@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { PostKind } from '@tapri/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActivityButton } from '@features/activity';
-import { NewPostsPill, useFeed, WaitingPosts } from '@features/posts';
+import { NewPostsPill, useFeed, useWaitingPosts, WaitingPosts } from '@features/posts';
 import { RingRow } from '@features/updates';
 import { EmptyState } from '@shared/components/EmptyState';
 import { TabHeader } from '@shared/components/Header';
@@ -16,6 +17,7 @@ import { useAppNavigation } from '@shared/navigation/routes';
 import { MomentCard } from '../components/MomentCard';
 
 const RINGS_HEIGHT = 96;
+const KINDS: PostKind[] = ['moment', 'update'];
 
 export function MomentsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +26,14 @@ export function MomentsScreen(): ReactNode {
   const updates = useFeed('update');
   const isFocused = useIsFocused();
   const [isAtTop, setIsAtTop] = useState(true);
+  const [lastPostedId, setLastPostedId] = useState<string>();
+  const waitingId = useWaitingPosts(KINDS).at(-1)?.id;
+
+  // Posting starts the list again from its top. A scroll would lose to the list keeping its place.
+  if (waitingId && waitingId !== lastPostedId) {
+    setLastPostedId(waitingId);
+    setIsAtTop(true);
+  }
 
   const compose = (): void => navigation.navigate('NewMoment');
   const refetch = (): Promise<unknown> => Promise.all([moments.refetch(), updates.refetch()]);
@@ -37,6 +47,7 @@ export function MomentsScreen(): ReactNode {
 
       <View className="flex-1">
         <PagedListView
+          key={lastPostedId}
           list={{ ...moments, refetch }}
           skeleton="posts"
           ListHeaderComponent={FeedHeader}
@@ -63,7 +74,7 @@ function FeedHeader(): ReactNode {
   return (
     <>
       <RingRow />
-      <WaitingPosts kinds={['moment', 'update']} />
+      <WaitingPosts kinds={KINDS} />
     </>
   );
 }

@@ -11,18 +11,15 @@ import { Text } from '@shared/components/Text';
 import { useIsOnline } from '@shared/device/useDevice';
 import { useErrorText } from '@shared/i18n/useErrorText';
 import { useAppNavigation } from '@shared/navigation/routes';
-import { entriesOf } from '@shared/outbox/entry';
-import { useUploadedShare, useWaiting } from '@shared/outbox/useOutbox';
+import { useUploadedShare } from '@shared/outbox/useOutbox';
 import { useSession } from '@shared/session/useSession';
 
 import { useCancel } from '../hooks/useCancel';
-import { POST, type WaitingPost } from '../store/kinds';
+import { useWaitingPosts } from '../hooks/useWaitingPosts';
+import type { WaitingPost } from '../store/kinds';
 
-/** The member's posts of these kinds that are still on their way. */
 export function WaitingPosts({ kinds }: { kinds: PostKind[] }): ReactNode {
-  const waiting = useWaiting(entries =>
-    entriesOf(POST, entries).filter(({ payload }) => kinds.includes(payload.kind)),
-  );
+  const waiting = useWaitingPosts(kinds);
 
   return waiting.map(entry => <WaitingCard key={entry.id} entry={entry} />);
 }
