@@ -23,8 +23,11 @@ import { presenceSchema } from './presence';
 
 /** A delivered or read mark covers all before it, so a phone reports no more often than this. */
 export const REPORT_EVERY_MS = 1000;
-/** Phones that lost the server spread their refresh, about ten requests each, over this long. */
-export const REFRESH_SPREAD_MS = 60_000;
+/**
+ * When a phone that lost the server refreshes what can wait, in about ten requests. The start leaves
+ * the server to every phone's chats and calls first.
+ */
+export const REFRESH_AFTER_MS = { least: 10_000, most: 60_000 };
 
 const sentSchema = sentMessageSchema.extend({ message: heardMessageSchema.optional() });
 

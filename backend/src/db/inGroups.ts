@@ -1,6 +1,5 @@
 import { cargoQueue } from 'async';
 
-const GROUPS_IN_FLIGHT = 2;
 const MAX_GROUP_SIZE = 50;
 
 interface Waiting<Input, Result> {
@@ -15,7 +14,7 @@ interface Waiting<Input, Result> {
  */
 export function inGroups<Input, Result>(
   runGroup: (inputs: Input[]) => Promise<Result[]>,
-  groupsInFlight = GROUPS_IN_FLIGHT,
+  groupsInFlight = 1,
 ): (input: Input) => Promise<Result> {
   async function settle(group: Waiting<Input, Result>[]): Promise<void> {
     try {

@@ -1,6 +1,6 @@
 import {
   CLIENT_EVENTS,
-  REFRESH_SPREAD_MS,
+  REFRESH_AFTER_MS,
   SERVER_EVENTS,
   type ClientEvent,
   type EventInput,
@@ -116,7 +116,7 @@ export function createSocket(url: string, credentials: Credentials): Socket {
     onDisconnect: listener => listen('disconnect', listener),
 
     afterConnect(listener) {
-      const later = debounce(listener, random(REFRESH_SPREAD_MS));
+      const later = debounce(listener, random(REFRESH_AFTER_MS.least, REFRESH_AFTER_MS.most));
       const unsubscribe = listen('connect', () => (wasLost ? later() : listener()));
 
       return () => {

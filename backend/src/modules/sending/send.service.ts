@@ -18,7 +18,7 @@ import { findMentions, mayMention } from '../messages/mentions.service';
 import { findMessagesById } from '../messages/messages.service';
 import { wordColumnsOf } from '../messages/words.service';
 
-const SEND_GROUPS_IN_FLIGHT = 4;
+const SEND_GROUPS_IN_FLIGHT = 3;
 
 export type Draft = NewMessage & Pick<Message, 'forwarded'>;
 
