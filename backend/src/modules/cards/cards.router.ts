@@ -1,7 +1,7 @@
 import { Router } from 'express';
 
 import { wholeList } from '../../db/rows';
-import { listOpenCards } from './answers.service';
+import { listOpenCards } from './openCards.service';
 import { listOwnStickers } from './stickers.service';
 
 export function cardsRouter(): Router {

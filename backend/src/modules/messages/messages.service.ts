@@ -34,7 +34,7 @@ import { messageResponses } from './responses.tables';
 
 type ResponseRow = Omit<MessageResponse, 'choices'> & { choices: number[] | null };
 
-type MessageRow = Omit<typeof messages.$inferSelect, 'words' | 'long_words'> & {
+export type MessageRow = Omit<typeof messages.$inferSelect, 'words' | 'long_words'> & {
   withheld: boolean;
   responses: ResponseRow[] | null;
 };
@@ -83,7 +83,7 @@ export function assertHasContent({ deleted_for_all, withheld }: Message): void {
   if (withheld) throw new Refusal('member_unavailable');
 }
 
-function messagesWhere(
+export function messagesWhere(
   db: Queries,
   filter: SQL | undefined,
   limit: number | Placeholder,
@@ -119,7 +119,7 @@ function oldestInSpan(db: Queries): Prepared<MessageRow> {
   );
 }
 
-async function toMessages(me: Actor, rows: MessageRow[]): Promise<Message[]> {
+export async function toMessages(me: Actor, rows: MessageRow[]): Promise<Message[]> {
   const files = await findAttachments(
     me,
     rows.flatMap(row => row.attachment_id ?? []),
