@@ -5,7 +5,7 @@ export { TickIcon } from './components/TickIcon';
 export { createMessageEngine } from './engine/messageEngine';
 export { STARS_KEY } from './engine/stars';
 export { TYPING_REPEAT_MS } from './engine/typing';
-export { useWithWaitingChanges } from './hooks/useChat';
+export { useIsEditWaiting, useWithWaitingChanges } from './hooks/useChat';
 export { useChatFace } from './hooks/useChatFace';
 export {
   useChatList,

@@ -7,6 +7,7 @@ import {
   useChatState,
   useMemberFirstName,
   useSummary,
+  useWithWaitingChanges,
   type Chat,
 } from '@features/messages';
 import { Avatar } from '@shared/components/Avatar';
@@ -18,8 +19,9 @@ import { useAppNavigation } from '@shared/navigation/routes';
 /** A message away from its chat, which leads to its place there. */
 export function MessageLink({ message }: { message: Message }): ReactNode {
   const chat = useChatState(state => state.chats[message.conversation_id]);
+  const shown = useWithWaitingChanges(message);
 
-  return chat && <LinkRow chat={chat} message={message} />;
+  return chat && shown && <LinkRow chat={chat} message={shown} />;
 }
 
 function LinkRow({ chat, message }: { chat: Chat; message: Message }): ReactNode {

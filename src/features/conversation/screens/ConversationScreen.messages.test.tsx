@@ -38,7 +38,7 @@ test('Copy puts the text on the clipboard', async () => {
   expect(device.clipboard.copy).toHaveBeenCalledWith('gate 3');
 });
 
-test('an edit made offline shows at once', async () => {
+test('an edit made offline shows at once, as pending', async () => {
   const { server } = await showChat(chat => chat.write(ME, 'typo'));
   server.goDown();
 
@@ -48,6 +48,7 @@ test('an edit made offline shows at once', async () => {
   await tap('Save');
 
   expect(screen.getByText('fixed')).toBeVisible();
+  expect(screen.getByText('edited · pending')).toBeVisible();
 });
 
 test('the words of an edit that comes too late go to the composer', async () => {

@@ -8,6 +8,7 @@ import {
   SummaryLine,
   tickOf,
   useChatState,
+  useIsEditWaiting,
   useIsStarred,
   useMentions,
   useSummary,
@@ -51,6 +52,7 @@ export const MessageRow = memo(function MessageRow({
   const mentions = useMentions(chatId, message.mentions);
   const kinds = useCardKinds();
   const isBare = card && kinds[card.kind].isBare;
+  const isEditWaiting = useIsEditWaiting(message.id);
   const tick = useChatState(({ chats }) =>
     isOwn && isWhole ? tickOf(album?.at(-1) ?? message, chats[chatId]?.members ?? []) : null,
   );
@@ -71,7 +73,7 @@ export const MessageRow = memo(function MessageRow({
         stamp={
           <Stamp
             time={message.sent_at}
-            tick={tick}
+            tick={isEditWaiting ? 'pending' : tick}
             isEdited={message.edited_at !== null}
             isStarred={isStarred}
           />
