@@ -3,7 +3,8 @@ import { and, desc, lte, not } from 'drizzle-orm';
 import { compact, pick } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
-import { olderThan, toCursor, type Cursor } from '../../db/cursor';
+import { olderThanPlaceholder, placeholdersOf, toCursor, type Cursor } from '../../db/cursor';
+import type { Prepared, Queries } from '../../db/database';
 import { isAnyOf, pageOf } from '../../db/rows';
 import { activities } from '../activity/activity.tables';
 import { isItsActor } from '../notifications/activity.service';
@@ -15,16 +16,12 @@ import { profiles } from '../profiles/profiles.tables';
 
 const PAGE_SIZE = 30;
 
+type ActivityRow = Omit<Activity, 'post' | 'comment'> & { comment_id: string | null };
+
 const { id, kind, post_id, comment_id, is_seen, created_at } = activities;
 
 export async function listActivity(me: Actor, cursor?: Cursor): Promise<List<Activity>> {
-  const rows = await me.db
-    .select({ id, kind, post_id, comment_id, is_seen, created_at, profile: publicProfile })
-    .from(activities)
-    .innerJoin(profiles, isItsActor)
-    .where(olderThan(cursor, created_at, id))
-    .orderBy(desc(created_at), desc(id))
-    .limit(PAGE_SIZE + 1);
+  const rows = await me.prepared(afterCursor).execute(placeholdersOf(cursor));
   const page = pageOf(rows, PAGE_SIZE, row => toCursor(row.created_at, row.id));
 
   const itsPosts = await readPosts(me, compact(page.items.map(row => row.post_id)));
@@ -42,6 +39,17 @@ export async function listActivity(me: Actor, cursor?: Cursor): Promise<List<Act
     };
   });
   return { ...page, items };
+}
+
+function afterCursor(db: Queries): Prepared<ActivityRow> {
+  return db
+    .select({ id, kind, post_id, comment_id, is_seen, created_at, profile: publicProfile })
+    .from(activities)
+    .innerJoin(profiles, isItsActor)
+    .where(olderThanPlaceholder(created_at, id))
+    .orderBy(desc(created_at), desc(id))
+    .limit(PAGE_SIZE + 1)
+    .prepare('activity_page');
 }
 
 /** What came after the newest one that the member was shown stays unseen. */
