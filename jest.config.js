@@ -47,7 +47,8 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       roots: ['<rootDir>/src', '<rootDir>/contract'],
       setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-      fakeTimers: { enableGlobally: true },
+      // With the real time, a test that waits an hour would sometimes pass midnight.
+      fakeTimers: { enableGlobally: true, now: new Date(2027, 0, 10, 12).getTime() },
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_APP_PACKAGES.join('|')})`],
     },
