@@ -129,7 +129,74 @@ describe('an appeal', () => {
   });
 });
 
+describe('an appeal that is won', () => {
+  /** A verdict that also hid the post, and appeals against the parts of it that are named. */
+  async function appealsAgainst(verdict, ...kinds) {
+    const scene = await aReportedPost();
+    await scene.settle(verdict);
+
+    const { sanctions } = await standingOf(scene.asha);
+    for (const { id } of sanctions.filter(({ kind }) => kinds.includes(kind)))
+      await scene.asha.http.post('/appeals').send({ sanction_id: id, reason: 'Why?' }).expect(204);
+
+    return scene;
+  }
+
+  test.each(['warn', 'suspend', 'ban'])('against "%s" brings back the post too', async verdict => {
+    const { bilal, path, review } = await appealsAgainst(verdict, verdict);
+
+    await review('undo', verdict);
+
+    expect((await bilal.http.get(path)).status).toBe(200);
+  });
+
+  test('against a hidden post ends the suspension for it', async () => {
+    const { asha, review } = await appealsAgainst('suspend', 'hide');
+
+    await review('undo', 'hide');
+
+    expect((await standingOf(asha)).suspension).toBeNull();
+  });
+
+  test('answers the other appeal against the same verdict', async () => {
+    const { moderator, review } = await appealsAgainst('suspend', 'suspend', 'hide');
+
+    await review('undo', 'suspend');
+
+    expect(await itemsOf(moderator, '/appeals')).toEqual([]);
+  });
+
+  test('leaves a post hidden whose own appeal was turned down', async () => {
+    const { bilal, path, review } = await appealsAgainst('suspend', 'suspend', 'hide');
+    await review('uphold', 'hide');
+
+    await review('undo', 'suspend');
+
+    expect((await bilal.http.get(path)).status).toBe(404);
+  });
+
+  test('leaves a later verdict on the same post', async () => {
+    const scene = await aReportedPost();
+    await scene.settle('warn', { hide: false });
+    await appeal(scene.asha);
+    await (await withReport(scene, 'post', scene.post)).settle('hide');
+
+    await scene.review('undo', 'warn');
+
+    expect((await scene.bilal.http.get(scene.path)).status).toBe(404);
+  });
+});
+
 describe('undoing', () => {
+  test('a suspension that nobody appealed leaves its post hidden', async () => {
+    const { bilal, path, settle, review } = await aReportedPost();
+    await settle('suspend');
+
+    await review('undo', 'suspend');
+
+    expect((await bilal.http.get(path)).status).toBe(404);
+  });
+
   test('a hide brings the post back', async () => {
     const { bilal, path, settle, review } = await aReportedPost();
     await settle('hide');

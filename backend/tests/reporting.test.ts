@@ -5,7 +5,7 @@ import { aChat, aFriendOf, aMember, itemsOf, queryAsOwner } from './support/buil
 import { aVideo, upload } from './support/files';
 import { aGroup } from './support/groups';
 import { withReport } from './support/moderation';
-import { publish, report } from './support/posts';
+import { anUploadedPhoto, publish, report } from './support/posts';
 import { server, withServer } from './support/server';
 
 withServer();
@@ -88,6 +88,84 @@ describe('a group', () => {
     const { group } = await aGroup();
 
     expect((await report(await aMember(), 'group', group)).error.code).toBe('not_found');
+  });
+});
+
+describe('reporting again', () => {
+  async function setNewPhoto(member, path = '/me') {
+    const { id } = await anUploadedPhoto(member);
+    await member.http.patch(path).send({ avatar_id: id }).expect(200);
+
+    return { id };
+  }
+
+  async function aReportedPhoto() {
+    const scene = await aChat();
+    const first = await setNewPhoto(scene.asha);
+
+    return withReport({ ...scene, first }, 'profile', scene.asha);
+  }
+
+  test('changes nothing while the evidence is the same', async () => {
+    const { asha, bilal, filed } = await aReportedPhoto();
+
+    expect(await report(bilal, 'profile', asha)).toEqual(filed);
+  });
+
+  test("keeps a member's new photo, after the first", async () => {
+    const { asha, bilal, first } = await aReportedPhoto();
+    const second = await setNewPhoto(asha);
+
+    await report(bilal, 'profile', asha);
+
+    expect(await theQueue()).toMatchObject([{ files: [first, second] }]);
+  });
+
+  test("keeps a group's new photo", async () => {
+    const { asha, bilal, group } = await aGroup();
+    await report(bilal, 'group', group);
+    const photo = await setNewPhoto(asha, `/conversations/${group.id}`);
+
+    await report(bilal, 'group', group);
+
+    expect(await theQueue()).toMatchObject([{ files: [photo] }]);
+  });
+
+  test('keeps the messages that the reporter now includes', async () => {
+    const { asha, bilal, chat, ashaPhone } = await aReportedPhoto();
+    await ashaPhone.send(chat, 'Watch out');
+
+    await report(bilal, 'profile', asha, 'Spam', { include_context: true });
+
+    expect(await theQueue()).toMatchObject([{ context: [{ text: 'Watch out' }] }]);
+  });
+
+  test("counts the reporter's reason once", async () => {
+    const { asha, bilal } = await aReportedPhoto();
+    await asha.http.patch('/me').send({ display_name: 'Rude name' });
+
+    await report(bilal, 'profile', asha);
+
+    expect(await theQueue()).toMatchObject([{ reasons: [{ reason: 'Spam', count: 1 }] }]);
+  });
+
+  test('does not keep the first photo out of the queue when its dismissal is undone', async () => {
+    const { asha, bilal, first, settle, review } = await aReportedPhoto();
+    await settle('dismiss');
+    const second = await setNewPhoto(asha);
+    await report(bilal, 'profile', asha);
+
+    await review('undo', 'dismiss');
+
+    expect(await theQueue()).toMatchObject([{ files: [first, second] }]);
+  });
+
+  test('with the same evidence does not stop a dismissal from being undone', async () => {
+    const { asha, bilal, settle, review } = await aReportedPhoto();
+    await settle('dismiss');
+    await report(bilal, 'profile', asha);
+
+    expect((await review('undo', 'dismiss')).status).toBe(204);
   });
 });
 

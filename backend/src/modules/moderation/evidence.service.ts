@@ -20,29 +20,35 @@ export async function withEvidence<Row extends { target_id: string | null }>(
 
   const allReports = await me.db.select().from(reports).where(onTheseTargets).orderBy(created_at);
   const allFiles = await me.db
-    .selectDistinct({ target_id, position: reportFiles.position, file: attachmentFields })
+    .select({ target_id, file: attachmentFields })
     .from(reports)
     .innerJoin(reportFiles, eq(reportFiles.report_id, id))
     .innerJoin(attachments, eq(attachments.id, reportFiles.attachment_id))
     .where(onTheseTargets)
-    .orderBy(reportFiles.position);
+    .orderBy(created_at, reportFiles.position);
 
   return rows.map(row => {
     const its = allReports.filter(report => report.target_id === row.target_id);
-    const reasons = its.map(report => report.reason);
+    const files = allFiles
+      .filter(found => found.target_id === row.target_id)
+      .map(({ file }) => file);
 
     return {
       ...row,
       texts: uniq(its.map(report => report.snapshot_text)).filter(text => text !== ''),
-      files: allFiles.filter(found => found.target_id === row.target_id).map(({ file }) => file),
+      files: uniqBy(files, file => file.id),
       context: uniqBy(its, report => JSON.stringify(report.context)).flatMap(
         report => report.context,
       ),
-      reasons: uniq(reasons).map(reason => ({
+      reasons: uniq(its.map(report => report.reason)).map(reason => ({
         reason,
-        count: reasons.filter(given => given === reason).length,
+        count: countReporters(its.filter(report => report.reason === reason)),
       })),
-      reporter_count: uniqBy(its, report => report.reporter_id ?? report.id).length,
+      reporter_count: countReporters(its),
     };
   });
+}
+
+function countReporters(filed: (typeof reports.$inferSelect)[]): number {
+  return uniqBy(filed, report => report.reporter_id ?? report.id).length;
 }

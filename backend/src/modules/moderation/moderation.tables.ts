@@ -44,6 +44,8 @@ export const reports = pgTable(
       .references(() => profiles.id, { onDelete: 'cascade' }),
     /** The target's words when it was reported. */
     snapshot_text: text().notNull(),
+    /** Its files then, to tell a repeat from new evidence. `reportFiles` is what keeps them. */
+    snapshot_file_ids: uuid().array().notNull().default([]),
     context: jsonb().$type<ContextLine[]>().notNull().default([]),
     reason: text().notNull(),
     is_urgent: boolean()
@@ -55,14 +57,22 @@ export const reports = pgTable(
     /** Whether the reporter has seen the outcome. */
     is_seen: boolean().notNull().default(false),
   },
-  ({ reporter_id, target_id, target_author_id, snapshot_text, is_urgent, status, created_at }) => {
+  table => {
+    const { reporter_id, target_id, target_author_id, status, created_at } = table;
     // A moderator has no say over reports on themselves, and could tell who had made them.
     const isMineToJudge = sql`${I_MODERATE} and ${target_author_id} <> ${ME}`;
     const isWaiting = sql`${status} = 'open'`;
 
     return [
-      uniqueIndex('reports_once_per_wording')
-        .on(target_id, reporter_id, sql`md5(${snapshot_text})`, is_urgent)
+      uniqueIndex('reports_once_per_evidence')
+        .on(
+          target_id,
+          reporter_id,
+          sql`md5(${table.snapshot_text})`,
+          table.snapshot_file_ids,
+          sql`md5(${table.context}::text)`,
+          table.is_urgent,
+        )
         .where(isWaiting),
       index().on(created_at).where(isWaiting),
       index().on(target_id),

@@ -7,7 +7,7 @@ import { deviceTokens } from '../notifications/notifications.tables';
 import { profiles } from '../profiles/profiles.tables';
 import type { Official } from './actions.service';
 import { actions } from './actions.tables';
-import { undoAction } from './reviews.service';
+import { undoAlone } from './reviews.service';
 import { takeDown } from './verdicts.service';
 
 // The journal holds no words, so an action that it brings back has lost its signature and reason.
@@ -58,7 +58,7 @@ export function replayHiding(
 }
 
 export function replayUndoing(database: Database, id: string): Promise<unknown> {
-  return asTheJournal(database, official => undoAction(official, id, DISMISSAL_REASON));
+  return asTheJournal(database, official => undoAlone(official, id, DISMISSAL_REASON));
 }
 
 function asTheJournal(

@@ -10,7 +10,7 @@ import { profiles } from '../profiles/profiles.tables';
 import { reportFiles, reports } from './moderation.tables';
 import { contextOf, snapshotOf, type Snapshot } from './snapshots.service';
 
-/** Reporting a thing again changes nothing, unless its words have changed or it is now urgent. */
+/** Reporting a thing again changes nothing, unless the evidence differs or it is now urgent. */
 export async function fileReport(me: Actor, report: NewReport): Promise<Report> {
   if (await hasLeftAndBlocked(me, report.target_id)) return getOwnReportOn(me, report.target_id);
 
@@ -35,6 +35,7 @@ async function keepSnapshot(me: Actor, report: NewReport, snapshot: Snapshot): P
       target_id: snapshot.target_id,
       target_author_id: snapshot.author_id,
       snapshot_text: snapshot.text,
+      snapshot_file_ids: snapshot.fileIds,
       context: report.include_context ? await contextOf(me, snapshot) : [],
     })
     .onConflictDoNothing()

@@ -1,5 +1,6 @@
 import { and, eq, isNotNull, isNull, notExists, notInArray } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { union } from 'es-toolkit';
 
 import { NOW } from '../../db/columns';
 import type { Queries } from '../../db/database';
@@ -15,8 +16,37 @@ export const isAppealWaiting = and(isNotNull(actions.appeal), isNull(actions.ans
 
 const IS_NEWS = { is_seen: false, is_announced: false };
 
-/** Reverses an action. The member whom it concerns reads the reason. */
+/** Reverses an action. If it was appealed, the appeal wins against the whole of its verdict. */
 export async function undoAction(official: Official, id: string, reason: string): Promise<void> {
+  const verdictIds = await lockAppealedVerdict(official.db, id);
+
+  for (const actionId of union([id], verdictIds)) await undoAlone(official, actionId, reason);
+}
+
+/**
+ * One verdict can both hide a thing and sanction its author, as two actions with the same target
+ * and time. One that has been undone or upheld has its answer already, and is left out.
+ */
+async function lockAppealedVerdict(db: Queries, id: string): Promise<string[]> {
+  const [action] = await db.select().from(actions).where(eq(actions.id, id));
+  if (!action?.appeal || !action.target_id) return [];
+
+  const isSameVerdict = and(
+    eq(actions.target_id, action.target_id),
+    eq(actions.created_at, action.created_at),
+  );
+  const parts = await db
+    .select({ id: actions.id })
+    .from(actions)
+    .where(and(isSameVerdict, isNull(actions.answer)))
+    .orderBy(actions.id)
+    .for('update');
+
+  return parts.map(part => part.id);
+}
+
+/** Reverses one action and no other. The member whom it concerns reads the reason. */
+export async function undoAlone(official: Official, id: string, reason: string): Promise<void> {
   const stands = and(isNull(actions.undone_at), notInArray(actions.kind, ['undo', 'uphold']));
   const [action] = await official.db
     .update(actions)
@@ -59,6 +89,7 @@ async function reverse(db: Queries, action: Action): Promise<void> {
   }
 }
 
+/** A report that has since been made again, with the same evidence, is waiting already. */
 async function reopenReports(db: Queries, targetId: string, decidedAt: string): Promise<void> {
   const newer = alias(reports, 'newer');
   const reportedAgain = db
@@ -68,6 +99,10 @@ async function reopenReports(db: Queries, targetId: string, decidedAt: string): 
       and(
         eq(newer.target_id, targetId),
         eq(newer.reporter_id, reports.reporter_id),
+        eq(newer.snapshot_text, reports.snapshot_text),
+        eq(newer.snapshot_file_ids, reports.snapshot_file_ids),
+        eq(newer.context, reports.context),
+        eq(newer.is_urgent, reports.is_urgent),
         eq(newer.status, 'open'),
       ),
     );
