@@ -62,6 +62,55 @@ describe('creating a group', () => {
   });
 });
 
+describe('creating a group again, after a lost answer', () => {
+  function startAgain(member, group, others, title = group.title) {
+    return startGroup(member, others, title).send({ id: group.id });
+  }
+
+  test('gives it the new name', async () => {
+    const { asha, bilal, chitra, group } = await aGroup();
+
+    await startAgain(asha, group, [bilal, chitra], 'Manali Plan');
+
+    expect(await itemsOf(bilal, '/conversations')).toMatchObject([{ title: 'Manali Plan' }]);
+  });
+
+  test('gives it the new members', async () => {
+    const { asha, bilal, group } = await aGroup();
+    const dev = await aFriendOf(asha);
+
+    const { body } = await startAgain(asha, group, [bilal, dev]);
+
+    expect(body.members.map(member => member.profile_id).sort()).toEqual(
+      [asha.id, bilal.id, dev.id].sort(),
+    );
+  });
+
+  test('lets a friend who was left out join by the link', async () => {
+    const { asha, bilal, group } = await aGroup();
+    await startAgain(asha, group, []);
+    const { body: link } = await asha.http.post(`/conversations/${group.id}/invite`);
+
+    await bilal.http.post(`/group-invites/${link.code}/join`);
+
+    expect(await itemsOf(bilal, '/conversations')).toMatchObject([{ id: group.id }]);
+  });
+
+  test('adds no line to the chat if nothing has changed', async () => {
+    const { asha, bilal, chitra, group } = await aGroup();
+
+    await startAgain(asha, group, [chitra, bilal]).expect(200);
+
+    expect(await historyOf(asha, group)).toHaveLength(1);
+  });
+
+  test('is refused to a member who is not its admin', async () => {
+    const { bilal, group } = await aGroup();
+
+    expect((await startAgain(bilal, group, [], 'Mine')).body.error.code).toBe('admins_only');
+  });
+});
+
 test('of two people added at once to a group of 31, one is refused', async () => {
   const asha = await aMember();
   const { body: group } = await startGroup(asha, await friendsOf(asha, 30));

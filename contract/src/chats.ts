@@ -23,7 +23,7 @@ export const groupMemberSchema = z.object({ id: idSchema, profile_id: idSchema }
 
 const newGroupSchema = groupTitleSchema.extend({
   kind: z.literal('group'),
-  /** Chosen by the phone, so that a repeat gets the first group and makes no second one. */
+  /** Chosen by the phone, so that a repeat amends the first group and makes no second one. */
   id: idSchema.optional(),
   member_ids: z.array(idSchema).max(MAX_GROUP_MEMBERS - 1, refuseAs('group_full')),
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_GROUP_MEMBERS, type Conversation, type Member, type NewGroup } from '@tapri/contract';
 import { sql } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import { Refusal } from '../../errors';
@@ -11,6 +11,7 @@ import { conversations, members } from '../conversations/conversations.tables';
 import { assertFriends } from '../friends/friends.service';
 import { postNotice } from '../revisions/notices.service';
 import { isMembership } from '../revisions/revisions.service';
+import { changeGroup } from './details.service';
 import { assertAdmin, lockGroup, memberOf } from './groupRules';
 import { forgetOutsider, hasAsked, keepOut } from './outsiders.service';
 
@@ -24,7 +25,7 @@ export async function createGroup(
     .insert(conversations)
     .values({ id: conversation_id, kind: 'group', title, created_by: me.id })
     .onConflictDoNothing();
-  if (!inserted.rowCount) return getConversation(me, conversation_id);
+  if (!inserted.rowCount) return amendGroup(me, conversation_id, title, member_ids);
 
   await me.db
     .insert(members)
@@ -35,6 +36,23 @@ export async function createGroup(
   await postNotice(me, conversation_id, { kind: 'created', title });
 
   return getConversation(me, conversation_id);
+}
+
+/** After a lost answer the founder tries again, and may have changed the name or the friends. */
+async function amendGroup(
+  me: Actor,
+  id: string,
+  title: string,
+  friendIds: string[],
+): Promise<Conversation> {
+  const group = await changeGroup(me, id, { title });
+  const presentIds = group.members.map(member => member.profile_id);
+
+  for (const leftOut of difference(presentIds, [me.id, ...friendIds]))
+    await takeOut(me, id, leftOut);
+  for (const added of difference(friendIds, presentIds)) await addMember(me, id, added);
+
+  return getConversation(me, id);
 }
 
 /** Adds a friend, or approves someone who asked to join by the link. */
@@ -70,8 +88,12 @@ export async function removeMember(me: Actor, id: string, profile_id: string): P
   if (memberOf(group, profile_id).profile_id === me.id) return leave(me, group);
   assertAdmin(me, group);
 
-  await postNotice(me, id, { kind: 'removed', profile_id });
   await keepOut(me, id, profile_id);
+  await takeOut(me, id, profile_id);
+}
+
+async function takeOut(me: Actor, id: string, profile_id: string): Promise<void> {
+  await postNotice(me, id, { kind: 'removed', profile_id });
   await me.db.delete(members).where(isMembership(id, profile_id));
   await me.record('group-left', profile_id, id);
 }

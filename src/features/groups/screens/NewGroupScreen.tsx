@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { v4 as randomUuid, v5 as uuidFrom } from 'uuid';
+import { v4 as randomUuid } from 'uuid';
 
 import { useStartChat } from '@features/chat-list';
 import { Button } from '@shared/components/Button';
@@ -24,20 +24,17 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactNo
   const { start, isStarting } = useStartChat();
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const form = useForm({ resolver: zodResolver(groupTitleSchema), defaultValues: { title: '' } });
-  const [formId] = useState(() => randomUuid());
+  // Every try names the same group, so one after a lost answer amends it and makes no other.
+  const [id] = useState(() => randomUuid());
 
   useDiscardGuard((form.formState.isDirty || pickedIds.length > 0) && !isStarting);
 
-  function offerLinkIfAlone(conversationId: string): void {
-    if (pickedIds.length === 0) navigation.navigate('GroupLink', { conversationId });
+  function offerLinkIfAlone(): void {
+    if (pickedIds.length === 0) navigation.navigate('GroupLink', { conversationId: id });
   }
 
   const create = form.handleSubmit(({ title }) => {
-    // After a lost answer, the same name and friends find the first group. Any change makes
-    // another, because the server answers a repeated id with the group as it is.
-    const id = uuidFrom(JSON.stringify([title, [...pickedIds].sort()]), formId);
-
-    start({ kind: 'group', id, title, member_ids: pickedIds }, () => offerLinkIfAlone(id));
+    start({ kind: 'group', id, title, member_ids: pickedIds }, offerLinkIfAlone);
   });
 
   return (
