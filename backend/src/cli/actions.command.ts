@@ -9,7 +9,7 @@ import { takeDown } from '../modules/moderation/verdicts.service';
 import { parseId } from './arguments';
 import { describeActions } from './describeActions';
 import { act, byOption, reasonOption, type Signed } from './officially';
-import type { WithOwner } from './withOwner';
+import { makeChange, type WithOwner } from './withOwner';
 
 export function takeDownCommand(withOwner: WithOwner): Command {
   return new Command('take-down')
@@ -35,12 +35,11 @@ export function actionsCommand(withOwner: WithOwner): Command {
       .addOption(reasonOption())
       .addOption(byOption())
       .action((id: string, { by, reason }: Signed) =>
-        withOwner(async operator => {
+        makeChange(withOwner, async operator => {
           const found = await operator.db.$count(actions, eq(actions.id, id));
           if (found === 0) throw new Error(`There is no action ${id}.`);
 
           await actOfficially(operator, { operator: by }, official => review(official, id, reason));
-          operator.print('Done.');
         }),
       );
   }

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { addDevotional, listDevotionals } from '../modules/faith/devotionals.service';
 import { devotionals } from '../modules/faith/faith.tables';
 import { parseName, parsePath } from './arguments';
-import type { WithOwner } from './withOwner';
+import { makeChange, type WithOwner } from './withOwner';
 
 export function devotionalsCommand(withOwner: WithOwner): Command {
   const command = new Command('devotionals').description("change the Faith hub's recordings");
@@ -28,10 +28,9 @@ export function devotionalsCommand(withOwner: WithOwner): Command {
     .requiredOption('--title <title>', 'what members see', parseName)
     .addOption(new Option('--tradition <name>', 'leave it out to suit all').choices(TRADITIONS))
     .action((path: string, fields: { title: string; tradition?: Tradition }) =>
-      withOwner(async ({ db, mediaStore, print }) => {
-        await addDevotional(db, mediaStore, { path, ...fields });
-        print('Done.');
-      }),
+      makeChange(withOwner, ({ db, mediaStore }) =>
+        addDevotional(db, mediaStore, { path, ...fields }),
+      ),
     );
 
   command
@@ -39,11 +38,9 @@ export function devotionalsCommand(withOwner: WithOwner): Command {
     .description('remove a recording and its file')
     .argument('<id>', 'as `list` shows it', parseId)
     .action((id: string) =>
-      withOwner(async ({ db, print }) => {
+      makeChange(withOwner, async ({ db }) => {
         const removed = await db.delete(devotionals).where(eq(devotionals.id, id));
         if (!removed.rowCount) throw new Error(`There is no recording "${id}".`);
-
-        print('Done.');
       }),
     );
 

@@ -7,7 +7,7 @@ import { readFeed, type FeedOptions } from '../modules/prices/feed/feed';
 import { offers } from '../modules/prices/prices.tables';
 import { parseName, parsePath } from './arguments';
 import { readImport } from './readImport';
-import type { Operator, WithOwner } from './withOwner';
+import { makeChange, type Operator, type WithOwner } from './withOwner';
 
 const MAX_FEED_MEGABYTES = 500;
 
@@ -48,12 +48,11 @@ export function pricesCommand(withOwner: WithOwner): Command {
     .description("remove all of a store's offers")
     .argument('<store>', "the store's name", parseName)
     .action((store: string) =>
-      withOwner(async ({ db, print }) => {
+      makeChange(withOwner, async ({ db }) => {
         const size = await db.$count(offers, isStore(store));
         if (size === 0) throw new Error(`There is no store "${store}".`);
 
         await replaceOffers(db, store, []);
-        print('Done.');
       }),
     );
 

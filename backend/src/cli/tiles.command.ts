@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import { tiles } from '../modules/tiles/tiles.tables';
 import { parseName } from './arguments';
-import type { WithOwner } from './withOwner';
+import { makeChange, type WithOwner } from './withOwner';
 
 type TileRow = typeof tiles.$inferSelect;
 
@@ -14,11 +14,9 @@ export function tilesCommand(withOwner: WithOwner): Command {
   const command = new Command('tiles').description('change the tiles on Home');
 
   function change(id: string, fields: Partial<TileRow>): Promise<void> {
-    return withOwner(async ({ db, print }) => {
+    return makeChange(withOwner, async ({ db }) => {
       const changed = await db.update(tiles).set(fields).where(eq(tiles.id, id));
       if (!changed.rowCount) throw new Error(`There is no tile "${id}".`);
-
-      print('Done.');
     });
   }
 
@@ -43,14 +41,12 @@ export function tilesCommand(withOwner: WithOwner): Command {
     .option('--icon <name>', 'a Material icon', 'apps')
     .option('--order <number>', 'lower comes first', parseOrder, 100)
     .action((id: string, fields: Omit<TileRow, 'id' | 'enabled'>) =>
-      withOwner(async ({ db, print }) => {
+      makeChange(withOwner, async ({ db }) => {
         const added = await db
           .insert(tiles)
           .values({ id, ...fields })
           .onConflictDoNothing();
         if (!added.rowCount) throw new Error(`There is already a tile "${id}".`);
-
-        print('Done.');
       }),
     );
 

@@ -7,7 +7,7 @@ import { readVerses } from '../modules/faith/verseFile';
 import { replaceVerses } from '../modules/faith/verses.service';
 import { parseName, parsePath } from './arguments';
 import { readImport } from './readImport';
-import type { WithOwner } from './withOwner';
+import { makeChange, type WithOwner } from './withOwner';
 
 const MAX_FILE_MEGABYTES = 50;
 
@@ -49,10 +49,7 @@ export function versesCommand(withOwner: WithOwner): Command {
     .description("remove a tradition's imported verses, which brings back the bundled ones")
     .addArgument(new Argument('<tradition>').choices(TRADITIONS))
     .action((tradition: Tradition) =>
-      withOwner(async ({ db, print }) => {
-        await replaceVerses(db, tradition, []);
-        print('Done.');
-      }),
+      makeChange(withOwner, ({ db }) => replaceVerses(db, tradition, [])),
     );
 
   return command;

@@ -32,3 +32,14 @@ export const withOwner: WithOwner = async work => {
     await database.close();
   }
 };
+
+/** For a command that changes something, and has nothing to report but that it did. */
+export function makeChange(
+  connect: WithOwner,
+  work: (operator: Operator) => Promise<unknown>,
+): Promise<void> {
+  return connect(async operator => {
+    await work(operator);
+    operator.print('Done.');
+  });
+}
