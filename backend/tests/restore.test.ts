@@ -13,7 +13,7 @@ import { backUp, dump, restore } from './support/backups';
 import { aChat, aFriendOf, aMember, historyOf, itemsOf, twoFriends } from './support/builders';
 import { runCommand } from './support/cli';
 import { download, upload } from './support/files';
-import { aGroup } from './support/groups';
+import { aGroup, startGroup } from './support/groups';
 import { aMemberWithHealthData, checkIn } from './support/health';
 import { captureLogs } from './support/logs';
 import { publish, report } from './support/posts';
@@ -132,6 +132,17 @@ describe('a restore', () => {
     await thenRestore(() => runCommand(moderatorsCommand, 'remove', asha.handle, '--by', 'Nisha'));
 
     expect((await asha.http.get('/me')).body.role).toBe('member');
+  });
+
+  test('passes over a group that was started after the backup', async () => {
+    const { asha, bilal } = await twoFriends();
+
+    await thenRestore(async () => {
+      const { body: group } = await startGroup(asha, [bilal]).expect(200);
+      await report(bilal, 'group', group, 'Spam', { block: true });
+    });
+
+    expect(await itemsOf(asha, '/conversations')).toEqual([]);
   });
 
   test('passes over people who joined after the backup', async () => {

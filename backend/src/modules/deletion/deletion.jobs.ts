@@ -50,6 +50,7 @@ async function purge(db: Queries, { id, mayHoldReports }: DuePurge): Promise<voi
   await db.delete(pendingPurges).where(eq(pendingPurges.profile_id, id));
 }
 
+/** The blank profile stays for as long as anything, such as a message, points at it. */
 function keepAnonymousSender(error: unknown): void {
   if (!breaksForeignKey(error)) throw error;
 }

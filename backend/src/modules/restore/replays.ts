@@ -1,14 +1,14 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { asyncNoop, noop } from 'es-toolkit';
 
 import type { Actor } from '../../actor';
 import type { Database } from '../../db/database';
-import { breaksForeignKey } from '../../db/rows';
 import { accounts, sessions } from '../auth/auth.tables';
 import { blockMember, unblockMember } from '../blocks/blocks.service';
 import { groupBlocks } from '../blocks/groupBlocks.tables';
 import { removeCloseFriend } from '../close-friends/close-friends.service';
+import { conversations } from '../conversations/conversations.tables';
 import { deleteAccount } from '../deletion/deletion.service';
 import { friendships } from '../friends/friends.tables';
 import { removeMember } from '../groups/groups.service';
@@ -60,15 +60,14 @@ function deleteRow(key: PgColumn): Replay {
   return ({ asOwner }, id) => asOwner.delete(key.table).where(eq(key, id));
 }
 
-/** The backup may have neither the member nor the group. */
+/** The backup may lack the member or the group, and then nothing is added. */
 function addRow(table: typeof groupRemovals | typeof groupBlocks): Replay {
-  return async ({ asOwner }, profile_id, conversation_id) => {
-    try {
-      await asOwner.insert(table).values({ profile_id, conversation_id }).onConflictDoNothing();
-    } catch (error) {
-      if (!breaksForeignKey(error)) throw error;
-    }
-  };
+  return ({ asOwner }, memberId, groupId) =>
+    asOwner.execute(sql`
+      insert into ${table} (profile_id, conversation_id)
+      select ${profiles.id}, ${conversations.id} from ${profiles}, ${conversations}
+      where ${profiles.id} = ${memberId} and ${conversations.id} = ${groupId}
+      on conflict do nothing`);
 }
 
 /** Calls a service as the member whom the entry names first. Nobody is connected yet to hear. */
