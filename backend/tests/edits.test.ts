@@ -52,6 +52,15 @@ describe('an edit', () => {
     expect((await edit(bilalPhone, 'forged')).error.code).toBe('not_your_message');
   });
 
+  test('is refused in a direct chat after a block', async () => {
+    const { asha, bilal, ashaPhone, edit } = await ashaWrote();
+    await bilal.http.put(`/blocks/${asha.id}`);
+
+    expect(await edit(ashaPhone, 'a threat')).toMatchObject({
+      error: { code: 'member_unavailable' },
+    });
+  });
+
   test('never brings a deleted message back', async () => {
     const { asha, bilal, chat, ashaPhone, edit, remove } = await ashaWrote();
     const tablet = await asha.connect();

@@ -124,6 +124,16 @@ test('the open cards leave out a direct chat that can take no answer', async () 
   expect(await itemsOf(bilal, '/open-cards')).toEqual([]);
 });
 
+test('a direct chat takes no answer once the other person has deleted their account', async () => {
+  const { asha, chat, ashaPhone, bilalPhone } = await aChat();
+  const { id } = await ashaPhone.send(chat, null, { card: aPoll() });
+  await deleteAccount(asha);
+
+  const answer = await bilalPhone.ask('message.respond', { message_id: id, choices: [0] });
+
+  expect(answer).toMatchObject({ error: { code: 'member_unavailable' } });
+});
+
 test("a blocked member's vote still counts, so that everyone sees one result", async () => {
   const { bilal, chitra, answer, seenBy } = await aGroupAsked(aPoll());
   await chitra.http.put(`/blocks/${bilal.id}`);

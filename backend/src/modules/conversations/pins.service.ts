@@ -7,12 +7,12 @@ import type { Queries } from '../../db/database';
 import { firstOrNotFound } from '../../db/rows';
 import {
   assertHasContent,
-  assertPeerIsNotBlocked,
   isNotHidden,
   isWithheld,
   lockMessage,
 } from '../messages/messages.service';
 import { messages } from '../messages/messages.tables';
+import { assertChatIsOpen } from '../messages/openChats';
 import { postNotice } from '../revisions/notices.service';
 import { raiseRevision } from '../revisions/revisions.service';
 import { conversations } from './conversations.tables';
@@ -26,7 +26,7 @@ export async function pinMessage(me: Actor, { message_id, pinned }: MessagePin):
 
   if (chat.pinned_ids.includes(message_id) === pinned) return;
   assertHasContent(message);
-  await assertPeerIsNotBlocked(me, conversation_id);
+  await assertChatIsOpen(me, conversation_id);
 
   const pinned_ids = pinned
     ? [message_id, ...chat.pinned_ids].slice(0, MAX_PINS)

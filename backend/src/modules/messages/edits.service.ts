@@ -17,6 +17,7 @@ import { audienceOf, emitMessage } from './audience';
 import { findMentions } from './mentions.service';
 import { conversationIdOf, findSentId, getMessage, lockMessage } from './messages.service';
 import { hiddenMessages, messages } from './messages.tables';
+import { assertChatIsOpen } from './openChats';
 import { wordColumnsOf } from './words.service';
 
 export async function editMessage(me: Actor, { message_id, body }: MessageEdit): Promise<Message> {
@@ -27,6 +28,7 @@ export async function editMessage(me: Actor, { message_id, body }: MessageEdit):
   if (message.body === body) return message;
   if (!(await wasSentWithin(me, message, EDIT_WINDOW_MINUTES)))
     throw new Refusal('edit_window_closed');
+  await assertChatIsOpen(me, message.conversation_id);
 
   const mentions = await findMentions(me, message.conversation_id, body, message.mentions);
 

@@ -204,11 +204,3 @@ export async function assertVisible(me: Actor, conversationId: string): Promise<
 
   if (found === 0) throw new Refusal('not_found');
 }
-
-/** Refuses a direct chat in which either of the two has blocked the other. */
-export async function assertPeerIsNotBlocked(me: Actor, conversationId: string): Promise<void> {
-  const peerIsBlocked = sql`is_blocked_with((array_remove(${conversations.pair}, ${me.id}))[1])`;
-  const isClosed = and(eq(conversations.id, conversationId), peerIsBlocked);
-
-  if ((await me.db.$count(conversations, isClosed)) > 0) throw new Refusal('member_unavailable');
-}

@@ -9,11 +9,11 @@ import { assertMayAnswer } from '../cards/answers.service';
 import { audienceOf } from '../messages/audience';
 import {
   assertHasContent,
-  assertPeerIsNotBlocked,
   getMessage,
   lockMessage,
   toResponse,
 } from '../messages/messages.service';
+import { assertChatIsOpen } from '../messages/openChats';
 import { messageResponses } from '../messages/responses.tables';
 import { raiseRevision } from '../revisions/revisions.service';
 
@@ -26,7 +26,7 @@ export async function respond(
   const { conversation_id, sent_at } = message;
 
   assertHasContent(message);
-  await assertPeerIsNotBlocked(me, conversation_id);
+  await assertChatIsOpen(me, conversation_id);
   if (paid && (message.closed || !debtOf(message, me.id))) throw new Refusal('no_share');
   if (choices) await assertMayAnswer(me, message, choices);
 
