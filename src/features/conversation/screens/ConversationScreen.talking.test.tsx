@@ -67,6 +67,19 @@ test("two senders' names have different colours", async () => {
   expect(screen.getByText('Chitra Nair')).not.toHaveStyle({ color });
 });
 
+test("a sender's name keeps its colour when an earlier member leaves", async () => {
+  const { chat } = await openGroup(group => group.write(CHITRA, 'in'));
+  const { color } = screen.getByText('Chitra Nair').props.style[0];
+
+  chat.conversation.members = chat.conversation.members.toSpliced(1, 1);
+  chat.conversation.revision++;
+  act(() => chat.write(ME, 'just us now'));
+  await wait();
+
+  expect(screen.getByText('2 members')).toBeVisible();
+  expect(screen.getByText('Chitra Nair')).toHaveStyle({ color });
+});
+
 test('any emoji can be a reaction', async () => {
   const { message } = await openQuestion();
   await hold('chai?');

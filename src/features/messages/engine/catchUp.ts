@@ -12,7 +12,7 @@ import { mapValues, omit, pickBy } from 'es-toolkit';
 import { createChore, type Chore } from '@shared/utils/chore';
 
 import { chatService } from '../services/chatService';
-import type { Chat } from '../store/chat';
+import { placesAfter, type Chat } from '../store/chat';
 import { currentChatsOf, putChats } from '../store/chatStore';
 import { changesOf } from '../store/messageChanges';
 import { START } from '../store/pages';
@@ -114,7 +114,8 @@ export function createCatchUp(context: EngineContext, copies: MessageCopies): Ch
       asked && held && held.revision !== asked.revision && held.revision >= revision;
     if (liveEventsGotFurther) return;
 
-    putChats(store, [{ ...conversation, epoch, seenAt: held?.seenAt ?? null }]);
+    const places = placesAfter(held, conversation);
+    putChats(store, [{ ...conversation, epoch, seenAt: held?.seenAt ?? null, places }]);
     // Receipts that came while the answer was on its way are newer than it.
     if (asked && held)
       moveMarks(held.members.map(marks => ({ ...marks, conversation_id: id, revision })));

@@ -7,7 +7,7 @@ import { tintAt, tintFor } from '@shared/theme/tints';
 import type { Color } from '@shared/theme/tokens';
 import { firstNameOf } from '@shared/utils/names';
 
-import { memberOf, peerOf } from '../store/chat';
+import { memberOf, peerOf, placesIn } from '../store/chat';
 import { useChatState } from './useMessageEngine';
 
 /** What to call someone in a chat, also after they have left it. */
@@ -35,9 +35,7 @@ export function useMemberFirstName(chatId: string, profileId: string): string {
 /** The colour of someone's name and avatar in a chat. */
 export function useMemberTint(chatId: string, profileId: string): Color {
   return useChatState(({ chats: { [chatId]: chat } }) =>
-    chat?.kind === 'group'
-      ? tintAt(chat.members.findIndex(member => member.profile_id === profileId))
-      : tintFor(profileId),
+    chat?.kind === 'group' ? tintAt(placesIn(chat).indexOf(profileId)) : tintFor(profileId),
   );
 }
 
