@@ -4,6 +4,7 @@ export interface Scope {
   /** Runs `task` after a delay, in place of any task still waiting under the same key. */
   schedule(key: unknown, delayMs: number, task: () => void): void;
   cancel(key: unknown): void;
+  repeat(everyMs: number, task: () => void): void;
   isClosed(): boolean;
   close(): void;
 }
@@ -18,18 +19,25 @@ export function createScope(): Scope {
     timers.delete(key);
   }
 
+  function onClose(cleanUp: () => void): void {
+    if (isClosed) cleanUp();
+    else cleanUps.push(cleanUp);
+  }
+
   return {
     cancel,
+    onClose,
     isClosed: () => isClosed,
-
-    onClose(cleanUp) {
-      if (isClosed) cleanUp();
-      else cleanUps.push(cleanUp);
-    },
 
     schedule(key, delayMs, task) {
       cancel(key);
       if (!isClosed) timers.set(key, setTimeout(task, delayMs));
+    },
+
+    repeat(everyMs, task) {
+      const timer = setInterval(task, everyMs);
+
+      onClose(() => clearInterval(timer));
     },
 
     close() {

@@ -39,12 +39,10 @@ export function enterCall(context: CallContext, target: CallTarget): Finish {
   const { conversation_id, media, despite_block } = target;
   const existing = 'id' in target ? target : null;
   const over = new AbortController();
-  let isOver = false;
 
   const finish: Finish = ending => {
-    if (isOver) return;
+    if (over.signal.aborted) return;
 
-    isOver = true;
     over.abort();
     scope.close();
     if (existing && !mayRingAgain(ending)) dispatch({ type: 'declined', callId: existing.id });
@@ -58,28 +56,30 @@ export function enterCall(context: CallContext, target: CallTarget): Finish {
       const isGranted = await device.permissions.request(permission);
       if (!isGranted) return finish({ reason: 'denied', permission });
     }
-    if (isOver) return;
+    if (over.signal.aborted) return;
 
-    keepReconnecting();
+    // After a few failures the socket's own backoff would outlast the seat.
+    scope.repeat(RECONNECT_MS, () => socket.isConnected() || socket.reconnect());
     const [microphone, iceServers] = await Promise.all([
       capture(),
       keepTrying(() => callService.iceServers(api)),
     ]);
-    if (isOver) return;
+    if (over.signal.aborted) return;
 
     followSwitches(context, microphone);
     followCamera(context);
 
     const call = await keepTrying(askForSeat);
     scope.onClose(() => socket.notify('call.end', { call_id: call.id }));
-    if (isOver) return;
+    if (over.signal.aborted) return;
 
     dispatch({ type: 'heard', call });
     dispatch({ type: 'joined', call });
     watch(context, state => state.calls[call.id], followServer);
-    if (isOver) return;
+    if (over.signal.aborted) return;
 
-    keepPinging();
+    // The server counts time away from when it last heard this phone.
+    scope.repeat(CALL_PING_SECONDS * 1000, () => socket.notify('call.ping', {}));
     keepMesh(context, { call, microphone, iceServers });
     watch(context, state => state.current && phaseOf(state.current), followPhase);
   }
@@ -112,22 +112,8 @@ export function enterCall(context: CallContext, target: CallTarget): Finish {
     const microphone = await device.calling.openMicrophone();
     scope.onClose(() => device.calling.closeStream(microphone));
 
-    if (media === 'video' && !isOver) await openCamera(context);
+    if (media === 'video' && !over.signal.aborted) await openCamera(context);
     return microphone;
-  }
-
-  /** After a few failures the socket's own backoff would outlast the seat. */
-  function keepReconnecting(): void {
-    const timer = setInterval(() => socket.isConnected() || socket.reconnect(), RECONNECT_MS);
-
-    scope.onClose(() => clearInterval(timer));
-  }
-
-  /** The server counts time away from when it last heard this phone. */
-  function keepPinging(): void {
-    const timer = setInterval(() => socket.notify('call.ping', {}), CALL_PING_SECONDS * 1000);
-
-    scope.onClose(() => clearInterval(timer));
   }
 
   function followServer(call: Call | undefined): void {
@@ -136,7 +122,7 @@ export function enterCall(context: CallContext, target: CallTarget): Finish {
   }
 
   function followPhase(phase: Phase | null): void {
-    if (isOver) return;
+    if (over.signal.aborted) return;
 
     const isUnanswered = phase === 'calling' || phase === 'ringing';
     const patience = (isUnanswered ? RING_SECONDS : CALL_AWAY_SECONDS) + GRACE_SECONDS;
