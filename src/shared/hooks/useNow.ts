@@ -1,24 +1,25 @@
-import { useEffect, useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { useDevice } from '../device/useDevice';
+import type { Engine, Session } from '../session/session';
+import { useSession } from '../session/useSession';
 
 const TICK_MS = 60_000;
 
-/** The time, to the minute. Timers stop in the background, so a return to the app also ticks. */
+interface Ticker extends Engine {
+  now: StoreApi<number>;
+}
+
+function createTicker({ device, scope }: Session): Ticker {
+  const now = createStore(() => Date.now());
+  const tick = (): void => now.setState(Date.now());
+
+  scope.repeat(TICK_MS, tick);
+  // Timers stop in the background, so a return to the app also ticks.
+  scope.onClose(device.lifecycle.subscribe(tick));
+  return { now };
+}
+
+/** The time, to the minute. All its users share one timer, and so render together. */
 export function useNow(): number {
-  const { lifecycle } = useDevice();
-  const [now, setNow] = useState(Date.now);
-
-  useEffect(() => {
-    const tick = (): void => setNow(Date.now());
-    const timer = setInterval(tick, TICK_MS);
-    const unsubscribe = lifecycle.subscribe(tick);
-
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [lifecycle]);
-
-  return now;
+  return useStore(useSession().engineOf(createTicker).now);
 }
