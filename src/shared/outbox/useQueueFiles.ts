@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useToast } from '../components/Toast';
 import type { LocalFile } from '../device/media';
 import { useSession } from '../session/useSession';
+import { keepFile } from './keepFile';
 
 interface QueueFiles {
   /** Has the phone keep picked files, and then hands the kept ones to `add`. It works once. */
@@ -11,7 +12,7 @@ interface QueueFiles {
 }
 
 export function useQueueFiles(): QueueFiles {
-  const { device, log } = useSession();
+  const session = useSession();
   const toast = useToast();
   const [phase, setPhase] = useState<QueueFiles['phase']>('idle');
   // State comes a moment too late to stop a double tap.
@@ -20,7 +21,7 @@ export function useQueueFiles(): QueueFiles {
   const keptByPicked = useRef(new Map<LocalFile, LocalFile>());
 
   async function keep(picked: LocalFile): Promise<LocalFile> {
-    const kept = keptByPicked.current.get(picked) ?? (await device.files.keep(picked));
+    const kept = keptByPicked.current.get(picked) ?? (await keepFile(session, picked));
 
     keptByPicked.current.set(picked, kept);
     return kept;
@@ -38,8 +39,7 @@ export function useQueueFiles(): QueueFiles {
       add(kept);
       setPhase('queued');
     } catch (error) {
-      log.record('keeping a file', error);
-      toast.showError('not_saved');
+      toast.showError(error);
       hasBegun.current = false;
       setPhase('idle');
     }

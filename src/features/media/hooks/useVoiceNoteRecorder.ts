@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@shared/components/Toast';
 import type { LocalFile } from '@shared/device/media';
 import { useDevice, useIsInFront } from '@shared/device/useDevice';
+import { keepFile } from '@shared/outbox/keepFile';
 import { useSession } from '@shared/session/useSession';
 
 import { PlayersAllowedContext } from '../components/Player';
@@ -33,7 +34,7 @@ interface Options {
 export function useVoiceNoteRecorder({ isHidden, onSend }: Options): VoiceRecorder {
   const { t } = useTranslation();
   const { recorder, files, haptics } = useDevice();
-  const { log } = useSession();
+  const session = useSession();
   const toast = useToast();
   const askFor = useAskFor();
   const isInCall = !use(PlayersAllowedContext);
@@ -78,7 +79,7 @@ export function useVoiceNoteRecorder({ isHidden, onSend }: Options): VoiceRecord
     // Android fails to stop a recording that holds no sound yet, and nobody wanted this one.
     close()
       .then(note => note && files.discard(note))
-      .catch(log.failureOf('discarding a recording'));
+      .catch(session.log.failureOf('discarding a recording'));
   }
 
   async function send(): Promise<void> {
@@ -92,12 +93,11 @@ export function useVoiceNoteRecorder({ isHidden, onSend }: Options): VoiceRecord
     if (!note) return;
 
     try {
-      onSend(await files.keep(note));
+      onSend(await keepFile(session, note));
     } catch (error) {
-      log.record('keeping a recording', error);
       take.current = taken;
       setPhase('stopped');
-      return toast.showError('not_saved');
+      return toast.showError(error);
     }
     await files.discard(note);
   }

@@ -1,7 +1,7 @@
 import { mapAsync } from 'es-toolkit';
 
 import type { LocalFile } from '@shared/device/media';
-import { ApiError } from '@shared/services/apiError';
+import { keepFile } from '@shared/outbox/keepFile';
 import { useSession } from '@shared/session/useSession';
 
 import { queueWithFiles } from '../store/files';
@@ -21,7 +21,8 @@ interface Parcel {
 /** Puts a message in the outbox for every recipient, or for none. */
 export function useSendTo(): SendTo {
   const { findOrStart } = useMessageEngine();
-  const { outbox, device, log } = useSession();
+  const session = useSession();
+  const { outbox, device } = session;
 
   async function chatIdOf(to: Recipient): Promise<string> {
     return 'chatId' in to ? to.chatId : findOrStart({ kind: 'direct', member_ids: [to.friendId] });
@@ -33,12 +34,11 @@ export function useSendTo(): SendTo {
 
     try {
       for (const { kept } of parcels)
-        for (const file of files) kept.push(await device.files.keep(file));
+        for (const file of files) kept.push(await keepFile(session, file));
       return parcels;
     } catch (error) {
-      log.record('keeping a file', error);
       for (const copy of parcels.flatMap(({ kept }) => kept)) await device.files.discard(copy);
-      throw new ApiError('not_saved');
+      throw error;
     }
   }
 

@@ -8,7 +8,8 @@ import { Icon } from '@shared/components/Icon';
 import { RemoteImage } from '@shared/components/RemoteImage';
 import { useToast } from '@shared/components/Toast';
 import { Touchable } from '@shared/components/Touchable';
-import { useDevice } from '@shared/device/useDevice';
+import { keepFile } from '@shared/outbox/keepFile';
+import { useSession } from '@shared/session/useSession';
 
 import { useOwnStickers } from '../hooks/useOwnStickers';
 import { DRAWINGS } from '../store/drawings';
@@ -18,7 +19,7 @@ const card = { kind: 'sticker' } as const;
 
 export function StickerTray({ onSend }: TrayProps): ReactNode {
   const { t } = useTranslation();
-  const { files } = useDevice();
+  const session = useSession();
   const toast = useToast();
   const pick = usePickFiles();
   const ownStickers = useOwnStickers();
@@ -26,7 +27,7 @@ export function StickerTray({ onSend }: TrayProps): ReactNode {
   async function sendPicture(): Promise<void> {
     const [picture] = await pick.gallery('photo', 1);
 
-    if (picture) onSend({ card }, [await files.keep(picture)]);
+    if (picture) onSend({ card }, [await keepFile(session, picture)]);
   }
 
   return (
@@ -37,7 +38,7 @@ export function StickerTray({ onSend }: TrayProps): ReactNode {
     >
       <Cell
         label={t('cards.sticker.fromPicture')}
-        onPress={() => void sendPicture().catch(() => toast.showError('not_saved'))}
+        onPress={() => void sendPicture().catch(toast.showError)}
       >
         <Icon name="add-photo-alternate" size={32} color="accent" />
       </Cell>
