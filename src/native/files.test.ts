@@ -1,10 +1,16 @@
 import { existsSync, mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
-import { CachesDirectoryPath, TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  copyFile,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { screen } from '@testing-library/react-native';
 
 import { LONG_AGO } from '@test/builders';
-import { anEngine } from '@test/chatEngine';
+import { anEngine, settle } from '@test/chatEngine';
 import { aDevice } from '@test/device';
 import { aLocalPhoto } from '@test/device/media';
 import { renderSignedIn, tap } from '@test/render';
@@ -20,12 +26,12 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     CachesDirectoryPath: `${root}/caches`,
     DocumentDirectoryPath: `${root}/documents`,
     TemporaryDirectoryPath: `${root}/temporary`,
-    copyFile: async (from, to) => fs.copyFileSync(from, to),
+    copyFile: jest.fn(async (from, to) => fs.copyFileSync(from, to)),
     exists: async path => fs.existsSync(path),
     mkdir: async path => fs.mkdirSync(path, { recursive: true }),
     moveFile: async (from, to) => fs.renameSync(from, to),
     readDir: async path => fs.readdirSync(path).map(name => ({ name, path: `${path}/${name}` })),
-    unlink: async path => fs.rmSync(path, { recursive: true }),
+    unlink: jest.fn(async path => fs.rmSync(path, { recursive: true })),
   };
 });
 jest.mock('@react-native-camera-roll/camera-roll', () => ({}));
@@ -60,6 +66,43 @@ test('signing out erases what was picked, kept and downloaded', async () => {
   await tap('Sign out');
 
   expect(filesOnThePhone()).toEqual([]);
+});
+
+test('a copy that fills the phone leaves no part of itself behind', async () => {
+  const before = filesOnThePhone();
+  copyFile.mockImplementationOnce(async (_from, to) => {
+    writeFileSync(to, 'pix');
+    throw new Error('ENOSPC');
+  });
+
+  await expect(files.keep(aLocalPhoto({ uri: 'content://photos/1' }))).rejects.toThrow('ENOSPC');
+
+  expect(filesOnThePhone()).toEqual(before);
+});
+
+test('a file that is kept during a slow sweep outlasts it', async () => {
+  await files.keep(aPickedFile('left-behind.jpg'));
+  unlink.mockImplementationOnce(async path => {
+    await new Promise(resolve => setTimeout(resolve, 1000));
+    rmSync(path, { recursive: true });
+  });
+
+  const [, kept] = await Promise.all([
+    files.discardAllKept(),
+    files.keep(aPickedFile('new.jpg')),
+    settle(1000),
+  ]);
+
+  expect(existsSync(new URL(kept.uri))).toBe(true);
+});
+
+test('launch does not wait for the sweep', async () => {
+  const device = aDevice();
+  device.files.discardAllKept = () => new Promise(() => {});
+
+  await renderSignedIn({ device });
+
+  expect(screen.getByRole('tab', { name: /Chats/ })).toBeVisible();
 });
 
 describe('at launch, a kept file', () => {

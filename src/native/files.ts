@@ -14,9 +14,13 @@ import Share from 'react-native-share';
 import { v4 as randomUuid } from 'uuid';
 
 import type { Files, FormFile } from '@shared/device/media';
+import { createTurns } from '@shared/utils/turns';
 
 import { createDownloads } from './downloads';
 import { currentUriOf, KEPT, pathOf, remove, uriOf } from './paths';
+
+// The folder of kept files is made again only once its removal has ended.
+const inTurn = createTurns();
 
 function partPathOf(uri: string): string {
   return `${CachesDirectoryPath}/${pathOf(uri).split('/').at(-1)}.part`;
@@ -40,9 +44,15 @@ export const files: Files = {
     const extension = /\.\w{1,8}$/.exec(file.name)?.[0] ?? '';
     const path = `${KEPT}/${randomUuid()}${extension}`;
 
-    await mkdir(KEPT, { NSURLIsExcludedFromBackupKey: true });
-    // A picked file is the app's own copy already, and a move works on a full phone.
-    await (file.uri.startsWith('file:') ? moveFile : copyFile)(pathOf(file.uri), path);
+    await inTurn(() => mkdir(KEPT, { NSURLIsExcludedFromBackupKey: true }));
+    try {
+      // A picked file is the app's own copy already, and a move works on a full phone.
+      await (file.uri.startsWith('file:') ? moveFile : copyFile)(pathOf(file.uri), path);
+    } catch (error) {
+      // The library leaves as much as it had copied.
+      await remove(path);
+      throw error;
+    }
     return { ...file, uri: uriOf(path) };
   },
 
@@ -50,7 +60,7 @@ export const files: Files = {
     await Promise.all([pathOf(uri), partPathOf(uri)].map(remove));
   },
 
-  discardAllKept: () => remove(KEPT),
+  discardAllKept: () => inTurn(() => remove(KEPT)),
 
   async toForm(fields) {
     const form = new FormData();

@@ -91,6 +91,7 @@ export interface Files extends Downloads {
   /** Moves a temporary file to where the system will not clear it, for an outbox entry to name. */
   keep(file: LocalFile): Promise<LocalFile>;
   discard(file: Pick<LocalFile, 'uri'>): Promise<void>;
+  /** Spares any file that is kept after the call, also while it is still at work. */
   discardAllKept(): Promise<void>;
   /** A form that holds these files, by the names of their fields. */
   toForm(fields: Record<string, FormFile>): Promise<FormData>;

@@ -23,6 +23,8 @@ export interface Entry<Payload = unknown> extends z.infer<typeof entrySchema> {
   payload: Payload;
 }
 
+type Deed<Payload> = Pick<Entry<Payload>, 'payload' | 'files'>;
+
 /**
  * What an entry is to the member. When it is refused, a `change` is undone with a toast and a
  * `mark` is forgotten. The others are the member's own work, and stay for them to retry or delete.
@@ -38,6 +40,11 @@ export interface Kind<Payload = unknown> {
   laneOf(payload: NoInfer<Payload>): string;
   /** For a kind of which only the latest counts: an entry replaces one with the same subject. */
   subjectOf?(payload: NoInfer<Payload>): string;
+  /**
+   * Whether a new entry makes one that waits pointless, which is then discarded. An entry without
+   * files overtakes an upload, so it must cancel any upload that would undo it.
+   */
+  cancels?(added: Deed<NoInfer<Payload>>, waiting: Deed<NoInfer<Payload>>): boolean;
 }
 
 export type EntryOf<Of extends Kind> = Entry<z.infer<Of['schema']>>;

@@ -6,7 +6,7 @@ import type { LocalFile } from '../device/media';
 import { ApiError, codeOf, isTemporary, reasonOf } from '../services/apiError';
 import type { Connection } from '../session/connection';
 import { createChore } from '../utils/chore';
-import { hasFilesToUpload, type Entry, type Kind, type Nature } from './entry';
+import { entriesOf, hasFilesToUpload, type Entry, type Kind, type Nature } from './entry';
 import { createSavedEntries, type OutboxState } from './savedEntries';
 import { createUploads } from './uploads';
 
@@ -97,7 +97,7 @@ export function createOutbox(connection: Connection): Outbox {
   function discard(id: string, refusal?: unknown): void {
     void saved.remove(id);
     uploads.cancel(id);
-    if (refusal) store.setState(({ refusedIds }) => ({ refusal, refusedIds: [...refusedIds, id] }));
+    if (refusal) store.setState({ refusal: { entryId: id, error: refusal } });
   }
 
   function put(id: string, { name }: Kind, payload: unknown, files: LocalFile[]): void {
@@ -130,6 +130,8 @@ export function createOutbox(connection: Connection): Outbox {
     add(kind, payload, files = []) {
       const id = kind.subjectOf ? `${kind.name}:${kind.subjectOf(payload)}` : randomUuid();
 
+      for (const waiting of entriesOf(kind, store.getState().entries))
+        if (kind.cancels?.({ payload, files }, waiting)) discard(waiting.id);
       put(id, kind, payload, files);
       return id;
     },

@@ -11,18 +11,16 @@ export interface OutboxState {
   entries: Entry[];
   /** How far each running upload has got, from 0 to 1, by the id of its entry. */
   progress: Record<string, number>;
-  /** Why a change was last undone. */
-  refusal: unknown;
-  /** The entries that have been undone in this session. */
-  refusedIds: string[];
+  /** The change that was last undone, and why. */
+  refusal: { entryId: string; error: unknown } | null;
 }
 
 /** The outbox's contents, kept the same in memory and on disk. */
 export interface SavedEntries {
   store: StoreApi<OutboxState>;
   /**
-   * An entry that this build cannot read stays on disk, for one that can. It erases files that were
-   * left behind, so it must finish before any new one is kept.
+   * An entry that this build cannot read stays on disk, for one that can. It starts erasing files that
+   * were left behind, so it must finish before any new one is kept.
    */
   restore(kindNamed: (name: string) => Kind | undefined): Promise<void>;
   find(id: string): Entry | undefined;
@@ -41,12 +39,7 @@ interface Parts {
 }
 
 export function createSavedEntries({ storage, device, log }: Parts): SavedEntries {
-  const store = createStore<OutboxState>(() => ({
-    entries: [],
-    progress: {},
-    refusal: null,
-    refusedIds: [],
-  }));
+  const store = createStore<OutboxState>(() => ({ entries: [], progress: {}, refusal: null }));
   const writes = new WeakMap<Entry, Promise<boolean>>();
 
   const find = (id: string): Entry | undefined =>
@@ -75,11 +68,11 @@ export function createSavedEntries({ storage, device, log }: Parts): SavedEntrie
   }
 
   /** A file is kept before its entry is saved, so an app that dies in between leaves it behind. */
-  async function sweepFiles(entries: Entry[]): Promise<void> {
-    const hasUnreadable = (await storage.keys('outbox:')).length > entries.length;
+  function sweepFiles(entries: Entry[], savedCount: number): void {
+    const hasUnreadable = savedCount > entries.length;
     const mayNeedFiles = hasUnreadable || entries.some(({ files }) => files.length > 0);
 
-    if (!mayNeedFiles) await device.files.discardAllKept();
+    if (!mayNeedFiles) device.files.discardAllKept().catch(log.failureOf('sweeping kept files'));
   }
 
   return {
@@ -89,7 +82,10 @@ export function createSavedEntries({ storage, device, log }: Parts): SavedEntrie
     isSaved: async entry => writes.get(entry) ?? true,
 
     async restore(kindNamed) {
-      const saved = await storage.readAll('outbox:', entrySchema);
+      const [keys, saved] = await Promise.all([
+        storage.keys('outbox:'),
+        storage.readAll('outbox:', entrySchema),
+      ]);
       const entries = saved.flatMap(entry => {
         const payload = kindNamed(entry.kind)?.schema.safeParse(entry.payload);
         if (payload?.success) return { ...entry, payload: payload.data };
@@ -98,7 +94,7 @@ export function createSavedEntries({ storage, device, log }: Parts): SavedEntrie
         return [];
       });
 
-      await sweepFiles(entries).catch(log.failureOf('sweeping kept files'));
+      sweepFiles(entries, keys.length);
       store.setState({ entries: sortBy(entries, ['position']) });
     },
 

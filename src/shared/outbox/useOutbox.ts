@@ -30,7 +30,7 @@ export function useRefusalToasts({ store }: Outbox): void {
   useEffect(
     () =>
       store.subscribe(({ refusal }, before) => {
-        if (refusal !== before.refusal) toast.showError(refusal);
+        if (refusal && refusal !== before.refusal) toast.showError(refusal.error);
       }),
     [store, toast],
   );

@@ -1,6 +1,5 @@
 import type { NewReport } from '@tapri/contract';
-import { useState } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useState } from 'react';
 
 import { useWaiting } from '@shared/outbox/useOutbox';
 import { useSession } from '@shared/session/useSession';
@@ -17,10 +16,17 @@ interface Filing {
 export function useFileReport(): Filing {
   const { outbox } = useSession();
   const [sent, setSent] = useState<{ id: string; report: NewReport }>();
-  const isRefused = useStore(outbox.store, state => state.refusedIds.some(id => id === sent?.id));
+
+  useEffect(
+    () =>
+      outbox.store.subscribe(({ refusal }) =>
+        setSent(current => (current?.id === refusal?.entryId ? undefined : current)),
+      ),
+    [outbox],
+  );
 
   return {
-    filed: isRefused ? undefined : sent?.report,
+    filed: sent?.report,
     isWaiting: useWaiting(entries => entries.some(entry => entry.id === sent?.id)),
     file: report => setSent({ id: outbox.add(REPORT, report), report }),
   };
