@@ -8,7 +8,7 @@ import type * as z from 'zod';
 import type { Chat } from '@features/messages';
 import type { LocalFile } from '@shared/device/media';
 import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
-import { entriesOf, type Entry, type EntryOf } from '@shared/outbox/entry';
+import { entriesOf } from '@shared/outbox/entry';
 import { useWaiting } from '@shared/outbox/useOutbox';
 import { useQueueFiles } from '@shared/outbox/useQueueFiles';
 import { useSession } from '@shared/session/useSession';
@@ -21,13 +21,11 @@ interface GroupDetails extends Words {
   photo: LocalFile | string | null;
 }
 
-function changesTo(group: Chat, entries: Entry[]): EntryOf<typeof CHANGE_GROUP>[] {
-  return entriesOf(CHANGE_GROUP, entries).filter(({ payload }) => payload.chatId === group.id);
-}
-
 /** With the member's unsent changes applied. */
 export function useGroupDetails(group: Chat): GroupDetails {
-  const waiting = useWaiting(entries => changesTo(group, entries));
+  const waiting = useWaiting(entries =>
+    entriesOf(CHANGE_GROUP, entries).filter(({ payload }) => payload.chatId === group.id),
+  );
 
   return waiting.reduce<GroupDetails>(
     (details, { payload: { changes }, files }) => ({
@@ -64,14 +62,6 @@ export function useGroupEdit(group: Chat): GroupEdit {
 
   useLeaveWhenSaved({ isStarted: isDirty || newPhoto !== undefined, isSaved: phase === 'queued' });
 
-  function removePhoto(): void {
-    // An upload has a lane of its own, so a photo that still waits would arrive after its removal.
-    for (const { id, files } of changesTo(group, outbox.store.getState().entries))
-      if (files.length > 0) outbox.discard(id);
-
-    outbox.add(CHANGE_GROUP, { chatId: group.id, changes: { avatar_id: null } });
-  }
-
   // The words go apart from the photo, so that a refused photo does not take them with it.
   const save = handleSubmit(typed =>
     queue(newPhoto ? [newPhoto] : [], kept => {
@@ -83,7 +73,7 @@ export function useGroupEdit(group: Chat): GroupEdit {
           changes: pickBy(typed, (_, name) => name in dirtyFields),
         });
       if (newPhoto) outbox.add(CHANGE_GROUP, { chatId, changes: {} }, kept);
-      if (newPhoto === null) removePhoto();
+      if (newPhoto === null) outbox.add(CHANGE_GROUP, { chatId, changes: { avatar_id: null } });
     }),
   );
 

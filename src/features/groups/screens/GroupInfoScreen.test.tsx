@@ -106,6 +106,22 @@ test('a photo that is removed before its upload does not come back', async () =>
   expect(server.received(`PATCH ${path}`)).toEqual([{ avatar_id: null }]);
 });
 
+test('a photo that is replaced before its upload is never sent', async () => {
+  const { server, device, path } = await openInfoAs('admin', group => ({
+    'POST /media': anAttachment(),
+    [`PATCH ${group}`]: {},
+  }));
+  device.pickers.gallery.mockResolvedValue([aLocalPhoto()]);
+  server.goDown();
+  await savePhoto('Add a photo', /gallery/i);
+
+  await savePhoto('Change photo', /gallery/i);
+  server.comeBack();
+  await wait();
+
+  expect(server.received(`PATCH ${path}`)).toHaveLength(1);
+});
+
 test('a description that is saved offline shows at once, and goes later', async () => {
   const { server, path } = await openInfoAs('admin');
   server.goDown();
