@@ -31,6 +31,32 @@ test.each([
   expect(state().presence[BILAL.id].isOnline).toBe(isOnline);
 });
 
+describe('a friend who was online', () => {
+  async function loseTheServer() {
+    const phone = await anEngine();
+    const online_until = new Date(Date.now() + 60_000).toISOString();
+    phone.server.socket.push('presence', { profile_id: BILAL.id, online_until, last_seen: null });
+
+    phone.server.goDown();
+    await settle(6000);
+    return phone;
+  }
+
+  test('is not while the server is lost', async () => {
+    const { state } = await loseTheServer();
+
+    expect(state().presence[BILAL.id].isOnline).toBe(false);
+  });
+
+  test('is again when the server comes back in time', async () => {
+    const { server, state } = await loseTheServer();
+
+    server.comeBack();
+
+    expect(state().presence[BILAL.id].isOnline).toBe(true);
+  });
+});
+
 test('typing ends by itself', async () => {
   const { server, chat, state } = await anEngine();
 

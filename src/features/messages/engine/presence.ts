@@ -6,17 +6,21 @@ import type { EngineContext } from './context';
 
 /** Says that the member is here while the app is in front, and tracks which friends are. */
 export function followPresence(context: EngineContext): void {
-  const { store, api, socket, clock, scope, log } = context;
+  const { store, api, socket, link, clock, scope, log } = context;
   const { lifecycle } = context.device;
 
   function show(friend: Presence): void {
     const remainingMs = Date.parse(friend.online_until) - clock.now();
-    const isOnline = remainingMs > 0;
+    const isOnline = remainingMs > 0 && link.getState().status !== 'lost';
 
     store.setState(({ presence }) => ({
       presence: { ...presence, [friend.profile_id]: { ...friend, isOnline } },
     }));
     if (isOnline) scope.schedule(`presence:${friend.profile_id}`, remainingMs, () => show(friend));
+  }
+
+  function showAllAgain(): void {
+    Object.values(store.getState().presence).forEach(show);
   }
 
   function ping(): void {
@@ -45,9 +49,8 @@ export function followPresence(context: EngineContext): void {
 
   scope.onClose(socket.on('presence', show));
   scope.onClose(socket.on('friendship.changed', askAgainAbout));
-  scope.onClose(
-    clock.store.subscribe(() => Object.values(store.getState().presence).forEach(show)),
-  );
+  scope.onClose(clock.store.subscribe(showAllAgain));
+  scope.onClose(link.subscribe(showAllAgain));
   scope.onClose(socket.afterConnect(arrive));
   scope.onClose(lifecycle.subscribe(arrive));
 }

@@ -1,6 +1,5 @@
 import { isDeletedProfile, type PublicProfile } from '@tapri/contract';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { useNameText } from '@shared/i18n/useNameText';
 import { useSession } from '@shared/session/useSession';
@@ -22,12 +21,11 @@ interface ChatFace {
 export function useChatFace(chat: Chat): ChatFace {
   const { t } = useTranslation();
   const nameText = useNameText();
-  const { memberId, link } = useSession();
+  const { memberId } = useSession();
   const profile = peerOf(chat, memberId);
   const peer = profile && { ...profile, display_name: nameText(profile.display_name) };
 
   const isOnline = useChatState(({ presence }) => presence[peer?.id ?? '']?.isOnline ?? false);
-  const isLost = useStore(link, ({ status }) => status === 'lost');
   const typistIds = useChatState(({ typing }) => typing[chat.id] ?? []);
 
   function typingText(): string | null {
@@ -45,7 +43,7 @@ export function useChatFace(chat: Chat): ChatFace {
       display_name: chat.title ?? '',
       avatar_url: chat.avatar_url ?? null,
     },
-    isOnline: isOnline && !isLost && peer !== undefined && !isDeletedProfile(peer),
+    isOnline: isOnline && peer !== undefined && !isDeletedProfile(peer),
     typingText: typingText(),
   };
 }
