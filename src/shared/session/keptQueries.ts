@@ -1,4 +1,5 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { tileSchema } from '@tapri/contract';
 import { orderBy } from 'es-toolkit';
 import * as z from 'zod';
 
@@ -7,8 +8,14 @@ import { KEPT_OFFLINE } from './queryClient';
 
 const MAX_KEPT_QUERIES = 200;
 
+/**
+ * These stay for as long as they can be parsed, through updates of the app and past the limit.
+ * Without its tiles, Home could not open what works offline.
+ */
+const LASTING_QUERIES = new Map<string, z.ZodType>([[hashKey(['tiles']), z.array(tileSchema)]]);
+
 const keptQuerySchema = z.object({
-  /** Saved data is not parsed again, so another version's may have the wrong shape. */
+  /** Most saved data is not parsed again, and another version's may have the wrong shape. */
   appVersion: z.string(),
   queryKey: z.array(z.unknown()),
   updatedAt: z.number(),
@@ -41,7 +48,9 @@ export async function keepQueries(
 
   const kept = await storage.readAll('query:', keptQuerySchema);
   orderBy(kept, ['updatedAt'], ['desc']).forEach(({ queryKey, updatedAt, ...query }, place) => {
-    if (query.appVersion !== appVersion || place >= MAX_KEPT_QUERIES) return forget(queryKey);
+    const isCurrent = query.appVersion === appVersion && place < MAX_KEPT_QUERIES;
+    const isLasting = LASTING_QUERIES.get(hashKey(queryKey))?.safeParse(query.data).success;
+    if (!isCurrent && !isLasting) return forget(queryKey);
 
     cache.build(client, { ...KEPT_OFFLINE, queryKey });
     client.setQueryData(queryKey, query.data, { updatedAt });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { aDevice } from '@test/device';
 import { renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
@@ -53,15 +54,38 @@ test('the tiles show offline after a restart', async () => {
   expect(screen.getByText('Investing')).toBeVisible();
 });
 
-test('Vitals opens offline although no tiles are saved, as after an update', async () => {
-  const server = aServer();
-  server.goDown();
-  const { navigations } = await renderAlone(HomeScreen, { server });
-  await wait(2000);
+describe('offline after an update of the app', () => {
+  async function updateOffline() {
+    const { device, server } = await showHome([INVESTING]);
+    screen.unmount();
+    server.goDown();
+    device.info.appVersion = '1.1 (2)';
 
-  await tap(/Vitals/);
+    await renderAlone(HomeScreen, { device, server });
+    await wait(2000);
+  }
 
-  expect(navigations).toMatchObject([{ name: 'Vitals' }]);
+  test('the tiles still show', async () => {
+    await updateOffline();
+
+    expect(screen.getByText('Investing')).toBeVisible();
+  });
+
+  test('a tile that is switched off stays away', async () => {
+    await updateOffline();
+
+    expect(screen.queryByText('Vitals')).toBeNull();
+  });
+});
+
+test('tiles that another version saved in another shape are dropped', async () => {
+  const device = aDevice();
+  const saved = { appVersion: '0.9', queryKey: ['tiles'], updatedAt: Date.now(), data: [{}] };
+  await device.storage.setItem('query:["tiles"]', JSON.stringify(saved));
+
+  await renderAlone(HomeScreen, { device, server: aServer({ 'GET /tiles': aList([INVESTING]) }) });
+
+  expect(screen.getByText('Investing')).toBeVisible();
 });
 
 test('a new tile with an https address opens as a mini-app', async () => {

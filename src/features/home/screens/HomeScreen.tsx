@@ -1,4 +1,3 @@
-import type { Tile } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,11 +17,6 @@ import { firstNameOf } from '@shared/utils/names';
 
 import { TileGrid } from '../components/TileGrid';
 import { useTiles } from '../hooks/useTiles';
-
-/** Vitals works offline, also after an update of the app has dropped the saved tiles. */
-const OFFLINE_TILES: Tile[] = [
-  { id: 'vitals', title: 'Vitals', icon: 'favorite', route: 'Vitals', order: 0, enabled: true },
-];
 
 /** `children` is Today, which `core` puts together from the other features. */
 export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
@@ -52,7 +46,6 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
       <ScrollBody>
         {hasWeather && <WeatherCard />}
         {children}
-        {query.isFetched && !query.data && <TileGrid tiles={OFFLINE_TILES} />}
         <QueryView query={query} skeleton="cards">
           {tiles => <TileGrid tiles={tiles} />}
         </QueryView>
