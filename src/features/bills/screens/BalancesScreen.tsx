@@ -32,7 +32,7 @@ function Balances({ chat }: { chat: Chat }): ReactNode {
   const navigation = useAppNavigation();
   const query = useAccounts(chatId);
   const ledger = useLedger(chatId);
-  const whyClosed = useWhyClosed(chat);
+  const whyClosed = useWhyClosed(chat)?.text;
   const count = ledger.data?.length ?? 0;
 
   const addBill = {

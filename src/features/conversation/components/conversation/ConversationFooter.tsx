@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { FriendshipButtons, useRelation } from '@features/friends';
-import { useChatFace, useWhyClosed, type Chat } from '@features/messages';
+import { FriendshipButtons } from '@features/friends';
+import { useWhyClosed, type Chat } from '@features/messages';
 import { Footer } from '@shared/components/Footer';
 import { Text } from '@shared/components/Text';
 
@@ -21,8 +21,6 @@ export function ConversationFooter({
   editing: Editing | null;
 }): ReactNode {
   const whyClosed = useWhyClosed(chat);
-  const { peer } = useChatFace(chat);
-  const relation = useRelation(peer?.id);
   const { replyTo } = useConversationControls();
   const replyToId = useReplyToId(chat.id);
 
@@ -30,11 +28,9 @@ export function ConversationFooter({
     return (
       <Footer>
         <Text color="secondary" className="text-center">
-          {whyClosed}
+          {whyClosed.text}
         </Text>
-        {relation?.kind === 'blocked' && (
-          <FriendshipButtons profile={relation.profile} size="medium" />
-        )}
+        {whyClosed.blocked && <FriendshipButtons profile={whyClosed.blocked} size="medium" />}
       </Footer>
     );
   }
