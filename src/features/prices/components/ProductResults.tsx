@@ -1,20 +1,50 @@
-import type { PriceComparison } from '@tapri/contract';
-import { memo, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState } from '@shared/components/EmptyState';
+import { List } from '@shared/components/List';
 import { Note } from '@shared/components/Note';
 import { QueryView } from '@shared/components/QueryView';
 
-import { useProductSearch } from '../hooks/usePrices';
-import { toProducts } from '../products';
+import { useProductSearch, type Findings } from '../hooks/usePrices';
+import type { Product } from '../products';
 import { ProductCard } from './ProductCard';
+import { StoreLinks } from './StoreLinks';
 
 export function ProductResults({ search }: { search: string }): ReactNode {
-  const { t } = useTranslation();
   const query = useProductSearch(search);
 
-  if (query.data?.is_catalogue_empty) {
+  return (
+    <List
+      data={query.data?.products}
+      keyExtractor={product => product.id}
+      renderItem={renderProduct}
+      ListFooterComponent={
+        <View className="gap-4 px-4 pt-1">
+          <QueryView query={query} skeleton="cards">
+            {findings => <Outcome {...findings} />}
+          </QueryView>
+          <StoreLinks search={search} />
+        </View>
+      }
+    />
+  );
+}
+
+function renderProduct({ item }: { item: Product }): ReactElement {
+  return (
+    <View className="px-4 pb-3 pt-1">
+      <ProductCard product={item} />
+    </View>
+  );
+}
+
+/** A note on the prices above it, or why there are none. */
+function Outcome({ products, isCatalogueEmpty }: Findings): ReactNode {
+  const { t } = useTranslation();
+
+  if (isCatalogueEmpty) {
     return (
       <EmptyState
         icon="storefront"
@@ -23,27 +53,9 @@ export function ProductResults({ search }: { search: string }): ReactNode {
       />
     );
   }
-  if (query.data?.items.length === 0) {
+  if (products.length === 0) {
     return <EmptyState icon="search-off" title={t('prices.empty')} hint={t('prices.emptyHint')} />;
   }
 
-  return (
-    <QueryView query={query} skeleton="cards">
-      {({ items }) => <Products items={items} />}
-    </QueryView>
-  );
+  return <Note>{t('prices.note')}</Note>;
 }
-
-/** Apart from the search, which renders at every key. */
-const Products = memo(function Products({ items }: Pick<PriceComparison, 'items'>): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <>
-      {toProducts(items).map(product => (
-        <ProductCard key={product.id} product={product} />
-      ))}
-      <Note>{t('prices.note')}</Note>
-    </>
-  );
-});

@@ -5,15 +5,26 @@ import { useDebounced } from '@shared/hooks/useDebounced';
 import { KEPT_OFFLINE } from '@shared/session/queryClient';
 import { useSession } from '@shared/session/useSession';
 
+import { toProducts, type Product } from '../products';
 import { priceService } from '../services/priceService';
 
-export function useProductSearch(typed: string): UseQueryResult<PriceComparison> {
+export interface Findings {
+  products: Product[];
+  isCatalogueEmpty: boolean;
+}
+
+function toFindings({ items, is_catalogue_empty = false }: PriceComparison): Findings {
+  return { products: toProducts(items), isCatalogueEmpty: is_catalogue_empty };
+}
+
+export function useProductSearch(typed: string): UseQueryResult<Findings> {
   const { api } = useSession();
   const search = useDebounced(typed);
 
   return useQuery({
     queryKey: ['prices', 'search', search],
     queryFn: () => priceService.search(api, search),
+    select: toFindings,
   });
 }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
+import { range } from 'es-toolkit';
 
 import { fillIn, renderAlone, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
@@ -45,6 +46,15 @@ test('the cheapest offer shows its age, its saving and its price', async () => {
   expect(screen.getByRole('link', { name: /Flipkart/ })).toHaveTextContent(
     /Checked 2 h ago₹300 less₹1,24,900/,
   );
+});
+
+test('products far below the screen are not drawn yet', async () => {
+  const lamps = range(20).map(number => `Lamp ${number}`);
+
+  await searchAmong(lamps.map(id => anOffer('Croma', 900, { product_id: id, product_title: id })));
+
+  expect(screen.getByText('Lamp 0')).toBeVisible();
+  expect(screen.queryByText('Lamp 19')).toBeNull();
 });
 
 test('equal prices claim no saving', async () => {

@@ -10,7 +10,6 @@ import { SearchField } from '@shared/components/SearchField';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 import { ProductResults } from '../components/ProductResults';
-import { StoreLinks } from '../components/StoreLinks';
 
 export function PricesScreen({ route }: ScreenProps<'Prices'>): ReactNode {
   const { t } = useTranslation();
@@ -30,16 +29,13 @@ export function PricesScreen({ route }: ScreenProps<'Prices'>): ReactNode {
         />
       </View>
 
-      <ScrollBody>
-        {search === '' ? (
+      {search === '' ? (
+        <ScrollBody>
           <EmptyState icon="sell" title={t('prices.start')} hint={t('prices.startHint')} />
-        ) : (
-          <>
-            <ProductResults search={search} />
-            <StoreLinks search={search} />
-          </>
-        )}
-      </ScrollBody>
+        </ScrollBody>
+      ) : (
+        <ProductResults search={search} />
+      )}
     </Screen>
   );
 }
