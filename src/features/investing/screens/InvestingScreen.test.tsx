@@ -33,3 +33,10 @@ test('a list that failed loads on Retry', async () => {
 
   expect(screen.getByText('Groww')).toBeVisible();
 });
+
+test('a member who is sent no crypto cards sees no Crypto heading', async () => {
+  await renderAlone(InvestingScreen, { server: aServer({ [ROUTE]: aList([GROWW]) }) });
+
+  expect(screen.getByText('Stocks and funds')).toBeVisible();
+  expect(screen.queryByText('Crypto')).toBeNull();
+});

@@ -1,4 +1,4 @@
-import { LAUNCHER_CATEGORIES } from '@tapri/contract';
+import { LAUNCHER_CATEGORIES, type Launcher } from '@tapri/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +24,7 @@ export function InvestingScreen(): ReactNode {
         <Note>{t('investing.risk')}</Note>
         <QueryView query={query} skeleton="cards">
           {launchers =>
-            LAUNCHER_CATEGORIES.map(category => (
+            categoriesIn(launchers).map(category => (
               <Section key={category} title={t(`investing.${category}`)}>
                 {launchers
                   .filter(launcher => launcher.category === category)
@@ -38,4 +38,9 @@ export function InvestingScreen(): ReactNode {
       </ScrollBody>
     </Screen>
   );
+}
+
+/** A member under 18 is sent no crypto cards, and so gets no heading for them. */
+function categoriesIn(launchers: Launcher[]): Launcher['category'][] {
+  return LAUNCHER_CATEGORIES.filter(name => launchers.some(({ category }) => category === name));
 }

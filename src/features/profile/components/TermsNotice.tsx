@@ -1,4 +1,6 @@
+import { isAdult, type NewProfile } from '@tapri/contract';
 import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,14 +10,16 @@ import { useOpenPage } from '@shared/hooks/useOpenPage';
 
 const PAGES = ['terms', 'privacy'] as const;
 
-export function TermsNotice(): ReactNode {
+export function TermsNotice({ control }: { control: Control<NewProfile> }): ReactNode {
   const { t } = useTranslation();
   const openPage = useOpenPage();
+  const birthDate = useWatch({ control, name: 'birth_date' });
+  const isMinor = Boolean(birthDate) && !isAdult(birthDate, new Date());
 
   return (
     <View className="-mb-2">
       <Text variant="caption" color="secondary" className="text-center">
-        {t('profile.consent.text')}
+        {t(isMinor ? 'profile.consent.underAge' : 'profile.consent.text')}
       </Text>
       <View className="flex-row flex-wrap justify-center">
         {PAGES.map(page => (

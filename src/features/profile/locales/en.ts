@@ -15,6 +15,8 @@ export const profileEn = {
   birthDateHint: "Only you can see this. You can't change it later.",
   consent: {
     text: 'By saving, you accept our terms and privacy policy.',
+    underAge:
+      "By saving, you accept our terms and privacy policy. Under 18, you need a parent's or guardian's permission.",
     terms: 'Terms',
     privacy: 'Privacy policy',
   },

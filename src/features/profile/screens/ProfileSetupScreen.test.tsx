@@ -45,6 +45,18 @@ test('someone under 13 is told the age rule', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('You must be 13 or older to join.');
 });
 
+test("someone under 18 is told that they need a parent's permission", async () => {
+  await fillInProfile({}, `${new Date().getFullYear() - 15}-01-01`);
+
+  expect(screen.getByText(/guardian's permission/)).toBeVisible();
+});
+
+test('an adult is not', async () => {
+  await fillInProfile({});
+
+  expect(screen.queryByText(/guardian's permission/)).toBeNull();
+});
+
 test('saving again after a lost answer still leads to Home', async () => {
   await fillInProfile({ 'POST /me': aRefusal('profile_exists'), 'PATCH /me': ME });
 

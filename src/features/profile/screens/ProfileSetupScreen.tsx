@@ -37,7 +37,7 @@ export function ProfileSetupScreen({ token }: { token: string }): ReactNode {
       </ScrollBody>
 
       <Footer>
-        <TermsNotice />
+        <TermsNotice control={form.control} />
         <Button
           size="large"
           label={t('profile.save')}
