@@ -81,7 +81,17 @@ export const notifications: Notifications = {
     );
   },
 
-  dismiss: subject => notifee.cancelNotification(notificationIdOf(subject)),
+  async dismiss(subject) {
+    await notifee.cancelNotification(notificationIdOf(subject));
+
+    // One that was scheduled shows under its key.
+    for (const { notification } of await notifee.getDisplayedNotifications()) {
+      const { id, data } = notification;
+
+      if (id && data?.kind === subject.kind && data.id === subject.id)
+        await notifee.cancelDisplayedNotification(id);
+    }
+  },
 
   async schedule(key, notice, at) {
     await notifee.createTriggerNotification(

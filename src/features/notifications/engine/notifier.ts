@@ -2,6 +2,7 @@ import type { PushPayload } from '@tapri/contract';
 import { createStore, type StoreApi } from 'zustand';
 
 import { callService, createCallEngine } from '@features/calls';
+import { createMessageEngine } from '@features/messages';
 import type { NoticePress } from '@shared/device/notifications';
 import type { Engine, Session } from '@shared/session/session';
 import { createTurns } from '@shared/utils/turns';
@@ -47,6 +48,20 @@ export function createNotifier(session: Session): Notifier {
     present({ kind: 'ring_over', call_id });
   }
 
+  function dismissChat(id: string): void {
+    inTurn(() => notifications.dismiss({ kind: 'chat', id }));
+    inTurn(() => notifications.dismiss({ kind: 'group_added', id }));
+  }
+
+  /** A chat that the member is no longer in leaves nothing to tap. */
+  function followLostChats(): () => void {
+    return session.engineOf(createMessageEngine).store.subscribe(({ chats }, before) => {
+      if (chats === before.chats) return;
+
+      for (const id of Object.keys(before.chats)) if (!chats[id]) dismissChat(id);
+    });
+  }
+
   /** The call engine repeats a decline that did not get through, once there is a connection. */
   async function decline(callId: string): Promise<void> {
     try {
@@ -64,6 +79,7 @@ export function createNotifier(session: Session): Notifier {
     start() {
       scope.onClose(push.onIncoming(present));
       scope.onClose(lifecycle.subscribe(() => inRingTurn(presenter.refreshRings)));
+      scope.onClose(followLostChats());
       followLiveChats(session, presenter, presentLater);
       followNewGroups(session, notice => inTurn(() => notifications.show(notice)));
     },
@@ -85,10 +101,7 @@ export function createNotifier(session: Session): Notifier {
 
     setChatOnScreen(id) {
       chatOnScreen = id;
-      if (!id) return;
-
-      inTurn(() => notifications.dismiss({ kind: 'chat', id }));
-      inTurn(() => notifications.dismiss({ kind: 'group_added', id }));
+      if (id) dismissChat(id);
     },
   };
 }

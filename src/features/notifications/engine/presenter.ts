@@ -50,12 +50,13 @@ export function createPresenter({ device, api, log, t }: Session): Presenter {
     }
   }
 
-  function presentChat(push: PushOf<'chat'>, chatOnScreen: string | null): Promise<void> {
+  async function presentChat(push: PushOf<'chat'>, chatOnScreen: string | null): Promise<void> {
     const notice = chatNotice(push, t);
     const news = push.has_news ? push.unread.at(-1) : undefined;
     const isBeingRead = push.conversation_id === chatOnScreen;
 
     chats.set(push.conversation_id, push);
+    if (notice) await notifications.dismiss({ kind: 'group_added', id: push.conversation_id });
     if (notice && !isBeingRead) return announce(notice, news?.sent_at);
     return notifications.dismiss({ kind: 'chat', id: push.conversation_id });
   }
@@ -71,6 +72,8 @@ export function createPresenter({ device, api, log, t }: Session): Presenter {
     { conversation_id, last_read_at }: PushOf<'chat_read'>,
     chatOnScreen: string | null,
   ): Promise<void> {
+    await notifications.dismiss({ kind: 'group_added', id: conversation_id });
+
     const chat = chats.get(conversation_id);
     // The lines of a notification from before this launch are not known, so all of it goes.
     if (!chat) return notifications.dismiss({ kind: 'chat', id: conversation_id });

@@ -14,6 +14,7 @@ async function aPhone() {
 
   return {
     app,
+    notifications: device.notifications,
     titles: () => device.notifications.scheduled().map(({ title }) => title),
     async set(kind, list) {
       reminders.set(kind, list);
@@ -38,6 +39,25 @@ test('a reminder whose time has passed is left out', async () => {
   await set('plan_reminder', [aReminder('Movie', -1), aReminder('Dinner')]);
 
   expect(titles()).toEqual(['Dinner']);
+});
+
+test('a reminder leaves the shade once it is no longer wanted', async () => {
+  const { notifications, set } = await aPhone();
+  await notifications.show({ ...aReminder('Movie', -1), kind: 'plan_reminder' });
+
+  await set('plan_reminder', []);
+
+  expect(notifications.shown()).toEqual([]);
+});
+
+test('a reminder that still holds stays in the shade', async () => {
+  const { notifications, set } = await aPhone();
+  const movie = aReminder('Movie', -1);
+  await notifications.show({ ...movie, kind: 'plan_reminder' });
+
+  await set('plan_reminder', [movie]);
+
+  expect(notifications.shown()).toMatchObject([{ title: 'Movie' }]);
 });
 
 test('signing out cancels every reminder', async () => {

@@ -13,7 +13,7 @@ export interface Reminder extends Pick<Notice, 'id' | 'title' | 'body'> {
 
 /** Notifications that the phone shows by itself, with no server and with the app closed. */
 interface Reminders extends Engine {
-  /** Makes these the only reminders of their kind. Those whose time has passed are left out. */
+  /** Makes these the only ones of their kind, in the shade too. A past one is not shown anew. */
   set(kind: NoticeKind, reminders: Reminder[]): void;
 }
 
@@ -29,6 +29,11 @@ export function createReminders({ device: { notifications }, scope, log }: Sessi
     for (const key of difference(before, keys)) await notifications.unschedule(key);
     for (const { key, at, ...notice } of coming) {
       if (!scope.isClosed()) await notifications.schedule(prefix + key, { ...notice, kind }, at);
+    }
+
+    const dueIds = difference(reminders, coming).map(({ id }) => id);
+    for (const shown of await notifications.listShown()) {
+      if (shown.kind === kind && !dueIds.includes(shown.id)) await notifications.dismiss(shown);
     }
   }
 
