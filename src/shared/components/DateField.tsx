@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { useDevice } from '../device/useDevice';
+import { useDevice, useIsInFront } from '../device/useDevice';
 import { useDates } from '../i18n/useDates';
 import { fromDay, toDay } from '../utils/days';
 import type { FieldText } from './FieldFrame';
@@ -28,6 +28,10 @@ export function DateField({
   const { DatePicker } = useDevice();
   const dates = useDates();
   const [isPicking, setIsPicking] = useState(false);
+  const isInFront = useIsInFront();
+
+  // The picker is drawn above every screen, so it would outstay a lock that shuts with the app.
+  if (isPicking && !isInFront) setIsPicking(false);
 
   function pick(picked: string): void {
     setIsPicking(false);

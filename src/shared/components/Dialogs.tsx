@@ -35,6 +35,8 @@ interface Dialogs {
   showMenu(menu: Menu): void;
   /** Asks before something destructive. */
   confirm(confirmation: Confirmation): void;
+  /** Closes whichever is open, unanswered. */
+  dismiss(): void;
 }
 
 type Close = (then?: () => void) => void;
@@ -58,7 +60,7 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactNod
       setDialog(next);
       setIsOpen(true);
     }
-    return { showMenu: open, confirm: open };
+    return { showMenu: open, confirm: open, dismiss: () => setIsOpen(false) };
   });
 
   const close: Close = then => {

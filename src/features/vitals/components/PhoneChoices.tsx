@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AccessCard } from '@features/notifications';
-import { ChipRow } from '@shared/components/Chip';
+import { Chip } from '@shared/components/Chip';
 import { RowGroup } from '@shared/components/RowGroup';
 import { Section } from '@shared/components/Section';
 import { SwitchRow } from '@shared/components/SwitchRow';
@@ -58,13 +58,15 @@ export function PhoneChoices(): ReactNode {
           onChange={isOn => choose({ reminderHour: isOn ? REMINDER_HOURS[0] : null })}
         />
         {reminderHour !== null && (
-          <View className="px-4 pb-2">
-            <ChipRow<number>
-              options={REMINDER_HOURS}
-              selected={reminderHour}
-              labelOf={hours => dates.time(set(new Date(), { hours, minutes: 0 }))}
-              onSelect={hour => choose({ reminderHour: hour })}
-            />
+          <View role="radiogroup" className="flex-row flex-wrap gap-x-2 px-4 pb-2">
+            {REMINDER_HOURS.map(hours => (
+              <Chip
+                key={hours}
+                label={dates.time(set(new Date(), { hours, minutes: 0 }))}
+                isSelected={hours === reminderHour}
+                onPress={() => choose({ reminderHour: hours })}
+              />
+            ))}
           </View>
         )}
         {cycle_tracking && (

@@ -7,6 +7,7 @@ import { useToday } from '@shared/hooks/useToday';
 import { useOwnProfile, useSession } from '@shared/session/useSession';
 
 import { useHealth } from '../hooks/useHealth';
+import { useIsCheckInDue } from '../hooks/useIsCheckInDue';
 import { useVitalsChoices, type VitalsChoices } from '../hooks/useVitalsChoices';
 import type { HealthState } from '../store/healthState';
 import { checkInReminders, periodReminders } from '../store/reminders';
@@ -23,9 +24,10 @@ function Schedule({ reminderHour, remindsOfPeriod }: VitalsChoices): ReactNode {
   const session = useSession();
   const { cycle_tracking } = useOwnProfile();
   const today = useToday();
+  const isDueToday = useIsCheckInDue(reminderHour !== null);
 
   const timesFor = useShallow((health: HealthState) => [
-    ...(reminderHour === null ? [] : checkInReminders(health, today, reminderHour)),
+    ...(reminderHour === null ? [] : checkInReminders(today, reminderHour, isDueToday)),
     ...(remindsOfPeriod && cycle_tracking ? periodReminders(health) : []),
   ]);
   const times = timesFor(useHealth());

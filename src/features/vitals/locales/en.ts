@@ -134,7 +134,7 @@ export const vitalsEn = {
     notSet: "Set a screen lock in your phone's settings first.",
     prompt: 'Unlock your health data',
     locked: 'Your health data is locked',
-    lockedHint: "Use your phone's fingerprint, face or PIN.",
+    lockedHint: 'Use your fingerprint, face or PIN.',
     unlock: 'Unlock',
   },
 

@@ -63,6 +63,37 @@ describe('the lock', () => {
     expect(screen.getByDisplayValue('6.5')).toBeVisible();
   });
 
+  test('takes an open question with it when it shuts', async () => {
+    const { device } = await openSettings();
+    await flip('Lock Vitals');
+    await tap('Delete all health data');
+
+    await leaveAndReturn(device);
+    await wait(1000);
+
+    expect(screen.queryByText('Delete everything')).toBeNull();
+  });
+
+  test('takes an open date picker with it too', async () => {
+    const { device } = await openSettings({ cycle_tracking: true });
+    await flip('Lock Vitals');
+    for (const step of ['Open Cycle', 'Log a period', /First day/]) await tap(step);
+
+    await leaveAndReturn(device);
+
+    expect(screen.queryByLabelText('Date picker', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('asks once when it is flipped twice', async () => {
+    const { device } = await openSettings();
+    device.screenLock.confirmOwner.mockReturnValue(new Promise(() => undefined));
+
+    await flip('Lock Vitals');
+    await flip('Lock Vitals');
+
+    expect(device.screenLock.confirmOwner).toHaveBeenCalledTimes(1);
+  });
+
   test('asks again once Vitals has been closed', async () => {
     const { device } = await openSettings();
     await flip('Lock Vitals');
@@ -91,6 +122,17 @@ describe('reminders', () => {
     const { device } = await openSettings({ checkIns: { '2027-01-08': CHECK_IN } });
 
     await flip('Daily reminder');
+
+    expect(daysOf(device).slice(0, 2)).toEqual([9, 10]);
+  });
+
+  test('skip a day that has its check-in from another phone', async () => {
+    const { device, server } = await openSettings();
+    await flip('Daily reminder');
+    screen.unmount();
+    server.health.checkIns['2027-01-08'] = CHECK_IN;
+
+    await renderApp({ device, server });
 
     expect(daysOf(device).slice(0, 2)).toEqual([9, 10]);
   });

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { fromDay } from '@shared/utils/days';
 
 import { shiftDay } from './days';
-import { checkInOn, type HealthState } from './healthState';
+import type { HealthState } from './healthState';
 
 // They are renewed whenever the app opens, so they end two weeks after it last did.
 const DAYS_AHEAD = 14;
@@ -15,12 +15,8 @@ function timeOn(day: string, hour: number): number {
   return fromDay(day).setHours(hour);
 }
 
-/** A day that has its check-in needs no reminder. */
-export function checkInReminders(health: HealthState, today: string, hour: number): number[] {
-  return range(DAYS_AHEAD)
-    .map(offset => shiftDay(today, offset))
-    .filter(day => !checkInOn(health, day))
-    .map(day => timeOn(day, hour));
+export function checkInReminders(today: string, hour: number, isDueToday: boolean): number[] {
+  return range(isDueToday ? 0 : 1, DAYS_AHEAD).map(offset => timeOn(shiftDay(today, offset), hour));
 }
 
 export function periodReminders({ cycleLogs }: HealthState): number[] {
