@@ -9,7 +9,7 @@ import { isAnyOf, pageOf } from '../../db/rows';
 import { activities } from '../activity/activity.tables';
 import { isItsActor } from '../notifications/activity.service';
 import { readComments } from '../posts/comments.service';
-import { readPosts } from '../posts/feed.service';
+import { readOutlines } from '../posts/feed.service';
 import { comments } from '../posts/responses.tables';
 import { publicProfile } from '../profiles/profiles.service';
 import { profiles } from '../profiles/profiles.tables';
@@ -24,7 +24,7 @@ export async function listActivity(me: Actor, cursor?: Cursor): Promise<List<Act
   const rows = await me.prepared(afterCursor).execute(placeholdersOf(cursor));
   const page = pageOf(rows, PAGE_SIZE, row => toCursor(row.created_at, row.id));
 
-  const itsPosts = await readPosts(me, compact(page.items.map(row => row.post_id)));
+  const itsPosts = await readOutlines(me, compact(page.items.map(row => row.post_id)));
   const commentIds = compact(page.items.map(row => row.comment_id));
   const itsComments = await readComments(me, isAnyOf(comments.id, commentIds));
 

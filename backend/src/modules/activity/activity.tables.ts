@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from '../../db/columns';
-import { ME, memberRole } from '../../db/policies';
+import { ME, memberRole, seesOneOf } from '../../db/policies';
 import { friendships } from '../friends/friends.tables';
 import { posts } from '../posts/posts.tables';
 import {
@@ -46,8 +46,10 @@ export const activities = pgTable(
   },
   table => {
     const { id, recipient_id, actor_id, kind, post_id, comment_id, created_at } = table;
-    const isLiked = sql`exists (select from ${reactions}
-      where ${reactions.post_id} = ${post_id} and ${reactions.profile_id} = ${actor_id})`;
+    const isLiked = seesOneOf(
+      reactions,
+      sql`${reactions.post_id} = ${post_id} and ${reactions.profile_id} = ${actor_id}`,
+    );
 
     return [
       index().on(recipient_id, created_at, id),

@@ -1,5 +1,5 @@
 import type { Share } from '@tapri/contract';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import {
   bigint,
   index,
@@ -13,7 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columns';
-import { ME, memberRole } from '../../db/policies';
+import { ME, memberRole, seesOneOf } from '../../db/policies';
 import { conversations } from '../conversations/conversations.tables';
 import { messages } from '../messages/messages.tables';
 import { profiles } from '../profiles/profiles.tables';
@@ -53,7 +53,7 @@ export const ledgerEntries = pgTable(
     pgPolicy('whoever sees its message sees it', {
       for: 'select',
       to: memberRole,
-      using: sql`exists (select from ${messages} where ${messages.id} = ${table.message_id})`,
+      using: seesOneOf(messages, eq(messages.id, table.message_id)),
     }),
   ],
 );

@@ -5,7 +5,7 @@ import type { Actor } from '../../actor';
 import { olderThanPlaceholder, placeholdersOf, toCursor, type Cursor } from '../../db/cursor';
 import type { Prepared, Queries, Query } from '../../db/database';
 import { ME } from '../../db/policies';
-import { firstOrNotFound, isAnyOfPlaceholder, pageOf } from '../../db/rows';
+import { firstOrNotFound, isAnyOf, isAnyOfPlaceholder, pageOf } from '../../db/rows';
 import { attachmentFields } from '../media/media.service';
 import { attachments } from '../media/media.tables';
 import { publicProfile } from '../profiles/profiles.service';
@@ -14,6 +14,7 @@ import { postFiles, posts } from './posts.tables';
 import { comments, reactions, updateViews } from './responses.tables';
 
 type Found = Pick<Post, 'id' | 'author_id' | 'created_at'>;
+type Outline = Pick<Post, 'id' | 'kind' | 'author_id' | 'media'>;
 
 // The rings are sorted on the phone, so a whole day of Updates comes at once.
 const PAGE_SIZES = { moment: 20, clip: 20, update: 500 };
@@ -91,8 +92,24 @@ function newestPosts(db: Queries, authors: SQL, perAuthor: number | Placeholder)
 
 /** Two queries, however many posts there are. */
 export async function readPosts(me: Actor, ids: string[]): Promise<Post[]> {
-  const rows = await me.prepared(postsWithIds).execute({ ids });
-  const files = await me.prepared(filesOfPosts).execute({ ids });
+  return withMedia(me, await me.prepared(postsWithIds).execute({ ids }));
+}
+
+/** Enough to name a post and show its picture, without counting its likes and comments. */
+export async function readOutlines(me: Actor, ids: string[]): Promise<Outline[]> {
+  const rows = await me.db
+    .select({ id: posts.id, kind: posts.kind, author_id: posts.author_id })
+    .from(posts)
+    .where(isAnyOf(posts.id, ids));
+
+  return withMedia(me, rows);
+}
+
+async function withMedia<Row extends Pick<Post, 'id'>>(
+  me: Actor,
+  rows: Row[],
+): Promise<(Row & Pick<Post, 'media'>)[]> {
+  const files = await me.prepared(filesOfPosts).execute({ ids: rows.map(row => row.id) });
 
   return rows.map(post => ({
     ...post,

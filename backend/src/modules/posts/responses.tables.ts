@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { instant, NOW } from '../../db/columns';
-import { ME, memberRole } from '../../db/policies';
+import { ME, memberRole, seesOneOf } from '../../db/policies';
 import { profiles } from '../profiles/profiles.tables';
 import { posts, seesPost, wrotePost } from './posts.tables';
 
@@ -93,7 +93,7 @@ export const comments = pgTable(
 );
 
 export function seesComment(commentId: Column): SQL {
-  return sql`exists (select from ${comments} where ${comments.id} = ${commentId})`;
+  return seesOneOf(comments, sql`${comments.id} = ${commentId}`);
 }
 
 export function wroteComment(commentId: Column): SQL {
