@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { aDevice } from '@test/device';
-import { renderAlone, tap, wait } from '@test/render';
+import { aReleasedStorage, RELEASED_TOKEN } from '@test/released/phone';
+import { renderAlone, renderApp, tap, wait } from '@test/render';
 import { aList, aServer } from '@test/server';
 
 import { TodayList } from '../components/TodayList';
@@ -76,6 +77,18 @@ describe('offline after an update of the app', () => {
 
     expect(screen.queryByText('Vitals')).toBeNull();
   });
+});
+
+test('the tiles that version 1.0 saved show offline', async () => {
+  const [device, server] = [aDevice(), aServer()];
+  device.storage = await aReleasedStorage();
+  await device.secureStore.saveToken(RELEASED_TOKEN);
+  server.goDown();
+
+  await renderApp({ device, server });
+  await tap('Home', 'tab');
+
+  expect(screen.getByText('Investing')).toBeVisible();
 });
 
 test('tiles that another version saved in another shape are dropped', async () => {

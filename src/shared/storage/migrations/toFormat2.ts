@@ -24,6 +24,13 @@ const healthSchema = z.looseObject({
   unsent: z.record(z.string(), z.object({ checkIn: z.unknown(), refusal: z.string().nullable() })),
 });
 
+const queriesSchema = z.object({
+  buster: z.string(),
+  clientState: z.object({
+    queries: z.array(z.object({ queryHash: z.string(), state: z.object({ data: z.unknown() }) })),
+  }),
+});
+
 type Chat = z.infer<typeof chatSchema>;
 
 /** Gathers all that waits in one outbox, and divides each chat into a row, a draft and a page. */
@@ -38,7 +45,7 @@ export async function toFormat2(storage: Storage<string>, history: Storage<strin
   for (const chat of chats) await divideChat(chat, storage, history);
 
   await moveCheckIns(storage);
-  await storage.remove('queries');
+  await keepOnlyTiles(storage);
 }
 
 async function divideChat(
@@ -88,6 +95,22 @@ async function moveCheckIns(storage: Storage<string>): Promise<void> {
     await writeEntry(storage, `check-in:${day}`, { kind: 'check-in', failure: refusal, payload });
   }
   await storage.write('health', omit(health, ['unsent']));
+}
+
+/** Home needs its tiles to open what works offline. The other queries are fetched again. */
+async function keepOnlyTiles(storage: Storage<string>): Promise<void> {
+  const saved = await storage.read('queries', queriesSchema);
+  const tiles = saved?.clientState.queries.find(query => query.queryHash === '["tiles"]');
+
+  if (saved && tiles) {
+    await storage.write(`query:${tiles.queryHash}`, {
+      appVersion: saved.buster,
+      queryKey: ['tiles'],
+      updatedAt: 0,
+      data: tiles.state.data,
+    });
+  }
+  await storage.remove('queries');
 }
 
 function writeEntry(
