@@ -141,6 +141,25 @@ test('a reply goes to the direct chat, and points at the Update', async () => {
   expect(chat.messages).toMatchObject([{ body: 'Where is this?', post_id: first.id }]);
 });
 
+test('a half-written reply is still there on return to its Update', async () => {
+  await watchTwo();
+  await fillIn('Send a reply', 'Where is');
+
+  await tap('Next');
+  await tap('Previous');
+
+  expect(screen.getByLabelText('Send a reply')).toHaveDisplayValue('Where is');
+});
+
+test('a sent reply leaves the field', async () => {
+  await watchTwo();
+  await fillIn('Send a reply', 'Where is this?');
+
+  await tap('Send');
+
+  expect(screen.getByLabelText('Send a reply')).toHaveDisplayValue('');
+});
+
 test('a reply made offline says that it is waiting', async () => {
   const { server } = await watchTwo();
   server.goDown();
