@@ -10,6 +10,7 @@ import { Text } from './Text';
 
 const VISIBLE_MS = 4000;
 const HEADER_HEIGHT = 68;
+const OFFLINE_STRIP_HEIGHT = 28;
 
 type Notice = { text: string } | { error: unknown };
 
@@ -46,7 +47,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-/** Sits under the header, where the keyboard cannot cover it. */
+/** Sits where the keyboard cannot cover it: under the header, which the offline strip may lower. */
 function ToastPill({ notice }: { notice: Notice }): ReactNode {
   const insets = useSafeAreaInsets();
   const errorText = useErrorText();
@@ -57,7 +58,7 @@ function ToastPill({ notice }: { notice: Notice }): ReactNode {
   return (
     <View
       className="pointer-events-none absolute inset-x-4 items-center"
-      style={{ top: insets.top + HEADER_HEIGHT }}
+      style={{ top: insets.top + OFFLINE_STRIP_HEIGHT + HEADER_HEIGHT }}
     >
       <View
         role="alert"

@@ -16,6 +16,7 @@ export const sharingEn = {
   send_zero: 'Pick a chat',
   send_one: 'Send to 1 chat',
   send_other: 'Send to {{count}} chats',
+  waits: "It's waiting, and will go once you're online.",
   sending_one: 'Sending to 1 chat',
   sending_other: 'Sending to {{count}} chats',
 };

@@ -18,6 +18,7 @@ export const sharingHi: typeof sharingEn = {
   send_zero: 'कोई चैट चुनें',
   send_one: '{{count}} चैट में भेजें',
   send_other: '{{count}} चैट में भेजें',
+  waits: 'अभी गया नहीं है। ऑनलाइन होते ही चला जाएगा।',
   sending_one: '{{count}} चैट में भेज रहे हैं',
   sending_other: '{{count}} चैट में भेज रहे हैं',
 };

@@ -117,3 +117,9 @@ test('a forward made offline is sent on reconnect', async () => {
 
   expect(chat.messages).toHaveLength(2);
 });
+
+test('a forward made offline says that it is waiting', async () => {
+  await forwardOffline();
+
+  expect(screen.getByText(/will go once you're online/)).toBeVisible();
+});

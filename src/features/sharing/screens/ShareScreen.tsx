@@ -19,6 +19,7 @@ import { SearchField } from '@shared/components/SearchField';
 import { useToast } from '@shared/components/Toast';
 import { useLeaveWhenSaved } from '@shared/hooks/useDiscardGuard';
 import type { ScreenProps } from '@shared/navigation/routes';
+import { useSession } from '@shared/session/useSession';
 
 import { SharedPreview } from '../components/SharedPreview';
 import { useDestinations, type Destination } from '../hooks/useDestinations';
@@ -30,6 +31,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
   const { originals, files, ...content } = route.params;
   const { t } = useTranslation();
   const toast = useToast();
+  const { socket } = useSession();
   const sendTo = useSendTo();
   const [typed, setTyped] = useState('');
   const [picked, setPicked] = useState<Destination[]>([]);
@@ -47,7 +49,9 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
     try {
       for (const message of originals?.map(toForward) ?? [{ content }])
         await sendTo(recipients, message, files);
-      toast.show(t('sharing.sending', { count: picked.length }));
+      toast.show(
+        socket.isConnected() ? t('sharing.sending', { count: picked.length }) : t('sharing.waits'),
+      );
       setPhase('sent');
     } catch (error) {
       toast.showError(error);
