@@ -1,4 +1,5 @@
-const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+const PUNCTUATION = /[^\p{L}\p{M}\p{N}\s]+/gu;
+const HYPHENATED_WORD = /[^\s-]+(?:-[^\s-]+)*/g;
 const BEYOND_ASCII = /\P{ASCII}/u;
 const UNSEEN = /\p{Default_Ignorable_Code_Point}/gu;
 // `normalize` sorts a run of marks in quadratic time, and no language stacks this many.
@@ -35,27 +36,31 @@ function plainSpellingOf(text: string): string {
     .replace(OTHER_NASALS, ANUSVARA);
 }
 
-/** A text's words, each as the parts that punctuation divides it into: "Wi-Fi" is `['wi', 'fi']`. */
-function partsOfWords(text: string): string[][] {
-  return plainSpellingOf(text)
+/** A text's words, with a hyphen wherever punctuation divides one: "Wi.Fi!" is "wi-fi". */
+function wordsOf(text: string): string[] {
+  const hyphenated = plainSpellingOf(text)
     .replace(SPACE_INSIDE_NUMBER, '$1-')
-    .split(/\s+/)
-    .map((word): string[] => word.match(WORD) ?? [])
-    .filter(parts => parts.length > 0);
+    .replace(PUNCTUATION, '-');
+
+  return hyphenated.match(HYPHENATED_WORD) ?? [];
 }
 
-/** What a text is found by, each after a space: every word, joined up, from each of its parts on. */
-export function searchWordsOf(text: string): string {
-  const words = new Set(['']);
+/** A word joined up, from each of its parts on: "wi-fi" is "wifi fi". */
+function joiningsOf(word: string): string {
+  if (!word.includes('-')) return word;
+  const parts = word.split('-');
 
-  for (const parts of partsOfWords(text))
-    parts.forEach((_, place) => words.add(parts.slice(place, place + MOST_PARTS_JOINED).join('')));
-  return [...words].join(' ');
+  return parts.map((_, place) => parts.slice(place, place + MOST_PARTS_JOINED).join('')).join(' ');
+}
+
+/** What a text is found by, each after a space. */
+export function searchWordsOf(text: string): string {
+  return ['', ...wordsOf(text).map(joiningsOf)].join(' ');
 }
 
 /** The two ways to read a search: "wi-fi" may mean "wifi", or "wi" and "fi". */
 export function readingsOf(typed: string): { joined: string[]; apart: string[] } {
-  const words = partsOfWords(typed);
+  const words = wordsOf(typed).map(word => word.split('-'));
 
   return { joined: words.map(parts => parts.join('')), apart: words.flat() };
 }

@@ -4,15 +4,13 @@ import { sortBy } from 'es-toolkit';
 
 import { Refusal } from '../errors';
 import { createTurns } from '../turns';
-import type { Database, Prepared, Queries } from './database';
+import type { Database, Queries } from './database';
 import { isLockedOut } from './failures';
-import { inGroups } from './inGroups';
+import { inGroups, type Grouping } from './inGroups';
 
 const FOR_A_HELD_ROW = { atOnce: 1, waiting: 32 };
 
-interface Row<Result> {
-  outcome: Result & { refusal?: ErrorCode };
-}
+type Outcome<Result> = Result & { refusal?: ErrorCode };
 
 /**
  * Calls a SQL function that takes and returns JSON, for the few events that phones send all day.
@@ -26,26 +24,25 @@ export function prepareHotPath<Input extends object, Result extends object>(
   { hot, asOwner }: Database,
   name: string,
   rowOf: (input: Input) => string,
-  groupsInFlight?: number,
+  grouping?: Grouping,
 ): (input: Input) => Promise<Result> {
   const [hasty, patient] = [callEach<Result>(hot, name), callEach<Result>(asOwner, name)];
   const heldRows = createTurns(FOR_A_HELD_ROW);
 
   const callInGroup = inGroups(async (inputs: Input[]) => {
     const inLockOrder = sortBy(inputs, [rowOf]);
-    const rows = await hasty.execute({ inputs: JSON.stringify(inLockOrder) });
+    const outcomes = await hasty(inLockOrder);
 
-    return inputs.map(input => rows[inLockOrder.indexOf(input)]);
-  }, groupsInFlight);
+    return inputs.map(input => outcomes[inLockOrder.indexOf(input)]);
+  }, grouping);
 
-  async function callApart(input: Input): Promise<Row<Result> | undefined> {
-    const inputs = JSON.stringify([input]);
-    const [row] = await heldRows.take(rowOf(input), () => patient.execute({ inputs }));
+  async function callApart(input: Input): Promise<Outcome<Result> | undefined> {
+    const [outcome] = await heldRows.take(rowOf(input), () => patient([input]));
 
-    return row;
+    return outcome;
   }
 
-  function call(input: Input): Promise<Row<Result> | undefined> {
+  function call(input: Input): Promise<Outcome<Result> | undefined> {
     if (heldRows.isTaken(rowOf(input))) return callApart(input);
 
     return callInGroup(input).catch((error: unknown) => {
@@ -55,17 +52,26 @@ export function prepareHotPath<Input extends object, Result extends object>(
   }
 
   return async input => {
-    const row = await call(input);
-    if (!row) throw new Error(`${name} returned no row.`);
-    if (row.outcome.refusal) throw new Refusal(row.outcome.refusal);
+    const outcome = await call(input);
+    if (!outcome) throw new Error(`${name} returned nothing.`);
+    if (outcome.refusal) throw new Refusal(outcome.refusal);
 
-    return row.outcome;
+    return outcome;
   };
 }
 
-function callEach<Result>(db: Queries, name: string): Prepared<Row<Result>> {
-  return db
-    .select({ outcome: sql<Row<Result>['outcome']>`${sql.identifier(name)}(input)` })
+function callEach<Result>(
+  db: Queries,
+  name: string,
+): (inputs: object[]) => Promise<Outcome<Result>[]> {
+  const query = db
+    .select({ outcomes: sql<Outcome<Result>[]>`json_agg(${sql.identifier(name)}(input))` })
     .from(sql`json_array_elements(${sql.placeholder('inputs')}) input`)
     .prepare(name);
+
+  return async inputs => {
+    const [row] = await query.execute({ inputs: JSON.stringify(inputs) });
+
+    return row?.outcomes ?? [];
+  };
 }

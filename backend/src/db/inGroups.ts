@@ -1,6 +1,11 @@
 import { cargoQueue } from 'async';
 
-const MAX_GROUP_SIZE = 50;
+export interface Grouping {
+  inFlight: number;
+  largest: number;
+}
+
+const ONE_GROUP_AT_A_TIME: Grouping = { inFlight: 1, largest: 50 };
 
 interface Waiting<Input, Result> {
   input: Input;
@@ -14,7 +19,7 @@ interface Waiting<Input, Result> {
  */
 export function inGroups<Input, Result>(
   runGroup: (inputs: Input[]) => Promise<Result[]>,
-  groupsInFlight = 1,
+  { inFlight, largest } = ONE_GROUP_AT_A_TIME,
 ): (input: Input) => Promise<Result> {
   async function settle(group: Waiting<Input, Result>[]): Promise<void> {
     try {
@@ -30,9 +35,16 @@ export function inGroups<Input, Result>(
 
   const queue = cargoQueue<Waiting<Input, Result>>(
     (group, done) => void settle(group).finally(done),
-    groupsInFlight,
-    MAX_GROUP_SIZE,
+    inFlight,
+    largest,
   );
 
-  return input => new Promise((resolve, reject) => void queue.push({ input, resolve, reject }));
+  return input => {
+    // Calls that arrive in the same turn of the event loop go together.
+    if (queue.length() === 0) {
+      queue.pause();
+      setImmediate(queue.resume);
+    }
+    return new Promise((resolve, reject) => void queue.push({ input, resolve, reject }));
+  };
 }

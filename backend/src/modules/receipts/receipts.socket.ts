@@ -1,7 +1,6 @@
 import type { MessageMark, Receipt } from '@tapri/contract';
 
 import type { Context } from '../../context';
-import { toIsoTime } from '../../db/columns';
 import { prepareHotPath } from '../../db/hotPath';
 import type { EventHandlers } from '../../socket/events';
 
@@ -29,13 +28,7 @@ export function receiptsEvents({
   async function report(mark: Mark): Promise<Record<string, never>> {
     const { receipt, recipients } = await moveMark(mark);
 
-    if (receipt) {
-      realtime.emit(recipients, 'receipt', {
-        ...receipt,
-        last_delivered_at: receipt.last_delivered_at && toIsoTime(receipt.last_delivered_at),
-        last_read_at: receipt.last_read_at && toIsoTime(receipt.last_read_at),
-      });
-    }
+    if (receipt) realtime.emit(recipients, 'receipt', receipt);
     return {};
   }
 

@@ -8,7 +8,6 @@ import {
 
 import type { AsMember } from '../../actor';
 import type { Context } from '../../context';
-import { toIsoTime } from '../../db/columns';
 import { prepareHotPath } from '../../db/hotPath';
 import type { Sender } from '../../socket/events';
 import { checkCard } from '../cards/checks.service';
@@ -18,7 +17,8 @@ import { findMentions, mayMention } from '../messages/mentions.service';
 import { findMessagesById } from '../messages/messages.service';
 import { wordColumnsOf } from '../messages/words.service';
 
-const SEND_GROUPS_IN_FLIGHT = 3;
+// Small groups keep this process and PostgreSQL at work at the same time.
+const SEND_GROUPING = { inFlight: 3, largest: 25 };
 
 export type Draft = NewMessage & Pick<Message, 'forwarded'>;
 
@@ -38,7 +38,7 @@ export function prepareSend({ database, realtime }: Context): Send {
     database,
     'send_message',
     draft => draft.conversation_id,
-    SEND_GROUPS_IN_FLIGHT,
+    SEND_GROUPING,
   );
 
   return async (draft, { id: senderId, asMember, socket }) => {
@@ -108,7 +108,7 @@ function toNewMessage(draft: NewRow, stored: Stored): Message {
     edited_at: null,
     deleted_for_all: false,
     withheld: false,
-    sent_at: toIsoTime(stored.sent_at),
+    sent_at: stored.sent_at,
     revision: stored.revision,
   };
 }
