@@ -1,3 +1,4 @@
+import { isPast } from 'date-fns/isPast';
 import { compact, keyBy, omit } from 'es-toolkit';
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
@@ -10,6 +11,8 @@ const draftSchema = z.object({
   id: z.string(),
   text: z.string(),
   replyToId: z.string().optional(),
+  /** When what it is written to goes, as an Update does. */
+  expiresAt: z.string().nullish(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
@@ -22,6 +25,8 @@ export interface Drafts {
   /** Adds words on a line of their own. */
   append(id: string, text: string): void;
   remove(id: string): void;
+  /** How many can still be sent. */
+  count(): number;
 }
 
 export function createDrafts(storage: Storage, log: Log): Drafts {
@@ -42,12 +47,22 @@ export function createDrafts(storage: Storage, log: Log): Drafts {
     storage.write(`draft:${id}`, draft).catch(log.failureOf('saving a draft'));
   }
 
+  function removeExpired(): void {
+    for (const { id, expiresAt } of Object.values(store.getState()))
+      if (expiresAt && isPast(expiresAt)) remove(id);
+  }
+
   return {
     store,
     change,
     remove,
     async restore() {
       store.setState(keyBy(await storage.readAll('draft:', draftSchema), draft => draft.id));
+      removeExpired();
+    },
+    count() {
+      removeExpired();
+      return Object.keys(store.getState()).length;
     },
     append: (id, text) =>
       change(id, { text: compact([store.getState()[id]?.text, text]).join('\n') }),

@@ -12,7 +12,7 @@ export function useAskToSignOut(): () => void {
   const dialogs = useDialogs();
 
   function describeLoss(): string {
-    const counts = { ...outbox.count(), draft: Object.keys(drafts.store.getState()).length };
+    const counts = { ...outbox.count(), draft: drafts.count() };
     const waiting = WORTH_A_WARNING.filter(what => counts[what]).map(what =>
       t(`settings.unsent.${what}`, { count: counts[what] ?? 0 }),
     );

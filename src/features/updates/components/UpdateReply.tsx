@@ -42,11 +42,15 @@ export function UpdateReply({ update, onWriting }: Props): ReactNode {
     onError: error => toast.showError(error),
   });
 
+  function write(typed: string): void {
+    drafts.change(update.id, { text: typed, expiresAt: update.expires_at });
+  }
+
   /** The words stay until they are in the outbox, and so does whatever was typed meanwhile. */
   function finishWriting(sent: string): void {
     const typed = drafts.store.getState()[update.id]?.text ?? '';
 
-    drafts.change(update.id, { text: typed.replace(sent, '').trimStart() });
+    write(typed.replace(sent, '').trimStart());
     Keyboard.dismiss();
     onWriting(false);
   }
@@ -62,7 +66,7 @@ export function UpdateReply({ update, onWriting }: Props): ReactNode {
         label={t('updates.reply')}
         value={text}
         isSending={reply.isPending}
-        onChangeText={typed => drafts.change(update.id, { text: typed })}
+        onChangeText={write}
         onFocus={() => onWriting(true)}
         onSend={body => reply.mutate({ body, typed: text })}
       />

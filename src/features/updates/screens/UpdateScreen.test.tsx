@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { anAttachment, BILAL, ME } from '@test/builders';
 import { aPost, aServerWithPosts } from '@test/posts';
-import { fillIn, renderAlone, renderSignedIn, tap, wait } from '@test/render';
+import { fillIn, renderAlone, renderApp, renderSignedIn, tap, wait } from '@test/render';
 import { aRefusal } from '@test/server';
 
 import { UpdateScreen } from './UpdateScreen';
@@ -149,6 +149,17 @@ test('a half-written reply is still there on return to its Update', async () => 
   await tap('Previous');
 
   expect(screen.getByLabelText('Send a reply')).toHaveDisplayValue('Where is');
+});
+
+test('a half-written reply is forgotten once its Update has expired', async () => {
+  const { device } = await watchTwo({ expires_at: new Date(Date.now() + 60_000).toISOString() });
+  await fillIn('Send a reply', 'Where is');
+  screen.unmount();
+  await wait(120_000);
+
+  const { app } = await renderApp({ device });
+
+  expect(app.account.store.getState().session.drafts.store.getState()).toEqual({});
 });
 
 test('a sent reply leaves the field', async () => {
