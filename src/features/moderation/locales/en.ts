@@ -151,7 +151,10 @@ export const moderationEn = {
     hideHint: 'The evidence is kept either way.',
   },
   review: {
-    undo: { title: 'Undo', hint: 'The member reads this, unless the decision was a dismissal.' },
+    undo: {
+      title: 'Undo',
+      hint: 'The member reads this, unless the decision was a dismissal. A won appeal undoes the whole verdict.',
+    },
     uphold: {
       title: 'Keep decision',
       hint: 'The member reads this as the answer to their appeal.',
