@@ -16,6 +16,7 @@ import { announceActions } from './modules/moderation/announcements.service';
 import { acceptPushChannels } from './modules/notifications/notifications.socket';
 import { createPusher } from './modules/notifications/pusher';
 import { replayJournal } from './modules/restore/replay.service';
+import { onePerTurn } from './socket/admission';
 import { acceptMembers } from './socket/gateway';
 import { createRealtime } from './socket/realtime';
 import { reconnectEveryone } from './socket/reconnect';
@@ -47,6 +48,7 @@ export function createServer(options: ServerOptions, entryRouters: Router[] = []
     ...cluster.socketOptions,
     transports: ['websocket'],
     serveClient: false,
+    allowRequest: onePerTurn(),
     pingInterval: HEARTBEAT_MS,
     maxHttpBufferSize: MAX_EVENT_BYTES,
   });

@@ -1,5 +1,7 @@
-import { once } from 'es-toolkit';
-import type { DefaultEventsMap, ExtendedError, Socket } from 'socket.io';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { limitAsync, once } from 'es-toolkit';
+import type { DefaultEventsMap, ExtendedError, ServerOptions, Socket } from 'socket.io';
 
 import { CONNECTIONS } from '../config/inFlight';
 import type { Context } from '../context';
@@ -11,6 +13,16 @@ export type Caller = Pick<Session, 'id' | 'account_id'>;
 export type CallerSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
 
 type Middleware = (socket: Socket, next: (error?: ExtendedError) => void) => void;
+
+/**
+ * Opens one WebSocket in each turn of the event loop. Thousands in a single turn would hold up
+ * those who are already connected.
+ */
+export function onePerTurn(): ServerOptions['allowRequest'] {
+  const waitInLine = limitAsync(() => nextTurn(), 1);
+
+  return (_request, answer) => void waitInLine().then(() => answer(null, true));
+}
 
 /** Lets in those whom `identify` knows, up to their limits, and leaves the caller in `socket.data`. */
 export function admitting(
