@@ -32,6 +32,9 @@ const UNCOMPILED_BACKEND_PACKAGES = [
   'zip-stream',
 ];
 
+// Looking up a global is slow in Jest's sandbox, and Drizzle, zod and React do so all the time.
+const BUSY_GLOBALS = ['Array', 'JSON', 'Map', 'Math', 'Object', 'Set'];
+
 module.exports = {
   testTimeout: 120_000,
   // Each backend test file has a pool of its own, and PostgreSQL allows 100 connections by default.
@@ -43,6 +46,7 @@ module.exports = {
   projects: [
     {
       displayName: 'app',
+      sandboxInjectedGlobals: BUSY_GLOBALS,
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       roots: ['<rootDir>/src', '<rootDir>/contract'],
@@ -54,6 +58,7 @@ module.exports = {
     },
     {
       displayName: 'backend',
+      sandboxInjectedGlobals: BUSY_GLOBALS,
       roots: ['<rootDir>/backend/tests', '<rootDir>/test/sync'],
       testPathIgnorePatterns: ['<rootDir>/backend/tests/cluster'],
       resolver: '<rootDir>/backend/tests/support/resolver.js',

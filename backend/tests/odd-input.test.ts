@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import * as contract from '@tapri/contract';
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import fc from 'fast-check';
 import { ZodType } from 'zod';
 
@@ -73,11 +73,14 @@ function call(http, { method, path }, input) {
 
 test.each(ROUTES)('$method $path answers any input without a 500', async route => {
   const { asha, ids } = await aMemberWithThings();
+  const inputFor = memoize(schemas => oddInputFor(schemas, ids), {
+    getCacheKey: schemas => schemas.length,
+  });
 
   const property = fc.asyncProperty(fc.gen(), async pick => {
     // Each request shows more of the schemas that the route parses with.
     const schemas = SCHEMAS.filter(schema => schema.parse.mock.calls.length > 0);
-    const input = pick(() => oddInputFor(schemas, ids));
+    const input = pick(() => inputFor(schemas));
 
     expect((await call(asha.http, route, input)).status).not.toBe(500);
   });
