@@ -15,6 +15,7 @@ import * as z from 'zod';
 import {
   NOTICE_ACTIONS,
   NOTICE_KINDS,
+  REMINDER_KINDS,
   type NoticeKind,
   type Notifications,
 } from '@shared/device/notifications';
@@ -83,8 +84,9 @@ export const notifications: Notifications = {
 
   async dismiss(subject) {
     await notifee.cancelNotification(notificationIdOf(subject));
+    if (!REMINDER_KINDS.some(kind => kind === subject.kind)) return;
 
-    // One that was scheduled shows under its key.
+    // A reminder shows under the key that it was scheduled with.
     for (const { notification } of await notifee.getDisplayedNotifications()) {
       const { id, data } = notification;
 

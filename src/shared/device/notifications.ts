@@ -23,6 +23,11 @@ export const NOTICE_KINDS = {
 
 export type NoticeKind = keyof typeof NOTICE_KINDS;
 
+/** The kinds that the phone schedules. */
+export const REMINDER_KINDS = ['plan_reminder', 'vitals_reminder'] satisfies NoticeKind[];
+
+export type ReminderKind = (typeof REMINDER_KINDS)[number];
+
 /** What a notification is about: a chat, a call or a person. A subject has one at most. */
 export interface NoticeSubject {
   kind: NoticeKind;
@@ -61,7 +66,7 @@ export interface Notifications {
   listShown(): Promise<NoticeSubject[]>;
   dismiss(subject: NoticeSubject): Promise<void>;
   /** Shows a notice at a time, also with the app closed. It replaces any under the same key. */
-  schedule(key: string, notice: Notice, at: number): Promise<void>;
+  schedule(key: string, notice: Notice & { kind: ReminderKind }, at: number): Promise<void>;
   /** The keys of those that are still to come. */
   listScheduled(): Promise<string[]>;
   unschedule(key: string): Promise<void>;

@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit';
 
-import type { Notice, NoticeKind } from '@shared/device/notifications';
+import type { Notice, ReminderKind } from '@shared/device/notifications';
 import type { Engine, Session } from '@shared/session/session';
 import { createTurns } from '@shared/utils/turns';
 
@@ -14,13 +14,13 @@ export interface Reminder extends Pick<Notice, 'id' | 'title' | 'body'> {
 /** Notifications that the phone shows by itself, with no server and with the app closed. */
 interface Reminders extends Engine {
   /** Makes these the only ones of their kind, in the shade too. A past one is not shown anew. */
-  set(kind: NoticeKind, reminders: Reminder[]): void;
+  set(kind: ReminderKind, reminders: Reminder[]): void;
 }
 
 export function createReminders({ device: { notifications }, scope, log }: Session): Reminders {
   const inTurn = createTurns();
 
-  async function replace(kind: NoticeKind, reminders: Reminder[]): Promise<void> {
+  async function replace(kind: ReminderKind, reminders: Reminder[]): Promise<void> {
     const prefix = `${kind}:`;
     const before = (await notifications.listScheduled()).filter(key => key.startsWith(prefix));
     const coming = reminders.filter(({ at }) => at > Date.now());
