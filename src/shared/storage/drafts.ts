@@ -29,6 +29,10 @@ export interface Drafts {
   count(): number;
 }
 
+function hasExpired({ expiresAt }: Draft): boolean {
+  return expiresAt ? isPast(expiresAt) : false;
+}
+
 export function createDrafts(storage: Storage, log: Log): Drafts {
   const store = createStore<Record<string, Draft>>(() => ({}));
 
@@ -47,23 +51,17 @@ export function createDrafts(storage: Storage, log: Log): Drafts {
     storage.write(`draft:${id}`, draft).catch(log.failureOf('saving a draft'));
   }
 
-  function removeExpired(): void {
-    for (const { id, expiresAt } of Object.values(store.getState()))
-      if (expiresAt && isPast(expiresAt)) remove(id);
-  }
-
   return {
     store,
     change,
     remove,
     async restore() {
-      store.setState(keyBy(await storage.readAll('draft:', draftSchema), draft => draft.id));
-      removeExpired();
+      const saved = await storage.readAll('draft:', draftSchema);
+
+      store.setState(keyBy(saved, draft => draft.id));
+      for (const { id } of saved.filter(hasExpired)) remove(id);
     },
-    count() {
-      removeExpired();
-      return Object.keys(store.getState()).length;
-    },
+    count: () => Object.values(store.getState()).filter(draft => !hasExpired(draft)).length,
     append: (id, text) =>
       change(id, { text: compact([store.getState()[id]?.text, text]).join('\n') }),
   };
