@@ -90,7 +90,7 @@ test('a slow answer to leaving does not close what the member has opened since',
   expect(screen.queryByLabelText('Search chats and messages')).toBeNull();
 });
 
-test('a photo that is removed before its upload does not come back', async () => {
+async function addPhotoOffline() {
   const { server, device, path } = await openInfoAs('admin', group => ({
     'POST /media': anAttachment(),
     [`PATCH ${group}`]: {},
@@ -98,6 +98,12 @@ test('a photo that is removed before its upload does not come back', async () =>
   device.pickers.gallery.mockResolvedValue([aLocalPhoto()]);
   server.goDown();
   await savePhoto('Add a photo', /gallery/i);
+
+  return { server, path };
+}
+
+test('a photo that is removed before its upload does not come back', async () => {
+  const { server, path } = await addPhotoOffline();
 
   await savePhoto('Change photo', 'Remove photo');
   server.comeBack();
@@ -107,13 +113,7 @@ test('a photo that is removed before its upload does not come back', async () =>
 });
 
 test('a photo that is replaced before its upload is never sent', async () => {
-  const { server, device, path } = await openInfoAs('admin', group => ({
-    'POST /media': anAttachment(),
-    [`PATCH ${group}`]: {},
-  }));
-  device.pickers.gallery.mockResolvedValue([aLocalPhoto()]);
-  server.goDown();
-  await savePhoto('Add a photo', /gallery/i);
+  const { server, path } = await addPhotoOffline();
 
   await savePhoto('Change photo', /gallery/i);
   server.comeBack();
